@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'integration/**'];
+const APP = 'apps/mobile/**/*.{ts,tsx}';
+
+const forbidImports = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'playwright-report/']),
+  js.configs.recommended,
+  { files: [APP], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['**/*.{ts,tsx}'], ignores: [APP], extends: [typescript.configs.recommended] },
+  { ignores: [APP, 'packages/core/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    files: ['packages/core/**'],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports(
+        '^(?!\\.|zod$|date-fns$|currency-codes$)|/apps/',
+        'Core is pure: no app, React, database, network or Node.',
+      ),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Core has no clock: pass the time in.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/server/**'],
+    rules: forbidImports(
+      '@cashier/mobile|/mobile/|/packages/core|^react|^expo',
+      'The server shares code with the app only through @cashier/core.',
+    ),
+  },
+  {
+    files: [APP],
+    rules: {
+      'no-undef': 'off',
+      ...forbidImports(
+        '@cashier/server|/server/src|/packages/core|/integration/',
+        'The app shares code with the server only through @cashier/core.',
+      ),
+    },
+  },
+  { files: ['apps/mobile/src/**/*.tsx'], ignores: TESTS, ...i18next.configs['flat/recommended'] },
+);

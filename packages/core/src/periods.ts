@@ -1,0 +1,64 @@
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  eachDayOfInterval,
+  endOfMonth,
+  formatISO,
+  parseISO,
+  startOfMonth,
+} from 'date-fns';
+
+/** A calendar date in the business's time zone, as `YYYY-MM-DD`. */
+export type LocalDate = string;
+
+/** Both dates are included. */
+export interface Period {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** What the shop's wall clock shows at an instant, as `YYYY-MM-DDTHH:mm:ss`. */
+export function wallClockAt(instant: number | string, utcOffsetMinutes: number): string {
+  const shifted = new Date(instant).getTime() + utcOffsetMinutes * 60_000;
+  return new Date(shifted).toISOString().slice(0, 19);
+}
+
+export function localDateAt(instant: number | string, utcOffsetMinutes: number): LocalDate {
+  return wallClockAt(instant, utcOffsetMinutes).slice(0, 10);
+}
+
+export function shiftDate(date: LocalDate, days: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), days));
+}
+
+export function datesIn({ from, to }: Period): LocalDate[] {
+  return eachDayOfInterval({ start: parseISO(from), end: parseISO(to) }).map(toLocalDate);
+}
+
+/** Today and the six days before it. */
+export function weekEnding(today: LocalDate): Period {
+  return { from: shiftDate(today, -6), to: today };
+}
+
+/** The calendar month of `date`, or the one `monthsLater` from it. */
+export function monthOf(date: LocalDate, monthsLater = 0): Period {
+  const day = addMonths(parseISO(date), monthsLater);
+  return { from: toLocalDate(startOfMonth(day)), to: toLocalDate(endOfMonth(day)) };
+}
+
+export function isWholeMonth(period: Period): boolean {
+  const month = monthOf(period.from);
+  return month.from === period.from && month.to === period.to;
+}
+
+/** The same number of days just before; for a whole calendar month, the month before. */
+export function previousPeriod(period: Period): Period {
+  if (isWholeMonth(period)) return monthOf(period.from, -1);
+  const days = differenceInCalendarDays(parseISO(period.to), parseISO(period.from)) + 1;
+  return { from: shiftDate(period.from, -days), to: shiftDate(period.from, -1) };
+}

@@ -1,0 +1,76 @@
+import { LIMITS } from './limits';
+
+/**
+ * Every reason for refusing input, by code. The API sends this English text beside the code;
+ * the app translates the code. `{{name}}` is filled from the problem's values.
+ */
+export const PROBLEMS = {
+  invalid: 'This value is not valid.',
+  required: 'Fill this in.',
+  unreadable_text: 'This text has a character that cannot be stored.',
+  name_too_long: `Use at most ${LIMITS.nameLength} characters.`,
+  note_too_long: `Use at most ${LIMITS.noteLength} characters.`,
+  not_a_number: 'Enter a number.',
+  ambiguous_number: 'The dot or comma could mean thousands or decimals. Type it without thousands.',
+  too_many_decimals: 'This has too many decimals.',
+  negative: 'This cannot be below zero.',
+  not_positive: 'Enter more than zero.',
+  amount_too_large: 'An amount is at most 10^13 minor units.',
+  quantity_too_large: 'A quantity is at most 1,000,000,000.',
+  invalid_percentage: 'Enter 0 to 100, with at most 2 decimals.',
+  invalid_date: 'Enter a real date.',
+  invalid_time: 'Enter a time such as 08:00.',
+  invalid_time_zone: 'Enter a time zone such as Asia/Jakarta.',
+  unknown_currency: 'Enter a currency code such as IDR.',
+  invalid_identity: 'Enter an email address or a phone number.',
+  password_length: `Use ${LIMITS.passwordMinLength} to ${LIMITS.passwordMaxLength} characters.`,
+  period_reversed: 'The period ends before it starts.',
+  period_too_long: `A period is at most ${LIMITS.reportYears} years.`,
+  too_many_items: `A push holds at most ${LIMITS.pushItems} items.`,
+
+  too_many_tiers: `A product has at most ${LIMITS.tiers} wholesale prices.`,
+  tier_quantity_too_low: 'A wholesale quantity must be more than 1.',
+  tier_quantity_repeated: 'Another wholesale price has this quantity.',
+  tier_price_not_lower: 'A wholesale price must be below the normal price.',
+  too_many_components: `A recipe or bundle has at most ${LIMITS.componentLines} lines.`,
+  component_repeated: 'This item is already listed.',
+  empty_bundle: 'Add at least one item.',
+  recipe_loop: 'A recipe cannot include itself: {{loop}}.',
+  recipe_too_deep: `Recipes nest at most ${LIMITS.recipeDepth} deep.`,
+  unknown_product: 'This product does not exist.',
+  unknown_bundle: 'This bundle does not exist.',
+  unit_fixed: 'The unit cannot change once stock has moved.',
+
+  one_cost_needed: 'Give either the unit cost or the total paid.',
+
+  empty_sale: 'A sale needs at least one line.',
+  too_many_sale_lines: `A sale has at most ${LIMITS.saleLines} lines.`,
+  one_item_needed: 'A line is either a product or a bundle.',
+  line_repeated: 'Two lines have the same id.',
+  discount_too_large: 'The discount is more than the subtotal.',
+  wrong_figure: 'This figure does not follow from the lines of the sale.',
+  cash_short: 'The cash is less than the total.',
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+export type ProblemValues = Readonly<Record<string, string>>;
+
+/** A schema's message is a problem code; a check without one of its own is plain `invalid`. */
+export function toProblemCode(message: string): ProblemCode {
+  return Object.hasOwn(PROBLEMS, message) ? (message as ProblemCode) : 'invalid';
+}
+
+/** Input that a rule refuses. The server answers 422; a form shows it beside `field`. */
+export class RuleError extends Error {
+  readonly code: ProblemCode;
+  readonly field: string | undefined;
+  readonly values: ProblemValues | undefined;
+
+  constructor(code: ProblemCode, field?: string, values?: ProblemValues) {
+    super(PROBLEMS[code].replace(/{{(\w+)}}/g, (_, name: string) => values?.[name] ?? ''));
+    this.name = 'RuleError';
+    this.code = code;
+    this.field = field;
+    this.values = values;
+  }
+}

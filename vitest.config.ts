@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+// The app's screens run under Jest (`*.test.tsx`); everything else runs here.
+export default defineConfig({
+  test: {
+    include: ['{packages,apps}/*/src/**/*.test.ts', 'integration/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
