@@ -28,7 +28,9 @@ function readScaled(typed: string, places: number, language: Language): Parsed<n
     ? [grouped?.[1]?.replace(/[.,]/g, ''), grouped?.[3]]
     : [plain?.[1], plain?.[2]];
   if (whole + decimals === '') return refuse('not_a_number');
-  if (/[1-9]/.test(decimals.slice(places))) return refuse('too_many_decimals');
+  // Spare zeros are harmless in `12.000,00`, but `12.00` is more likely a mistyped 12.000.
+  const spare = isGrouped || places > 0 ? /[1-9]/ : /\d/;
+  if (spare.test(decimals.slice(places))) return refuse('too_many_decimals');
   return { ok: true, value: Number(whole + decimals.slice(0, places).padEnd(places, '0')) };
 }
 
