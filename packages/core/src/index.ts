@@ -1,6 +1,7 @@
 export * from './catalog';
 export * from './costing';
 export * from './currency';
+export * from './journal';
 export * from './ledger';
 export * from './limits';
 export * from './money';
@@ -11,7 +12,9 @@ export * from './pricing';
 export * from './problems';
 export * from './product-kind';
 export * from './quantity';
+export * from './report-figures';
 export * from './roles';
+export * from './sale-number-search';
 export * from './schemas/accounts';
 export * from './schemas/catalog-payloads';
 export * from './schemas/fields';

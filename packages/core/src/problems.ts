@@ -42,6 +42,14 @@ export const PROBLEMS = {
   unit_fixed: 'The unit cannot change once stock has moved.',
 
   one_cost_needed: 'Give either the unit cost or the total paid.',
+  unknown_category: 'This category does not exist.',
+  id_taken: 'Another record has this id.',
+  not_tracked: 'Stock is not tracked for this product.',
+  not_made_ahead: 'A batch needs a product that has a recipe and tracks stock.',
+  unknown_move: 'This stock-in, count or batch does not exist.',
+  unknown_sale: 'This sale does not exist.',
+  unknown_expense: 'This expense does not exist.',
+  books_too_large: 'The totals of this business would be too large to keep exactly.',
 
   empty_sale: 'A sale needs at least one line.',
   too_many_sale_lines: `A sale has at most ${LIMITS.saleLines} lines.`,
