@@ -13,6 +13,7 @@ export * from './problems';
 export * from './product-kind';
 export * from './quantity';
 export * from './report-figures';
+export * from './refusals';
 export * from './roles';
 export * from './sale-number-search';
 export * from './schemas/accounts';

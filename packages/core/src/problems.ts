@@ -27,6 +27,15 @@ export const PROBLEMS = {
   period_reversed: 'The period ends before it starts.',
   period_too_long: `A period is at most ${LIMITS.reportYears} years.`,
   too_many_items: `A push holds at most ${LIMITS.pushItems} items.`,
+  unknown_kind: 'This server does not know this kind of change.',
+
+  wrong_code: 'This code is wrong, used, expired, or for another identity.',
+  currency_fixed: 'The currency cannot change once there is a product or an expense.',
+  unknown_member: 'This employee does not exist.',
+  owner_fixed: 'A business has one owner, who cannot be demoted or deactivated.',
+  unknown_photo: 'This photo does not exist.',
+  no_clock_in: 'Clock in first.',
+  already_clocked_in: 'This employee clocked in on that day.',
 
   too_many_tiers: `A product has at most ${LIMITS.tiers} wholesale prices.`,
   tier_quantity_too_low: 'A wholesale quantity must be more than 1.',

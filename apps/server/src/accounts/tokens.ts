@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import jwt, { type JWT } from '@fastify/jwt';
+import { milliseconds } from 'date-fns';
+import type { Db } from '../db/database';
+import type { App } from '../http/services';
+
+export const TOKEN_LIFE_MS = {
+  access: milliseconds({ minutes: 15 }),
+  refresh: milliseconds({ days: 90 }),
+};
+
+type TokenUse = keyof typeof TOKEN_LIFE_MS;
+
+export interface SessionClaims {
+  sid: string;
+  /** Counts the session's refreshes. */
+  gen: number;
+}
+
+/** Made on first start and kept in the database, so every process and every backup has it. */
+async function signingSecret(db: Db): Promise<string> {
+  const stored = db.selectFrom('settings').select('value').where('name', '=', 'signingSecret');
+  if (!(await stored.executeTakeFirst())) {
+    await db
+      .insertInto('settings')
+      .values({ name: 'signingSecret', value: randomBytes(32).toString('hex') })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  return (await stored.executeTakeFirstOrThrow()).value;
+}
+
+export async function registerTokens(app: App, db: Db): Promise<void> {
+  await app.register(jwt, {
+    secret: await signingSecret(db),
+    sign: { algorithm: 'HS256', noTimestamp: true },
+    // Expiry is judged in `readToken`, by the server's own clock.
+    verify: { algorithms: ['HS256'], ignoreExpiration: true },
+  });
+}
+
+export function signToken(signer: JWT, claims: SessionClaims, use: TokenUse, now: number): string {
+  return signer.sign({ ...claims, use, exp: Math.floor((now + TOKEN_LIFE_MS[use]) / 1000) });
+}
+
+export function readToken(
+  signer: JWT,
+  token: string,
+  use: TokenUse,
+  now: number,
+): SessionClaims | undefined {
+  try {
+    const claims = signer.verify<SessionClaims & { use: TokenUse; exp: number }>(token);
+    return claims.use === use && now < claims.exp * 1000 ? claims : undefined;
+  } catch {
+    return undefined;
+  }
+}

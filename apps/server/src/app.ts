@@ -1,0 +1,54 @@
+import compress from '@fastify/compress';
+import { milliseconds } from 'date-fns';
+import fastify, { LogController } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { registerTokens } from './accounts/tokens';
+import { guardRoutes } from './http/access';
+import { sendError } from './http/errors';
+import { loggerOptions, logRequests, type LogOptions } from './http/logging';
+import { addSecurityHeaders } from './http/security-headers';
+import type { App, Services } from './http/services';
+import { validateWithZod } from './http/validation';
+import { serveWebApp } from './http/web-app';
+import { ROUTES } from './routes';
+
+const BODY_BYTES = 64 * 1024;
+
+export interface AppOptions extends Services {
+  /** The folder of the web build. Without it only the API is served. */
+  webDir?: string | undefined;
+  /** The addresses of the proxies whose `X-Forwarded-*` headers are believed, with commas. */
+  trustProxy?: string | undefined;
+  sentryDsn?: string | undefined;
+  log?: LogOptions | undefined;
+}
+
+/** The whole server, short of listening. Its routes are added when it gets ready. */
+export async function buildApp(options: AppOptions): Promise<App> {
+  const services = { database: options.database, clock: options.clock };
+  const app = fastify({
+    logger: options.log ? loggerOptions(options.log) : false,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustProxy ?? false,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: milliseconds({ minutes: 5 }),
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  validateWithZod(app);
+  app.setErrorHandler(sendError);
+  logRequests(app);
+  await addSecurityHeaders(app, options.sentryDsn);
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: 8192,
+    globalDecompression: false,
+  });
+  await registerTokens(app, services.database.db);
+  guardRoutes(app, services);
+  await serveWebApp(app, options.webDir);
+  app.register(async (api: App) => {
+    for (const addRoutes of ROUTES) addRoutes(api, services);
+  });
+  return app;
+}

@@ -1,0 +1,51 @@
+import { RuleError } from '@cashier/core';
+import { sql } from 'kysely';
+import { toFlag } from '../db/values';
+import { createPush, type Handlers, type Item, type Push } from '../sync/push-context';
+import { REFILERS, TABLES_WITH_MONEY } from './dependents';
+import { saveMember } from './members';
+import { findMember, toBusiness } from './records';
+import { requireTimeZone } from './time-zone';
+
+async function requireNoAmounts({ db, business }: Push): Promise<void> {
+  for (const table of TABLES_WITH_MONEY) {
+    const anyRow = sql`select 1 from ${sql.table(table)} where "businessId" = ${business.id} limit 1`;
+    if ((await anyRow.execute(db)).rows.length > 0)
+      throw new RuleError('currency_fixed', 'currency');
+  }
+}
+
+async function updateBusiness(push: Push, { payload }: Item<'business.update'>): Promise<void> {
+  const { db, business, changeSeq } = push;
+  if (payload.timeZone) requireTimeZone(payload.timeZone);
+  if (payload.currency && payload.currency !== business.currency) await requireNoAmounts(push);
+  const row = await db
+    .updateTable('businesses')
+    .set({ ...payload, profileChangeSeq: changeSeq })
+    .where('id', '=', business.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (row.timeZone === business.timeZone) return;
+  const moved = createPush({ ...push, business: toBusiness(row) });
+  for (const refile of REFILERS) await refile(moved);
+}
+
+async function updateMember(
+  { db, business, changeSeq, now }: Push,
+  { payload }: Item<'member.update'>,
+): Promise<void> {
+  const before = await findMember(db, business.id, payload.id);
+  // One who deleted their account stays nameless.
+  if (!before?.userId) throw new RuleError('unknown_member', 'id');
+  const active = payload.active === undefined ? before.active : toFlag(payload.active);
+  const after = { ...before, ...payload, active, changeSeq };
+  if ((before.role === 'owner') !== (after.role === 'owner'))
+    throw new RuleError('owner_fixed', 'role');
+  if (after.role === 'owner' && !after.active) throw new RuleError('owner_fixed', 'active');
+  await saveMember(db, after, now);
+}
+
+export const businessHandlers = {
+  'business.update': { applyOne: updateBusiness },
+  'member.update': { applyOne: updateMember },
+} satisfies Handlers;

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import {
+  RuleError,
+  type createBusinessBody,
+  type invitationBody,
+  type Membership,
+} from '@cashier/core';
+import { milliseconds } from 'date-fns';
+import type { z } from 'zod';
+import { hashCode, newCode } from '../accounts/secrets';
+import type { UserRow } from '../accounts/tables';
+import { lockUser } from '../accounts/users';
+import type { Db } from '../db/database';
+import { Refusal } from '../http/refusal';
+import { beginChange } from '../sync/change-counter';
+import { memberFor } from '../sync/visibility';
+import { saveMember } from './members';
+import { findMemberOfUser, toMember } from './records';
+import type { MemberRow } from './tables';
+import { requireTimeZone } from './time-zone';
+
+const INVITATION_LIFE_MS = milliseconds({ days: 7 });
+const INVITATION_CODE_GROUPS = 2;
+
+type Position = Pick<MemberRow, 'businessId' | 'displayName' | 'role' | 'shiftStart' | 'payNote'>;
+
+async function requireNoBusiness(db: Db, user: UserRow): Promise<void> {
+  await lockUser(db, user);
+  if (await findMemberOfUser(db, user.id)) throw new Refusal('already_member');
+}
+
+async function addMember(
+  db: Db,
+  user: UserRow,
+  position: Position,
+  now: number,
+): Promise<Membership> {
+  const { business, changeSeq } = await beginChange(db, position.businessId);
+  if (business.deletionRequestedAt) throw new Refusal('read_only');
+  const member: MemberRow = {
+    ...position,
+    id: randomUUID(),
+    userId: user.id,
+    identity: user.identity,
+    active: 1,
+    changeSeq,
+  };
+  await saveMember(db, member, now);
+  return { business, member: memberFor(member.role, toMember(member)) };
+}
+
+export async function createBusiness(
+  db: Db,
+  user: UserRow,
+  profile: z.output<typeof createBusinessBody>,
+  now: number,
+): Promise<Membership> {
+  requireTimeZone(profile.timeZone);
+  await requireNoBusiness(db, user);
+  const businessId = randomUUID();
+  await db
+    .insertInto('businesses')
+    .values({
+      ...profile,
+      id: businessId,
+      receiptFooter: '',
+      createdAt: now,
+      changeSeq: 0,
+      profileChangeSeq: 1,
+    })
+    .execute();
+  const { displayName } = user;
+  return addMember(
+    db,
+    user,
+    { businessId, displayName, role: 'owner', shiftStart: null, payNote: '' },
+    now,
+  );
+}
+
+/** Gives the code to hand over. Inviting the same identity again ends the earlier code. */
+export async function invite(
+  db: Db,
+  businessId: string,
+  { shiftStart = null, payNote = '', ...invitee }: z.output<typeof invitationBody>,
+  now: number,
+): Promise<string> {
+  const code = newCode(INVITATION_CODE_GROUPS);
+  const invitation = {
+    ...invitee,
+    businessId,
+    shiftStart,
+    payNote,
+    codeHash: hashCode(code),
+    expiresAt: now + INVITATION_LIFE_MS,
+  };
+  await db
+    .insertInto('invitations')
+    .values(invitation)
+    .onConflict((conflict) => conflict.columns(['businessId', 'identity']).doUpdateSet(invitation))
+    .execute();
+  return code;
+}
+
+export async function joinBusiness(
+  db: Db,
+  user: UserRow,
+  code: string,
+  now: number,
+): Promise<Membership> {
+  await requireNoBusiness(db, user);
+  const position = await db
+    .deleteFrom('invitations')
+    .where('identity', '=', user.identity)
+    .where('codeHash', '=', hashCode(code))
+    .where('expiresAt', '>', now)
+    .returning(['businessId', 'displayName', 'role', 'shiftStart', 'payNote'])
+    .executeTakeFirst();
+  if (!position) throw new RuleError('wrong_code', 'code');
+  return addMember(db, user, position, now);
+}

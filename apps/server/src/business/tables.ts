@@ -1,0 +1,46 @@
+import type { BusinessType, Role } from '@cashier/core';
+import type { Flag } from '../db/values';
+
+export interface BusinessRow {
+  id: string;
+  name: string;
+  type: BusinessType;
+  currency: string;
+  taxRatePct: number;
+  timeZone: string;
+  receiptFooter: string;
+  createdAt: number;
+  deletionRequestedAt: number | null;
+  /** Counts the changes to anything in the business. */
+  changeSeq: number;
+  /** The change that last touched this record itself. */
+  profileChangeSeq: number;
+}
+
+export interface MemberRow {
+  businessId: string;
+  id: string;
+  userId: string | null;
+  identity: string | null;
+  displayName: string;
+  role: Role;
+  active: Flag;
+  shiftStart: string | null;
+  payNote: string;
+  changeSeq: number;
+}
+
+export interface BusinessTables {
+  businesses: BusinessRow;
+  members: MemberRow;
+  invitations: {
+    businessId: string;
+    identity: string;
+    codeHash: string;
+    displayName: string;
+    role: Role;
+    shiftStart: string | null;
+    payNote: string;
+    expiresAt: number;
+  };
+}

@@ -1,0 +1,39 @@
+import { CompiledQuery, type Kysely } from 'kysely';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+export type Engine = 'sqlite' | 'postgres';
+export type Work<T> = (db: Db) => Promise<T>;
+
+export interface Database {
+  readonly engine: Engine;
+  /** For a single statement. Inside `read` or `write`, use the `Db` that they pass. */
+  readonly db: Db;
+  /** Every query of `work` sees one snapshot. It may take long, and holds up no writer. */
+  read<T>(work: Work<T>): Promise<T>;
+  /** One transaction, which is on disk when this resolves. */
+  write<T>(work: Work<T>): Promise<T>;
+  /** Rewrites the files so that deleted rows cannot be read from them. Throws if they are busy. */
+  scrub(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function execute(db: Db, statement: string): Promise<void> {
+  await db.executeQuery(CompiledQuery.raw(statement));
+}
+
+/** Kysely's own transactions cannot begin as `immediate`, which a second SQLite process needs. */
+export function transact<T>(pool: Db, begin: string, work: Work<T>): Promise<T> {
+  return pool.connection().execute(async (db) => {
+    await execute(db, begin);
+    try {
+      const result = await work(db);
+      await execute(db, 'commit');
+      return result;
+    } catch (error) {
+      // After a full disk or a lost connection there is no transaction left to roll back.
+      await execute(db, 'rollback').catch(() => undefined);
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,57 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { execute, transact, type Database, type Db } from './database';
+
+const CONNECTIONS_PER_POOL = 10;
+const CONNECT_TIMEOUT_MS = 15_000;
+
+function exactNumber(text: string): number {
+  const value = Number(text);
+  if (!Number.isSafeInteger(value)) throw new RangeError('A stored integer is past 2^53.');
+  return value;
+}
+
+function openPool(connectionString: string): Db {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, exactNumber);
+  types.setTypeParser(pg.types.builtins.NUMERIC, exactNumber);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: CONNECTIONS_PER_POOL,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    // The host may have turned this off for its other databases.
+    onConnect: (client) => client.query('set synchronous_commit = on'),
+  });
+  // A lost connection also fails its next query, which reports it. Unheard, it ends the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+async function scrub(db: Db): Promise<void> {
+  const { rows } = await sql<{ name: string }>`
+    select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
+  // Sales queue behind the lock that this waits for, so it gives way to a long export.
+  await execute(db, "set lock_timeout = '3s'");
+  try {
+    for (const { name } of rows) await sql`vacuum (full, analyze) ${sql.id(name)}`.execute(db);
+  } finally {
+    await execute(db, 'reset lock_timeout');
+  }
+}
+
+/** Snapshots have a pool of their own, so that slow downloads cannot starve the tills. */
+export function openPostgres(url: string): Database {
+  const db = openPool(url);
+  const readers = openPool(url);
+  return {
+    engine: 'postgres',
+    db,
+    read: (work) => transact(readers, 'begin isolation level repeatable read read only', work),
+    write: (work) => transact(db, 'begin isolation level read committed', work),
+    scrub: () => db.connection().execute(scrub),
+    close: async () => void (await Promise.all([db.destroy(), readers.destroy()])),
+  };
+}

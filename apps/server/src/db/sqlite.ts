@@ -1,0 +1,77 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { execute, transact, type Database, type Db, type Work } from './database';
+
+const CACHED_STATEMENTS = 500;
+const IDLE_READERS = 2;
+const PAGE_CACHE_KIB = 8192;
+
+function connect(file: string): Sqlite.Database {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  // A WAL file reopens as NORMAL, which can lose commits in a power cut.
+  connection.pragma('synchronous = FULL');
+  // On macOS a plain fsync stops at the drive's cache.
+  connection.pragma('fullfsync = ON');
+  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  return connection;
+}
+
+function withCachedStatements(connection: Sqlite.Database): Db {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: CACHED_STATEMENTS,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const database = {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => connection.close(),
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}
+
+/** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
+export function openSqlite(file: string): Database {
+  const writer = connect(file);
+  const db = withCachedStatements(writer);
+  const idleReaders: Db[] = [];
+
+  function openReader(): Db {
+    const reader = connect(file);
+    reader.pragma('query_only = ON');
+    return withCachedStatements(reader);
+  }
+
+  async function read<T>(work: Work<T>): Promise<T> {
+    const reader = idleReaders.pop() ?? openReader();
+    try {
+      return await transact(reader, 'begin', work);
+    } finally {
+      if (writer.open && idleReaders.length < IDLE_READERS) idleReaders.push(reader);
+      else await reader.destroy();
+    }
+  }
+
+  function scrub(): Promise<void> {
+    return db.connection().execute(async (held) => {
+      await execute(held, 'vacuum');
+      const busy = writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
+      if (busy) throw new Error('A reader still holds the write-ahead log.');
+    });
+  }
+
+  async function close(): Promise<void> {
+    await Promise.all(idleReaders.splice(0).map((reader) => reader.destroy()));
+    // Waits for a transaction that is under way.
+    await db.connection().execute(async () => writer.close());
+  }
+
+  return {
+    engine: 'sqlite',
+    db,
+    read,
+    write: (work) => transact(db, 'begin immediate', work),
+    scrub,
+    close,
+  };
+}

@@ -1,0 +1,76 @@
+import { createHash } from 'node:crypto';
+import { milliseconds } from 'date-fns';
+import { READABLE_CHARACTERS } from '../accounts/secrets';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { toIso } from '../db/values';
+
+const PREFIX_LENGTH = 3;
+const TRIES_PER_LENGTH = 8;
+/** Devices sync every few seconds, and each write to note it would wait for the disk. */
+const SYNC_TIME_STEP_MS = milliseconds({ minutes: 1 });
+
+interface Visit {
+  businessId: string;
+  id: string;
+  now: number;
+}
+
+/** Drawn from the id, not counted: a restored database would hand a counted prefix out twice. */
+function candidatePrefix(id: string, attempt: number): string {
+  const digest = createHash('sha256').update(`${id} ${attempt}`).digest();
+  const bytes = digest.subarray(0, PREFIX_LENGTH + Math.floor(attempt / TRIES_PER_LENGTH));
+  return Array.from(bytes, (byte) => READABLE_CHARACTERS[byte % READABLE_CHARACTERS.length]).join(
+    '',
+  );
+}
+
+const selectDevice = prepared((db, { businessId, id }: Visit) =>
+  db.selectFrom('devices').selectAll().where('businessId', '=', businessId).where('id', '=', id),
+);
+
+/** The device's sale-number prefix, which is unique in the business and the same on a repeat. */
+export async function registerDevice(db: Db, visit: Visit): Promise<string> {
+  const { businessId, id, now } = visit;
+  for (let attempt = 0; ; attempt++) {
+    const [device] = await selectDevice(db, visit);
+    if (device) return device.prefix;
+    await db
+      .insertInto('devices')
+      .values({ businessId, id, prefix: candidatePrefix(id, attempt), lastSyncAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+export async function noteSync(db: Db, visit: Visit, sold: boolean): Promise<void> {
+  const { businessId, id, now } = visit;
+  const [device] = await selectDevice(db, visit);
+  const isStale = (at: number | null): boolean =>
+    at === null || Math.abs(now - at) >= SYNC_TIME_STEP_MS;
+  if (device && !isStale(sold ? device.lastSoldAt : device.lastSyncAt)) return;
+  // A restored database may have forgotten a device that is still selling.
+  if (!device && sold) await registerDevice(db, visit);
+  if (!device && !sold) return;
+  await db
+    .updateTable('devices')
+    .set({ lastSyncAt: now, lastSoldAt: sold ? now : undefined })
+    .where('businessId', '=', businessId)
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function sellingDevices(
+  db: Db,
+  businessId: string,
+  since: number,
+): Promise<{ prefix: string; lastSyncAt: string }[]> {
+  const rows = await db
+    .selectFrom('devices')
+    .select(['prefix', 'lastSyncAt'])
+    .where('businessId', '=', businessId)
+    .where('lastSoldAt', '>=', since)
+    .orderBy('prefix')
+    .execute();
+  return rows.map(({ prefix, lastSyncAt }) => ({ prefix, lastSyncAt: toIso(lastSyncAt) }));
+}

@@ -1,0 +1,14 @@
+import { accountRoutes } from './accounts/routes';
+import { businessRoutes } from './business/routes';
+import { deviceRoutes } from './devices/routes';
+import { healthRoutes } from './http/health';
+import type { App, Services } from './http/services';
+import { syncRoutes } from './sync/routes';
+
+export const ROUTES: ((app: App, services: Services) => void)[] = [
+  healthRoutes,
+  accountRoutes,
+  businessRoutes,
+  deviceRoutes,
+  syncRoutes,
+];

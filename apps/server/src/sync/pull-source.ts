@@ -1,0 +1,55 @@
+import type { Business, Changes, LocalDate, Member } from '@cashier/core';
+import { sql, type Selectable } from 'kysely';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+
+const PULL_PAGE_ROWS = 500;
+
+/** Where a source's next page starts, in an order of its own, such as `[changeSeq, id]`. */
+export type Position = [number, string];
+
+/** Asks for the records with `since < changeSeq <= upTo`. The first pull has a `since` of 0. */
+export interface PullWindow {
+  db: Db;
+  business: Business;
+  member: Member;
+  now: number;
+  since: number;
+  upTo: number;
+  /** The start of the oldest day that a device keeps. */
+  recent: { date: LocalDate; at: number };
+  after: Position | undefined;
+}
+
+/** Gives whole records. The pull cuts them down to what the member's role may see. */
+export type PullSource<Name extends keyof Changes> = (
+  window: PullWindow,
+) => Promise<{ records: Changes[Name]; next?: Position | undefined }>;
+
+export type PullSources = { [Name in keyof Changes]?: PullSource<Name> };
+
+interface Stamped {
+  id: string;
+  changeSeq: number;
+}
+
+type StampedTable = {
+  [Table in keyof Tables]: Tables[Table] extends Stamped & { businessId: string } ? Table : never;
+}[keyof Tables];
+
+/** One page of a table's changed rows. */
+export async function changedRows<Table extends StampedTable>(
+  { db, business, since, upTo, after }: PullWindow,
+  table: Table,
+  condition = sql<boolean>`true`,
+): Promise<{ rows: Selectable<Tables[Table]>[]; next: Position | undefined }> {
+  const start = after
+    ? sql`("changeSeq", id) > (${after[0]}, ${after[1]})`
+    : sql`"changeSeq" > ${since}`;
+  const { rows } = await sql<Selectable<Tables[Table]> & Stamped>`
+    select * from ${sql.table(table)}
+    where "businessId" = ${business.id} and ${start} and "changeSeq" <= ${upTo} and ${condition}
+    order by "changeSeq", id limit ${sql.lit(PULL_PAGE_ROWS)}`.execute(db);
+  const last = rows[PULL_PAGE_ROWS - 1];
+  return { rows, next: last && [last.changeSeq, last.id] };
+}

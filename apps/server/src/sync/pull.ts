@@ -1,0 +1,109 @@
+import {
+  can,
+  changesSchema,
+  RECENT_DAYS,
+  shiftDate,
+  type Changes,
+  type Member,
+  type PullReply,
+} from '@cashier/core';
+import { z } from 'zod';
+import { findBusiness, findMember, toBusiness } from '../business/records';
+import { dayAt, dayStart, utcOffsetAt } from '../business/time-zone';
+import type { Db } from '../db/database';
+import { toIso } from '../db/values';
+import { activeMember } from '../http/access';
+import { encodeCursor, readCursor } from '../http/cursor';
+import { Refusal } from '../http/refusal';
+import { markOf } from './change-counter';
+import type { Position, PullWindow } from './pull-source';
+import { SOURCES } from './sources';
+import { changesFor } from './visibility';
+
+const sourceName = changesSchema.keyof();
+type Positions = Partial<Record<keyof Changes, Position>>;
+
+/**
+ * A pull goes in rounds, each over the changes up to the counter at its start. A record that
+ * changes between two pages moves past `upTo`, and so comes in the next round.
+ */
+const cursorSchema = z.object({
+  viewer: z.string(),
+  upTo: z.int(),
+  mark: z.int(),
+  /** Present in the middle of a round: where it began, and the sources that have more. */
+  round: z
+    .object({ since: z.int(), after: z.partialRecord(sourceName, z.tuple([z.int(), z.string()])) })
+    .optional(),
+});
+type Cursor = z.infer<typeof cursorSchema>;
+
+function viewerOf({ id, role }: Member): string {
+  return `${id} ${role}`;
+}
+
+/** A cursor holds only for its member, in their role, in the history that it came from. */
+async function validCursor(db: Db, member: Member, text: string): Promise<Cursor | undefined> {
+  const cursor = readCursor(cursorSchema, text);
+  if (cursor?.viewer !== viewerOf(member)) return undefined;
+  return cursor.mark === (await markOf(db, member.businessId, cursor.upTo)) ? cursor : undefined;
+}
+
+async function readPage(
+  window: Omit<PullWindow, 'after' | 'recent'>,
+  positions: Positions | undefined,
+): Promise<{ changes: Changes; after: Positions }> {
+  const changes: Changes = {
+    businesses: [],
+    members: [],
+    categories: [],
+    products: [],
+    bundles: [],
+    sales: [],
+    expenses: [],
+    attendance: [],
+  };
+  const after: Positions = {};
+  if (window.since === window.upTo) return { changes, after };
+
+  const { timeZone } = window.business;
+  const date = shiftDate(dayAt(window.now, timeZone), 1 - RECENT_DAYS);
+  const recent = { date, at: dayStart(date, timeZone) };
+  for (const name of sourceName.options) {
+    if (positions && !positions[name]) continue;
+    if (name === 'expenses' && !can(window.member.role, 'seeBooks')) continue;
+    const page = await SOURCES[name]?.({ ...window, recent, after: positions?.[name] });
+    if (page) Object.assign(changes, { [name]: page.records });
+    if (page?.next) after[name] = page.next;
+  }
+  return { changes, after };
+}
+
+/** `db` must be one snapshot. The member is read again in it, so that role and records agree. */
+export async function pull(
+  db: Db,
+  caller: Member,
+  sentCursor: string | undefined,
+  now: number,
+): Promise<PullReply> {
+  const member = activeMember(await findMember(db, caller.businessId, caller.id));
+  const row = await findBusiness(db, member.businessId);
+  if (!row) throw new Refusal('forbidden');
+
+  const cursor = sentCursor ? await validCursor(db, member, sentCursor) : undefined;
+  const since = cursor?.round?.since ?? cursor?.upTo ?? 0;
+  const upTo = cursor?.round ? cursor.upTo : row.changeSeq;
+  const window = { db, business: toBusiness(row), member, now, since, upTo };
+  const { changes, after } = await readPage(window, cursor?.round?.after);
+
+  const round = Object.keys(after).length > 0 ? { since, after } : undefined;
+  const mark = upTo === cursor?.upTo ? cursor.mark : await markOf(db, row.id, upTo);
+  return {
+    cursor: encodeCursor({ viewer: viewerOf(member), upTo, mark, round }),
+    hasMore: round !== undefined || upTo < row.changeSeq,
+    reset: sentCursor !== undefined && !cursor,
+    serverTime: toIso(now),
+    utcOffsetMinutes: utcOffsetAt(now, row.timeZone),
+    changes: changesFor(member.role, changes),
+  };
+}

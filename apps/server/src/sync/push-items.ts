@@ -1,0 +1,42 @@
+import {
+  can,
+  isItemKind,
+  ITEM_KINDS,
+  parseOrRefuse,
+  pushItemSchema,
+  RuleError,
+  type ItemKind,
+} from '@cashier/core';
+import { Refusal } from '../http/refusal';
+import { HANDLERS } from './handlers';
+import type { Handler, Item, Push } from './push-context';
+
+export interface CheckedItem extends Item<ItemKind> {
+  kind: ItemKind;
+}
+
+export function handlerOf(kind: ItemKind): Handler<ItemKind> {
+  const handler = HANDLERS[kind];
+  if (!handler) throw new RuleError('unknown_kind', 'kind');
+  return handler as Handler<ItemKind>;
+}
+
+/** Everything that can be judged without the database. */
+export function checkItem({ business, member, now }: Push, sent: unknown): CheckedItem {
+  const { id, kind, createdAt, payload } = parseOrRefuse(pushItemSchema, sent);
+  if (!isItemKind(kind)) throw new RuleError('unknown_kind', 'kind');
+  if (!can(member.role, ITEM_KINDS[kind].needs)) throw new Refusal('forbidden');
+  if (business.deletionRequestedAt) throw new Refusal('read_only');
+  return {
+    id,
+    kind,
+    createdAt: Math.min(Date.parse(createdAt), now),
+    payload: parseOrRefuse(ITEM_KINDS[kind].payload, payload),
+  };
+}
+
+export async function applyItems(push: Push, kind: ItemKind, items: CheckedItem[]): Promise<void> {
+  const handler = handlerOf(kind);
+  if ('applyRun' in handler) return handler.applyRun(push, items);
+  for (const item of items) await handler.applyOne(push, item);
+}

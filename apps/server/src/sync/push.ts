@@ -1,0 +1,113 @@
+import { idField, type ItemKind, type PushResult } from '@cashier/core';
+import type { FastifyBaseLogger } from 'fastify';
+import { findBusiness, findMember, toBusiness } from '../business/records';
+import { execute, type Db } from '../db/database';
+import { isOutage } from '../db/outage';
+import { bulkInsert, preparedIn } from '../db/prepared';
+import { activeMember } from '../http/access';
+import { explain } from '../http/errors';
+import type { Clock } from '../http/services';
+import { beginChange } from './change-counter';
+import { createPush, type Push } from './push-context';
+import { applyItems, checkItem, type CheckedItem } from './push-items';
+
+const selectAccepted = preparedIn((db, ids: string[], { businessId }: { businessId: string }) =>
+  db
+    .selectFrom('acceptedItems')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .where('id', 'in', ids),
+);
+const insertAccepted = bulkInsert('acceptedItems');
+
+/** An item that passed its checks, and the answer that it gets unless its handler refuses. */
+interface Waiting {
+  item: CheckedItem;
+  result: PushResult;
+}
+
+export interface PushOutcome {
+  results: PushResult[];
+  appliedKinds: Set<ItemKind>;
+}
+
+interface Sender {
+  businessId: string;
+  memberId: string;
+  clock: Clock;
+  log: FastifyBaseLogger;
+}
+
+/** Applies the items in order, each whole or not at all, in the caller's transaction. */
+export async function applyPush(
+  db: Db,
+  { businessId, memberId, clock, log }: Sender,
+  sentItems: { id: string }[],
+): Promise<PushOutcome> {
+  const change = await beginChange(db, businessId);
+  const member = activeMember(await findMember(db, businessId, memberId));
+  let push: Push = createPush({ db, member, now: clock(), ...change });
+
+  const ids = sentItems.map(({ id }) => idField.safeParse(id).data);
+  const known = await selectAccepted(
+    db,
+    ids.filter((id) => id !== undefined),
+    { businessId },
+  );
+  const accepted = new Set<string | undefined>(known.map(({ id }) => id));
+  const appliedKinds = new Set<ItemKind>();
+
+  async function apply(run: Waiting[]): Promise<void> {
+    const [first] = run;
+    if (!first) return;
+    const { kind } = first.item;
+    const items = run.map(({ item }) => item);
+    await execute(db, 'savepoint items');
+    try {
+      await applyItems(push, kind, items);
+      await insertAccepted(
+        db,
+        items.map(({ id }) => ({ businessId, id })),
+      );
+    } catch (error) {
+      if (isOutage(error)) throw error;
+      await execute(db, 'rollback to items');
+      await execute(db, 'release items');
+      push = createPush(push);
+      if (run.length === 1) Object.assign(first.result, explain(error, log));
+      else for (const waiting of run) await apply([waiting]);
+      return;
+    }
+    await execute(db, 'release items');
+    for (const { id } of items) accepted.add(id);
+    appliedKinds.add(kind);
+    if (kind === 'business.update') push = await withCurrentBusiness(push);
+  }
+
+  const results: PushResult[] = [];
+  const run: Waiting[] = [];
+  for (const [index, sent] of sentItems.entries()) {
+    const result: PushResult = { id: sent.id, status: 200 };
+    results.push(result);
+    // A repeat within the push depends on how its first copy fares.
+    if (run.some(({ item }) => item.id === ids[index])) await apply(run.splice(0));
+    if (accepted.has(ids[index])) continue;
+    let item: CheckedItem;
+    try {
+      item = checkItem(push, sent);
+    } catch (error) {
+      Object.assign(result, explain(error, log));
+      continue;
+    }
+    if (item.kind !== run[0]?.item.kind || item.kind === 'business.update')
+      await apply(run.splice(0));
+    run.push({ item, result });
+  }
+  await apply(run);
+  return { results, appliedKinds };
+}
+
+async function withCurrentBusiness(push: Push): Promise<Push> {
+  const row = await findBusiness(push.db, push.business.id);
+  return createPush({ ...push, business: row ? toBusiness(row) : push.business });
+}

@@ -1,0 +1,64 @@
+import { idField, LIMITS, pullReplySchema, pushBody, pushReplySchema } from '@cashier/core';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { noteSync } from '../devices/devices';
+import { membershipOf } from '../http/access';
+import type { App, Services } from '../http/services';
+import { pull } from './pull';
+import { applyPush } from './push';
+
+function deviceIdOf(request: FastifyRequest): string | undefined {
+  const header = request.headers['x-device-id'];
+  return header ? idField.safeParse(header).data : undefined;
+}
+
+export function syncRoutes(app: App, { database, clock }: Services): void {
+  app.post(
+    '/sync/push',
+    {
+      // Each item is refused as read-only, so that one accepted earlier still gets its 200.
+      config: { access: 'member', whileReadOnly: true },
+      bodyLimit: LIMITS.pushBytes,
+      schema: {
+        summary: 'Apply outbox items in order',
+        body: pushBody,
+        response: { 200: pushReplySchema },
+      },
+    },
+    (request) => {
+      const { businessId, id: memberId } = membershipOf(request).member;
+      const deviceId = deviceIdOf(request);
+      return database.write(async (db) => {
+        const sender = { businessId, memberId, clock, log: request.log };
+        const { results, appliedKinds } = await applyPush(db, sender, request.body.items);
+        const sold = appliedKinds.has('sale.create');
+        if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
+        return { results };
+      });
+    },
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Records changed since a cursor',
+        querystring: z.object({ since: z.string().optional() }),
+        response: { 200: pullReplySchema },
+      },
+    },
+    async (request) => {
+      const { member } = membershipOf(request);
+      const deviceId = deviceIdOf(request);
+      if (deviceId) {
+        const visit = { businessId: member.businessId, id: deviceId, now: clock() };
+        // A full disk must not stop a device from reading.
+        await noteSync(database.db, visit, false).catch((err: unknown) =>
+          request.log.warn({ err }, "A device's sync time was not stored."),
+        );
+      }
+      return database.read((db) => pull(db, member, request.query.since, clock()));
+    },
+  );
+}

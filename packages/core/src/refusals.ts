@@ -1,0 +1,25 @@
+import { LIMITS } from './limits';
+
+const MEGABYTE = 1024 * 1024;
+
+/** Every failure of the API other than invalid input: its HTTP status and English text, by code. */
+export const REFUSALS = {
+  unauthorized: [401, 'Sign in again.'],
+  wrong_credentials: [401, 'The identity, password or code is wrong.'],
+  forbidden: [403, 'You are not allowed to do this.'],
+  read_only: [403, 'The business is read-only while its deletion is pending.'],
+  not_found: [404, 'This does not exist.'],
+  identity_taken: [409, 'An account with this identity exists already.'],
+  already_member: [409, 'This account belongs to a business already.'],
+  owner_cannot_leave: [409, "An owner's account is deleted with the business."],
+  body_too_large: [413, 'This request is too large. A push is at most 8 MB, other JSON 64 KB.'],
+  photo_too_large: [413, `A photo is at most ${LIMITS.photoBytes / MEGABYTE} MB.`],
+  not_an_image: [415, 'A photo must be a JPEG, PNG or WebP image.'],
+  unsupported_type: [415, 'Send JSON, or a multipart form for a photo.'],
+  too_many_attempts: [429, 'At most 10 wrong passwords or codes in 15 minutes. Try again later.'],
+  too_many_sign_ups: [429, 'At most 100 sign-ups an hour from one address. Try again later.'],
+  internal: [500, 'The server failed. Try again.'],
+  storage_unavailable: [503, "The server's disk is full or its database is away. Try again."],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
