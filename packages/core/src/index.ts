@@ -2,6 +2,7 @@ export * from './catalog';
 export * from './costing';
 export * from './currency';
 export * from './journal';
+export * from './lateness';
 export * from './ledger';
 export * from './limits';
 export * from './money';

@@ -67,6 +67,15 @@ export const PROBLEMS = {
   discount_too_large: 'The discount is more than the subtotal.',
   wrong_figure: 'This figure does not follow from the lines of the sale.',
   cash_short: 'The cash is less than the total.',
+
+  // These arise on the device alone.
+  offline: 'The server cannot be reached. Check the connection.',
+  timeout: 'The server took too long to answer.',
+  unexpected: 'Something went wrong. Try again.',
+  storage_full: 'This could not be saved on the device. Free some space and try again.',
+  invalid_server_address: 'Enter an address such as https://shop.example.com.',
+  insecure_server_address: "Use https://, unless the server is on the shop's own network.",
+  photo_missing: 'This photo is no longer on the device.',
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEMS;

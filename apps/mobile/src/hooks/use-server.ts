@@ -1,0 +1,66 @@
+import type { Page } from '@cashier/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Api } from '@/services/api/api';
+import { queryClient, SERVER_READS } from '@/stores/queries';
+import { api } from '@/stores/session';
+
+export interface ServerList<Item> {
+  items: Item[];
+  error: Error | null;
+  isPending: boolean;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore(): void;
+  refetch(): Promise<unknown>;
+}
+
+/** One read from the server, made again after any sync that changed something. */
+export function useServerRead<Data>(
+  key: readonly unknown[],
+  read: (api: Api) => Promise<Data>,
+  { enabled = true, keepPrevious = false }: { enabled?: boolean; keepPrevious?: boolean } = {},
+): UseQueryResult<Data> {
+  return useQuery(
+    {
+      queryKey: [SERVER_READS, 'read', ...key],
+      queryFn: () => read(api),
+      enabled,
+      placeholderData: keepPrevious ? keepPreviousData : undefined,
+    },
+    queryClient,
+  );
+}
+
+export function useServerList<Item>(
+  key: readonly unknown[],
+  readPage: (api: Api, cursor: string | undefined) => Promise<Page<Item>>,
+  { enabled = true }: { enabled?: boolean } = {},
+): ServerList<Item> {
+  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
+    useInfiniteQuery(
+      {
+        queryKey: [SERVER_READS, 'list', ...key],
+        queryFn: ({ pageParam }) => readPage(api, pageParam),
+        initialPageParam: undefined as string | undefined,
+        getNextPageParam: ({ next }) => next,
+        enabled,
+      },
+      queryClient,
+    );
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  return {
+    items,
+    error,
+    isPending,
+    hasMore: hasNextPage,
+    isLoadingMore: isFetchingNextPage,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    refetch,
+  };
+}

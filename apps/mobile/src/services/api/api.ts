@@ -1,0 +1,74 @@
+import type {
+  Attendance,
+  Business,
+  createBusinessBody,
+  deleteAccountBody,
+  Expense,
+  ExpensesQuery,
+  ExportFile,
+  invitationBody,
+  ItemSales,
+  ItemStock,
+  joinBody,
+  Membership,
+  Page,
+  Period,
+  PeriodListQuery,
+  PullReply,
+  PushItem,
+  PushResult,
+  RecoverableSession,
+  recoverBody,
+  Report,
+  Sale,
+  SalesQuery,
+  Session,
+  signInBody,
+  signUpBody,
+  StockMove,
+  StockMovesQuery,
+  StockReportQuery,
+} from '@cashier/core';
+import type { z } from 'zod';
+
+export type SignUpBody = z.input<typeof signUpBody>;
+export type SignInBody = z.input<typeof signInBody>;
+export type RecoverBody = z.input<typeof recoverBody>;
+export type DeleteAccountBody = z.input<typeof deleteAccountBody>;
+export type CreateBusinessBody = z.input<typeof createBusinessBody>;
+export type InvitationBody = z.input<typeof invitationBody>;
+export type JoinBody = z.input<typeof joinBody>;
+export type PhotoPurpose = 'product' | 'selfie';
+
+/** Every route of the server. A method that fails rejects with an `ApiError`. */
+export interface Api {
+  signUp(body: SignUpBody): Promise<RecoverableSession>;
+  signIn(body: SignInBody): Promise<Session>;
+  refresh(refreshToken: string): Promise<Session>;
+  signOut(refreshToken: string): Promise<void>;
+  recover(body: RecoverBody): Promise<RecoverableSession>;
+  deleteAccount(body: DeleteAccountBody): Promise<void>;
+
+  createBusiness(body: CreateBusinessBody): Promise<Membership>;
+  invite(body: InvitationBody): Promise<{ code: string }>;
+  join(body: JoinBody): Promise<Membership>;
+  requestDeletion(): Promise<{ business: Business }>;
+  cancelDeletion(): Promise<{ business: Business }>;
+  registerDevice(id: string): Promise<{ prefix: string }>;
+
+  uploadPhoto(purpose: PhotoPurpose, file: Blob): Promise<{ photoKey: string }>;
+  photo(photoKey: string): Promise<Uint8Array<ArrayBuffer>>;
+
+  push(items: readonly PushItem[]): Promise<PushResult[]>;
+  pull(since: string | null): Promise<PullReply>;
+
+  sales(query: SalesQuery): Promise<Page<Sale>>;
+  sale(id: string): Promise<Sale>;
+  stockMoves(query: StockMovesQuery): Promise<Page<StockMove>>;
+  expenses(query: ExpensesQuery): Promise<Page<Expense>>;
+  attendance(query: PeriodListQuery): Promise<Page<Attendance>>;
+  report(period: Period): Promise<Report>;
+  itemSales(query: PeriodListQuery): Promise<Page<ItemSales>>;
+  stockReport(query: StockReportQuery): Promise<Page<ItemStock>>;
+  exportFile(file: ExportFile, period: Period): Promise<Uint8Array<ArrayBuffer>>;
+}

@@ -1,0 +1,79 @@
+import {
+  attendanceSchema,
+  businessSchema,
+  expenseSchema,
+  itemSalesSchema,
+  itemStockSchema,
+  membershipSchema,
+  pageOf,
+  pullReplySchema,
+  pushReplySchema,
+  recoverableSessionSchema,
+  reportSchema,
+  saleSchema,
+  sessionSchema,
+  stockMoveSchema,
+} from '@cashier/core';
+import { z } from 'zod';
+import type { Api } from './api';
+import { jsonOf, type HttpRequest, type Send } from './http';
+
+const PHOTO_TIMEOUT_MS = 90_000;
+const EXPORT_TIMEOUT_MS = 600_000;
+
+const businessReply = z.object({ business: businessSchema });
+const readNothing = async (): Promise<void> => undefined;
+const readBytes = async (response: Response): Promise<Uint8Array<ArrayBuffer>> =>
+  new Uint8Array(await response.arrayBuffer());
+
+export function createHttpApi(send: Send): Api {
+  const get = <Result>(path: string, query: object, schema: z.ZodType<Result>): Promise<Result> =>
+    send({ method: 'GET', path, query, read: jsonOf(schema) });
+  const post = <Result>(path: string, body: object, schema: z.ZodType<Result>): Promise<Result> =>
+    send({ method: 'POST', path, body, read: jsonOf(schema) });
+  const auth = <Result>(path: string, body: object, read: HttpRequest<Result>['read']) =>
+    send({ method: 'POST', path: `/auth/${path}`, body, anonymous: true, read });
+  const deletion = (method: 'POST' | 'DELETE') =>
+    send({ method, path: '/business/deletion', read: jsonOf(businessReply) });
+  const download = (path: string, query: object, timeoutMs: number) =>
+    send({ method: 'GET', path, query, timeoutMs, read: readBytes });
+
+  return {
+    signUp: (body) => auth('sign-up', body, jsonOf(recoverableSessionSchema)),
+    signIn: (body) => auth('sign-in', body, jsonOf(sessionSchema)),
+    refresh: (refreshToken) => auth('refresh', { refreshToken }, jsonOf(sessionSchema)),
+    signOut: (refreshToken) => auth('sign-out', { refreshToken }, readNothing),
+    recover: (body) => auth('recover', body, jsonOf(recoverableSessionSchema)),
+    deleteAccount: (body) => send({ method: 'DELETE', path: '/account', body, read: readNothing }),
+
+    createBusiness: (body) => post('/business', body, membershipSchema),
+    invite: (body) => post('/business/invitations', body, z.object({ code: z.string() })),
+    join: (body) => post('/business/join', body, membershipSchema),
+    requestDeletion: () => deletion('POST'),
+    cancelDeletion: () => deletion('DELETE'),
+    registerDevice: (id) => post('/devices', { id }, z.object({ prefix: z.string() })),
+
+    uploadPhoto(purpose, file) {
+      const body = new FormData();
+      body.append('purpose', purpose);
+      body.append('file', file);
+      const read = jsonOf(z.object({ photoKey: z.string() }));
+      return send({ method: 'POST', path: '/media', body, timeoutMs: PHOTO_TIMEOUT_MS, read });
+    },
+    photo: (photoKey) => download(`/media/${encodeURIComponent(photoKey)}`, {}, PHOTO_TIMEOUT_MS),
+
+    push: async (items) => (await post('/sync/push', { items }, pushReplySchema)).results,
+    pull: (since) => get('/sync/pull', { since: since ?? undefined }, pullReplySchema),
+
+    sales: (query) => get('/sales', query, pageOf(saleSchema)),
+    sale: (id) => get(`/sales/${encodeURIComponent(id)}`, {}, saleSchema),
+    stockMoves: (query) => get('/stock-moves', query, pageOf(stockMoveSchema)),
+    expenses: (query) => get('/expenses', query, pageOf(expenseSchema)),
+    attendance: (query) => get('/attendance', query, pageOf(attendanceSchema)),
+    report: ({ from, to }) => get('/reports', { from, to }, reportSchema),
+    itemSales: (query) => get('/reports/items', query, pageOf(itemSalesSchema)),
+    stockReport: (query) => get('/reports/stock', query, pageOf(itemStockSchema)),
+    exportFile: (file, { from, to }) =>
+      download(`/exports/${file}`, { from, to }, EXPORT_TIMEOUT_MS),
+  };
+}

@@ -1,0 +1,74 @@
+import { failureSchema } from '@cashier/core';
+import { z } from 'zod';
+import { ApiError, failureOf } from '../failure';
+import type { Ports } from '../ports';
+
+export interface HttpRequest<Result> {
+  method: 'GET' | 'POST' | 'DELETE';
+  path: string;
+  query?: object;
+  body?: object;
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+  /** Sent without a token. */
+  anonymous?: boolean;
+  read(response: Response): Promise<Result>;
+}
+
+export type Send = <Result>(request: HttpRequest<Result>) => Promise<Result>;
+
+const TIMEOUT_MS = 20_000;
+
+/** An answer that does not fit, such as a Wi-Fi portal's page, is a fault and never a refusal. */
+export function jsonOf<Result>(schema: z.ZodType<Result>): HttpRequest<Result>['read'] {
+  return async (response) => {
+    const text = await response.text();
+    try {
+      return schema.parse(JSON.parse(text));
+    } catch {
+      throw new ApiError('server', failureOf('unexpected'));
+    }
+  };
+}
+
+const readFailure = jsonOf(z.object({ error: failureSchema }));
+
+async function refusal(response: Response): Promise<ApiError> {
+  const { status } = response;
+  if (status === 500) return new ApiError('server', failureOf('unexpected'), status);
+  const { error } = await readFailure(response);
+  return new ApiError(status > 500 ? 'server' : 'refused', error, status);
+}
+
+function urlOf(server: string, path: string, query: object = {}): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  return given.length > 0 ? `${server}${path}?${new URLSearchParams(given)}` : server + path;
+}
+
+function contentOf(body: object | undefined, headers: Record<string, string> = {}): RequestInit {
+  if (body === undefined || body instanceof FormData) return { body, headers };
+  return {
+    body: JSON.stringify(body),
+    headers: { ...headers, 'Content-Type': 'application/json' },
+  };
+}
+
+export function sendTo(server: string, ports: Pick<Ports, 'fetch' | 'isOnline'>): Send {
+  return async ({ method, path, query, body, headers, timeoutMs = TIMEOUT_MS, read }) => {
+    if (!ports.isOnline()) throw new ApiError('offline', failureOf('offline'));
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), timeoutMs);
+    try {
+      const init = { method, signal: abort.signal, ...contentOf(body, headers) };
+      const response = await ports.fetch(urlOf(server, path, query), init);
+      if (!response.ok) throw await refusal(response);
+      return await read(response);
+    } catch (error) {
+      if (error instanceof ApiError) throw error;
+      const reason = abort.signal.aborted ? 'timeout' : 'offline';
+      throw new ApiError(reason, failureOf(reason));
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}

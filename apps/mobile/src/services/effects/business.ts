@@ -1,0 +1,37 @@
+import { carriedFields, RuleError } from '@cashier/core';
+import type { Effects } from './effect';
+
+export const businessEffects: Effects<
+  'business.update' | 'member.update' | 'expense.save' | 'expense.delete'
+> = {
+  'business.update'({ payload, businessId }, { draft }) {
+    const business = draft.get('businesses', businessId);
+    if (!business) return;
+    const changesCurrency = (payload.currency ?? business.currency) !== business.currency;
+    if (changesCurrency && draft.all('products').length + draft.all('expenses').length > 0) {
+      throw new RuleError('currency_fixed', 'currency');
+    }
+    draft.put('businesses', { ...business, ...carriedFields(payload) });
+  },
+
+  'member.update'({ payload }, { draft }) {
+    const member = draft.get('members', payload.id);
+    if (!member?.userId) throw new RuleError('unknown_member', 'id');
+    const saved = { ...member, ...carriedFields(payload) };
+    const isOwner = member.role === 'owner';
+    if (isOwner !== (saved.role === 'owner')) throw new RuleError('owner_fixed', 'role');
+    if (isOwner && !saved.active) throw new RuleError('owner_fixed', 'active');
+    draft.put('members', saved);
+  },
+
+  'expense.save'({ payload, businessId, memberId }, { draft }) {
+    const current = draft.get('expenses', payload.id);
+    const note = payload.note ?? current?.note ?? '';
+    draft.put('expenses', { businessId, memberId, deleted: false, ...current, ...payload, note });
+  },
+
+  'expense.delete'({ payload }, { draft }) {
+    const expense = draft.get('expenses', payload.id);
+    if (expense) draft.put('expenses', { ...expense, deleted: true });
+  },
+};

@@ -1,0 +1,18 @@
+import type { ItemKind } from '@cashier/core';
+import type { ChangeItem } from '../outbox/item';
+import type { Draft } from '../records/draft';
+
+export interface EffectContext {
+  draft: Draft;
+  utcOffsetMinutes: number;
+  /** Whether a later unsent item voids or cancels this sale or move. */
+  isUndone(id: string): boolean;
+}
+
+/**
+ * What an unsent item does to the records on screen. Where the server would refuse it, it throws
+ * that `RuleError` before it changes anything.
+ */
+export type Effects<Kinds extends ItemKind> = {
+  [Kind in Kinds]: (item: ChangeItem<Kind>, context: EffectContext) => void;
+};

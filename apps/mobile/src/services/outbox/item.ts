@@ -1,0 +1,74 @@
+import {
+  dateField,
+  failureSchema,
+  idField,
+  isItemKind,
+  ITEM_KINDS,
+  type ItemKind,
+  type Payload,
+} from '@cashier/core';
+import { z } from 'zod';
+
+export const FLAG_AFTER_ATTEMPTS = 5;
+
+const photoPayload = z.union([
+  z.object({ of: z.enum(['product', 'bundle']), id: idField }),
+  z.object({ of: z.literal('selfie'), date: dateField }),
+]);
+
+export type PhotoPayload = z.infer<typeof photoPayload>;
+
+/** A change that the server's push takes. */
+export type Change<Kind extends ItemKind = ItemKind> = {
+  [Each in Kind]: { kind: Each; payload: Payload<Each> };
+}[Kind];
+
+/** Once the file is uploaded, this becomes the change that saves its `photoKey`. */
+export interface PhotoUpload {
+  kind: 'photo.upload';
+  payload: PhotoPayload;
+}
+
+const stampSchema = z.object({
+  id: z.string(),
+  /** Its place in the queue. Time cannot give that, since a clock may be put back. */
+  order: z.number(),
+  createdAt: z.iso.datetime(),
+  memberId: z.string(),
+  businessId: z.string(),
+  attempts: z.int(),
+  lastError: failureSchema.nullable(),
+  /** The server judged it and said no, which trying again is unlikely to change. */
+  refused: z.boolean(),
+});
+
+export type Stamp = z.infer<typeof stampSchema>;
+export type OutboxItem = Stamp & (Change | PhotoUpload);
+export type ChangeItem<Kind extends ItemKind = ItemKind> = Stamp & Change<Kind>;
+export type PhotoItem = Stamp & PhotoUpload;
+export type OutboxKind = OutboxItem['kind'];
+
+export const UNTRIED = { attempts: 0, lastError: null, refused: false } as const;
+
+function payloadSchemaOf(kind: string): z.ZodType {
+  if (kind === 'photo.upload') return photoPayload;
+  return isItemKind(kind) ? ITEM_KINDS[kind].payload : z.never();
+}
+
+export const outboxItemSchema = stampSchema
+  .extend({ kind: z.string(), payload: z.unknown() })
+  .refine(
+    ({ kind, payload }) => payloadSchemaOf(kind).safeParse(payload).success,
+  ) as z.ZodType<OutboxItem>;
+
+export function isFlagged(item: OutboxItem): boolean {
+  return item.attempts >= FLAG_AFTER_ATTEMPTS;
+}
+
+export function waitsForRetry(item: OutboxItem): boolean {
+  return item.refused && isFlagged(item);
+}
+
+export function inQueueOrder(a: OutboxItem, b: OutboxItem): number {
+  return a.order - b.order || Date.parse(a.createdAt) - Date.parse(b.createdAt);
+}

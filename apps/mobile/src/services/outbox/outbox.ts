@@ -1,0 +1,148 @@
+import { ignoreExpected } from '../failure';
+import { createListeners } from '../listeners';
+import { decode, encode } from '../storage/format';
+import { refuseAsFull, type Storage, type Write } from '../storage/storage';
+import { takeTurns } from '../turns';
+import { inQueueOrder, outboxItemSchema, type OutboxItem } from './item';
+
+const PREFIX = 'outbox/';
+
+/** `appended` leaves the earlier items as they were; `tried` changes only how sending has gone. */
+export type OutboxEvent = { type: 'appended'; item: OutboxItem } | { type: 'changed' | 'tried' };
+
+export interface Outbox {
+  /** Takes in what is stored and not yet known, from an earlier run or another tab. */
+  load(): Promise<void>;
+  /** Accepted items included: they stay until a pull has brought their effects. */
+  items(): OutboxItem[];
+  unsent(): OutboxItem[];
+  get(id: string): OutboxItem | undefined;
+  nextOrder(): number;
+  /** One write. False if another tab has stored an item with this id, which is then known. */
+  append(item: OutboxItem): Promise<boolean>;
+  put(items: readonly OutboxItem[]): Promise<void>;
+  /** Kept in memory even if the disk is full. */
+  noteAttempts(items: readonly OutboxItem[]): Promise<void>;
+  /** Takes items out of the queue ahead of `remove`, in step with the pull that replaces them. */
+  settle(ids: readonly string[]): void;
+  remove(ids: readonly string[]): Promise<void>;
+  isAccepted(id: string): boolean;
+  setAccepted(ids: readonly string[], accepted: boolean): void;
+  unreadableCount(): number;
+  onChange(listener: (event: OutboxEvent) => void): () => void;
+}
+
+const writeOf = (item: OutboxItem): Write => [PREFIX + item.id, encode(item)];
+
+/** Every member's unsent changes, each under a key of its own. */
+export function createOutbox(storage: Storage): Outbox {
+  const inTurn = takeTurns();
+  const events = createListeners<OutboxEvent>();
+  const accepted = new Set<string>();
+  const unreadable = new Set<string>();
+  let queue = new Map<string, OutboxItem>();
+  let lastOrder = 0;
+
+  function merge(items: readonly OutboxItem[]): void {
+    for (const item of items) {
+      queue.set(item.id, item);
+      lastOrder = Math.max(lastOrder, item.order);
+    }
+    queue = new Map([...queue.values()].sort(inQueueOrder).map((item) => [item.id, item]));
+    events.emit({ type: 'changed' });
+  }
+
+  function takeIn(entries: readonly Write[]): void {
+    const items: OutboxItem[] = [];
+    for (const [key, text] of entries) {
+      const id = key.slice(PREFIX.length);
+      const item = decode(text, outboxItemSchema);
+      if (item) items.push(item);
+      else if (text !== null) unreadable.add(id);
+      // Another tab has sent or discarded it. The next pull shows which.
+      else if (queue.has(id)) accepted.add(id);
+    }
+    merge(items);
+  }
+
+  function drop(ids: readonly string[]): void {
+    for (const id of ids) {
+      queue.delete(id);
+      accepted.delete(id);
+    }
+  }
+
+  async function reread(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    takeIn(
+      await Promise.all(keys.map(async (key): Promise<Write> => [key, await storage.get(key)])),
+    );
+  }
+
+  storage.onOutsideWrite((keys) => {
+    void inTurn(() => reread(keys.filter((key) => key.startsWith(PREFIX))));
+  });
+
+  return {
+    load: () =>
+      inTurn(async () => {
+        const isNew = (key: string): boolean =>
+          !queue.has(key.slice(PREFIX.length)) && !unreadable.has(key.slice(PREFIX.length));
+        if (!(await storage.keys(PREFIX)).some(isNew)) return;
+        takeIn((await storage.entries(PREFIX)).filter(([key]) => isNew(key)));
+      }),
+
+    items: () => [...queue.values()],
+    unsent: () => [...queue.values()].filter(({ id }) => !accepted.has(id)),
+    get: (id) => queue.get(id),
+    nextOrder: () => ++lastOrder,
+
+    append: (item) =>
+      inTurn(async () => {
+        const key = PREFIX + item.id;
+        if (!(await storage.write([writeOf(item)], [key, null]).catch(refuseAsFull))) {
+          await reread([key]);
+          return false;
+        }
+        queue.set(item.id, item);
+        events.emit({ type: 'appended', item });
+        return true;
+      }),
+
+    put: (items) =>
+      inTurn(async () => {
+        if (items.length === 0) return;
+        await storage.write(items.map(writeOf)).catch(refuseAsFull);
+        for (const { id } of items) accepted.delete(id);
+        merge(items);
+      }),
+
+    noteAttempts: (items) =>
+      inTurn(async () => {
+        const waiting = items.filter(({ id }) => queue.has(id) && !accepted.has(id));
+        if (waiting.length === 0) return;
+        for (const item of waiting) queue.set(item.id, item);
+        events.emit({ type: 'tried' });
+        await storage.write(waiting.map(writeOf)).catch(refuseAsFull).catch(ignoreExpected);
+      }),
+
+    settle: drop,
+
+    remove: (ids) =>
+      inTurn(async () => {
+        if (ids.length === 0) return;
+        await storage.write(ids.map((id) => [PREFIX + id, null])).catch(refuseAsFull);
+        if (!ids.some((id) => queue.has(id))) return;
+        drop(ids);
+        events.emit({ type: 'changed' });
+      }),
+
+    isAccepted: (id) => accepted.has(id),
+    setAccepted(ids, isAccepted) {
+      for (const id of ids) accepted[isAccepted ? 'add' : 'delete'](id);
+      events.emit({ type: 'tried' });
+    },
+    unreadableCount: () => unreadable.size,
+    onChange: events.add,
+  };
+}

@@ -1,0 +1,119 @@
+import {
+  can,
+  ITEM_KINDS,
+  parseOrRefuse,
+  RuleError,
+  salePayload,
+  type ItemKind,
+  type Payload,
+  type PayloadInput,
+  type Permission,
+  type Sale,
+} from '@cashier/core';
+import isEqual from 'fast-deep-equal';
+import { latestClockIn } from '../effects/attendance';
+import { unsentSaleOf } from '../effects/sales';
+import { refusalOf } from '../failure';
+import { businessOf, type Parts } from '../parts';
+import { dropUnsentPhotos, photoOwnerOf, unsentPhotoName } from '../photos/photo-names';
+import { refuseAsFull } from '../storage/storage';
+import { takeTurns } from '../turns';
+import { UNTRIED, type ChangeItem, type PhotoItem, type PhotoPayload, type Stamp } from './item';
+
+export type PaidCart = Omit<PayloadInput<'sale.create'>, 'number'>;
+export type PhotoTarget = { type: 'product' | 'bundle'; id: string } | { type: 'selfie' };
+
+export interface Writer {
+  submit<Kind extends Exclude<ItemKind, 'sale.create'>>(
+    kind: Kind,
+    payload: PayloadInput<Kind>,
+  ): Promise<void>;
+  recordSale(cart: PaidCart): Promise<Sale>;
+  wasSold(saleId: string): Promise<boolean>;
+  attachPhoto(target: PhotoTarget, localUri: string): Promise<void>;
+}
+
+type Author = Pick<Stamp, 'memberId' | 'businessId'>;
+
+function contentsOf({ lines, total }: Payload<'sale.create'> | Sale): unknown {
+  return [total, lines.map((line) => [line.productId ?? line.bundleId, line.qty, line.unitPrice])];
+}
+
+/** The one way into the outbox. Each call resolves once its item is stored. */
+export function createWriter(parts: Parts): Writer {
+  const { ports, accounts, cache, installation, outbox, view } = parts;
+  const inTurn = takeTurns();
+
+  function authorWho(needs: Permission): Author {
+    const { holder } = cache.head();
+    if (!holder || holder.id !== accounts.current()?.member?.id) throw refusalOf('unauthorized');
+    if (!can(holder.role, needs)) throw refusalOf('forbidden');
+    if (businessOf(parts)?.deletionRequestedAt) throw refusalOf('read_only');
+    return { memberId: holder.id, businessId: holder.businessId };
+  }
+
+  function stamp(author: Author, createdAt: string, id: string = ports.newId()): Stamp {
+    return { id, order: outbox.nextOrder(), createdAt, ...author, ...UNTRIED };
+  }
+
+  async function submit(kind: ItemKind, input: unknown): Promise<void> {
+    const author = authorWho(ITEM_KINDS[kind].needs);
+    const payload = parseOrRefuse(ITEM_KINDS[kind].payload, input);
+    // Stored as it must be sent after a restart; only a first attempt goes as online.
+    if ('offline' in payload) payload.offline = true;
+    await parts.historyLoaded();
+    const item = { ...stamp(author, await installation.takeStamp()), kind, payload } as ChangeItem;
+    view.check(item);
+    await outbox.append(item);
+    if ('id' in payload && 'photoKey' in payload && payload.photoKey !== undefined) {
+      await dropUnsentPhotos(parts, payload.id);
+    }
+  }
+
+  async function recordSale(cart: PaidCart): Promise<Sale> {
+    const author = authorWho('sell');
+    const checked = parseOrRefuse(salePayload, { ...cart, number: '-' });
+    await parts.historyLoaded();
+    if (!view.records.sales.get(checked.id)) {
+      const { number, createdAt } = await installation.takeSaleNumber(author.businessId);
+      const item: ChangeItem<'sale.create'> = {
+        ...stamp(author, createdAt, checked.id),
+        kind: 'sale.create',
+        payload: { ...checked, number },
+      };
+      if (await outbox.append(item)) return unsentSaleOf(item);
+    }
+    const earlier = view.records.sales.get(checked.id);
+    if (earlier && isEqual(contentsOf(earlier), contentsOf(checked))) return earlier;
+    // Another cart was paid under this id, in a second tab. The server would keep only one.
+    const lines = cart.lines.map((line) => ({ ...line, id: ports.newId() }));
+    return recordSale({ ...cart, id: ports.newId(), lines });
+  }
+
+  function photoPayloadOf(target: PhotoTarget, { memberId }: Author): PhotoPayload {
+    if (target.type !== 'selfie') return { of: target.type, id: target.id };
+    const day = latestClockIn(view.records.attendance.list(), memberId);
+    if (!day) throw new RuleError('no_clock_in');
+    return { of: 'selfie', date: day.date };
+  }
+
+  async function attachPhoto(target: PhotoTarget, localUri: string): Promise<void> {
+    const author = authorWho(target.type === 'selfie' ? 'clockIn' : 'editCatalog');
+    const payload = photoPayloadOf(target, author);
+    const createdAt = await installation.takeStamp();
+    const item: PhotoItem = { ...stamp(author, createdAt), kind: 'photo.upload', payload };
+    await ports.photoFiles.copyFrom(localUri, unsentPhotoName(item.id)).catch(refuseAsFull);
+    await outbox.append(item);
+    await dropUnsentPhotos(parts, photoOwnerOf(item), item.id);
+  }
+
+  return {
+    submit: (kind, payload) => inTurn(() => submit(kind, payload)),
+    recordSale: (cart) => inTurn(() => recordSale(cart)),
+    attachPhoto: (target, localUri) => inTurn(() => attachPhoto(target, localUri)),
+    async wasSold(saleId) {
+      await parts.historyLoaded();
+      return view.records.sales.get(saleId) !== undefined;
+    },
+  };
+}

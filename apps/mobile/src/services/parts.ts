@@ -1,0 +1,47 @@
+import { localDateAt, type Business, type LocalDate } from '@cashier/core';
+import { createOutbox, type Outbox } from './outbox/outbox';
+import type { Ports } from './ports';
+import { createCache, type Cache } from './records/cache';
+import { createView, type View } from './records/view';
+import { createAccounts, type Accounts } from './session/accounts';
+import { createInstallation, type Installation } from './session/installation';
+import { createValues, type Values } from './storage/values';
+
+/** What a device holds. Writing, syncing and signing in all work on these. */
+export interface Parts {
+  ports: Ports;
+  installation: Installation;
+  accounts: Accounts;
+  values: Values;
+  outbox: Outbox;
+  cache: Cache;
+  view: View;
+  /** Sales, expenses and attendance load after the till has opened. */
+  historyLoaded(): Promise<void>;
+}
+
+export function createParts(ports: Ports): Parts {
+  const installation = createInstallation(ports);
+  const outbox = createOutbox(ports.storage);
+  const cache = createCache(ports);
+  const view = createView(cache, outbox);
+  let history: Promise<void> | undefined;
+  return {
+    ports,
+    installation,
+    accounts: createAccounts(ports, installation.id),
+    values: createValues(ports.storage),
+    outbox,
+    cache,
+    view,
+    historyLoaded: () => (history ??= cache.loadHistory().then(view.refresh)),
+  };
+}
+
+export function businessOf({ cache, view }: Parts): Business | undefined {
+  return view.records.businesses.get(cache.head().holder?.businessId ?? '');
+}
+
+export function todayOf({ installation, cache }: Parts): LocalDate {
+  return localDateAt(installation.now(), cache.head().utcOffsetMinutes);
+}

@@ -1,0 +1,123 @@
+import { can, RuleError, type Product, type Sale } from '@cashier/core';
+import { applyChange } from '../effects/apply';
+import { deriveAverageCosts } from '../effects/catalog';
+import type { EffectContext } from '../effects/effect';
+import { createListeners } from '../listeners';
+import type { ChangeItem, OutboxItem } from '../outbox/item';
+import type { Outbox } from '../outbox/outbox';
+import type { Cache } from './cache';
+import { createDraft, sourceOf } from './draft';
+import { createShownTable, type ShownTable, type WritableTable } from './shown-table';
+import { byTable, refsOf, type Row, type RowRef, type TableName } from './tables';
+import { visibleRow } from './visibility';
+
+/** A product less what a sale or a delivery changes. */
+export type ProductListing = Omit<
+  Product,
+  | 'stockQty'
+  | 'hasMoves'
+  | 'hasReceived'
+  | 'avgCost'
+  | 'purchaseCost'
+  | 'extraCostPerUnit'
+  | 'updatedAt'
+>;
+
+export type Records = { [Name in TableName]: ShownTable<Row<Name>> } & {
+  productListings: ShownTable<ProductListing>;
+  unsentSales: ShownTable<Sale>;
+};
+
+export interface View {
+  records: Records;
+  /** Works the whole outbox again, after the cache has changed. */
+  refresh(): void;
+  /** Throws the `RuleError` that this change would be refused with. */
+  check(item: ChangeItem): void;
+  onChange(listener: () => void): () => void;
+}
+
+function listingOf(product: Product): ProductListing {
+  const { stockQty, hasMoves, hasReceived, avgCost, updatedAt, ...costed } = product;
+  const { purchaseCost, extraCostPerUnit, ...listing } = costed;
+  return listing;
+}
+
+const changesCosts = ({ kind }: OutboxItem): boolean =>
+  kind === 'product.save' || kind.startsWith('stock.');
+
+function undoneBy({ kind, payload }: OutboxItem): string[] {
+  return kind === 'sale.void' || kind === 'stock.cancel' ? [payload.id] : [];
+}
+
+function unlessRefused(work: () => void): void {
+  try {
+    work();
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+  }
+}
+
+/** What the screens show: the server's records with the outbox applied on top. */
+export function createView(cache: Cache, outbox: Outbox): View {
+  const changes = createListeners();
+  const tables = byTable<Record<TableName, WritableTable<Row>>>(createShownTable);
+  const productListings = createShownTable<ProductListing>();
+  const unsentSales = createShownTable<Sale>();
+  let draft = createDraft(sourceOf(cache.rows()));
+  let undone = new Set<string>();
+
+  const context = (): EffectContext => ({
+    draft,
+    utcOffsetMinutes: cache.head().utcOffsetMinutes,
+    isUndone: (id) => undone.has(id),
+  });
+
+  function show([table, key]: RowRef): void {
+    const { holder } = cache.head();
+    const found = draft.get(table, key);
+    const row = (found && holder && visibleRow(table, found, holder)) || undefined;
+    tables[table].set(key, row);
+    if (table === 'products') productListings.set(key, row && listingOf(row as Product));
+    if (table === 'sales') {
+      const sale = tables.sales.get(key) as Sale | undefined;
+      unsentSales.set(key, sale?.status === 'pending_sync' ? sale : undefined);
+    }
+  }
+
+  function apply(items: readonly OutboxItem[], alsoChanged: readonly RowRef[]): void {
+    const { holder } = cache.head();
+    const ours = items.filter(({ businessId }) => businessId === holder?.businessId);
+    const shared = context();
+    for (const item of ours) {
+      if (item.kind !== 'photo.upload') unlessRefused(() => applyChange(item, shared));
+    }
+    if (holder && can(holder.role, 'seeBooks') && ours.some(changesCosts)) {
+      unlessRefused(() => deriveAverageCosts(draft));
+    }
+    alsoChanged.forEach(show);
+    draft.takeTouched().forEach(show);
+    changes.emit();
+  }
+
+  function refresh(): void {
+    const items = outbox.items();
+    const overlaid = refsOf(draft.changed);
+    draft = createDraft(sourceOf(cache.rows()));
+    undone = new Set(items.flatMap(undoneBy));
+    apply(items, [...cache.takeTouched(), ...overlaid]);
+  }
+
+  outbox.onChange((event) => {
+    if (event.type === 'tried') return;
+    if (event.type === 'appended' && undoneBy(event.item).length === 0) apply([event.item], []);
+    else refresh();
+  });
+
+  return {
+    records: { ...tables, productListings, unsentSales } as unknown as Records,
+    refresh,
+    check: (item) => applyChange(item, { ...context(), draft: createDraft(draft) }),
+    onChange: changes.add,
+  };
+}

@@ -1,0 +1,42 @@
+import type { Member } from '@cashier/core';
+import { ignoreExpected } from '../failure';
+import { businessOf, type Parts } from '../parts';
+import { tidyPhotoCache } from '../photos/photo-cache';
+import { emptyRows, saleWithoutCosts } from '../records/tables';
+
+export async function dropPrivateData(parts: Parts): Promise<void> {
+  await parts.values.dropCosts().catch(ignoreExpected);
+  await tidyPhotoCache(parts);
+}
+
+/** Whether the cached records may stay, given who is signed in now. */
+export function cacheFitsAccount(parts: Parts): boolean {
+  const { accounts, cache } = parts;
+  const { holder } = cache.head();
+  const signIn = accounts.current();
+  // A restored server ends sign-ins too, and needs the cache of whoever comes back. A business
+  // that was being deleted has most likely been purged.
+  if (!signIn && accounts.isExpired()) return !businessOf(parts)?.deletionRequestedAt;
+  if (!holder) return cache.rows().products.size === 0;
+  return holder.id === signIn?.member?.id && holder.role === signIn.member.role;
+}
+
+/**
+ * Drops the cached records. The week's sales stay without their costs, unseen, until a pull has
+ * shown that the server still has them.
+ */
+export function emptyCache(parts: Parts, next: Member | null | undefined): void {
+  const { cache, view } = parts;
+  const business = businessOf(parts);
+  const kept = emptyRows();
+  if (!business?.deletionRequestedAt) {
+    for (const [id, sale] of cache.rows().sales) kept.sales.set(id, saleWithoutCosts(sale));
+  }
+  // A member whose role has changed stays in the shop while their records are fetched again.
+  const stays = business && next && cache.head().holder?.id === next.id;
+  if (stays) kept.businesses.set(business.id, business);
+  cache.replace(kept);
+  const holder = stays ? { id: next.id, businessId: next.businessId, role: next.role } : null;
+  cache.setHead({ holder, cursor: null });
+  view.refresh();
+}

@@ -1,0 +1,118 @@
+import { ITEM_VERSION, type PushItem, type PushResult } from '@cashier/core';
+import { ApiError, refusalOf } from '../failure';
+import { createHeldItems, subjectOf } from '../outbox/dependencies';
+import type { ChangeItem, OutboxItem } from '../outbox/item';
+import type { Parts } from '../parts';
+import type { Attempts, FailedItem } from './attempts';
+
+const LARGEST_BATCH = 200;
+/** How long after a clock-in the server's time still stands for it. */
+const PROMPT_MS = 15_000;
+
+export interface Pusher {
+  /** Tries each item that is due once. `onSent` hears how many the server has taken. */
+  push(onSent: (count: number) => void): Promise<void>;
+  /** A stock move's reply was lost, so a pull might show it twice. */
+  hasMoveInDoubt(): boolean;
+}
+
+/** A judged item is set aside. One that got no answer keeps its place, and the rest stay behind. */
+const isSetAside = (item: OutboxItem): boolean =>
+  item.refused || item.lastError?.code === 'internal';
+
+export function createPusher(parts: Parts, attempts: Attempts): Pusher {
+  const { accounts, cache, installation, outbox, ports } = parts;
+  const unattempted = new Set<string>();
+  let batchSize = LARGEST_BATCH;
+
+  outbox.onChange((event) => {
+    const isClocking = event.type === 'appended' && 'offline' in event.item.payload;
+    if (isClocking && ports.isOnline()) unattempted.add(event.item.id);
+  });
+
+  function toPushItem({ id, kind, createdAt, payload }: ChangeItem): PushItem {
+    const isPrompt =
+      unattempted.delete(id) && installation.now() - Date.parse(createdAt) < PROMPT_MS;
+    const sent = isPrompt ? { ...payload, offline: false } : payload;
+    return { id, kind, createdAt, payload: sent, version: ITEM_VERSION };
+  }
+
+  function nextBatch(tried: ReadonlySet<string>, stopped: Set<string>): ChangeItem[] {
+    const held = createHeldItems(cache.rows());
+    const subjects = new Set<string | undefined>();
+    const batch: ChangeItem[] = [];
+    for (const item of outbox.unsent()) {
+      if (item.kind === 'photo.upload') continue;
+      const { id, memberId } = item;
+      const isDue = !tried.has(id) && attempts.isDue(item);
+      if (!isDue && item.lastError && !isSetAside(item)) stopped.add(memberId);
+      if (!isDue || stopped.has(memberId) || !accounts.signInOf(memberId) || held.blockerOf(item)) {
+        held.hold(item);
+        continue;
+      }
+      // A second change to a record goes only once the first is accepted.
+      const subject = subjectOf(item);
+      const fits = memberId === (batch[0] ?? item).memberId && !(subject && subjects.has(subject));
+      if (!fits || batch.length === batchSize) break;
+      subjects.add(subject);
+      batch.push(item);
+    }
+    return batch;
+  }
+
+  async function takeResults(batch: ChangeItem[], results: PushResult[]): Promise<number> {
+    const byId = new Map(results.map((result) => [result.id, result]));
+    const held = createHeldItems(cache.rows());
+    const accepted: string[] = [];
+    const failures: FailedItem[] = [];
+    for (const item of batch) {
+      const { status = 500, error } = byId.get(item.id) ?? {};
+      if (status === 200) {
+        accepted.push(item.id);
+        continue;
+      }
+      const judged = status !== 500 && error !== undefined;
+      const reason = judged ? new ApiError('refused', error, status) : refusalOf('internal');
+      if (!held.blockerOf(item)) failures.push({ item, error: reason, judged });
+      held.hold(item);
+    }
+    outbox.setAccepted(accepted, true);
+    await attempts.failed(failures);
+    return accepted.length;
+  }
+
+  return {
+    async push(onSent) {
+      const tried = new Set<string>();
+      const stopped = new Set<string>();
+      while (ports.isOnline()) {
+        const batch = nextBatch(tried, stopped);
+        const signIn = batch[0] && accounts.signInOf(batch[0].memberId);
+        if (!batch[0] || !signIn) return;
+        try {
+          const results = await accounts.apiOf(signIn).push(batch.map(toPushItem));
+          onSent(await takeResults(batch, results));
+          if (batch.length === batchSize) batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
+          for (const { id } of batch) tried.add(id);
+        } catch (error) {
+          if (!(error instanceof ApiError)) throw error;
+          const isTooLarge = error.status === 413;
+          if (isTooLarge || error.reason === 'timeout') batchSize = Math.ceil(batch.length / 2);
+          if (isTooLarge && batch.length > 1) continue;
+          stopped.add(batch[0].memberId);
+          await attempts.failed(batch.map((item) => ({ item, error })));
+        }
+      }
+    },
+
+    hasMoveInDoubt: () =>
+      outbox
+        .unsent()
+        .some(
+          ({ kind, attempts: count, lastError }) =>
+            kind.startsWith('stock.') &&
+            count < 3 &&
+            /^(offline|timeout)$/.test(lastError?.code ?? ''),
+        ),
+  };
+}

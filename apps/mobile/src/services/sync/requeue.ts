@@ -1,0 +1,94 @@
+import {
+  bundlePayload,
+  can,
+  categoryPayload,
+  localDateAt,
+  productPayload,
+  salePayload,
+  weekEnding,
+  type Product,
+  type Sale,
+} from '@cashier/core';
+import { UNTRIED, type Change, type OutboxItem } from '../outbox/item';
+import { todayOf, type Parts } from '../parts';
+import type { Head } from '../records/cache';
+import type { Rows } from '../records/tables';
+
+type Holder = NonNullable<Head['holder']>;
+
+// Ahead of everything in the outbox, which may void these sales or edit these products.
+const ORDER = { sales: -1, voids: 0 };
+
+/** What the lost sales may have sold, each after its ingredients. Photos went with the backup. */
+function lostCatalog(cached: Rows, server: Rows): Change[] {
+  const products = new Set<Product>();
+  function visit(id: string): void {
+    const product = cached.products.get(id);
+    if (!product || products.has(product) || server.products.has(id)) return;
+    for (const { ingredientId } of product.recipe) visit(ingredientId);
+    products.add(product);
+  }
+  [...cached.products.keys()].forEach(visit);
+  const categories = [...cached.categories.values()].filter(({ id }) => !server.categories.has(id));
+  const bundles = [...cached.bundles.values()].filter(({ id }) => !server.bundles.has(id));
+  return [
+    ...categories.map((row): Change => ({
+      kind: 'category.save',
+      payload: categoryPayload.parse(row),
+    })),
+    ...[...products].map((row): Change => ({
+      kind: 'product.save',
+      payload: productPayload.parse({ ...row, photoKey: null }),
+    })),
+    ...bundles.map((row): Change => ({
+      kind: 'bundle.save',
+      payload: bundlePayload.parse({ ...row, photoKey: null }),
+    })),
+  ];
+}
+
+/**
+ * The items that bring back what this device has cached and a restored server lacks: the member's
+ * sales and voids, the recent sales that others made on this device, and an owner's new products.
+ */
+export function itemsLostByServer(parts: Parts, me: Holder, server: Rows): OutboxItem[] {
+  const { cache, installation, outbox, ports } = parts;
+  const { businessId } = me;
+  const cached = cache.rows();
+  const item = (memberId: string, order: number, createdAt: string, change: Change): OutboxItem => {
+    const id = change.kind === 'sale.create' ? change.payload.id : ports.newId();
+    return { id, order, createdAt, memberId, businessId, ...UNTRIED, ...change };
+  };
+
+  const weekStart = weekEnding(todayOf(parts)).from;
+  const isRecent = (sale: Sale): boolean =>
+    localDateAt(sale.createdAt, cache.head().utcOffsetMinutes) >= weekStart;
+  const isOurs = (sale: Sale): boolean =>
+    sale.memberId === me.id || (installation.numbered(sale) && isRecent(sale));
+  const sales = [...cached.sales.values()].filter((sale) => sale.businessId === businessId);
+
+  const lostSales = sales
+    .filter((sale) => !server.sales.has(sale.id) && isOurs(sale) && !outbox.get(sale.id))
+    .map((sale) =>
+      item(sale.memberId, ORDER.sales, sale.createdAt, {
+        kind: 'sale.create',
+        payload: salePayload.parse(sale),
+      }),
+    );
+
+  const lostVoids = sales.flatMap(({ id, voidedBy, voidedAt, voidReason }) => {
+    const isLost = voidedBy === me.id && server.sales.get(id)?.status !== 'voided';
+    if (!isLost || !voidedAt || !voidReason || !can(me.role, 'voidSale')) return [];
+    const payload = { id, reason: voidReason };
+    return [item(me.id, ORDER.voids, voidedAt, { kind: 'sale.void', payload })];
+  });
+
+  const catalog = can(me.role, 'editCatalog') ? lostCatalog(cached, server) : [];
+  const now = new Date(installation.now()).toISOString();
+  const first = ORDER.sales - catalog.length;
+  return [
+    ...catalog.map((change, index) => item(me.id, first + index, now, change)),
+    ...lostSales,
+    ...lostVoids,
+  ];
+}

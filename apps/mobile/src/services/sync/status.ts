@@ -1,0 +1,67 @@
+import { can } from '@cashier/core';
+import { createHeldItems } from '../outbox/dependencies';
+import { isFlagged, type OutboxItem } from '../outbox/item';
+import type { Parts } from '../parts';
+
+export interface SyncStatus {
+  online: boolean;
+  /** The last sync got an answer from the server. */
+  reachable: boolean;
+  /** The owner has deactivated this member. */
+  inactive: boolean;
+  /** Unsent items; those of them that have failed; and those that have failed five times. */
+  waiting: number;
+  failing: number;
+  flagged: number;
+  /** Stored items that this version cannot read. They are kept. */
+  unreadable: number;
+  progress: { done: number; total: number } | null;
+  lastSyncAt: number | null;
+  /** Rises whenever a sync has changed something on the server or brought news of it. */
+  serverRevision: number;
+}
+
+export interface ReviewEntry {
+  item: OutboxItem;
+  /** The earlier item that it cannot go without. */
+  waitsFor: OutboxItem | undefined;
+  /** Its member has no sign-in on this device to send it with. */
+  needsSignIn: boolean;
+}
+
+/** A member's own unsent items; for a manager, everyone's in the business. */
+export function reviewableItems({ cache, outbox }: Parts): OutboxItem[] {
+  const { holder } = cache.head();
+  if (!holder) return [];
+  const seesAll = can(holder.role, 'reviewOutboxes');
+  return outbox
+    .unsent()
+    .filter((item) =>
+      seesAll ? item.businessId === holder.businessId : item.memberId === holder.id,
+    );
+}
+
+export function countsOf(
+  parts: Parts,
+): Pick<SyncStatus, 'waiting' | 'failing' | 'flagged' | 'unreadable'> {
+  const items = reviewableItems(parts);
+  const failing = items.filter(({ attempts }) => attempts > 0);
+  return {
+    waiting: items.length,
+    failing: failing.length,
+    flagged: failing.filter(isFlagged).length,
+    unreadable: parts.outbox.unreadableCount(),
+  };
+}
+
+export function reviewEntries(parts: Parts): ReviewEntry[] {
+  const held = createHeldItems(parts.cache.rows());
+  const shown = new Set(reviewableItems(parts));
+  const entries = parts.outbox.unsent().map((item) => {
+    const waitsFor = held.blockerOf(item);
+    const needsSignIn = !parts.accounts.signInOf(item.memberId);
+    if (item.refused || waitsFor || needsSignIn) held.hold(item);
+    return { item, waitsFor, needsSignIn };
+  });
+  return entries.filter(({ item }) => shown.has(item));
+}

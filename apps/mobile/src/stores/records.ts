@@ -1,0 +1,63 @@
+import type {
+  Attendance,
+  Bundle,
+  Category,
+  Costing,
+  Expense,
+  LocalDate,
+  Member,
+  Product,
+  Quantity,
+  Sale,
+} from '@cashier/core';
+import { useSyncExternalStore } from 'react';
+import { costingOver, takesOfLines, type SoldLine } from '@/services/records/catalog-lookups';
+import type { ShownTable } from '@/services/records/shown-table';
+import { attendanceKey } from '@/services/records/tables';
+import type { ProductListing } from '@/services/records/view';
+import { device } from './device';
+
+export type { ProductListing };
+
+type Id = string | null | undefined;
+
+export const { records } = device.view;
+
+function useList<Row>(table: ShownTable<Row>): readonly Row[] {
+  return useSyncExternalStore(device.view.onChange, table.list);
+}
+
+function useRow<Row>(table: ShownTable<Row>, id: Id): Row | undefined {
+  return useSyncExternalStore(device.view.onChange, () => (id ? table.get(id) : undefined));
+}
+
+export const useProducts = (): readonly Product[] => useList(records.products);
+/** Unlike `useProducts`, no sale changes it. */
+export const useProductListings = (): readonly ProductListing[] => useList(records.productListings);
+export const useBundles = (): readonly Bundle[] => useList(records.bundles);
+export const useCategories = (): readonly Category[] => useList(records.categories);
+export const useMembers = (): readonly Member[] => useList(records.members);
+export const useSales = (): readonly Sale[] => useList(records.sales);
+export const useUnsentSales = (): readonly Sale[] => useList(records.unsentSales);
+export const useExpenses = (): readonly Expense[] => useList(records.expenses);
+export const useAttendance = (): readonly Attendance[] => useList(records.attendance);
+
+export const useProduct = (id: Id): Product | undefined => useRow(records.products, id);
+export const useBundle = (id: Id): Bundle | undefined => useRow(records.bundles, id);
+export const useCategory = (id: Id): Category | undefined => useRow(records.categories, id);
+export const useMember = (id: Id): Member | undefined => useRow(records.members, id);
+export const useSale = (id: Id): Sale | undefined => useRow(records.sales, id);
+export const useExpense = (id: Id): Expense | undefined => useRow(records.expenses, id);
+export const useAttendanceOn = (memberId: string, date: LocalDate): Attendance | undefined =>
+  useRow(records.attendance, attendanceKey(memberId, date));
+
+/** Costs as the screen shows them, with an editor's draft laid over its product. */
+export function costingWith(draft?: Pick<Product, 'id'> & Partial<Product>): Costing {
+  return costingOver((id) =>
+    id === draft?.id ? { ...records.products.get(id), ...draft } : records.products.get(id),
+  );
+}
+
+export function stockTakenBy(lines: readonly SoldLine[]): Map<string, Quantity> {
+  return takesOfLines({ product: records.products.get, bundle: records.bundles.get }, lines);
+}

@@ -1,0 +1,38 @@
+import { AppState } from 'react-native';
+import { checkConnection, onConnectionChange } from '@/services/platform/connection';
+import { device } from './device';
+
+const POLL_MS = 4000;
+/** Lets the receipt be drawn before its sale is sent. */
+const AFTER_WRITE_MS = 100;
+
+let started: Promise<void> | undefined;
+
+async function poll(): Promise<void> {
+  await checkConnection();
+  await device.sync.run();
+}
+
+function keepSyncing(): void {
+  const syncSoon = (): void => void setTimeout(device.sync.run, AFTER_WRITE_MS);
+  device.outbox.onChange(({ type }) => type === 'appended' && syncSoon());
+  device.accounts.onChange(syncSoon);
+  onConnectionChange(device.sync.runNow);
+  AppState.addEventListener('change', (state) => state === 'active' && void poll());
+  setInterval(() => {
+    if (AppState.currentState !== 'background' || device.outbox.unsent().length > 0) void poll();
+  }, POLL_MS);
+  syncSoon();
+}
+
+/** Opens the stored data and starts syncing. If it fails, it may be called again. */
+export function startDevice(): Promise<void> {
+  started ??= Promise.all([checkConnection(), device.open()]).then(
+    keepSyncing,
+    (error: unknown) => {
+      started = undefined;
+      throw error;
+    },
+  );
+  return started;
+}
