@@ -1,6 +1,7 @@
 import { v4 } from 'uuid';
 import type { Host } from '../ports';
 
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const DOWNLOAD_START_MS = 60_000;
 
 export const host: Host = {
@@ -8,6 +9,13 @@ export const host: Host = {
   newId: () => v4(),
   defaultServerAddress: window.location.origin,
   canSetServerAddress: false,
+  async hasLocalServer() {
+    if (!LOOPBACK_HOSTS.includes(window.location.hostname)) return false;
+    return fetch('/health').then(
+      () => true,
+      () => false,
+    );
+  },
   async offerFile(name, mimeType, bytes) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));

@@ -42,7 +42,7 @@ export const storage: Storage = {
       await writeInOrder(writes);
       return true;
     };
-    // One app has the storage to itself, so turns are only needed to keep a key's writes in order.
+    // A phone has no second tab, and a sale must not queue behind a download being stored.
     return expected ? write() : inTurn(write);
   },
   onOutsideWrite: () => undefined,

@@ -1,4 +1,5 @@
 import type { Member } from '@cashier/core';
+import { unsentSaleOf } from '../effects/sales';
 import { ignoreExpected } from '../failure';
 import { businessOf, type Parts } from '../parts';
 import { tidyPhotoCache } from '../photos/photo-cache';
@@ -39,4 +40,22 @@ export function emptyCache(parts: Parts, next: Member | null | undefined): void 
   const holder = stays ? { id: next.id, businessId: next.businessId, role: next.role } : null;
   cache.setHead({ holder, cursor: null });
   view.refresh();
+}
+
+/** Ends each sign-in that was kept for an outbox which the server has now taken. */
+export async function endEmptiedSignIns({ accounts, cache, outbox }: Parts): Promise<void> {
+  for (const signIn of accounts.leaving()) {
+    const memberId = signIn.member?.id ?? '';
+    const isTheirLast = accounts.signInOf(memberId)?.id === signIn.id;
+    const items = outbox.items().filter((item) => isTheirLast && item.memberId === memberId);
+    if (items.some(({ id }) => !outbox.isAccepted(id))) continue;
+    if (cache.head().holder === null) {
+      // Nobody is signed in to pull them, so they join the sales that the next pull checks.
+      for (const item of items)
+        if (item.kind === 'sale.create') cache.put('sales', unsentSaleOf(item));
+      await cache.save().catch(ignoreExpected);
+    }
+    await outbox.remove(items.map(({ id }) => id));
+    await accounts.end(signIn).catch(ignoreExpected);
+  }
 }

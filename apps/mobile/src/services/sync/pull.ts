@@ -9,6 +9,8 @@ import { itemsLostByServer } from './requeue';
 /** Pages are gathered and shown together, so no screen sees a recipe without its ingredients. */
 interface Download {
   signInId: string;
+  /** The cache's cursor when it began. */
+  since: string | null;
   cursor: string | null;
   isReset: boolean;
   rows: Rows;
@@ -43,9 +45,15 @@ export function createPuller(
   async function gather(signIn: SignIn): Promise<Download & Pick<PullReply, 'utcOffsetMinutes'>> {
     const { cursor } = cache.head();
     let gathered =
-      download?.signInId === signIn.id
+      download?.signInId === signIn.id && download.since === cursor
         ? download
-        : { signInId: signIn.id, cursor, isReset: cursor === null, rows: emptyRows() };
+        : {
+            signInId: signIn.id,
+            since: cursor,
+            cursor,
+            isReset: cursor === null,
+            rows: emptyRows(),
+          };
     for (;;) {
       const page = await accounts.apiOf(signIn).pull(gathered.cursor);
       if (page.reset) gathered = { ...gathered, isReset: true, rows: emptyRows() };
@@ -61,10 +69,11 @@ export function createPuller(
   return async (signIn, member) => {
     const { businessId } = member;
     const accepted = outbox.items().filter(({ id }) => outbox.isAccepted(id));
-    const { cursor, isReset, rows, utcOffsetMinutes } = await gather(signIn);
-    const me = rows.members.get(member.id) ?? member;
+    const { since, cursor, isReset, rows, utcOffsetMinutes } = await gather(signIn);
+    const me = rows.members.get(member.id) ?? cache.rows().members.get(member.id) ?? member;
     const holder = { id: me.id, businessId, role: me.role };
-    const isCurrent = (): boolean => accounts.current()?.id === signIn.id;
+    const isCurrent = (): boolean =>
+      accounts.current()?.id === signIn.id && cache.head().cursor === since;
 
     if (isReset || !installation.hasPrefix(businessId)) {
       if (isReset && isCurrent()) await outbox.put(itemsLostByServer(parts, holder, rows));

@@ -9,18 +9,14 @@ const LARGEST_BATCH = 200;
 /** How long after a clock-in the server's time still stands for it. */
 const PROMPT_MS = 15_000;
 
-export interface Pusher {
-  /** Tries each item that is due once. `onSent` hears how many the server has taken. */
-  push(onSent: (count: number) => void): Promise<void>;
-  /** A stock move's reply was lost, so a pull might show it twice. */
-  hasMoveInDoubt(): boolean;
-}
+/** Tries each item that is due once. `onSent` hears how many more the server has taken. */
+export type Push = (onSent: (count: number) => void) => Promise<void>;
 
 /** A judged item is set aside. One that got no answer keeps its place, and the rest stay behind. */
 const isSetAside = (item: OutboxItem): boolean =>
   item.refused || item.lastError?.code === 'internal';
 
-export function createPusher(parts: Parts, attempts: Attempts): Pusher {
+export function createPusher(parts: Parts, attempts: Attempts): Push {
   const { accounts, cache, installation, outbox, ports } = parts;
   const unattempted = new Set<string>();
   let batchSize = LARGEST_BATCH;
@@ -45,8 +41,9 @@ export function createPusher(parts: Parts, attempts: Attempts): Pusher {
       if (item.kind === 'photo.upload') continue;
       const { id, memberId } = item;
       const isDue = !tried.has(id) && attempts.isDue(item);
-      if (!isDue && item.lastError && !isSetAside(item)) stopped.add(memberId);
-      if (!isDue || stopped.has(memberId) || !accounts.signInOf(memberId) || held.blockerOf(item)) {
+      const isBlocked = !accounts.signInOf(memberId) || held.blockerOf(item) !== undefined;
+      if (!isDue && !isBlocked && !isSetAside(item)) stopped.add(memberId);
+      if (!isDue || isBlocked || stopped.has(memberId)) {
         held.hold(item);
         continue;
       }
@@ -81,38 +78,26 @@ export function createPusher(parts: Parts, attempts: Attempts): Pusher {
     return accepted.length;
   }
 
-  return {
-    async push(onSent) {
-      const tried = new Set<string>();
-      const stopped = new Set<string>();
-      while (ports.isOnline()) {
-        const batch = nextBatch(tried, stopped);
-        const signIn = batch[0] && accounts.signInOf(batch[0].memberId);
-        if (!batch[0] || !signIn) return;
-        try {
-          const results = await accounts.apiOf(signIn).push(batch.map(toPushItem));
-          onSent(await takeResults(batch, results));
-          if (batch.length === batchSize) batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
-          for (const { id } of batch) tried.add(id);
-        } catch (error) {
-          if (!(error instanceof ApiError)) throw error;
-          const isTooLarge = error.status === 413;
-          if (isTooLarge || error.reason === 'timeout') batchSize = Math.ceil(batch.length / 2);
-          if (isTooLarge && batch.length > 1) continue;
-          stopped.add(batch[0].memberId);
-          await attempts.failed(batch.map((item) => ({ item, error })));
-        }
+  return async (onSent) => {
+    const tried = new Set<string>();
+    const stopped = new Set<string>();
+    while (ports.isOnline()) {
+      const batch = nextBatch(tried, stopped);
+      const signIn = batch[0] && accounts.signInOf(batch[0].memberId);
+      if (!batch[0] || !signIn) return;
+      try {
+        const results = await accounts.apiOf(signIn).push(batch.map(toPushItem));
+        onSent(await takeResults(batch, results));
+        if (batch.length === batchSize) batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
+        for (const { id } of batch) tried.add(id);
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        const isTooLarge = error.status === 413;
+        if (isTooLarge || error.reason === 'timeout') batchSize = Math.ceil(batch.length / 2);
+        if (isTooLarge && batch.length > 1) continue;
+        stopped.add(batch[0].memberId);
+        await attempts.failed(batch.map((item) => ({ item, error })));
       }
-    },
-
-    hasMoveInDoubt: () =>
-      outbox
-        .unsent()
-        .some(
-          ({ kind, attempts: count, lastError }) =>
-            kind.startsWith('stock.') &&
-            count < 3 &&
-            /^(offline|timeout)$/.test(lastError?.code ?? ''),
-        ),
+    }
   };
 }

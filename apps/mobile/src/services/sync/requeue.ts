@@ -83,7 +83,8 @@ export function itemsLostByServer(parts: Parts, me: Holder, server: Rows): Outbo
     return [item(me.id, ORDER.voids, voidedAt, { kind: 'sale.void', payload })];
   });
 
-  const catalog = can(me.role, 'editCatalog') ? lostCatalog(cached, server) : [];
+  const ownsCache = cache.head().holder?.id === me.id && can(me.role, 'editCatalog');
+  const catalog = ownsCache ? lostCatalog(cached, server) : [];
   const now = new Date(installation.now()).toISOString();
   const first = ORDER.sales - catalog.length;
   return [

@@ -1,10 +1,12 @@
 import { can } from '@cashier/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, ignoreExpected, isUnreachable, refusalOf } from '../failure';
+import type { OutboxItem } from '../outbox/item';
 import type { Parts } from '../parts';
 import { tidyPhotoCache } from '../photos/photo-cache';
 import { unsentPhotoName } from '../photos/photo-names';
 import { uploadPhotos } from '../photos/upload';
+import { endEmptiedSignIns } from '../session/handover';
 import { coalesce } from '../turns';
 import { createAttempts, type Attempts } from './attempts';
 import { createPuller } from './pull';
@@ -24,10 +26,19 @@ export interface Sync {
   onFlagged: Attempts['onFlagged'];
 }
 
+/**
+ * The reply to a stock move may have been lost, and a pull would then show the move twice. So
+ * the pull waits for a few seconds' worth of attempts.
+ */
+function isMoveInDoubt({ kind, attempts, lastError }: OutboxItem): boolean {
+  const gotNoAnswer = lastError?.code === 'offline' || lastError?.code === 'timeout';
+  return kind.startsWith('stock.') && gotNoAnswer && attempts < 3;
+}
+
 export function createSync(parts: Parts): Sync {
   const { accounts, cache, installation, outbox, ports, view } = parts;
   const attempts = createAttempts(parts);
-  const pusher = createPusher(parts, attempts);
+  const push = createPusher(parts, attempts);
   const pull = createPuller(parts);
   const status = createStore<SyncStatus>(() => ({
     online: true,
@@ -44,56 +55,51 @@ export function createSync(parts: Parts): Sync {
   view.onChange(() => status.setState(countsOf(parts)));
   accounts.onChange(() => status.setState({ inactive: false }));
 
-  async function push(): Promise<void> {
+  async function pushWithProgress(): Promise<void> {
     let done = 0;
-    await pusher.push((count) => {
+    await push((count) => {
       done += count;
-      if (done > 0)
-        status.setState(({ waiting }) => ({ progress: { done, total: done + waiting } }));
+      const total = done + status.getState().waiting;
+      if (done > 0) status.setState({ progress: { done, total } });
     });
-    status.setState(({ progress }) => (progress ? { progress: null } : {}));
-  }
-
-  async function endEmptiedSignIns(): Promise<void> {
-    for (const signIn of accounts.leaving()) {
-      const memberId = signIn.member?.id ?? '';
-      const isNeeded =
-        accounts.signInOf(memberId)?.id === signIn.id &&
-        outbox.unsent().some((item) => item.memberId === memberId);
-      if (!isNeeded) await accounts.end(signIn).catch(ignoreExpected);
-    }
+    status.setState({ progress: null });
   }
 
   async function pushAndPull(): Promise<void> {
-    await push();
-    await endEmptiedSignIns();
+    await pushWithProgress();
     const signIn = accounts.current();
-    if (!signIn?.member || pusher.hasMoveInDoubt()) return;
+    if (!signIn?.member) return;
+    if (cache.head().cursor !== null && outbox.unsent().some(isMoveInDoubt)) return;
     const { changed, isReset } = await pull(signIn, signIn.member);
-    if (status.getState().inactive) attempts.endPauses();
-    status.setState(({ serverRevision }) => ({
+    const { reachable, inactive, serverRevision } = status.getState();
+    status.setState({
       reachable: true,
       inactive: false,
       lastSyncAt: installation.now(),
       serverRevision: serverRevision + (changed ? 1 : 0),
-    }));
-    if (isReset && outbox.unsent().length > 0) await pushAndPull();
+    });
+    const isBack = !reachable || inactive;
+    if (isBack) attempts.endPauses();
+    if ((isReset || isBack) && outbox.unsent().length > 0) await pushAndPull();
+  }
+
+  function noteFailure(error: ApiError): void {
+    const reachable = !isUnreachable(error) && error.reason !== 'server';
+    status.setState(reachable ? { reachable, inactive: error.status === 403 } : { reachable });
   }
 
   const exchange = coalesce(async () => {
     status.setState({ online: ports.isOnline() });
     await parts.historyLoaded();
-    await outbox.load();
+    // A tab that was closed in mid-sale has told no one of it.
+    if (ports.isOnline()) await outbox.load();
     try {
       await pushAndPull();
     } catch (error) {
-      if (error instanceof ApiError) {
-        const reachable = !isUnreachable(error) && error.reason !== 'server';
-        const inactive = reachable ? error.status === 403 : status.getState().inactive;
-        status.setState({ reachable, inactive });
-      }
+      if (error instanceof ApiError) noteFailure(error);
       throw error;
     }
+    await endEmptiedSignIns(parts);
   });
 
   // A lane of its own, so that no exchange waits behind an upload.
