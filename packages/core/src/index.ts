@@ -26,4 +26,5 @@ export * from './schemas/records';
 export * from './schemas/reports';
 export * from './schemas/sale-payload';
 export * from './schemas/sync';
+export * from './search';
 export * from './stock-takes';
