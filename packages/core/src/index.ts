@@ -28,3 +28,4 @@ export * from './schemas/sale-payload';
 export * from './schemas/sync';
 export * from './search';
 export * from './stock-takes';
+export * from './units';

@@ -1,0 +1,53 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppFrame } from '@/components/layout/app-frame';
+import { EmptyState } from '@/components/ui';
+import { useAppFonts } from '@/hooks/use-app-fonts';
+import { useAppliedLanguage } from '@/language/use-applied-language';
+import { RootNavigation } from '@/navigation/root';
+import { startDevice } from '@/stores/start';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactElement {
+  const hasFonts = useAppFonts();
+  const [storage, setStorage] = useState<'opening' | 'open' | 'failed'>('opening');
+  const isReady = hasFonts && storage !== 'opening';
+  useAppliedLanguage();
+
+  useEffect(() => {
+    if (storage !== 'opening') return;
+    startDevice().then(
+      () => setStorage('open'),
+      () => setStorage('failed'),
+    );
+  }, [storage]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return (
+    <AppFrame>
+      {isReady && storage === 'open' && <RootNavigation />}
+      {isReady && storage === 'failed' && <StorageFailed onRetry={() => setStorage('opening')} />}
+    </AppFrame>
+  );
+}
+
+function StorageFailed({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 justify-center">
+      <EmptyState
+        icon="file-tray-outline"
+        tone="bad"
+        title={t('account.storageFailed.title')}
+        message={t('account.storageFailed.message')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </View>
+  );
+}

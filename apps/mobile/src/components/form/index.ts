@@ -1,0 +1,13 @@
+export { ChoiceField, DateField, SwitchField } from './choice-fields';
+export { MoneyField, PercentField, QuantityField } from './number-fields';
+export { ReasonDialog } from './reason-dialog';
+export { PasswordField, TextField } from './text-fields';
+export { useSubmit } from './use-submit';
+export {
+  useBoundField,
+  useErrorText,
+  useZodForm,
+  WORDED,
+  type DraftOf,
+  type ZodForm,
+} from './use-zod-form';

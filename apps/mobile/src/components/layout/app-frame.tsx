@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { ToastHost } from '@/components/ui/toast';
+import '@/language/i18n';
+
+/** What every screen needs around it. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <View className="flex-1 bg-page">{children}</View>
+          <ToastHost />
+          <ConfirmHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,101 @@
+import { useRoute } from '@react-navigation/native';
+import clsx from 'clsx';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GradientFill, IconButton, SearchField, Text } from '@/components/ui';
+import { initialsOf } from '@/components/ui/initials';
+import type { SearchFieldProps } from '@/components/ui/search-field';
+import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { isTab, useAppNavigation, useOpenTab } from '@/navigation/hooks';
+import { ShellContext } from './shell';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons of the variant `onGradient`. */
+  actions?: ReactNode;
+  search?: SearchFieldProps;
+  /** In place of going back. */
+  onBack?: () => void;
+}
+
+export function Header({
+  title,
+  subtitle,
+  actions,
+  search,
+  onBack,
+  width,
+  isInFront,
+}: HeaderProps & { width: MaxWidth; isInFront: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { userName, badge } = use(ShellContext);
+  const { name } = useRoute();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const hasRoomForAvatar = useIsWide() || !actions;
+
+  return (
+    <View className="overflow-hidden rounded-b-xl bg-primary-ink" style={{ paddingTop: top }}>
+      <GradientFill />
+      <View className={clsx('w-full gap-3 self-center px-4 pb-4 pt-3', MAX_WIDTHS[width])}>
+        <View className="min-h-12 flex-row items-center gap-2">
+          {!isTab(name) && (
+            <IconButton
+              variant="onGradient"
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={onBack ?? navigation.goBack}
+              className="mr-1"
+            />
+          )}
+          {isTab(name) && name !== 'Home' && (
+            <IconButton
+              variant="onGradient"
+              icon="home-outline"
+              label={t('common.tabs.Home')}
+              onPress={() => openTab('Home')}
+              className="mr-1"
+            />
+          )}
+          <View className="flex-1">
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="title"
+              tone="onFill"
+              numberOfLines={2}
+              className="leading-6"
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" tone="onFill" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {isInFront && badge}
+          {actions}
+          {isTab(name) && userName && hasRoomForAvatar ? (
+            <Pressable
+              role="button"
+              aria-label={t('common.myAccount', { name: userName })}
+              onPress={() => openTab('More')}
+              className="h-11 w-11 items-center justify-center rounded-full bg-card active:opacity-70"
+            >
+              <Text weight="bold" tone="primary" allowFontScaling={false}>
+                {initialsOf(userName)}
+              </Text>
+            </Pressable>
+          ) : null}
+        </View>
+        {search && <SearchField {...search} />}
+      </View>
+    </View>
+  );
+}

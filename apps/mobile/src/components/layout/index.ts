@@ -1,0 +1,2 @@
+export { FormScreen } from './form-screen';
+export { Screen, ScrollScreen } from './screen';

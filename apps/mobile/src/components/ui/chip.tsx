@@ -1,0 +1,81 @@
+import clsx from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { haptics } from '@/services/haptics';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  disabled?: boolean;
+  /** `radio` for one choice of a radio group. */
+  role?: 'button' | 'radio';
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  disabled,
+  role = 'button',
+}: ChipProps): ReactElement {
+  // Phones know a selected button, and browsers a pressed one.
+  const state =
+    role === 'radio'
+      ? { 'aria-checked': selected }
+      : { 'aria-pressed': selected, accessibilityState: { selected } };
+  return (
+    <Pressable
+      role={role}
+      {...state}
+      disabled={disabled}
+      onPress={() => {
+        haptics.select();
+        onPress();
+      }}
+      className={clsx(
+        'min-h-11 min-w-11 max-w-64 justify-center active:opacity-70',
+        disabled && 'opacity-50',
+      )}
+    >
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          selected ? 'border-primary-ink bg-primary-ink' : 'border-line bg-card',
+        )}
+      >
+        {icon && <Icon name={icon} size={16} color={selected ? 'on-fill' : 'ink-second'} />}
+        <Text
+          variant="small"
+          weight="medium"
+          tone={selected ? 'onFill' : 'second'}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** Chips that scroll sideways through the 16 of padding around them, or with `wrap`, wrap. */
+export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactElement {
+  if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  return (
+    <View className="-mx-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import clsx from 'clsx';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { FONTS } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { fieldBoxClass, FieldFrame, type FieldFrameProps } from './field-frame';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+export interface InputProps extends FieldFrameProps, TextInputProps {
+  icon?: IconName;
+  prefix?: string;
+  suffix?: string;
+  /** A button inside the box, at its right. */
+  trailing?: ReactNode;
+  /** Shown over the text while it is not being edited, such as an amount with its thousands. */
+  restingText?: string;
+  disabled?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  restingText,
+  disabled,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
+  const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const isResting = Boolean(restingText) && !isFocused;
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, className }}>
+      <View className={fieldBoxClass({ error, isFocused, disabled })}>
+        {icon && <Icon name={icon} color={isFocused ? 'primary-ink' : 'ink-faint'} />}
+        {prefix ? <Text tone="faint">{prefix}</Text> : null}
+        <View className="flex-1 justify-center">
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            readOnly={disabled}
+            placeholderTextColor={colors['ink-faint']}
+            onFocus={(event) => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+            textAlignVertical={props.multiline ? 'top' : 'center'}
+            className={clsx(
+              'w-full px-0 text-[16px] web:outline-none',
+              props.multiline ? 'min-h-20 py-3' : 'min-h-[46px] py-0',
+              isResting ? 'text-transparent' : 'text-ink',
+            )}
+            style={{ fontFamily: FONTS.regular }}
+            {...props}
+          />
+          {isResting && (
+            <View
+              aria-hidden
+              className="absolute inset-0 justify-center"
+              style={{ pointerEvents: 'none' }}
+            >
+              <Text>{restingText}</Text>
+            </View>
+          )}
+        </View>
+        {suffix ? (
+          <Text tone="faint" numberOfLines={1} className="max-w-[40%]">
+            {suffix}
+          </Text>
+        ) : null}
+        {trailing && <View className="-mr-2.5">{trailing}</View>}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { ToastHost } from './toast';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  /** May open while a sheet is open. iOS presents only one modal at a time, so there it is none. */
+  overSheets?: boolean;
+  /** For content with fields, whose text a stray tap would lose. */
+  ignoresTapOutside?: boolean;
+  children: ReactNode;
+}
+
+/** The dimmed layer under a sheet or a dialog. It keeps its content above the keyboard. */
+export function Overlay({
+  label,
+  onClose,
+  overSheets,
+  ignoresTapOutside,
+  children,
+}: OverlayProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const layer = (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          disabled={ignoresTapOutside}
+          onPress={onClose}
+          className="absolute inset-0 bg-scrim/60"
+        />
+        {children}
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+  if (overSheets && Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {layer}
+    </Modal>
+  );
+}

@@ -1,0 +1,69 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { haptics } from '@/services/haptics';
+import type { IconName } from './icon';
+import { Text } from './text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('flex-row rounded bg-line/60 px-1', className)}
+    >
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => {
+              haptics.select();
+              onChange(option.value);
+            }}
+            className="min-h-11 min-w-11 shrink grow py-1 active:opacity-70"
+          >
+            <View
+              className={clsx(
+                'grow justify-center rounded-sm px-2',
+                isChosen ? 'bg-card' : 'bg-transparent',
+              )}
+            >
+              <Text
+                variant="small"
+                weight="semibold"
+                tone={isChosen ? 'primary' : 'second'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { FONTS, type FontWeight } from '@/constants/theme';
+
+const VARIANTS = {
+  display: { size: 'text-3xl tracking-tight', weight: 'bold' },
+  figure: { size: 'text-2xl tracking-tight', weight: 'bold' },
+  title: { size: 'text-xl tracking-tight', weight: 'bold' },
+  heading: { size: 'text-lg', weight: 'semibold' },
+  body: { size: 'text-base', weight: 'regular' },
+  small: { size: 'text-sm', weight: 'regular' },
+  caption: { size: 'text-xs', weight: 'medium' },
+} as const satisfies Record<string, { size: string; weight: FontWeight }>;
+
+const COLORS = {
+  main: 'text-ink',
+  second: 'text-ink-second',
+  faint: 'text-ink-faint',
+  neutral: 'text-ink-second',
+  primary: 'text-primary-ink',
+  accent: 'text-accent-ink',
+  good: 'text-good-ink',
+  warn: 'text-warn-ink',
+  bad: 'text-bad-ink',
+  onFill: 'text-on-fill',
+  white: 'text-white',
+} as const;
+
+export type TextTone = keyof typeof COLORS;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: TextTone;
+  weight?: FontWeight;
+  /** Digits of equal width, for amounts and quantities. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'main',
+  weight,
+  tabular,
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const fontFamily = FONTS[weight ?? VARIANTS[variant].weight];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={clsx(VARIANTS[variant].size, COLORS[tone], className)}
+      style={[{ fontFamily }, tabular && { fontVariant: ['tabular-nums'] }, style]}
+      {...props}
+    />
+  );
+}

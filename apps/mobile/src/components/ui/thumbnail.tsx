@@ -1,0 +1,73 @@
+import clsx from 'clsx';
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TONES, type Tone } from '@/constants/theme';
+import { Icon, type IconName } from './icon';
+import { initialsOf } from './initials';
+import { Text } from './text';
+
+// No red: on a product it would read as "out of stock".
+const NAME_TONES: readonly Tone[] = ['primary', 'accent', 'good', 'warn'];
+
+function toneOf(name: string): Tone {
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return NAME_TONES[sum % NAME_TONES.length] ?? 'primary';
+}
+
+export interface ThumbnailProps {
+  name: string;
+  source?: ImageProps['source'];
+  /** Its height, and its width unless `wide`. */
+  size?: number;
+  /** As wide as its parent and with square corners, for the top of a tile. */
+  wide?: boolean;
+  round?: boolean;
+  /** In place of the initials. */
+  icon?: IconName;
+}
+
+/** A photo, over initials that show while it loads or when there is none. */
+export function Thumbnail({
+  name,
+  source,
+  size = 48,
+  wide,
+  round,
+  icon,
+}: ThumbnailProps): ReactElement {
+  const tone = toneOf(name);
+  const initials = initialsOf(name);
+  return (
+    <View
+      aria-hidden
+      className={clsx(
+        'items-center justify-center overflow-hidden',
+        TONES[tone].tint,
+        !wide && (round ? 'rounded-full' : 'rounded'),
+      )}
+      style={{ height: size, width: wide ? '100%' : size }}
+    >
+      {icon || initials === '' ? (
+        <Icon name={icon ?? 'cube-outline'} size={size * 0.42} color={TONES[tone].ink} />
+      ) : (
+        <Text
+          variant={size >= 72 ? 'figure' : size >= 44 ? 'body' : 'small'}
+          weight="bold"
+          tone={tone}
+          allowFontScaling={false}
+        >
+          {initials}
+        </Text>
+      )}
+      {source ? (
+        <Image
+          source={source}
+          contentFit="cover"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}

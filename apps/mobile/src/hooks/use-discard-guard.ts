@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { confirm } from '@/components/ui';
+
+/** Asks before a screen with unsaved changes is left, unless it is the save that leaves it. */
+export function useDiscardGuard(hasChanges: boolean, isSaving: () => boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const mayLeave =
+      isSaving() ||
+      (await confirm({
+        tone: 'warn',
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasChanges) return;
+    const askFirst = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', askFirst);
+    return () => window.removeEventListener('beforeunload', askFirst);
+  }, [hasChanges]);
+}

@@ -1,0 +1,27 @@
+import { PROBLEMS } from '@cashier/core';
+import account from './account.json';
+import catalog from './catalog.json';
+import common from './common.json';
+import expenses from './expenses.json';
+import home from './home.json';
+import people from './people.json';
+import problems from './problems.json';
+import reports from './reports.json';
+import stock from './stock.json';
+import sync from './sync.json';
+import till from './till.json';
+
+export const english = {
+  common,
+  // Core words each problem for the API. The file beside this rewords a few for a shopkeeper.
+  problems: { ...PROBLEMS, ...problems },
+  account,
+  till,
+  catalog,
+  stock,
+  reports,
+  home,
+  expenses,
+  people,
+  sync,
+};

@@ -1,0 +1,25 @@
+import account from './account.json';
+import catalog from './catalog.json';
+import common from './common.json';
+import expenses from './expenses.json';
+import home from './home.json';
+import people from './people.json';
+import problems from './problems.json';
+import reports from './reports.json';
+import stock from './stock.json';
+import sync from './sync.json';
+import till from './till.json';
+
+export const indonesian = {
+  common,
+  problems,
+  account,
+  till,
+  catalog,
+  stock,
+  reports,
+  home,
+  expenses,
+  people,
+  sync,
+};

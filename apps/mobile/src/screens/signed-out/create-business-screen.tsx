@@ -1,0 +1,93 @@
+import { BUSINESS_TYPES, createBusinessBody, DEFAULT_CURRENCY } from '@cashier/core';
+import { getCalendars } from 'expo-localization';
+import { View } from 'react-native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountPage } from '@/components/account/account-page';
+import { ChoiceField, PercentField, TextField, useSubmit, useZodForm } from '@/components/form';
+import { Banner, Button } from '@/components/ui';
+import type { NoBusinessParams } from '@/navigation/types';
+import { createBusiness, signOut } from '@/stores/session';
+
+export function CreateBusinessScreen({
+  navigation,
+}: NativeStackScreenProps<NoBusinessParams, 'CreateBusiness'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(createBusinessBody, {
+    name: '',
+    type: 'restaurant',
+    currency: DEFAULT_CURRENCY,
+    taxRatePct: 0,
+    timeZone: getCalendars()[0].timeZone ?? '',
+  });
+  const { control } = form;
+  const { submit, busy, error } = useSubmit(form, createBusiness);
+  const types = BUSINESS_TYPES.map((value) => ({
+    value,
+    label: t(`common.businessTypes.${value}`),
+  }));
+  return (
+    <AccountPage
+      title={t('account.business.title')}
+      message={t('account.business.message')}
+      links={
+        <Button
+          variant="quiet"
+          size="small"
+          icon="log-out-outline"
+          label={t('account.signOut')}
+          onPress={signOut}
+        />
+      }
+    >
+      <Button
+        variant="tinted"
+        size="small"
+        icon="ticket-outline"
+        label={t('account.business.toJoin')}
+        onPress={() => navigation.navigate('Join')}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label={t('account.business.name')}
+        icon="storefront-outline"
+        autoCapitalize="words"
+      />
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('account.business.type')}
+        options={types}
+      />
+      <View className="flex-row gap-3">
+        <TextField
+          control={control}
+          name="currency"
+          label={t('account.business.currency')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className="flex-1"
+        />
+        <PercentField
+          emptyIsZero
+          control={control}
+          name="taxRatePct"
+          label={t('account.business.taxRate')}
+          className="flex-1"
+        />
+      </View>
+      <TextField
+        control={control}
+        name="timeZone"
+        label={t('account.business.timeZone')}
+        hint={t('account.business.timeZoneHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {error && <Banner tone="bad" message={error} />}
+      <Button label={t('account.business.submit')} busy={busy} onPress={submit} className="mt-1" />
+    </AccountPage>
+  );
+}

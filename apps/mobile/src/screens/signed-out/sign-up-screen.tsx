@@ -1,0 +1,53 @@
+import { LIMITS, signUpBody } from '@cashier/core';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountPage } from '@/components/account/account-page';
+import { IdentityField } from '@/components/account/identity-field';
+import { PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
+import { Banner, Button } from '@/components/ui';
+import type { SignedOutParams } from '@/navigation/types';
+import { signUp } from '@/stores/session';
+
+export function SignUpScreen({
+  navigation,
+}: NativeStackScreenProps<SignedOutParams, 'SignUp'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(signUpBody, { displayName: '', identity: '', password: '' });
+  const { submit, busy, error } = useSubmit(form, signUp);
+  return (
+    <AccountPage
+      title={t('account.signUp.title')}
+      message={t('account.signUp.message')}
+      onBack={navigation.goBack}
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('account.signUp.name')}
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('identity')}
+      />
+      <IdentityField
+        control={form.control}
+        name="identity"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('account.password')}
+        hint={t('account.passwordHint', { length: LIMITS.passwordMinLength })}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {error && <Banner tone="bad" message={error} />}
+      <Button label={t('account.signUp.submit')} busy={busy} onPress={submit} className="mt-1" />
+    </AccountPage>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '@/components/layout';
+
+export function CashierScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <ScrollScreen title={t('common.tabs.Cashier')} />;
+}
