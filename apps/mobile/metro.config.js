@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+// The web build's barcode reader.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
   input: './src/global.css',
   // NativeWind's default of 14 would make every size smaller on a phone than on the web.
   inlineRem: 16,

@@ -1,6 +1,7 @@
 export * from './catalog';
 export * from './costing';
 export * from './currency';
+export * from './day-takings';
 export * from './journal';
 export * from './lateness';
 export * from './ledger';

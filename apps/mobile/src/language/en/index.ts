@@ -7,6 +7,7 @@ import home from './home.json';
 import people from './people.json';
 import problems from './problems.json';
 import reports from './reports.json';
+import scanner from './scanner.json';
 import stock from './stock.json';
 import sync from './sync.json';
 import till from './till.json';
@@ -17,6 +18,7 @@ export const english = {
   problems: { ...PROBLEMS, ...problems },
   account,
   till,
+  scanner,
   catalog,
   stock,
   reports,

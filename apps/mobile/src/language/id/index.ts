@@ -6,6 +6,7 @@ import home from './home.json';
 import people from './people.json';
 import problems from './problems.json';
 import reports from './reports.json';
+import scanner from './scanner.json';
 import stock from './stock.json';
 import sync from './sync.json';
 import till from './till.json';
@@ -15,6 +16,7 @@ export const indonesian = {
   problems,
   account,
   till,
+  scanner,
   catalog,
   stock,
   reports,

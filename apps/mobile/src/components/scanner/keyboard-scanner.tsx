@@ -1,0 +1,40 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, TextInput } from 'react-native';
+
+export interface KeyboardScannerProps {
+  onCode: (code: string) => void;
+}
+
+const REFOCUS_MS = 500;
+
+/**
+ * Listens for a USB or Bluetooth scanner while it is mounted. A phone gives keys only to a field,
+ * so this is an unseen one that holds the focus whenever no other field does.
+ */
+export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactElement | null {
+  const field = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!TextInput.State.currentlyFocusedInput() && !Keyboard.isVisible()) field.current?.focus();
+    }, REFOCUS_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <TextInput
+      ref={field}
+      aria-hidden
+      caretHidden
+      autoCorrect={false}
+      autoCapitalize="none"
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      onSubmitEditing={({ nativeEvent }) => {
+        field.current?.clear();
+        if (nativeEvent.text.trim()) onCode(nativeEvent.text.trim());
+      }}
+      className="absolute h-px w-px opacity-0"
+    />
+  );
+}

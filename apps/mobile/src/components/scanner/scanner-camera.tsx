@@ -1,0 +1,75 @@
+import { Camera, CameraView, type BarcodeType } from 'expo-camera';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { trackPresentations } from '@/services/scanning/presentations';
+import { prepareBarcodeReader } from '@/services/scanning/reader';
+
+// No QR: packets often carry one beside the barcode, and it is a web address.
+const BARCODE_TYPES: BarcodeType[] = [
+  'ean13',
+  'ean8',
+  'upc_a',
+  'upc_e',
+  'code128',
+  'code39',
+  'code93',
+  'itf14',
+];
+
+type CameraState = 'starting' | 'ready' | 'refused' | 'failed';
+
+async function startCamera(): Promise<CameraState> {
+  const { granted } = await Camera.requestCameraPermissionsAsync();
+  if (!granted) return 'refused';
+  await prepareBarcodeReader();
+  return 'ready';
+}
+
+interface ScannerCameraProps {
+  torch: boolean;
+  onCode: (code: string) => void;
+}
+
+export function ScannerCamera({ torch, onCode }: ScannerCameraProps): ReactElement {
+  const { t } = useTranslation();
+  const [state, setState] = useState<CameraState>('starting');
+  const [isNewPresentation] = useState(trackPresentations);
+  // On the web, the camera keeps calling the first handler that it was given.
+  const latestOnCode = useRef(onCode);
+
+  useEffect(() => {
+    latestOnCode.current = onCode;
+  });
+  useEffect(() => {
+    startCamera().then(setState, () => setState('failed'));
+  }, []);
+
+  return (
+    <View className="flex-1 items-center justify-center gap-4 overflow-hidden px-6">
+      {state === 'ready' ? (
+        <>
+          <CameraView
+            facing="back"
+            enableTorch={torch}
+            style={StyleSheet.absoluteFill}
+            barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
+            onMountError={() => setState('failed')}
+            onBarcodeScanned={({ data }) => {
+              if (isNewPresentation(data, Date.now())) latestOnCode.current(data);
+            }}
+          />
+          <View className="h-40 w-full max-w-72 rounded-lg border-4 border-primary" />
+        </>
+      ) : (
+        <Icon name="camera-outline" size={48} color="white" />
+      )}
+      <View className="max-w-narrow rounded bg-black/80 px-4 py-2">
+        <Text variant="small" tone="white" className="text-center">
+          {t(`scanner.${state}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton, Input, Text } from '@/components/ui';
+import { Overlay } from '@/components/ui/overlay';
+import { ScannerCamera } from './scanner-camera';
+
+interface ScannerModalProps {
+  visible: boolean;
+  /** Called once each time a code is held up or typed. The scanner stays open. */
+  onCode: (code: string) => void;
+  onClose: () => void;
+  /** What came of the last code, shown under the camera. */
+  children?: ReactNode;
+}
+
+export function ScannerModal({ visible, ...props }: ScannerModalProps): ReactElement | null {
+  return visible ? <Scanner {...props} /> : null;
+}
+
+function Scanner({ onCode, onClose, children }: Omit<ScannerModalProps, 'visible'>): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [torch, setTorch] = useState(false);
+  const [typed, setTyped] = useState('');
+
+  function submitTyped(): void {
+    if (typed.trim()) onCode(typed.trim());
+    setTyped('');
+  }
+
+  return (
+    <Overlay label={t('scanner.title')} onClose={onClose}>
+      <View className="flex-1 bg-black">
+        <View className="flex-row items-center gap-3 p-3">
+          <IconButton variant="onCamera" icon="close" label={t('common.close')} onPress={onClose} />
+          <Text role="heading" variant="heading" tone="white" className="flex-1 text-center">
+            {t('scanner.title')}
+          </Text>
+          <IconButton
+            variant="onCamera"
+            icon={torch ? 'flash' : 'flash-outline'}
+            label={t(torch ? 'scanner.torchOff' : 'scanner.torchOn')}
+            onPress={() => setTorch(!torch)}
+          />
+        </View>
+        <ScannerCamera torch={torch} onCode={onCode} />
+        <View className="rounded-t-xl bg-card" style={{ paddingBottom: bottom }}>
+          <View className="w-full max-w-form gap-3 self-center p-4">
+            {children}
+            <View className="flex-row items-end gap-2">
+              <Input
+                label={t('scanner.typeIt')}
+                icon="barcode-outline"
+                autoCapitalize="none"
+                autoCorrect={false}
+                submitBehavior="submit"
+                blurOnSubmit={false}
+                value={typed}
+                onChangeText={setTyped}
+                onSubmitEditing={submitTyped}
+                className="flex-1"
+              />
+              <Button label={t('scanner.enter')} onPress={submitTyped} />
+            </View>
+          </View>
+        </View>
+      </View>
+    </Overlay>
+  );
+}
