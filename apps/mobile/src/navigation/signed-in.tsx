@@ -2,6 +2,7 @@ import { can } from '@cashier/core';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { ShellContext } from '@/components/layout/shell';
+import { SyncBadge } from '@/components/sync/sync-badge';
 import { useMe } from '@/stores/session';
 import { catalogRoutes } from './catalog-routes';
 import { peopleRoutes } from './people-routes';
@@ -30,7 +31,7 @@ export function SignedIn(): ReactElement {
     <ShellContext
       value={{
         userName: displayName,
-        badge: null,
+        badge: <SyncBadge />,
 
         banners: null,
       }}

@@ -1,8 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/layout';
+import { Screen } from '@/components/layout';
+import { SyncSummary } from '@/components/sync/sync-summary';
+import { UnsentItemCard } from '@/components/sync/unsent-item-card';
+import { List, SectionTitle } from '@/components/ui';
+import { syncNow } from '@/stores/sync';
+import { useReviewEntries } from '@/stores/sync-review';
 
 export function SyncReviewScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('common.appName')} />;
+  const entries = useReviewEntries();
+  return (
+    <Screen title={t('sync.title')} subtitle={t('sync.subtitle')}>
+      <List
+        items={entries}
+        keyOf={({ item }) => item.id}
+        renderItem={(entry) => <UnsentItemCard entry={entry} />}
+        onRefresh={syncNow}
+        header={
+          <>
+            <SyncSummary />
+            {entries.length > 0 && <SectionTitle>{t('sync.unsent')}</SectionTitle>}
+          </>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,58 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { TONES } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useSync } from '@/stores/sync';
+import { useNotedUnreadable } from '@/stores/sync-review';
+import { STATE_LOOKS, syncStateOf } from './sync-state';
+
+/** A sale is usually sent well within this, and the badge should not blink for each one. */
+const QUIET_MS = 2000;
+
+function useHasLasted(condition: boolean): boolean {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLasted(true), QUIET_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition]);
+  return condition && hasLasted;
+}
+
+/** Absent while all is well. It leads to the review screen. */
+export function SyncBadge(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const isReviewing = useRoute().name === 'SyncReview';
+  const noted = useNotedUnreadable(({ count }) => count);
+  const state = useSync((status) => syncStateOf(status, noted));
+  const waiting = useSync((status) => status.waiting);
+  const isSlow = useHasLasted(state === 'waiting');
+  if (isReviewing || state === 'synced' || (state === 'waiting' && !isSlow)) return null;
+
+  const { icon, tone } = STATE_LOOKS[state];
+  return (
+    <Pressable
+      role="button"
+      testID="sync-badge"
+      aria-label={t('sync.badge', { state: t(`sync.states.${state}.title`), waiting })}
+      onPress={() => navigation.navigate('SyncReview')}
+      className="h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full bg-card px-3 active:opacity-70"
+    >
+      <Icon name={icon} color={TONES[tone].ink} />
+      {waiting > 0 && (
+        <Text tabular variant="small" weight="bold" tone={tone}>
+          {format.count(waiting)}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, FigureRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { syncNow, useSync } from '@/stores/sync';
+import { useNotedUnreadable } from '@/stores/sync-review';
+import { STATE_LOOKS, syncStateOf } from './sync-state';
+
+function Progress({ done, total }: { done: number; total: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const label = t('sync.progress', { done: format.count(done), total: format.count(total) });
+  return (
+    <View className="gap-1.5">
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={done}
+        className="h-2 overflow-hidden rounded-full bg-sunken"
+      >
+        <View
+          className="h-2 rounded-full bg-primary"
+          style={{ width: `${(100 * done) / total}%` }}
+        />
+      </View>
+      <Text tabular variant="small" tone="second">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function SyncSummary(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const status = useSync((all) => all);
+  const state = syncStateOf(
+    status,
+    useNotedUnreadable(({ count }) => count),
+  );
+  const { icon, tone } = STATE_LOOKS[state];
+  const [isSyncing, setSyncing] = useState(false);
+
+  function sync(): void {
+    setSyncing(true);
+    void syncNow().finally(() => setSyncing(false));
+  }
+
+  return (
+    <Card title={t(`sync.states.${state}.title`)} icon={icon} iconTone={tone}>
+      <Text variant="small" tone="second">
+        {t(`sync.states.${state}.message`)}
+      </Text>
+      {status.progress && <Progress {...status.progress} />}
+      <FigureRow label={t('sync.waitingCount')} value={format.count(status.waiting)} />
+      {status.lastSyncAt !== null && (
+        <FigureRow label={t('sync.lastSync')} value={format.dateTime(status.lastSyncAt, 'short')} />
+      )}
+      {state === 'unreadable' ? (
+        <Button
+          variant="tinted"
+          label={t('sync.understood')}
+          onPress={() => useNotedUnreadable.setState({ count: status.unreadable })}
+        />
+      ) : (
+        <Button
+          variant="tinted"
+          icon="sync"
+          label={t('sync.syncNow')}
+          busy={isSyncing}
+          disabled={!status.online}
+          onPress={sync}
+        />
+      )}
+    </Card>
+  );
+}

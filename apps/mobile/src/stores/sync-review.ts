@@ -1,0 +1,31 @@
+import { useSyncExternalStore } from 'react';
+import { z } from 'zod';
+import { reviewEntries, type ReviewEntry } from '@/services/sync/status';
+import { device } from './device';
+import { createPersistedStore } from './persisted';
+
+let entries: readonly ReviewEntry[] | undefined;
+
+for (const source of [device.outbox, device.view, device.accounts]) {
+  source.onChange(() => (entries = undefined));
+}
+
+/** Refused items first, since only those need someone to act. */
+function currentEntries(): readonly ReviewEntry[] {
+  return (entries ??= reviewEntries(device).sort(
+    (a, b) => Number(b.item.refused) - Number(a.item.refused),
+  ));
+}
+
+export function useReviewEntries(): readonly ReviewEntry[] {
+  return useSyncExternalStore(device.sync.status.subscribe, currentEntries);
+}
+
+/** How many unreadable items the user has been told of. They stay stored, but nag no more. */
+export const useNotedUnreadable = createPersistedStore({
+  name: 'noted-unreadable',
+  version: 1,
+  schema: z.object({ count: z.int() }),
+  initial: { count: 0 },
+  scope: 'member',
+});
