@@ -1,8 +1,12 @@
 import { accountRoutes } from './accounts/routes';
 import { businessRoutes } from './business/routes';
 import { deviceRoutes } from './devices/routes';
+import { expenseRoutes } from './expenses/routes';
 import { healthRoutes } from './http/health';
 import type { App, Services } from './http/services';
+import { reportRoutes } from './reports/routes';
+import { saleRoutes } from './sales/routes';
+import { stockRoutes } from './stock/routes';
 import { syncRoutes } from './sync/routes';
 
 export const ROUTES: ((app: App, services: Services) => void)[] = [
@@ -11,4 +15,8 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   businessRoutes,
   deviceRoutes,
   syncRoutes,
+  saleRoutes,
+  stockRoutes,
+  expenseRoutes,
+  reportRoutes,
 ];

@@ -1,5 +1,6 @@
 import type { AccountTables } from '../accounts/tables';
 import type { AttendanceTables } from '../attendance/tables';
+import type { BookTables } from '../books/tables';
 import type { BusinessTables } from '../business/tables';
 import type { DeviceTables } from '../devices/tables';
 import type { MediaTables } from '../media/tables';
@@ -15,4 +16,4 @@ type PlatformTables = AccountTables &
     settings: { name: 'signingSecret' | 'scrubDue'; value: string };
   };
 
-export type Tables = PlatformTables;
+export type Tables = PlatformTables & BookTables;

@@ -1,6 +1,14 @@
 import { businessHandlers } from '../business/handlers';
+import { catalogHandlers } from '../catalog/handlers';
+import { expenseHandlers } from '../expenses/handlers';
+import { saleHandlers } from '../sales/handlers';
+import { stockHandlers } from '../stock/handlers';
 import type { Handlers } from './push-context';
 
 export const HANDLERS: Handlers = {
   ...businessHandlers,
+  ...catalogHandlers,
+  ...stockHandlers,
+  ...saleHandlers,
+  ...expenseHandlers,
 };

@@ -1,6 +1,12 @@
 import { businessSources } from '../business/sources';
+import { catalogSources } from '../catalog/sources';
+import { expenseSources } from '../expenses/sources';
+import { saleSources } from '../sales/sources';
 import type { PullSources } from './pull-source';
 
 export const SOURCES: PullSources = {
   ...businessSources,
+  ...catalogSources,
+  ...saleSources,
+  ...expenseSources,
 };

@@ -1,0 +1,25 @@
+import { insertOrReplace } from '../books/upsert';
+import { prepared } from '../db/prepared';
+import type { Item, Push } from '../sync/push-context';
+
+const findCategory = prepared((db, p: { businessId: string; id: string }) =>
+  db
+    .selectFrom('categories')
+    .select('sortOrder')
+    .where('businessId', '=', p.businessId)
+    .where('id', '=', p.id),
+);
+
+const writeCategories = insertOrReplace('categories', ['id'], ['name', 'sortOrder', 'changeSeq']);
+
+export async function categoryExists({ db, business }: Push, id: string): Promise<boolean> {
+  return (await findCategory(db, { businessId: business.id, id })).length > 0;
+}
+
+export async function saveCategory(push: Push, { payload }: Item<'category.save'>): Promise<void> {
+  const { db, business, changeSeq } = push;
+  const key = { businessId: business.id, id: payload.id };
+  const [current] = await findCategory(db, key);
+  const sortOrder = payload.sortOrder ?? current?.sortOrder ?? 0;
+  await writeCategories(db, [{ ...key, name: payload.name, sortOrder, changeSeq }]);
+}

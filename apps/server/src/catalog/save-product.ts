@@ -1,0 +1,78 @@
+import {
+  checkRecipes,
+  fromMicros,
+  NO_MONEY,
+  productFields,
+  RuleError,
+  savedProductFields,
+  type ProductFields,
+} from '@cashier/core';
+import { END_OF_TIME } from '../books/counters';
+import { post, type Posting } from '../books/posting';
+import { prepared } from '../db/prepared';
+import { writeLevels } from '../stock/move-store';
+import type { StockLevelRow } from '../stock/tables';
+import type { Item, Push } from '../sync/push-context';
+import { categoryExists } from './save-category';
+import { checkProductsExist, itemToSave, storeItem } from './item-store';
+import { replaceRecipeUses, withDependents } from './recipe-uses';
+
+const FIELD_NAMES = productFields.keyof().options;
+
+const findLevel = prepared((db, p: { businessId: string; id: string }) =>
+  db
+    .selectFrom('stockLevels')
+    .selectAll()
+    .where('businessId', '=', p.businessId)
+    .where('id', '=', p.id),
+);
+
+function emptyLevel({ business, changeSeq }: Push, id: string): StockLevelRow {
+  const stock = { qty: 0, avgCost: NO_MONEY, hasReceived: 0, lastMoveAt: null } as const;
+  return { businessId: business.id, id, ...stock, shownCost: NO_MONEY, changeSeq };
+}
+
+async function storeRecipe(posting: Posting, id: string, fields: ProductFields): Promise<void> {
+  const { catalog, push } = posting;
+  const ingredientIds = fields.recipe.map(({ ingredientId }) => ingredientId);
+  await checkProductsExist(posting, ingredientIds, (index) => `recipe.${index}.ingredientId`);
+  await replaceRecipeUses(push.db, push.business.id, id, fields.recipe);
+
+  const affected = await withDependents(push.db, push.business.id, [id]);
+  await catalog.load(affected);
+  checkRecipes(affected, (productId) => {
+    const name = catalog.nameOf(productId) ?? '';
+    return { name, recipe: catalog.productAt(productId).recipe };
+  });
+}
+
+export async function saveProduct(push: Push, item: Item<'product.save'>): Promise<void> {
+  const { db, business } = push;
+  const { id, ...patch } = item.payload;
+  const row = await itemToSave(push, 'product', id);
+  const [level] = row ? await findLevel(db, { businessId: business.id, id }) : [];
+  const current = row &&
+    level && {
+      ...(JSON.parse(row.fields) as ProductFields),
+      stockQty: fromMicros(level.qty),
+      hasMoves: level.lastMoveAt !== null,
+    };
+  const saved = savedProductFields(current, patch);
+  const fields = Object.fromEntries(
+    FIELD_NAMES.map((name) => [name, saved[name]]),
+  ) as ProductFields;
+  if (patch.categoryId && !(await categoryExists(push, patch.categoryId))) {
+    throw new RuleError('unknown_category', 'categoryId');
+  }
+
+  await post(push, END_OF_TIME, async (posting) => {
+    const at = await storeItem(posting, { id, kind: 'product', at: item.createdAt, fields }, row);
+    if (!level) await writeLevels(db, [emptyLevel(push, id)]);
+    if (patch.recipe) await storeRecipe(posting, id, fields);
+    await posting.catalog.load([id]);
+    posting.edited.add(id);
+    if (current?.trackStock && current.hasMoves && !fields.trackStock) {
+      await posting.countToZero(id, at);
+    }
+  });
+}

@@ -1,0 +1,77 @@
+import { RuleError } from '@cashier/core';
+import { addVolume, loadCounters, saveCounters } from '../books/counters';
+import { insertOrReplace } from '../books/upsert';
+import { prepared } from '../db/prepared';
+import type { Handlers, Item, Push } from '../sync/push-context';
+import { categoryKeyOf } from './records';
+import type { ExpenseRow } from './tables';
+
+const findExpense = prepared((db, p: { businessId: string; id: string }) =>
+  db
+    .selectFrom('expenses')
+    .selectAll()
+    .where('businessId', '=', p.businessId)
+    .where('id', '=', p.id),
+);
+
+const findSpelling = prepared((db, p: { businessId: string; id: string; categoryKey: string }) =>
+  db
+    .selectFrom('expenses')
+    .select('category')
+    .where('businessId', '=', p.businessId)
+    .where('categoryKey', '=', p.categoryKey)
+    .where('id', '<>', p.id)
+    .where('deleted', '=', 0)
+    .orderBy('date', 'desc')
+    .limit(1),
+);
+
+const writeExpenses = insertOrReplace(
+  'expenses',
+  ['id'],
+  ['date', 'category', 'categoryKey', 'amount', 'note', 'deleted', 'changeSeq'],
+);
+
+const countedAmount = (expense?: Pick<ExpenseRow, 'amount' | 'deleted'>): number =>
+  expense?.deleted === 0 ? expense.amount : 0;
+
+async function storeExpense(
+  { db, business, changeSeq }: Push,
+  current: ExpenseRow | undefined,
+  saved: Omit<ExpenseRow, 'arrival' | 'changeSeq'>,
+): Promise<void> {
+  const counters = await loadCounters(db, business.id);
+  addVolume(counters, 'volume', countedAmount(saved) - countedAmount(current));
+  const arrival = current?.arrival ?? ++counters.arrivals;
+  await writeExpenses(db, [{ ...saved, arrival, changeSeq }]);
+  await saveCounters(db, counters);
+}
+
+async function saveExpense(push: Push, { payload }: Item<'expense.save'>): Promise<void> {
+  const key = { businessId: push.business.id, id: payload.id };
+  const categoryKey = categoryKeyOf(payload.category);
+  const [current] = await findExpense(push.db, key);
+  // "Sewa" and "sewa" are one category, spelt as it is already in use.
+  const [inUse] = await findSpelling(push.db, { ...key, categoryKey });
+  await storeExpense(push, current, {
+    ...key,
+    date: payload.date,
+    category: inUse?.category ?? payload.category,
+    categoryKey,
+    amount: payload.amount,
+    note: payload.note ?? current?.note ?? '',
+    memberId: current?.memberId ?? push.member.id,
+    deleted: current?.deleted ?? 0,
+  });
+}
+
+async function deleteExpense(push: Push, { payload }: Item<'expense.delete'>): Promise<void> {
+  const [current] = await findExpense(push.db, { businessId: push.business.id, id: payload.id });
+  if (!current) throw new RuleError('unknown_expense', 'id');
+  await storeExpense(push, current, { ...current, deleted: 1 });
+}
+
+export const expenseHandlers = {
+  'expense.save': { applyOne: saveExpense },
+  'expense.delete': { applyOne: deleteExpense },
+} satisfies Handlers;

@@ -1,0 +1,13 @@
+import { sql } from 'kysely';
+import { changedRows, type PullSource, type PullSources } from '../sync/pull-source';
+import { toExpense } from './records';
+
+/** After the first pull every change is sent: an expense may have been dated out of the week. */
+const expenses: PullSource<'expenses'> = async (window) => {
+  const { since, recent } = window;
+  const wanted = since === 0 ? sql<boolean>`"date" >= ${recent.date}` : undefined;
+  const { rows, next } = await changedRows(window, 'expenses', wanted);
+  return { records: rows.map(toExpense), next };
+};
+
+export const expenseSources = { expenses } satisfies PullSources;

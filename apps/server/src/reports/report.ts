@@ -1,0 +1,36 @@
+import {
+  compareText,
+  itemFigures,
+  periodFigures,
+  RECENT_DAYS,
+  totalOf,
+  type Business,
+  type Period,
+  type Report,
+} from '@cashier/core';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Db } from '../db/database';
+import { sellingDevices } from '../devices/devices';
+import { loadItemSales } from './item-sales';
+import { loadPeriodTotals, loadPreviousProfit } from './period-totals';
+import { loadStockOnHand } from './stock-on-hand';
+
+export async function loadReport(
+  db: Db,
+  business: Business,
+  period: Period,
+  now: number,
+): Promise<Report> {
+  const stock = await loadStockOnHand(db, business, period.to);
+  return {
+    currency: business.currency,
+    ...periodFigures(await loadPeriodTotals(db, business.id, period), totalOf(stock, 'value')),
+    ...itemFigures(await loadItemSales(db, business.id, period)),
+    belowZero: stock
+      .filter(({ qty }) => qty < 0)
+      .map(({ id, name, qty }) => ({ id, name, qty }))
+      .sort((a, b) => a.qty - b.qty || compareText(a.name, b.name)),
+    devices: await sellingDevices(db, business.id, now - RECENT_DAYS * millisecondsInDay),
+    previous: await loadPreviousProfit(db, business.id, period),
+  };
+}

@@ -1,0 +1,62 @@
+import { saleNumberKey, type Page, type Sale, type SalesQuery } from '@cashier/core';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { cursorAfter, leftInSpan, PAGE_SIZE, type Span } from '../books/paging';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import { fitPage, withLines } from './sale-store';
+import type { SaleRow } from './tables';
+
+type Sales = SelectQueryBuilder<Tables, 'sales', SaleRow>;
+
+/** The sales in a span, newest first. With an item they are found through its lines. */
+function salesInOrder(db: Db, businessId: string, span: Span, query: SalesQuery): Sales {
+  if (!query.itemId) {
+    return db
+      .selectFrom('sales')
+      .selectAll()
+      .where('businessId', '=', businessId)
+      .where(leftInSpan('sales', span, query.cursor))
+      .orderBy('createdAt', 'desc')
+      .orderBy('arrival', 'desc');
+  }
+  return db
+    .selectFrom('saleLines as line')
+    .crossJoin('sales')
+    .selectAll('sales')
+    .where('line.businessId', '=', businessId)
+    .where('line.itemId', '=', query.itemId)
+    .where(leftInSpan('line', span, query.cursor))
+    .where('line.isRepeat', '=', 0)
+    .whereRef('sales.businessId', '=', 'line.businessId')
+    .whereRef('sales.createdAt', '=', 'line.createdAt')
+    .whereRef('sales.arrival', '=', 'line.arrival')
+    .orderBy('line.createdAt', 'desc')
+    .orderBy('line.arrival', 'desc') as unknown as Sales;
+}
+
+function filtered(all: Sales, query: SalesQuery): Sales {
+  const { prefix, serial } = saleNumberKey(query.number ?? '');
+  let sales = all;
+  if (query.memberId) sales = sales.where('memberId', '=', query.memberId);
+  if (query.paymentMethod) sales = sales.where('paymentMethod', '=', query.paymentMethod);
+  if (query.status)
+    sales = sales.where('voidedAt', query.status === 'voided' ? 'is not' : 'is', null);
+  if (query.having) sales = sales.where(query.having, '<>', sql.lit(0 as never));
+  if (serial) sales = sales.where('numberSerial', '=', serial);
+  // A serial is far rarer than a prefix, so with both the `||` keeps the search on its index.
+  if (prefix) sales = sales.where(sql.raw(`"numberPrefix"${serial ? " || ''" : ''}`), '=', prefix);
+  return sales;
+}
+
+export async function listSales(
+  db: Db,
+  businessId: string,
+  span: Span,
+  query: SalesQuery,
+): Promise<Page<Sale>> {
+  const rows = await filtered(salesInOrder(db, businessId, span, query), query)
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const { sales, resumeAfter } = fitPage(rows, PAGE_SIZE);
+  return { items: await withLines(db, sales), next: cursorAfter(resumeAfter) };
+}

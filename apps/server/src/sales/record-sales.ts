@@ -1,0 +1,145 @@
+import {
+  lineSales,
+  multiplyMoney,
+  NO_MONEY,
+  ONE_UNIT,
+  RuleError,
+  saleNumberKey,
+  stockTakes,
+  sumMoney,
+  toMicros,
+  totalOf,
+  type Payload,
+} from '@cashier/core';
+import { checkAmount, post, type Posting } from '../books/posting';
+import { bulkInsert, preparedIn } from '../db/prepared';
+import { toFlag } from '../db/values';
+import { issueStock } from '../stock/movements';
+import type { Item, Push } from '../sync/push-context';
+import type { SaleLineRow, SaleRow } from './tables';
+
+type SaleItem = Item<'sale.create'>;
+type Line = Payload<'sale.create'>['lines'][number];
+
+const findKnownSales = preparedIn((db, ids: string[], p: { businessId: string }) =>
+  db.selectFrom('sales').select('id').where('businessId', '=', p.businessId).where('id', 'in', ids),
+);
+const insertSales = bulkInsert('sales');
+const insertLines = bulkInsert('saleLines');
+
+const itemIdOf = (line: Line): string => line.productId ?? line.bundleId ?? '';
+
+function checkItemsExist({ catalog }: Posting, lines: readonly Line[]): void {
+  lines.forEach((line, index) => {
+    const kind = line.bundleId ? 'bundle' : 'product';
+    if (!catalog.has(itemIdOf(line), kind)) {
+      throw new RuleError(`unknown_${kind}`, `lines.${index}.${kind}Id`);
+    }
+  });
+}
+
+/** Costs a sale as things stood at its own time, and takes its stock. */
+async function postSale(
+  posting: Posting,
+  { payload, createdAt }: SaleItem,
+): Promise<{ sale: SaleRow; lines: SaleLineRow[] }> {
+  const { catalog, push } = posting;
+  checkItemsExist(posting, payload.lines);
+  const itemIds = payload.lines.map(itemIdOf);
+  const costing = await posting.costingAt(createdAt, itemIds);
+  const usages = payload.lines.map((line) => {
+    const items = line.bundleId
+      ? catalog.bundleItemsAt(line.bundleId, createdAt)
+      : [{ productId: itemIdOf(line), qty: ONE_UNIT }];
+    return { line, items, qty: line.qty };
+  });
+
+  const businessId = push.business.id;
+  const arrival = posting.nextArrival();
+  const soldFor = lineSales(payload.lines, payload.discount);
+  const lines = usages.map(({ line, items, qty }, position): SaleLineRow => ({
+    businessId,
+    arrival,
+    position,
+    createdAt,
+    id: line.id,
+    itemId: itemIdOf(line),
+    name: line.name,
+    isBundle: toFlag(Boolean(line.bundleId)),
+    isRepeat: toFlag(itemIds.indexOf(itemIdOf(line)) < position),
+    qty: toMicros(qty),
+    unitPrice: line.unitPrice,
+    tierApplied: toFlag(line.tierApplied),
+    sales: soldFor[position] ?? NO_MONEY,
+    lineCost: multiplyMoney(costing.bundleCost(items), qty),
+  }));
+  const { prefix, serial } = saleNumberKey(payload.number);
+  const extras = usages.map(({ items, qty }) => multiplyMoney(costing.bundleExtraCost(items), qty));
+  const sale: SaleRow = {
+    businessId,
+    createdAt,
+    arrival,
+    id: payload.id,
+    number: payload.number,
+    numberPrefix: prefix,
+    numberSerial: serial,
+    memberId: push.member.id,
+    paymentMethod: payload.paymentMethod,
+    taxRatePct: payload.taxRatePct,
+    subtotal: payload.subtotal,
+    discount: payload.discount,
+    tax: payload.tax,
+    total: payload.total,
+    tendered: payload.tendered,
+    lineCount: lines.length,
+    cogs: checkAmount(totalOf(lines, 'lineCost'), 'lines'),
+    extraCost: sumMoney(extras),
+    receivedAt: push.now,
+    changeSeq: push.changeSeq,
+    voidedAt: null,
+    voidedBy: null,
+    voidReason: null,
+  };
+
+  const takes = stockTakes(usages, (productId) => catalog.productAt(productId, createdAt));
+  issueStock(posting, takes, costing, { at: createdAt, type: 'sale', refId: sale.id });
+  posting.rollups.addSale(sale, lines);
+  return { sale, lines };
+}
+
+/** A posting only goes forward, so a sale that is older than the one before it starts another. */
+function ascendingRuns(items: readonly SaleItem[]): SaleItem[][] {
+  const runs: SaleItem[][] = [];
+  let previous = Infinity;
+  for (const item of items) {
+    if (item.createdAt < previous) runs.push([]);
+    runs.at(-1)?.push(item);
+    previous = item.createdAt;
+  }
+  return runs;
+}
+
+async function withoutRepeats({ db, business }: Push, items: SaleItem[]): Promise<SaleItem[]> {
+  const ids = items.map(({ payload }) => payload.id);
+  const known = await findKnownSales(db, ids, { businessId: business.id });
+  const seen = new Set(known.map(({ id }) => id));
+  return items.filter(({ payload }) => !seen.has(payload.id) && seen.add(payload.id));
+}
+
+export async function recordSales(push: Push, items: SaleItem[]): Promise<void> {
+  for (const run of ascendingRuns(await withoutRepeats(push, items))) {
+    await post(push, run[0]?.createdAt ?? push.now, async (posting) => {
+      await posting.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOf)));
+      const posted = [];
+      for (const item of run) posted.push(await postSale(posting, item));
+      await insertSales(
+        push.db,
+        posted.map(({ sale }) => sale),
+      );
+      await insertLines(
+        push.db,
+        posted.flatMap(({ lines }) => lines),
+      );
+    });
+  }
+}

@@ -1,0 +1,73 @@
+import {
+  can,
+  idField,
+  pageOf,
+  RECENT_DAYS,
+  saleSchema,
+  salesQuery,
+  shiftDate,
+  type Membership,
+} from '@cashier/core';
+import { z } from 'zod';
+import { DAWN_OF_TIME } from '../books/counters';
+import { spanOf } from '../books/paging';
+import { dayAt, dayStart } from '../business/time-zone';
+import { membershipOf } from '../http/access';
+import { Refusal } from '../http/refusal';
+import type { App, Services } from '../http/services';
+import { saleFor } from '../sync/visibility';
+import { listSales } from './list-sales';
+import { findSale, withLines } from './sale-store';
+
+function oldestVisible({ business: { timeZone }, member }: Membership, now: number): number {
+  if (can(member.role, 'seeAllSales')) return DAWN_OF_TIME;
+  return dayStart(shiftDate(dayAt(now, timeZone), 1 - RECENT_DAYS), timeZone);
+}
+
+export function saleRoutes(app: App, { database, clock }: Services): void {
+  app.get(
+    '/sales',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'List sales, newest first',
+        querystring: salesQuery,
+        response: { 200: pageOf(saleSchema) },
+      },
+    },
+    async (request) => {
+      const { business, member } = membershipOf(request);
+      const span = spanOf(request.query, business.timeZone);
+      span.start = Math.max(span.start, oldestVisible({ business, member }, clock()));
+      const { items, next } = await database.read((db) =>
+        listSales(db, business.id, span, request.query),
+      );
+      return { items: items.map((sale) => saleFor(member.role, sale)), next };
+    },
+  );
+
+  app.get(
+    '/sales/:id',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Read one sale',
+        params: z.object({ id: idField }),
+        response: { 200: saleSchema },
+      },
+    },
+    async (request) => {
+      const { business, member } = membershipOf(request);
+      const oldest = oldestVisible({ business, member }, clock());
+      const [sale] = await database.read(async (db) => {
+        const rows = await findSale(db, { businessId: business.id, id: request.params.id });
+        return withLines(
+          db,
+          rows.filter(({ createdAt }) => createdAt >= oldest),
+        );
+      });
+      if (!sale) throw new Refusal('not_found');
+      return saleFor(member.role, sale);
+    },
+  );
+}

@@ -1,0 +1,79 @@
+import { fromMicros, groupBy, subtractMoney, type Sale, type SaleLine } from '@cashier/core';
+import type { Db } from '../db/database';
+import { prepared, preparedIn } from '../db/prepared';
+import { toIso, toIsoOrNull } from '../db/values';
+import type { SaleLineRow, SaleRow } from './tables';
+
+export const findSale = prepared((db, p: { businessId: string; id: string }) =>
+  db.selectFrom('sales').selectAll().where('businessId', '=', p.businessId).where('id', '=', p.id),
+);
+
+export const findLines = preparedIn((db, arrivals: number[], p: { businessId: string }) =>
+  db
+    .selectFrom('saleLines')
+    .selectAll()
+    .where('businessId', '=', p.businessId)
+    .where('arrival', 'in', arrivals)
+    .orderBy('arrival')
+    .orderBy('position'),
+);
+
+function toSaleLine(line: SaleLineRow, saleId: string): SaleLine {
+  return {
+    id: line.id,
+    saleId,
+    productId: line.isBundle ? null : line.itemId,
+    bundleId: line.isBundle ? line.itemId : null,
+    name: line.name,
+    qty: fromMicros(line.qty),
+    unitPrice: line.unitPrice,
+    tierApplied: line.tierApplied === 1,
+    lineCost: line.lineCost,
+  };
+}
+
+function toSale(sale: SaleRow, lines: readonly SaleLineRow[]): Sale {
+  return {
+    id: sale.id,
+    businessId: sale.businessId,
+    number: sale.number,
+    memberId: sale.memberId,
+    createdAt: toIso(sale.createdAt),
+    receivedAt: toIso(sale.receivedAt),
+    lines: lines.map((line) => toSaleLine(line, sale.id)),
+    subtotal: sale.subtotal,
+    discount: sale.discount,
+    taxRatePct: sale.taxRatePct,
+    tax: sale.tax,
+    total: sale.total,
+    paymentMethod: sale.paymentMethod,
+    tendered: sale.tendered,
+    change: subtractMoney(sale.tendered, sale.total),
+    status: sale.voidedAt === null ? 'completed' : 'voided',
+    voidReason: sale.voidReason,
+    voidedAt: toIsoOrNull(sale.voidedAt),
+    voidedBy: sale.voidedBy,
+    cogs: sale.cogs,
+  };
+}
+
+export async function withLines(db: Db, sales: readonly SaleRow[]): Promise<Sale[]> {
+  const businessId = sales[0]?.businessId;
+  if (businessId === undefined) return [];
+  const arrivals = sales.map(({ arrival }) => arrival);
+  const lines = groupBy(await findLines(db, arrivals, { businessId }), 'arrival');
+  return sales.map((sale) => toSale(sale, lines.get(sale.arrival) ?? []));
+}
+
+// A page of the largest sales allowed would otherwise hold hundreds of thousands of lines.
+const LINES_PER_PAGE = 5000;
+
+/** The sales that fit on a page, of rows that were read with a limit of `size + 1`. */
+export function fitPage(
+  rows: readonly SaleRow[],
+  size: number,
+): { sales: SaleRow[]; resumeAfter: SaleRow | undefined } {
+  let lines = 0;
+  const sales = rows.slice(0, size).filter((sale) => (lines += sale.lineCount) <= LINES_PER_PAGE);
+  return { sales, resumeAfter: sales.length < rows.length ? sales.at(-1) : undefined };
+}

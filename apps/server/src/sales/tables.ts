@@ -1,0 +1,55 @@
+import type { Money, PaymentMethod } from '@cashier/core';
+import type { Flag } from '../db/values';
+
+export interface SaleRow {
+  businessId: string;
+  createdAt: number;
+  arrival: number;
+  id: string;
+  number: string;
+  numberPrefix: string;
+  numberSerial: string;
+  memberId: string;
+  paymentMethod: PaymentMethod;
+  taxRatePct: number;
+  subtotal: Money;
+  discount: Money;
+  tax: Money;
+  total: Money;
+  tendered: Money;
+  lineCount: number;
+  cogs: Money;
+  /** The part of `cogs` that is labour or packaging. */
+  extraCost: Money;
+  receivedAt: number;
+  changeSeq: number;
+  voidedAt: number | null;
+  voidedBy: string | null;
+  voidReason: string | null;
+}
+
+/** `arrival` and `createdAt` are its sale's. */
+export interface SaleLineRow {
+  businessId: string;
+  arrival: number;
+  position: number;
+  createdAt: number;
+  id: string;
+  itemId: string;
+  name: string;
+  isBundle: Flag;
+  /** An earlier line of its sale has the same item. */
+  isRepeat: Flag;
+  /** In millionths. */
+  qty: number;
+  unitPrice: Money;
+  tierApplied: Flag;
+  /** Its amount less its share of the discount. */
+  sales: Money;
+  lineCost: Money;
+}
+
+export interface SaleTables {
+  sales: SaleRow;
+  saleLines: SaleLineRow;
+}

@@ -1,0 +1,109 @@
+import {
+  addMoney,
+  deliveryUnitCost,
+  ingredientsOf,
+  multiplyMoney,
+  NO_MONEY,
+  productKind,
+  RuleError,
+  stockTakes,
+  toMicros,
+} from '@cashier/core';
+import { END_OF_TIME } from '../books/counters';
+import { checkAmount, post, type Posting } from '../books/posting';
+import type { Handlers, Item, Push } from '../sync/push-context';
+import { findMovesOfRecord } from './move-store';
+import { issueStock, reverseMoves } from './movements';
+
+type StockItem = Item<'stock.in'> | Item<'stock.adjust'> | Item<'stock.produce'>;
+
+/** Posts a stock-in, count or batch, unless its id is in the ledger already. */
+async function postOnce(
+  push: Push,
+  { payload, createdAt }: StockItem,
+  work: (posting: Posting) => Promise<void>,
+): Promise<void> {
+  const known = await findMovesOfRecord(push.db, {
+    businessId: push.business.id,
+    refId: payload.id,
+  });
+  if (known.some(({ type }) => type !== 'void')) return;
+  await post(push, createdAt, async (posting) => {
+    const { catalog } = posting;
+    await catalog.load([payload.productId]);
+    // It may have been entered offline, before or after an edit that has overtaken it.
+    const wasTracked = catalog.productAt(payload.productId, createdAt).trackStock;
+    if (!wasTracked && !catalog.productAt(payload.productId).trackStock) {
+      throw new RuleError('not_tracked', 'productId');
+    }
+    await work(posting);
+  });
+}
+
+function receiveStock(push: Push, item: Item<'stock.in'>): Promise<void> {
+  const { id, productId, qty, totalCost, deliveredAt } = item.payload;
+  const at = deliveredAt ? Math.min(Date.parse(deliveredAt), push.now) : item.createdAt;
+  const cost =
+    totalCost === undefined ? { unitCost: item.payload.unitCost ?? NO_MONEY } : { totalCost };
+  return postOnce(push, item, async (posting) => {
+    const unitCost = checkAmount(deliveryUnitCost(qty, cost), 'totalCost');
+    await posting.ledgerOf(productId).advanceTo(at);
+    const delivery = { qty: toMicros(qty), unitCost, totalCost };
+    posting.addMove(productId, at, { id, refId: id, type: 'stock_in', ...delivery });
+  });
+}
+
+function countStock(push: Push, item: Item<'stock.adjust'>): Promise<void> {
+  const { id, productId, countedQty, reason } = item.payload;
+  return postOnce(push, item, async (posting) => {
+    const costing = await posting.costingAt(item.createdAt, [productId]);
+    const count = {
+      countedQty: toMicros(countedQty),
+      startingCost: costing.startingCost(productId),
+    };
+    posting.addMove(productId, item.createdAt, { id, refId: id, type: 'adjust', reason, ...count });
+  });
+}
+
+function makeBatch(push: Push, item: Item<'stock.produce'>): Promise<void> {
+  const { id, productId, qty } = item.payload;
+  const at = item.createdAt;
+  return postOnce(push, item, async (posting) => {
+    const { catalog } = posting;
+    const catalogAt = [at, END_OF_TIME].find(
+      (time) => productKind(catalog.productAt(productId, time)) === 'made_ahead',
+    );
+    if (catalogAt === undefined) throw new RuleError('not_made_ahead', 'productId');
+
+    const product = catalog.productAt(productId, catalogAt);
+    const items = ingredientsOf(product);
+    const costing = await posting.costingAt(at, [productId], catalogAt);
+    const extraPerUnit = addMoney(costing.bundleExtraCost(items), product.extraCostPerUnit);
+    const batch = {
+      qty: toMicros(qty),
+      unitCost: costing.productionCost(productId),
+      extraCost: multiplyMoney(extraPerUnit, qty),
+    };
+    const takes = stockTakes([{ items, qty }], (part) => catalog.productAt(part, catalogAt));
+    issueStock(posting, takes, costing, { at, type: 'production', refId: id });
+    posting.addMove(productId, at, { id, refId: id, type: 'production', ...batch });
+  });
+}
+
+async function cancelRecord(push: Push, item: Item<'stock.cancel'>): Promise<void> {
+  const { id, reason } = item.payload;
+  const found = await findMovesOfRecord(push.db, { businessId: push.business.id, refId: id });
+  const moves = found.filter(({ type }) => type !== 'void').sort((a, b) => a.arrival - b.arrival);
+  if (moves.length === 0) throw new RuleError('unknown_move', 'id');
+  if (moves.some(({ cancelled }) => cancelled)) return;
+  await post(push, END_OF_TIME, (posting) =>
+    reverseMoves(posting, moves, { at: item.createdAt, reason }),
+  );
+}
+
+export const stockHandlers = {
+  'stock.in': { applyOne: receiveStock },
+  'stock.adjust': { applyOne: countStock },
+  'stock.produce': { applyOne: makeBatch },
+  'stock.cancel': { applyOne: cancelRecord },
+} satisfies Handlers;

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { saleTotals, type ItemKind, type Product, type Report } from '@cashier/core';
+import { dayAt } from '../business/time-zone';
+import type { Client } from './client';
+
+export interface Sellable {
+  id: string;
+  name: string;
+  price: number;
+  isBundle?: boolean;
+}
+
+type When = string | number | undefined;
+export type Line = [item: Sellable, qty: number, unitPrice?: number];
+
+export interface SaleTerms {
+  number?: string;
+  discount?: number;
+  taxRatePct?: number;
+  paymentMethod?: string;
+  tendered?: number;
+}
+
+/** The payload of a `sale.create` whose arithmetic is right. */
+export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
+  const { number = 'A-0001', discount = 0, taxRatePct = 0, paymentMethod = 'cash' } = terms;
+  const lines = sold.map(([{ id, name, price, isBundle }, qty, unitPrice = price]) => {
+    const item = isBundle ? { bundleId: id } : { productId: id };
+    return { id: randomUUID(), ...item, name, qty, unitPrice, tierApplied: false };
+  });
+  const totals = saleTotals(lines as any, { kind: 'amount', amount: discount as any }, taxRatePct);
+  const { tendered = totals.total } = terms;
+  const paid = { paymentMethod, tendered, change: tendered - totals.total };
+  return { id: randomUUID(), number, lines, ...totals, taxRatePct, ...paid };
+}
+
+export const recipeOf = (...lines: [Sellable, number][]) =>
+  lines.map(([{ id }, qty]) => ({ ingredientId: id, qty }));
+
+/** A shop's doings in a bookkeeper's words. Each answers the id of the record that it made. */
+export function bookkeeper(client: Client) {
+  async function record(kind: ItemKind, fields: object, at?: When): Promise<string> {
+    const payload = { id: randomUUID(), ...fields };
+    await client.apply(kind, payload, at);
+    return payload.id;
+  }
+  const today = () => dayAt(client.server.now, client.business.timeZone);
+
+  return {
+    client,
+    record,
+
+    async product(fields: Record<string, unknown> = {}, at?: When): Promise<Sellable> {
+      const named = { name: 'Kopi', price: 10_000, ...fields };
+      return { ...named, id: await record('product.save', named, at) };
+    },
+    async bundle(price: number, items: [Sellable, number][], at?: When): Promise<Sellable> {
+      const fields = { items: items.map(([{ id }, qty]) => ({ productId: id, qty })) };
+      const id = await record('bundle.save', { name: 'Paket', price, ...fields }, at);
+      return { id, name: 'Paket', price, isBundle: true };
+    },
+    edit: ({ id }: Sellable, fields: object, at?: When) =>
+      record('product.save', { id, ...fields }, at),
+    stockIn: ({ id }: Sellable, qty: number, unitCost: number, at?: When, deliveredAt?: string) =>
+      record('stock.in', { productId: id, qty, unitCost, deliveredAt }, at),
+    count: ({ id }: Sellable, countedQty: number, at?: When) =>
+      record('stock.adjust', { productId: id, countedQty, reason: 'Stock count' }, at),
+    makeBatch: ({ id }: Sellable, qty: number, at?: When) =>
+      record('stock.produce', { productId: id, qty }, at),
+    cancel: (id: string, at?: When) => record('stock.cancel', { id, reason: 'Mistyped' }, at),
+    sell: (lines: Line[], { at, ...terms }: SaleTerms & { at?: When } = {}) =>
+      record('sale.create', salePayloadOf(lines, terms), at),
+    voidSale: (id: string, at?: When) => record('sale.void', { id, reason: 'Mistake' }, at),
+    spend: (amount: number, category = 'Sewa', date = today()) =>
+      record('expense.save', { date, category, amount }),
+
+    report: (from = today(), to = from): Promise<Report> =>
+      client.get(`/reports?from=${from}&to=${to}`),
+    async stockOf({ id }: Sellable): Promise<Product> {
+      return (await client.pull()).products.find((product) => product.id === id)!;
+    },
+    /** Every page of a list. */
+    async list(url: string): Promise<any[]> {
+      const items = [];
+      for (let cursor: string | null = ''; cursor !== null;) {
+        const page = await client.get(`${url}${url.includes('?') ? '&' : '?'}cursor=${cursor}`);
+        items.push(...page.items);
+        cursor = page.next;
+      }
+      return items;
+    },
+  };
+}
+
+export type Bookkeeper = ReturnType<typeof bookkeeper>;
