@@ -1,8 +1,77 @@
+import { can, type Permission } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout';
+import { Badge, Card, ListRow, RowGroup, Thumbnail, type IconName } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { DetailParams } from '@/navigation/types';
+import { useBusiness, useMe } from '@/stores/session';
+
+interface Entry {
+  route: keyof DetailParams;
+  icon: IconName;
+  tone: Tone;
+  needs?: Permission;
+}
+
+const GROUPS = [
+  {
+    name: 'shop',
+    entries: [
+      { route: 'Transactions', icon: 'receipt-outline', tone: 'primary' },
+      { route: 'Stock', icon: 'layers-outline', tone: 'good' },
+      { route: 'Bundles', icon: 'gift-outline', tone: 'accent' },
+      { route: 'Expenses', icon: 'wallet-outline', tone: 'warn', needs: 'seeBooks' },
+    ],
+  },
+  {
+    name: 'team',
+    entries: [
+      { route: 'Attendance', icon: 'time-outline', tone: 'good' },
+      { route: 'Employees', icon: 'people-outline', tone: 'accent', needs: 'manageBusiness' },
+    ],
+  },
+  {
+    name: 'app',
+    entries: [
+      { route: 'SyncReview', icon: 'cloud-upload-outline', tone: 'primary' },
+      { route: 'Settings', icon: 'settings-outline', tone: 'neutral' },
+    ],
+  },
+] as const satisfies readonly { name: string; entries: readonly Entry[] }[];
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('common.tabs.More')} />;
+  const navigation = useAppNavigation();
+  const { displayName, role } = useMe();
+  const business = useBusiness();
+  const isAllowed = ({ needs }: Entry): boolean => !needs || can(role, needs);
+
+  return (
+    <ScrollScreen title={t('common.tabs.More')}>
+      <Card flush>
+        <ListRow
+          leading={<Thumbnail round name={displayName} />}
+          title={displayName}
+          subtitle={business.name}
+          trailing={<Badge tone="primary" label={t(`common.roles.${role}`)} />}
+        />
+      </Card>
+      {GROUPS.map(({ name, entries }) => (
+        <RowGroup key={name} title={t(`people.more.${name}`)}>
+          {[...entries].filter(isAllowed).map(({ route, icon, tone }) => (
+            <ListRow
+              key={route}
+              icon={icon}
+              tone={tone}
+              title={t(`people.more.${route}.title`)}
+              subtitle={t(`people.more.${route}.help`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+    </ScrollScreen>
+  );
 }
