@@ -6,6 +6,7 @@ export * from './expense-categories';
 export * from './journal';
 export * from './lateness';
 export * from './ledger';
+export * from './lifetimes';
 export * from './limits';
 export * from './money';
 export * from './number-format';

@@ -1,4 +1,4 @@
-const GRACE_MINUTES = 15;
+export const GRACE_MINUTES = 15;
 
 const minutesOf = (time: string): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));

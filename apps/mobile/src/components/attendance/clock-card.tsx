@@ -1,0 +1,104 @@
+import { shiftDate } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, confirm, Text, toast } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useFormat } from '@/hooks/use-format';
+import { latestClockIn } from '@/services/effects/attendance';
+import { haptics } from '@/services/haptics';
+import { shrinkPhoto } from '@/services/photos/shrink-photo';
+import { attachPhoto, submit } from '@/stores/outbox';
+import { useAttendance, useAttendanceOn } from '@/stores/records';
+import { useMe, useReadOnly, useToday } from '@/stores/session';
+import { ClockTimes, StatusBadge } from './day-parts';
+import { SelfieSheet, type Selfie } from './selfie-sheet';
+
+export function ClockCard(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id: memberId } = useMe();
+  const today = useToday();
+  const isReadOnly = useReadOnly();
+  const day = useAttendanceOn(memberId, today);
+  const latest = latestClockIn(useAttendance(), memberId);
+  const { run, busy } = useAction();
+  const [isPosing, setPosing] = useState(false);
+  // Last night's shift may run past midnight; an older open one was simply forgotten.
+  const openSince =
+    latest && !latest.clockOut && latest.date >= shiftDate(today, -1) && latest.clockIn;
+
+  async function clockIn(selfie: Selfie): Promise<void> {
+    setPosing(false);
+    await submit('attendance.clock_in', { offline: false });
+    haptics.success();
+    if (selfie === 'no_camera') return toast(t('people.clock.selfie.noCamera'), 'warn');
+    toast(t('people.clock.clockedIn'));
+    if (selfie === 'skipped') return;
+    await shrinkPhoto(selfie.uri)
+      .then((uri) => attachPhoto({ type: 'selfie' }, uri))
+      .catch(() => toast(t('people.clock.selfie.notSaved'), 'warn'));
+  }
+
+  async function clockOut(): Promise<void> {
+    const isSure = await confirm({
+      icon: 'exit-outline',
+      title: t('people.clock.confirmOut.title'),
+      message: t('people.clock.confirmOut.message'),
+      confirmLabel: t('people.clock.out'),
+    });
+    if (!isSure) return;
+    await submit('attendance.clock_out', { offline: false });
+    toast(t('people.clock.clockedOut'));
+  }
+
+  const button = { disabled: isReadOnly || busy, className: 'grow', size: 'small' } as const;
+  return (
+    <Card
+      testID="clock-card"
+      icon="time-outline"
+      title={t('people.clock.title')}
+      subtitle={day || openSince ? undefined : t('people.clock.notYet')}
+      action={day && <StatusBadge day={day} />}
+    >
+      <ClockTimes day={day} />
+      {openSince && !day?.clockIn && (
+        <Text variant="small" tone="second">
+          {t('people.clock.stillOpen', { time: format.dateTime(openSince, 'weekday') })}
+        </Text>
+      )}
+      {openSince && (
+        <Button
+          {...button}
+          variant="tinted"
+          icon="exit-outline"
+          label={t('people.clock.out')}
+          onPress={() => run(clockOut)}
+        />
+      )}
+      {!day?.clockIn && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            {...button}
+            icon="enter-outline"
+            label={t('people.clock.in')}
+            onPress={() => run(() => clockIn('skipped'))}
+          />
+          <Button
+            {...button}
+            variant="tinted"
+            icon="camera-outline"
+            label={t('people.clock.withSelfie')}
+            onPress={() => setPosing(true)}
+          />
+        </View>
+      )}
+      {isPosing && (
+        <SelfieSheet
+          onDone={(selfie) => run(() => clockIn(selfie))}
+          onClose={() => setPosing(false)}
+        />
+      )}
+    </Card>
+  );
+}

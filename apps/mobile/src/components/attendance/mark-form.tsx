@@ -1,0 +1,52 @@
+import { ITEM_KINDS, type Attendance, type LocalDate } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, TextField, useSubmit, useZodForm } from '@/components/form';
+import { Banner, Button, toast } from '@/components/ui';
+import { submit as submitChange } from '@/stores/outbox';
+
+const markPayload = ITEM_KINDS['attendance.mark'].payload;
+
+interface MarkFormProps {
+  memberId: string;
+  date: LocalDate;
+  day: Attendance | undefined;
+  onSaved: () => void;
+}
+
+export function MarkForm({ memberId, date, day, onSaved }: MarkFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(markPayload, {
+    memberId,
+    date,
+    status: day?.status === 'absent' ? 'absent' : 'leave',
+    note: day?.note ?? '',
+  });
+  const { submit, busy, error } = useSubmit(form, async (mark) => {
+    await submitChange('attendance.mark', mark);
+    onSaved();
+    toast(t('common.saved'));
+  });
+  const options = markPayload.shape.status.options.map((value) => ({
+    value,
+    label: t(`people.attendance.status.${value}`),
+  }));
+  return (
+    <>
+      <ChoiceField
+        control={form.control}
+        name="status"
+        label={t('people.attendance.markAs')}
+        options={options}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('people.attendance.note')}
+        onSubmitEditing={submit}
+      />
+      {error && <Banner tone="bad" message={error} />}
+      <Button label={t('common.save')} busy={busy} onPress={submit} />
+    </>
+  );
+}
