@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes';
 import { businessRoutes } from './business/routes';
 import { deviceRoutes } from './devices/routes';
 import { expenseRoutes } from './expenses/routes';
+import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './http/health';
 import type { App, Services } from './http/services';
 import { reportRoutes } from './reports/routes';
@@ -19,4 +20,5 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   stockRoutes,
   expenseRoutes,
   reportRoutes,
+  exportRoutes,
 ];

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { saleTotals, type ItemKind, type Product, type Report } from '@cashier/core';
+import {
+  LIMITS,
+  saleTotals,
+  type ItemKind,
+  type Product,
+  type PushItem,
+  type Report,
+} from '@cashier/core';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { dayAt } from '../business/time-zone';
 import type { Client } from './client';
 
@@ -26,7 +35,7 @@ export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
   const { number = 'A-0001', discount = 0, taxRatePct = 0, paymentMethod = 'cash' } = terms;
   const lines = sold.map(([{ id, name, price, isBundle }, qty, unitPrice = price]) => {
     const item = isBundle ? { bundleId: id } : { productId: id };
-    return { id: randomUUID(), ...item, name, qty, unitPrice, tierApplied: false };
+    return { id: randomUUID(), ...item, name, qty, unitPrice, tierApplied: unitPrice < price };
   });
   const totals = saleTotals(lines as any, { kind: 'amount', amount: discount as any }, taxRatePct);
   const { tendered = totals.total } = terms;
@@ -36,6 +45,21 @@ export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
 
 export const recipeOf = (...lines: [Sellable, number][]) =>
   lines.map(([{ id }, qty]) => ({ ingredientId: id, qty }));
+
+/** Pushes any number of items, all of which must be accepted. */
+export async function pushAll(client: Client, items: PushItem[]): Promise<void> {
+  for (let start = 0; start < items.length; start += LIMITS.pushItems) {
+    const results = await client.push(items.slice(start, start + LIMITS.pushItems));
+    const refused = results.find(({ status }) => status !== 200);
+    if (refused) throw new Error(`An item was refused: ${JSON.stringify(refused)}`);
+  }
+}
+
+/** Numbers from 0 up to 1, the same for the same seed. */
+export function seededRandom(seed: number): () => number {
+  const generator = xoroshiro128plus(seed);
+  return () => uniformFloat64(generator);
+}
 
 /** A shop's doings in a bookkeeper's words. Each answers the id of the record that it made. */
 export function bookkeeper(client: Client) {

@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import type { Target } from './client';
+
+/** A server that listens at `address`, on the real clock. Bodies are JSON. */
+export function httpTarget(address: string): Target {
+  return {
+    get now() {
+      return Date.now();
+    },
+    async send({ method, url, body, headers }) {
+      const type = body === undefined ? {} : { 'content-type': 'application/json' };
+      const sent = request(address + url, { method, headers: { ...type, ...headers } });
+      sent.end(JSON.stringify(body));
+      const [reply] = (await once(sent, 'response')) as [IncomingMessage];
+      const bytes = await buffer(reply);
+      const isJson = reply.headers['content-type']?.startsWith('application/json');
+      const text = bytes.toString();
+      const status = reply.statusCode ?? 0;
+      return { status, headers: reply.headers, body: isJson ? JSON.parse(text) : text, bytes };
+    },
+  };
+}
