@@ -45,3 +45,9 @@ export function businessOf({ cache, view }: Parts): Business | undefined {
 export function todayOf({ installation, cache }: Parts): LocalDate {
   return localDateAt(installation.now(), cache.head().utcOffsetMinutes);
 }
+
+/** In this order, so that a sale is always stored as one or the other. */
+export async function saveCacheThenClearSettled({ cache, outbox }: Parts): Promise<void> {
+  await cache.save();
+  await outbox.removeSettled();
+}

@@ -23,10 +23,13 @@ export interface Outbox {
   put(items: readonly OutboxItem[]): Promise<void>;
   /** Kept in memory even if the disk is full. */
   noteAttempts(items: readonly OutboxItem[]): Promise<void>;
-  /** Takes items out of the queue ahead of `remove`, in step with the pull that replaces them. */
+  /** Takes items out of the queue. They stay stored until the cache that replaces them is. */
   settle(ids: readonly string[]): void;
+  removeSettled(): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
   isAccepted(id: string): boolean;
+  /** Another tab has sent or discarded it. It counts as accepted until a pull shows which. */
+  wasRemovedElsewhere(id: string): boolean;
   setAccepted(ids: readonly string[], accepted: boolean): void;
   unreadableCount(): number;
   onChange(listener: (event: OutboxEvent) => void): () => void;
@@ -39,6 +42,8 @@ export function createOutbox(storage: Storage): Outbox {
   const inTurn = takeTurns();
   const events = createListeners<OutboxEvent>();
   const accepted = new Set<string>();
+  const removedElsewhere = new Set<string>();
+  const settled = new Set<string>();
   const unreadable = new Set<string>();
   let queue = new Map<string, OutboxItem>();
   let lastOrder = 0;
@@ -46,6 +51,7 @@ export function createOutbox(storage: Storage): Outbox {
   function merge(items: readonly OutboxItem[]): void {
     for (const item of items) {
       queue.set(item.id, item);
+      settled.delete(item.id);
       lastOrder = Math.max(lastOrder, item.order);
     }
     queue = new Map([...queue.values()].sort(inQueueOrder).map((item) => [item.id, item]));
@@ -59,16 +65,19 @@ export function createOutbox(storage: Storage): Outbox {
       const item = decode(text, outboxItemSchema);
       if (item) items.push(item);
       else if (text !== null) unreadable.add(id);
-      // Another tab has sent or discarded it. The next pull shows which.
-      else if (queue.has(id)) accepted.add(id);
+      else if (queue.has(id)) for (const set of [accepted, removedElsewhere]) set.add(id);
     }
     merge(items);
   }
 
+  async function erase(ids: readonly string[]): Promise<void> {
+    if (ids.length > 0)
+      await storage.write(ids.map((id) => [PREFIX + id, null])).catch(refuseAsFull);
+  }
+
   function drop(ids: readonly string[]): void {
     for (const id of ids) {
-      queue.delete(id);
-      accepted.delete(id);
+      for (const known of [queue, accepted, removedElsewhere]) known.delete(id);
     }
   }
 
@@ -87,7 +96,7 @@ export function createOutbox(storage: Storage): Outbox {
     load: () =>
       inTurn(async () => {
         const isNew = (key: string): boolean =>
-          !queue.has(key.slice(PREFIX.length)) && !unreadable.has(key.slice(PREFIX.length));
+          ![queue, settled, unreadable].some((known) => known.has(key.slice(PREFIX.length)));
         if (!(await storage.keys(PREFIX)).some(isNew)) return;
         takeIn((await storage.entries(PREFIX)).filter(([key]) => isNew(key)));
       }),
@@ -126,18 +135,28 @@ export function createOutbox(storage: Storage): Outbox {
         await storage.write(waiting.map(writeOf)).catch(refuseAsFull).catch(ignoreExpected);
       }),
 
-    settle: drop,
+    settle(ids) {
+      drop(ids);
+      for (const id of ids) settled.add(id);
+    },
+
+    removeSettled: () =>
+      inTurn(async () => {
+        const ids = [...settled];
+        await erase(ids);
+        for (const id of ids) settled.delete(id);
+      }),
 
     remove: (ids) =>
       inTurn(async () => {
         if (ids.length === 0) return;
-        await storage.write(ids.map((id) => [PREFIX + id, null])).catch(refuseAsFull);
-        if (!ids.some((id) => queue.has(id))) return;
+        await erase(ids);
         drop(ids);
         events.emit({ type: 'changed' });
       }),
 
     isAccepted: (id) => accepted.has(id),
+    wasRemovedElsewhere: (id) => removedElsewhere.has(id),
     setAccepted(ids, isAccepted) {
       for (const id of ids) accepted[isAccepted ? 'add' : 'delete'](id);
       events.emit({ type: 'tried' });

@@ -47,11 +47,13 @@ export interface Cache {
 /** The server's records as last pulled: all in memory, and stored in chunks behind one head. */
 export function createCache({ storage, newId }: Ports): Cache {
   const inTurn = takeTurns();
-  let rows = emptyRows();
-  let chunks = createChunks();
+  const rows = emptyRows();
+  const chunks = createChunks();
   let head: Head = { holder: null, cursor: null, utcOffsetMinutes: 0 };
-  let touched: RowRef[] = [];
+  const touched: RowRef[] = [];
   let unsaved = false;
+  /** Damaged chunks may be stored, which no patch would remove. */
+  let mustRewrite = false;
   /** The stored head, for as long as the stored chunks are known to be this tab's. */
   let ownHead: string | null = null;
 
@@ -75,26 +77,31 @@ export function createCache({ storage, newId }: Ports): Cache {
     unsaved = true;
   }
 
-  // The head goes last: after a crash the chunks are at worst newer than its cursor.
+  function remove(table: TableName, key: string): void {
+    rows[table].delete(key);
+    chunks.remove(table, key);
+    touched.push([table, key]);
+    unsaved = true;
+  }
+
+  /** The stored head has no cursor until the last write, so a crash leads to a full pull. */
+  function between(writes: Iterable<Write>): Write[] {
+    const headWith = (fields: object): Write => [HEAD_KEY, encode({ ...head, ...fields })];
+    return [headWith({ cursor: null }), ...writes, headWith({ writeId: newId() })];
+  }
+
   async function write(): Promise<void> {
-    const headWrite = (): Write => [HEAD_KEY, encode({ ...head, writeId: newId() })];
-    const expected = ownHead;
+    const expected: Write = [HEAD_KEY, ownHead];
+    const canPatch = ownHead !== null && !mustRewrite;
     ownHead = null;
-    unsaved = false;
-    let last = headWrite();
-    const patched =
-      expected !== null &&
-      (await storage.write([...chunks.takeWrites(rows, 'changed'), last], [HEAD_KEY, expected]));
-    const saving = chunks;
-    if (!patched) {
-      const stale = await storage.keys(CHUNK_PREFIX);
-      const whole = new Map<string, string | null>(stale.map((key) => [key, null]));
-      for (const [key, text] of chunks.takeWrites(rows, 'all')) whole.set(key, text);
-      last = headWrite();
-      const unfinished: Write = [HEAD_KEY, encode({ ...head, cursor: null })];
-      await storage.write([unfinished, ...whole, last]);
+    unsaved = mustRewrite = false;
+    let writes = between(chunks.takeWrites(rows, 'changed'));
+    if (!canPatch || !(await storage.write(writes, expected))) {
+      const stale = (await storage.keys(CHUNK_PREFIX)).map((key): Write => [key, null]);
+      writes = between(new Map([...stale, ...chunks.takeWrites(rows, 'all')]));
+      await storage.write(writes);
     }
-    if (saving === chunks) ownHead = last[1];
+    ownHead = writes.at(-1)?.[1] ?? null;
   }
 
   return {
@@ -126,21 +133,13 @@ export function createCache({ storage, newId }: Ports): Cache {
       head = next;
     },
     put,
+    remove,
 
-    remove(table, key) {
-      rows[table].delete(key);
-      chunks.remove(table, key);
-      touched.push([table, key]);
-      unsaved = true;
-    },
-
+    // Rows stay in their chunks, so a rewrite that stops half-way loses none.
     replace(next) {
-      touched = touched.concat(refsOf(rows));
-      rows = emptyRows();
-      chunks = createChunks();
-      ownHead = null;
-      unsaved = true;
-      for (const table of TABLE_NAMES) for (const row of next[table].values()) put(table, row);
+      for (const [table, key] of refsOf(rows)) if (!next[table].has(key)) remove(table, key);
+      for (const table of TABLE_NAMES) next[table].forEach((row) => put(table, row));
+      unsaved = mustRewrite = true;
     },
 
     takeTouched: () => touched.splice(0),

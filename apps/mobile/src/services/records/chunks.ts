@@ -41,6 +41,7 @@ export function createChunks(): Chunks {
   }
 
   function settle(chunk: Chunk, row: Row): Chunk {
+    homes[chunk.table].get(keyOf(row))?.keys.delete(keyOf(row));
     chunk.keys.add(keyOf(row));
     homes[chunk.table].set(keyOf(row), chunk);
     return chunk;

@@ -1,7 +1,7 @@
 import type { Member } from '@cashier/core';
 import { unsentSaleOf } from '../effects/sales';
 import { ignoreExpected } from '../failure';
-import { businessOf, type Parts } from '../parts';
+import { businessOf, saveCacheThenClearSettled, type Parts } from '../parts';
 import { tidyPhotoCache } from '../photos/photo-cache';
 import { emptyRows, saleWithoutCosts } from '../records/tables';
 
@@ -43,19 +43,24 @@ export function emptyCache(parts: Parts, next: Member | null | undefined): void 
 }
 
 /** Ends each sign-in that was kept for an outbox which the server has now taken. */
-export async function endEmptiedSignIns({ accounts, cache, outbox }: Parts): Promise<void> {
+export async function endEmptiedSignIns(parts: Parts): Promise<void> {
+  const { accounts, cache, outbox, view } = parts;
   for (const signIn of accounts.leaving()) {
     const memberId = signIn.member?.id ?? '';
     const isTheirLast = accounts.signInOf(memberId)?.id === signIn.id;
     const items = outbox.items().filter((item) => isTheirLast && item.memberId === memberId);
     if (items.some(({ id }) => !outbox.isAccepted(id))) continue;
-    if (cache.head().holder === null) {
-      // Nobody is signed in to pull them, so they join the sales that the next pull checks.
-      for (const item of items)
-        if (item.kind === 'sale.create') cache.put('sales', unsentSaleOf(item));
-      await cache.save().catch(ignoreExpected);
+    // While the cache is somebody's, their pull settles these.
+    const isOurs = items[0]?.businessId === cache.head().holder?.businessId;
+    if (items.length > 0 && isOurs) continue;
+    // No pull of theirs will follow, so their sales join those that the next sign-in checks.
+    for (const item of items) {
+      if (item.kind === 'sale.create' && !cache.head().holder)
+        cache.put('sales', unsentSaleOf(item));
     }
-    await outbox.remove(items.map(({ id }) => id));
+    outbox.settle(items.map(({ id }) => id));
+    view.refresh();
+    await saveCacheThenClearSettled(parts);
     await accounts.end(signIn).catch(ignoreExpected);
   }
 }

@@ -6,11 +6,12 @@ import {
   productPayload,
   salePayload,
   weekEnding,
+  type LocalDate,
   type Product,
   type Sale,
 } from '@cashier/core';
 import { UNTRIED, type Change, type OutboxItem } from '../outbox/item';
-import { todayOf, type Parts } from '../parts';
+import type { Parts } from '../parts';
 import type { Head } from '../records/cache';
 import type { Rows } from '../records/tables';
 
@@ -51,7 +52,12 @@ function lostCatalog(cached: Rows, server: Rows): Change[] {
  * The items that bring back what this device has cached and a restored server lacks: the member's
  * sales and voids, the recent sales that others made on this device, and an owner's new products.
  */
-export function itemsLostByServer(parts: Parts, me: Holder, server: Rows): OutboxItem[] {
+export function itemsLostByServer(
+  parts: Parts,
+  me: Holder,
+  server: Rows,
+  today: LocalDate,
+): OutboxItem[] {
   const { cache, installation, outbox, ports } = parts;
   const { businessId } = me;
   const cached = cache.rows();
@@ -60,7 +66,7 @@ export function itemsLostByServer(parts: Parts, me: Holder, server: Rows): Outbo
     return { id, order, createdAt, memberId, businessId, ...UNTRIED, ...change };
   };
 
-  const weekStart = weekEnding(todayOf(parts)).from;
+  const weekStart = weekEnding(today).from;
   const isRecent = (sale: Sale): boolean =>
     localDateAt(sale.createdAt, cache.head().utcOffsetMinutes) >= weekStart;
   const isOurs = (sale: Sale): boolean =>

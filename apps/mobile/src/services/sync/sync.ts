@@ -99,7 +99,7 @@ export function createSync(parts: Parts): Sync {
       if (error instanceof ApiError) noteFailure(error);
       throw error;
     }
-    await endEmptiedSignIns(parts);
+    await endEmptiedSignIns(parts).catch(ignoreExpected);
   });
 
   // A lane of its own, so that no exchange waits behind an upload.

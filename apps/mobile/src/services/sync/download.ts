@@ -1,0 +1,50 @@
+import { localDateAt, type LocalDate } from '@cashier/core';
+import type { Parts } from '../parts';
+import { emptyRows, putRow, TABLE_NAMES, type Rows } from '../records/tables';
+import type { SignIn } from '../session/accounts';
+
+interface Pages {
+  signInId: string;
+  /** The cache's cursor when the first page was asked for. */
+  since: string | null;
+  cursor: string | null;
+  /** The rows are everything, and replace the cache. */
+  isReset: boolean;
+  rows: Rows;
+}
+
+export interface Download extends Pages {
+  utcOffsetMinutes: number;
+  /** By the server's clock, since records are dropped by it. */
+  today: LocalDate;
+}
+
+/**
+ * Gathers every page of a pull, so that no screen sees a recipe without its ingredients. The
+ * pages so far outlast a failure, so a weak signal still gets to the last.
+ */
+export function createDownloader(parts: Parts): (signIn: SignIn) => Promise<Download> {
+  const { accounts, cache, installation } = parts;
+  let kept: Pages | undefined;
+
+  return async (signIn) => {
+    const since = cache.head().cursor;
+    let pages =
+      kept?.signInId === signIn.id && kept.since === since
+        ? kept
+        : { signInId: signIn.id, since, cursor: since, isReset: since === null, rows: emptyRows() };
+    for (;;) {
+      const page = await accounts.apiOf(signIn).pull(pages.cursor);
+      const { changes, cursor, serverTime, utcOffsetMinutes } = page;
+      if (page.reset) pages = { ...pages, isReset: true, rows: emptyRows() };
+      for (const table of TABLE_NAMES) {
+        for (const row of changes[table]) putRow(pages.rows, table, row);
+      }
+      pages = { ...pages, cursor };
+      kept = page.hasMore ? pages : undefined;
+      await installation.correctClock(serverTime);
+      if (page.hasMore) continue;
+      return { ...pages, utcOffsetMinutes, today: localDateAt(serverTime, utcOffsetMinutes) };
+    }
+  };
+}
