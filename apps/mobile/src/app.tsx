@@ -3,12 +3,15 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppFrame } from '@/components/layout/app-frame';
+import { CrashBoundary } from '@/components/layout/crash-boundary';
 import { EmptyState } from '@/components/ui';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useAppliedLanguage } from '@/language/use-applied-language';
 import { RootNavigation } from '@/navigation/root';
+import { startCrashReports } from '@/stores/crash-reports';
 import { startDevice } from '@/stores/start';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 export function App(): ReactElement {
@@ -31,7 +34,11 @@ export function App(): ReactElement {
 
   return (
     <AppFrame>
-      {isReady && storage === 'open' && <RootNavigation />}
+      {isReady && storage === 'open' && (
+        <CrashBoundary>
+          <RootNavigation />
+        </CrashBoundary>
+      )}
       {isReady && storage === 'failed' && <StorageFailed onRetry={() => setStorage('opening')} />}
     </AppFrame>
   );

@@ -1,6 +1,7 @@
 import { can } from '@cashier/core';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { DeletionBanner } from '@/components/deletion/deletion-banner';
 import { ShellContext } from '@/components/layout/shell';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { useMe } from '@/stores/session';
@@ -32,8 +33,7 @@ export function SignedIn(): ReactElement {
       value={{
         userName: displayName,
         badge: <SyncBadge />,
-
-        banners: null,
+        banners: <DeletionBanner />,
       }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Sheet, Text } from '@/components/ui';
+import { Button, Sheet, Text, toast } from '@/components/ui';
 
 export type Selfie = { uri: string } | 'skipped' | 'no_camera';
 
@@ -34,7 +34,10 @@ export function SelfieSheet({ onDone, onClose }: SelfieSheetProps): ReactElement
     const picture = await camera.current
       ?.takePictureAsync({ shutterSound: false })
       .catch(() => null);
-    onDone(picture ?? 'no_camera');
+    if (picture) return onDone(picture);
+    // A browser's camera says that it is ready a moment before its first frame.
+    setState('ready');
+    toast(t('people.clock.selfie.notTaken'), 'warn');
   }
 
   const actions = (

@@ -1,0 +1,49 @@
+import { deleteAccountBody } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PasswordField, useSubmit, useZodForm } from '@/components/form';
+import { Banner, Dialog, ListRow, toast } from '@/components/ui';
+import { deleteAccount } from '@/stores/session';
+import { useUnsentCount } from '@/stores/sync';
+
+export function DeleteAccountRow(): ReactElement {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="trash-outline"
+        tone="bad"
+        title={t('people.deletion.title')}
+        subtitle={t('people.deletion.account.help')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && <DeleteAccountDialog onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const count = useUnsentCount();
+  const form = useZodForm(deleteAccountBody, { password: '' });
+  const { submit, busy, error } = useSubmit(form, async (body) => {
+    await deleteAccount(body);
+    toast(t('people.deletion.account.done'));
+  });
+  return (
+    <Dialog
+      visible
+      tone="bad"
+      icon="trash-outline"
+      title={t('people.deletion.account.title')}
+      message={t('people.deletion.account.message')}
+      action={{ label: t('people.deletion.account.confirm'), busy, onPress: submit }}
+      onClose={onClose}
+    >
+      {count > 0 && <Banner tone="warn" message={t('people.deletion.account.unsent', { count })} />}
+      <PasswordField control={form.control} name="password" label={t('account.password')} />
+      {error && <Banner tone="bad" message={error} />}
+    </Dialog>
+  );
+}
