@@ -12,13 +12,13 @@ import { ROOT } from './checkout.js';
  */
 
 /**
- * Starts the real server from the checkout, and resolves once it listens.
+ * Starts the real server, and resolves once it listens.
  * @param {NodeJS.ProcessEnv} settings Laid over this process's environment.
- * @param {(line: string) => void} [onOutput]
+ * @param {string[]} [program] What Node runs, if not the checkout's source.
  * @returns {Promise<ServerProcess>}
  */
-export function startServer(settings, onOutput = () => {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
+export function startServer(settings, program = ['--import', 'tsx', 'apps/server/src/main.ts']) {
+  const child = spawn(process.execPath, program, {
     cwd: ROOT,
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -35,7 +35,6 @@ export function startServer(settings, onOutput = () => {}) {
     createInterface({ input: child.stdout }).on('line', (line) => {
       const url = /^Listening on (\S+)/.exec(line)?.[1]?.replace('0.0.0.0', '127.0.0.1');
       if (url) resolve({ url, pid: child.pid, exited, stop });
-      else onOutput(line);
     });
     exited.then(() => reject(new Error('The server did not start.')), reject);
   });

@@ -11,9 +11,7 @@ ensureWebBuild();
 
 console.log('Starting the server.');
 // The server has said why it could not start.
-const server = await startServer(lan ? { HOST: '0.0.0.0' } : {}, console.log).catch(() =>
-  process.exit(1),
-);
+const server = await startServer(lan ? { HOST: '0.0.0.0' } : {}).catch(() => process.exit(1));
 
 console.log(`\nOpen ${server.url}`);
 if (lan) {

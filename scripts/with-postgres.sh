@@ -1,36 +1,22 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL set to a throwaway PostgreSQL on loopback.
-# Usage: scripts/with-postgres.sh npx vitest run apps/server
 set -euo pipefail
 
-bin=${POSTGRES_BIN:-$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -1)}
-if [ ! -x "$bin/initdb" ]; then
-  echo "PostgreSQL was not found. Install the postgresql package, or set POSTGRES_BIN." >&2
-  exit 1
-fi
-
+programs=$(ls -d /usr/lib/postgresql/*/bin 2>/dev/null | sort -V | tail -n 1 || true)
+export PATH="${programs:+$programs:}$PATH"
 folder=$(mktemp -d)
-as_owner=()
+port=$(node -e 'const s = require("net").createServer().listen(0, "127.0.0.1", () => { process.stdout.write(String(s.address().port)); s.close(); })')
+
 # PostgreSQL refuses to run as root.
+as_owner=()
 if [ "$(id -u)" = 0 ]; then
   chown postgres "$folder"
-  as_owner=(runuser -u postgres --)
+  as_owner=(runuser -u postgres -- env "PATH=$PATH")
 fi
-postgres() { (cd "$folder" && "${as_owner[@]}" "$bin/$1" -D "$folder/data" "${@:2}" >/dev/null); }
+postgres() { (cd "$folder" && ${as_owner[@]+"${as_owner[@]}"} "$@" >/dev/null); }
 
-stop() {
-  if [ -f "$folder/data/postmaster.pid" ]; then postgres pg_ctl stop -m immediate; fi
-  rm -rf "$folder"
-}
-trap stop EXIT
+trap 'postgres pg_ctl -D data -m immediate stop || true; rm -rf "$folder"' EXIT
+postgres initdb -D data -U postgres -A trust -E UTF8 --no-sync
+postgres pg_ctl -D data -l log -w start -o "-h 127.0.0.1 -p $port -k $folder -N 300"
 
-port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(s.address().port)); s.close(); })")
-password=$(node -p "crypto.randomUUID()")
-echo "$password" >"$folder/password"
-chmod a+r "$folder/password"
-
-postgres initdb --username=cashier --pwfile="$folder/password" --auth=password --encoding=UTF8 --locale=C --no-sync
-postgres pg_ctl start --wait --log="$folder/log" \
-  -o "-c listen_addresses=127.0.0.1 -c port=$port -c unix_socket_directories='' -c max_connections=200 ${POSTGRES_OPTIONS:-}"
-
-PATH="$bin:$PATH" TEST_DATABASE_URL="postgres://cashier:$password@127.0.0.1:$port/postgres" "$@"
+TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"

@@ -1,4 +1,3 @@
-import { basename } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from './refusal';
@@ -17,17 +16,16 @@ export async function serveWebApp(app: App, webDir: string | undefined): Promise
       files.addHook('onRoute', (route) => {
         route.config = { ...route.config, access: 'public' };
       });
+      files.addHook('onSend', async (request, reply) => {
+        // The page also answers for a file that is gone, and must never be kept in its place.
+        const isPage = String(reply.getHeader('content-type')).includes('text/html');
+        const forever = reply.statusCode < 400 && !isPage && HASHED_NAME.test(request.url);
+        reply.header('cache-control', forever ? 'public, max-age=31536000, immutable' : 'no-cache');
+      });
       await files.register(fastifyStatic, {
         root: webDir,
         cacheControl: false,
         preCompressed: true,
-        setHeaders(reply, path) {
-          const forever = HASHED_NAME.test(basename(path));
-          reply.setHeader(
-            'cache-control',
-            forever ? 'public, max-age=31536000, immutable' : 'no-cache',
-          );
-        },
       });
       // The app's own links, such as a reloaded screen, all open its one page.
       files.setNotFoundHandler((request, reply) => {
