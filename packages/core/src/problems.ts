@@ -25,6 +25,7 @@ export const PROBLEMS = {
   invalid_identity: 'Enter an email address or a phone number.',
   password_length: `Use ${LIMITS.passwordMinLength} to ${LIMITS.passwordMaxLength} characters.`,
   period_reversed: 'The period ends before it starts.',
+  nothing_left_to_record: 'That is the whole amount or more, which leaves no expense to record.',
   period_too_long: `A period is at most ${LIMITS.reportYears} years.`,
   too_many_items: `A push holds at most ${LIMITS.pushItems} items.`,
   unknown_kind: 'This server does not know this kind of change.',

@@ -1,8 +1,82 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout';
+import { ExportSheet } from '@/components/reports/export-sheet';
+import { Gaps } from '@/components/reports/gaps';
+import { PeriodControl, periodOf, type PeriodChoice } from '@/components/reports/period-control';
+import { periodName } from '@/components/reports/period-name';
+import { ReportBody } from '@/components/reports/report-body';
+import { Banner, IconButton, LoadingState, RetryState, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useReport } from '@/hooks/use-report';
+import { describeError } from '@/language/describe-error';
+import { keepReport, useKeptReports } from '@/stores/reports';
+import { useToday } from '@/stores/session';
+import { syncNow, useSync } from '@/stores/sync';
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('common.tabs.Reports')} />;
+  const format = useFormat();
+  const [choice, setChoice] = useState<PeriodChoice>({ kind: 'today' });
+  const [isExporting, setExporting] = useState(false);
+  const period = periodOf(choice, useToday());
+  const { reading: asked, error, refetch } = useReport(period);
+  const lastKept = useKeptReports(({ readings }) => readings[0]);
+  const reading = asked ?? (error ? lastKept : undefined);
+  const isOnline = useSync(({ online }) => online);
+  const refresh = (): Promise<unknown> => syncNow().then(() => refetch());
+
+  useEffect(() => {
+    if (asked) keepReport(asked);
+  }, [asked]);
+
+  return (
+    <ScrollScreen
+      title={t('common.tabs.Reports')}
+      subtitle={periodName(reading?.report ?? period, format)}
+      width="content"
+      onRefresh={refresh}
+      actions={
+        <IconButton
+          variant="onGradient"
+          icon="share-outline"
+          label={t('reports.export.title')}
+          disabled={!reading}
+          onPress={() => setExporting(true)}
+        />
+      }
+    >
+      <PeriodControl choice={choice} onChange={setChoice} />
+      {reading && (error || !isOnline) && (
+        <Banner
+          testID="kept-report"
+          tone={asked ? 'primary' : 'warn'}
+          icon="cloud-offline-outline"
+          title={t('reports.kept.title', { time: format.dateTime(reading.readAt) })}
+          message={
+            asked
+              ? error
+                ? describeError(error, t)
+                : t('reports.kept.offline')
+              : t('reports.kept.otherPeriod', {
+                  asked: periodName(period, format),
+                  shown: periodName(reading.report, format),
+                })
+          }
+          action={{ label: t('common.retry'), onPress: refresh }}
+        />
+      )}
+      <Gaps reading={reading} />
+      {reading && (
+        <>
+          <ReportBody report={reading.report} />
+          <Text variant="caption" weight="regular" tone="faint" className="text-center">
+            {t('reports.readAt', { time: format.dateTime(reading.readAt) })}
+          </Text>
+          {isExporting && <ExportSheet reading={reading} onClose={() => setExporting(false)} />}
+        </>
+      )}
+      {!reading && (error ? <RetryState error={error} onRetry={refresh} /> : <LoadingState />)}
+    </ScrollScreen>
+  );
 }

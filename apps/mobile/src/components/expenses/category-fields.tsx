@@ -1,0 +1,75 @@
+import { expenseCategoryKey, soundsLikeStock } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBoundField } from '@/components/form';
+import { Banner, Chip, FieldFrame, Input } from '@/components/ui';
+import { useExpenseCategories } from '@/hooks/use-expenses';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { ExpenseForm } from './expense-form';
+
+export function CategoryFields({ control }: Pick<ExpenseForm, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { value, onChange, error } = useBoundField({ control, name: 'category' });
+  const category = String(value ?? '');
+  const [saved] = useState(category);
+  const [isTyping, setTyping] = useState(false);
+  const categories = useExpenseCategories(saved);
+  const isStock = soundsLikeStock(category);
+
+  function choose(chosen: string, typing: boolean): void {
+    setTyping(typing);
+    onChange(chosen);
+  }
+
+  return (
+    <>
+      <FieldFrame label={t('expenses.category')} error={isTyping ? undefined : error}>
+        <View
+          role="radiogroup"
+          aria-label={t('expenses.category')}
+          className="flex-row flex-wrap gap-x-2"
+        >
+          {categories.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={name}
+              selected={!isTyping && expenseCategoryKey(name) === expenseCategoryKey(category)}
+              onPress={() => choose(name, false)}
+            />
+          ))}
+          <Chip
+            role="radio"
+            icon="add"
+            label={t('expenses.newCategory')}
+            selected={isTyping}
+            onPress={() => isTyping || choose('', true)}
+          />
+        </View>
+      </FieldFrame>
+      {isTyping && (
+        <Input
+          autoFocus
+          label={t('expenses.categoryName')}
+          value={category}
+          onChangeText={onChange}
+          error={error}
+        />
+      )}
+      {(isStock || isTyping || category === '') && (
+        <Banner
+          tone={isStock ? 'warn' : 'neutral'}
+          icon="cube-outline"
+          title={isStock ? t('expenses.stock.warning') : undefined}
+          message={t('expenses.stock.message')}
+          action={{
+            label: t('expenses.stock.action'),
+            onPress: () => navigation.navigate('StockIn'),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { ITEM_KINDS, moneyField, noteField, refusedAs } from '@cashier/core';
+import type { ZodForm } from '@/components/form';
+
+export const expenseFormSchema = ITEM_KINDS['expense.save'].payload
+  .omit({ id: true })
+  .extend({
+    note: noteField,
+    /** The part of the amount that the products' extra costs have counted already. */
+    leftOut: moneyField.nullable(),
+  })
+  .refine(({ amount, leftOut }) => (leftOut ?? 0) < amount, {
+    ...refusedAs('nothing_left_to_record'),
+    path: ['leftOut'],
+  });
+
+export type ExpenseForm = ZodForm<typeof expenseFormSchema>;

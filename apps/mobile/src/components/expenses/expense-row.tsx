@@ -1,0 +1,33 @@
+import { expenseCategoryName, type Expense } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, ListRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useAppNavigation } from '@/navigation/hooks';
+import { categoryIcon } from './category-icon';
+
+export function ExpenseRow({
+  expense,
+  isUnsent,
+}: {
+  expense: Expense;
+  isUnsent?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon={categoryIcon(expense.category)}
+      tone="warn"
+      title={expenseCategoryName(expense.category, format.language)}
+      value={format.money(expense.amount)}
+      trailing={isUnsent && <Badge tone="warn" label={t('expenses.unsent')} />}
+      onPress={() => navigation.navigate('ExpenseForm', { expense })}
+    >
+      <Text variant="small" tone="faint" numberOfLines={2}>
+        {[format.date(expense.date, 'short'), expense.note].filter(Boolean).join(' · ')}
+      </Text>
+    </ListRow>
+  );
+}

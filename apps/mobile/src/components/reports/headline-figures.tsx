@@ -1,0 +1,109 @@
+import { figureFor, trendPercent, type Report } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useMeasuredWidth } from '@/components/charts/chart';
+import { Card, Icon, Text, TintedIcon, type IconName } from '@/components/ui';
+import { TONES, type Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useToday } from '@/stores/session';
+import { periodName } from './period-name';
+import { HEADLINE_TERMS } from './statement';
+import { useOpenFigure } from './use-open-figure';
+
+type Headline = (typeof HEADLINE_TERMS)[number];
+
+const LOOKS: Record<Headline, { icon: IconName; tone: Tone }> = {
+  sales: { icon: 'cash-outline', tone: 'primary' },
+  grossProfit: { icon: 'trending-up', tone: 'good' },
+  expenses: { icon: 'wallet-outline', tone: 'warn' },
+  netProfit: { icon: 'ribbon-outline', tone: 'accent' },
+};
+
+const GAP = 12;
+const TILE_PADDING = 24;
+const DIGIT_WIDTH = 0.6;
+const AMOUNT_SIZES = { least: 15, most: 24 };
+
+/** As many tiles to a row as leaves the longest amount whole and readable. */
+function fitTiles(width: number, letters: number): { tileWidth: number; fontSize: number } {
+  const fit = (perRow: number): { tileWidth: number; fontSize: number } => {
+    const tileWidth = Math.floor((width - GAP * (perRow - 1)) / perRow);
+    const fontSize = Math.floor((tileWidth - TILE_PADDING) / (letters * DIGIT_WIDTH));
+    return { tileWidth, fontSize: Math.min(AMOUNT_SIZES.most, fontSize) };
+  };
+  const rows = width >= 700 ? [4, 2] : [2];
+  return rows.map(fit).find(({ fontSize }) => fontSize >= AMOUNT_SIZES.least) ?? fit(1);
+}
+
+function Trend({ report, term }: { report: Report; term: Headline }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const percent = trendPercent(report[term], report.previous[term]);
+  if (!percent) {
+    return (
+      <Text variant="caption" tone="faint">
+        {t(percent === 0 ? 'reports.trend.same' : 'reports.trend.none')}
+      </Text>
+    );
+  }
+  const tone = percent > 0 === (term !== 'expenses') ? 'good' : 'bad';
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={percent > 0 ? 'arrow-up' : 'arrow-down'} size={14} color={TONES[tone].ink} />
+      <Text tabular variant="caption" weight="semibold" tone={tone} className="shrink">
+        {t(percent > 0 ? 'reports.trend.up' : 'reports.trend.down', {
+          percent: format.percent(Math.abs(percent)),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+export function HeadlineFigures({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const openFigure = useOpenFigure(report);
+  const isUnfinished = report.to > useToday();
+  const [width, onLayout] = useMeasuredWidth();
+  const letters = Math.max(...HEADLINE_TERMS.map((term) => format.money(report[term]).length));
+  const { tileWidth, fontSize } = fitTiles(width, letters * useWindowDimensions().fontScale);
+
+  return (
+    <View className="gap-2" onLayout={onLayout}>
+      <View className="flex-row flex-wrap justify-between gap-y-3">
+        {HEADLINE_TERMS.map((term) => (
+          <View key={term} style={{ width: tileWidth }}>
+            <Card
+              flush
+              className="grow gap-1 p-3"
+              testID={`headline-${term}`}
+              onPress={() => openFigure(figureFor(term))}
+            >
+              <View className="flex-row items-center gap-2 pb-1">
+                <TintedIcon round size={32} name={LOOKS[term].icon} tone={LOOKS[term].tone} />
+                <Text variant="small" weight="medium" tone="second" className="flex-1">
+                  {t(`reports.terms.${term}.name`)}
+                </Text>
+              </View>
+              <Text
+                tabular
+                variant="title"
+                tone={report[term] < 0 ? 'bad' : 'main'}
+                style={{ fontSize }}
+              >
+                {format.money(report[term])}
+              </Text>
+              <Trend report={report} term={term} />
+            </Card>
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" weight="regular" tone="faint" className="px-1">
+        {t(isUnfinished ? 'reports.trend.againstUnfinished' : 'reports.trend.against', {
+          period: periodName(report.previous, format),
+        })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { itemAmount, sharePercent, type ItemSales } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+
+const COLUMNS = ['sales', 'cogs', 'grossProfit'] as const;
+
+/** Long amounts push the next column to a line of its own. */
+export function ItemColumns({
+  figures,
+}: {
+  figures: Pick<ItemSales, 'sales' | 'cogs'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+      {COLUMNS.map((term) => {
+        const amount = itemAmount(figures, term);
+        const isProfit = term === 'grossProfit';
+        return (
+          <View key={term} className="min-w-[30%] grow">
+            <Text variant="caption" tone="faint">
+              {t(`reports.items.columns.${term}`)}
+            </Text>
+            <Text
+              tabular
+              variant="small"
+              weight="semibold"
+              tone={isProfit ? (amount < 0 ? 'bad' : 'good') : 'main'}
+            >
+              {format.money(amount)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ItemProfitCard({
+  item,
+  onPress,
+}: {
+  item: ItemSales;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const margin = sharePercent(itemAmount(item, 'grossProfit'), item.sales);
+  return (
+    <Card onPress={onPress}>
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {item.name}
+          </Text>
+          <Text variant="small" tone="faint">
+            {t('reports.items.sold', { qty: format.quantity(item.qty) })}
+          </Text>
+        </View>
+        {item.cogs === 0 ? (
+          <Badge tone="warn" label={t('reports.items.noCost')} />
+        ) : (
+          margin !== null && (
+            <Badge
+              tone={margin < 0 ? 'bad' : 'good'}
+              label={t('reports.margin', { percent: format.percent(margin) })}
+            />
+          )
+        )}
+      </View>
+      <ItemColumns figures={item} />
+    </Card>
+  );
+}

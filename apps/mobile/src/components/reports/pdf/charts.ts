@@ -1,0 +1,101 @@
+import { itemAmount, sharePercent, subtractMoney, totalOf, type ItemSales } from '@cashier/core';
+import { rankBar } from '@/components/charts/geometry';
+import {
+  METHOD_COLORS,
+  paymentRing,
+  SERIES_COLORS,
+  timelineChart,
+  timelineOf,
+} from '@/components/charts/report-charts';
+import { html, type Html } from '@/services/printing/html';
+import { chartHtml, keyHtml, sectionHtml, tableHtml, type PageFacts, type Row } from './parts';
+
+const SIZES = { timeline: { width: 680, height: 170 }, bar: 90, ring: 120 };
+
+export function timelineSection(facts: PageFacts): Html | null {
+  const { report, readAt, t, format } = facts;
+  const timeline = timelineOf(report, format.dayOf(readAt));
+  if (timeline.buckets.length < 2) return null;
+  const keys = (['sales', 'grossProfit'] as const).map(
+    (term) => html`<span>${keyHtml(SERIES_COLORS[term], t(`reports.terms.${term}.name`))}</span>`,
+  );
+  return sectionHtml(t('reports.timeline.title'), [
+    html`<p class="legend note">${keys}<span>${t(`reports.timeline.${timeline.grain}`)}</span></p>`,
+    chartHtml(timelineChart(timeline, SIZES.timeline, facts)),
+  ]);
+}
+
+export function itemsSection({ report, t, format }: PageFacts): Html {
+  const best = report.bestBySales;
+  const scores = best.map(({ sales }) => sales);
+  const figures = (item: Pick<ItemSales, 'sales' | 'cogs'>): string[] => {
+    const profit = itemAmount(item, 'grossProfit');
+    const margin = sharePercent(profit, item.sales);
+    return [
+      ...[item.sales, item.cogs, profit].map(format.money),
+      margin === null ? '' : format.percent(margin),
+    ];
+  };
+  const rest = {
+    sales: subtractMoney(report.sales, totalOf(best, 'sales')),
+    cogs: subtractMoney(report.cogs, totalOf(best, 'cogs')),
+  };
+  const rows: Row[] = [
+    ...best.map((item) => ({
+      cells: [
+        item.name,
+        chartHtml(rankBar(item.sales, scores, SIZES.bar, SERIES_COLORS.sales)),
+        format.quantity(item.qty),
+        ...figures(item),
+      ],
+    })),
+    ...(rest.sales || rest.cogs
+      ? [{ cells: [t('reports.pdf.otherItems'), '', '', ...figures(rest)] }]
+      : []),
+    { look: 'total', cells: [t('reports.pdf.total'), '', '', ...figures(report)] },
+  ];
+  const amounts = (['sales', 'cogs', 'grossProfit'] as const).map((term) =>
+    t(`reports.items.columns.${term}`),
+  );
+  return sectionHtml(
+    t('reports.items.best'),
+    tableHtml(
+      [t('reports.pdf.item'), '', t('reports.items.by.qty'), ...amounts, t('reports.pdf.margin')],
+      rows,
+    ),
+  );
+}
+
+export function paymentsSection({ report, t, format }: PageFacts): Html {
+  const rows: Row[] = [
+    ...report.paymentBreakdown.map(({ method, count, amount }) => ({
+      cells: [
+        keyHtml(METHOD_COLORS[method], t(`common.paymentMethods.${method}`)),
+        format.count(count),
+        format.percent(sharePercent(amount, report.collected) ?? 0),
+        format.money(amount),
+      ],
+    })),
+    {
+      look: 'total',
+      cells: [
+        t('reports.terms.collected.name'),
+        format.count(report.count),
+        '',
+        format.money(report.collected),
+      ],
+    },
+  ];
+  const headings = [
+    t('reports.pdf.method'),
+    t('reports.pdf.transactions'),
+    t('reports.pdf.share'),
+    t('reports.payments.hint'),
+  ];
+  return sectionHtml(
+    t('reports.payments.title'),
+    html`<div class="beside">
+      ${chartHtml(paymentRing(report, SIZES.ring))}${tableHtml(headings, rows)}
+    </div>`,
+  );
+}

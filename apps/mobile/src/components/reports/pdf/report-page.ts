@@ -1,0 +1,87 @@
+import { silentDevices, type Term } from '@cashier/core';
+import { html, type Html } from '@/services/printing/html';
+import { periodName } from '../period-name';
+import { HEADLINE_TERMS } from '../statement';
+import { itemsSection, paymentsSection, timelineSection } from './charts';
+import { PAGE_STYLE } from './page-style';
+import { sectionHtml, type PageFacts } from './parts';
+import { cashiersSection, profitSection, stockSection } from './statements';
+
+const EXPLAINED: readonly Term[] = ['sales', 'cogs', 'counts', 'differences'];
+const ITEMS_NAMED = 10;
+
+/** Whatever a reader must know before relying on the figures. */
+function cautions({ report, readAt, unsentCount, t, format }: PageFacts): string[] {
+  const flagged = (['withoutCost', 'belowZero'] as const)
+    .filter((kind) => report[kind].length > 0)
+    .map((kind) => {
+      const names = report[kind].slice(0, ITEMS_NAMED).map(({ name }) => name);
+      const more = report[kind].length > ITEMS_NAMED ? ', …' : '.';
+      return `${t(`reports.warnings.${kind}.title`, { count: report[kind].length })}: ${names.join(', ')}${more}`;
+    });
+  return [
+    ...(unsentCount > 0 ? [t('reports.gaps.unsent', { count: unsentCount })] : []),
+    ...silentDevices(report, readAt).map(({ prefix, lastSyncAt }) =>
+      t('reports.gaps.silent', { prefix, time: format.dateTime(lastSyncAt) }),
+    ),
+    ...flagged,
+  ];
+}
+
+function notesSection(facts: PageFacts): Html {
+  const { t, business } = facts;
+  return sectionHtml(t('reports.pdf.notes'), [
+    [
+      t('reports.pdf.basis', { currency: business.currency, timeZone: business.timeZone }),
+      ...cautions(facts),
+    ].map((note) => html`<p class="note">${note}</p>`),
+    EXPLAINED.map(
+      (term) =>
+        html`<p class="note">
+          <b>${t(`reports.terms.${term}.name`)}.</b> ${t(`reports.terms.${term}.meaning`)}
+        </p>`,
+    ),
+  ]);
+}
+
+/** A period's report as an A4 page, to print or to share as a PDF. */
+export function reportPage(facts: PageFacts): Html {
+  const { report, readAt, business, t, format } = facts;
+  const headlines = HEADLINE_TERMS.map(
+    (term) =>
+      html`<div>
+        ${t(`reports.terms.${term}.name`)}<strong>${format.money(report[term])}</strong>
+      </div>`,
+  );
+  const sold =
+    report.count > 0
+      ? [
+          timelineSection(facts),
+          itemsSection(facts),
+          paymentsSection(facts),
+          cashiersSection(facts),
+        ]
+      : html`<p class="note">${t('reports.noSales.title')}.</p>`;
+  return html`<!doctype html>
+    <html lang="${format.language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${t('reports.pdf.title')} ${business.name} ${periodName(report, format)}</title>
+        ${PAGE_STYLE}
+      </head>
+      <body>
+        <header>
+          <div>
+            <h1>${business.name}</h1>
+            <p class="note">${t('reports.readAt', { time: format.dateTime(readAt) })}</p>
+          </div>
+          <div>
+            <strong>${t('reports.pdf.title')}</strong>
+            <p>${format.period(report)}</p>
+          </div>
+        </header>
+        <div class="headlines">${headlines}</div>
+        ${profitSection(facts)} ${sold} ${stockSection(facts)} ${notesSection(facts)}
+      </body>
+    </html>`;
+}

@@ -1,0 +1,43 @@
+import { reportSchema, type Page, type Period, type Report } from '@cashier/core';
+import { z } from 'zod';
+import { createPersistedStore } from './persisted';
+
+const KEPT_REPORTS = 4;
+
+/** A report, and when the server gave it. */
+export interface Reading {
+  report: Report;
+  readAt: number;
+}
+
+/** The reports last looked at, newest first, for when the server cannot be reached. */
+export const useKeptReports = createPersistedStore<{ readings: Reading[] }>({
+  name: 'reports',
+  version: 1,
+  schema: z.object({ readings: z.array(z.object({ report: reportSchema, readAt: z.number() })) }),
+  initial: { readings: [] },
+  scope: 'member',
+  holdsCosts: true,
+});
+
+export function covers({ report }: Reading, { from, to }: Period): boolean {
+  return report.from === from && report.to === to;
+}
+
+export function keepReport(reading: Reading): void {
+  const others = useKeptReports.getState().readings.filter((kept) => !covers(kept, reading.report));
+  useKeptReports.setState({ readings: [reading, ...others].slice(0, KEPT_REPORTS) });
+}
+
+export async function readAllPages<Item>(
+  read: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await read(cursor);
+    items.push(...page.items);
+    cursor = page.next ?? undefined;
+  } while (cursor);
+  return items;
+}
