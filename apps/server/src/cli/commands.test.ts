@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { backUp, restore } from '../backup/backups';
 import { sqliteFile } from '../db/open';
+import { salePayloadOf } from '../testing/bookkeeper';
 import { runCommand } from '../testing/command';
 import { testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
@@ -68,4 +69,19 @@ test('a reset password signs the user in, and ends their other sign-ins', async 
   const body = { identity, password: /Password: (\S+)/.exec(output)[1] };
   expect((await server.send({ method: 'POST', url: '/auth/sign-in', body })).status).toBe(200);
   expect((await owner.request('GET', '/sync/pull')).status).toBe(401);
+});
+
+test('the check finds a wrong total, and a rebuild mends it', async () => {
+  const { server, owner } = await shopWithTea();
+  const [tea] = (await owner.pull()).products;
+  await owner.apply('sale.create', salePayloadOf([[tea, 2]]));
+  await server.database.db.updateTable('itemTotals').set({ sales: 1 }).execute();
+
+  expect(await runCommand(server.storage, 'check-books')).toEqual({
+    failed: true,
+    output: expect.stringContaining('With differences: 1'),
+  });
+  expect((await runCommand(server.storage, 'check-books', '--rebuild')).failed).toBe(false);
+  const { bestSellers } = await owner.get('/reports?from=2026-01-15&to=2026-01-15');
+  expect(bestSellers).toMatchObject([{ name: 'Teh', sales: 10_000 }]);
 });
