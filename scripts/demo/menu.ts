@@ -97,6 +97,6 @@ export const MENU: MenuItem[] = [
 export const MONTHLY_EXPENSES = [
   { dayOfMonth: 1, category: 'Sewa', amount: 4_500_000, note: 'Sewa ruko' },
   { dayOfMonth: 5, category: 'Listrik dan air', amount: 1_350_000, note: '' },
-  { dayOfMonth: 10, category: 'Internet', amount: 350_000, note: '' },
+  { dayOfMonth: 10, category: 'Pulsa dan internet', amount: 350_000, note: '' },
   { dayOfMonth: 25, category: 'Gaji', amount: 9_600_000, note: 'Tiga karyawan' },
 ];

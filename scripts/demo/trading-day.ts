@@ -146,17 +146,6 @@ function payBills({ date }: Day): Deed[] {
   });
 }
 
-function workShift(day: Day, by: Job, start: number): Deed[] {
-  return [
-    {
-      by,
-      hour: start - 0.2 + 0.5 * day.random(),
-      action: ['attendance.clock_in', { offline: true }],
-    },
-    { by, hour: start + 7.3, action: ['attendance.clock_out', { offline: true }] },
-  ];
-}
-
 /** What the staff did on one day, in order. */
 export function tradingDay(day: Day): Deed[] {
   const orders = ordersOf(day);
@@ -166,9 +155,6 @@ export function tradingDay(day: Day): Deed[] {
     ...orders.flatMap((order, index) => sell(day, order, hours[index] ?? 0)),
     ...countFreshGoods(day),
     ...payBills(day),
-    ...workShift(day, 'manager', 6),
-    ...workShift(day, 'morning', 7),
-    ...workShift(day, 'evening', 14),
   ];
   return deeds.filter(({ hour }) => hour <= day.until).sort((a, b) => a.hour - b.hour);
 }

@@ -1,9 +1,8 @@
-import { RuleError } from '@cashier/core';
+import { expenseCategoryKey, RuleError } from '@cashier/core';
 import { addVolume, loadCounters, saveCounters } from '../books/counters';
 import { insertOrReplace } from '../books/upsert';
 import { prepared } from '../db/prepared';
 import type { Handlers, Item, Push } from '../sync/push-context';
-import { categoryKeyOf } from './records';
 import type { ExpenseRow } from './tables';
 
 const findExpense = prepared((db, p: { businessId: string; id: string }) =>
@@ -49,7 +48,7 @@ async function storeExpense(
 
 async function saveExpense(push: Push, { payload }: Item<'expense.save'>): Promise<void> {
   const key = { businessId: push.business.id, id: payload.id };
-  const categoryKey = categoryKeyOf(payload.category);
+  const categoryKey = expenseCategoryKey(payload.category);
   const [current] = await findExpense(push.db, key);
   // "Sewa" and "sewa" are one category, spelt as it is already in use.
   const [inUse] = await findSpelling(push.db, { ...key, categoryKey });

@@ -1,10 +1,16 @@
-import { dateField, type Expense, type ExpensesQuery, type Page } from '@cashier/core';
+import {
+  dateField,
+  expenseCategoryKey,
+  type Expense,
+  type ExpensesQuery,
+  type Page,
+} from '@cashier/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { lastBeforeMore, PAGE_SIZE } from '../books/paging';
 import type { Db } from '../db/database';
 import { decodeCursor, encodeCursor } from '../http/cursor';
-import { categoryKeyOf, toExpense } from './records';
+import { toExpense } from './records';
 
 const placeSchema = z.tuple([dateField, z.int()]);
 
@@ -24,7 +30,7 @@ export async function listExpenses(
   }
   if (from) expenses = expenses.where('date', '>=', from);
   if (to) expenses = expenses.where('date', '<=', to);
-  if (category) expenses = expenses.where('categoryKey', '=', categoryKeyOf(category));
+  if (category) expenses = expenses.where('categoryKey', '=', expenseCategoryKey(category));
 
   const rows = await expenses
     .orderBy('date', 'desc')
