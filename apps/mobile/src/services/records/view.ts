@@ -28,13 +28,18 @@ export type Records = { [Name in TableName]: ShownTable<Row<Name>> } & {
   unsentSales: ShownTable<Sale>;
 };
 
+/** `added` is set when one new item is all that changed. */
+interface ViewChange {
+  added?: OutboxItem;
+}
+
 export interface View {
   records: Records;
   /** Works the whole outbox again, after the cache has changed. */
   refresh(): void;
   /** Throws the `RuleError` that this change would be refused with. */
   check(item: ChangeItem): void;
-  onChange(listener: () => void): () => void;
+  onChange(listener: (change: ViewChange) => void): () => void;
 }
 
 function listingOf(product: Product): ProductListing {
@@ -60,7 +65,7 @@ function unlessRefused(work: () => void): void {
 
 /** What the screens show: the server's records with the outbox applied on top. */
 export function createView(cache: Cache, outbox: Outbox): View {
-  const changes = createListeners();
+  const changes = createListeners<ViewChange>();
   const tables = byTable<Record<TableName, WritableTable<Row>>>(createShownTable);
   const productListings = createShownTable<ProductListing>();
   const unsentSales = createShownTable<Sale>();
@@ -73,7 +78,7 @@ export function createView(cache: Cache, outbox: Outbox): View {
     isUndone: (id) => undone.has(id),
   });
 
-  function show([table, key]: RowRef): void {
+  function show(table: TableName, key: string): void {
     const { holder } = cache.head();
     const found = draft.get(table, key);
     const row = (found && holder && visibleRow(table, found, holder)) || undefined;
@@ -95,9 +100,11 @@ export function createView(cache: Cache, outbox: Outbox): View {
     if (holder && can(holder.role, 'seeBooks') && ours.some(changesCosts)) {
       unlessRefused(() => deriveAverageCosts(draft));
     }
-    alsoChanged.forEach(show);
-    draft.takeTouched().forEach(show);
-    changes.emit();
+    const shown = byTable<Record<TableName, Set<string>>>(() => new Set());
+    for (const [table, key] of [...alsoChanged, ...draft.takeTouched()]) {
+      if (!shown[table].has(key)) show(table, key);
+      shown[table].add(key);
+    }
   }
 
   function refresh(): void {
@@ -106,12 +113,14 @@ export function createView(cache: Cache, outbox: Outbox): View {
     draft = createDraft(sourceOf(cache.rows()));
     undone = new Set(items.flatMap(undoneBy));
     apply(items, [...cache.takeTouched(), ...overlaid]);
+    changes.emit({});
   }
 
   outbox.onChange((event) => {
     if (event.type === 'tried') return;
-    if (event.type === 'appended' && undoneBy(event.item).length === 0) apply([event.item], []);
-    else refresh();
+    if (event.type !== 'appended' || undoneBy(event.item).length > 0) return refresh();
+    apply([event.item], []);
+    changes.emit({ added: event.item });
   });
 
   return {

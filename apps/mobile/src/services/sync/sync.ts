@@ -52,7 +52,10 @@ export function createSync(parts: Parts): Sync {
   let hasTidied = false;
 
   outbox.onChange((event) => event.type === 'tried' && status.setState(countsOf(parts)));
-  view.onChange(() => status.setState(countsOf(parts)));
+  // A new item is the signed-in member's own. Counting again would slow a long queue's next sale.
+  view.onChange(({ added }) =>
+    status.setState(({ waiting }) => (added ? { waiting: waiting + 1 } : countsOf(parts))),
+  );
   accounts.onChange(() => status.setState({ inactive: false }));
 
   async function pushWithProgress(): Promise<void> {
