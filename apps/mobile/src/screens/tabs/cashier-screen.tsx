@@ -1,8 +1,107 @@
-import type { ReactElement } from 'react';
+import { itemsWithCode, searchShelf } from '@cashier/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/layout';
+import { useWindowDimensions, View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { showFailure } from '@/components/sales/cart/cart-actions';
+import { CartBar } from '@/components/sales/cart/cart-bar';
+import { CartView, type CartEdit } from '@/components/sales/cart/cart-view';
+import { HeldCartsButton, HeldCartsSheet } from '@/components/sales/cart/held-carts';
+import { Scanners } from '@/components/sales/cashier/scanners';
+import { ShelfView } from '@/components/sales/cashier/shelf-view';
+import { useScanning } from '@/components/sales/cashier/use-scanning';
+import { IconButton } from '@/components/ui';
+import { useIsWide } from '@/hooks/use-is-wide';
+import type { TabProps } from '@/navigation/types';
+import { dropCartIfSold } from '@/stores/cart';
+import { currentShelf } from '@/stores/shelf';
 
-export function CashierScreen(): ReactElement {
+const PANEL_WIDTH = 376;
+const LOOKS_LIKE_BARCODE = /^\d{8,}$/;
+
+export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement {
   const { t } = useTranslation();
-  return <ScrollScreen title={t('common.tabs.Cashier')} />;
+  const { width } = useWindowDimensions();
+  const isWide = useIsWide();
+  const scanning = useScanning();
+  const [search, setSearch] = useState('');
+  const [open, setOpen] = useState<'cart' | 'held' | 'camera'>();
+  const [editing, setEditing] = useState<CartEdit>();
+  const isCartOpen = open === 'cart' && !isWide;
+
+  useEffect(() => void dropCartIfSold().catch(showFailure), []);
+
+  const close = (): void => setOpen(undefined);
+
+  function pay(): void {
+    close();
+    setSearch('');
+    navigation.navigate('Payment');
+  }
+
+  /** A scanner types into the search field when that has the focus. */
+  function enter(text: string): void {
+    const code = text.trim();
+    const shelf = currentShelf();
+    const isUnknownCode = LOOKS_LIKE_BARCODE.test(code) && searchShelf(shelf, code).length === 0;
+    if (!isUnknownCode && itemsWithCode(shelf, code).length === 0) return;
+    setSearch('');
+    scanning.scan(code);
+  }
+
+  const scanButton = (
+    <IconButton
+      variant="plain"
+      icon="barcode-outline"
+      label={t('till.scan.open')}
+      onPress={() => {
+        scanning.dismiss();
+        setOpen('camera');
+      }}
+    />
+  );
+  const cart = <CartView isPanel={isWide} editing={editing} onEdit={setEditing} onPay={pay} onClose={close} />;
+
+  return (
+    <Screen
+      width="full"
+      title={t('common.tabs.Cashier')}
+      actions={
+        <>
+          <HeldCartsButton onPress={() => setOpen('held')} />
+          <IconButton
+            variant="onGradient"
+            icon="receipt-outline"
+            label={t('till.history.title')}
+            onPress={() => navigation.navigate('Transactions')}
+          />
+        </>
+      }
+      search={{
+        placeholder: t('till.search'),
+        value: search,
+        onChange: setSearch,
+        onSubmit: enter,
+        trailing: scanButton,
+      }}
+      footer={!isWide && <CartBar onOpen={() => setOpen('cart')} onPay={pay} />}
+    >
+      <View className="flex-1 flex-row">
+        <ShelfView search={search} onClearSearch={() => setSearch('')} width={isWide ? width - PANEL_WIDTH : width} />
+        {isWide && (
+          <View className="pb-3 pr-4 pt-4" style={{ width: PANEL_WIDTH }}>
+            {cart}
+          </View>
+        )}
+      </View>
+      {isCartOpen && cart}
+      {open === 'held' && <HeldCartsSheet onClose={close} />}
+      <Scanners
+        scanning={scanning}
+        isCameraOpen={open === 'camera'}
+        isCovered={isCartOpen || open === 'held' || open === 'camera' || editing !== undefined}
+        onCloseCamera={close}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useShortages } from '@/hooks/use-shortages';
+import { useBill, useCart } from '@/stores/cart';
+import { PayButton } from './pay-button';
+
+const LONG_TOTAL = 14;
+
+/** The cart in one line under the grid. It keeps its height when empty, so no tile moves. */
+export function CartBar({ onOpen, onPay }: { onOpen: () => void; onPay: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cart = useCart();
+  const bill = useBill(cart);
+  const isShort = useShortages(bill.lines).length > 0;
+  const total = format.money(bill.total);
+  const count = t('till.items', { count: bill.itemCount });
+  const notes = [count, isShort && t('till.cart.short'), cart.name].filter(Boolean).join(' · ');
+  const summary = bill.lines.length > 0 ? notes : t('till.cart.empty');
+
+  return (
+    <View className="flex-row gap-2">
+      <Pressable
+        role="button"
+        aria-label={t('till.cart.open', { summary, total })}
+        onPress={onOpen}
+        className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 active:opacity-70"
+      >
+        <Icon name={isShort ? 'warning' : 'cart'} size={22} color={isShort ? 'warn-ink' : 'primary-ink'} />
+        <View className="flex-1">
+          <Text variant="caption" tone="second" numberOfLines={1}>
+            {summary}
+          </Text>
+          <Text tabular testID="cart-total" variant={total.length > LONG_TOTAL ? 'caption' : 'heading'} weight="bold">
+            {bill.isTooLarge ? t('till.cart.tooLarge') : total}
+          </Text>
+        </View>
+        <Icon name="chevron-up" size={18} color="primary-ink" />
+      </Pressable>
+      <PayButton bill={bill} onPay={onPay} className="min-w-24" />
+    </View>
+  );
+}

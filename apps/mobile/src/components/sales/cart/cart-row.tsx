@@ -1,0 +1,81 @@
+import type { BillLine } from '@cashier/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Badge, IconButton, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { ItemPicture } from '../item-picture';
+import { stepItem } from './cart-actions';
+
+interface CartRowProps extends BillLine {
+  onTypeQuantity: (itemId: string) => void;
+}
+
+/** The line comes as separate values, so that a row whose values are the same is not drawn again. */
+export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { item, qty, nextTier } = line;
+  const { name } = item;
+  const unitPrice = format.money(line.unitPrice);
+
+  return (
+    <View testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-3">
+      <ItemPicture item={item} size={44} />
+      <View className="flex-1 gap-1">
+        <Text variant="small" weight="semibold" numberOfLines={3}>
+          {name}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <View>
+            <Text tabular weight="bold">
+              {format.money(line.amount)}
+            </Text>
+            <Text tabular variant="caption" weight="regular" tone="faint">
+              {item.unit ? `${unitPrice} / ${item.unit}` : unitPrice}
+            </Text>
+          </View>
+          <View className="ml-auto flex-row items-center gap-1">
+            <IconButton
+              round
+              variant={qty > 1 ? 'tinted' : 'dangerTinted'}
+              icon={qty > 1 ? 'remove' : 'trash-outline'}
+              label={t(qty > 1 ? 'till.cart.less' : 'till.cart.remove', { name })}
+              onPress={() => stepItem(item.id, -1)}
+            />
+            <Pressable
+              role="button"
+              aria-label={t('till.cart.typeQuantity', { name, qty: format.quantity(qty) })}
+              onPress={() => line.onTypeQuantity(item.id)}
+              className="min-h-11 min-w-11 justify-center rounded border border-line px-2 active:opacity-70"
+            >
+              <Text tabular weight="bold" className="text-center">
+                {format.quantity(qty)}
+              </Text>
+            </Pressable>
+            <IconButton
+              round
+              variant="tinted"
+              icon="add"
+              label={t('till.cart.more', { name })}
+              onPress={() => stepItem(item.id)}
+            />
+          </View>
+        </View>
+        {(line.tierApplied || nextTier) && (
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {line.tierApplied && <Badge tone="good" icon="pricetags" label={t('till.wholesale')} />}
+            {nextTier && (
+              <Text variant="caption" tone="primary" className="shrink">
+                {t('till.cart.nextTier', {
+                  qty: format.quantity(nextTier.minQty, item.unit),
+                  price: format.money(nextTier.unitPrice),
+                })}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});

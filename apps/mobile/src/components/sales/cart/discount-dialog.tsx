@@ -1,0 +1,71 @@
+import { moneyField, percentField, RuleError, type Cart, type Money } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { MoneyField, PercentField, useSubmit, useZodForm } from '@/components/form';
+import { Dialog, SegmentedControl } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { setDiscount } from '@/stores/cart';
+import { warnIfUnsaved } from './cart-actions';
+
+// The field that is not in use may be left null by text that could not be read.
+const schema = z.object({
+  kind: z.enum(['amount', 'percent']),
+  amount: moneyField.nullable(),
+  percent: percentField.nullable(),
+});
+
+interface DiscountDialogProps {
+  discount: Cart['discount'];
+  subtotal: Money;
+  onClose: () => void;
+}
+
+export function DiscountDialog({ discount, subtotal, onClose }: DiscountDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useZodForm(schema, { kind: 'amount', amount: null, percent: null, ...discount });
+  const { control } = form;
+  const chosen = useWatch({ control, name: 'kind' });
+  const { submit } = useSubmit(form, ({ kind, amount, percent }) => {
+    if (kind === 'percent') setDiscount(percent ? { kind, percent } : null);
+    else if (amount && amount > subtotal) throw new RuleError('discount_too_large', 'amount');
+    else setDiscount(amount ? { kind, amount } : null);
+    warnIfUnsaved();
+    onClose();
+  });
+  const field = {
+    control,
+    autoFocus: true,
+    selectTextOnFocus: true,
+    hint: discount ? t('till.discount.removeHint') : undefined,
+    onSubmitEditing: submit,
+  };
+
+  return (
+    <Dialog
+      visible
+      icon="pricetag-outline"
+      title={t('till.discount.title')}
+      message={t('till.discount.from', { subtotal: format.money(subtotal) })}
+      action={{ label: t('till.discount.apply'), onPress: submit }}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label={t('till.discount.kind')}
+        value={chosen}
+        options={[
+          { value: 'amount', label: t('till.discount.amount') },
+          { value: 'percent', label: t('till.discount.percent') },
+        ]}
+        onChange={(kind) => form.reset({ kind, amount: null, percent: null })}
+      />
+      {chosen === 'amount' ? (
+        <MoneyField {...field} name="amount" label={t('till.discount.amountOff')} />
+      ) : (
+        <PercentField {...field} name="percent" label={t('till.discount.percentOff')} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import { shortTextField } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { TextField, useSubmit, useZodForm } from '@/components/form';
+import { Dialog, toast } from '@/components/ui';
+import { holdCart } from '@/stores/cart';
+import { warnIfUnsaved } from './cart-actions';
+
+const schema = z.object({ name: shortTextField });
+
+interface HoldDialogProps {
+  name: string;
+  onHeld: () => void;
+  onClose: () => void;
+}
+
+export function HoldDialog({ name, onHeld, onClose }: HoldDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(schema, { name });
+  const { submit } = useSubmit(form, (values) => {
+    holdCart(values.name);
+    toast(t('till.held.done'));
+    warnIfUnsaved();
+    onHeld();
+  });
+  return (
+    <Dialog
+      visible
+      icon="pause-outline"
+      title={t('till.held.holdTitle')}
+      message={t('till.held.holdMessage')}
+      action={{ label: t('till.held.confirm'), onPress: submit }}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label={t('till.held.name')}
+        placeholder={t('till.held.example')}
+        onSubmitEditing={submit}
+      />
+    </Dialog>
+  );
+}

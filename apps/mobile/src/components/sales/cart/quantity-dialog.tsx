@@ -1,0 +1,50 @@
+import { quantityField, type BillLine } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { QuantityField, useSubmit, useZodForm } from '@/components/form';
+import { Banner, Button, Dialog } from '@/components/ui';
+import { setQuantity } from '@/stores/cart';
+import { warnIfUnsaved } from './cart-actions';
+
+const schema = z.object({ qty: quantityField });
+
+export function QuantityDialog({ line, onClose }: { line: BillLine; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(schema, { qty: line.qty });
+  const { submit, error } = useSubmit(form, ({ qty }) => {
+    setQuantity(line.item.id, qty);
+    warnIfUnsaved();
+    onClose();
+  });
+  return (
+    <Dialog
+      visible
+      icon="calculator-outline"
+      title={line.item.name}
+      action={{ label: t('common.save'), onPress: submit }}
+      onClose={onClose}
+    >
+      <QuantityField
+        autoFocus
+        selectTextOnFocus
+        control={form.control}
+        name="qty"
+        label={t('till.cart.quantity')}
+        unit={line.item.unit}
+        onSubmitEditing={submit}
+      />
+      {error && <Banner tone="bad" message={error} />}
+      <Button
+        size="small"
+        variant="dangerTinted"
+        icon="trash-outline"
+        label={t('till.cart.removeLine')}
+        onPress={() => {
+          form.setValue('qty', 0);
+          submit();
+        }}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import type { BillLine } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useShortages, type Shortage } from '@/hooks/use-shortages';
+import { useProduct } from '@/stores/records';
+
+const MOST_NAMED = 3;
+
+function ShortProduct({ productId, needed }: Shortage): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const product = useProduct(productId);
+  if (!product) return null;
+  return (
+    <Text variant="small">
+      {t('till.shortage.product', {
+        name: product.name,
+        needed: format.quantity(needed, product.unit),
+        stock: format.quantity(product.stockQty),
+      })}
+    </Text>
+  );
+}
+
+interface ShortageWarningProps {
+  lines: readonly BillLine[];
+  className?: string;
+}
+
+export function ShortageWarning({ lines, className }: ShortageWarningProps): ReactElement | null {
+  const { t } = useTranslation();
+  const shortages = useShortages(lines);
+  if (shortages.length === 0) return null;
+  return (
+    <Banner tone="warn" title={t('till.shortage.title')} className={className}>
+      {shortages.slice(0, MOST_NAMED).map((shortage) => (
+        <ShortProduct key={shortage.productId} {...shortage} />
+      ))}
+      {shortages.length > MOST_NAMED && (
+        <Text variant="small">{t('till.shortage.more', { count: shortages.length - MOST_NAMED })}</Text>
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,76 @@
+import { stockLevel, type ShelfItem } from '@cashier/core';
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useTheme } from '@/hooks/use-theme';
+import { useQuantityInCart } from '@/stores/cart';
+import { useProduct } from '@/stores/records';
+import { stepItem } from '../cart/cart-actions';
+import { ItemPicture } from '../item-picture';
+
+// Longer than this, a price needs smaller type to stay whole in half a phone's width.
+const LONG_PRICE = 13;
+
+/** It follows its own stock and its own line of the cart, so a tap redraws no other tile. */
+export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { cardShadow } = useTheme();
+  const inCart = useQuantityInCart(item.id);
+  const product = useProduct(item.id);
+  const price = format.money(item.price);
+
+  const level = product?.trackStock ? stockLevel(product) : undefined;
+  const stock = product && level && format.quantity(product.stockQty, item.unit);
+  const corner = item.isBundle ? t('till.bundle') : level === 'out' ? t('till.outOfStock') : stock;
+  const tone = item.isBundle ? 'accent' : level === 'out' ? 'bad' : level === 'low' ? 'warn' : 'second';
+  const spoken = [
+    item.name,
+    price,
+    corner,
+    inCart > 0 && t('till.inCart', { qty: format.quantity(inCart) }),
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      testID="tile"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => stepItem(item.id)}
+      className={clsx(
+        'm-1.5 grow rounded-md border-2 bg-card p-1 active:opacity-70',
+        inCart > 0 ? 'border-primary' : 'border-card',
+      )}
+      style={{ boxShadow: cardShadow }}
+    >
+      <View className="overflow-hidden rounded">
+        <ItemPicture wide item={item} size={84} />
+      </View>
+      <View className="grow justify-between gap-0.5 px-1.5 pb-1 pt-1.5">
+        <Text variant="small" weight="medium" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <Text tabular variant={price.length > LONG_PRICE ? 'caption' : 'body'} weight="bold" tone="good">
+          {price}
+        </Text>
+      </View>
+      {corner ? (
+        <View className="absolute right-2 top-2 max-w-[64%] rounded-full bg-card px-2 py-0.5">
+          <Text tabular variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
+            {corner}
+          </Text>
+        </View>
+      ) : null}
+      {inCart > 0 && (
+        <View className="absolute left-2 top-2 min-h-7 min-w-7 justify-center rounded-full bg-primary-ink px-2">
+          <Text tabular variant="small" weight="bold" tone="onFill" className="text-center">
+            {format.quantity(inCart)}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ShelfItem } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Banner, ListRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useQuantityInCart } from '@/stores/cart';
+import { useCan } from '@/stores/session';
+import { ItemPicture } from '../item-picture';
+import type { ScanResult } from './use-scanning';
+
+interface ScanFeedbackProps {
+  result: ScanResult;
+  onChoose: (item: ShelfItem) => void;
+  onAddProduct: (barcode: string) => void;
+}
+
+function Added({ item }: { item: ShelfItem }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const qty = format.quantity(useQuantityInCart(item.id));
+  return (
+    <View aria-live="polite">
+      <Banner tone="good" title={item.name} message={t('till.inCart', { qty })} />
+    </View>
+  );
+}
+
+export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const editsCatalog = useCan('editCatalog');
+
+  switch (result.kind) {
+    case 'added':
+      return <Added item={result.item} />;
+    case 'notForSale':
+      return <Banner tone="bad" title={result.item.name} message={t('till.scan.notForSale')} />;
+    case 'unknown': {
+      const add = { label: t('till.addProduct'), onPress: () => onAddProduct(result.code) };
+      return (
+        <Banner
+          tone="bad"
+          title={t('till.scan.unknown', { code: result.code })}
+          message={editsCatalog ? undefined : t('till.scan.askOwner')}
+          action={editsCatalog ? add : undefined}
+        />
+      );
+    }
+    case 'several':
+      return (
+        <View className="gap-1">
+          <Text weight="semibold">{t('till.scan.several')}</Text>
+          <ScrollView className="-mx-4 max-h-56">
+            {result.items.map((item) => (
+              <ListRow
+                key={item.id}
+                leading={<ItemPicture item={item} size={40} />}
+                title={item.name}
+                value={format.money(item.price)}
+                onPress={() => onChoose(item)}
+              />
+            ))}
+          </ScrollView>
+        </View>
+      );
+  }
+}

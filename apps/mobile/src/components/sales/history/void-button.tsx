@@ -1,0 +1,63 @@
+import { monthOf, type Sale } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonDialog } from '@/components/form';
+import { Banner, Button, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useCountedSince } from '@/hooks/use-counted-since';
+import { haptics } from '@/services/haptics';
+import { submit } from '@/stores/outbox';
+import { useCan, useReadOnly, useToday } from '@/stores/session';
+
+function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { names, isChecking, couldNotCheck } = useCountedSince(sale);
+  const day = format.dayOf(sale.createdAt);
+  const when = { date: format.date(day), month: format.date(day, 'month') };
+  const earlier = day < monthOf(today).from ? 'earlierMonth' : 'earlierDay';
+  return (
+    <>
+      {day < today && <Banner tone="warn" message={t(`till.void.${earlier}`, when)} />}
+      {names.length > 0 && <Banner tone="warn" message={t('till.void.counted', { names: names.join(', ') })} />}
+      {isChecking && <Banner tone="neutral" message={t('till.void.checking')} />}
+      {couldNotCheck && <Banner tone="neutral" message={t('till.void.unchecked')} />}
+    </>
+  );
+}
+
+/** Absent for a cashier, and once the sale is voided. */
+export function VoidButton({ sale }: { sale: Sale }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const mayVoid = useCan('voidSale');
+  const isReadOnly = useReadOnly();
+  const [isAsking, setAsking] = useState(false);
+  if (!mayVoid || sale.status === 'voided') return null;
+
+  async function voidSale(reason: string): Promise<void> {
+    await submit('sale.void', { id: sale.id, reason });
+    haptics.success();
+    toast(t('till.void.done', { number: sale.number }));
+  }
+
+  return (
+    <>
+      <Button variant="dangerTinted" icon="ban-outline" label={t('till.void.open')} disabled={isReadOnly} onPress={() => setAsking(true)} />
+      <ReasonDialog
+        visible={isAsking}
+        icon="ban-outline"
+        title={t('till.void.title', { number: sale.number })}
+        message={t('till.void.message', { total: format.money(sale.total) })}
+        placeholder={t('till.void.example')}
+        confirmLabel={t('till.void.confirm')}
+        closeLabel={t('till.void.keep')}
+        onConfirm={voidSale}
+        onClose={() => setAsking(false)}
+      >
+        <VoidWarnings sale={sale} />
+      </ReasonDialog>
+    </>
+  );
+}

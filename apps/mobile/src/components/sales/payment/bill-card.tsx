@@ -1,0 +1,30 @@
+import type { Bill } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Card, Divider, FigureRow } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { describeLine } from '@/services/receipt/receipt';
+import { TotalRows } from '../total-rows';
+
+/** What is being paid for, where there is room beside the keypad. */
+export function BillCard({ bill }: { bill: Bill }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card icon="cart-outline" title={t('till.cart.title')}>
+      <ScrollView tabIndex={0} className="max-h-72" contentContainerClassName="gap-2">
+        {bill.lines.map((line) => (
+          <FigureRow
+            key={line.item.id}
+            label={line.item.name}
+            note={describeLine(line, format, t)}
+            value={format.money(line.amount)}
+          />
+        ))}
+      </ScrollView>
+      <Divider />
+      <TotalRows totals={bill} />
+    </Card>
+  );
+}

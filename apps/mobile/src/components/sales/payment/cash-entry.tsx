@@ -1,0 +1,68 @@
+import { currencySymbol, likelyCash, type Money } from '@cashier/core';
+import clsx from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Chip, ChipRow, FieldError, Text } from '@/components/ui';
+import { FONTS } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useTheme } from '@/hooks/use-theme';
+import { describeFailure } from '@/language/describe-error';
+import { Keypad } from './keypad';
+import type { Cash } from './use-cash';
+
+/** A real field, for a laptop's keyboard, that does not call up a phone's. */
+function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const [isTyping, setTyping] = useState(false);
+  const { text, tendered } = cash;
+  return (
+    <View className={clsx('rounded border bg-card px-3 pt-1.5', !tendered.ok ? 'border-bad-ink' : isTyping ? 'border-primary-ink' : 'border-line-strong')}>
+      <Text variant="caption" tone="second">
+        {t('till.payment.received')}
+      </Text>
+      <View className="-mt-1.5 flex-row items-center gap-2">
+        <Text variant="heading" tone="faint">
+          {currencySymbol(format.currency)}
+        </Text>
+        <TextInput
+          aria-label={t('till.payment.received')}
+          aria-invalid={!tendered.ok}
+          inputMode="none"
+          showSoftInputOnFocus={false}
+          selectTextOnFocus
+          value={!isTyping && text !== '' && tendered.ok ? format.amount(tendered.value) : text}
+          placeholder={format.amount(total)}
+          placeholderTextColor={colors['ink-faint']}
+          onChangeText={cash.type}
+          onFocus={() => setTyping(true)}
+          onBlur={() => setTyping(false)}
+          className="min-h-11 min-w-0 flex-1 p-0 text-[24px] text-ink web:outline-none"
+          style={{ fontFamily: FONTS.bold, textAlign: 'right' }}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function CashEntry({ total, cash }: { total: Money; cash: Cash }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { tendered } = cash;
+  const handed = tendered.ok ? tendered.value : undefined;
+  return (
+    <View className="grow gap-1.5">
+      <CashField total={total} cash={cash} />
+      {!tendered.ok && <FieldError message={describeFailure({ code: tendered.problem }, t)} />}
+      <ChipRow>
+        <Chip label={t('till.payment.exact')} selected={handed === total} onPress={() => cash.pick()} />
+        {likelyCash(total, format.currency).map((note) => (
+          <Chip key={note} label={format.amount(note)} selected={handed === note} onPress={() => cash.pick(note)} />
+        ))}
+      </ChipRow>
+      <Keypad onKey={cash.press} />
+    </View>
+  );
+}

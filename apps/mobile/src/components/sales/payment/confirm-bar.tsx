@@ -1,0 +1,64 @@
+import { changeDue, negateMoney, type Bill, type Money, type PaymentMethod, type Sale } from '@cashier/core';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button } from '@/components/ui';
+import { useIsSettled } from '@/hooks/use-is-settled';
+import { describeError } from '@/language/describe-error';
+import { haptics } from '@/services/haptics';
+import { payBill } from '@/stores/cart';
+import { LargeAmount } from '../large-amount';
+
+interface ConfirmBarProps {
+  bill: Bill;
+  method: PaymentMethod;
+  /** Undefined while what was typed cannot be read. */
+  cash: Money | undefined;
+  onPaid: (sale: Sale) => void;
+}
+
+export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): ReactElement {
+  const { t } = useTranslation();
+  const isSettled = useIsSettled();
+  const isUnderWay = useRef(false);
+  const [failure, setFailure] = useState<string>();
+  const tendered = method === 'cash' ? cash : bill.total;
+  const change = tendered === undefined ? undefined : changeDue(bill.total, tendered);
+
+  function confirm(): void {
+    if (isUnderWay.current || tendered === undefined) return;
+    isUnderWay.current = true;
+    payBill(bill, { method, cash: tendered }).then(
+      (sale) => {
+        haptics.success();
+        onPaid(sale);
+      },
+      (error: unknown) => {
+        isUnderWay.current = false;
+        haptics.error();
+        setFailure(describeError(error, t));
+      },
+    );
+  }
+
+  return (
+    <>
+      {failure && <Banner tone="bad" title={t('till.payment.failed')} message={failure} />}
+      {method === 'cash' && change !== undefined && (
+        <LargeAmount
+          testID="change-due"
+          label={t(change < 0 ? 'till.payment.short' : 'till.change')}
+          amount={change < 0 ? negateMoney(change) : change}
+          tone={change < 0 ? 'bad' : 'good'}
+        />
+      )}
+      <Button
+        size="large"
+        variant="good"
+        icon="checkmark-circle"
+        label={t('till.payment.confirm')}
+        disabled={!isSettled || change === undefined || change < 0}
+        onPress={confirm}
+      />
+    </>
+  );
+}

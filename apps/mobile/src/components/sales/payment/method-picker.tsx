@@ -1,0 +1,50 @@
+import { PAYMENT_METHODS, type PaymentMethod } from '@cashier/core';
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, Text, type IconName } from '@/components/ui';
+import { haptics } from '@/services/haptics';
+
+export const METHOD_ICONS: Readonly<Record<PaymentMethod, IconName>> = {
+  cash: 'cash-outline',
+  card: 'card-outline',
+  transfer: 'swap-horizontal-outline',
+  ewallet: 'qr-code-outline',
+};
+
+interface MethodPickerProps {
+  value: PaymentMethod;
+  onChange: (method: PaymentMethod) => void;
+}
+
+export function MethodPicker({ value, onChange }: MethodPickerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('till.payment.method')} className="flex-row flex-wrap gap-2">
+      {PAYMENT_METHODS.map((method) => {
+        const isChosen = method === value;
+        return (
+          <Pressable
+            key={method}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => {
+              haptics.select();
+              onChange(method);
+            }}
+            className={clsx(
+              'min-h-14 min-w-16 grow items-center justify-center gap-0.5 rounded border px-2 active:opacity-70',
+              isChosen ? 'border-primary-ink bg-primary-tint' : 'border-line bg-card',
+            )}
+          >
+            <Icon name={METHOD_ICONS[method]} color={isChosen ? 'primary-ink' : 'ink-second'} />
+            <Text variant="caption" weight="semibold" tone={isChosen ? 'primary' : 'second'}>
+              {t(`common.paymentMethods.${method}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

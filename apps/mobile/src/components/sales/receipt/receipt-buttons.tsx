@@ -1,0 +1,51 @@
+import type { Sale } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, toast } from '@/components/ui';
+import { printReceipt, shareReceipt } from '@/services/receipt/print-receipt';
+import { useReceipt } from './use-receipt';
+
+/** Only the first print of a sale just made is the original. */
+export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [wasPrinted, setPrinted] = useState(!isNew);
+  const [busyWith, setBusyWith] = useState<'print' | 'share'>();
+  const receipt = useReceipt(sale, wasPrinted ? 'reprint' : undefined);
+
+  async function print(): Promise<void> {
+    if ((await printReceipt(receipt)) === 'shared') toast(t('till.receipt.noPrinter'), 'primary');
+    else setPrinted(true);
+  }
+
+  function run(job: 'print' | 'share'): void {
+    if (busyWith) return;
+    setBusyWith(job);
+    void (job === 'print' ? print() : shareReceipt(receipt))
+      .catch(() => toast(t('till.receipt.failed'), 'bad'))
+      .then(() => setBusyWith(undefined));
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        variant="tinted"
+        size="small"
+        icon="print-outline"
+        label={t(wasPrinted ? 'till.receipt.printAgain' : 'till.receipt.print')}
+        busy={busyWith === 'print'}
+        onPress={() => run('print')}
+        className="flex-1"
+      />
+      <Button
+        variant="tinted"
+        size="small"
+        icon="share-outline"
+        label={t('till.receipt.share')}
+        busy={busyWith === 'share'}
+        onPress={() => run('share')}
+        className="flex-1"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, Divider, FigureRow, Text } from '@/components/ui';
+import type { Receipt } from '@/services/receipt/receipt';
+
+export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
+  return (
+    <Card testID="receipt">
+      <Text variant="heading" className="text-center">
+        {receipt.shop}
+      </Text>
+      {receipt.marks.map((mark) => (
+        <Text key={mark} variant="small" weight="bold" className="rounded-sm border border-ink py-1 text-center">
+          {mark}
+        </Text>
+      ))}
+      <View className="gap-1">
+        {receipt.facts.map(({ label, value }) => (
+          <FigureRow key={label} label={label} value={value} />
+        ))}
+      </View>
+      <Divider />
+      {receipt.lines.map(({ name, label, value }, index) => (
+        <View key={index}>
+          <Text variant="small" weight="medium">
+            {name}
+          </Text>
+          <FigureRow label={label} value={value} />
+        </View>
+      ))}
+      <Divider />
+      <View className="gap-1">
+        {receipt.totals.map(({ label, value, isTotal }) => (
+          <FigureRow key={label} label={label} value={value} strong={isTotal} />
+        ))}
+      </View>
+      {receipt.footer ? (
+        <Text variant="small" tone="second" className="text-center">
+          {receipt.footer}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { RuleError, type BillLine, type Quantity } from '@cashier/core';
+import { useSyncExternalStore } from 'react';
+import { device } from '@/stores/device';
+import { records, stockTakenBy } from '@/stores/records';
+
+export interface Shortage {
+  productId: string;
+  needed: Quantity;
+}
+
+function needsOf(lines: readonly BillLine[]): Shortage[] {
+  try {
+    return [...stockTakenBy(lines)].map(([productId, needed]) => ({ productId, needed }));
+  } catch (error) {
+    // A recipe edited since the cart was filled can take more than a quantity holds.
+    if (error instanceof RuleError) return [];
+    throw error;
+  }
+}
+
+const isShort = ({ productId, needed }: Shortage): boolean =>
+  needed > (records.products.get(productId)?.stockQty ?? needed);
+
+/** The products that these lines would take below zero, ingredients and bundle items included. */
+export function useShortages(lines: readonly BillLine[]): Shortage[] {
+  const needs = needsOf(lines);
+  // As text, so that a change of stock redraws nothing unless the answer changes.
+  const marks = useSyncExternalStore(device.view.onChange, () =>
+    needs.map((need) => (isShort(need) ? '!' : ' ')).join(''),
+  );
+  return needs.filter((_, index) => marks[index] === '!');
+}

@@ -1,0 +1,83 @@
+import type { Money } from './money';
+import type { Tier } from './pricing';
+import type { Bundle, Product } from './schemas/records';
+import { barcodeKey, matchesBarcode, searchKey } from './search';
+
+/** A product or a bundle, as the till sees it. */
+export interface ShelfItem {
+  id: string;
+  isBundle: boolean;
+  isForSale: boolean;
+  name: string;
+  price: Money;
+  tiers: readonly Tier[];
+  unit: string;
+  categoryId: string | null;
+  sku: string | null;
+  barcode: string | null;
+  photoKey: string | null;
+}
+
+type Listing = Omit<ShelfItem, 'isBundle' | 'isForSale'> & Pick<Product, 'sellable' | 'archived'>;
+
+export interface Shelf {
+  /** Archived items too, since a cart may still hold one. */
+  byId: ReadonlyMap<string, ShelfItem>;
+  /** By name, each with the text that a search looks through. */
+  forSale: readonly { item: ShelfItem; text: string }[];
+  /** The categories that have something for sale, and `BUNDLES` if a bundle is. */
+  sections: ReadonlySet<string | null>;
+}
+
+export const BUNDLES = 'bundles';
+
+const sectionOf = (item: ShelfItem): string | null => (item.isBundle ? BUNDLES : item.categoryId);
+
+function itemOfProduct(product: Listing): ShelfItem {
+  const { id, name, price, tiers, unit, categoryId, sku, barcode, photoKey } = product;
+  const isForSale = product.sellable && !product.archived;
+  const isBundle = false;
+  return { id, isBundle, isForSale, name, price, tiers, unit, categoryId, sku, barcode, photoKey };
+}
+
+function itemOfBundle({ id, name, price, photoKey, archived }: Bundle): ShelfItem {
+  const lacking = { tiers: [], unit: '', categoryId: null, sku: null, barcode: null };
+  return { id, isBundle: true, isForSale: !archived, name, price, photoKey, ...lacking };
+}
+
+export function shelfOf(products: readonly Listing[], bundles: readonly Bundle[]): Shelf {
+  const items = [...products.map(itemOfProduct), ...bundles.map(itemOfBundle)];
+  const forSale = items
+    .filter((item) => item.isForSale)
+    .map((item) => {
+      const barcode = item.barcode ? barcodeKey(item.barcode) : '';
+      return { item, text: searchKey(`${item.name} ${item.sku ?? ''} ${barcode}`) };
+    })
+    .sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)));
+  return {
+    byId: new Map(items.map((item) => [item.id, item])),
+    forSale,
+    sections: new Set(forSale.map(({ item }) => sectionOf(item))),
+  };
+}
+
+/** Items with every typed word in their name, SKU or barcode; names that start so come first. */
+export function searchShelf(shelf: Shelf, typed: string, section?: string): ShelfItem[] {
+  const phrase = searchKey(typed);
+  const words = phrase.split(' ');
+  const starting: ShelfItem[] = [];
+  const containing: ShelfItem[] = [];
+  for (const { item, text } of shelf.forSale) {
+    if (section !== undefined && sectionOf(item) !== section) continue;
+    if (text.startsWith(phrase)) starting.push(item);
+    else if (words.every((word) => text.includes(word))) containing.push(item);
+  }
+  return starting.concat(containing);
+}
+
+/** The items whose barcode or SKU is this code, whether for sale or not. */
+export function itemsWithCode(shelf: Shelf, code: string): ShelfItem[] {
+  return [...shelf.byId.values()].filter(
+    ({ barcode, sku }) => matchesBarcode(barcode, code) || matchesBarcode(sku, code),
+  );
+}
