@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import {
-  get,
   useFormState,
   type FieldPath,
   type FieldValues,
@@ -10,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/language/describe-error';
 import { toFailure } from '@/services/failure';
 import { haptics } from '@/services/haptics';
-import { WORDED } from './use-zod-form';
+import { hasField, WORDED } from './use-zod-form';
 
 export interface Submission {
   submit: () => void;
@@ -37,11 +36,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     const failure = toFailure(error);
     const worded = { type: WORDED, message: describeFailure(failure, t) };
     const name = failure.field as FieldPath<Values> | undefined;
-    if (
-      name &&
-      get(form.control._fields, name)?._f?.mount &&
-      !Array.isArray(form.getValues(name))
-    ) {
+    if (name && hasField(form.control, name)) {
       form.setError(name, worded, { shouldFocus: true });
     } else {
       form.setError('root', worded);

@@ -90,6 +90,13 @@ export function useUnreadableText(
   return report;
 }
 
+const fieldsByForm = new WeakMap<object, Set<string>>();
+
+/** Whether a field of this name is on the screen, to show an error beside. */
+export function hasField(control: object, name: string): boolean {
+  return fieldsByForm.get(control)?.has(name) ?? false;
+}
+
 /** Words an error of react-hook-form's, for one that no field shows, such as a list's own. */
 export function useErrorText(): (error: Partial<FieldError> | undefined) => string | undefined {
   const { t } = useTranslation();
@@ -110,5 +117,10 @@ export function useBoundField<Values extends FieldValues, Output>({
   name,
 }: BoundProps<Values, Output>): BoundField<Values> {
   const { field, fieldState } = useController({ control, name });
+  useEffect(() => {
+    const names = fieldsByForm.get(control) ?? new Set();
+    fieldsByForm.set(control, names.add(name));
+    return () => void names.delete(name);
+  }, [control, name]);
   return { ...field, error: useErrorText()(fieldState.error) };
 }

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';

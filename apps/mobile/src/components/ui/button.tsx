@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import type { ColorName } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';

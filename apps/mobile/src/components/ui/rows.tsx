@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import { PROBLEMS } from '@cashier/core';
+import { PROBLEMS, REFUSALS } from '@cashier/core';
 import account from './account.json';
 import catalog from './catalog.json';
 import common from './common.json';
@@ -12,10 +12,14 @@ import stock from './stock.json';
 import sync from './sync.json';
 import till from './till.json';
 
+const refusals = Object.fromEntries(
+  Object.entries(REFUSALS).map(([code, [, text]]) => [code, text]),
+) as Record<keyof typeof REFUSALS, string>;
+
 export const english = {
   common,
   // Core words each problem for the API. The file beside this rewords a few for a shopkeeper.
-  problems: { ...PROBLEMS, ...problems },
+  problems: { ...PROBLEMS, ...refusals, ...problems },
   account,
   till,
   scanner,

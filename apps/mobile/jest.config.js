@@ -1,0 +1,22 @@
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    // The `.test.ts` files need no React Native, and run under Vitest.
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/testing/native-mocks.ts',
+      '<rootDir>/src/testing/device-mocks.ts',
+    ],
+    // These are published only as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@sentry|@shopify/flash-list|'),
+    ),
+  };
+};
+
+// The first screen of a run waits for Babel to compile the whole app.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

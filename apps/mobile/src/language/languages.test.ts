@@ -1,0 +1,42 @@
+import { LIMITS } from '@cashier/core';
+import { expect, test } from 'vitest';
+import { english } from './en';
+import { indonesian } from './id';
+
+function flatten(texts, prefix = ''): [string, string][] {
+  return Object.entries(texts).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+}
+
+/** The placeholders of each key. Indonesian has one plural form, so `_one` is left out. */
+function placeholdersByKey(texts) {
+  const entries = flatten(texts).filter(([key]) => !key.endsWith('_one'));
+  return Object.fromEntries(
+    entries.map(([key, text]) => {
+      const names = [...text.matchAll(/{{(\w+)/g)].map(([, name]) => name);
+      // Core writes the limits into its English, and a translation is handed them.
+      const given = names.filter((name) => !(key.startsWith('problems.') && name in LIMITS));
+      return [key, [...new Set(given)].sort()];
+    }),
+  );
+}
+
+test('neither language lacks a key or a placeholder', () => {
+  expect(placeholdersByKey(indonesian)).toEqual(placeholdersByKey(english));
+});
+
+test('every English plural has both of its forms', () => {
+  const keys = flatten(english).map(([key]) => key);
+  const stems = (suffix) =>
+    keys
+      .filter((key) => key.endsWith(suffix))
+      .map((key) => key.slice(0, -suffix.length))
+      .sort();
+  expect(stems('_one')).toEqual(stems('_other'));
+});
+
+test('no text is empty', () => {
+  const empty = [...flatten(english), ...flatten(indonesian)].filter(([, text]) => !text.trim());
+  expect(empty).toEqual([]);
+});
