@@ -18,7 +18,9 @@ const isAfter = (record: { createdAt: string }, sale: Sale): boolean =>
 
 function unsentCounts(sale: Sale): string[] {
   const items = device.outbox.items();
-  const cancelled = items.flatMap((item) => (item.kind === 'stock.cancel' ? [item.payload.id] : []));
+  const cancelled = items.flatMap((item) =>
+    item.kind === 'stock.cancel' ? [item.payload.id] : [],
+  );
   return items.flatMap((item) =>
     item.kind === 'stock.adjust' && isAfter(item, sale) && !cancelled.includes(item.payload.id)
       ? [item.payload.productId]

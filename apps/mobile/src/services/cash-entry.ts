@@ -18,6 +18,7 @@ export function pressKey(text: string, key: string, currency: string, language: 
   if (key === BACKSPACE) return text.slice(0, -1);
   const next = `0${text}${key}`.replace(/^0+(?=\d)/, '');
   const decimals = next.split(NUMBER_MARKS[language].decimal)[1] ?? '';
-  const isAmount = decimals.length <= currencyDigits(currency) && parseMoney(next, currency, language).ok;
+  const isAmount =
+    decimals.length <= currencyDigits(currency) && parseMoney(next, currency, language).ok;
   return isAmount ? next : text;
 }

@@ -21,7 +21,13 @@ export function LargeAmount({ label, amount, tone, testID }: LargeAmountProps): 
       <Text weight="medium" tone={tone ?? 'second'}>
         {label}
       </Text>
-      <Text tabular variant={text.length > LONG_AMOUNT ? 'title' : 'display'} tone={tone} maxFontSizeMultiplier={1.2} className="ml-auto">
+      <Text
+        tabular
+        variant={text.length > LONG_AMOUNT ? 'title' : 'display'}
+        tone={tone}
+        maxFontSizeMultiplier={1.2}
+        className="ml-auto"
+      >
         {text}
       </Text>
     </View>

@@ -12,9 +12,15 @@ export function TotalRows({ totals, testID }: TotalRowsProps): ReactElement {
   const { subtotal, discount, taxRatePct, tax, total } = totals;
   return (
     <>
-      {(discount > 0 || taxRatePct > 0) && <FigureRow label={t('till.subtotal')} value={money(subtotal)} />}
-      {discount > 0 && <FigureRow label={t('till.discount.title')} value={money(negateMoney(discount))} />}
-      {taxRatePct > 0 && <FigureRow label={t('till.tax', { rate: percent(taxRatePct) })} value={money(tax)} />}
+      {(discount > 0 || taxRatePct > 0) && (
+        <FigureRow label={t('till.subtotal')} value={money(subtotal)} />
+      )}
+      {discount > 0 && (
+        <FigureRow label={t('till.discount.title')} value={money(negateMoney(discount))} />
+      )}
+      {taxRatePct > 0 && (
+        <FigureRow label={t('till.tax', { rate: percent(taxRatePct) })} value={money(tax)} />
+      )}
       <FigureRow strong testID={testID} label={t('till.total')} value={money(total)} />
     </>
   );

@@ -22,14 +22,23 @@ function PaidSale({ sale }: { sale: Sale }): ReactElement {
     <>
       <Card>
         <View className="flex-row items-center gap-3">
-          <TintedIcon round name={isVoided ? 'ban-outline' : 'checkmark'} tone={isVoided ? 'bad' : 'good'} />
+          <TintedIcon
+            round
+            name={isVoided ? 'ban-outline' : 'checkmark'}
+            tone={isVoided ? 'bad' : 'good'}
+          />
           <Text variant="heading" className="flex-1">
             {t(isVoided ? 'till.receipt.wasVoided' : 'till.receipt.paid')}
           </Text>
           <SaleStatus status={sale.status} />
         </View>
         {!isVoided && sale.change > 0 && (
-          <LargeAmount testID="change-given" label={t('till.change')} amount={sale.change} tone="good" />
+          <LargeAmount
+            testID="change-given"
+            label={t('till.change')}
+            amount={sale.change}
+            tone="good"
+          />
         )}
       </Card>
       <ReceiptPaper receipt={receipt} />
@@ -41,7 +50,15 @@ function PaidSale({ sale }: { sale: Sale }): ReactElement {
 function NewSaleButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const isSettled = useIsSettled();
-  return <Button size="large" icon="add" label={t('till.receipt.newSale')} disabled={!isSettled} onPress={onPress} />;
+  return (
+    <Button
+      size="large"
+      icon="add"
+      label={t('till.receipt.newSale')}
+      disabled={!isSettled}
+      onPress={onPress}
+    />
+  );
 }
 
 export function ReceiptScreen({ navigation, route }: DetailProps<'Receipt'>): ReactElement {

@@ -60,7 +60,9 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
       }}
     />
   );
-  const cart = <CartView isPanel={isWide} editing={editing} onEdit={setEditing} onPay={pay} onClose={close} />;
+  const cart = (
+    <CartView isPanel={isWide} editing={editing} onEdit={setEditing} onPay={pay} onClose={close} />
+  );
 
   return (
     <Screen
@@ -87,7 +89,11 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
       footer={!isWide && <CartBar onOpen={() => setOpen('cart')} onPay={pay} />}
     >
       <View className="flex-1 flex-row">
-        <ShelfView search={search} onClearSearch={() => setSearch('')} width={isWide ? width - PANEL_WIDTH : width} />
+        <ShelfView
+          search={search}
+          onClearSearch={() => setSearch('')}
+          width={isWide ? width - PANEL_WIDTH : width}
+        />
         {isWide && (
           <View className="pb-3 pr-4 pt-4" style={{ width: PANEL_WIDTH }}>
             {cart}

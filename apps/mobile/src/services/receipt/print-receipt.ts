@@ -1,4 +1,11 @@
-import { currencyDigits, saleTotals, toMoney, toQuantity, NO_MONEY, type Business } from '@cashier/core';
+import {
+  currencyDigits,
+  saleTotals,
+  toMoney,
+  toQuantity,
+  NO_MONEY,
+  type Business,
+} from '@cashier/core';
 import { printHtml, shareHtmlAsPdf } from '@/services/printing';
 import { usePrinter } from '@/stores/printer';
 import { now } from '@/stores/session';
@@ -28,7 +35,14 @@ export function printSampleReceipt(
 ): Promise<'printed' | 'shared'> {
   const { currency, taxRatePct } = context.business;
   const unitPrice = toMoney(currencyDigits(currency) === 0 ? 10_000 : 500);
-  const lines = [{ name: context.t('till.receipt.sampleItem'), qty: toQuantity(2), unitPrice, tierApplied: false }];
+  const lines = [
+    {
+      name: context.t('till.receipt.sampleItem'),
+      qty: toQuantity(2),
+      unitPrice,
+      tierApplied: false,
+    },
+  ];
   const totals = saleTotals(lines, null, taxRatePct);
   const sale: ReceiptSale = {
     ...totals,

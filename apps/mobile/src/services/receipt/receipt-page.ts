@@ -12,7 +12,9 @@ const LINE_HEIGHT = 1.35;
 type RollWidth = keyof typeof ROLLS;
 
 function amountRow({ label, value, isTotal }: ReceiptRow): Html {
-  return html`<div class="row ${isTotal && 'total'}"><span>${label}</span><span class="amount">${value}</span></div>`;
+  return html`<div class="row ${isTotal && 'total'}">
+    <span>${label}</span><span class="amount">${value}</span>
+  </div>`;
 }
 
 /** Sizes are shares of the page's width, since each system has its own idea of a millimetre. */
@@ -26,18 +28,62 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${receipt.title}</title>
         <style>
-          @page { margin: 0; }
-          body { margin: 0; padding: ${share(marginMm)}; color: #000; background: #fff; font-family: Helvetica, Arial, sans-serif; font-size: ${share(textMm)}; line-height: ${LINE_HEIGHT}; overflow-wrap: anywhere; }
-          h1 { margin: 0; font-size: 1.35em; text-align: center; }
-          section { margin-top: 0.6em; padding-top: 0.6em; border-top: 1px dashed; }
-          .mark { margin-top: 0.5em; border: 2px solid; font-weight: bold; text-align: center; }
-          .row { display: flex; flex-wrap: wrap; column-gap: 0.8em; break-inside: avoid; }
-          .row > :last-child { margin-left: auto; text-align: right; }
-          .amount { white-space: nowrap; }
-          .line + .line { margin-top: 0.4em; }
-          .name, .total { font-weight: bold; }
-          .total { font-size: 1.2em; }
-          .footer { text-align: center; white-space: pre-line; }
+          @page {
+            margin: 0;
+          }
+          body {
+            margin: 0;
+            padding: ${share(marginMm)};
+            color: #000;
+            background: #fff;
+            font-family: Helvetica, Arial, sans-serif;
+            font-size: ${share(textMm)};
+            line-height: ${LINE_HEIGHT};
+            overflow-wrap: anywhere;
+          }
+          h1 {
+            margin: 0;
+            font-size: 1.35em;
+            text-align: center;
+          }
+          section {
+            margin-top: 0.6em;
+            padding-top: 0.6em;
+            border-top: 1px dashed;
+          }
+          .mark {
+            margin-top: 0.5em;
+            border: 2px solid;
+            font-weight: bold;
+            text-align: center;
+          }
+          .row {
+            display: flex;
+            flex-wrap: wrap;
+            column-gap: 0.8em;
+            break-inside: avoid;
+          }
+          .row > :last-child {
+            margin-left: auto;
+            text-align: right;
+          }
+          .amount {
+            white-space: nowrap;
+          }
+          .line + .line {
+            margin-top: 0.4em;
+          }
+          .name,
+          .total {
+            font-weight: bold;
+          }
+          .total {
+            font-size: 1.2em;
+          }
+          .footer {
+            text-align: center;
+            white-space: pre-line;
+          }
         </style>
       </head>
       <body>
@@ -47,7 +93,13 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
           ${receipt.facts.map(({ label, value }) => html`<div class="row"><span>${label}</span><span>${value}</span></div>`)}
         </section>
         <section>
-          ${receipt.lines.map((line) => html`<div class="line"><div class="name">${line.name}</div>${amountRow(line)}</div>`)}
+          ${receipt.lines.map(
+            (line) =>
+              html`<div class="line">
+                <div class="name">${line.name}</div>
+                ${amountRow(line)}
+              </div>`,
+          )}
         </section>
         <section>${receipt.totals.map(amountRow)}</section>
         ${receipt.footer && html`<section class="footer">${receipt.footer}</section>`}

@@ -28,7 +28,10 @@ export interface Receipt {
   footer: string;
 }
 
-export type ReceiptSale = Omit<Sale, 'id' | 'businessId' | 'memberId' | 'receivedAt' | 'voidedAt' | 'voidedBy' | 'lines'> & {
+export type ReceiptSale = Omit<
+  Sale,
+  'id' | 'businessId' | 'memberId' | 'receivedAt' | 'voidedAt' | 'voidedBy' | 'lines'
+> & {
   lines: Pick<SaleLine, 'name' | 'qty' | 'unitPrice' | 'tierApplied'>[];
 };
 
@@ -41,14 +44,21 @@ export interface ReceiptContext {
 }
 
 /** `5 × Rp9,000 (wholesale)` */
-export function describeLine(line: Pick<SaleLine, 'qty' | 'unitPrice' | 'tierApplied'>, format: Format, t: TFunction): string {
+export function describeLine(
+  line: Pick<SaleLine, 'qty' | 'unitPrice' | 'tierApplied'>,
+  format: Format,
+  t: TFunction,
+): string {
   const priced = `${format.quantity(line.qty)} × ${format.money(line.unitPrice)}`;
   return line.tierApplied ? t('till.receipt.atWholesale', { priced }) : priced;
 }
 
 export function receiptOf(sale: ReceiptSale, context: ReceiptContext): Receipt {
   const { business, cashier, mark, format, t } = context;
-  const row = (label: string, amount: Money): ReceiptRow => ({ label, value: format.money(amount) });
+  const row = (label: string, amount: Money): ReceiptRow => ({
+    label,
+    value: format.money(amount),
+  });
   const isVoided = sale.status === 'voided';
   const isTaxed = sale.taxRatePct > 0;
   const present = <Part>(parts: (Part | false | undefined)[]): Part[] =>
@@ -58,7 +68,10 @@ export function receiptOf(sale: ReceiptSale, context: ReceiptContext): Receipt {
     title: t('till.receipt.named', { number: sale.number }),
     language: format.language,
     shop: business.name,
-    marks: present<string>([isVoided && t('till.receipt.voided'), mark && t(`till.receipt.${mark}`)]),
+    marks: present<string>([
+      isVoided && t('till.receipt.voided'),
+      mark && t(`till.receipt.${mark}`),
+    ]),
     facts: present<ReceiptRow>([
       { label: t('till.receipt.number'), value: sale.number },
       { label: t('till.receipt.time'), value: format.dateTime(sale.createdAt) },

@@ -10,7 +10,13 @@ import { PayButton } from './pay-button';
 const LONG_TOTAL = 14;
 
 /** The cart in one line under the grid. It keeps its height when empty, so no tile moves. */
-export function CartBar({ onOpen, onPay }: { onOpen: () => void; onPay: () => void }): ReactElement {
+export function CartBar({
+  onOpen,
+  onPay,
+}: {
+  onOpen: () => void;
+  onPay: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const cart = useCart();
@@ -29,12 +35,21 @@ export function CartBar({ onOpen, onPay }: { onOpen: () => void; onPay: () => vo
         onPress={onOpen}
         className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 active:opacity-70"
       >
-        <Icon name={isShort ? 'warning' : 'cart'} size={22} color={isShort ? 'warn-ink' : 'primary-ink'} />
+        <Icon
+          name={isShort ? 'warning' : 'cart'}
+          size={22}
+          color={isShort ? 'warn-ink' : 'primary-ink'}
+        />
         <View className="flex-1">
           <Text variant="caption" tone="second" numberOfLines={1}>
             {summary}
           </Text>
-          <Text tabular testID="cart-total" variant={total.length > LONG_TOTAL ? 'caption' : 'heading'} weight="bold">
+          <Text
+            tabular
+            testID="cart-total"
+            variant={total.length > LONG_TOTAL ? 'caption' : 'heading'}
+            weight="bold"
+          >
             {bill.isTooLarge ? t('till.cart.tooLarge') : total}
           </Text>
         </View>

@@ -23,7 +23,11 @@ export function CartLines({ bill, onTypeQuantity }: CartLinesProps): ReactElemen
       windowSize={5}
       ListFooterComponent={<ShortageWarning lines={bill.lines} className="mx-4 my-3" />}
       ListEmptyComponent={
-        <EmptyState icon="cart-outline" title={t('till.cart.empty')} message={t('till.cart.emptyHint')} />
+        <EmptyState
+          icon="cart-outline"
+          title={t('till.cart.empty')}
+          message={t('till.cart.emptyHint')}
+        />
       }
     />
   );

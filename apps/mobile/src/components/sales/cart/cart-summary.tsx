@@ -16,7 +16,13 @@ interface CartSummaryProps {
   onPay: () => void;
 }
 
-export function CartSummary({ bill, discount, onDiscount, onHold, onPay }: CartSummaryProps): ReactElement {
+export function CartSummary({
+  bill,
+  discount,
+  onDiscount,
+  onHold,
+  onPay,
+}: CartSummaryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isEmpty = bill.lines.length === 0;

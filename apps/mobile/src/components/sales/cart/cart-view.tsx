@@ -20,16 +20,26 @@ interface CartViewProps {
   onClose: () => void;
 }
 
-export function CartView({ isPanel, editing, onEdit, onPay, onClose }: CartViewProps): ReactElement {
+export function CartView({
+  isPanel,
+  editing,
+  onEdit,
+  onPay,
+  onClose,
+}: CartViewProps): ReactElement {
   const { t } = useTranslation();
   const cart = useCart();
   const bill = useBill(cart);
   const title = cart.name || t('till.cart.title');
   const stopEditing = (): void => onEdit(undefined);
-  const typedLine = typeof editing === 'object' && bill.lines.find(({ item }) => item.id === editing.itemId);
+  const typedLine =
+    typeof editing === 'object' && bill.lines.find(({ item }) => item.id === editing.itemId);
 
   async function clear(): Promise<void> {
-    const question = { title: t('till.cart.clearTitle'), confirmLabel: t('till.cart.clearConfirm') };
+    const question = {
+      title: t('till.cart.clearTitle'),
+      confirmLabel: t('till.cart.clearConfirm'),
+    };
     if (!(await confirm({ ...question, icon: 'trash-outline', tone: 'bad' }))) return;
     clearCart();
     onClose();
@@ -69,7 +79,14 @@ export function CartView({ isPanel, editing, onEdit, onPay, onClose }: CartViewP
 
   if (!isPanel) {
     return (
-      <Sheet visible scroll={false} title={title} action={clearButton} footer={summary} onClose={onClose}>
+      <Sheet
+        visible
+        scroll={false}
+        title={title}
+        action={clearButton}
+        footer={summary}
+        onClose={onClose}
+      >
         {content}
       </Sheet>
     );

@@ -52,7 +52,7 @@ export function DiscountDialog({ discount, subtotal, onClose }: DiscountDialogPr
       action={{ label: t('till.discount.apply'), onPress: submit }}
       onClose={onClose}
     >
-      <SegmentedControl
+      <SegmentedControl<'amount' | 'percent'>
         label={t('till.discount.kind')}
         value={chosen}
         options={[

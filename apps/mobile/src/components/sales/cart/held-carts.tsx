@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, IconButton, ListRow, Sheet, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { discardHeldCart, resumeCart, useBill, useCart, useHeldCarts, type HeldCart } from '@/stores/cart';
+import {
+  discardHeldCart,
+  resumeCart,
+  useBill,
+  useCart,
+  useHeldCarts,
+  type HeldCart,
+} from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
 
 /** In the header while any cart is held. */
@@ -30,8 +37,12 @@ function HeldRow({ cart, onResume }: { cart: HeldCart; onResume: () => void }): 
   const name = cart.name || t('till.held.unnamed');
 
   async function discard(): Promise<void> {
-    const question = { title: t('till.held.discardTitle', { name }), confirmLabel: t('common.delete') };
-    if (await confirm({ ...question, icon: 'trash-outline', tone: 'bad' })) discardHeldCart(cart.saleId);
+    const question = {
+      title: t('till.held.discardTitle', { name }),
+      confirmLabel: t('common.delete'),
+    };
+    if (await confirm({ ...question, icon: 'trash-outline', tone: 'bad' }))
+      discardHeldCart(cart.saleId);
   }
 
   return (

@@ -9,7 +9,13 @@ import { warnIfUnsaved } from './cart-actions';
 
 const schema = z.object({ qty: quantityField });
 
-export function QuantityDialog({ line, onClose }: { line: BillLine; onClose: () => void }): ReactElement {
+export function QuantityDialog({
+  line,
+  onClose,
+}: {
+  line: BillLine;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(schema, { qty: line.qty });
   const { submit, error } = useSubmit(form, ({ qty }) => {

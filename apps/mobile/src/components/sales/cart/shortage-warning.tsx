@@ -39,7 +39,9 @@ export function ShortageWarning({ lines, className }: ShortageWarningProps): Rea
         <ShortProduct key={shortage.productId} {...shortage} />
       ))}
       {shortages.length > MOST_NAMED && (
-        <Text variant="small">{t('till.shortage.more', { count: shortages.length - MOST_NAMED })}</Text>
+        <Text variant="small">
+          {t('till.shortage.more', { count: shortages.length - MOST_NAMED })}
+        </Text>
       )}
     </Banner>
   );

@@ -24,9 +24,10 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
   const price = format.money(item.price);
 
   const level = product?.trackStock ? stockLevel(product) : undefined;
+  const isOut = level === 'out' || level === 'below_zero';
   const stock = product && level && format.quantity(product.stockQty, item.unit);
-  const corner = item.isBundle ? t('till.bundle') : level === 'out' ? t('till.outOfStock') : stock;
-  const tone = item.isBundle ? 'accent' : level === 'out' ? 'bad' : level === 'low' ? 'warn' : 'second';
+  const corner = item.isBundle ? t('till.bundle') : isOut ? t('till.outOfStock') : stock;
+  const tone = item.isBundle ? 'accent' : isOut ? 'bad' : level === 'low' ? 'warn' : 'second';
   const spoken = [
     item.name,
     price,
@@ -53,7 +54,12 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
         <Text variant="small" weight="medium" numberOfLines={2}>
           {item.name}
         </Text>
-        <Text tabular variant={price.length > LONG_PRICE ? 'caption' : 'body'} weight="bold" tone="good">
+        <Text
+          tabular
+          variant={price.length > LONG_PRICE ? 'caption' : 'body'}
+          weight="bold"
+          tone="good"
+        >
           {price}
         </Text>
       </View>

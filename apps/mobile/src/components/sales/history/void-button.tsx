@@ -20,7 +20,9 @@ function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   return (
     <>
       {day < today && <Banner tone="warn" message={t(`till.void.${earlier}`, when)} />}
-      {names.length > 0 && <Banner tone="warn" message={t('till.void.counted', { names: names.join(', ') })} />}
+      {names.length > 0 && (
+        <Banner tone="warn" message={t('till.void.counted', { names: names.join(', ') })} />
+      )}
       {isChecking && <Banner tone="neutral" message={t('till.void.checking')} />}
       {couldNotCheck && <Banner tone="neutral" message={t('till.void.unchecked')} />}
     </>
@@ -44,7 +46,13 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement | null {
 
   return (
     <>
-      <Button variant="dangerTinted" icon="ban-outline" label={t('till.void.open')} disabled={isReadOnly} onPress={() => setAsking(true)} />
+      <Button
+        variant="dangerTinted"
+        icon="ban-outline"
+        label={t('till.void.open')}
+        disabled={isReadOnly}
+        onPress={() => setAsking(true)}
+      />
       <ReasonDialog
         visible={isAsking}
         icon="ban-outline"

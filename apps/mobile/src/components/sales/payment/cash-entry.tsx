@@ -19,7 +19,12 @@ function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement 
   const [isTyping, setTyping] = useState(false);
   const { text, tendered } = cash;
   return (
-    <View className={clsx('rounded border bg-card px-3 pt-1.5', !tendered.ok ? 'border-bad-ink' : isTyping ? 'border-primary-ink' : 'border-line-strong')}>
+    <View
+      className={clsx(
+        'rounded border bg-card px-3 pt-1.5',
+        !tendered.ok ? 'border-bad-ink' : isTyping ? 'border-primary-ink' : 'border-line-strong',
+      )}
+    >
       <Text variant="caption" tone="second">
         {t('till.payment.received')}
       </Text>
@@ -55,11 +60,20 @@ export function CashEntry({ total, cash }: { total: Money; cash: Cash }): ReactE
   return (
     <View className="grow gap-1.5">
       <CashField total={total} cash={cash} />
-      {!tendered.ok && <FieldError message={describeFailure({ code: tendered.problem }, t)} />}
+      {!tendered.ok && <FieldError>{describeFailure({ code: tendered.problem }, t)}</FieldError>}
       <ChipRow>
-        <Chip label={t('till.payment.exact')} selected={handed === total} onPress={() => cash.pick()} />
+        <Chip
+          label={t('till.payment.exact')}
+          selected={handed === total}
+          onPress={() => cash.pick()}
+        />
         {likelyCash(total, format.currency).map((note) => (
-          <Chip key={note} label={format.amount(note)} selected={handed === note} onPress={() => cash.pick(note)} />
+          <Chip
+            key={note}
+            label={format.amount(note)}
+            selected={handed === note}
+            onPress={() => cash.pick(note)}
+          />
         ))}
       </ChipRow>
       <Keypad onKey={cash.press} />

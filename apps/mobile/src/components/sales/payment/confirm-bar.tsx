@@ -1,4 +1,11 @@
-import { changeDue, negateMoney, type Bill, type Money, type PaymentMethod, type Sale } from '@cashier/core';
+import {
+  changeDue,
+  negateMoney,
+  type Bill,
+  type Money,
+  type PaymentMethod,
+  type Sale,
+} from '@cashier/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';

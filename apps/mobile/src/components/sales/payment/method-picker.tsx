@@ -21,7 +21,11 @@ interface MethodPickerProps {
 export function MethodPicker({ value, onChange }: MethodPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('till.payment.method')} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={t('till.payment.method')}
+      className="flex-row flex-wrap gap-2"
+    >
       {PAYMENT_METHODS.map((method) => {
         const isChosen = method === value;
         return (

@@ -18,7 +18,8 @@ export function useCash(total: Money): Cash {
   const [{ text }, setEntry] = useState({ text: '', wasPicked: false });
   const tendered: Parsed<Money> =
     text.trim() === '' ? { ok: true, value: total } : parseMoney(text, currency, language);
-  const plain = (value: Money): string => amount(value).replaceAll(NUMBER_MARKS[language].group, '');
+  const plain = (value: Money): string =>
+    amount(value).replaceAll(NUMBER_MARKS[language].group, '');
 
   return {
     text,

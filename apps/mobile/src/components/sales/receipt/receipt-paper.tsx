@@ -10,7 +10,12 @@ export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
         {receipt.shop}
       </Text>
       {receipt.marks.map((mark) => (
-        <Text key={mark} variant="small" weight="bold" className="rounded-sm border border-ink py-1 text-center">
+        <Text
+          key={mark}
+          variant="small"
+          weight="bold"
+          className="rounded-sm border border-ink py-1 text-center"
+        >
           {mark}
         </Text>
       ))}
