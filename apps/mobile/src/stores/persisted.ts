@@ -16,12 +16,15 @@ export function createPersistedStore<Data extends object>(
   const memberId = (): string | undefined => session.getState().member?.id;
   const read = (): Data => values.read(spec, memberId()) ?? spec.initial;
   const store = create<Data>(read);
-  let loaded = store.getState();
+  /** Set while a stored value is being shown, which needs no saving. */
+  let loaded: Data | undefined;
   let lastSave: Promise<void> = Promise.resolve();
 
   function reload(): void {
     const stored = read();
-    if (!isEqual(stored, store.getState())) store.setState((loaded = stored), true);
+    if (isEqual(stored, store.getState())) return;
+    store.setState((loaded = stored), true);
+    loaded = undefined;
   }
 
   values.onChange(reload);
