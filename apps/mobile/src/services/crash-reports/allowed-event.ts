@@ -14,15 +14,14 @@ const ERROR_CLASS = /^\w*(Error|Exception|Rejection)$/;
 const FUNCTION_NAME = /^[\w$.<>]+$/;
 const SCRIPT_NAME = /[\w.-]+\.(js|tsx?|bundle|jsbundle)(?=$|[?#])/;
 
-function allowedFrames({
-  filename = '',
-  function: name = '',
-  lineno,
-  colno,
-}: StackFrame): StackFrame[] {
+function allowedFrames(
+  { filename = '', function: name = '', lineno, colno }: StackFrame,
+  message: string,
+): StackFrame[] {
   const script = SCRIPT_NAME.exec(filename)?.[0];
-  // A stack starts with the error's message, whose lines the SDK may take for frames.
   if (!script || lineno === undefined || colno === undefined) return [];
+  // A stack starts with the error's message, whose lines the SDK may take for frames.
+  if (message.includes(`${lineno}:`)) return [];
   return [
     {
       filename: `app:///${script}`,
@@ -34,11 +33,13 @@ function allowedFrames({
 }
 
 /** Without its message, which may quote any text or figure that the code was handling. */
-function allowedException({ type = '', mechanism, stacktrace }: Exception): Exception {
+function allowedException({ type = '', value = '', mechanism, stacktrace }: Exception): Exception {
   return {
     type: ERROR_CLASS.test(type) ? type : 'Error',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace: stacktrace && { frames: stacktrace.frames?.flatMap(allowedFrames) },
+    stacktrace: stacktrace && {
+      frames: stacktrace.frames?.flatMap((frame) => allowedFrames(frame, value)),
+    },
   };
 }
 
