@@ -1,0 +1,70 @@
+import {
+  lineSales,
+  negateMoney,
+  NO_MONEY,
+  sharePercent,
+  subtractMoney,
+  type Sale,
+} from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider, FigureRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+
+/** The costs that the server froze when it recorded the sale. */
+export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { cogs, lines, discount } = sale;
+  const heading = {
+    icon: 'trending-up',
+    iconTone: 'good',
+    title: t('till.detail.profit'),
+    subtitle: sale.status === 'voided' ? t('till.detail.profitVoided') : undefined,
+  } as const;
+  if (cogs === undefined) {
+    return (
+      <Card {...heading}>
+        <Text variant="small" tone="second">
+          {t('till.detail.notCosted')}
+        </Text>
+      </Card>
+    );
+  }
+
+  const sold = lineSales(lines, discount);
+  const sales = subtractMoney(sale.subtotal, discount);
+  const profit = subtractMoney(sales, cogs);
+  const margin = sharePercent(profit, sales);
+  return (
+    <Card {...heading} testID="sale-profit">
+      {lines.map(({ id, name, lineCost = NO_MONEY }, index) => {
+        const amount = sold[index] ?? NO_MONEY;
+        return (
+          <FigureRow
+            key={id}
+            label={name}
+            note={t('till.detail.lineCost', {
+              sales: format.money(amount),
+              cost: format.money(lineCost),
+            })}
+            value={format.money(subtractMoney(amount, lineCost))}
+            tone={amount < lineCost ? 'bad' : undefined}
+          />
+        );
+      })}
+      <Divider />
+      <FigureRow label={t('till.detail.sales')} value={format.money(sales)} />
+      <FigureRow label={t('till.detail.cogs')} value={format.money(negateMoney(cogs))} />
+      <FigureRow
+        strong
+        label={t('till.detail.grossProfit')}
+        note={
+          margin === null ? undefined : t('till.detail.margin', { percent: format.percent(margin) })
+        }
+        value={format.money(profit)}
+        tone={profit < 0 ? 'bad' : 'good'}
+      />
+    </Card>
+  );
+}
