@@ -1,11 +1,10 @@
 import { fromMicros, type LocalDate } from '@cashier/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
+import { packed, unpacked } from './packed';
 import type { ItemAmounts, ItemTotalRow } from './tables';
 import { insertOrReplace } from './upsert';
-
-const LAST_DAY = '9999-12-31';
 
 export const NOTHING_SOLD: ItemAmounts = { qty: 0, sales: 0, cogs: 0 };
 
@@ -17,25 +16,31 @@ export function addAmounts(left: ItemAmounts, right: ItemAmounts, sign = 1): Ite
   };
 }
 
-/** The day of the running total that stands for the outer query's `items` row on `day`. */
-export function dayOfTotal(day: LocalDate) {
-  return sql<LocalDate>`(
-    select max("day") from "itemTotals" as "earlier"
-    where "earlier"."businessId" = "items"."businessId" and "earlier"."itemId" = "items"."id"
-      and "earlier"."day" <= ${day})`;
+/** The running total of the outer query's `items` row at the end of `day`. */
+export function totalUpTo(day: LocalDate): RawBuilder<string | null> {
+  return sql`(
+    select ${packed('qty', 'sales', 'cogs')} from "itemTotals"
+    where "businessId" = "items"."businessId" and "itemId" = "items"."id" and "day" <= ${day}
+    order by "day" desc limit 1)`;
+}
+
+export function amountsOf(total: string | null): ItemAmounts {
+  const [qty = 0, sales = 0, cogs = 0] = unpacked(total);
+  return { qty, sales, cogs };
 }
 
 const findTotals = preparedIn((db, ids: string[], p: { businessId: string; day: LocalDate }) =>
   db
     .selectFrom('items')
-    // A cross join holds SQLite to this order: one seek for each item.
-    .crossJoin('itemTotals')
-    .select(['itemId', 'day', 'qty', 'sales', 'cogs'])
-    .where('items.businessId', '=', p.businessId)
-    .where('items.id', 'in', ids)
-    .whereRef('itemTotals.businessId', '=', 'items.businessId')
-    .whereRef('itemId', '=', 'items.id')
-    .where('day', '=', dayOfTotal(p.day)),
+    .select(['id', totalUpTo(p.day).as('total')])
+    .select(
+      sql<number | null>`(
+        select "qty" from "itemTotals"
+        where "businessId" = "items"."businessId" and "itemId" = "items"."id" and "day" > ${p.day}
+        order by "day" desc limit 1)`.as('laterQty'),
+    )
+    .where('businessId', '=', p.businessId)
+    .where('id', 'in', ids),
 );
 
 const addToLaterDays = prepared((db, p: ItemTotalRow) =>
@@ -64,24 +69,14 @@ export async function addToItemTotals(
   day: LocalDate,
   sold: ReadonlyMap<string, ItemAmounts>,
 ): Promise<void> {
-  const before = new Map<string, ItemAmounts>();
-  const soldSince: string[] = [];
-  for (const newest of await findTotals(db, [...sold.keys()], { businessId, day: LAST_DAY })) {
-    const { itemId } = newest;
+  const rows: ItemTotalRow[] = [];
+  for (const found of await findTotals(db, [...sold.keys()], { businessId, day })) {
+    const { id: itemId, laterQty } = found;
+    const before = amountsOf(found.total);
     const added = sold.get(itemId) ?? NOTHING_SOLD;
-    fromMicros(newest.qty + added.qty); // refuses a quantity that a report could not show
-    if (newest.day <= day) {
-      before.set(itemId, newest);
-    } else {
-      soldSince.push(itemId);
-      await addToLaterDays(db, { businessId, itemId, day, ...added });
-    }
+    fromMicros((laterQty ?? before.qty) + added.qty); // refuses what a report could not show
+    if (laterQty !== null) await addToLaterDays(db, { businessId, itemId, day, ...added });
+    rows.push({ businessId, itemId, day, ...addAmounts(before, added) });
   }
-  for (const total of await findTotals(db, soldSince, { businessId, day })) {
-    before.set(total.itemId, total);
-  }
-  const rows = [...sold].map(([itemId, added]) => {
-    return { businessId, itemId, day, ...addAmounts(before.get(itemId) ?? NOTHING_SOLD, added) };
-  });
   await writeItemTotals(db, rows);
 }

@@ -49,6 +49,7 @@ export class Rollups {
   private readonly takings = new Map<string, TakingsTally>();
   private readonly flows = new Map<LocalDate, FlowTally>();
   private readonly itemsByDay = new Map<LocalDate, Map<string, ItemAmounts>>();
+  private latest = { at: NaN, day: '' };
 
   constructor(
     private readonly counters: BooksRow,
@@ -84,7 +85,7 @@ export class Rollups {
   addMove(move: StockMoveRow, sign: 1 | -1 = 1): void {
     const { bookedValue, difference, term } = move;
     addVolume(this.counters, 'volume', sign * (Math.abs(bookedValue) + Math.abs(difference)));
-    const day = dayAt(move.createdAt, this.timeZone);
+    const day = this.dayOf(move.createdAt);
     const flow = entryOf(this.flows, day, () => {
       return { businessId: move.businessId, day, ...zeros(FLOW_AMOUNTS) };
     });
@@ -102,8 +103,14 @@ export class Rollups {
     }
   }
 
+  /** Asking the time zone is slow, and a sale and all its moves share one time. */
+  private dayOf(at: number): LocalDate {
+    if (at !== this.latest.at) this.latest = { at, day: dayAt(at, this.timeZone) };
+    return this.latest.day;
+  }
+
   private takingsOf({ businessId, createdAt, memberId, paymentMethod }: SaleRow): TakingsTally {
-    const day = dayAt(createdAt, this.timeZone);
+    const day = this.dayOf(createdAt);
     return entryOf(this.takings, day + memberId + paymentMethod, () => {
       return { businessId, day, memberId, method: paymentMethod, ...zeros(TAKINGS_AMOUNTS) };
     });

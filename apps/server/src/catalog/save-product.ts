@@ -9,8 +9,7 @@ import {
 } from '@cashier/core';
 import { END_OF_TIME } from '../books/counters';
 import { post, type Posting } from '../books/posting';
-import { prepared } from '../db/prepared';
-import { writeLevels } from '../stock/move-store';
+import { findLevels, writeLevels } from '../stock/move-store';
 import type { StockLevelRow } from '../stock/tables';
 import type { Item, Push } from '../sync/push-context';
 import { categoryExists } from './save-category';
@@ -18,14 +17,6 @@ import { checkProductsExist, itemToSave, storeItem } from './item-store';
 import { replaceRecipeUses, withDependents } from './recipe-uses';
 
 const FIELD_NAMES = productFields.keyof().options;
-
-const findLevel = prepared((db, p: { businessId: string; id: string }) =>
-  db
-    .selectFrom('stockLevels')
-    .selectAll()
-    .where('businessId', '=', p.businessId)
-    .where('id', '=', p.id),
-);
 
 function emptyLevel({ business, changeSeq }: Push, id: string): StockLevelRow {
   const stock = { qty: 0, avgCost: NO_MONEY, hasReceived: 0, lastMoveAt: null } as const;
@@ -50,7 +41,7 @@ export async function saveProduct(push: Push, item: Item<'product.save'>): Promi
   const { db, business } = push;
   const { id, ...patch } = item.payload;
   const row = await itemToSave(push, 'product', id);
-  const [level] = row ? await findLevel(db, { businessId: business.id, id }) : [];
+  const [level] = row ? await findLevels(db, [id], { businessId: business.id }) : [];
   const current = row &&
     level && {
       ...(JSON.parse(row.fields) as ProductFields),

@@ -8,6 +8,7 @@ import {
 import { END_OF_TIME } from '../books/counters';
 import type { Db } from '../db/database';
 import { preparedIn } from '../db/prepared';
+import { findLevels } from '../stock/move-store';
 import type { StockLevelRow } from '../stock/tables';
 import type { ItemType } from './tables';
 
@@ -29,13 +30,9 @@ interface LoadedItem {
 const findItems = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
     .selectFrom('items')
-    .leftJoin('stockLevels as level', (join) =>
-      join.onRef('level.businessId', '=', 'items.businessId').onRef('level.id', '=', 'items.id'),
-    )
-    .select(['items.id', 'kind', 'name', 'fields', 'costedFrom'])
-    .select(['qty', 'avgCost', 'hasReceived', 'lastMoveAt', 'shownCost'])
-    .where('items.businessId', '=', p.businessId)
-    .where('items.id', 'in', ids),
+    .select(['id', 'kind', 'name', 'fields', 'costedFrom'])
+    .where('businessId', '=', p.businessId)
+    .where('id', 'in', ids),
 );
 
 const findVersions = preparedIn((db, ids: string[], p: { businessId: string }) =>
@@ -69,19 +66,17 @@ export class CatalogTimeline {
     if (wanted.length === 0) return;
     const { db, businessId } = this;
     const rows = await findItems(db, wanted, { businessId });
+    const levels = groupBy(await findLevels(db, wanted, { businessId }), 'id');
     const editedSince = rows.filter((row) => row.costedFrom > this.earliest).map(({ id }) => id);
     const histories = groupBy(await findVersions(db, editedSince, { businessId }), 'itemId');
 
     const parts = new Set<string>();
-    for (const row of rows) {
-      const { id, kind, name, qty, avgCost, hasReceived, lastMoveAt, shownCost } = row;
-      const history = histories.get(id) ?? [{ inForceFrom: row.costedFrom, makeup: row.fields }];
+    for (const { id, kind, name, fields, costedFrom } of rows) {
+      const history = histories.get(id) ?? [{ inForceFrom: costedFrom, makeup: fields }];
       const versions = history.map(({ inForceFrom, makeup }) => {
         return { inForceFrom, makeup: JSON.parse(makeup) as ItemMakeup };
       });
-      const stock = { businessId, id, qty, avgCost, hasReceived, lastMoveAt, shownCost };
-      const level = kind === 'product' ? ({ ...stock, changeSeq: 0 } as StockLevelRow) : undefined;
-      this.items.set(id, { kind, name, versions, level });
+      this.items.set(id, { kind, name, versions, level: levels.get(id)?.[0] });
       for (const { makeup } of versions) for (const part of partsOf(makeup)) parts.add(part);
     }
     await this.load(parts);

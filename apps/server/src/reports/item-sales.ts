@@ -6,37 +6,15 @@ import {
   type LocalDate,
   type Period,
 } from '@cashier/core';
-import { sql } from 'kysely';
-import { dayOfTotal } from '../books/item-totals';
+import { addAmounts, amountsOf, totalUpTo } from '../books/item-totals';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 
-const soldBetween = <Name extends string>(column: Name) =>
-  sql<number>`${sql.id('closing', column)} - coalesce(${sql.id('opening', column)}, 0)`.as(column);
-
-const findItemSales = prepared(
-  (db, p: { businessId: string; dayBefore: LocalDate; to: LocalDate }) =>
-    db
-      .selectFrom('items')
-      .crossJoin('itemTotals as closing')
-      .leftJoin('itemTotals as opening', (join) =>
-        join
-          .onRef('opening.businessId', '=', 'items.businessId')
-          .onRef('opening.itemId', '=', 'items.id')
-          .on('opening.day', '=', dayOfTotal(p.dayBefore)),
-      )
-      .select([
-        'items.id',
-        'items.name',
-        soldBetween('qty'),
-        soldBetween('sales'),
-        soldBetween('cogs'),
-      ])
-      .where('items.businessId', '=', p.businessId)
-      .whereRef('closing.businessId', '=', 'items.businessId')
-      .whereRef('closing.itemId', '=', 'items.id')
-      .where('closing.day', '=', dayOfTotal(p.to))
-      .where('closing.day', '>', p.dayBefore),
+const findTotals = prepared((db, p: { businessId: string; dayBefore: LocalDate; to: LocalDate }) =>
+  db
+    .selectFrom('items')
+    .select(['id', 'name', totalUpTo(p.dayBefore).as('opening'), totalUpTo(p.to).as('closing')])
+    .where('businessId', '=', p.businessId),
 );
 
 /** Every product and bundle that was sold in the period, in no order. */
@@ -45,10 +23,12 @@ export async function loadItemSales(
   businessId: string,
   { from, to }: Period,
 ): Promise<ItemSales[]> {
-  const rows = await findItemSales(db, { businessId, dayBefore: shiftDate(from, -1), to });
+  const rows = await findTotals(db, { businessId, dayBefore: shiftDate(from, -1), to });
   return rows
-    .filter(({ qty }) => qty > 0)
-    .map(({ id, name, qty, sales, cogs }) => {
+    .filter(({ opening, closing }) => opening !== closing)
+    .map(({ id, name, opening, closing }) => {
+      const { qty, sales, cogs } = addAmounts(amountsOf(closing), amountsOf(opening), -1);
       return { id, name, qty: fromMicros(qty), sales: toMoney(sales), cogs: toMoney(cogs) };
-    });
+    })
+    .filter(({ qty }) => qty > 0);
 }

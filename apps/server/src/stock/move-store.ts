@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { insertOrReplace } from '../books/upsert';
-import { bulkInsert, prepared } from '../db/prepared';
+import { bulkInsert, prepared, preparedIn } from '../db/prepared';
 import { MOVE_RESULTS } from './work-move';
 
 /** A ledger is read this many moves at a time, so that a long one never fills the memory. */
@@ -58,6 +58,14 @@ export const findMovesOfSale = prepared(
       .where('createdAt', '=', p.createdAt)
       .where('refId', '=', p.id)
       .where('type', '=', 'sale'),
+);
+
+export const findLevels = preparedIn((db, ids: string[], p: { businessId: string }) =>
+  db
+    .selectFrom('stockLevels')
+    .selectAll()
+    .where('businessId', '=', p.businessId)
+    .where('id', 'in', ids),
 );
 
 export const insertMoves = bulkInsert('stockMoves');

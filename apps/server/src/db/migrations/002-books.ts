@@ -1,6 +1,7 @@
 import { sql, type Kysely, type SqlBool } from 'kysely';
 import type { Engine } from '../database';
 import { businessTable } from './business-table';
+import { fixPlannerStatistics } from './planner-statistics';
 
 const bigints = (...names: string[]): Record<string, 'bigint'> =>
   Object.fromEntries(names.map((name) => [name, 'bigint']));
@@ -25,6 +26,7 @@ const INDEXES: [table: string, name: string, columns: string[], where?: string][
   ['sales', 'ByPrefix', ['numberPrefix', ...IN_TIME]],
   ['sales', 'BySerial', ['numberSerial', ...IN_TIME]],
   ['sales', 'Voided', IN_TIME, '"voidedAt" is not null'],
+  ['sales', 'VoidedByMember', ['memberId', ...IN_TIME], '"voidedAt" is not null'],
   ['sales', 'Discounted', IN_TIME, '"discount" <> 0'],
   ['sales', 'Taxed', IN_TIME, '"tax" <> 0'],
   ['saleLines', 'ByItem', ['itemId', ...IN_TIME]],
@@ -154,4 +156,6 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
       .columns(['businessId', ...columns]);
     await (where ? index.where(sql.raw<SqlBool>(where)) : index).execute();
   }
+  const indexed = new Set(INDEXES.map(([table]) => table));
+  if (engine === 'sqlite') await fixPlannerStatistics(db, [...indexed]);
 }

@@ -1,0 +1,110 @@
+import { EXPORT_FILES, LIMITS } from '@cashier/core';
+import { describe, expect, it } from 'vitest';
+import { checkBooks } from '../books/check';
+import { bookkeeper, recipeOf, salePayloadOf, type Bookkeeper } from '../testing/bookkeeper';
+import { testServer, type TestServer } from '../testing/server';
+import { openShop } from '../testing/shop';
+
+const newShop = async (profile = {}) => bookkeeper(await openShop(await testServer(), profile));
+const names = (items: { name: string }[]) => items.map(({ name }) => name);
+
+it('ranks items, and points out those sold below cost or with none', async () => {
+  const shop = await newShop();
+  const tea = await shop.product({ name: 'Teh', price: 1_000 });
+  const rice = await shop.product({ name: 'Nasi', price: 20_000, purchaseCost: 21_000 });
+  const cake = await shop.product({ name: 'Kue', price: 15_000, purchaseCost: 1_000 });
+  await shop.sell([
+    [tea, 9],
+    [rice, 2],
+    [cake, 2],
+  ]);
+  await shop.voidSale(await shop.sell([[await shop.product(), 50]]));
+  const report = await shop.report();
+  expect(names(report.bestSellers)).toEqual(['Teh', 'Nasi', 'Kue']);
+  expect(names(report.bestBySales)).toEqual(['Nasi', 'Kue', 'Teh']);
+  expect(names(report.bestByProfit)).toEqual(['Kue', 'Teh', 'Nasi']);
+  expect([names(report.belowCost), names(report.withoutCost)]).toEqual([['Nasi'], ['Teh']]);
+});
+
+it('gives a day the 25 hours that it has when the clocks go back', async () => {
+  const shop = await newShop({ timeZone: 'Europe/London' });
+  const tea = await shop.product();
+  for (const at of ['25T22:59:59', '25T23:00:00', '26T23:59:59', '27T00:00:00']) {
+    await shop.sell([[tea, 1]], { at: `2025-10-${at}Z` });
+  }
+  const { days } = await shop.report('2025-10-24', '2025-10-27');
+  expect(days.map(({ sales }) => sales)).toEqual([0, 10_000, 20_000, 10_000]);
+  expect(await shop.list('/sales?from=2025-10-26&to=2025-10-26')).toHaveLength(2);
+});
+
+describe('at the limits of exact numbers', () => {
+  async function expectBooksToWork(shop: Bookkeeper) {
+    const { server, business } = shop.client;
+    const decade = 'from=2016-01-16&to=2026-01-15';
+    const urls = ['/sync/pull', '/sales', '/stock-moves', '/reports/stock?on=2026-01-15'];
+    urls.push(
+      `/reports?${decade}`,
+      `/reports/items?${decade}`,
+      '/reports?from=1900-01-01&to=1900-01-02',
+    );
+    for (const url of [...urls, ...EXPORT_FILES.map((file) => `/exports/${file}?${decade}`)]) {
+      expect([url, (await shop.client.request('GET', url)).status]).toEqual([url, 200]);
+    }
+    expect(await checkBooks((server as TestServer).database, business.id)).toEqual([]);
+  }
+
+  it('refuses the sale that would make a total inexact, until a void makes room', async () => {
+    const shop = await newShop();
+    const gold = await shop.product({ price: LIMITS.amount, trackStock: false });
+    const sales = Array.from({ length: 452 }, () => salePayloadOf([[gold, 1]]));
+    const results = await shop.client.push(
+      sales.map((sale) => shop.client.item('sale.create', sale)),
+    );
+    expect(results.slice(449)).toMatchObject([
+      { status: 200 },
+      { status: 422 },
+      { error: { code: 'books_too_large' } },
+    ]);
+    await expect(shop.spend(LIMITS.amount)).rejects.toThrow('books_too_large');
+    expect(await shop.report()).toMatchObject({ sales: 450 * LIMITS.amount });
+    await expectBooksToWork(shop);
+    await shop.voidSale(sales[0]!.id);
+    await shop.sell([[gold, 1]]);
+  });
+
+  it('refuses a quantity that stock or a report could not hold', async () => {
+    const shop = await newShop();
+    const sand = await shop.product({ price: 0 });
+    const air = await shop.product({ price: 0, trackStock: false });
+    for (const at of ['2026-01-14T03:00:00Z', '1900-01-01T00:00:00Z']) {
+      await shop.stockIn(sand, LIMITS.quantity, 0, at);
+      await shop.sell([[air, LIMITS.quantity]], { at });
+    }
+    await expect(shop.stockIn(sand, LIMITS.quantity, 0)).rejects.toThrow('quantity_too_large');
+    for (const at of ['2020-01-01T00:00:00Z', undefined]) {
+      await expect(shop.sell([[air, LIMITS.quantity]], { at })).rejects.toThrow(
+        'quantity_too_large',
+      );
+    }
+    await expectBooksToWork(shop);
+  });
+
+  it('refuses a move or a cost above the limit, also one that only a recipe would reach', async () => {
+    const shop = await newShop();
+    const saffron = await shop.product();
+    const dish = await shop.product({ recipe: recipeOf([saffron, LIMITS.quantity]) });
+    const refused = [
+      () => shop.stockIn(saffron, 1, 10_001),
+      () => shop.edit(saffron, { purchaseCost: LIMITS.amount }),
+      () => shop.stockIn(saffron, LIMITS.quantity, LIMITS.amount),
+      () => shop.record('stock.in', { productId: saffron.id, qty: 0.000001, totalCost: 1e9 }),
+    ];
+    for (const attempt of refused) await expect(attempt()).rejects.toThrow(/422.*amount_too_large/);
+    expect(await shop.list('/stock-moves')).toEqual([]);
+    await shop.stockIn(saffron, 1, 10_000);
+    expect(await shop.stockOf(dish)).toMatchObject({ avgCost: LIMITS.amount });
+    await expect(shop.sell([[dish, 2]])).rejects.toThrow(/422.*amount_too_large/);
+    await shop.sell([[dish, 1]]);
+    await expectBooksToWork(shop);
+  });
+});
