@@ -8,3 +8,9 @@
     color-scheme: dark;
   }
 }
+
+/* Tailwind's own grey for placeholders is too faint to read. */
+input::placeholder,
+textarea::placeholder {
+  color: rgb(var(--ink-faint));
+}

@@ -48,7 +48,7 @@ export function AccountPage({
           )}
           <LanguageSwitch className="ml-auto" />
         </View>
-        <View className="w-full max-w-narrow grow justify-center gap-5 self-center px-4 pb-6">
+        <View className="w-full max-w-narrow grow justify-center gap-5 self-center px-4 pb-6 pt-4">
           <View className="items-center gap-1">
             <Image source={mark} accessibilityLabel="" style={{ width: 72, height: 72 }} />
             <Text role="heading" aria-level={1} variant="figure" className="mt-3 text-center">

@@ -6,17 +6,19 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/toast';
+import { useIsTopLayer } from '@/components/ui/use-top-layer';
 import '@/language/i18n';
 
 /** What every screen needs around it. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const isOnTop = useIsTopLayer();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
           <View className="flex-1 bg-page">{children}</View>
-          <ToastHost />
+          {isOnTop && <ToastHost />}
           <ConfirmHost />
         </KeyboardProvider>
       </SafeAreaProvider>

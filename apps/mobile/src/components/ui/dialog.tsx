@@ -36,7 +36,7 @@ export function Dialog({
   if (!visible) return null;
   return (
     <Overlay overSheets label={title} onClose={onClose} ignoresTapOutside={Boolean(children)}>
-      <View className="m-auto max-h-[94%] w-[90%] max-w-sm rounded-xl bg-card">
+      <View className="m-auto max-h-[94%] w-[90%] max-w-sm rounded-xl border border-line bg-card">
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
           <View className="items-center gap-2 pt-1">
             <TintedIcon round name={icon ?? TONE_ICONS[tone]} tone={tone} size={56} />

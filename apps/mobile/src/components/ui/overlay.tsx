@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { ToastHost } from './toast';
+import { useIsTopLayer } from './use-top-layer';
 
 interface OverlayProps {
   label: string;
@@ -25,6 +26,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isOnTop = useIsTopLayer();
   const layer = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
@@ -38,7 +40,7 @@ export function Overlay({
         />
         {children}
       </KeyboardAvoidingView>
-      <ToastHost />
+      {isOnTop && <ToastHost />}
     </GestureHandlerRootView>
   );
   if (overSheets && Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;
@@ -48,6 +50,8 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // In a browser a covered modal loses its role but not its other attributes.
+      aria-hidden={Platform.OS === 'web' && !isOnTop}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

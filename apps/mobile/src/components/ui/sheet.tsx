@@ -66,7 +66,10 @@ function OpenSheet({
           slide,
         ]}
       >
-        <View className="shrink rounded-t-xl bg-card" style={{ paddingBottom: bottom }}>
+        <View
+          className="shrink rounded-t-xl border border-b-0 border-line bg-card"
+          style={{ paddingBottom: bottom }}
+        >
           <GestureDetector gesture={drag}>
             <View collapsable={false} className="pb-1 pt-2">
               <View className="h-1 w-10 self-center rounded-full bg-line-strong" />

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -9,29 +9,19 @@ import { Text } from './text';
 
 const SHOWN_MS = { news: 2500, trouble: 6000 };
 
-interface Toasts {
-  current: { message: string; tone: Tone } | null;
-  /** A sheet covers the app, so each has a host of its own, and the newest host shows the toast. */
-  hosts: string[];
-}
-
-const useToasts = create<Toasts>(() => ({ current: null, hosts: [] }));
+const useToasts = create<{ current: { message: string; tone: Tone } | null }>(() => ({
+  current: null,
+}));
 
 export function toast(message: string, tone: Tone = 'good'): void {
   useToasts.setState({ current: { message, tone } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Only the top layer renders this, since a sheet would cover a toast of the app under it. */
 export function ToastHost(): ReactElement | null {
-  const id = useId();
   const { top } = useSafeAreaInsets();
-  const shown = useToasts(({ current, hosts }) => (hosts.at(-1) === id ? current : null));
-
-  useEffect(() => {
-    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () =>
-      useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
+  const shown = useToasts(({ current }) => current);
 
   useEffect(() => {
     if (!shown) return;
