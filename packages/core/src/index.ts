@@ -14,6 +14,7 @@ export * from './money';
 export * from './number-format';
 export * from './number-input';
 export * from './periods';
+export * from './previews';
 export * from './pricing';
 export * from './problems';
 export * from './product-kind';

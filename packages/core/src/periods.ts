@@ -32,6 +32,11 @@ export function localDateAt(instant: number | string, utcOffsetMinutes: number):
   return wallClockAt(instant, utcOffsetMinutes).slice(0, 10);
 }
 
+/** The instant at which a day begins in the shop. */
+export function startOfLocalDate(date: LocalDate, utcOffsetMinutes: number): string {
+  return new Date(Date.parse(date) - utcOffsetMinutes * 60_000).toISOString();
+}
+
 export function shiftDate(date: LocalDate, days: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), days));
 }

@@ -6,6 +6,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { ProductFilter } from '@/components/catalog/product-filters';
 import type { CatalogParams } from './catalog-routes';
 import type { PeopleParams } from './people-routes';
 import type { ReportsParams } from './reports-routes';
@@ -15,7 +16,7 @@ import type { TillParams } from './till-routes';
 export type TabParams = {
   Home: undefined;
   Cashier: undefined;
-  Products: { filter?: 'low' } | undefined;
+  Products: { filter?: ProductFilter } | undefined;
   Reports: undefined;
   More: undefined;
 };

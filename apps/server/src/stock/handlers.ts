@@ -40,9 +40,14 @@ async function postOnce(
   });
 }
 
+/** Where a move stands in the ledger: at the time that it names, else when it was entered. */
+function timeOf(push: Push, item: StockItem, named: string | undefined): number {
+  return named ? Math.min(Date.parse(named), push.now) : item.createdAt;
+}
+
 function receiveStock(push: Push, item: Item<'stock.in'>): Promise<void> {
   const { id, productId, qty, totalCost, deliveredAt } = item.payload;
-  const at = deliveredAt ? Math.min(Date.parse(deliveredAt), push.now) : item.createdAt;
+  const at = timeOf(push, item, deliveredAt);
   const cost =
     totalCost === undefined ? { unitCost: item.payload.unitCost ?? NO_MONEY } : { totalCost };
   return postOnce(push, item, async (posting) => {
@@ -54,20 +59,21 @@ function receiveStock(push: Push, item: Item<'stock.in'>): Promise<void> {
 }
 
 function countStock(push: Push, item: Item<'stock.adjust'>): Promise<void> {
-  const { id, productId, countedQty, reason } = item.payload;
+  const { id, productId, countedQty, reason, countedAt } = item.payload;
+  const at = timeOf(push, item, countedAt);
   return postOnce(push, item, async (posting) => {
-    const costing = await posting.costingAt(item.createdAt, [productId]);
+    const costing = await posting.costingAt(at, [productId]);
     const count = {
       countedQty: toMicros(countedQty),
       startingCost: costing.startingCost(productId),
     };
-    posting.addMove(productId, item.createdAt, { id, refId: id, type: 'adjust', reason, ...count });
+    posting.addMove(productId, at, { id, refId: id, type: 'adjust', reason, ...count });
   });
 }
 
 function makeBatch(push: Push, item: Item<'stock.produce'>): Promise<void> {
-  const { id, productId, qty } = item.payload;
-  const at = item.createdAt;
+  const { id, productId, qty, madeAt } = item.payload;
+  const at = timeOf(push, item, madeAt);
   return postOnce(push, item, async (posting) => {
     const { catalog } = posting;
     const catalogAt = [at, END_OF_TIME].find(

@@ -68,11 +68,22 @@ export const ITEM_KINDS = {
   'stock.in': kind('moveStock', stockInPayload),
   'stock.adjust': kind(
     'moveStock',
-    z.object({ id: idField, productId: idField, countedQty: quantityField, reason: reasonField }),
+    z.object({
+      id: idField,
+      productId: idField,
+      countedQty: quantityField,
+      reason: reasonField,
+      countedAt: instantField.optional(),
+    }),
   ),
   'stock.produce': kind(
     'moveStock',
-    z.object({ id: idField, productId: idField, qty: positiveQuantityField }),
+    z.object({
+      id: idField,
+      productId: idField,
+      qty: positiveQuantityField,
+      madeAt: instantField.optional(),
+    }),
   ),
   'stock.cancel': kind('moveStock', undoPayload),
   'sale.create': kind('sell', salePayload),

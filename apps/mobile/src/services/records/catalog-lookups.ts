@@ -1,5 +1,6 @@
 import {
   createCosting,
+  ingredientsOf,
   NO_MONEY,
   ONE_UNIT,
   stockTakes,
@@ -32,6 +33,14 @@ export function takesOfLines(catalog: Catalog, lines: readonly SoldLine[]): Map<
       : (catalog.bundle(bundleId ?? '')?.items ?? []),
   }));
   return stockTakes(usages, (id) => catalog.product(id) ?? UNKNOWN);
+}
+
+export function takesOfBatch(
+  productOf: Catalog['product'],
+  made: Product,
+  qty: Quantity,
+): Map<string, Quantity> {
+  return stockTakes([{ items: ingredientsOf(made), qty }], (id) => productOf(id) ?? UNKNOWN);
 }
 
 export function costingOver(productOf: (id: string) => Partial<Product> | undefined): Costing {

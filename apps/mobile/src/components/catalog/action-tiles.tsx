@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, Text, TintedIcon, type IconName } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+
+export interface ActionTile {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
+
+/** A row of equal buttons, each an icon over its name. */
+export function ActionTiles({ tiles }: { tiles: (ActionTile | false)[] }): ReactElement | null {
+  const shown = tiles.filter((tile) => tile !== false);
+  if (shown.length === 0) return null;
+  return (
+    <View className="flex-row gap-2">
+      {shown.map(({ label, icon, tone, onPress }) => (
+        <Card key={label} flush onPress={onPress} className="flex-1">
+          <View className="items-center gap-1.5 px-1 py-2.5">
+            <TintedIcon name={icon} tone={tone} size={36} />
+            <Text variant="caption" weight="semibold" tone="second" className="text-center">
+              {label}
+            </Text>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}

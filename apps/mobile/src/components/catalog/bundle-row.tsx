@@ -1,0 +1,51 @@
+import { marginOf, previewOf, type Bundle, type Costing } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, ListRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import type { ProductLookup } from '@/hooks/use-product-lookup';
+import { ItemThumbnail } from './item-thumbnail';
+
+interface BundleRowProps {
+  bundle: Bundle;
+  productOf: ProductLookup;
+  /** Undefined for a role that sees no costs. */
+  costing: Costing | undefined;
+  onPress?: () => void;
+}
+
+export function BundleRow({ bundle, productOf, costing, onPress }: BundleRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cost = previewOf(() => costing?.bundleCost(bundle.items));
+  const margin = cost === undefined ? undefined : marginOf(bundle.price, cost);
+  const contents = bundle.items.map(
+    ({ productId, qty }) => `${format.quantity(qty)} × ${productOf(productId)?.name ?? ''}`,
+  );
+  return (
+    <Card flush>
+      <ListRow
+        leading={<ItemThumbnail item={bundle} size={52} />}
+        title={bundle.name}
+        subtitle={contents.join(', ')}
+        onPress={onPress}
+      >
+        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text tabular weight="semibold" tone="primary">
+            {format.money(bundle.price)}
+          </Text>
+          {margin && cost !== undefined && (
+            <Badge
+              tone={margin.profit > 0 ? 'good' : 'bad'}
+              label={t('catalog.bundles.costAndMargin', {
+                cost: format.money(cost),
+                percent: format.percent(margin.percent ?? 0),
+              })}
+            />
+          )}
+        </View>
+      </ListRow>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { marginOf, negateMoney, type Money } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+
+interface MarginBannerProps {
+  price: Money | null;
+  cost: Money | undefined;
+}
+
+export function MarginBanner({ price, cost }: MarginBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (price === null || cost === undefined) return null;
+  if (cost === 0) {
+    return <Banner tone="neutral" message={t('catalog.margin.noCost')} />;
+  }
+  const { profit, percent } = marginOf(price, cost);
+  const figures = { cost: format.money(cost), percent: format.percent(percent ?? 0) };
+  if (profit < 0) {
+    return (
+      <Banner
+        tone="bad"
+        icon="trending-down"
+        title={t('catalog.margin.loss', { amount: format.money(negateMoney(profit)) })}
+        message={t('catalog.margin.belowCost', figures)}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone={profit > 0 ? 'good' : 'warn'}
+      icon="trending-up"
+      title={t('catalog.margin.profit', { amount: format.money(profit) })}
+      message={t('catalog.margin.detail', figures)}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBoundField } from '@/components/form';
+import { Button, FieldFrame, IconButton, Thumbnail } from '@/components/ui';
+import { usePhoto } from '@/hooks/use-photo';
+import { KEPT_PHOTO } from '@/services/catalog/edits';
+import { pickPhoto, type PhotoOrigin } from '@/services/photos/pick-photo';
+
+interface PhotoFieldProps {
+  /** The product or bundle as it is saved. */
+  saved: { id: string; photoKey: string | null } | undefined;
+}
+
+export function PhotoField({ saved }: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<{ name: string; photo: string | null }>();
+  const name = useWatch({ control, name: 'name' });
+  const { value, onChange } = useBoundField({ control, name: 'photo' });
+  const [error, setError] = useState<string>();
+  const kept = usePhoto(saved);
+  const source = value === KEPT_PHOTO ? kept : value ? { uri: value } : undefined;
+  // A photo that this device has not downloaded can still be removed.
+  const hasSavedPhoto = Boolean(kept ?? saved?.photoKey);
+  const hasPhoto = value === KEPT_PHOTO ? hasSavedPhoto : value !== null;
+
+  async function pick(origin: PhotoOrigin): Promise<void> {
+    const picked = await pickPhoto(origin);
+    if (!picked) return;
+    setError('problem' in picked ? t(`catalog.photo.${picked.problem}`) : undefined);
+    if ('uri' in picked) onChange(picked.uri);
+  }
+
+  return (
+    <FieldFrame hideLabel label={t('catalog.photo.label')} error={error}>
+      <View className="flex-row items-center gap-3">
+        <Thumbnail name={name} icon="image-outline" source={source} size={72} />
+        <View className="flex-1 flex-row flex-wrap gap-2">
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('catalog.photo.choose')}
+            onPress={() => pick('library')}
+          />
+          <IconButton
+            variant="tinted"
+            icon="camera-outline"
+            label={t('catalog.photo.take')}
+            onPress={() => pick('camera')}
+          />
+          {hasPhoto && (
+            <IconButton
+              variant="dangerTinted"
+              icon="trash-outline"
+              label={t('catalog.photo.remove')}
+              onPress={() => onChange(hasSavedPhoto ? null : KEPT_PHOTO)}
+            />
+          )}
+        </View>
+      </View>
+    </FieldFrame>
+  );
+}

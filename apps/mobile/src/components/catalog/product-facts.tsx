@@ -1,0 +1,97 @@
+import { previewOf, productKind, type Product } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, FigureRow, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useProductLookup } from '@/hooks/use-product-lookup';
+import { costingOver } from '@/services/records/catalog-lookups';
+import { useCategory } from '@/stores/records';
+import { useCan } from '@/stores/session';
+import { ItemThumbnail } from './item-thumbnail';
+import { MarginBanner } from './margin-banner';
+
+interface FactsProps {
+  product: Product;
+}
+
+export function ProductSummary({ product }: FactsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const category = useCategory(product.categoryId);
+  const seesCosts = useCan('seeBooks');
+  const costing = costingOver(useProductLookup());
+  const cost = seesCosts ? previewOf(() => costing.unitCost(product.id)) : undefined;
+  const kind = t(`catalog.kinds.${productKind(product)}.name`);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-4">
+        <ItemThumbnail item={product} size={80} />
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold">{product.name}</Text>
+          <Text variant="small" tone="faint">
+            {category ? `${category.name} · ${kind}` : kind}
+          </Text>
+          {product.sellable ? (
+            <Text tabular variant="title" tone="primary">
+              {format.money(product.price)}
+            </Text>
+          ) : (
+            <Text variant="small" tone="second">
+              {t('catalog.notForSale')}
+            </Text>
+          )}
+        </View>
+      </View>
+      {product.tiers.map(({ minQty, unitPrice }) => (
+        <FigureRow
+          key={minQty}
+          label={t('catalog.tiers.from', { qty: format.quantity(minQty, product.unit) })}
+          value={format.money(unitPrice)}
+        />
+      ))}
+      {product.sku && <FigureRow label={t('catalog.form.sku')} value={product.sku} />}
+      {product.barcode && <FigureRow label={t('catalog.form.barcode')} value={product.barcode} />}
+      {product.sellable && <MarginBanner price={product.price} cost={cost} />}
+      {!product.sellable && !product.trackStock && cost !== undefined && (
+        <FigureRow label={t('catalog.unitCost')} value={format.money(cost)} />
+      )}
+    </Card>
+  );
+}
+
+export function RecipeFacts({ product }: FactsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const productOf = useProductLookup();
+  const seesCosts = useCan('seeBooks');
+  if (product.recipe.length === 0) return null;
+  const cost = seesCosts
+    ? previewOf(() => costingOver(productOf).productionCost(product.id))
+    : undefined;
+  return (
+    <Card
+      icon="restaurant-outline"
+      iconTone="accent"
+      title={t('catalog.recipe.title')}
+      subtitle={t('catalog.recipe.forOne', { unit: product.unit })}
+    >
+      {product.recipe.map(({ ingredientId, qty }) => (
+        <FigureRow
+          key={ingredientId}
+          label={productOf(ingredientId)?.name ?? ''}
+          value={format.quantity(qty, productOf(ingredientId)?.unit)}
+        />
+      ))}
+      {cost !== undefined && product.extraCostPerUnit ? (
+        <FigureRow
+          label={t('catalog.form.extraCost')}
+          value={format.money(product.extraCostPerUnit)}
+        />
+      ) : null}
+      {cost !== undefined && (
+        <FigureRow strong label={t('catalog.recipe.cost')} value={format.money(cost)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Divider, EmptyState, SearchField, Sheet } from '@/components/ui';
+import { indexByName, searchIndex } from '@/services/catalog/search';
+import { useProductListings, type ProductListing } from '@/stores/records';
+import { ProductRow } from './product-row';
+
+interface ProductPickerProps {
+  title: string;
+  /** What to do when nothing can be chosen. */
+  emptyMessage: string;
+  offers: (product: ProductListing) => boolean;
+  ingredientsFirst?: boolean;
+  onPick: (productId: string) => void;
+  onClose: () => void;
+}
+
+export function ProductPicker({
+  title,
+  emptyMessage,
+  offers,
+  ingredientsFirst,
+  onPick,
+  onClose,
+}: ProductPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const index = indexByName(useProductListings());
+  const found = searchIndex(index, typed).filter((item) => !item.archived && offers(item));
+  const listed = ingredientsFirst
+    ? [...found].sort((a, b) => Number(b.isIngredient) - Number(a.isIngredient))
+    : found;
+
+  function pick(productId: string): void {
+    onClose();
+    onPick(productId);
+  }
+
+  return (
+    <Sheet visible scroll={false} title={title} onClose={onClose}>
+      <View className="h-[520px] shrink">
+        <View className="px-4 pb-2">
+          <SearchField placeholder={t('catalog.search')} value={typed} onChange={setTyped} />
+        </View>
+        <FlatList
+          tabIndex={0}
+          data={listed}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ProductRow productId={item.id} onPress={pick} />}
+          ItemSeparatorComponent={Divider}
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={
+            <EmptyState
+              compact
+              icon="search-outline"
+              title={t('catalog.noMatch.title')}
+              message={typed ? t('catalog.noMatch.message') : emptyMessage}
+            />
+          }
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { LIMITS, previewOf } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MoneyField, QuantityField } from '@/components/form';
+import { Button, Card, IconButton, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useDraftCosts, useProductForm } from './draft';
+
+export function TiersCard({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { control } = useProductForm();
+  const { fields, append, remove } = useFieldArray({ control, name: 'tiers' });
+  const [tiers, unit] = useWatch({ control, name: ['tiers', 'unit'] });
+  const { costing } = useDraftCosts(id);
+  const cost = previewOf(() => costing?.unitCost(id));
+  const belowCost = (price: number | null | undefined): string | undefined =>
+    cost !== undefined && typeof price === 'number' && price < cost
+      ? t('catalog.tiers.belowCost', { cost: money(cost) })
+      : undefined;
+
+  return (
+    <Card
+      icon="albums-outline"
+      title={t('catalog.tiers.title')}
+      subtitle={t('catalog.tiers.subtitle')}
+    >
+      {fields.map((field, index) => (
+        <View key={field.id} className="gap-1">
+          <View className="flex-row items-center justify-between">
+            <Text variant="small" weight="semibold">
+              {t('catalog.tiers.numbered', { number: index + 1 })}
+            </Text>
+            <IconButton
+              icon="trash-outline"
+              label={t('catalog.tiers.remove', { number: index + 1 })}
+              onPress={() => remove(index)}
+              className="-my-2 -mr-2"
+            />
+          </View>
+          <View className="flex-row gap-3">
+            <QuantityField
+              control={control}
+              name={`tiers.${index}.minQty`}
+              unit={unit}
+              label={t('catalog.tiers.minQty')}
+              className="flex-1"
+            />
+            <MoneyField
+              control={control}
+              name={`tiers.${index}.unitPrice`}
+              label={t('catalog.tiers.unitPrice')}
+              hint={belowCost(tiers[index]?.unitPrice)}
+              className="flex-1"
+            />
+          </View>
+        </View>
+      ))}
+      <Button
+        variant="tinted"
+        icon="add"
+        label={t('catalog.tiers.add')}
+        disabled={fields.length >= LIMITS.tiers}
+        onPress={() => append({ minQty: null, unitPrice: null })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { applyLedgerEntry, previewOf, type Product, type Quantity } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Card, Divider, FigureRow } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useProductLookup } from '@/hooks/use-product-lookup';
+import { stockOf } from '@/services/catalog/stock-history';
+import { costingOver, takesOfBatch } from '@/services/records/catalog-lookups';
+
+interface BatchPreviewProps {
+  product: Product;
+  qty: Quantity;
+}
+
+export function BatchPreview({ product, qty }: BatchPreviewProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const productOf = useProductLookup();
+  const batch = previewOf(() => {
+    const unitCost = costingOver(productOf).productionCost(product.id);
+    const step = applyLedgerEntry(stockOf(product), { effect: 'receive', qty, cost: { unitCost } });
+    return { unitCost, ...step, takes: [...takesOfBatch(productOf, product, qty)] };
+  });
+  if (!batch) return null;
+  const uses = batch.takes.flatMap(([id, used]) => {
+    const ingredient = productOf(id);
+    return ingredient ? [{ ...ingredient, used, isShort: used > ingredient.stockQty }] : [];
+  });
+  return (
+    <Card icon="restaurant-outline" iconTone="accent" title={t('stock.batch.uses')}>
+      {uses.map(({ id, name, unit, stockQty, used, isShort }) => (
+        <FigureRow
+          key={id}
+          label={name}
+          note={t('stock.badges.in_stock', { qty: format.quantity(stockQty, unit) })}
+          value={format.quantity(used, unit)}
+          tone={isShort ? 'bad' : undefined}
+        />
+      ))}
+      {uses.some(({ isShort }) => isShort) && (
+        <Banner tone="warn" message={t('stock.batch.short')} />
+      )}
+      <Divider />
+      <FigureRow
+        label={t('stock.in.costPer', { unit: product.unit })}
+        value={format.money(batch.unitCost)}
+      />
+      <FigureRow label={t('stock.in.newAverage')} value={format.money(batch.after.avgCost)} />
+      <FigureRow
+        strong
+        testID="batch-cost"
+        label={t('stock.batch.cost')}
+        value={format.money(batch.bookedValue)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  dateField,
+  idField,
+  moneyField,
+  multiplyMoney,
+  positiveQuantityField,
+  previewOf,
+  reasonField,
+  type DeliveryCost,
+  type LocalDate,
+  type Money,
+} from '@cashier/core';
+import { z } from 'zod';
+import type { DraftOf } from '@/components/form';
+import type { ShownMove } from '@/services/catalog/stock-history';
+
+export const deliveryForm = z.object({
+  productId: z.string().min(1, 'required').pipe(idField),
+  qty: positiveQuantityField,
+  costIs: z.enum(['unitCost', 'totalCost']),
+  cost: moneyField,
+  date: dateField,
+  reason: reasonField.optional(),
+});
+
+export type DeliveryDraft = DraftOf<typeof deliveryForm>;
+export type Delivery = z.output<typeof deliveryForm>;
+
+export function deliveryCostOf(costIs: Delivery['costIs'], cost: Money): DeliveryCost {
+  return costIs === 'unitCost' ? { unitCost: cost } : { totalCost: cost };
+}
+
+/** A recorded stock-in as it was typed. A total that no unit cost gives must have been a total. */
+export function draftOfMove(move: ShownMove, date: LocalDate): DeliveryDraft {
+  const { productId, qty, unitCost, bookedValue } = move;
+  const atUnitCost = qty && unitCost !== null && previewOf(() => multiplyMoney(unitCost, qty));
+  const isTotal = bookedValue !== undefined && bookedValue !== atUnitCost;
+  return {
+    productId,
+    qty: qty ?? null,
+    costIs: isTotal ? 'totalCost' : 'unitCost',
+    cost: isTotal ? bookedValue : unitCost,
+    date,
+    reason: '',
+  };
+}

@@ -1,0 +1,38 @@
+import { stockLevel, type Product } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
+import { LEVEL_TONES } from '@/components/catalog/stock-badge';
+import { Badge, Card, ListRow } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useCan } from '@/stores/session';
+
+interface LevelRowProps {
+  product: Product;
+  onPress?: () => void;
+}
+
+export function LevelRow({ product, onPress }: LevelRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const average = useCan('seeBooks') ? product.avgCost : undefined;
+  const level = stockLevel(product);
+  const flag = level === 'in_stock' || level === 'untracked' ? undefined : level;
+  const notes = [
+    average !== undefined &&
+      t('catalog.perUnit', { amount: format.money(average), unit: product.unit }),
+    product.archived && t('catalog.filters.archived'),
+  ];
+  return (
+    <Card flush edge={flag && LEVEL_TONES[flag]}>
+      <ListRow
+        leading={<ItemThumbnail item={product} size={44} />}
+        title={product.name}
+        subtitle={notes.filter(Boolean).join(' · ')}
+        value={format.quantity(product.stockQty, product.unit)}
+        trailing={flag && <Badge tone={LEVEL_TONES[flag]} label={t(`stock.levels.${flag}`)} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

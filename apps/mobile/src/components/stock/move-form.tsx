@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/form';
+import { FormScreen } from '@/components/layout';
+import { Banner, Card, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { Correction } from '@/services/catalog/stock-history';
+import { submit } from '@/stores/outbox';
+import { useReadOnly } from '@/stores/session';
+
+interface MoveFormProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  correction: Correction | undefined;
+  /** The form's own fields include the reason, which then serves the correction too. */
+  hasReason?: boolean;
+  /** A last question; false keeps the form open. */
+  mayRecord?: (values: Output) => Promise<boolean>;
+  record: (values: Output) => Promise<void>;
+  children: ReactNode;
+}
+
+/** Records a stock move, first cancelling the one that it corrects. */
+export function MoveForm<Values extends FieldValues, Output extends { reason?: string }>({
+  title,
+  form,
+  correction,
+  hasReason,
+  mayRecord,
+  record,
+  children,
+}: MoveFormProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const when = correction && format.dateTime(correction.move.createdAt);
+
+  async function save(values: Output): Promise<void> {
+    if (mayRecord && !(await mayRecord(values))) return;
+    // Cancelling twice is harmless, so a save that failed half way can be repeated.
+    if (correction) {
+      await submit('stock.cancel', { id: correction.move.refId, reason: values.reason ?? '' });
+    }
+    await record(values);
+    toast(t('stock.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={correction && t('stock.correct.subtitle')}
+      form={form}
+      onSubmit={save}
+      submitDisabled={useReadOnly()}
+    >
+      {correction && <Banner message={t('stock.correct.message', { when })} />}
+      {children}
+      {correction && !hasReason && (
+        <Card>
+          <TextField
+            control={form.control}
+            name={'reason' as FieldPath<Values>}
+            label={t('stock.correct.reason')}
+          />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}
