@@ -33,6 +33,8 @@ function withCachedStatements(connection: Sqlite.Database): Db {
 /** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
 export function openSqlite(file: string): Database {
   const writer = connect(file);
+  // A push's savepoint would otherwise copy every page that it changes to a temporary file.
+  writer.pragma('temp_store = MEMORY');
   const db = withCachedStatements(writer);
   const idleReaders: Db[] = [];
 
@@ -54,7 +56,9 @@ export function openSqlite(file: string): Database {
 
   function scrub(): Promise<void> {
     return db.connection().execute(async (held) => {
-      await execute(held, 'vacuum');
+      // This copies the whole database, which must not be done in memory.
+      writer.pragma('temp_store = FILE');
+      await execute(held, 'vacuum').finally(() => writer.pragma('temp_store = MEMORY'));
       const busy = writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
       if (busy) throw new Error('A reader still holds the write-ahead log.');
     });
