@@ -8,8 +8,16 @@ const field = (page: Page, name: string | RegExp) => page.getByRole('textbox', {
 const answer = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
-test('acceptance 9: a cashier has no reports or costs, on screen or by asking', async ({ shop, openDevice }) => {
-  const product = await shop.addProduct({ name: 'Kopi', price: 10_000, purchaseCost: 6123, stock: 10 });
+test('acceptance 9: a cashier has no reports or costs, on screen or by asking', async ({
+  shop,
+  openDevice,
+}) => {
+  const product = await shop.addProduct({
+    name: 'Kopi',
+    price: 10_000,
+    purchaseCost: 6123,
+    stock: 10,
+  });
   const cashier = await shop.hire('cashier');
   const saleId = await shop.sell([[product, 1]], { by: cashier });
   const page = await openDevice(cashier);
@@ -33,7 +41,13 @@ test('acceptance 9: a cashier has no reports or costs, on screen or by asking', 
   await expect(costs).toHaveCount(0);
 
   const period = `from=${today()}&to=${today()}`;
-  for (const route of ['/reports', '/reports/items', '/expenses', '/stock-moves', '/exports/sales.csv']) {
+  for (const route of [
+    '/reports',
+    '/reports/items',
+    '/expenses',
+    '/stock-moves',
+    '/exports/sales.csv',
+  ]) {
     expect((await cashier.request('GET', `${route}?${period}`)).status, route).toBe(403);
   }
   for (const route of ['/sync/pull', `/sales/${saleId}`]) {
@@ -42,7 +56,10 @@ test('acceptance 9: a cashier has no reports or costs, on screen or by asking', 
   }
 });
 
-test('acceptance 12: a deletion request makes the business read-only until it is cancelled', async ({ shop, openDevice }) => {
+test('acceptance 12: a deletion request makes the business read-only until it is cancelled', async ({
+  shop,
+  openDevice,
+}) => {
   const cashier = await shop.hire('cashier');
   const page = await openDevice(shop.owner);
   await openFromMore(page, 'Settings');
@@ -51,7 +68,10 @@ test('acceptance 12: a deletion request makes the business read-only until it is
   await expectAccessible(page);
   await answer(page, 'Delete the business');
 
-  const purgeDay = new Date(Date.now() + 30 * 86_400_000).toLocaleDateString('en-GB', { day: 'numeric', timeZone: 'Asia/Jakarta' });
+  const purgeDay = new Date(Date.now() + 30 * 86_400_000).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    timeZone: 'Asia/Jakarta',
+  });
   const banner = new RegExp(`^Read-only until deletion on ${purgeDay} `);
   await expect(shown(page, banner)).toBeVisible();
   await row(page, 'Business profile').click();
@@ -74,7 +94,11 @@ test('acceptance 12: a deletion request makes the business read-only until it is
   await expect(row(till, 'Clock in')).toBeEnabled();
 });
 
-test('an invited employee joins with the code, and is promoted and deactivated', async ({ server, shop, openDevice }) => {
+test('an invited employee joins with the code, and is promoted and deactivated', async ({
+  server,
+  shop,
+  openDevice,
+}) => {
   const identity = newIdentity('kasir');
   const page = await openDevice(shop.owner);
   await openFromMore(page, 'Employees');
@@ -119,7 +143,10 @@ test('an invited employee joins with the code, and is promoted and deactivated',
   await expect.poll(async () => (await employee.request('GET', '/sync/pull')).status).toBe(403);
 });
 
-test('an employee deletes their account, and their sales stay without a name', async ({ shop, openDevice }) => {
+test('an employee deletes their account, and their sales stay without a name', async ({
+  shop,
+  openDevice,
+}) => {
   const product = await shop.addProduct({ name: 'Kopi', price: 10_000 });
   const cashier = await shop.hire('cashier', { payNote: 'Rp80.000 sehari' });
   await shop.sell([[product, 2]], { by: cashier });
@@ -138,6 +165,36 @@ test('an employee deletes their account, and their sales stay without a name', a
   const credentials = { identity: cashier.identity, password: PASSWORD };
   expect((await cashier.request('POST', '/auth/sign-in', credentials)).status).toBe(401);
   const { members } = (await shop.owner.get('/sync/pull')).changes;
-  expect(members).toContainEqual(expect.objectContaining({ id: cashier.memberId, displayName: '', payNote: '' }));
+  expect(members).toContainEqual(
+    expect.objectContaining({ id: cashier.memberId, displayName: '', payNote: '' }),
+  );
   expect((await shop.report()).sales).toBe(20_000);
+});
+
+test('the profile reaches the test print, and the language outlasts signing out', async ({
+  shop,
+  openDevice,
+}) => {
+  const page = await openDevice(shop.owner);
+  await openFromMore(page, 'Settings');
+  await row(page, 'Business profile').click();
+  await field(page, 'Receipt footer').fill('<b>Terima kasih</b>');
+  await field(page, 'Tax rate').fill('11');
+  await field(page, 'Time zone').fill('Asia/Jakrta');
+  await tap(page, 'Save');
+  await expect(field(page, 'Time zone')).toHaveAttribute('aria-invalid', 'true');
+  await tap(page, 'WIB');
+  await tap(page, 'Save');
+
+  await page.getByRole('radio', { name: '80 mm' }).click();
+  await tap(page, 'Test print');
+  const printed = page.frameLocator('#print-frame').locator('body');
+  await expect(printed).toContainText(/Kedai Kopi.*Rp22,200.*<b>Terima kasih<\/b>/s);
+
+  await page.getByRole('radio', { name: 'Indonesia' }).click();
+  await row(page, 'Keluar').click();
+  await expectAccessible(page);
+  await answer(page, 'Keluar');
+  await page.reload();
+  await expect(row(page, 'Masuk')).toBeVisible();
 });

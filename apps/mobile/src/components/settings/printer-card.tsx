@@ -1,18 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FieldFrame, IconButton, SegmentedControl } from '@/components/ui';
+import { Button, Card, FieldFrame, IconButton, SegmentedControl, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
+import { useFormat } from '@/hooks/use-format';
 import { canChoosePrinter, choosePrinter } from '@/services/printing';
+import { printSampleReceipt } from '@/services/receipt/print-receipt';
 import { PAPER_WIDTHS_MM, usePrinter } from '@/stores/printer';
+import { useBusiness, useMe } from '@/stores/session';
 
 export function PrinterCard(): ReactElement {
   const { t } = useTranslation();
   const { paperWidthMm, printer } = usePrinter();
+  const format = useFormat();
+  const business = useBusiness();
+  const cashier = useMe().displayName;
   const { run } = useAction();
   const widths = PAPER_WIDTHS_MM.map((mm) => ({
     value: mm,
     label: t('people.settings.printer.width', { mm }),
   }));
+
+  async function printSample(): Promise<void> {
+    const outcome = await printSampleReceipt({ business, cashier, format, t }).catch(
+      () => 'failed' as const,
+    );
+    if (outcome !== 'printed') toast(t(`people.settings.printer.${outcome}`), 'warn');
+  }
+
   return (
     <Card
       icon="print-outline"
@@ -44,6 +58,12 @@ export function PrinterCard(): ReactElement {
           onPress={() => run(choosePrinter)}
         />
       )}
+      <Button
+        variant="tinted"
+        icon="print-outline"
+        label={t('people.settings.printer.test')}
+        onPress={() => run(printSample)}
+      />
     </Card>
   );
 }

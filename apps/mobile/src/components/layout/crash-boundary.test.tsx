@@ -1,0 +1,30 @@
+import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { App } from '@/app';
+import { currentBill, payBill, stepQuantity } from '@/stores/cart';
+import { device } from '@/stores/device';
+import { aProduct, openTestShop } from '@/testing/test-shop';
+
+jest.mock('@/screens/tabs/more-screen', () => ({
+  MoreScreen: () => {
+    throw new Error('A broken screen');
+  },
+}));
+jest.mock('@/hooks/use-app-fonts', () => ({ useAppFonts: () => true }));
+
+test('a crash shows a screen that recovers, with the cart and the outbox as they were', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const product = aProduct({ price: 7000 });
+  await openTestShop({ products: [product] });
+  stepQuantity(product.id, 1);
+  const sale = await payBill(currentBill(), { method: 'cash', cash: 7000 as any });
+  await renderAsync(<App />);
+  await act(async () => [1, 2, 3].forEach(() => stepQuantity(product.id, 1)));
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back to the shop' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Cashier' }));
+  expect(screen.getAllByText(/Rp21,000/)[0]).toBeOnTheScreen();
+  expect(device.outbox.unsent()).toMatchObject([{ kind: 'sale.create', id: sale.id }]);
+});
