@@ -40,12 +40,7 @@ export function expenseCategoryKey(category: string): string {
 
 /** A product's extra cost may have counted these already. */
 export function overlapsExtraCosts(category: string): boolean {
-  const ready = readyCategoryOf(category);
-  return (
-    ready === 'wages' ||
-    ready === 'packaging' ||
-    /\b(upah|gaji|kemasan|labou?r|salary|salaries|wages?|packaging)\b/.test(plain(category))
-  );
+  return /\b(upah|gaji|kemasan|labou?r|salary|salaries|wages?|packaging)\b/.test(plain(category));
 }
 
 export function soundsLikeStock(category: string): boolean {

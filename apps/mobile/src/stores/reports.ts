@@ -10,7 +10,7 @@ export interface Reading {
   readAt: number;
 }
 
-/** The reports last looked at, newest first, for when the server cannot be reached. */
+/** The reports last read, newest first, for when the server cannot be reached. */
 export const useKeptReports = createPersistedStore<{ readings: Reading[] }>({
   name: 'reports',
   version: 1,
@@ -25,7 +25,11 @@ export function covers({ report }: Reading, { from, to }: Period): boolean {
 }
 
 export function keepReport(reading: Reading): void {
-  const others = useKeptReports.getState().readings.filter((kept) => !covers(kept, reading.report));
+  const { readings } = useKeptReports.getState();
+  // Two tabs that each stored theirs again would wake one another for ever.
+  if (readings.some((kept) => covers(kept, reading.report) && kept.readAt === reading.readAt))
+    return;
+  const others = readings.filter((kept) => !covers(kept, reading.report));
   useKeptReports.setState({ readings: [reading, ...others].slice(0, KEPT_REPORTS) });
 }
 

@@ -39,6 +39,7 @@ function fitTiles(width: number, letters: number): { tileWidth: number; fontSize
 function Trend({ report, term }: { report: Report; term: Headline }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isUnfinished = report.to > useToday();
   const percent = trendPercent(report[term], report.previous[term]);
   if (!percent) {
     return (
@@ -47,7 +48,9 @@ function Trend({ report, term }: { report: Report; term: Headline }): ReactEleme
       </Text>
     );
   }
-  const tone = percent > 0 === (term !== 'expenses') ? 'good' : 'bad';
+  const isBetter = percent > 0 === (term !== 'expenses');
+  // Part of a period is bound to trail the whole of the last, which is neither good nor bad.
+  const tone = isUnfinished && percent < 0 ? 'neutral' : isBetter ? 'good' : 'bad';
   return (
     <View className="flex-row items-center gap-1">
       <Icon name={percent > 0 ? 'arrow-up' : 'arrow-down'} size={14} color={TONES[tone].ink} />

@@ -91,7 +91,7 @@ export const PAGE_STYLE = html`<style>
   }
   th,
   td {
-    padding: 1.1mm 2mm;
+    padding: 0.9mm 2mm;
     text-align: right;
     white-space: nowrap;
     border-bottom: 0.5pt solid ${PAPER.line};
@@ -141,6 +141,17 @@ export const PAGE_STYLE = html`<style>
     height: 2.4mm;
     margin-right: 1.5mm;
     border-radius: 50%;
+  }
+  .halves {
+    display: flex;
+    gap: 8mm;
+    break-inside: avoid;
+  }
+  .halves section {
+    flex: 1;
+  }
+  .halves .note {
+    font-size: 8pt;
   }
   .beside {
     display: flex;

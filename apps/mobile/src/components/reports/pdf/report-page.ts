@@ -81,7 +81,8 @@ export function reportPage(facts: PageFacts): Html {
           </div>
         </header>
         <div class="headlines">${headlines}</div>
-        ${profitSection(facts)} ${sold} ${stockSection(facts)} ${notesSection(facts)}
+        ${profitSection(facts)} ${sold}
+        <div class="halves">${stockSection(facts)} ${notesSection(facts)}</div>
       </body>
     </html>`;
 }
