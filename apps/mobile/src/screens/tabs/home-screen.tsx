@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ClockCard } from '@/components/attendance/clock-card';
 import { FirstProductCard } from '@/components/dashboard/first-product-card';
 import { RestockCard } from '@/components/dashboard/restock-card';
 import { Shortcuts } from '@/components/dashboard/shortcuts';
@@ -37,7 +38,10 @@ export function HomeScreen(): ReactElement {
           <View className="md:flex-1">
             <TodayCard />
           </View>
-          <View className="gap-4 md:flex-1">{hasProducts && <RestockCard />}</View>
+          <View className="gap-4 md:flex-1">
+            <ClockCard />
+            {hasProducts && <RestockCard />}
+          </View>
         </View>
       )}
     </ScrollScreen>
