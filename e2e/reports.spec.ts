@@ -116,6 +116,9 @@ test('every figure opens records that add up to it', async ({ server, openDevice
   await expectAccessible(page);
   await front(page, 'figure-record').first().click();
   await expectRowsToAddUp(page, 96_000, 6);
+  await front(page, 'figure-record').first().click();
+  await expect(page.getByRole('dialog')).toContainText(/Tumpah.*-Rp6,000/);
+  await tap(page, 'Close');
   await tap(page, 'Back');
   await tap(page, 'Back');
 
