@@ -1,9 +1,9 @@
-import { monthOf, periodQuery, weekEnding, type LocalDate, type Period } from '@cashier/core';
+import { monthOf, weekEnding, type LocalDate, type Period } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateField, useSubmit, useZodForm } from '@/components/form';
-import { Button, Dialog, SegmentedControl } from '@/components/ui';
+import { DatesDialog } from '@/components/form/dates-dialog';
+import { Button, SegmentedControl } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/stores/session';
 import { MonthStepper } from './stepper';
@@ -17,30 +17,6 @@ export type PeriodChoice =
 export function periodOf(choice: PeriodChoice, today: LocalDate): Period {
   if ('period' in choice) return choice.period;
   return choice.kind === 'week' ? weekEnding(today) : { from: today, to: today };
-}
-
-interface DatesDialogProps {
-  period: Period;
-  onChoose: (period: Period) => void;
-  onClose: () => void;
-}
-
-function DatesDialog({ period, onChoose, onClose }: DatesDialogProps): ReactElement {
-  const { t } = useTranslation();
-  const form = useZodForm(periodQuery, period);
-  const { submit } = useSubmit(form, onChoose);
-  return (
-    <Dialog
-      visible
-      icon="calendar-outline"
-      title={t('reports.period.choose')}
-      action={{ label: t('reports.period.show'), onPress: submit }}
-      onClose={onClose}
-    >
-      <DateField control={form.control} name="from" label={t('reports.period.from')} />
-      <DateField control={form.control} name="to" label={t('reports.period.to')} />
-    </Dialog>
-  );
 }
 
 interface PeriodControlProps {
