@@ -3,9 +3,11 @@ import { milliseconds } from 'date-fns';
 import fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerTokens } from './accounts/tokens';
+import { scheduleHousekeeping } from './deletion/housekeeping';
 import { guardRoutes } from './http/access';
 import { sendError } from './http/errors';
 import { loggerOptions, logRequests, type LogOptions } from './http/logging';
+import { describeApi } from './http/openapi';
 import { addSecurityHeaders } from './http/security-headers';
 import type { App, Services } from './http/services';
 import { validateWithZod } from './http/validation';
@@ -32,6 +34,10 @@ export async function buildApp(options: AppOptions): Promise<App> {
     trustProxy: options.trustProxy ?? false,
     bodyLimit: BODY_BYTES,
     requestTimeout: milliseconds({ minutes: 5 }),
+    // Start-up includes the purge, which can take minutes.
+    pluginTimeout: 0,
+    // A request that slips in during a stop is answered in full, not with a bare 503.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -47,6 +53,8 @@ export async function buildApp(options: AppOptions): Promise<App> {
   await registerTokens(app, services.database.db);
   guardRoutes(app, services);
   await serveWebApp(app, options.webDir);
+  await describeApi(app);
+  scheduleHousekeeping(app, services);
   app.register(async (api: App) => {
     for (const addRoutes of ROUTES) addRoutes(api, services);
   });

@@ -1,10 +1,14 @@
 import { accountRoutes } from './accounts/routes';
+import { attendanceRoutes } from './attendance/routes';
 import { businessRoutes } from './business/routes';
+import { deletionRoutes } from './deletion/routes';
 import { deviceRoutes } from './devices/routes';
 import { expenseRoutes } from './expenses/routes';
 import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './http/health';
+import { openApiRoutes } from './http/openapi';
 import type { App, Services } from './http/services';
+import { mediaRoutes } from './media/routes';
 import { reportRoutes } from './reports/routes';
 import { saleRoutes } from './sales/routes';
 import { stockRoutes } from './stock/routes';
@@ -12,9 +16,13 @@ import { syncRoutes } from './sync/routes';
 
 export const ROUTES: ((app: App, services: Services) => void)[] = [
   healthRoutes,
+  openApiRoutes,
   accountRoutes,
   businessRoutes,
+  deletionRoutes,
   deviceRoutes,
+  mediaRoutes,
+  attendanceRoutes,
   syncRoutes,
   saleRoutes,
   stockRoutes,

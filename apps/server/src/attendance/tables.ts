@@ -7,6 +7,8 @@ export interface AttendanceRow {
   memberId: string;
   date: string;
   status: AttendanceStatus;
+  /** The shift that the clock-in was judged by. */
+  shiftStart: string | null;
   clockIn: number | null;
   clockOut: number | null;
   offline: Flag;
@@ -15,13 +17,12 @@ export interface AttendanceRow {
   changeSeq: number;
 }
 
-/** What was asked of a member from one moment on, so that an edit does not rejudge the past. */
+/** Whether a member is expected at work from one moment on, so that an edit does not rejudge the past. */
 export interface MemberTermsRow {
   businessId: string;
   memberId: string;
   since: number;
   expected: Flag;
-  shiftStart: string | null;
 }
 
 export interface AttendanceTables {

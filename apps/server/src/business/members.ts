@@ -2,7 +2,7 @@ import type { Db } from '../db/database';
 import { toFlag } from '../db/values';
 import type { MemberRow } from './tables';
 
-/** Writes the member, and what attendance asks of them from `since` on. */
+/** Writes the member, and whether they are expected at work from `since` on. */
 export async function saveMember(db: Db, member: MemberRow, since: number): Promise<void> {
   await db
     .insertInto('members')
@@ -11,10 +11,7 @@ export async function saveMember(db: Db, member: MemberRow, since: number): Prom
     .execute();
 
   const { businessId, id: memberId, role, active, shiftStart } = member;
-  const terms = {
-    shiftStart,
-    expected: toFlag(active === 1 && (role !== 'owner' || shiftStart !== null)),
-  };
+  const terms = { expected: toFlag(active === 1 && (role !== 'owner' || shiftStart !== null)) };
   await db
     .insertInto('memberTerms')
     .values({ businessId, memberId, since, ...terms })

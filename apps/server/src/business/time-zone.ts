@@ -1,10 +1,14 @@
-import { localDateAt, RuleError, shiftDate, type LocalDate } from '@cashier/core';
+import { localDateAt, RuleError, shiftDate, wallClockAt, type LocalDate } from '@cashier/core';
 import { tzOffset } from '@date-fns/tz';
 
 const MINUTE_MS = 60_000;
 
 export function utcOffsetAt(instant: number, timeZone: string): number {
   return tzOffset(timeZone, new Date(instant));
+}
+
+export function wallClockIn(instant: number, timeZone: string): string {
+  return wallClockAt(instant, utcOffsetAt(instant, timeZone));
 }
 
 export function dayAt(instant: number, timeZone: string): LocalDate {

@@ -14,6 +14,8 @@ function connect(file: string): Sqlite.Database {
   connection.pragma('synchronous = FULL');
   // On macOS a plain fsync stops at the drive's cache.
   connection.pragma('fullfsync = ON');
+  // Overwrites what is deleted, such as an employee's selfies.
+  connection.pragma('secure_delete = ON');
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   return connection;
 }

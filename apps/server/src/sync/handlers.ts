@@ -1,3 +1,4 @@
+import { attendanceHandlers } from '../attendance/handlers';
 import { businessHandlers } from '../business/handlers';
 import { catalogHandlers } from '../catalog/handlers';
 import { expenseHandlers } from '../expenses/handlers';
@@ -6,6 +7,7 @@ import { stockHandlers } from '../stock/handlers';
 import type { Handlers } from './push-context';
 
 export const HANDLERS: Handlers = {
+  ...attendanceHandlers,
   ...businessHandlers,
   ...catalogHandlers,
   ...stockHandlers,

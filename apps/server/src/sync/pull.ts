@@ -38,15 +38,21 @@ const cursorSchema = z.object({
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
-function viewerOf({ id, role }: Member): string {
-  return `${id} ${role}`;
+/** A change of any of these changes which records a device should hold. */
+function viewerOf({ id, role }: Member, timeZone: string): string {
+  return `${id} ${role} ${timeZone}`;
 }
 
-/** A cursor holds only for its member, in their role, in the history that it came from. */
-async function validCursor(db: Db, member: Member, text: string): Promise<Cursor | undefined> {
+/** A cursor holds only for its viewer, in the history that it came from. */
+async function validCursor(
+  db: Db,
+  businessId: string,
+  viewer: string,
+  text: string,
+): Promise<Cursor | undefined> {
   const cursor = readCursor(cursorSchema, text);
-  if (cursor?.viewer !== viewerOf(member)) return undefined;
-  return cursor.mark === (await markOf(db, member.businessId, cursor.upTo)) ? cursor : undefined;
+  if (cursor?.viewer !== viewer) return undefined;
+  return cursor.mark === (await markOf(db, businessId, cursor.upTo)) ? cursor : undefined;
 }
 
 async function readPage(
@@ -90,7 +96,8 @@ export async function pull(
   const row = await findBusiness(db, member.businessId);
   if (!row) throw new Refusal('forbidden');
 
-  const cursor = sentCursor ? await validCursor(db, member, sentCursor) : undefined;
+  const viewer = viewerOf(member, row.timeZone);
+  const cursor = sentCursor ? await validCursor(db, row.id, viewer, sentCursor) : undefined;
   const since = cursor?.round?.since ?? cursor?.upTo ?? 0;
   const upTo = cursor?.round ? cursor.upTo : row.changeSeq;
   const window = { db, business: toBusiness(row), member, now, since, upTo };
@@ -99,7 +106,7 @@ export async function pull(
   const round = Object.keys(after).length > 0 ? { since, after } : undefined;
   const mark = upTo === cursor?.upTo ? cursor.mark : await markOf(db, row.id, upTo);
   return {
-    cursor: encodeCursor({ viewer: viewerOf(member), upTo, mark, round }),
+    cursor: encodeCursor({ viewer, upTo, mark, round }),
     hasMore: round !== undefined || upTo < row.changeSeq,
     reset: sentCursor !== undefined && !cursor,
     serverTime: toIso(now),

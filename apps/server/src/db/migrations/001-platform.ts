@@ -106,6 +106,7 @@ async function createAttendance(db: Kysely<unknown>, engine: Engine): Promise<vo
     memberId: 'text',
     date: 'text',
     status: 'text',
+    shiftStart: 'text?',
     clockIn: 'bigint?',
     clockOut: 'bigint?',
     offline: 'bigint',
@@ -119,7 +120,6 @@ async function createAttendance(db: Kysely<unknown>, engine: Engine): Promise<vo
     memberId: 'text',
     since: 'bigint',
     expected: 'bigint',
-    shiftStart: 'text?',
   });
 }
 

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { DELETION_DAYS } from '@cashier/core';
+import { milliseconds } from 'date-fns';
+import { sql } from 'kysely';
+import type { Database, Db } from '../db/database';
+import { removeUser } from './accounts';
+
+const GRACE_MS = milliseconds({ days: DELETION_DAYS });
+
+/** Found by their column, so that a table added later cannot be forgotten. */
+export async function businessTables(db: Db): Promise<string[]> {
+  const tables = await db.introspection.getTables();
+  return tables
+    .filter(({ isView, columns }) => !isView && columns.some(({ name }) => name === 'businessId'))
+    .map(({ name }) => name);
+}
+
+async function purgeBusiness(db: Db, businessId: string, requestedBy: number): Promise<boolean> {
+  // This waits for the business's lock, and finds nothing if a cancel or another process had it.
+  const { numDeletedRows } = await db
+    .deleteFrom('businesses')
+    .where('id', '=', businessId)
+    .where('deletionRequestedAt', '<=', requestedBy)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) return false;
+
+  const owner = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['users.id', 'users.identity'])
+    .where('businessId', '=', businessId)
+    .where('role', '=', 'owner')
+    .executeTakeFirstOrThrow();
+  await removeUser(db, owner);
+  for (const table of await businessTables(db)) {
+    await sql`delete from ${sql.table(table)} where "businessId" = ${businessId}`.execute(db);
+  }
+
+  const value = randomUUID();
+  await db
+    .insertInto('settings')
+    .values({ name: 'scrubDue', value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+  return true;
+}
+
+/** The debt is stored with the purge, so a scrub that fails or is cut short is done next time. */
+async function scrubIfDue(database: Database): Promise<void> {
+  const { db } = database;
+  const due = await db
+    .selectFrom('settings')
+    .selectAll()
+    .where('name', '=', 'scrubDue')
+    .executeTakeFirst();
+  if (!due) return;
+  await database.scrub();
+  await db
+    .deleteFrom('settings')
+    .where((row) => row.and(due))
+    .execute();
+}
+
+/** Removes each business whose 30 days are over, with its owner's account. Gives their number. */
+export async function purgeDue(database: Database, now: number): Promise<number> {
+  const requestedBy = now - GRACE_MS;
+  const due = await database.db
+    .selectFrom('businesses')
+    .select('id')
+    .where('deletionRequestedAt', '<=', requestedBy)
+    .execute();
+  let purged = 0;
+  for (const { id } of due) {
+    if (await database.write((db) => purgeBusiness(db, id, requestedBy))) purged++;
+  }
+  await scrubIfDue(database);
+  return purged;
+}

@@ -1,0 +1,69 @@
+import { businessSchema, deleteAccountBody, type Business } from '@cashier/core';
+import { z } from 'zod';
+import { limitGuesses } from '../accounts/attempts';
+import { requirePassword, signedInUser } from '../accounts/users';
+import { toBusiness } from '../business/records';
+import type { Db } from '../db/database';
+import { membershipOf, userIdOf } from '../http/access';
+import type { App, Services } from '../http/services';
+import { beginChange } from '../sync/change-counter';
+import { deleteAccount } from './accounts';
+
+async function setDeletion(
+  db: Db,
+  id: string,
+  requestedAt: number | null,
+): Promise<{ business: Business }> {
+  const { business, changeSeq } = await beginChange(db, id);
+  // A repeated request does not start the 30 days again.
+  if (requestedAt !== null && business.deletionRequestedAt) return { business };
+  const row = await db
+    .updateTable('businesses')
+    .set({ deletionRequestedAt: requestedAt, profileChangeSeq: changeSeq })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { business: toBusiness(row) };
+}
+
+export function deletionRoutes(app: App, services: Services): void {
+  const { database, clock } = services;
+  const config = { access: 'manageBusiness', whileReadOnly: true } as const;
+  const response = { 200: z.object({ business: businessSchema }) };
+
+  app.post(
+    '/business/deletion',
+    {
+      config,
+      schema: { summary: 'Make the business read-only, and purge it in 30 days', response },
+    },
+    (request) =>
+      database.write((db) => setDeletion(db, membershipOf(request).business.id, clock())),
+  );
+
+  app.delete(
+    '/business/deletion',
+    { config, schema: { summary: 'Cancel the deletion', response } },
+    (request) => database.write((db) => setDeletion(db, membershipOf(request).business.id, null)),
+  );
+
+  app.delete(
+    '/account',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: "Delete one's own account",
+        body: deleteAccountBody,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      const user = await signedInUser(database.db, userIdOf(request));
+      await limitGuesses(services, request.ip, user.identity, () =>
+        requirePassword(user, request.body.password),
+      );
+      await database.write((db) => deleteAccount(db, user, clock()));
+      return reply.status(204).send();
+    },
+  );
+}

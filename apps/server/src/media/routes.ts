@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { can, idField } from '@cashier/core';
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { findMember } from '../business/records';
+import { activeMember, membershipOf } from '../http/access';
+import { Refusal } from '../http/refusal';
+import type { App, Services } from '../http/services';
+import { beginChange } from '../sync/change-counter';
+import { findPhoto } from './photos';
+import { readUpload } from './upload';
+
+async function uploadRoute(app: App, { database }: Services): Promise<void> {
+  await app.register(multipart);
+  app.post(
+    '/media',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Upload a photo',
+        description: 'A multipart form of `purpose` (`product` or `selfie`) and `file`.',
+        response: { 201: z.object({ photoKey: z.string() }) },
+      },
+    },
+    async (request, reply) => {
+      const { businessId, id: memberId } = membershipOf(request).member;
+      const upload = await readUpload(request);
+      const key = randomUUID();
+      await database.write(async (db) => {
+        // An upload can take minutes, in which the caller's standing may have changed.
+        const { business } = await beginChange(db, businessId);
+        const { role } = activeMember(await findMember(db, businessId, memberId));
+        if (upload.purpose === 'product' && !can(role, 'editCatalog'))
+          throw new Refusal('forbidden');
+        if (business.deletionRequestedAt) throw new Refusal('read_only');
+        await db
+          .insertInto('photos')
+          .values({ businessId, key, memberId, ...upload })
+          .execute();
+      });
+      return reply.status(201).send({ photoKey: key });
+    },
+  );
+}
+
+export function mediaRoutes(app: App, services: Services): void {
+  // In a scope of its own, so that no other route takes a form.
+  app.register((scope: App) => uploadRoute(scope, services));
+
+  app.get(
+    '/media/:photoKey',
+    {
+      config: { access: 'member' },
+      schema: { summary: 'A photo', params: z.object({ photoKey: z.string() }) },
+    },
+    async (request, reply) => {
+      const key = idField.safeParse(request.params.photoKey).data;
+      const photo =
+        key && (await findPhoto(services.database.db, membershipOf(request).member, key));
+      if (!photo) throw new Refusal('not_found');
+      return reply.type(photo.contentType).send(photo.bytes);
+    },
+  );
+}
