@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { phoneOf } from './support/phone';
+import { addStaff, DAY, HOUR, idsOf, salesInBooks, shopWithPhone } from './support/shop';
+
+test("after yesterday's backup is restored, devices come back in step and their sales return", async () => {
+  const { server, owner, phone: till, tea } = await shopWithPhone('cashier');
+  const office = await phoneOf(owner);
+  const voidedSince = await till.sell(tea);
+  await till.sync();
+  const backup = server.backUp();
+
+  server.advance(DAY);
+  const cake = {
+    id: randomUUID(),
+    name: 'Kue',
+    price: 5000,
+    recipe: [{ ingredientId: tea.id, qty: 0.5 }],
+  };
+  await office.app.submit('product.save', cake);
+  await office.sync();
+  await office.app.submit('sale.void', { id: voidedSince.id, reason: 'Salah' });
+  await till.sync();
+  const sold = [await till.sell(tea, 2), await till.sell(cake), await office.sell(tea)];
+  for (const phone of [till, office, till]) await phone.sync();
+  const before = await owner.get('/reports?from=2026-01-15&to=2026-01-16');
+  sold.push(await till.sell(tea));
+
+  server.advance(HOUR);
+  await server.restore(backup);
+  for (const phone of [till, office, till, office]) await phone.sync();
+
+  const after = await owner.get('/reports?from=2026-01-15&to=2026-01-16');
+  expect([after.sales, after.cogs, after.voided]).toEqual([
+    before.sales + 10_000,
+    before.cogs + 6000,
+    before.voided,
+  ]);
+  const books = await salesInBooks(owner);
+  expect(books).toEqual(
+    expect.arrayContaining(
+      sold.map(({ id, number, createdAt, memberId }) =>
+        expect.objectContaining({ id, number, createdAt, memberId }),
+      ),
+    ),
+  );
+  for (const phone of [till, office]) {
+    expect([idsOf(phone.records.sales.list()), phone.stockOf(tea), phone.unsent]).toEqual([
+      idsOf(books),
+      5.5,
+      [],
+    ]);
+  }
+});
+
+test('a sale that was accepted just before the restore is sent again', async () => {
+  const { server, owner, phone, tea } = await shopWithPhone('cashier');
+  const backup = server.backUp();
+  const first = await phone.sell(tea);
+  await phone.sync();
+  const second = await phone.sell(tea);
+  phone.network.on('/sync/pull', async (_, deliver) => {
+    phone.network.heal();
+    await server.restore(backup);
+    return deliver();
+  });
+  await phone.sync();
+
+  expect(idsOf(await salesInBooks(owner))).toEqual(idsOf([first, second]));
+});
+
+test('sales return as their own member, though another has signed in since', async () => {
+  const { server, owner, user: morning, phone, tea } = await shopWithPhone('cashier');
+  const evening = await addStaff(owner, 'cashier');
+  const backup = server.backUp();
+  const sales = [await phone.sell(tea)];
+  await phone.sync();
+  sales.push(await phone.sell(tea));
+  await phone.app.signOut();
+  await phone.sync();
+
+  await server.restore(backup);
+  await (await phone.restart()).signIn(evening);
+  expect([await salesInBooks(owner), idsOf(phone.unsent)]).toEqual([[], idsOf(sales)]);
+  await phone.signIn(morning);
+  expect(await salesInBooks(owner)).toMatchObject(
+    sales.map(() => ({ memberId: morning.member.id })),
+  );
+});
+
+test("a backup newer than the device's cursor gives no reset, and still loses no sale", async () => {
+  const { server, owner, phone, tea } = await shopWithPhone('cashier');
+  const backup = server.backUp();
+  const sale = await phone.sell(tea);
+  phone.network.on('/sync/pull', async () => new Response(null, { status: 500 }));
+  await phone.sync();
+  await server.restore(backup);
+  phone.network.heal();
+  await phone.sync();
+  await phone.sync();
+
+  expect(idsOf(await salesInBooks(owner))).toEqual([sale.id]);
+});
+
+test('a sale that a full disk could not cache stays stored, and outlasts a restore', async () => {
+  const { server, owner, phone, tea } = await shopWithPhone('cashier');
+  const backup = server.backUp();
+  const sale = await phone.sell(tea);
+  phone.disk.fill();
+  await phone.sync();
+  await server.restore(backup);
+  await (await phone.restart()).sync();
+
+  expect(idsOf(await salesInBooks(owner))).toEqual([sale.id]);
+});

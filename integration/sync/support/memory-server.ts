@@ -1,0 +1,53 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { buildApp } from '../../../apps/server/src/app';
+import { transact, type Database, type Db } from '../../../apps/server/src/db/database';
+import { MIGRATIONS } from '../../../apps/server/src/db/migrations';
+import { TestServer } from '../../../apps/server/src/testing/server';
+
+const NO_FOLDER = { dataDir: '', remove: async () => undefined };
+
+/** The real routes and handlers on a database that exists only in memory. */
+export class MemoryServer extends TestServer {
+  private connection!: Sqlite.Database;
+
+  constructor() {
+    super(NO_FOLDER, {});
+  }
+
+  override async start(backup?: Buffer): Promise<void> {
+    this.connection = new Sqlite(backup ?? ':memory:');
+    const db: Db = new Kysely({ dialect: new SqliteDialect({ database: this.connection }) });
+    if (!backup) for (const up of Object.values(MIGRATIONS)) await up(db as never, 'sqlite');
+    const inTransaction: Database['write'] = (work) => transact(db, 'begin', work);
+    this.database = {
+      engine: 'sqlite',
+      db,
+      read: inTransaction,
+      write: inTransaction,
+      scrub: async () => undefined,
+      close: () => db.destroy(),
+    };
+    this.app = await buildApp({
+      database: this.database,
+      clock: this.clock,
+      log: { level: 'error' },
+    });
+    await this.app.ready();
+  }
+
+  backUp(): Buffer {
+    return this.connection.serialize();
+  }
+
+  async restore(backup: Buffer): Promise<void> {
+    await this.stop();
+    await this.start(backup);
+  }
+}
+
+export async function startMemoryServer(): Promise<MemoryServer> {
+  const server = new MemoryServer();
+  await server.start();
+  return server;
+}
