@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { en } from './en';
-import { id } from './id';
+import { english } from './en';
+import { indonesian } from './id';
 
 const textsOf = (strings: object | string): string[] =>
   typeof strings === 'string' ? [strings] : Object.values(strings).flatMap(textsOf);
 
 test.each([
-  ['guide.md', en],
-  ['panduan.md', id],
+  ['guide.md', english],
+  ['panduan.md', indonesian],
 ])('every label that %s names is in the app', (file, strings) => {
   const guide = readFileSync(new URL(`../../../../docs/${file}`, import.meta.url), 'utf8');
   const labels = [...guide.matchAll(/\*\*(.+?)\*\*/g)].map(([, label]) => label);
