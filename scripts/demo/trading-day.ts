@@ -146,6 +146,14 @@ function payBills({ date }: Day): Deed[] {
   });
 }
 
+function workShift({ random }: Day, by: Job, start: number): Deed[] {
+  const stamp = { offline: true };
+  return [
+    { by, hour: start - 0.25 + 0.55 * random(), action: ['attendance.clock_in', stamp] },
+    { by, hour: start + 7.1 + 0.3 * random(), action: ['attendance.clock_out', stamp] },
+  ];
+}
+
 /** What the staff did on one day, in order. */
 export function tradingDay(day: Day): Deed[] {
   const orders = ordersOf(day);
@@ -155,6 +163,9 @@ export function tradingDay(day: Day): Deed[] {
     ...orders.flatMap((order, index) => sell(day, order, hours[index] ?? 0)),
     ...countFreshGoods(day),
     ...payBills(day),
+    ...workShift(day, 'manager', 6),
+    ...workShift(day, 'morning', 7),
+    ...workShift(day, 'evening', 14),
   ];
   return deeds.filter(({ hour }) => hour <= day.until).sort((a, b) => a.hour - b.hour);
 }

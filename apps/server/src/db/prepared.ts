@@ -10,7 +10,9 @@ import type { Tables } from './tables';
 
 // Building a query costs Kysely more than running it costs SQLite, so hot ones are built once.
 
-const ROWS_PER_STATEMENT = 50;
+const ROWS_PER_STATEMENT = 48;
+/** Each size of a statement stays compiled in memory, so the larger ones go up in steps. */
+const SIZE_STEP = 16;
 
 /** Stands where a value will go: under `key`, in the query's argument number `source`. */
 class Slot {
@@ -42,8 +44,10 @@ function compiledOnce<Row>(build: (db: Db, size: number) => Compilable<Row>): Ru
 }
 
 function* chunksOf<T>(values: readonly T[]): Generator<T[]> {
-  for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
-    yield values.slice(start, start + ROWS_PER_STATEMENT);
+  for (let start = 0; start < values.length;) {
+    const left = Math.min(values.length - start, ROWS_PER_STATEMENT);
+    const size = left > SIZE_STEP ? left - (left % SIZE_STEP) : left;
+    yield values.slice(start, (start += size));
   }
 }
 
