@@ -56,6 +56,15 @@ export default defineConfig(
     files: [APP],
     rules: {
       'no-undef': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXOpeningElement:has(> JSXAttribute[name.name='className']) > JSXAttribute[name.name='style'] > JSXExpressionContainer > ArrayExpression",
+          message:
+            'On the web NativeWind pushes classes into this array, which React Compiler keeps between renders. Flatten it.',
+        },
+      ],
       ...forbidImports(
         '@cashier/server|/server/src|/packages/core|/integration/',
         'The app shares code with the server only through @cashier/core.',

@@ -133,7 +133,12 @@ test("the language is the device's until the user chooses another", async ({ ope
   await expect(page.getByRole('button', { name: 'Masuk' })).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'id');
 
+  const chosenColor = await shown(page, 'Indonesia').evaluate(
+    (text) => getComputedStyle(text).color,
+  );
   await page.getByRole('radio', { name: 'English' }).click();
+  await expect(shown(page, 'English')).toHaveCSS('color', chosenColor);
+  await expect(shown(page, 'Indonesia')).not.toHaveCSS('color', chosenColor);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();

@@ -12,3 +12,10 @@ jest.mock(
 
 // As in the app, where the fonts load before the first screen.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// The picker's Android side asks for its native modules as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, type FontWeight } from '@/constants/theme';
 
 const VARIANTS = {
@@ -51,7 +51,11 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       className={clsx(VARIANTS[variant].size, COLORS[tone], className)}
-      style={[{ fontFamily }, tabular && { fontVariant: ['tabular-nums'] }, style]}
+      style={StyleSheet.flatten([
+        { fontFamily },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ])}
       {...props}
     />
   );
