@@ -11,8 +11,11 @@ export interface Database {
   readonly db: Db;
   /** Every query of `work` sees one snapshot. It may take long, and holds up no writer. */
   read<T>(work: Work<T>): Promise<T>;
-  /** One transaction, which is on disk when this resolves. */
-  write<T>(work: Work<T>): Promise<T>;
+  /**
+   * One transaction, which is on disk when this resolves. `isSmall` says that what it changes
+   * fits in memory, where SQLite can undo it faster.
+   */
+  write<T>(work: Work<T>, isSmall?: boolean): Promise<T>;
   /** Rewrites the files so that deleted rows cannot be read from them. Throws if they are busy. */
   scrub(): Promise<void>;
   close(): Promise<void>;

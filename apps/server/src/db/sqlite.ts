@@ -35,8 +35,6 @@ function withCachedStatements(connection: Sqlite.Database): Db {
 /** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
 export function openSqlite(file: string): Database {
   const writer = connect(file);
-  // A push's savepoint would otherwise copy every page that it changes to a temporary file.
-  writer.pragma('temp_store = MEMORY');
   const db = withCachedStatements(writer);
   const idleReaders: Db[] = [];
 
@@ -56,11 +54,21 @@ export function openSqlite(file: string): Database {
     }
   }
 
+  /** A savepoint keeps a copy of each page that changes, in a temporary file unless told so. */
+  function writeSmall<T>(work: Work<T>): Promise<T> {
+    return db.connection().execute(async (held) => {
+      writer.exec('pragma temp_store = MEMORY');
+      try {
+        return await transact(held, 'begin immediate', work);
+      } finally {
+        writer.exec('pragma temp_store = FILE');
+      }
+    });
+  }
+
   function scrub(): Promise<void> {
     return db.connection().execute(async (held) => {
-      // This copies the whole database, which must not be done in memory.
-      writer.pragma('temp_store = FILE');
-      await execute(held, 'vacuum').finally(() => writer.pragma('temp_store = MEMORY'));
+      await execute(held, 'vacuum');
       const busy = writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
       if (busy) throw new Error('A reader still holds the write-ahead log.');
     });
@@ -76,7 +84,7 @@ export function openSqlite(file: string): Database {
     engine: 'sqlite',
     db,
     read,
-    write: (work) => transact(db, 'begin immediate', work),
+    write: (work, isSmall) => (isSmall ? writeSmall(work) : transact(db, 'begin immediate', work)),
     scrub,
     close,
   };

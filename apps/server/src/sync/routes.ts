@@ -28,13 +28,14 @@ export function syncRoutes(app: App, { database, clock }: Services): void {
     (request) => {
       const { businessId, id: memberId } = membershipOf(request).member;
       const deviceId = deviceIdOf(request);
+      const isOnlySales = request.body.items.every(({ kind }) => kind === 'sale.create');
       return database.write(async (db) => {
         const sender = { businessId, memberId, clock, log: request.log };
         const { results, appliedKinds } = await applyPush(db, sender, request.body.items);
         const sold = appliedKinds.has('sale.create');
         if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
         return { results };
-      });
+      }, isOnlySales);
     },
   );
 
