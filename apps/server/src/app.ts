@@ -25,7 +25,7 @@ export interface AppOptions extends Services {
   log?: LogOptions | undefined;
 }
 
-/** The whole server, short of listening. Its routes are added when it gets ready. */
+/** The whole server, short of listening. */
 export async function buildApp(options: AppOptions): Promise<App> {
   const services = { database: options.database, clock: options.clock };
   const app = fastify({

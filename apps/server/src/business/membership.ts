@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  INVITATION_DAYS,
   RuleError,
   type createBusinessBody,
   type invitationBody,
@@ -19,7 +20,7 @@ import { findMemberOfUser, toMember } from './records';
 import type { MemberRow } from './tables';
 import { requireTimeZone } from './time-zone';
 
-const INVITATION_LIFE_MS = milliseconds({ days: 7 });
+const INVITATION_LIFE_MS = milliseconds({ days: INVITATION_DAYS });
 const INVITATION_CODE_GROUPS = 2;
 
 type Position = Pick<MemberRow, 'businessId' | 'displayName' | 'role' | 'shiftStart' | 'payNote'>;

@@ -5,6 +5,8 @@ import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { toIso } from '../db/values';
 
+// No digits, which would read as part of the sale's serial number.
+const LETTERS = READABLE_CHARACTERS.replace(/\d/g, '');
 const PREFIX_LENGTH = 3;
 const TRIES_PER_LENGTH = 8;
 /** Devices sync every few seconds, and each write to note it would wait for the disk. */
@@ -20,9 +22,7 @@ interface Visit {
 function candidatePrefix(id: string, attempt: number): string {
   const digest = createHash('sha256').update(`${id} ${attempt}`).digest();
   const bytes = digest.subarray(0, PREFIX_LENGTH + Math.floor(attempt / TRIES_PER_LENGTH));
-  return Array.from(bytes, (byte) => READABLE_CHARACTERS[byte % READABLE_CHARACTERS.length]).join(
-    '',
-  );
+  return Array.from(bytes, (byte) => LETTERS[byte % LETTERS.length]).join('');
 }
 
 const selectDevice = prepared((db, { businessId, id }: Visit) =>

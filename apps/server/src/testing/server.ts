@@ -29,13 +29,20 @@ export class TestServer implements Target {
   readonly clock = () => this.now;
   app!: App;
   database!: Database;
-  /** Each route as `METHOD /pattern`. */
-  readonly routes = new Set<string>();
 
   constructor(
     readonly storage: TempStorage,
     private readonly options: Options,
   ) {}
+
+  /** Each route as `METHOD /pattern`. */
+  get routes(): string[] {
+    return Object.entries(this.app.swagger().paths!).flatMap(([path, methods]) =>
+      Object.keys(methods).map(
+        (method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/, ':$1')}`,
+      ),
+    );
+  }
 
   setTime(instant: string | number): void {
     this.now = new Date(instant).getTime();
@@ -50,9 +57,6 @@ export class TestServer implements Target {
     const { database, clock } = this;
     this.app = await buildApp({ log: { level: 'error' }, ...this.options, database, clock });
     checkReplies(this.app);
-    this.app.addHook('onRoute', ({ method, url }) => {
-      if (method !== 'HEAD') this.routes.add(`${method} ${url}`);
-    });
     await this.app.ready();
   }
 

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { ITEM_KINDS } from '@cashier/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { Client } from '../testing/client';
+import { photoForm } from '../testing/photos';
+import { startServer } from '../testing/server';
+import { addStaff, newIdentity, openShop, PASSWORD } from '../testing/shop';
+import { rowsOf, stockedShop } from '../testing/stocked-shop';
+
+// Each row answers: nobody, a cashier, a manager, the owner, a deactivated manager, another owner.
+const ANYONE = (status) => Array(6).fill(status);
+const MEMBERS = (ok = 200) => [401, ok, ok, ok, 403, ok];
+const MANAGERS = (other = 200) => [401, 403, 200, 200, 403, other];
+const OWNER = (ok = 200, other = ok) => [401, 403, 403, ok, 403, other];
+const OUR_RECORD = [401, 200, 200, 200, 403, 404];
+
+const PERIOD = '?from=2026-01-01&to=2026-01-31';
+const profile = { name: 'Toko', type: 'retail', taxRatePct: 0, timeZone: 'UTC' };
+const unknown = () => ({ identity: newIdentity(), password: PASSWORD });
+const exportOf = (file) => [`GET /exports/${file}`, [MANAGERS(), { query: PERIOD }]];
+
+const ROUTES = {
+  'GET /health': [ANYONE(200)],
+  'GET /openapi.json': [ANYONE(200)],
+  'POST /auth/sign-up': [ANYONE(201), { body: () => ({ ...unknown(), displayName: 'Kasir' }) }],
+  'POST /auth/sign-in': [ANYONE(401), { body: unknown }],
+  'POST /auth/refresh': [ANYONE(401), { body: () => ({ refreshToken: 'x' }) }],
+  'POST /auth/sign-out': [ANYONE(204), { body: () => ({ refreshToken: 'x' }) }],
+  'POST /auth/recover': [ANYONE(401), { body: () => ({ ...unknown(), recoveryCode: 'X' }) }],
+  'POST /business': [[401, 409, 409, 409, 409, 409], { body: () => profile }],
+  'POST /business/join': [[401, 409, 409, 409, 409, 409], { body: () => ({ code: 'X' }) }],
+  'POST /business/invitations': [
+    OWNER(201),
+    { body: () => ({ identity: newIdentity(), displayName: 'Kasir', role: 'cashier' }) },
+  ],
+  'POST /devices': [MEMBERS(), { body: () => ({ id: randomUUID() }) }],
+  'POST /media': [MEMBERS(201), { body: () => photoForm('selfie') }],
+  'GET /media/:photoKey': [OUR_RECORD, { url: () => `/media/${shop.photoKey}` }],
+  'POST /sync/push': [MEMBERS(), { body: () => ({ items: [] }) }],
+  'GET /sync/pull': [MEMBERS()],
+  'GET /attendance': [MEMBERS(), { query: PERIOD }],
+  'GET /sales': [MEMBERS()],
+  'GET /sales/:id': [OUR_RECORD, { url: () => `/sales/${shop.saleId}` }],
+  'GET /stock-moves': [MANAGERS()],
+  'GET /expenses': [MANAGERS()],
+  'GET /reports': [MANAGERS(), { query: PERIOD }],
+  'GET /reports/items': [MANAGERS(), { query: PERIOD }],
+  'GET /reports/stock': [MANAGERS(), { query: '?on=2026-01-31' }],
+  ...Object.fromEntries(
+    ['sales.csv', 'items.csv', 'expenses.csv', 'stock.csv', 'journal.csv', 'books.journal'].map(
+      exportOf,
+    ),
+  ),
+  'POST /business/deletion': [OWNER()],
+  'DELETE /business/deletion': [OWNER()],
+  // Last, since it removes three of the callers.
+  'DELETE /account': [[401, 204, 204, 409, 204, 409], { body: () => ({ password: PASSWORD }) }],
+};
+
+// The other owner gets 422 where the payload names one of our records.
+const ITEMS = {
+  'business.update': OWNER(),
+  'member.update': OWNER(200, 422),
+  'category.save': OWNER(),
+  'product.save': OWNER(200, 422),
+  'bundle.save': OWNER(200, 422),
+  'stock.in': MANAGERS(422),
+  'stock.adjust': MANAGERS(422),
+  'stock.produce': MANAGERS(422),
+  'stock.cancel': MANAGERS(422),
+  'sale.create': [401, 200, 200, 200, 403, 422],
+  'sale.void': MANAGERS(422),
+  'expense.save': MANAGERS(),
+  'expense.delete': MANAGERS(422),
+  'attendance.clock_in': MEMBERS(),
+  'attendance.clock_out': MEMBERS(),
+  'attendance.photo': [401, 200, 200, 200, 403, 422],
+  'attendance.mark': MANAGERS(422),
+};
+
+let server, shop, callers, outsider;
+
+beforeAll(async () => {
+  server = await startServer();
+  shop = await stockedShop(server, 'Kedai Rahasia');
+  const former = await addStaff(shop.owner, 'manager');
+  await shop.owner.apply('member.update', { id: former.member.id, active: false });
+  former.member.active = false;
+  outsider = await openShop(server);
+  const nobody = new Client(server, { ...outsider.session, accessToken: '' }, '');
+  callers = [nobody, shop.cashier, shop.manager, shop.owner, former, outsider];
+});
+afterAll(() => server.close());
+
+const ourRows = () => rowsOf(server.database.db, shop.owner.business.id);
+
+test('every route and every kind of item has an entry', () => {
+  expect(Object.keys(ROUTES).sort()).toEqual([...server.routes].sort());
+  expect(Object.keys(ITEMS).sort()).toEqual(Object.keys(ITEM_KINDS).sort());
+});
+
+test.each(Object.entries(ITEMS))('who may send %s', async (kind, expected) => {
+  const statuses = [];
+  for (const caller of callers) {
+    const items = [caller.item(kind, await shop.payloads[kind](caller))];
+    const before = await ourRows();
+    const reply = await caller.requestOnce('POST', '/sync/push', { items });
+    const status = reply.body.results?.[0].status ?? reply.status;
+    statuses.push(status);
+    if (status !== 200 || caller === outsider) expect(await ourRows()).toEqual(before);
+  }
+  expect(statuses).toEqual(expected);
+});
+
+test.each(Object.entries(ROUTES))('who may call %s', async (route, [expected, how = {}]) => {
+  const [method, pattern] = route.split(' ');
+  const url = how.url?.() ?? pattern + (how.query ?? '');
+  const statuses = [];
+  for (const caller of callers) {
+    const before = await ourRows();
+    const reply = await caller.requestOnce(method, url, how.body?.());
+    statuses.push(reply.status);
+    if (reply.status >= 400 || caller === outsider) expect(await ourRows()).toEqual(before);
+    const text = reply.bytes.toString();
+    if (caller === outsider)
+      expect(text).not.toMatch(
+        new RegExp(`Rahasia (flour|bread)|${shop.owner.business.id}|${shop.manager.member.id}`),
+      );
+    if (caller === shop.cashier && url !== '/openapi.json')
+      expect(text).not.toMatch(/cost"|CostPer|cogs|payNote/i);
+  }
+  expect(statuses).toEqual(expected);
+});
