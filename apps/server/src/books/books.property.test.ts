@@ -79,7 +79,7 @@ it(
   async () => {
     const server = await testServer();
     const run = async (seed: number, first: number, length: number) => {
-      server.advance(60_000); // stays within the limit on sign-ups
+      server.advance(120_000); // stays within the limit on sign-ups
       const owner = await openShop(server);
       const shop = bookkeeper(owner);
       const { paper, products } = await randomTrade(
@@ -114,7 +114,7 @@ it(
   async () => {
     const server = await testServer();
     const run = async (seed: number) => {
-      server.advance(60_000);
+      server.advance(120_000);
       const shop = bookkeeper(await openShop(server));
       await randomTrade([shop.client], seed, 80, true);
       const moves = await shop.list('/stock-moves');
