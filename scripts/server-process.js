@@ -20,7 +20,7 @@ import { ROOT } from './checkout.js';
 export function startServer(settings, program = ['--import', 'tsx', 'apps/server/src/main.ts']) {
   const child = spawn(process.execPath, program, {
     cwd: ROOT,
-    env: { ...process.env, ...settings },
+    env: { LOG_LEVEL: 'warn', ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit').then(([status]) => Number(status ?? 1));

@@ -19,7 +19,6 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
       HOST: '127.0.0.1',
       PORT,
       DATA_DIR: dataDir,
-      LOG_LEVEL: 'warn',
       DATABASE_URL: undefined,
       ...settings,
     });
