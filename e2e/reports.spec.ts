@@ -138,6 +138,25 @@ test('every figure opens records that add up to it', async ({ server, openDevice
   await expect(page.getByRole('heading', { name: 'Stock in', level: 1 })).toBeVisible();
 });
 
+test('a figure of many sales adds up by day, and a day across its pages', async ({
+  shop,
+  openDevice,
+}) => {
+  const tea = await shop.addProduct({ name: 'Teh', price: 1000, trackStock: false });
+  await shop.sell([[tea, 7]], { at: new Date(Date.now() - 48 * 3_600_000).toISOString() });
+  for (let sales = 0; sales < 120; sales++) await shop.sell([[tea, 1]]);
+  const page = await openDevice(shop.owner);
+  await openTab(page, 'Reports');
+  await choose(page, '7 days');
+  await front(page, 'headline-sales').click();
+  await expectRowsToAddUp(page, 127_000, 2);
+
+  await front(page, 'figure-record').first().click();
+  await expect(front(page, 'figure-sum')).toHaveText('First 50 rowsRp50,000');
+  await tap(page, 'Add up the rest');
+  await expect(front(page, 'figure-sum')).toHaveText('Sum of 120 rowsMatches the reportRp120,000');
+});
+
 test('offline, the last report is shown with its time and says what it lacks', async ({
   shop,
   openDevice,
@@ -159,6 +178,7 @@ test('offline, the last report is shown with its time and says what it lacks', a
   await choose(page, 'Month');
   await expect(front(page, 'kept-report')).toContainText('could not be loaded');
   await choose(page, 'Today');
+  await page.context().setOffline(true);
 
   await tap(page, 'Manage expenses');
   await tap(page, 'Add expense');
@@ -171,7 +191,7 @@ test('offline, the last report is shown with its time and says what it lacks', a
   await expect(shown(page, 'Not yet synced')).toBeVisible();
 
   await page.unroute(isApi);
-  await tap(page, 'Try again');
+  await page.context().setOffline(false);
   await expect(front(page, 'headline-netProfit')).toContainText('Rp36,000', { timeout: 15_000 });
   await expect(shown(page, 'Not yet synced')).toBeHidden();
   await expect(front(page, 'kept-report')).toBeHidden();

@@ -9,7 +9,9 @@ import type { ItemSales, Report } from './schemas/reports';
 
 // A figure of a report, the records behind it, and each record's part of it.
 
-export type ItemTerm = 'sales' | 'cogs' | 'grossProfit';
+/** The terms that each item and each day has of its own. */
+export const ITEM_TERMS = ['sales', 'cogs', 'grossProfit'] as const;
+export type ItemTerm = (typeof ITEM_TERMS)[number];
 export type SaleTerm = ItemTerm | 'grossSales' | 'discounts' | 'tax' | 'collected' | 'voided';
 
 export interface SaleFigure {
@@ -108,6 +110,13 @@ export function figureAmount(report: Report, figure: Figure): Money | undefined 
   const key = expenseCategoryKey(figure.category);
   const spent = report.expenseBreakdown.filter((row) => expenseCategoryKey(row.category) === key);
   return totalOf(spent, 'amount');
+}
+
+/** The term of a figure that the report's days add up to, if it is one. */
+export function dailyTermOf(figure: Figure): ItemTerm | undefined {
+  if (figure.of !== 'sales' || figure.memberId || figure.itemId || figure.paymentMethod)
+    return undefined;
+  return ITEM_TERMS.find((term) => term === figure.term);
 }
 
 export function salesBehind(figure: SaleFigure, { from, to }: Period): SalesQuery {

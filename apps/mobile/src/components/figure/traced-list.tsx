@@ -1,10 +1,10 @@
 import { sumMoney, type Money, type Period, type Term } from '@cashier/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { periodName } from '@/components/reports/period-name';
-import { Card, EmptyState, FigureRow, Icon, List, Text } from '@/components/ui';
+import { Button, Card, EmptyState, FigureRow, Icon, List, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import type { ServerList } from '@/hooks/use-server';
 
@@ -38,11 +38,16 @@ export function TracedList<Item extends { id: string }>({
 }: TracedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { items, hasMore, isPending, error } = records;
+  const { items, hasMore, isPending, isLoadingMore, error, loadMore } = records;
+  const [isAddingAll, setAddingAll] = useState(false);
   const sum = sumMoney(items.map(partOf));
   const isWhole = !isPending && !hasMore && (!error || items.length > 0);
   const shown = amount ?? (isWhole ? sum : undefined);
   const addsUp = isWhole && sum === amount;
+
+  useEffect(() => {
+    if (isAddingAll && hasMore && !isLoadingMore && !error) loadMore?.();
+  }, [isAddingAll, hasMore, isLoadingMore, error, loadMore]);
 
   const header = (
     <Card>
@@ -68,23 +73,36 @@ export function TracedList<Item extends { id: string }>({
     </Card>
   );
   const footer = items.length > 0 && (
-    <View className="flex-row items-center gap-2">
-      {addsUp && <Icon name="checkmark-circle" size={22} color="good-ink" />}
-      <View className="flex-1">
-        <FigureRow
-          strong
-          testID="figure-sum"
-          label={t(hasMore ? 'reports.figure.sumSoFar' : 'reports.figure.sum', {
-            count: items.length,
-            number: format.count(items.length),
-          })}
-          note={
-            hasMore ? t('reports.figure.scroll') : addsUp ? t('reports.figure.addsUp') : undefined
-          }
-          value={format.money(sum)}
-        />
+    <>
+      <View className="flex-row items-center gap-2">
+        {addsUp && <Icon name="checkmark-circle" size={22} color="good-ink" />}
+        <View className="flex-1">
+          <FigureRow
+            strong
+            testID="figure-sum"
+            label={t(hasMore ? 'reports.figure.sumSoFar' : 'reports.figure.sum', {
+              count: items.length,
+              number: format.count(items.length),
+            })}
+            note={addsUp ? t('reports.figure.addsUp') : undefined}
+            value={format.money(sum)}
+          />
+        </View>
       </View>
-    </View>
+      {hasMore && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon="calculator-outline"
+          label={t('reports.figure.addAll')}
+          busy={isAddingAll && !error}
+          onPress={() => {
+            setAddingAll(true);
+            loadMore?.();
+          }}
+        />
+      )}
+    </>
   );
 
   return (
@@ -110,11 +128,11 @@ export function TracedList<Item extends { id: string }>({
             message={t('reports.figure.noneAdvice')}
           />
         }
-        loading={isPending || records.isLoadingMore}
+        loading={isPending || isLoadingMore}
         error={error}
         onRetry={records.refetch}
         onRefresh={records.refetch}
-        onEndReached={records.loadMore}
+        onEndReached={loadMore}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {
   isLineOf,
+  ITEM_TERMS,
   itemAmount,
   partOfSale,
   salesBehind,
@@ -19,7 +20,6 @@ import { useBundle, useProduct } from '@/stores/records';
 import type { TracedProps } from './traced-props';
 import { TracedList } from './traced-list';
 
-const ITEM_TERMS: readonly ItemTerm[] = ['sales', 'cogs', 'grossProfit'];
 const LINES_NAMED = 6;
 
 export function TracedSales({ figure, period, amount }: TracedProps<SaleFigure>): ReactElement {

@@ -1,11 +1,9 @@
-import { itemAmount, sharePercent, type ItemSales } from '@cashier/core';
+import { ITEM_TERMS, itemAmount, sharePercent, type ItemSales } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-
-const COLUMNS = ['sales', 'cogs', 'grossProfit'] as const;
 
 /** Long amounts push the next column to a line of its own. */
 export function ItemColumns({
@@ -17,7 +15,7 @@ export function ItemColumns({
   const format = useFormat();
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1">
-      {COLUMNS.map((term) => {
+      {ITEM_TERMS.map((term) => {
         const amount = itemAmount(figures, term);
         const isProfit = term === 'grossProfit';
         return (

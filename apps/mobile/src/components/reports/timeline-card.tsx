@@ -8,7 +8,7 @@ import { Card } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/stores/session';
 import { LegendRow } from './legend-row';
-import { periodName } from './period-name';
+import { bucketName } from './period-name';
 import { Stepper } from './stepper';
 import { useOpenFigure } from './use-open-figure';
 
@@ -60,11 +60,7 @@ export function TimelineCard({ report }: { report: Report }): ReactElement | nul
       </View>
       <View>
         <Stepper
-          title={
-            timeline.grain === 'day'
-              ? format.date(bucket.from, 'weekday')
-              : periodName(bucket, format)
-          }
+          title={bucketName(bucket, format)}
           labels={{ back: t('reports.timeline.earlier'), forward: t('reports.timeline.later') }}
           isFirst={marked === 0}
           isLast={marked === last}

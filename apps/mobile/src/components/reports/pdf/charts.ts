@@ -1,4 +1,11 @@
-import { itemAmount, sharePercent, subtractMoney, totalOf, type ItemSales } from '@cashier/core';
+import {
+  ITEM_TERMS,
+  itemAmount,
+  sharePercent,
+  subtractMoney,
+  totalOf,
+  type ItemSales,
+} from '@cashier/core';
 import { rankBar } from '@/components/charts/geometry';
 import {
   METHOD_COLORS,
@@ -54,9 +61,7 @@ export function itemsSection({ report, t, format }: PageFacts): Html {
       : []),
     { look: 'total', cells: [t('reports.pdf.total'), '', '', ...figures(report)] },
   ];
-  const amounts = (['sales', 'cogs', 'grossProfit'] as const).map((term) =>
-    t(`reports.items.columns.${term}`),
-  );
+  const amounts = ITEM_TERMS.map((term) => t(`reports.items.columns.${term}`));
   return sectionHtml(
     t('reports.items.best'),
     tableHtml(
