@@ -17,7 +17,6 @@ export interface Drawing {
 export const LABEL_SIZE = 11;
 const LETTER_WIDTH = 6.6;
 const BAR_HEIGHT = 8;
-const INNER_BAR = 0.55;
 const RING_THICKNESS = 18;
 const RING_GAP = 0.004;
 
@@ -38,7 +37,7 @@ export function axisTicks(values: readonly number[]): number[] {
 
 export interface Column {
   label: string;
-  /** Each stands inside the one before it. */
+  /** Each is drawn over the one before it, as a part of it. */
   bars: { value: number; color: ColorName }[];
 }
 
@@ -57,7 +56,7 @@ export function columnChart(
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
   const plot = { left: widest(ticks.map(writeTick)) + 8, top: 8, bottom: height - 22 };
   const slot = (width - plot.left) / columns.length;
-  const barWidth = Math.min(36, slot * 0.76);
+  const barWidth = Math.min(36, slot * 0.7);
   const yOf = (value: number): number =>
     plot.bottom - ((value - low) / (high - low)) * (plot.bottom - plot.top);
   const labelWidth = widest(columns.map(({ label }) => label));
@@ -98,18 +97,15 @@ export function columnChart(
         ];
   const drawn = columns.flatMap(({ label, bars }, index): Shape[] => {
     const middle = plot.left + (index + 0.5) * slot;
-    const shapes = bars.map(({ value, color }, depth): Shape => {
-      const thickness = barWidth * INNER_BAR ** depth;
-      return {
-        kind: 'rect',
-        x: middle - thickness / 2,
-        y: yOf(Math.max(0, value)),
-        width: thickness,
-        height: Math.abs(yOf(value) - yOf(0)),
-        radius: Math.min(3, thickness / 4),
-        color,
-      };
-    });
+    const shapes = bars.map(({ value, color }): Shape => ({
+      kind: 'rect',
+      x: middle - barWidth / 2,
+      y: yOf(Math.max(0, value)),
+      width: barWidth,
+      height: Math.abs(yOf(value) - yOf(0)),
+      radius: Math.min(3, barWidth / 4),
+      color,
+    }));
     if (index % labelEvery !== 0 || middle + labelWidth / 2 > width + 2) return shapes;
     return [
       ...shapes,

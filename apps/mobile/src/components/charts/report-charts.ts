@@ -20,7 +20,7 @@ export interface Wording {
   format: Format;
 }
 
-export const SERIES_COLORS = { sales: 'primary', grossProfit: 'ink' } as const;
+export const SERIES_COLORS = { sales: 'line-strong', grossProfit: 'primary' } as const;
 
 export const METHOD_COLORS = {
   cash: 'good',

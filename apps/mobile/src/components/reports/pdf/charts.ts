@@ -10,6 +10,7 @@ import { rankBar } from '@/components/charts/geometry';
 import {
   METHOD_COLORS,
   paymentRing,
+  RANKINGS,
   SERIES_COLORS,
   timelineChart,
   timelineOf,
@@ -51,7 +52,7 @@ export function itemsSection({ report, t, format }: PageFacts): Html {
     ...best.map((item) => ({
       cells: [
         item.name,
-        chartHtml(rankBar(item.sales, scores, SIZES.bar, SERIES_COLORS.sales)),
+        chartHtml(rankBar(item.sales, scores, SIZES.bar, RANKINGS.sales.color)),
         format.quantity(item.qty),
         ...figures(item),
       ],
