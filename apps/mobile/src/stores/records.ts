@@ -2,7 +2,6 @@ import type {
   Attendance,
   Bundle,
   Category,
-  Costing,
   Expense,
   LocalDate,
   Member,
@@ -11,7 +10,7 @@ import type {
   Sale,
 } from '@cashier/core';
 import { useSyncExternalStore } from 'react';
-import { costingOver, takesOfLines, type SoldLine } from '@/services/records/catalog-lookups';
+import { takesOfLines, type SoldLine } from '@/services/records/catalog-lookups';
 import type { ShownTable } from '@/services/records/shown-table';
 import { attendanceKey } from '@/services/records/tables';
 import type { ProductListing } from '@/services/records/view';
@@ -50,13 +49,6 @@ export const useSale = (id: Id): Sale | undefined => useRow(records.sales, id);
 export const useExpense = (id: Id): Expense | undefined => useRow(records.expenses, id);
 export const useAttendanceOn = (memberId: string, date: LocalDate): Attendance | undefined =>
   useRow(records.attendance, attendanceKey(memberId, date));
-
-/** Costs as the screen shows them, with an editor's draft laid over its product. */
-export function costingWith(draft?: Pick<Product, 'id'> & Partial<Product>): Costing {
-  return costingOver((id) =>
-    id === draft?.id ? { ...records.products.get(id), ...draft } : records.products.get(id),
-  );
-}
 
 export function stockTakenBy(lines: readonly SoldLine[]): Map<string, Quantity> {
   return takesOfLines({ product: records.products.get, bundle: records.bundles.get }, lines);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow, type Option } from '@/components/ui';
-import { inCategoryOrder } from '@/services/catalog/search';
+import { inCategoryOrder } from '@/services/catalog/categories';
 import { useCategories, type ProductListing } from '@/stores/records';
 
 export type ProductFilter = 'all' | 'low' | 'ingredients' | 'archived' | `category:${string}`;

@@ -1,8 +1,8 @@
+import { indexByName, searchIndex } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Divider, EmptyState, SearchField, Sheet } from '@/components/ui';
-import { indexByName, searchIndex } from '@/services/catalog/search';
 import { useProductListings, type ProductListing } from '@/stores/records';
 import { ProductRow } from './product-row';
 

@@ -7,7 +7,7 @@ import { CategoryDialog } from '@/components/catalog/category-dialog';
 import { PhotoField } from '@/components/catalog/photo-field';
 import { ChoiceField, TextField } from '@/components/form';
 import { Button, Card, Chip, ChipRow } from '@/components/ui';
-import { inCategoryOrder } from '@/services/catalog/search';
+import { inCategoryOrder } from '@/services/catalog/categories';
 import { useCategories } from '@/stores/records';
 import { useProductForm } from './draft';
 

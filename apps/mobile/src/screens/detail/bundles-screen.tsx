@@ -1,3 +1,4 @@
+import { indexByName } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BundleRow } from '@/components/catalog/bundle-row';
@@ -6,7 +7,6 @@ import { Button, EmptyState, List, SegmentedControl } from '@/components/ui';
 import { useMayWrite } from '@/hooks/use-may-write';
 import { useProductLookup } from '@/hooks/use-product-lookup';
 import type { DetailProps } from '@/navigation/types';
-import { indexByName } from '@/services/catalog/search';
 import { costingOver } from '@/services/records/catalog-lookups';
 import { useBundles } from '@/stores/records';
 import { useCan } from '@/stores/session';

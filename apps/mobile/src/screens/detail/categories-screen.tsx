@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CategoryDialog } from '@/components/catalog/category-dialog';
 import { Screen } from '@/components/layout';
 import { Button, Card, EmptyState, Icon, List, ListRow } from '@/components/ui';
-import { inCategoryOrder } from '@/services/catalog/search';
+import { inCategoryOrder } from '@/services/catalog/categories';
 import { useCategories, useProductListings } from '@/stores/records';
 import { useReadOnly } from '@/stores/session';
 

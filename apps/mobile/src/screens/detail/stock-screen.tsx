@@ -1,4 +1,6 @@
 import {
+  indexByName,
+  searchIndex,
   needsRestocking,
   previewOf,
   stockLevel,
@@ -14,7 +16,6 @@ import { Button, Card, Chip, ChipRow, EmptyState, FigureRow, List } from '@/comp
 import { useFormat } from '@/hooks/use-format';
 import { useMayWrite } from '@/hooks/use-may-write';
 import type { DetailProps } from '@/navigation/types';
-import { indexByName, searchIndex } from '@/services/catalog/search';
 import { stockOf } from '@/services/catalog/stock-history';
 import { useProducts } from '@/stores/records';
 import { useCan } from '@/stores/session';

@@ -1,3 +1,4 @@
+import { indexByName, searchIndex } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTiles } from '@/components/catalog/action-tiles';
@@ -7,7 +8,6 @@ import { Screen } from '@/components/layout';
 import { EmptyState, IconButton } from '@/components/ui';
 import { useMayWrite } from '@/hooks/use-may-write';
 import type { TabProps } from '@/navigation/types';
-import { indexByName, searchIndex } from '@/services/catalog/search';
 import { useProductListings } from '@/stores/records';
 import { useCan } from '@/stores/session';
 
