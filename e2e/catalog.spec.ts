@@ -138,7 +138,7 @@ test('acceptance 5: a recipe is costed as it is typed, and a sale takes its ingr
   await tap(page, 'Edit product');
   await tap(page, 'Add an ingredient');
   await expectAccessible(page);
-  await page.getByRole('dialog').getByText('Product D').click();
+  await page.getByRole('dialog').getByText('Product D', { exact: true }).click();
   await expect(
     shown(page, /include itself: Ingredient E → Product D → Ingredient E/),
   ).toBeVisible();

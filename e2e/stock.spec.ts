@@ -1,6 +1,6 @@
 import { shiftDate } from '@cashier/core';
 import type { Page } from '@playwright/test';
-import { expectAccessible, shown, tap } from './support/app';
+import { expectAccessible, openTab, shown, tap } from './support/app';
 import { expectStock, field, figure, fill, openProduct, row, save } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { today } from './support/shop';
@@ -20,7 +20,8 @@ test('a mistyped cost is queried, and can be corrected in its place or cancelled
 }) => {
   const tea = await shop.addProduct({ name: 'Teh', price: 10_000, purchaseCost: 6000, stock: 10 });
   const page = await openDevice(await shop.hire('manager'));
-  await tap(page, 'Check stock');
+  await openTab(page, 'Products');
+  await tap(page, 'Stock');
   await expectAccessible(page);
   await row(page, 'Teh').click();
   await tap(page, 'Stock in');

@@ -8,10 +8,10 @@ import { StockCountScreen } from '@/screens/detail/stock-count-screen';
 import { StockHistoryScreen } from '@/screens/detail/stock-history-screen';
 import { StockInScreen } from '@/screens/detail/stock-in-screen';
 import { StockScreen } from '@/screens/detail/stock-screen';
-import type { Correction } from '@/services/catalog/stock-history';
+import type { ShownMove } from '@/services/catalog/stock-history';
 import type { RouteTable } from './types';
 
-type MoveParams = { productId: string; correction?: Correction };
+type MoveParams = { productId: string; corrected?: ShownMove };
 
 export type CatalogParams = {
   ProductDetail: { productId: string };

@@ -29,22 +29,25 @@ export function BundleRow({ bundle, productOf, costing, onPress }: BundleRowProp
         leading={<ItemThumbnail item={bundle} size={52} />}
         title={bundle.name}
         subtitle={contents.join(', ')}
+        chevron={false}
         onPress={onPress}
       >
         <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text tabular weight="semibold" tone="primary">
             {format.money(bundle.price)}
           </Text>
-          {margin && cost !== undefined && (
+          {margin && margin.percent !== null && (
             <Badge
               tone={margin.profit > 0 ? 'good' : 'bad'}
-              label={t('catalog.bundles.costAndMargin', {
-                cost: format.money(cost),
-                percent: format.percent(margin.percent ?? 0),
-              })}
+              label={t('catalog.bundles.margin', { percent: format.percent(margin.percent) })}
             />
           )}
         </View>
+        {cost !== undefined && (
+          <Text tabular variant="caption" tone="second">
+            {t('catalog.bundles.costOf', { cost: format.money(cost) })}
+          </Text>
+        )}
       </ListRow>
     </Card>
   );

@@ -22,6 +22,7 @@ export function ProductRow({ productId, onPress }: ProductRowProps): ReactElemen
     <ListRow
       leading={<ItemThumbnail item={product} size={52} />}
       title={product.name}
+      chevron={false}
       onPress={() => onPress(productId)}
     >
       <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

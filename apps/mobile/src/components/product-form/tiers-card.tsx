@@ -46,14 +46,14 @@ export function TiersCard({ id }: { id: string }): ReactElement {
               name={`tiers.${index}.minQty`}
               unit={unit}
               label={t('catalog.tiers.minQty')}
-              className="flex-1"
+              className="flex-[4]"
             />
             <MoneyField
               control={control}
               name={`tiers.${index}.unitPrice`}
               label={t('catalog.tiers.unitPrice')}
               hint={belowCost(tiers[index]?.unitPrice)}
-              className="flex-1"
+              className="flex-[5]"
             />
           </View>
         </View>

@@ -6,14 +6,14 @@ import { FormScreen } from '@/components/layout';
 import { Banner, Card, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
-import type { Correction } from '@/services/catalog/stock-history';
+import type { ShownMove } from '@/services/catalog/stock-history';
 import { submit } from '@/stores/outbox';
 import { useReadOnly } from '@/stores/session';
 
 interface MoveFormProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
-  correction: Correction | undefined;
+  corrected: ShownMove | undefined;
   /** The form's own fields include the reason, which then serves the correction too. */
   hasReason?: boolean;
   /** A last question; false keeps the form open. */
@@ -26,7 +26,7 @@ interface MoveFormProps<Values extends FieldValues, Output> {
 export function MoveForm<Values extends FieldValues, Output extends { reason?: string }>({
   title,
   form,
-  correction,
+  corrected,
   hasReason,
   mayRecord,
   record,
@@ -35,13 +35,13 @@ export function MoveForm<Values extends FieldValues, Output extends { reason?: s
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const when = correction && format.dateTime(correction.move.createdAt);
+  const when = corrected && format.dateTime(corrected.createdAt);
 
   async function save(values: Output): Promise<void> {
     if (mayRecord && !(await mayRecord(values))) return;
     // Cancelling twice is harmless, so a save that failed half way can be repeated.
-    if (correction) {
-      await submit('stock.cancel', { id: correction.move.refId, reason: values.reason ?? '' });
+    if (corrected) {
+      await submit('stock.cancel', { id: corrected.refId, reason: values.reason ?? '' });
     }
     await record(values);
     toast(t('stock.saved'));
@@ -51,14 +51,14 @@ export function MoveForm<Values extends FieldValues, Output extends { reason?: s
   return (
     <FormScreen
       title={title}
-      subtitle={correction && t('stock.correct.subtitle')}
+      subtitle={corrected && t('stock.correct.subtitle')}
       form={form}
       onSubmit={save}
       submitDisabled={useReadOnly()}
     >
-      {correction && <Banner message={t('stock.correct.message', { when })} />}
+      {corrected && <Banner message={t('stock.correct.message', { when })} />}
       {children}
-      {correction && !hasReason && (
+      {corrected && !hasReason && (
         <Card>
           <TextField
             control={form.control}

@@ -6,23 +6,22 @@ import { Button, FigureRow, Sheet, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useMayWrite } from '@/hooks/use-may-write';
 import { useAppNavigation } from '@/navigation/hooks';
-import { canCancel, canCorrect, type Correction } from '@/services/catalog/stock-history';
+import { canCancel, canCorrect, type ShownMove } from '@/services/catalog/stock-history';
 import { submit } from '@/stores/outbox';
 import { useMember } from '@/stores/records';
 import { moveLabel, signedQuantity } from './move-label';
 
 interface MoveSheetProps {
   product: Product;
-  correction: Correction;
+  move: ShownMove;
   onClose: () => void;
 }
 
 /** One move in full, with the ways to undo it. */
-export function MoveSheet({ product, correction, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({ product, move, onClose }: MoveSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { move } = correction;
   const who = useMember(move.memberId)?.displayName;
   const mayMove = useMayWrite('moveStock');
   const [isCancelling, setCancelling] = useState(false);
@@ -44,7 +43,7 @@ export function MoveSheet({ product, correction, onClose }: MoveSheetProps): Rea
 
   function correct(): void {
     onClose();
-    const params = { productId: product.id, correction };
+    const params = { productId: product.id, corrected: move };
     if (move.type === 'stock_in') navigation.navigate('StockIn', params);
     else navigation.navigate(move.type === 'adjust' ? 'StockCount' : 'Batch', params);
   }

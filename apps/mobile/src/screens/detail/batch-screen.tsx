@@ -17,11 +17,11 @@ const batchForm = z.object({ qty: positiveQuantityField, reason: reasonField.opt
 
 export function BatchScreen({ route }: DetailProps<'Batch'>): ReactElement {
   const { t } = useTranslation();
-  const { productId, correction } = route.params;
+  const { productId, corrected } = route.params;
   const product = useProduct(productId);
   const form = useZodForm(
     batchForm,
-    correction ? { qty: correction.move.qty, reason: '' } : { qty: null },
+    corrected ? { qty: corrected.qty, reason: '' } : { qty: null },
   );
   const qty = useWatch({ control: form.control, name: 'qty' });
   if (!product) return <MissingProduct />;
@@ -31,11 +31,11 @@ export function BatchScreen({ route }: DetailProps<'Batch'>): ReactElement {
       id: newId(),
       productId,
       qty: batch.qty,
-      madeAt: correction?.move.createdAt,
+      madeAt: corrected?.createdAt,
     });
 
   return (
-    <MoveForm title={t('stock.batch.title')} {...{ form, correction, record }}>
+    <MoveForm title={t('stock.batch.title')} {...{ form, corrected, record }}>
       <LevelRow product={product} />
       <Card>
         <QuantityField
@@ -46,7 +46,7 @@ export function BatchScreen({ route }: DetailProps<'Batch'>): ReactElement {
           hint={t('stock.batch.hint')}
         />
       </Card>
-      {qty && !correction ? <BatchPreview product={product} qty={qty as Quantity} /> : null}
+      {qty && !corrected ? <BatchPreview product={product} qty={qty as Quantity} /> : null}
     </MoveForm>
   );
 }

@@ -19,10 +19,10 @@ const READY_REASONS = ['routine', 'damaged', 'expired', 'lost', 'ownUse'] as con
 
 export function StockCountScreen({ route }: DetailProps<'StockCount'>): ReactElement {
   const { t } = useTranslation();
-  const { productId, correction } = route.params;
+  const { productId, corrected } = route.params;
   const product = useProduct(productId);
   const form = useZodForm(countForm, {
-    countedQty: correction?.move.countedQty ?? null,
+    countedQty: corrected?.countedQty ?? null,
     reason: '',
   });
   const { control } = form;
@@ -34,11 +34,11 @@ export function StockCountScreen({ route }: DetailProps<'StockCount'>): ReactEle
       id: newId(),
       productId,
       ...count,
-      countedAt: correction?.move.createdAt,
+      countedAt: corrected?.createdAt,
     });
 
   return (
-    <MoveForm hasReason title={t('stock.count.title')} {...{ form, correction, record }}>
+    <MoveForm hasReason title={t('stock.count.title')} {...{ form, corrected, record }}>
       <LevelRow product={product} />
       <Card>
         <QuantityField
@@ -46,7 +46,7 @@ export function StockCountScreen({ route }: DetailProps<'StockCount'>): ReactEle
           name="countedQty"
           unit={product.unit}
           label={t('stock.count.qty')}
-          hint={t(correction ? 'stock.count.hintThen' : 'stock.count.hint')}
+          hint={t(corrected ? 'stock.count.hintThen' : 'stock.count.hint')}
         />
         <TextField control={control} name="reason" label={t('common.reason')} />
         <ChipRow wrap>
@@ -62,7 +62,7 @@ export function StockCountScreen({ route }: DetailProps<'StockCount'>): ReactEle
           ))}
         </ChipRow>
       </Card>
-      {countedQty !== null && !correction && (
+      {countedQty !== null && !corrected && (
         <CountPreview
           before={stockOf(product)}
           countedQty={countedQty as Quantity}

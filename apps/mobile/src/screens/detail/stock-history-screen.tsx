@@ -10,7 +10,7 @@ import { Banner, Card, Chip, ChipRow, EmptyState, List } from '@/components/ui';
 import { useProductLookup } from '@/hooks/use-product-lookup';
 import { useServerList } from '@/hooks/use-server';
 import type { DetailProps } from '@/navigation/types';
-import { correctionOf, stockHistory } from '@/services/catalog/stock-history';
+import { stockHistory } from '@/services/catalog/stock-history';
 import { records } from '@/stores/records';
 import { useReviewEntries } from '@/stores/sync-review';
 
@@ -80,13 +80,7 @@ export function StockHistoryScreen({ route }: DetailProps<'StockHistory'>): Reac
         onRefresh={sent.refetch}
         onEndReached={sent.loadMore}
       />
-      {opened && (
-        <MoveSheet
-          product={product}
-          correction={type ? { move: opened } : correctionOf(opened, moves)}
-          onClose={() => setOpenId(undefined)}
-        />
-      )}
+      {opened && <MoveSheet product={product} move={opened} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );
 }

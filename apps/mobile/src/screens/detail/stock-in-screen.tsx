@@ -15,7 +15,7 @@ import { ProductField } from '@/components/stock/product-field';
 import { Card, confirm, SegmentedControl } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import type { DetailProps } from '@/navigation/types';
-import { stockOf } from '@/services/catalog/stock-history';
+import { stockBefore, stockOf } from '@/services/catalog/stock-history';
 import { newId, submit } from '@/stores/outbox';
 import { useProduct } from '@/stores/records';
 import { useToday } from '@/stores/session';
@@ -24,11 +24,11 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { productId: given = '', correction } = route.params ?? {};
+  const { productId: given = '', corrected } = route.params ?? {};
   const form = useZodForm(
     deliveryForm,
-    correction
-      ? draftOfMove(correction.move, format.dayOf(correction.move.createdAt))
+    corrected
+      ? draftOfMove(corrected, format.dayOf(corrected.createdAt))
       : { productId: given, qty: null, costIs: 'unitCost', cost: null, date: today },
   );
   const { control } = form;
@@ -38,7 +38,7 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
   });
   const product = useProduct(productId);
   const unit = product?.unit ?? '';
-  const before = correction ? correction.before : product && stockOf(product);
+  const before = corrected ? stockBefore(corrected) : product && stockOf(product);
 
   async function mayRecord(delivery: Delivery): Promise<boolean> {
     if (delivery.date > today) {
@@ -64,8 +64,8 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
   }
 
   function deliveryTime(day: string): string | undefined {
-    const corrected = correction?.move.createdAt;
-    if (corrected && format.dayOf(corrected) === day) return corrected;
+    const originalTime = corrected?.createdAt;
+    if (originalTime && format.dayOf(originalTime) === day) return originalTime;
     return day === today ? undefined : startOfLocalDate(day, format.utcOffsetMinutes);
   }
 
@@ -79,7 +79,7 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
     });
 
   return (
-    <MoveForm title={t('stock.in.title')} {...{ form, correction, mayRecord, record }}>
+    <MoveForm title={t('stock.in.title')} {...{ form, corrected, mayRecord, record }}>
       <ProductField control={control} isFixed={given !== ''} />
       <Card>
         <QuantityField control={control} name="qty" unit={unit} label={t('stock.in.qty')} />
@@ -104,12 +104,12 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
           name="date"
           max={today}
           label={t('stock.in.date')}
-          hint={date < today && !correction ? t('stock.in.datedBack') : undefined}
+          hint={date < today && !corrected ? t('stock.in.datedBack') : undefined}
         />
       </Card>
       <DeliveryPreview
         {...{ qty, cost, costIs, unit, before }}
-        isInThePast={date < today || Boolean(correction)}
+        isInThePast={date < today || Boolean(corrected)}
       />
     </MoveForm>
   );

@@ -141,8 +141,8 @@ test.each([
   await openTestShop({ role, products: [product], bundles: [bundle] });
   await renderScreen('Bundles');
   expect(screen.getByText('2 × Kopi Susu')).toBeTruthy();
-  expect(screen.queryAllByText(/^Cost/).map((text) => text.props.children)).toEqual(
-    seesCost ? ['Cost Rp12,000 · 25% margin'] : [],
+  expect(screen.queryAllByText(/^Cost|margin$/).map((text) => text.props.children)).toEqual(
+    seesCost ? ['25% margin', 'Cost Rp12,000'] : [],
   );
   expect(button('Add bundle')).toBeNull();
 });

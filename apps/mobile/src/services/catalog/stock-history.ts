@@ -1,9 +1,15 @@
 import {
+  addMoney,
   deliveryUnitCost,
+  divideMoney,
   negateQuantity,
   NO_MONEY,
+  NO_QUANTITY,
   previewOf,
   productKind,
+  stockWorth,
+  subtractMoney,
+  subtractQuantity,
   type Product,
   type Quantity,
   type StockMove,
@@ -17,12 +23,6 @@ type Worked = 'qtyAfter' | 'avgCostAfter' | 'term' | 'bookedValue' | 'difference
 /** A move from the server, or an unsent one, which lacks what the ledger has yet to work out. */
 export type ShownMove = Omit<StockMove, Worked | 'qty'> &
   Partial<Pick<StockMove, Worked | 'qty'>> & { state?: 'unsent' | 'refused' | 'cancelling' };
-
-/** A move to replace, with the stock that it found, where that is known. */
-export interface Correction {
-  move: ShownMove;
-  before?: StockState;
-}
 
 type MoveFacts = Pick<ShownMove, 'refId' | 'type'> & Partial<ShownMove>;
 
@@ -109,11 +109,15 @@ export function canCorrect(move: ShownMove, product: Product): boolean {
   return (move.qty ?? 0) > 0 && productKind(product) === 'made_ahead';
 }
 
-export function correctionOf(move: ShownMove, history: readonly ShownMove[]): Correction {
-  const earlier = history[history.findIndex(({ id }) => id === move.id) + 1];
-  if (move.state || earlier?.qtyAfter === undefined) return { move };
-  const avgCost = earlier.avgCostAfter ?? NO_MONEY;
-  return { move, before: { qty: earlier.qtyAfter, avgCost, hasReceived: true } };
+/** The stock that a move found, worked back from what it left; unknown until it is sent. */
+export function stockBefore(move: ShownMove): StockState | undefined {
+  const { qty: change = NO_QUANTITY, qtyAfter, avgCostAfter = NO_MONEY } = move;
+  const { bookedValue = NO_MONEY, difference = NO_MONEY } = move;
+  if (qtyAfter === undefined) return undefined;
+  const qty = subtractQuantity(qtyAfter, change);
+  const worthAfter = stockWorth({ qty: qtyAfter, avgCost: avgCostAfter });
+  const worth = subtractMoney(worthAfter, addMoney(bookedValue, difference));
+  return { qty, avgCost: qty > 0 ? divideMoney(worth, qty) : NO_MONEY, hasReceived: true };
 }
 
 export function stockOf({ stockQty, avgCost = NO_MONEY, hasReceived }: Product): StockState {
