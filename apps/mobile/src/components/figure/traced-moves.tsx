@@ -38,11 +38,7 @@ export function TracedMoves({ figure, period, amount }: TracedProps<MoveFigure>)
         )}
       />
       {opened && openedProduct && (
-        <MoveSheet
-          product={openedProduct}
-          correction={{ move: opened }}
-          onClose={() => setOpened(undefined)}
-        />
+        <MoveSheet product={openedProduct} move={opened} onClose={() => setOpened(undefined)} />
       )}
     </>
   );
