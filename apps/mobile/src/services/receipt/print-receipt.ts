@@ -6,13 +6,14 @@ import {
   NO_MONEY,
   type Business,
 } from '@cashier/core';
-import { printHtml, shareHtmlAsPdf } from '@/services/printing';
+import { printHtml, shareHtmlAsPdf, type Html } from '@/services/printing';
+import type { Paper } from '@/services/printing/printing';
 import { usePrinter } from '@/stores/printer';
 import { now } from '@/stores/session';
 import { receiptOf, type Receipt, type ReceiptContext, type ReceiptSale } from './receipt';
 import { receiptHeightMm, receiptPage } from './receipt-page';
 
-function onRoll(receipt: Receipt) {
+function onRoll(receipt: Receipt): { page: Html; paper: Paper } {
   const { paperWidthMm } = usePrinter.getState();
   const paper = { paperWidthMm, paperHeightMm: receiptHeightMm(receipt, paperWidthMm) };
   return { page: receiptPage(receipt, paperWidthMm), paper };

@@ -17,10 +17,10 @@ function amountRow({ label, value, isTotal }: ReceiptRow): Html {
   </div>`;
 }
 
-/** Sizes are shares of the page's width, since each system has its own idea of a millimetre. */
+/** Sizes shrink with the page where a system lays it out narrower than the roll. */
 export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
   const { marginMm, textMm } = ROLLS[widthMm];
-  const share = (mm: number): string => `${((mm / widthMm) * 100).toFixed(2)}vw`;
+  const share = (mm: number): string => `min(${mm}mm, ${((mm / widthMm) * 100).toFixed(2)}vw)`;
   return html`<!doctype html>
     <html lang="${receipt.language}">
       <head>
@@ -33,6 +33,8 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
           }
           body {
             margin: 0;
+            box-sizing: border-box;
+            max-width: ${widthMm}mm;
             padding: ${share(marginMm)};
             color: #000;
             background: #fff;

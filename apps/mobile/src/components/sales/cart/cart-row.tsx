@@ -20,9 +20,9 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
   const unitPrice = format.money(line.unitPrice);
 
   return (
-    <View testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-3">
+    <View testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-2.5">
       <ItemPicture item={item} size={44} />
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-0.5">
         <Text variant="small" weight="semibold" numberOfLines={3}>
           {name}
         </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, confirm, IconButton, Sheet, Text } from '@/components/ui';
 import { clearCart, useBill, useCart } from '@/stores/cart';
 import { CartLines } from './cart-lines';
@@ -28,6 +28,7 @@ export function CartView({
   onClose,
 }: CartViewProps): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const cart = useCart();
   const bill = useBill(cart);
   const title = cart.name || t('till.cart.title');
@@ -87,7 +88,10 @@ export function CartView({
         footer={summary}
         onClose={onClose}
       >
-        {content}
+        {/* At full height from the start, or a growing line would move the steppers under a thumb. */}
+        <View className="shrink" style={{ height }}>
+          {content}
+        </View>
       </Sheet>
     );
   }

@@ -8,6 +8,7 @@ import { Dialog, SegmentedControl } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { setDiscount } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
+import { useFocusOnOpen } from './use-focus-on-open';
 
 // The field that is not in use may be left null by text that could not be read.
 const schema = z.object({
@@ -28,6 +29,7 @@ export function DiscountDialog({ discount, subtotal, onClose }: DiscountDialogPr
   const form = useZodForm(schema, { kind: 'amount', amount: null, percent: null, ...discount });
   const { control } = form;
   const chosen = useWatch({ control, name: 'kind' });
+  useFocusOnOpen(form.setFocus, chosen);
   const { submit } = useSubmit(form, ({ kind, amount, percent }) => {
     if (kind === 'percent') setDiscount(percent ? { kind, percent } : null);
     else if (amount && amount > subtotal) throw new RuleError('discount_too_large', 'amount');
@@ -37,7 +39,6 @@ export function DiscountDialog({ discount, subtotal, onClose }: DiscountDialogPr
   });
   const field = {
     control,
-    autoFocus: true,
     selectTextOnFocus: true,
     hint: discount ? t('till.discount.removeHint') : undefined,
     onSubmitEditing: submit,

@@ -6,6 +6,7 @@ import { TextField, useSubmit, useZodForm } from '@/components/form';
 import { Dialog, toast } from '@/components/ui';
 import { holdCart } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
+import { useFocusOnOpen } from './use-focus-on-open';
 
 const schema = z.object({ name: shortTextField });
 
@@ -18,6 +19,7 @@ interface HoldDialogProps {
 export function HoldDialog({ name, onHeld, onClose }: HoldDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(schema, { name });
+  useFocusOnOpen(form.setFocus, 'name');
   const { submit } = useSubmit(form, (values) => {
     holdCart(values.name);
     toast(t('till.held.done'));
@@ -34,7 +36,6 @@ export function HoldDialog({ name, onHeld, onClose }: HoldDialogProps): ReactEle
       onClose={onClose}
     >
       <TextField
-        autoFocus
         control={form.control}
         name="name"
         label={t('till.held.name')}

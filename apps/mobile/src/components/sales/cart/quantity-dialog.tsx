@@ -6,6 +6,7 @@ import { QuantityField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button, Dialog } from '@/components/ui';
 import { setQuantity } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
+import { useFocusOnOpen } from './use-focus-on-open';
 
 const schema = z.object({ qty: quantityField });
 
@@ -18,6 +19,7 @@ export function QuantityDialog({
 }): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(schema, { qty: line.qty });
+  useFocusOnOpen(form.setFocus, 'qty');
   const { submit, error } = useSubmit(form, ({ qty }) => {
     setQuantity(line.item.id, qty);
     warnIfUnsaved();
@@ -32,7 +34,6 @@ export function QuantityDialog({
       onClose={onClose}
     >
       <QuantityField
-        autoFocus
         selectTextOnFocus
         control={form.control}
         name="qty"

@@ -34,7 +34,7 @@ export function ShortageWarning({ lines, className }: ShortageWarningProps): Rea
   const shortages = useShortages(lines);
   if (shortages.length === 0) return null;
   return (
-    <Banner tone="warn" title={t('till.shortage.title')} className={className}>
+    <Banner tone="warn" title={t('till.shortage.list')} className={className}>
       {shortages.slice(0, MOST_NAMED).map((shortage) => (
         <ShortProduct key={shortage.productId} {...shortage} />
       ))}

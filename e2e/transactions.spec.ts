@@ -1,0 +1,118 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { expectAccessible, openTab, shown, tap } from './support/app';
+import { expect, test } from './support/fixtures';
+import { addToCart, openTransactions, pay, ringUp, tile, voidSale } from './support/till';
+
+const TEH = { name: 'Teh', price: 10_000, purchaseCost: 6000, stock: 10 };
+
+test('acceptance 7: an offline sale waits, then reaches a second device', async ({
+  shop,
+  openDevice,
+}) => {
+  await shop.addProduct(TEH);
+  const till = await openDevice(await shop.hire('cashier'));
+  const office = await openDevice(shop.owner);
+  const seenInOffice = await openTransactions(office);
+  await expect(shown(office, 'No sales yet')).toBeVisible();
+
+  await till.context().setOffline(true);
+  await ringUp(till, { Teh: 2 });
+  await expect(tile(till, 'Teh')).toContainText('8 pcs');
+  const seenAtTill = await openTransactions(till);
+  await expect(seenAtTill).toHaveText([/Rp20,000.*Pending sync/]);
+  await expectAccessible(till);
+  expect(await shop.report()).toMatchObject({ count: 0 });
+
+  await till.context().setOffline(false);
+  await expect(seenAtTill).toHaveText([/Rp20,000.*Completed/]);
+  await expect(seenInOffice).toHaveText([/Kasir.*Rp20,000.*Completed/]);
+});
+
+test('a sale is there after the app is closed at its receipt, offline', async ({
+  shop,
+  server,
+  openDevice,
+}) => {
+  await shop.addProduct(TEH);
+  const page = await openDevice(shop.owner);
+  const device = page.context();
+  // The web app itself comes from the server, so only its syncing is cut off.
+  await device.route('**/sync/**', (route) => route.abort());
+  await openTab(page, 'Cashier');
+  await addToCart(page, 'Teh');
+  await pay(page);
+  await page.close();
+
+  const reopened = await device.newPage();
+  await reopened.goto(server.url);
+  await openTab(reopened, 'Cashier');
+  await expect(reopened.getByTestId('cart-total')).toHaveText('Rp0');
+  const rows = await openTransactions(reopened);
+  await expect(rows).toHaveText([/Pending sync/]);
+
+  await device.unroute('**/sync/**');
+  await expect(rows).toHaveText([/Completed/], { timeout: 60_000 });
+  expect(await shop.report()).toMatchObject({ count: 1, collected: 10_000 });
+});
+
+test('acceptance 8: a void restores the stock and lowers the report', async ({
+  shop,
+  openDevice,
+}) => {
+  const teh = await shop.addProduct(TEH);
+  await shop.sell([[teh, 1]]);
+  await shop.sell([[teh, 3]]);
+  expect(await shop.report()).toMatchObject({ sales: 40_000 });
+  const page = await openDevice(await shop.hire('manager'));
+  const rows = await openTransactions(page);
+  await rows.filter({ hasText: 'T-2' }).click();
+  await expect(page.getByTestId('sale-profit')).toContainText('cost Rp18,000');
+  await expectAccessible(page);
+
+  await tap(page, 'Void');
+  await tap(page, 'Void the sale');
+  await expect(shown(page, 'Fill this in.')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Keep it');
+  await voidSale(page, 'Rung up twice');
+
+  await expect(page.getByTestId('receipt')).toContainText(/VOIDED.*Rung up twice/);
+  await expect(page.getByRole('button', { name: 'Void', exact: true })).toHaveCount(0);
+  await expect.poll(() => shop.report()).toMatchObject({ sales: 10_000, cogs: 6000 });
+  expect(await shop.product(teh.id)).toMatchObject({ stockQty: 9 });
+  await tap(page, 'Back');
+  await expect(page.getByTestId('takings')).toContainText('Rp10,000');
+  await tap(page, 'Back');
+  await expect(tile(page, 'Teh')).toContainText('9 pcs');
+});
+
+test('history pages back to an old sale, whose void says what it changes', async ({
+  shop,
+  openDevice,
+}) => {
+  const teh = await shop.addProduct(TEH);
+  const daysAgo = (days: number) => new Date(Date.now() - days * millisecondsInDay).toISOString();
+  for (let days = 130; days > 0; days--) await shop.sell([[teh, 1]], { at: daysAgo(days) });
+  await shop.owner.push('stock.adjust', { productId: teh.id, countedQty: 7, reason: 'Stocktake' });
+  const page = await openDevice(shop.owner);
+  const rows = await openTransactions(page);
+
+  const oldest = rows.filter({ has: page.getByText('T-1', { exact: true }) });
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded({ timeout: 1000 });
+    expect(await oldest.count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 60_000 });
+
+  await page.getByRole('textbox', { name: 'Sale number' }).fill('t 02');
+  await expect(rows).toHaveText([/T-2Teh/]);
+  await rows.click();
+  await tap(page, 'Void');
+  await expect(page.getByRole('dialog')).toContainText(/The report for \w+ \d{4} will change/);
+  await expect(page.getByRole('dialog')).toContainText('Counted since this sale: Teh.');
+  await tap(page, 'Keep it');
+  await voidSale(page, 'Never paid');
+  await expect(page.getByTestId('receipt')).toContainText('VOIDED');
+  await tap(page, 'Back');
+  await expect(rows).toHaveText([/Voided/]);
+  expect(await shop.product(teh.id)).toMatchObject({ stockQty: 7 });
+});
