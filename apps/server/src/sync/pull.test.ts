@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { pushAll } from '../testing/bookkeeper';
 import { testServer } from '../testing/server';
@@ -43,7 +44,7 @@ test('a pull misses nothing under six writers', async () => {
     for (let count = 0; count < 30; count++) await owner.push([category(owner, 'Kopi')]);
     writers--;
   });
-  while (writers > 0) await step();
+  while (writers > 0) await Promise.all([step(), setImmediate()]);
   await Promise.all(writing);
   await step();
   expect(names.size).toBe(180);
