@@ -104,7 +104,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
                 variant="dangerTinted"
                 icon="trash-outline"
                 label={t('sync.discard.action')}
-                onPress={askToDiscard}
+                onPress={() => void askToDiscard()}
               />
             )}
           </View>
