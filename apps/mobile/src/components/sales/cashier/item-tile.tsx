@@ -1,5 +1,5 @@
 import { stockLevel, type ShelfItem } from '@cashier/core';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';

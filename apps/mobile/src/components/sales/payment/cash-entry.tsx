@@ -1,5 +1,5 @@
 import { currencySymbol, likelyCash, type Money } from '@cashier/core';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
