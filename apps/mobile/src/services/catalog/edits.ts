@@ -31,12 +31,10 @@ export const productForm = productFields
     lowStockAt: quantityField.nullable(),
     openingQty: quantityField.nullable(),
   });
-export const bundleForm = bundleFields
-  .omit({ photoKey: true, archived: true })
-  .extend({
-    photo,
-    items: bundleFields.shape.items.refine((items) => items.length > 0, refusedAs('empty_bundle')),
-  });
+export const bundleForm = bundleFields.omit({ photoKey: true, archived: true }).extend({
+  photo,
+  items: bundleFields.shape.items.refine((items) => items.length > 0, refusedAs('empty_bundle')),
+});
 
 export type ProductValues = z.output<typeof productForm>;
 export type BundleValues = z.output<typeof bundleForm>;
