@@ -9,13 +9,13 @@ import { ChoiceField, TextField } from '@/components/form';
 import { Button, Card, Chip, ChipRow } from '@/components/ui';
 import { inCategoryOrder } from '@/services/catalog/categories';
 import { useCategories } from '@/stores/records';
-import { useProductForm } from './draft';
+import { useDraftForm } from './draft';
 
 const COMMON_UNITS = ['piece', 'kg', 'litre', 'portion'] as const;
 
 export function BasicsCard({ saved }: { saved: Product | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { control } = useProductForm();
+  const { control } = useDraftForm();
   return (
     <Card icon="cube-outline" title={t('catalog.form.basics')}>
       <PhotoField saved={saved} />
@@ -28,7 +28,7 @@ export function BasicsCard({ saved }: { saved: Product | undefined }): ReactElem
 
 function UnitField({ isFixed }: { isFixed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useProductForm();
+  const { control, setValue } = useDraftForm();
   const unit = useWatch({ control, name: 'unit' });
   return (
     <View className="gap-1">
@@ -58,7 +58,7 @@ function UnitField({ isFixed }: { isFixed: boolean }): ReactElement {
 
 function CategoryField(): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useProductForm();
+  const { control, setValue } = useDraftForm();
   const [isAdding, setAdding] = useState(false);
   const categories = inCategoryOrder(useCategories());
   return (

@@ -6,11 +6,11 @@ import { TextField } from '@/components/form';
 import { ScannerModal } from '@/components/scanner/scanner-modal';
 import { Banner, Card, IconButton } from '@/components/ui';
 import { useProductListings } from '@/stores/records';
-import { useProductForm } from './draft';
+import { useDraftForm } from './draft';
 
 export function CodesCard({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useProductForm();
+  const { control, setValue } = useDraftForm();
   const barcode = useWatch({ control, name: 'barcode' }) ?? '';
   const [isScanning, setScanning] = useState(false);
   const twin = useProductListings().find(

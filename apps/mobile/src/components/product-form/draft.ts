@@ -15,7 +15,7 @@ import { costingOver } from '@/services/records/catalog-lookups';
 
 export type ProductDraft = DraftOf<typeof productForm>;
 
-export function useProductForm(): UseFormReturn<ProductDraft> {
+export function useDraftForm(): UseFormReturn<ProductDraft> {
   return useFormContext<ProductDraft>();
 }
 
@@ -35,7 +35,7 @@ interface DraftCosts {
 
 /** The catalogue's costs with what is typed in the form laid over the product. */
 export function useDraftCosts(id: string): DraftCosts {
-  const { control } = useProductForm();
+  const { control } = useDraftForm();
   const productOf = useProductLookup();
   const [lines, trackStock, purchaseCost, extraCost] = useWatch({
     control,

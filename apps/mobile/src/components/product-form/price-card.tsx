@@ -6,7 +6,7 @@ import { MarginBanner } from '@/components/catalog/margin-banner';
 import { MoneyField, SwitchField } from '@/components/form';
 import { Card, SwitchRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useDraftCosts, useProductForm } from './draft';
+import { useDraftCosts, useDraftForm } from './draft';
 
 interface PriceCardProps {
   id: string;
@@ -16,7 +16,7 @@ interface PriceCardProps {
 export function PriceCard({ id, saved }: PriceCardProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { control, setValue, clearErrors } = useProductForm();
+  const { control, setValue, clearErrors } = useDraftForm();
   const [price, sellable, trackStock, unit] = useWatch({
     control,
     name: ['price', 'sellable', 'trackStock', 'unit'],

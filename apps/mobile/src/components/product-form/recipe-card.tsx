@@ -10,7 +10,7 @@ import { Banner, Button, Card, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { describeError } from '@/language/describe-error';
 import { records } from '@/stores/records';
-import { checkDraftRecipe, useDraftCosts, useProductForm } from './draft';
+import { checkDraftRecipe, useDraftCosts, useDraftForm } from './draft';
 
 interface RecipeCardProps {
   id: string;
@@ -20,7 +20,7 @@ interface RecipeCardProps {
 export function RecipeCard({ id, saved }: RecipeCardProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { control, getValues, setValue } = useProductForm();
+  const { control, getValues, setValue } = useDraftForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const [price, sellable, unit] = useWatch({ control, name: ['price', 'sellable', 'unit'] });
   const { items, costing } = useDraftCosts(id);

@@ -6,11 +6,11 @@ import { typedItems } from '@/components/catalog/component-lines';
 import { QuantityField, SwitchField } from '@/components/form';
 import { Banner, Card } from '@/components/ui';
 import { recipeOf } from '@/services/catalog/edits';
-import { useProductForm } from './draft';
+import { useDraftForm } from './draft';
 
 export function StockCard({ saved }: { saved: Product | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { control } = useProductForm();
+  const { control } = useDraftForm();
   const [trackStock, unit, lines] = useWatch({ control, name: ['trackStock', 'unit', 'items'] });
   const kind = productKind({ trackStock, recipe: recipeOf(typedItems(lines)) });
   return (

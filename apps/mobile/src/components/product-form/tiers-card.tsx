@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { MoneyField, QuantityField } from '@/components/form';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useDraftCosts, useProductForm } from './draft';
+import { useDraftCosts, useDraftForm } from './draft';
 
 export function TiersCard({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { control } = useProductForm();
+  const { control } = useDraftForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'tiers' });
   const [tiers, unit] = useWatch({ control, name: ['tiers', 'unit'] });
   const { costing } = useDraftCosts(id);
