@@ -168,3 +168,17 @@ test.each([
     expect(phone.disk.keys('outbox/')).toEqual([]);
   },
 );
+
+test('an unsent count still holds after a void of an earlier sale', async () => {
+  const { server, phone, tea } = await shopWithPhone('manager');
+  const sale = await phone.sell(tea);
+  await phone.sync();
+  server.advance(MINUTE);
+  const count = { id: randomUUID(), productId: tea.id, countedQty: 4, reason: 'Hitung' };
+  await phone.app.submit('stock.adjust', count);
+  await phone.app.submit('sale.void', { id: sale.id, reason: 'Batal' });
+  expect(phone.stockOf(tea)).toBe(4);
+
+  await phone.sync();
+  expect([phone.unsent, phone.stockOf(tea)]).toEqual([[], 4]);
+});

@@ -7,6 +7,8 @@ export interface EffectContext {
   utcOffsetMinutes: number;
   /** Whether a later unsent item voids or cancels this sale or move. */
   isUndone(id: string): boolean;
+  /** The products that an unsent count has settled since this time. */
+  countedSince(time: string): string[];
 }
 
 /**

@@ -42,11 +42,14 @@ export const saleEffects: Effects<'sale.create' | 'sale.void'> = {
     if (!isUndone(sale.id)) shiftStock(draft, takesOf(draft, sale), 'out');
   },
 
-  'sale.void'({ payload: { id, reason }, memberId, createdAt }, { draft }) {
+  'sale.void'({ payload: { id, reason }, memberId, createdAt }, { draft, countedSince }) {
     const sale = draft.get('sales', id);
     if (!sale || sale.status === 'voided') return;
     const voided = { voidReason: reason, voidedAt: createdAt, voidedBy: memberId };
     draft.put('sales', { ...sale, ...voided, status: 'voided' });
-    if (sale.status === 'completed') shiftStock(draft, takesOf(draft, sale), 'back');
+    if (sale.status !== 'completed') return;
+    const takes = takesOf(draft, sale);
+    for (const productId of countedSince(sale.createdAt)) takes.delete(productId);
+    shiftStock(draft, takes, 'back');
   },
 };

@@ -76,6 +76,14 @@ export function createView(cache: Cache, outbox: Outbox): View {
     draft,
     utcOffsetMinutes: cache.head().utcOffsetMinutes,
     isUndone: (id) => undone.has(id),
+    countedSince: (time) =>
+      outbox
+        .items()
+        .flatMap(({ kind, payload, createdAt }) =>
+          kind === 'stock.adjust' && createdAt >= time && !undone.has(payload.id)
+            ? [payload.productId]
+            : [],
+        ),
   });
 
   function show(table: TableName, key: string): void {
