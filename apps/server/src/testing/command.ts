@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import type { Storage } from '../db/open';
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+export const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
 
 /** Runs the real command line on a test's storage. */
 export function runCommand({ dataDir, databaseUrl }: Storage, ...args: string[]) {
