@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { version } from '../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { backUp, restore } from './backup/backups';
 import { checkAllBooks, resetPassword } from './cli/maintenance';
 import { serve } from './cli/serve';
@@ -8,7 +8,7 @@ import { describeSettings, readSettings } from './cli/settings';
 
 const program = new Command('small-business-cashier')
   .description('The server of a till and bookkeeping app. With no command, it serves.')
-  .version(version)
+  .version(manifest.version)
   .addHelpText('after', describeSettings());
 
 program
