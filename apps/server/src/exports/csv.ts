@@ -1,15 +1,11 @@
-import { toMajorUnits, type Money } from '@cashier/core';
+import { toMajorUnits, toMoney, type Money } from '@cashier/core';
 import { stringify, type Options } from 'csv-stringify/sync';
 
-/** Marks an amount, so that it is written as a number even when it starts with a minus. */
-export interface AmountCell {
-  amount: Money;
-}
+/** A bigint is an amount: it is written in major units, and its minus is not taken for a formula. */
+export type CsvRow = (string | number | bigint)[];
 
-export type CsvRow = (string | number | AmountCell)[];
-
-export function amounts(...values: Money[]): AmountCell[] {
-  return values.map((amount) => ({ amount }));
+export function amounts(...values: Money[]): bigint[] {
+  return values.map(BigInt);
 }
 
 // A spreadsheet set to Indonesian splits at semicolons, so one can start a cell too.
@@ -23,12 +19,10 @@ export async function* csvFile(
 ): AsyncGenerator<string> {
   const options: Options = {
     record_delimiter: 'windows',
+    escape_formulas: true,
     cast: {
-      string: (text) => ({
-        value: text.replace(/[\r\n]+/g, ' ').replace(FORMULA_AFTER_SEMICOLON, ";'"),
-        escape_formulas: true,
-      }),
-      object: ({ amount }) => toMajorUnits(amount as Money, currency),
+      string: (text) => text.replace(/[\r\n]+/g, ' ').replace(FORMULA_AFTER_SEMICOLON, ";'"),
+      bigint: (amount) => toMajorUnits(toMoney(amount), currency),
     },
   };
   yield stringify([header], { ...options, bom: true });

@@ -39,7 +39,12 @@ const expensePages: Pages = async function* (database, business, period) {
   let cursor: string | undefined;
   do {
     const page = await database.read((db) => listExpenses(db, business.id, { ...period, cursor }));
-    yield page.items.map(({ date, category, amount, note }) => [date, category, { amount }, note]);
+    yield page.items.map(({ date, category, amount, note }) => [
+      date,
+      category,
+      ...amounts(amount),
+      note,
+    ]);
     cursor = page.next ?? undefined;
   } while (cursor);
 };
