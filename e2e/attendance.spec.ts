@@ -13,7 +13,10 @@ const tile = (page: Page, name: string) => page.getByRole('button').filter({ has
 const todayOf = async (account: Account) =>
   (await account.get(`/attendance?from=${today()}&to=${today()}`)).items;
 
-test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent the next day', async ({ page: till, browser }) => {
+test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent the next day', async ({
+  page: till,
+  browser,
+}) => {
   const server = await startClockedServer('2026-01-15T07:00:00+07:00');
   const office = await browser.newPage();
   try {
@@ -55,7 +58,10 @@ test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent
   }
 });
 
-test('a selfie taken offline reaches the owner, with its clock-in marked', async ({ shop, openDevice }) => {
+test('a selfie taken offline reaches the owner, with its clock-in marked', async ({
+  shop,
+  openDevice,
+}) => {
   const till = await openDevice(await shop.hire('cashier'), { permissions: ['camera'] });
   await till.context().setOffline(true);
   await tap(till, 'With a selfie');
@@ -70,12 +76,16 @@ test('a selfie taken offline reaches the owner, with its clock-in marked', async
   expect(await todayOf(shop.owner)).toEqual([]);
 
   await till.context().setOffline(false);
-  await expect.poll(() => todayOf(shop.owner)).toMatchObject([{ offline: true, photoKey: expect.any(String) }]);
+  await expect
+    .poll(() => todayOf(shop.owner))
+    .toMatchObject([{ offline: true, photoKey: expect.any(String) }]);
   const office = await openDevice(shop.owner);
   await openFromMore(office, 'Attendance');
   await tile(office, 'Kasir').click();
   const selfie = office.getByRole('img', { name: 'Selfie of Kasir' });
-  await expect.poll(() => selfie.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(100);
+  await expect
+    .poll(() => selfie.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(100);
   await expectAccessible(office);
 });
 
@@ -84,5 +94,7 @@ test('a refused camera still clocks in', async ({ shop, openDevice }) => {
   await tap(till, 'With a selfie');
   await expect(shown(till, /^Clocked in without a photo/)).toBeVisible();
   await expect(row(till, 'Clock out')).toBeVisible();
-  await expect.poll(() => todayOf(shop.owner)).toMatchObject([{ status: 'present', offline: false, photoKey: null }]);
+  await expect
+    .poll(() => todayOf(shop.owner))
+    .toMatchObject([{ status: 'present', offline: false, photoKey: null }]);
 });

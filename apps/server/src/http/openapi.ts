@@ -3,7 +3,7 @@ import swagger from '@fastify/swagger';
 import type { FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../../package.json';
+import manifest from '../../../../package.json' with { type: 'json' };
 import type { Access } from './access';
 import type { App } from './services';
 
@@ -34,7 +34,7 @@ export async function describeApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Small Business Cashier', version },
+      info: { title: 'Small Business Cashier', version: manifest.version },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (document) => {
