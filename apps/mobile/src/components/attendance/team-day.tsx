@@ -12,6 +12,7 @@ import {
   Thumbnail,
 } from '@/components/ui';
 import { useAttendanceIn } from '@/hooks/use-attendance-in';
+import { useFormat } from '@/hooks/use-format';
 import { usePhoto } from '@/hooks/use-photo';
 import { rollCall, type MemberDay } from '@/services/attendance-days';
 import { useMembers } from '@/stores/records';
@@ -24,6 +25,7 @@ import { StatusCounts } from './status-counts';
 /** The daily grid. Days to come are there too, for marking leave ahead. */
 export function TeamDay(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const [date, setDate] = useState(today);
   // In a browser a date passes through impossible ones while it is typed.
   const [typed, setTyped] = useState(date);
@@ -40,7 +42,7 @@ export function TeamDay(): ReactElement {
 
   return (
     <>
-      <Card>
+      <Card title={format.date(date, 'full')}>
         <View className="flex-row items-center gap-2">
           <IconButton
             variant="tinted"

@@ -32,7 +32,8 @@ export function DeletionBanner(): ReactElement | null {
         isOwner
           ? {
               label: t('people.deletion.banner.cancel'),
-              variant: 'dangerTinted',
+              variant: 'outline',
+              className: 'mt-1 self-start',
               busy,
               onPress: () => run(cancel),
             }
