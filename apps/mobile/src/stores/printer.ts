@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { createPersistedStore } from './persisted';
 
 export const PAPER_WIDTHS_MM = [58, 80] as const;
-export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number];
 
 const schema = z.object({
   paperWidthMm: z.literal(PAPER_WIDTHS_MM),

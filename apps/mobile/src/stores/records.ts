@@ -37,7 +37,6 @@ export const useBundles = (): readonly Bundle[] => useList(records.bundles);
 export const useCategories = (): readonly Category[] => useList(records.categories);
 export const useMembers = (): readonly Member[] => useList(records.members);
 export const useSales = (): readonly Sale[] => useList(records.sales);
-export const useUnsentSales = (): readonly Sale[] => useList(records.unsentSales);
 export const useExpenses = (): readonly Expense[] => useList(records.expenses);
 export const useAttendance = (): readonly Attendance[] => useList(records.attendance);
 
@@ -46,7 +45,6 @@ export const useBundle = (id: Id): Bundle | undefined => useRow(records.bundles,
 export const useCategory = (id: Id): Category | undefined => useRow(records.categories, id);
 export const useMember = (id: Id): Member | undefined => useRow(records.members, id);
 export const useSale = (id: Id): Sale | undefined => useRow(records.sales, id);
-export const useExpense = (id: Id): Expense | undefined => useRow(records.expenses, id);
 export const useAttendanceOn = (memberId: string, date: LocalDate): Attendance | undefined =>
   useRow(records.attendance, attendanceKey(memberId, date));
 

@@ -111,8 +111,6 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
   return { owner, manager, cashier, books, today, flour, saleId, photoKey, device, payloads };
 }
 
-export type StockedShop = Awaited<ReturnType<typeof stockedShop>>;
-
 /** A business's rows by table, less the count of changes, which a refused push also advances. */
 export async function rowsOf(db: Db, businessId: string): Promise<Record<string, string[]>> {
   const profile = await db

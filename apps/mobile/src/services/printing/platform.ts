@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
-import { printAsync, printToFileAsync, selectPrinterAsync } from 'expo-print';
+import { printAsync, printToFileAsync, selectPrinterAsync, type PrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { usePrinter } from '@/stores/printer';
-import type { Paper, Printing } from './printing';
+import { A4_MARGIN_MM, type Paper, type Printing } from './printing';
 
 const POINTS_PER_MM = 72 / 25.4;
 const A4_MM = { width: 210, height: 297 };
@@ -13,8 +13,14 @@ const CANCELLED = ['ERR_PRINT_INCOMPLETE', 'ERR_PICKER_CANCELED'];
 const wasCancelled = (error: unknown): boolean =>
   CANCELLED.includes((error as { code?: string }).code ?? '');
 
-function pageSize({ paperWidthMm, paperHeightMm }: Paper): { width: number; height: number } {
+function pageSize({
+  paperWidthMm,
+  paperHeightMm,
+}: Paper): Pick<PrintOptions, 'width' | 'height' | 'margins'> {
+  // iOS takes margins from here, and Android from the page's own style.
+  const margin = paperWidthMm ? 0 : A4_MARGIN_MM * POINTS_PER_MM;
   return {
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
     width: Math.round((paperWidthMm ?? A4_MM.width) * POINTS_PER_MM),
     height: Math.round((paperHeightMm ?? A4_MM.height) * POINTS_PER_MM),
   };

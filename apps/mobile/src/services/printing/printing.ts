@@ -1,5 +1,7 @@
 import type { Html } from './html';
 
+export const A4_MARGIN_MM = 15;
+
 /** Without a width the paper is A4; with one it is a receipt roll. */
 export interface Paper {
   paperWidthMm?: number;

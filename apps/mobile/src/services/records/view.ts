@@ -25,7 +25,6 @@ export type ProductListing = Omit<
 
 export type Records = { [Name in TableName]: ShownTable<Row<Name>> } & {
   productListings: ShownTable<ProductListing>;
-  unsentSales: ShownTable<Sale>;
 };
 
 /** `added` is set when one new item is all that changed. */
@@ -68,7 +67,6 @@ export function createView(cache: Cache, outbox: Outbox): View {
   const changes = createListeners<ViewChange>();
   const tables = byTable<Record<TableName, WritableTable<Row>>>(createShownTable);
   const productListings = createShownTable<ProductListing>();
-  const unsentSales = createShownTable<Sale>();
   let draft = createDraft(sourceOf(cache.rows()));
   let undone = new Set<string>();
 
@@ -92,10 +90,6 @@ export function createView(cache: Cache, outbox: Outbox): View {
     const row = (found && holder && visibleRow(table, found, holder)) || undefined;
     tables[table].set(key, row);
     if (table === 'products') productListings.set(key, row && listingOf(row as Product));
-    if (table === 'sales') {
-      const sale = tables.sales.get(key) as Sale | undefined;
-      unsentSales.set(key, sale?.status === 'pending_sync' ? sale : undefined);
-    }
   }
 
   function apply(items: readonly OutboxItem[], alsoChanged: readonly RowRef[]): void {
@@ -132,7 +126,7 @@ export function createView(cache: Cache, outbox: Outbox): View {
   });
 
   return {
-    records: { ...tables, productListings, unsentSales } as unknown as Records,
+    records: { ...tables, productListings } as unknown as Records,
     refresh,
     check: (item) => applyChange(item, { ...context(), draft: createDraft(draft) }),
     onChange: changes.add,

@@ -1,10 +1,11 @@
 import { html } from '@/services/printing/html';
+import { A4_MARGIN_MM } from '@/services/printing/printing';
 import { PAPER } from './parts';
 
 export const PAGE_STYLE = html`<style>
   @page {
     size: A4;
-    margin: 14mm 15mm 16mm;
+    margin: ${A4_MARGIN_MM}mm;
     @bottom-right {
       content: counter(page) ' / ' counter(pages);
       font:
