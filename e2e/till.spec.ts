@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expectAccessible, openTab, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -71,8 +72,9 @@ test('an exact sale is three taps, and double taps make one sale', async ({ shop
   await expect(shown(page, 'Completed')).toBeVisible();
   await tap(page, 'New sale');
 
+  // The sheet's Pay button is where Confirm appears.
   await tile(page, 'Teh').click();
-  await tap(page, 'Pay');
+  await (await openCart(page)).getByRole('button', { name: 'Pay', exact: true }).dblclick();
   const confirm = page.getByRole('button', { name: 'Confirm' });
   await expect(confirm).toBeEnabled();
   await confirm.evaluate((button: HTMLElement) => [button.click(), button.click()]);
@@ -168,4 +170,28 @@ test('a narrow receipt keeps amounts whole and text as typed', async ({ shop, op
 
   await tap(page, 'Reprint');
   await expect(paper.locator('.mark')).toHaveText('REPRINT');
+});
+
+test('a large catalogue is drawn a screen at a time, also behind Payment', async ({
+  shop,
+  openDevice,
+}) => {
+  const items = Array.from({ length: 400 }, (_, index) => ({
+    id: randomUUID(),
+    kind: 'product.save',
+    createdAt: new Date().toISOString(),
+    payload: { id: randomUUID(), name: `Barang ${100 + index}`, price: 5000 },
+  }));
+  await shop.owner.call('POST', '/sync/push', { items });
+  const page = await atTill(openDevice(shop.owner));
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(tile(page, 'Barang 499')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await addToCart(page, 'Barang 499');
+  await pay(page);
+  expect(await page.getByTestId('tile').count()).toBeLessThan(40);
+  await tap(page, 'New sale');
+  await expect(tile(page, 'Barang 499')).toBeInViewport();
 });

@@ -1,7 +1,7 @@
 import type { Money } from './money';
 import type { Tier } from './pricing';
 import type { Bundle, Product } from './schemas/records';
-import { barcodeKey, matchesBarcode, searchKey } from './search';
+import { indexByName, matchesBarcode, searchIndex, type Indexed } from './search';
 
 /** A product or a bundle, as the till sees it. */
 export interface ShelfItem {
@@ -23,8 +23,7 @@ type Listing = Omit<ShelfItem, 'isBundle' | 'isForSale'> & Pick<Product, 'sellab
 export interface Shelf {
   /** Archived items too, since a cart may still hold one. */
   byId: ReadonlyMap<string, ShelfItem>;
-  /** By name, each with the text that a search looks through. */
-  forSale: readonly { item: ShelfItem; text: string }[];
+  forSale: readonly Indexed<ShelfItem>[];
   /** The categories that have something for sale, and `BUNDLES` if a bundle is. */
   sections: ReadonlySet<string | null>;
 }
@@ -47,13 +46,7 @@ function itemOfBundle({ id, name, price, photoKey, archived }: Bundle): ShelfIte
 
 export function shelfOf(products: readonly Listing[], bundles: readonly Bundle[]): Shelf {
   const items = [...products.map(itemOfProduct), ...bundles.map(itemOfBundle)];
-  const forSale = items
-    .filter((item) => item.isForSale)
-    .map((item) => {
-      const barcode = item.barcode ? barcodeKey(item.barcode) : '';
-      return { item, text: searchKey(`${item.name} ${item.sku ?? ''} ${barcode}`) };
-    })
-    .sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)));
+  const forSale = indexByName(items.filter((item) => item.isForSale));
   return {
     byId: new Map(items.map((item) => [item.id, item])),
     forSale,
@@ -61,18 +54,9 @@ export function shelfOf(products: readonly Listing[], bundles: readonly Bundle[]
   };
 }
 
-/** Items with every typed word in their name, SKU or barcode; names that start so come first. */
 export function searchShelf(shelf: Shelf, typed: string, section?: string): ShelfItem[] {
-  const phrase = searchKey(typed);
-  const words = phrase.split(' ');
-  const starting: ShelfItem[] = [];
-  const containing: ShelfItem[] = [];
-  for (const { item, text } of shelf.forSale) {
-    if (section !== undefined && sectionOf(item) !== section) continue;
-    if (text.startsWith(phrase)) starting.push(item);
-    else if (words.every((word) => text.includes(word))) containing.push(item);
-  }
-  return starting.concat(containing);
+  const found = searchIndex(shelf.forSale, typed);
+  return section === undefined ? found : found.filter((item) => sectionOf(item) === section);
 }
 
 /** The items whose barcode or SKU is this code, whether for sale or not. */

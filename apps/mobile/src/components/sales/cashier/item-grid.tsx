@@ -1,7 +1,7 @@
 import type { ShelfItem } from '@cashier/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ItemTile } from './item-tile';
+import { useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { ItemTile, tileHeight } from './item-tile';
 
 const TILE_WIDTH = 170;
 
@@ -12,21 +12,37 @@ interface ItemGridProps {
   selection: string;
 }
 
-const renderTile = ({ item }: { item: ShelfItem }): ReactElement => <ItemTile item={item} />;
-
+/**
+ * Rows have a set height and are never measured: behind another screen a browser measures them as
+ * nothing, and thousands would seem to fit. Keys are positions, so a search reuses the tiles.
+ */
 export function ItemGrid({ items, width, selection }: ItemGridProps): ReactElement {
-  const list = useRef<FlashListRef<ShelfItem>>(null);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
+  const list = useRef<VirtualizedList<ShelfItem[]>>(null);
+  const screen = useWindowDimensions();
+  const height = tileHeight(screen.fontScale);
+  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
+
   return (
-    <FlashList
+    <VirtualizedList<ShelfItem[]>
       ref={list}
       data={items}
-      renderItem={renderTile}
-      numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
-      maintainVisibleContentPosition={{ disabled: true }}
+      getItemCount={() => Math.ceil(items.length / columns)}
+      getItem={(_, row) => items.slice(row * columns, (row + 1) * columns)}
+      getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+      keyExtractor={(_, row) => String(row)}
+      renderItem={({ item: row }) => (
+        <View className="flex-row px-2.5" style={{ height }}>
+          {row.map((item, column) => (
+            <View key={column} style={{ width: `${100 / columns}%` }}>
+              <ItemTile item={item} />
+            </View>
+          ))}
+        </View>
+      )}
+      initialNumToRender={Math.floor(screen.height / height)}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="none"
-      contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: 6 }}
     />
   );
 }

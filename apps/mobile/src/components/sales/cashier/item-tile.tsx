@@ -14,6 +14,15 @@ import { ItemPicture } from '../item-picture';
 // Longer than this, a price needs smaller type to stay whole in half a phone's width.
 const LONG_PRICE = 13;
 
+const HEIGHTS = { picture: 72, spacing: 36, text: 64 };
+const LARGEST_FONT_SCALE = 2;
+
+/** With room for a name of two lines and a price, at the user's text size. */
+export function tileHeight(fontScale: number): number {
+  const text = HEIGHTS.text * Math.min(fontScale, LARGEST_FONT_SCALE);
+  return HEIGHTS.picture + HEIGHTS.spacing + Math.ceil(text);
+}
+
 /** It follows its own stock and its own line of the cart, so a tap redraws no other tile. */
 export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +57,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
       style={{ boxShadow: cardShadow }}
     >
       <View className="overflow-hidden rounded">
-        <ItemPicture wide item={item} size={84} />
+        <ItemPicture wide item={item} size={HEIGHTS.picture} />
       </View>
       <View className="grow justify-between gap-0.5 px-1.5 pb-1 pt-1.5">
         <Text variant="small" weight="medium" numberOfLines={2}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui';
+import { inCategoryOrder } from '@/services/catalog/categories';
 import { useCategories } from '@/stores/records';
 
 interface SectionChipsProps {
@@ -13,9 +14,7 @@ interface SectionChipsProps {
 
 export function SectionChips({ sections, chosen, onChoose }: SectionChipsProps): ReactElement {
   const { t } = useTranslation();
-  const categories = useCategories()
-    .filter(({ id }) => sections.has(id))
-    .sort((a, b) => a.sortOrder - b.sortOrder);
+  const categories = inCategoryOrder(useCategories()).filter(({ id }) => sections.has(id));
   const chips = [
     { id: undefined, name: t('common.all') },
     ...categories,

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+import { submit } from '@/stores/outbox';
+import { records } from '@/stores/records';
+import { renderScreen } from '@/testing/render';
+import { aProduct, openTestShop } from '@/testing/test-shop';
+
+const teh = aProduct({ name: 'Teh' });
+
+function aSale(number: string, daysAgo: number, fields = {}): any {
+  const line = { id: randomUUID(), productId: teh.id, name: 'Teh', qty: 1, unitPrice: 10_000 };
+  return {
+    ...{ id: randomUUID(), businessId: teh.businessId, number, memberId: randomUUID() },
+    ...{ createdAt: subDays(new Date(), daysAgo).toISOString(), status: 'completed' },
+    ...{ lines: [{ ...line, lineCost: 6000 }], cogs: 6000, subtotal: 10_000, discount: 0 },
+    ...{ taxRatePct: 0, tax: 0, total: 10_000, paymentMethod: 'cash', tendered: 10_000, change: 0 },
+    ...fields,
+  };
+}
+
+const sales = [aSale('A-0001', 1, { paymentMethod: 'card' }), aSale('A-0002', 0)];
+const press = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
+const numbers = () => screen.queryAllByText(/^A-\d+$/).map(({ children }) => children.join(''));
+
+test('offline it lists the week, newest first, and narrows by day and number', async () => {
+  await openTestShop({ sales });
+  await renderScreen('Transactions');
+  expect(numbers()).toEqual(['A-0002', 'A-0001']);
+  expect(await screen.findByText(/older than 7 days/)).toBeOnTheScreen();
+
+  await press('Yesterday');
+  expect(numbers()).toEqual(['A-0001']);
+  await fireEventAsync.changeText(screen.getByLabelText('Sale number'), 'a2');
+  expect(screen.getByText('No sales match')).toBeOnTheScreen();
+  await press('Show all sales');
+  expect(numbers()).toHaveLength(2);
+});
+
+test('a filter that it was opened with is shown, and can be taken off', async () => {
+  await openTestShop({ sales });
+  await renderScreen('Transactions', { filter: { paymentMethod: 'card' } });
+  expect(numbers()).toEqual(['A-0001']);
+  await press('Card');
+  expect(numbers()).toHaveLength(2);
+});
+
+test("a cashier's sale detail has no cost and no void", async () => {
+  await openTestShop({ role: 'cashier', sales });
+  await renderScreen('SaleDetail', { saleId: sales[1].id });
+  expect(screen.getByTestId('receipt')).toHaveTextContent(/Rp10,000/);
+  expect(screen.queryByText(/6,000/)).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
+});
+
+test('a manager voids an earlier sale offline, warned of its day and of a count', async () => {
+  await openTestShop({ role: 'manager', products: [teh], sales });
+  await submit('stock.adjust', {
+    id: randomUUID(),
+    productId: teh.id,
+    countedQty: 4,
+    reason: 'Count',
+  });
+  await renderScreen('SaleDetail', { saleId: sales[0].id });
+  expect(screen.getByTestId('sale-profit')).toHaveTextContent(/Margin 40%Rp4,000/);
+
+  await press('Void');
+  expect(screen.getByText(/^This sale is from/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Counted since this sale: Teh/)).toBeOnTheScreen();
+  await fireEventAsync.changeText(screen.getByLabelText('Reason'), 'Never paid');
+  await press('Void the sale');
+  expect(await screen.findByText('VOIDED')).toBeOnTheScreen();
+  expect(records.sales.get(sales[0].id)).toMatchObject({ voidReason: 'Never paid' });
+});

@@ -1,0 +1,137 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { saleOfBill } from '@cashier/core';
+import { clearCart, currentBill, stepQuantity } from '@/stores/cart';
+import { newId, recordSale, submit } from '@/stores/outbox';
+import { records } from '@/stores/records';
+import { renderScreen } from '@/testing/render';
+import { aProduct, openTestShop } from '@/testing/test-shop';
+
+const teh = aProduct({ name: 'Teh', price: 10_000, stockQty: 1, barcode: '041234567891' });
+
+async function openTill(shop = {}) {
+  await openTestShop({ products: [teh], ...shop });
+  clearCart();
+  await renderScreen('Cashier');
+}
+
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await waitFor(() => expect(button).toBeEnabled());
+  await fireEventAsync.press(button);
+}
+
+async function enterCode(code: string) {
+  await fireEventAsync(screen.getByLabelText('Name, SKU or barcode'), 'submitEditing', {
+    nativeEvent: { text: code },
+  });
+}
+
+const total = () => screen.getByTestId('cart-total');
+
+test('a cashier sells in three taps, and going below zero only warns', async () => {
+  await openTill({ role: 'cashier', products: [{ ...teh, stockQty: 0 }] });
+  await press(/^Teh, Rp10,000, Out of stock/);
+  expect(screen.getByText('1 item · short of stock')).toBeOnTheScreen();
+  await press('Pay');
+  await press('Confirm');
+
+  expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
+  expect(records.sales.list()).toMatchObject([{ total: 10_000, tendered: 10_000, change: 0 }]);
+  expect(records.products.get(teh.id)).toMatchObject({ stockQty: -1 });
+});
+
+test('a failed write says so and keeps the cart, which can then be paid once', async () => {
+  await openTill();
+  await press(/^Teh/);
+  await press('Pay');
+  const write = jest.mocked(AsyncStorage.setItem);
+  const working = write.getMockImplementation();
+  write.mockRejectedValue(new Error('database or disk is full'));
+  await press('Confirm');
+
+  expect(await screen.findByText(/could not be saved on the device/)).toBeOnTheScreen();
+  expect(records.sales.list()).toEqual([]);
+  expect(currentBill().total).toBe(10_000);
+
+  write.mockImplementation(working);
+  await press('Confirm');
+  expect(await screen.findByTestId('receipt')).toBeOnTheScreen();
+  expect(records.sales.list()).toHaveLength(1);
+  expect(currentBill().lines).toEqual([]);
+});
+
+test('a new price that arrives during payment does not change what is paid', async () => {
+  await openTill();
+  await press(/^Teh/);
+  await press('Pay');
+  await act(() => submit('product.save', { id: teh.id, price: 12_000 }));
+  await press('Confirm');
+  await screen.findByTestId('receipt');
+  expect(records.sales.list()).toMatchObject([{ total: 10_000 }]);
+});
+
+test('a cart that was paid just before the app closed is not offered again', async () => {
+  await openTestShop({ products: [teh] });
+  stepQuantity(teh.id, 1);
+  const bill = currentBill();
+  await recordSale(saleOfBill(bill, { method: 'card', cash: bill.total }, newId));
+  await renderScreen('Cashier');
+  await waitFor(() => expect(total()).toHaveTextContent('Rp0'));
+});
+
+test('a code that two products share asks which', async () => {
+  const kopi = aProduct({ name: 'Kopi', price: 15_000, barcode: '0041234567891' });
+  await openTill({ products: [teh, kopi] });
+  await enterCode('0041234567891');
+  expect(screen.getByText(/Which is it/)).toBeOnTheScreen();
+  expect(currentBill().lines).toEqual([]);
+  await fireEventAsync.press(screen.getAllByText('Kopi').at(-1));
+  expect(total()).toHaveTextContent('Rp15,000');
+});
+
+test.each([
+  ['owner', 1],
+  ['cashier', 0],
+])('an unknown code says so, and the %s has %d offer to add it', async (role, offers) => {
+  await openTill({ role });
+  await enterCode('8990000000001');
+  expect(screen.getByText('No product has the code 8990000000001')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: 'Add a product' })).toHaveLength(offers);
+});
+
+test('the cart refuses a discount above the subtotal and a total past the limit', async () => {
+  await openTill({ products: [{ ...teh, price: 100_000 }] });
+  await press(/^Teh/);
+  await press(/^Cart:/);
+  await press('Discount');
+  await fireEventAsync.changeText(screen.getByLabelText('Amount off'), '100,001');
+  await press('Apply');
+  expect(await screen.findByText('The discount is more than the subtotal.')).toBeOnTheScreen();
+  await press('Cancel');
+
+  await press(/^Quantity of Teh/);
+  await fireEventAsync.changeText(screen.getByLabelText('Quantity'), '999999999');
+  await press('Save');
+  await waitFor(() => expect(screen.getByLabelText('Quantity')).toHaveProp('aria-invalid', true));
+  expect(currentBill().total).toBe(100_000);
+});
+
+test('taking up a held cart holds the one in hand', async () => {
+  await openTill();
+  await press(/^Teh/);
+  await press(/^Cart:/);
+  await press('Hold');
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), ' Table 2 ');
+  await press('Hold cart');
+  await press(/^Teh/);
+  await press(/^Teh/);
+  await press('1 held cart');
+  await press(/^Table 2/);
+  expect(total()).toHaveTextContent('Rp10,000');
+
+  await press('1 held cart');
+  await press(/^No name/);
+  expect(total()).toHaveTextContent('Rp20,000');
+});
