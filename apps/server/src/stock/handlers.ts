@@ -17,10 +17,11 @@ import { issueStock, reverseMoves } from './movements';
 
 type StockItem = Item<'stock.in'> | Item<'stock.adjust'> | Item<'stock.produce'>;
 
-/** Posts a stock-in, count or batch, unless its id is in the ledger already. */
+/** Posts a stock-in, count or batch that stands at `at`, unless its id is in the ledger already. */
 async function postOnce(
   push: Push,
   { payload, createdAt }: StockItem,
+  at: number,
   work: (posting: Posting) => Promise<void>,
 ): Promise<void> {
   const known = await findMovesOfRecord(push.db, {
@@ -28,7 +29,7 @@ async function postOnce(
     refId: payload.id,
   });
   if (known.some(({ type }) => type !== 'void')) return;
-  await post(push, createdAt, async (posting) => {
+  await post(push, Math.min(at, createdAt), async (posting) => {
     const { catalog } = posting;
     await catalog.load([payload.productId]);
     // It may have been entered offline, before or after an edit that has overtaken it.
@@ -50,7 +51,7 @@ function receiveStock(push: Push, item: Item<'stock.in'>): Promise<void> {
   const at = timeOf(push, item, deliveredAt);
   const cost =
     totalCost === undefined ? { unitCost: item.payload.unitCost ?? NO_MONEY } : { totalCost };
-  return postOnce(push, item, async (posting) => {
+  return postOnce(push, item, at, async (posting) => {
     const unitCost = checkAmount(deliveryUnitCost(qty, cost), 'totalCost');
     await posting.ledgerOf(productId).advanceTo(at);
     const delivery = { qty: toMicros(qty), unitCost, totalCost };
@@ -61,7 +62,7 @@ function receiveStock(push: Push, item: Item<'stock.in'>): Promise<void> {
 function countStock(push: Push, item: Item<'stock.adjust'>): Promise<void> {
   const { id, productId, countedQty, reason, countedAt } = item.payload;
   const at = timeOf(push, item, countedAt);
-  return postOnce(push, item, async (posting) => {
+  return postOnce(push, item, at, async (posting) => {
     const costing = await posting.costingAt(at, [productId]);
     const count = {
       countedQty: toMicros(countedQty),
@@ -74,7 +75,7 @@ function countStock(push: Push, item: Item<'stock.adjust'>): Promise<void> {
 function makeBatch(push: Push, item: Item<'stock.produce'>): Promise<void> {
   const { id, productId, qty, madeAt } = item.payload;
   const at = timeOf(push, item, madeAt);
-  return postOnce(push, item, async (posting) => {
+  return postOnce(push, item, at, async (posting) => {
     const { catalog } = posting;
     const catalogAt = [at, END_OF_TIME].find(
       (time) => productKind(catalog.productAt(productId, time)) === 'made_ahead',
