@@ -26,6 +26,7 @@ export const PROBLEMS = {
   password_length: `Use ${LIMITS.passwordMinLength} to ${LIMITS.passwordMaxLength} characters.`,
   period_reversed: 'The period ends before it starts.',
   nothing_left_to_record: 'That is the whole amount or more, which leaves no expense to record.',
+  too_much_left_out: 'That is more than is left of the month’s extra costs.',
   period_too_long: `A period is at most ${LIMITS.reportYears} years.`,
   too_many_items: `A push holds at most ${LIMITS.pushItems} items.`,
   unknown_kind: 'This server does not know this kind of change.',

@@ -4,6 +4,7 @@ import {
   expenseCategoryName,
   monthOf,
   READY_CATEGORIES,
+  totalOf,
   type Expense,
   type Period,
 } from '@cashier/core';
@@ -51,6 +52,21 @@ export function useMonthExpenses({ from, to }: Period): MonthExpenses {
     .filter(({ id, date }) => date >= from && date <= to && !deletedIds.includes(id))
     .sort((a, b) => compareText(b.date, a.date));
   return { expenses, unsentIds, isPending, isPartial: !data && !isPending, refetch };
+}
+
+/** The month's extra costs that no other expense has left out yet; 0 until both are known. */
+export function useExtraCostsLeft(
+  month: Period,
+  expenseId: string,
+): { remaining: number; isUnknown: boolean } {
+  const { reading, error } = useReport(month);
+  const { expenses, isPending, isPartial } = useMonthExpenses(month);
+  if (!reading || isPending || isPartial) {
+    return { remaining: 0, isUnknown: isPartial || Boolean(error) };
+  }
+  const others = expenses.filter(({ id }) => id !== expenseId);
+  const remaining = Math.max(0, reading.report.extraCosts - totalOf(others, 'leftOut'));
+  return { remaining, isUnknown: false };
 }
 
 /** The ready categories, then the shop's own of the last twelve months, each once. */

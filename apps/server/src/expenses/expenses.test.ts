@@ -46,3 +46,13 @@ it('files one category together however it is typed, and pages through it', asyn
   ]);
   expect(new Set((await shop.list('/expenses?category=sewa')).map(({ id }) => id)).size).toBe(54);
 });
+
+it('keeps what was left out of an expense beside it, and out of the books', async () => {
+  const shop = await newShop();
+  const fields = { date: '2026-01-15', category: 'Gaji', amount: 800 };
+  const id = await shop.record('expense.save', { ...fields, leftOut: 200 });
+  await shop.record('expense.save', { ...fields, id, note: 'Minggu 2' });
+  await shop.record('expense.save', fields);
+  expect(await shop.list('/expenses')).toMatchObject([{ leftOut: 0 }, { id, leftOut: 200 }]);
+  expect(await shop.report('2026-01-15')).toMatchObject({ expenses: 1_600 });
+});

@@ -1,4 +1,4 @@
-import { expenseCategoryKey, RuleError } from '@cashier/core';
+import { expenseCategoryKey, NO_MONEY, RuleError } from '@cashier/core';
 import { addVolume, loadCounters, saveCounters } from '../books/counters';
 import { insertOrReplace } from '../books/upsert';
 import { prepared } from '../db/prepared';
@@ -28,7 +28,7 @@ const findSpelling = prepared((db, p: { businessId: string; id: string; category
 const writeExpenses = insertOrReplace(
   'expenses',
   ['id'],
-  ['date', 'category', 'categoryKey', 'amount', 'note', 'deleted', 'changeSeq'],
+  ['date', 'category', 'categoryKey', 'amount', 'leftOut', 'note', 'deleted', 'changeSeq'],
 );
 
 const countedAmount = (expense?: Pick<ExpenseRow, 'amount' | 'deleted'>): number =>
@@ -58,6 +58,7 @@ async function saveExpense(push: Push, { payload }: Item<'expense.save'>): Promi
     category: inUse?.category ?? payload.category,
     categoryKey,
     amount: payload.amount,
+    leftOut: payload.leftOut ?? current?.leftOut ?? NO_MONEY,
     note: payload.note ?? current?.note ?? '',
     memberId: current?.memberId ?? push.member.id,
     deleted: current?.deleted ?? 0,

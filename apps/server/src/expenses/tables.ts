@@ -10,6 +10,7 @@ export interface ExpenseRow {
   /** The category whatever its letter case and spacing. */
   categoryKey: string;
   amount: Money;
+  leftOut: Money;
   note: string;
   memberId: string;
   deleted: Flag;

@@ -95,6 +95,7 @@ export const ITEM_KINDS = {
       date: dateField,
       category: nameField,
       amount: positiveMoneyField,
+      leftOut: moneyField.optional(),
       note: noteField.optional(),
     }),
   ),

@@ -150,6 +150,8 @@ export const expenseSchema = z.object({
   date: text,
   category: text,
   amount: moneyFigure,
+  /** Paid on top of `amount`, but counted in the products' extra costs instead of here. */
+  leftOut: moneyFigure,
   note: text,
   memberId: text,
   deleted: z.boolean(),

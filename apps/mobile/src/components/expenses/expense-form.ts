@@ -7,6 +7,12 @@ export const expenseFormSchema = ITEM_KINDS['expense.save'].payload
     note: noteField,
     /** The part of the amount that the products' extra costs have counted already. */
     leftOut: moneyField.nullable(),
+    /** How much of the month's extra costs is still there to leave out. */
+    mostLeftOut: moneyField,
+  })
+  .refine(({ leftOut, mostLeftOut }) => (leftOut ?? 0) <= mostLeftOut, {
+    ...refusedAs('too_much_left_out'),
+    path: ['leftOut'],
   })
   .refine(({ amount, leftOut }) => (leftOut ?? 0) < amount, {
     ...refusedAs('nothing_left_to_record'),

@@ -1,4 +1,4 @@
-import { expenseCategoryName, type Expense } from '@cashier/core';
+import { addMoney, expenseCategoryName, type Expense } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text } from '@/components/ui';
@@ -28,6 +28,14 @@ export function ExpenseRow({
       <Text variant="small" tone="faint" numberOfLines={2}>
         {[format.date(expense.date, 'short'), expense.note].filter(Boolean).join(' · ')}
       </Text>
+      {expense.leftOut > 0 && (
+        <Text variant="small" tone="faint">
+          {t('expenses.extra.note', {
+            paid: format.money(addMoney(expense.amount, expense.leftOut)),
+            leftOut: format.money(expense.leftOut),
+          })}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -1,4 +1,4 @@
-import { NO_MONEY, subtractMoney, type LocalDate } from '@cashier/core';
+import { addMoney, NO_MONEY, subtractMoney, type LocalDate } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -8,7 +8,6 @@ import { ExtraCostsCard } from '@/components/expenses/extra-costs-card';
 import { DateField, MoneyField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { Button, Card, confirm, toast } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
 import { useMemberName } from '@/hooks/use-member-name';
 import { describeError } from '@/language/describe-error';
 import type { DetailProps } from '@/navigation/types';
@@ -17,7 +16,6 @@ import { today, useReadOnly } from '@/stores/session';
 
 export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseForm'>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const nameOf = useMemberName();
   const isReadOnly = useReadOnly();
   const expense = route.params?.expense;
@@ -25,9 +23,10 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
   const form = useZodForm(expenseFormSchema, {
     date: expense?.date ?? today(),
     category: expense?.category ?? '',
-    amount: expense?.amount ?? null,
+    amount: expense ? addMoney(expense.amount, expense.leftOut) : null,
     note: expense?.note ?? '',
-    leftOut: null,
+    leftOut: expense?.leftOut || null,
+    mostLeftOut: expense?.leftOut ?? NO_MONEY,
   });
   const { control } = form;
   const [isRemoved, setRemoved] = useState(false);
@@ -44,18 +43,13 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
     else navigation.goBack();
   }
 
-  async function save({ leftOut, ...fields }: z.output<typeof expenseFormSchema>): Promise<void> {
-    const remark =
-      leftOut &&
-      t('expenses.extra.note', {
-        paid: format.money(fields.amount),
-        leftOut: format.money(leftOut),
-      });
-    const amount = subtractMoney(fields.amount, leftOut ?? NO_MONEY);
-    const note = [fields.note, remark].filter(Boolean).join('\n');
-    await submit('expense.save', { id, ...fields, amount, note });
+  async function save(fields: z.output<typeof expenseFormSchema>): Promise<void> {
+    const { date, category, note } = fields;
+    const leftOut = fields.leftOut ?? NO_MONEY;
+    const amount = subtractMoney(fields.amount, leftOut);
+    await submit('expense.save', { id, date, category, amount, leftOut, note });
     toast(t('expenses.saved'));
-    leave(fields.date);
+    leave(date);
   }
 
   async function remove(): Promise<void> {
@@ -89,7 +83,7 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
         <MoneyField control={control} name="amount" label={t('expenses.amount')} />
         <CategoryFields control={control} />
       </Card>
-      <ExtraCostsCard form={form} />
+      <ExtraCostsCard form={form} id={id} />
       <Card>
         <DateField control={control} name="date" label={t('expenses.date')} />
         <TextField multiline control={control} name="note" label={t('expenses.note')} />

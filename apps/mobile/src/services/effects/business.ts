@@ -1,4 +1,4 @@
-import { carriedFields, RuleError } from '@cashier/core';
+import { carriedFields, NO_MONEY, RuleError } from '@cashier/core';
 import type { Effects } from './effect';
 
 export const businessEffects: Effects<
@@ -27,7 +27,9 @@ export const businessEffects: Effects<
   'expense.save'({ payload, businessId, memberId }, { draft }) {
     const current = draft.get('expenses', payload.id);
     const note = payload.note ?? current?.note ?? '';
-    draft.put('expenses', { businessId, memberId, deleted: false, ...current, ...payload, note });
+    const leftOut = payload.leftOut ?? current?.leftOut ?? NO_MONEY;
+    const saved = { ...current, ...payload, note, leftOut };
+    draft.put('expenses', { businessId, memberId, deleted: false, ...saved });
   },
 
   'expense.delete'({ payload }, { draft }) {

@@ -118,7 +118,7 @@ async function createTrade(db: Kysely<unknown>, engine: Engine): Promise<void> {
     categoryKey: 'text',
     note: 'text',
     memberId: 'text',
-    ...bigints('arrival', 'amount', 'deleted', 'changeSeq'),
+    ...bigints('arrival', 'amount', 'leftOut', 'deleted', 'changeSeq'),
   });
 }
 
