@@ -1,4 +1,4 @@
-import { can, RuleError, type Product, type Sale } from '@cashier/core';
+import { can, RuleError, type Product } from '@cashier/core';
 import { applyChange } from '../effects/apply';
 import { deriveAverageCosts } from '../effects/catalog';
 import type { EffectContext } from '../effects/effect';
