@@ -13,7 +13,7 @@ import type { Db } from '../db/database';
 import { sellingDevices } from '../devices/devices';
 import { loadItemSales } from './item-sales';
 import { loadPeriodTotals, loadPreviousProfit } from './period-totals';
-import { loadStockOnHand } from './stock-on-hand';
+import { loadStockValues, withNames } from './stock-on-hand';
 
 export async function loadReport(
   db: Db,
@@ -21,13 +21,17 @@ export async function loadReport(
   period: Period,
   now: number,
 ): Promise<Report> {
-  const stock = await loadStockOnHand(db, business, period.to);
+  const stock = await loadStockValues(db, business, period.to);
+  const belowZero = await withNames(
+    db,
+    business.id,
+    stock.filter(({ qty }) => qty < 0),
+  );
   return {
     currency: business.currency,
     ...periodFigures(await loadPeriodTotals(db, business.id, period), totalOf(stock, 'value')),
     ...itemFigures(await loadItemSales(db, business.id, period)),
-    belowZero: stock
-      .filter(({ qty }) => qty < 0)
+    belowZero: belowZero
       .map(({ id, name, qty }) => ({ id, name, qty }))
       .sort((a, b) => a.qty - b.qty || compareText(a.name, b.name)),
     devices: await sellingDevices(db, business.id, now - RECENT_DAYS * millisecondsInDay),

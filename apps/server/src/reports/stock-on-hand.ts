@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import { packed, unpacked } from '../books/packed';
 import { dayEnd } from '../books/paging';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepared, preparedIn } from '../db/prepared';
 
 /** The ledger is opened only for a product that has moved since. */
 const findStock = prepared((db, p: { businessId: string; end: number }) =>
@@ -18,8 +18,6 @@ const findStock = prepared((db, p: { businessId: string; end: number }) =>
     .selectFrom('stockLevels as level')
     .select([
       'id',
-      sql<string>`(select "name" from "items"
-        where "businessId" = "level"."businessId" and "id" = "level"."id")`.as('name'),
       sql<string | null>`case when "lastMoveAt" < ${p.end} then ${packed('qty', 'avgCost')} else (
         select ${packed('qtyAfter', 'avgCostAfter')} from "stockMoves"
         where "businessId" = "level"."businessId" and "productId" = "level"."id"
@@ -30,18 +28,49 @@ const findStock = prepared((db, p: { businessId: string; end: number }) =>
     .where('lastMoveAt', 'is not', null),
 );
 
+const findNames = preparedIn((db, ids: string[], p: { businessId: string }) =>
+  db
+    .selectFrom('items')
+    .select(['id', 'name'])
+    .where('businessId', '=', p.businessId)
+    .where('id', 'in', ids),
+);
+
+/** Apart from the stock itself, since a report sums every product but names only a few. */
+export async function withNames<Row extends { id: string }>(
+  db: Db,
+  businessId: string,
+  rows: readonly Row[],
+): Promise<(Row & { name: string })[]> {
+  const found = await findNames(
+    db,
+    rows.map(({ id }) => id),
+    { businessId },
+  );
+  const names = new Map(found.map(({ id, name }) => [id, name]));
+  return rows.map((row) => ({ ...row, name: names.get(row.id) ?? '' }));
+}
+
 /** What each product's last move of that day or before had left, where that is not nothing. */
-export async function loadStockOnHand(
+export async function loadStockValues(
   db: Db,
   { id: businessId, timeZone }: Business,
   date: LocalDate,
-): Promise<ItemStock[]> {
+): Promise<Omit<ItemStock, 'name'>[]> {
   const rows = await findStock(db, { businessId, end: dayEnd(date, timeZone) });
   return rows
-    .map(({ id, name, stock }) => {
+    .map(({ id, stock }) => {
       const [micros = 0, cost = 0] = unpacked(stock);
       const [qty, avgCost] = [fromMicros(micros), toMoney(cost)];
-      return { id, name, qty, avgCost, value: stockWorth({ qty, avgCost }) };
+      return { id, qty, avgCost, value: stockWorth({ qty, avgCost }) };
     })
     .filter(({ qty }) => qty !== 0);
+}
+
+export async function loadStockOnHand(
+  db: Db,
+  business: Business,
+  date: LocalDate,
+): Promise<ItemStock[]> {
+  return withNames(db, business.id, await loadStockValues(db, business, date));
 }
