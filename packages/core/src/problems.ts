@@ -68,6 +68,8 @@ export const PROBLEMS = {
   line_repeated: 'Two lines have the same id.',
   discount_too_large: 'The discount is more than the subtotal.',
   wrong_figure: 'This figure does not follow from the lines of the sale.',
+  sales_unsent:
+    'Some of your sales have not been sent, and would be lost. Ask a manager to check Sync on this device.',
   cash_short: 'The cash is less than the total.',
 
   // These arise on the device alone.

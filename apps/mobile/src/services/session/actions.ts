@@ -1,4 +1,4 @@
-import type { Business, Membership, Session } from '@cashier/core';
+import { RuleError, type Business, type Membership, type Session } from '@cashier/core';
 import type {
   CreateBusinessBody,
   DeleteAccountBody,
@@ -96,6 +96,9 @@ export function createActions(parts: Parts, session: SessionKeeper, sync: Sync):
       const signIn = accounts.current();
       // Nobody else could ever send this member's items.
       await sync.runNow();
+      const memberId = session.state.getState().member?.id;
+      const unsent = parts.outbox.unsent().filter((item) => item.memberId === memberId);
+      if (unsent.some(({ kind }) => kind === 'sale.create')) throw new RuleError('sales_unsent');
       await api.deleteAccount(body);
       if (signIn) await accounts.forget(signIn);
       await session.settled();
