@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { createContext } from 'react';
 import type { AppParams, TabParams } from './types';
 
 const TABS: readonly string[] = [
@@ -11,6 +12,9 @@ const TABS: readonly string[] = [
 ] satisfies (keyof TabParams)[];
 
 export const isTab = (routeName: string): boolean => TABS.includes(routeName);
+
+/** The open tab's name, also under a detail screen. `useNavigationState` misses a `useOpenTab`. */
+export const OpenTabContext = createContext<string | undefined>(undefined);
 
 export function useAppNavigation(): NativeStackNavigationProp<AppParams> {
   return useNavigation();

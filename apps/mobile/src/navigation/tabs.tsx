@@ -9,6 +9,7 @@ import { MoreScreen } from '@/screens/tabs/more-screen';
 import { ProductsScreen } from '@/screens/tabs/products-screen';
 import { ReportsScreen } from '@/screens/tabs/reports-screen';
 import { useCan } from '@/stores/session';
+import { OpenTabContext } from './hooks';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -22,6 +23,9 @@ export function Tabs(): ReactElement {
   const seesBooks = useCan('seeBooks');
   return (
     <Tab.Navigator
+      layout={({ state, children }) => (
+        <OpenTabContext value={state.routes[state.index]?.name}>{children}</OpenTabContext>
+      )}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <HiddenWhenBehind>{children}</HiddenWhenBehind>}
       screenOptions={{ headerShown: false }}

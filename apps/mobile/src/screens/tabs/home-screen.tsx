@@ -1,5 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClockCard } from '@/components/attendance/clock-card';
@@ -10,6 +9,7 @@ import { TodayCard } from '@/components/dashboard/today-card';
 import { ScrollScreen } from '@/components/layout';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
+import { OpenTabContext } from '@/navigation/hooks';
 import { useProductListings } from '@/stores/records';
 import { useBusiness, useMe, useToday } from '@/stores/session';
 import { syncNow } from '@/stores/sync';
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
   const me = useMe();
   const hasProducts = useProductListings().length > 0;
   // The cards add up every sale and product, which the till should not wait for.
-  const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Home');
+  const isOpenTab = use(OpenTabContext) === 'Home';
 
   return (
     <ScrollScreen
