@@ -1,8 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { confirm } from '@/components/ui';
+
+export function askToDiscard(t: TFunction): Promise<boolean> {
+  return confirm({
+    tone: 'warn',
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+  });
+}
 
 /** Asks before a screen with unsaved changes is left, unless it is the save that leaves it. */
 export function useDiscardGuard(hasChanges: boolean, isSaving: () => boolean): void {
@@ -10,16 +21,7 @@ export function useDiscardGuard(hasChanges: boolean, isSaving: () => boolean): v
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      isSaving() ||
-      (await confirm({
-        tone: 'warn',
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isSaving() || (await askToDiscard(t))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner, Dialog, type DialogProps } from '@/components/ui';
+import { askToDiscard } from '@/hooks/use-discard-guard';
 import { TextField } from './text-fields';
 import { useSubmit } from './use-submit';
 import { useZodForm } from './use-zod-form';
@@ -35,11 +36,14 @@ function OpenReasonDialog({
     await onConfirm(reason);
     onClose();
   });
+  async function leave(): Promise<void> {
+    if (!form.getValues('reason')?.trim() || (await askToDiscard(t))) onClose();
+  }
   return (
     <Dialog
       {...dialog}
       tone={tone}
-      onClose={onClose}
+      onClose={leave}
       action={{ label: confirmLabel, busy, onPress: submit }}
     >
       {children}
