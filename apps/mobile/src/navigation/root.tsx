@@ -1,4 +1,9 @@
-import { NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +11,7 @@ import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { RecoveryCodeScreen } from '@/screens/signed-out/recovery-code-screen';
 import { useSession } from '@/stores/session';
+import { BrowserBack } from './browser-back';
 import { SignedIn } from './signed-in';
 import { NoBusiness, SignedOut } from './signed-out';
 
@@ -23,6 +29,7 @@ const NAVIGATION_FONTS: Theme['fonts'] = {
 export function RootNavigation(): ReactElement | null {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
+  const container = useNavigationContainerRef<ParamListBase>();
   const phase = useSession((session) => session.phase);
   const recoveryCode = useSession((session) => session.recoveryCode);
   if (recoveryCode) return <RecoveryCodeScreen code={recoveryCode} />;
@@ -44,11 +51,13 @@ export function RootNavigation(): ReactElement | null {
   return (
     <NavigationContainer
       key={phase}
+      ref={container}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       {phase === 'ready' && <StatusBar style="inverted" />}
       <Navigator />
+      <BrowserBack container={container} />
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useBrowserBack } from '@/hooks/use-browser-back';
 import { ToastHost } from './toast';
 import { useIsTopLayer } from './use-top-layer';
 
@@ -27,6 +28,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const isOnTop = useIsTopLayer();
+  useBrowserBack(1, onClose);
   const layer = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top }}>
