@@ -54,7 +54,7 @@ export function columnChart(
 ): Drawing & { columnAt: (x: number) => number } {
   const ticks = axisTicks(columns.flatMap(({ bars }) => bars.map(({ value }) => value)));
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
-  const plot = { left: widest(ticks.map(writeTick)) + 8, top: 8, bottom: height - 22 };
+  const plot = { left: widest(ticks.map(writeTick)) + 12, top: 8, bottom: height - 22 };
   const slot = (width - plot.left) / columns.length;
   const barWidth = Math.min(36, slot * 0.7);
   const yOf = (value: number): number =>

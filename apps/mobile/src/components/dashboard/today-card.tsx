@@ -24,7 +24,7 @@ export function TodayCard(): ReactElement {
           {format.money(takings.collected)}
         </Text>
         <Text variant="small" tone="faint">
-          {t('home.today.includes', {
+          {t(takings.tax > 0 ? 'home.today.includes' : 'home.today.cash', {
             tax: format.money(takings.tax),
             cash: format.money(takings.cash),
           })}

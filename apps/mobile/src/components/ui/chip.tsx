@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { haptics } from '@/services/haptics';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -65,12 +66,14 @@ export function Chip({
 
 /** Chips that scroll sideways through the 16 of padding around them, or with `wrap`, wrap. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactElement {
+  // A mouse cannot swipe, so a wide screen shows the scroll bar.
+  const isWide = useIsWide();
   if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
   return (
     <View className="-mx-4">
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={isWide}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4"
       >

@@ -9,12 +9,15 @@ import { Text } from './text';
 
 const SHOWN_MS = { news: 2500, trouble: 6000 };
 
-const useToasts = create<{ current: { message: string; tone: Tone } | null }>(() => ({
-  current: null,
-}));
+const useToasts = create<{ current: { message: string; tone: Tone; until: number } | null }>(
+  () => ({
+    current: null,
+  }),
+);
 
 export function toast(message: string, tone: Tone = 'good'): void {
-  useToasts.setState({ current: { message, tone } });
+  const until = Date.now() + SHOWN_MS[tone === 'bad' || tone === 'warn' ? 'trouble' : 'news'];
+  useToasts.setState({ current: { message, tone, until } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -25,11 +28,7 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!shown) return;
-    const isTrouble = shown.tone === 'bad' || shown.tone === 'warn';
-    const timer = setTimeout(
-      () => useToasts.setState({ current: null }),
-      isTrouble ? SHOWN_MS.trouble : SHOWN_MS.news,
-    );
+    const timer = setTimeout(() => useToasts.setState({ current: null }), shown.until - Date.now());
     return () => clearTimeout(timer);
   }, [shown]);
 
