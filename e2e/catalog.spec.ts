@@ -155,19 +155,19 @@ test('the product form reads Indonesian numbers, and keeps what it refuses', asy
   await tap(page, 'kg');
   await tap(page, 'Tambah harga grosir');
   await tap(page, 'Tambah harga grosir');
-  await field(page, 'Mulai jumlah').first().fill('salah');
+  await field(page, 'Jumlah minimal').first().fill('salah');
   await tap(page, 'Hapus harga grosir 1');
   await fill(page, { 'Harga jual': 'dua belas', 'Harga beli': '9.000', 'Stok awal': '2,5' });
-  await fill(page, { 'Mulai jumlah': '1', 'Harga satuan': '12.000' });
+  await fill(page, { 'Jumlah minimal': '1', 'Harga satuan': '12.000' });
   await tap(page, 'Simpan');
   for (const message of ['Wajib diisi.', 'Masukkan angka.', 'Jumlah grosir harus lebih dari 1.']) {
     await expect(shown(page, message)).toBeVisible();
   }
   await expect(field(page, 'Harga jual')).toHaveValue('dua belas');
 
-  await fill(page, { 'Nama produk': ' Beras ', 'Harga jual': 'Rp 12.000', 'Mulai jumlah': '5' });
+  await fill(page, { 'Nama produk': ' Beras ', 'Harga jual': 'Rp 12.000', 'Jumlah minimal': '5' });
   await tap(page, 'Simpan');
-  await expect(shown(page, 'Harga grosir harus di bawah harga normal.')).toBeVisible();
+  await expect(shown(page, 'Harga grosir harus di bawah harga jual.')).toBeVisible();
   await fill(page, { 'Harga satuan': '11.500' });
 
   await tap(page, 'Pindai barcode');
