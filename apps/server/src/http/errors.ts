@@ -33,6 +33,8 @@ export function sendError(thrown: unknown, request: FastifyRequest, reply: Fasti
   if (thrown instanceof Refusal && thrown.retryAfterSeconds) {
     reply.header('retry-after', thrown.retryAfterSeconds);
   }
+  // Hanging up on a client that is still sending would reach it as a network fault, not as this.
+  if (status === 413) reply.removeHeader('connection');
   // A download that fails before its first byte has set these already.
   reply.removeHeader('content-disposition').type('application/json');
   reply.status(status).send({ error });

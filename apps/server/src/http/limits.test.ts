@@ -27,9 +27,10 @@ test('each limit holds just inside and refuses just past, in a heap of 160 MB', 
   const save = (fields) => send('product.save', { name: 'Kopi', price: 1, ...fields });
   async function post(path, body, type = {}) {
     const headers = { authorization: `Bearer ${owner.session.accessToken}`, ...type };
-    return outcome(
-      await (await fetch(server.url + path, { method: 'POST', headers, body })).json(),
-    );
+    const reply = await fetch(server.url + path, { method: 'POST', headers, body });
+    // A client that is hung up on while it sends may never read the refusal.
+    expect(reply.headers.get('connection')).not.toBe('close');
+    return outcome(await reply.json());
   }
   const push = (text) => post('/sync/push', text, { 'content-type': 'application/json' });
   async function nest(depth) {
