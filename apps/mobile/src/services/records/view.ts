@@ -42,9 +42,27 @@ export interface View {
 }
 
 function listingOf(product: Product): ProductListing {
-  const { stockQty, hasMoves, hasReceived, avgCost, updatedAt, ...costed } = product;
-  const { purchaseCost, extraCostPerUnit, ...listing } = costed;
-  return listing;
+  // Named one by one: a rest pattern compiles to a loop that slows the start with 5,000 products.
+  const { id, businessId, categoryId, name, sku, barcode, unit, price, photoKey } = product;
+  const { trackStock, lowStockAt, isIngredient, sellable, archived, tiers, recipe } = product;
+  return {
+    id,
+    businessId,
+    categoryId,
+    name,
+    sku,
+    barcode,
+    unit,
+    price,
+    photoKey,
+    trackStock,
+    lowStockAt,
+    isIngredient,
+    sellable,
+    archived,
+    tiers,
+    recipe,
+  };
 }
 
 const changesCosts = ({ kind }: OutboxItem): boolean =>

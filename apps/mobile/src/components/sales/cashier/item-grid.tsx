@@ -21,7 +21,11 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
   const screen = useWindowDimensions();
   const height = tileHeight(screen.fontScale);
   const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
+  const isScrolled = useRef(false);
+  // In a browser, scrolling lays the page out at once, even to where it already is.
+  useEffect(() => {
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [selection]);
 
   return (
     <VirtualizedList<ShelfItem[]>
@@ -42,6 +46,9 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
       )}
       initialNumToRender={Math.floor(screen.height / height)}
       windowSize={3}
+      onScroll={({ nativeEvent }) => {
+        isScrolled.current = nativeEvent.contentOffset.y > 0;
+      }}
       keyboardShouldPersistTaps="handled"
     />
   );
