@@ -54,7 +54,7 @@ function useTill<Slice>(select: (till: Till) => Slice): Slice {
   return useTills((tills) => select(tillIn(tills)));
 }
 
-export const useCart = (): Cart => useTill(({ cart }) => cart);
+export const useOpenCart = (): Cart => useTill(({ cart }) => cart);
 export const useHeldCarts = (): readonly HeldCart[] => useTill(({ held }) => held);
 export const useQuantityInCart = (itemId: string): Quantity =>
   useTill(({ cart }) => quantityIn(cart, itemId));

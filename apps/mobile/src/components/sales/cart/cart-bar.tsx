@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useShortages } from '@/hooks/use-shortages';
-import { useBill, useCart } from '@/stores/cart';
+import { useBill, useOpenCart } from '@/stores/cart';
 import { PayButton } from './pay-button';
 
 const LONG_TOTAL = 14;
@@ -19,7 +19,7 @@ export function CartBar({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const cart = useCart();
+  const cart = useOpenCart();
   const bill = useBill(cart);
   const isShort = useShortages(bill.lines).length > 0;
   const total = format.money(bill.total);

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, confirm, IconButton, Sheet, Text } from '@/components/ui';
-import { clearCart, useBill, useCart } from '@/stores/cart';
+import { clearCart, useBill, useOpenCart } from '@/stores/cart';
 import { CartLines } from './cart-lines';
-import { CartSummary } from './cart-summary';
+import { CartTotals } from './cart-totals';
 import { DiscountDialog } from './discount-dialog';
 import { HoldDialog } from './hold-dialog';
 import { QuantityDialog } from './quantity-dialog';
@@ -29,7 +29,7 @@ export function CartView({
 }: CartViewProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const cart = useCart();
+  const cart = useOpenCart();
   const bill = useBill(cart);
   const title = cart.name || t('till.cart.title');
   const stopEditing = (): void => onEdit(undefined);
@@ -69,7 +69,7 @@ export function CartView({
     </>
   );
   const summary = (
-    <CartSummary
+    <CartTotals
       bill={bill}
       discount={cart.discount}
       onDiscount={() => onEdit('discount')}

@@ -17,7 +17,7 @@ interface CartSummaryProps {
   onPay: () => void;
 }
 
-export function CartSummary({
+export function CartTotals({
   bill,
   discount,
   onDiscount,
