@@ -1,9 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { execute, transact, type Database, type Db } from './database';
 
 const CONNECTIONS_PER_POOL = 10;
 const CONNECT_TIMEOUT_MS = 15_000;
+const SCRUB_WAIT_MS = 30_000;
+const POLL_MS = 100;
 
 function exactNumber(text: string): number {
   const value = Number(text);
@@ -30,7 +33,22 @@ function openPool(connectionString: string): Db {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
+/** A vacuum keeps deleted rows for as long as any transaction from before their deletion runs. */
+async function outwaitTransactions(db: Db): Promise<void> {
+  const { rows } = await sql<{ id: string }>`select pg_current_xact_id()::text as id`.execute(db);
+  const id = rows[0]?.id;
+  const older = sql`
+    select 1 where pg_snapshot_xmin(pg_current_snapshot()) <= ${id}::xid8 or exists (
+      select 1 from pg_stat_activity
+      where datname = current_database() and age(backend_xmin) >= age(${id}::xid8::xid))`;
+  for (let waited = 0; (await older.execute(db)).rows.length > 0; waited += POLL_MS) {
+    if (waited >= SCRUB_WAIT_MS) throw new Error('An older transaction still sees deleted rows.');
+    await setTimeout(POLL_MS);
+  }
+}
+
 async function scrub(db: Db): Promise<void> {
+  await outwaitTransactions(db);
   const { rows } = await sql<{ name: string }>`
     select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
   // Sales queue behind the lock that this waits for, so it gives way to a long export.

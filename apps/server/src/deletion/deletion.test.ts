@@ -8,6 +8,7 @@ import { addPhoto, PNG, upload } from '../testing/photos';
 import { testServer } from '../testing/server';
 import { openShop, PASSWORD, signUp } from '../testing/shop';
 import { rowsOf, stockedShop } from '../testing/stocked-shop';
+import { POSTGRES_URL } from '../testing/storage';
 import { businessTables, purgeDue } from './purge';
 
 const GRACE = milliseconds({ days: 30 });
@@ -131,6 +132,22 @@ test('the purge runs hourly, and a scrub that failed is done the next hour', asy
   await vi.waitFor(() => expect(scrub.mock.settledResults[1]?.type).toBe('fulfilled'), 30_000);
   expect(await storedBytes(server)).not.toContain('Kedai Lenyap');
 });
+
+test.runIf(POSTGRES_URL)(
+  'the scrub waits for a reader that still sees the purged rows',
+  async () => {
+    const server = await testServer();
+    await (await openShop(server, { name: 'Kedai Lenyap' })).post('/business/deletion');
+    let purging;
+    await server.database.read(async (db) => {
+      await db.selectNoFrom(sql`1`.as('one')).execute();
+      purging = purgeDue(server.database, server.now + GRACE);
+      await sql`select pg_sleep(2)`.execute(db);
+    });
+    expect(await purging).toBe(1);
+    expect(await storedBytes(server)).not.toContain('Kedai Lenyap');
+  },
+);
 
 test("an employee's deletion takes their name and selfies, and leaves their sales", async () => {
   const { owner, manager, flour } = await stockedShop(await testServer());
