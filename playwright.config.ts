@@ -4,6 +4,7 @@ import { chromiumOptions } from './e2e/support/chromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

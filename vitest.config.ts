@@ -6,6 +6,8 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
     include: ['{packages,apps}/*/src/**/*.test.ts', 'integration/**/*.test.ts'],
+    // The default leaves one core idle, which on a small machine is half of it.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -19,4 +19,4 @@ const project = (platform) => {
 };
 
 // The first screen of a run waits for Babel to compile the whole app.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
