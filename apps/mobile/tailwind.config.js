@@ -10,6 +10,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // No class uses `dark:`. NativeWind throws on the web's development server under 'media'.
   darkMode: 'class',
+  // Or every element carries fifty variables, for transforms and filters that nothing uses.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -1,6 +1,14 @@
 import type { Language } from '@cashier/core';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { i18n } from '@/language/i18n';
+import { createListeners } from '@/services/listeners';
 
+const changes = createListeners();
+i18n.on('languageChanged', () => changes.emit());
+
+const currentLanguage = (): Language => i18n.language as Language;
+
+/** Not from `useTranslation`, which copies the whole i18next instance for each component. */
 export function useLanguage(): Language {
-  return useTranslation().t('common.languageCode') as Language;
+  return useSyncExternalStore(changes.add, currentLanguage);
 }

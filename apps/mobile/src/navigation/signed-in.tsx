@@ -38,12 +38,11 @@ export function SignedIn(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {allowed.map(([name, { screen, options }]) => (
+        {allowed.map(([name, { screen }]) => (
           <Stack.Screen
             key={name}
             name={name as keyof DetailParams}
             component={screen as ComponentType}
-            options={options}
           />
         ))}
       </Stack.Navigator>

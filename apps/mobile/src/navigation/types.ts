@@ -1,10 +1,7 @@
 import type { Permission } from '@cashier/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type {
-  NativeStackNavigationOptions,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ProductFilter } from '@/components/catalog/product-filters';
 import type { CatalogParams } from './catalog-routes';
@@ -35,7 +32,6 @@ export type RouteTable<Params> = {
   [Name in keyof Params & keyof AppParams]: {
     screen: ComponentType<DetailProps<Name>>;
     permission?: Permission;
-    options?: NativeStackNavigationOptions;
   };
 };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { GradientFill, Icon, Text, type IconName } from '@/components/ui';
+import { View } from 'react-native';
+import { GradientFill, Icon, Pressable, Text, type IconName } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { useCan } from '@/stores/session';
@@ -20,7 +20,6 @@ function Tile({ name, onPress }: { name: keyof typeof LOOKS; onPress: () => void
   const { icon, from, to } = LOOKS[name];
   return (
     <Pressable
-      role="button"
       onPress={onPress}
       className="min-w-[40%] flex-1 items-center gap-1.5 overflow-hidden rounded-md bg-primary-ink px-2 py-3.5 active:opacity-70 md:min-w-0"
     >

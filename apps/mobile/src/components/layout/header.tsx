@@ -2,11 +2,10 @@ import { useRoute } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GradientFill, IconButton, SearchField, Text } from '@/components/ui';
+import { GradientFill, IconButton, Pressable, Text } from '@/components/ui';
 import { initialsOf } from '@/components/ui/initials';
-import type { SearchFieldProps } from '@/components/ui/search-field';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { isTab, useAppNavigation, useOpenTab } from '@/navigation/hooks';
@@ -17,7 +16,8 @@ export interface HeaderProps {
   subtitle?: string;
   /** Icon buttons of the variant `onGradient`. */
   actions?: ReactNode;
-  search?: SearchFieldProps;
+  /** A `SearchField`. */
+  search?: ReactNode;
   /** In place of going back. */
   onBack?: () => void;
 }
@@ -83,7 +83,6 @@ export function Header({
           {actions}
           {isTab(name) && userName && hasRoomForAvatar ? (
             <Pressable
-              role="button"
               aria-label={t('common.myAccount', { name: userName })}
               onPress={() => openTab('More')}
               className="h-11 w-11 items-center justify-center rounded-full bg-card active:opacity-70"
@@ -94,7 +93,7 @@ export function Header({
             </Pressable>
           ) : null}
         </View>
-        {search && <SearchField {...search} />}
+        {search}
       </View>
     </View>
   );

@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { SHADOWS } from '@/constants/theme';
 import { haptics } from '@/services/haptics';
 

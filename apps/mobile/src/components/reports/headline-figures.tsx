@@ -93,7 +93,7 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
                 tabular
                 variant="title"
                 tone={report[term] < 0 ? 'bad' : 'main'}
-                style={{ fontSize }}
+                fontSize={fontSize}
               >
                 {format.money(report[term])}
               </Text>

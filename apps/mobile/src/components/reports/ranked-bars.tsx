@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Chart, useMeasuredWidth } from '@/components/charts/chart';
 import { rankBar } from '@/components/charts/geometry';
-import { Text } from '@/components/ui';
+import { Pressable, Text } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 
 export interface RankedRow {
@@ -27,7 +27,6 @@ export function RankedBars({
       {rows.map(({ id, label, score, value, onPress }) => (
         <Pressable
           key={id}
-          role="button"
           onPress={onPress}
           className="min-h-11 justify-center gap-1 py-1.5 active:opacity-70"
         >

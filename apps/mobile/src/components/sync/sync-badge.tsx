@@ -1,8 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { TONES } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -41,7 +40,6 @@ export function SyncBadge(): ReactElement | null {
   const { icon, tone } = STATE_LOOKS[state];
   return (
     <Pressable
-      role="button"
       testID="sync-badge"
       aria-label={t('sync.badge', { state: t(`sync.states.${state}.title`), waiting })}
       onPress={() => navigation.navigate('SyncReview')}

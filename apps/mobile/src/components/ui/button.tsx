@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text, type TextTone } from './text';
 
 const VARIANTS = {
@@ -55,10 +56,9 @@ export function Button({
   const look = VARIANTS[variant];
   return (
     <Pressable
-      role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded py-2 active:opacity-70',
         SIZES[size],
@@ -106,11 +106,10 @@ export function IconButton({
   const look = VARIANTS[variant];
   return (
     <Pressable
-      role="button"
       aria-label={label}
       testID={testID}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
         'h-11 w-11 items-center justify-center active:opacity-70',
         round ? 'rounded-full' : 'rounded',

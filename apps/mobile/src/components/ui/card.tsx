@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TONES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { TintedIcon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 interface CardProps {
@@ -40,7 +41,7 @@ export function Card({
   const Frame = onPress ? Pressable : View;
   return (
     <Frame
-      {...(onPress && { role: 'button', onPress })}
+      {...(onPress && { onPress })}
       testID={testID}
       className={clsx(
         'overflow-hidden rounded bg-card',

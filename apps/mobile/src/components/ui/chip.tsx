@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { haptics } from '@/services/haptics';
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 interface ChipProps {
@@ -24,11 +25,7 @@ export function Chip({
   disabled,
   role = 'button',
 }: ChipProps): ReactElement {
-  // Phones know a selected button, and browsers a pressed one.
-  const state =
-    role === 'radio'
-      ? { 'aria-checked': selected }
-      : { 'aria-pressed': selected, accessibilityState: { selected } };
+  const state = role === 'radio' ? { 'aria-checked': selected } : { 'aria-pressed': selected };
   return (
     <Pressable
       role={role}

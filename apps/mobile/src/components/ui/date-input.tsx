@@ -2,11 +2,12 @@ import { toLocalDate, type LocalDate } from '@cashier/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useFormat } from '@/hooks/use-format';
 import { today } from '@/stores/session';
 import { fieldBoxClass, FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 export interface DateInputProps extends FieldFrameProps {
@@ -38,7 +39,6 @@ export function DateInput({ value, onChange, min, max, ...frame }: DateInputProp
         </View>
       ) : (
         <Pressable
-          role="button"
           aria-label={frame.label}
           aria-valuetext={value && format.date(value)}
           onPress={() => DateTimePickerAndroid.open(picker)}

@@ -11,6 +11,7 @@ export { GradientFill } from './gradient';
 export { Icon, TintedIcon, type IconName } from './icon';
 export { Input, type InputProps } from './input';
 export { List } from './list';
+export { Pressable } from './pressable';
 export { Divider, FigureRow, ListRow, RowGroup, SectionTitle } from './rows';
 export { SearchField } from './search-field';
 export { SegmentedControl, type Option } from './segmented-control';

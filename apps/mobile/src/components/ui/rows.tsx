@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { Card } from './card';
 import { Icon, TintedIcon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text, type TextTone } from './text';
 
 export function Divider(): ReactElement {
@@ -63,7 +64,7 @@ export function ListRow({
   const hasEnd = Boolean(value) || Boolean(trailing);
   return (
     <Frame
-      {...(onPress && { role: 'button', onPress })}
+      {...(onPress && { onPress })}
       testID={testID}
       className={clsx(
         'min-h-14 flex-row items-center gap-3 px-4 py-3',
@@ -143,7 +144,7 @@ export function FigureRow({
   const Frame = onPress ? Pressable : View;
   return (
     <Frame
-      {...(onPress && { role: 'button', onPress })}
+      {...(onPress && { onPress })}
       testID={testID}
       className={clsx('flex-row items-center gap-2', onPress && 'min-h-11 active:opacity-70')}
     >

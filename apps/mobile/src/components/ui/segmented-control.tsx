@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { haptics } from '@/services/haptics';
 import type { IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 export interface Option<Value> {

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { haptics } from '@/services/haptics';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 export interface SwitchRowProps {

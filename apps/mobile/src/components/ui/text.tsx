@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, type FontWeight } from '@/constants/theme';
+import { BareText, type BareTextProps } from './bare-text';
 
 const VARIANTS = {
   display: { size: 'text-3xl tracking-tight', weight: 'bold' },
@@ -29,33 +29,23 @@ const COLORS = {
 
 export type TextTone = keyof typeof COLORS;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<BareTextProps, 'fontFamily'> {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
   weight?: FontWeight;
-  /** Digits of equal width, for amounts and quantities. */
-  tabular?: boolean;
 }
 
 export function Text({
   variant = 'body',
   tone = 'main',
   weight,
-  tabular,
   className,
-  style,
   ...props
 }: TextProps): ReactElement {
-  const fontFamily = FONTS[weight ?? VARIANTS[variant].weight];
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
+    <BareText
+      fontFamily={FONTS[weight ?? VARIANTS[variant].weight]}
       className={clsx(VARIANTS[variant].size, COLORS[tone], className)}
-      style={StyleSheet.flatten([
-        { fontFamily },
-        tabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ])}
       {...props}
     />
   );

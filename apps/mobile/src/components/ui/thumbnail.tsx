@@ -20,7 +20,7 @@ export interface ThumbnailProps {
   source?: ImageProps['source'];
   /** Its height, and its width unless `wide`. */
   size?: number;
-  /** As wide as its parent and with square corners, for the top of a tile. */
+  /** As wide as its parent, for the top of a tile. */
   wide?: boolean;
   round?: boolean;
   /** In place of the initials. */
@@ -44,7 +44,7 @@ export function Thumbnail({
       className={clsx(
         'items-center justify-center overflow-hidden',
         TONES[tone].tint,
-        !wide && (round ? 'rounded-full' : 'rounded'),
+        round ? 'rounded-full' : 'rounded',
       )}
       style={{ height: size, width: wide ? '100%' : size }}
     >

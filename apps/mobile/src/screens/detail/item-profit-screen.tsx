@@ -7,7 +7,7 @@ import { ItemColumns, ItemProfitCard } from '@/components/reports/item-profit-ca
 import { periodName } from '@/components/reports/period-name';
 import { RankingControl } from '@/components/reports/ranking-control';
 import { useOpenFigure } from '@/components/reports/use-open-figure';
-import { EmptyState, List, Text } from '@/components/ui';
+import { EmptyState, List, SearchField, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useItemSales } from '@/hooks/use-report';
 import type { DetailProps } from '@/navigation/types';
@@ -38,7 +38,9 @@ export function ItemProfitScreen({ route }: DetailProps<'ItemProfit'>): ReactEle
     <Screen
       title={t('reports.items.title')}
       subtitle={periodName(period, format)}
-      search={{ value: search, onChange: setSearch, placeholder: t('reports.items.search') }}
+      search={
+        <SearchField placeholder={t('reports.items.search')} value={search} onChange={setSearch} />
+      }
       footer={totals}
     >
       <List

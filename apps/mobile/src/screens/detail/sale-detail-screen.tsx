@@ -7,7 +7,6 @@ import { SaleProfitCard } from '@/components/sales/history/sale-profit-card';
 import { VoidButton } from '@/components/sales/history/void-button';
 import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
 import { ReceiptPaper } from '@/components/sales/receipt/receipt-paper';
-import { useReceipt } from '@/components/sales/receipt/use-receipt';
 import { SaleStatus, STATUS_LOOKS } from '@/components/sales/sale-status';
 import { Card, LoadingState, RetryState, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
@@ -21,7 +20,6 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
   const format = useFormat();
   const nameOf = useMemberName();
   const seesBooks = useCan('seeBooks');
-  const receipt = useReceipt(sale);
   const { status, voidedAt, voidedBy } = sale;
   const note =
     voidedAt && voidedBy
@@ -43,7 +41,7 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
           </Text>
         ) : null}
       </Card>
-      <ReceiptPaper receipt={receipt} />
+      <ReceiptPaper sale={sale} />
       {seesBooks && <SaleProfitCard sale={sale} />}
       <VoidButton sale={sale} />
     </>

@@ -12,7 +12,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { LevelRow } from '@/components/stock/level-row';
-import { Button, Card, Chip, ChipRow, EmptyState, FigureRow, List } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  EmptyState,
+  FigureRow,
+  List,
+  SearchField,
+} from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useMayWrite } from '@/hooks/use-may-write';
 import type { DetailProps } from '@/navigation/types';
@@ -70,7 +79,7 @@ export function StockScreen({ navigation }: DetailProps<'Stock'>): ReactElement 
   return (
     <Screen
       title={t('stock.title')}
-      search={{ placeholder: t('catalog.search'), value: typed, onChange: setTyped }}
+      search={<SearchField placeholder={t('catalog.search')} value={typed} onChange={setTyped} />}
       footer={
         mayMove &&
         tracked.length > 0 && (

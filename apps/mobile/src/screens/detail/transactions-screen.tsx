@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { SaleFilters } from '@/components/sales/history/sale-filters';
 import { SaleRow } from '@/components/sales/history/sale-row';
-import { Banner, EmptyState, FigureRow, List, Text } from '@/components/ui';
+import { Banner, EmptyState, FigureRow, List, SearchField, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useSaleHistory } from '@/hooks/use-sale-history';
 import { describeError } from '@/language/describe-error';
@@ -72,7 +72,9 @@ export function TransactionsScreen({
   return (
     <Screen
       title={t('till.history.title')}
-      search={{ placeholder: t('till.history.search'), value: search, onChange: setSearch }}
+      search={
+        <SearchField placeholder={t('till.history.search')} value={search} onChange={setSearch} />
+      }
     >
       <List
         items={sales}

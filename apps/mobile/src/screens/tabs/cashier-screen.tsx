@@ -1,7 +1,7 @@
-import { itemsWithCode, searchShelf } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { createStore } from 'zustand';
 import { Screen } from '@/components/layout';
 import { showFailure } from '@/components/sales/cart/cart-actions';
 import { CartBar } from '@/components/sales/cart/cart-bar';
@@ -9,22 +9,21 @@ import { CartView, type CartEdit } from '@/components/sales/cart/cart-view';
 import { HeldCartsButton, HeldCartsSheet } from '@/components/sales/cart/held-carts';
 import { Scanners } from '@/components/sales/cashier/scanners';
 import { ShelfView } from '@/components/sales/cashier/shelf-view';
+import { TillSearch } from '@/components/sales/cashier/till-search';
 import { useScanning } from '@/components/sales/cashier/use-scanning';
 import { IconButton } from '@/components/ui';
 import { useIsWide } from '@/hooks/use-is-wide';
 import type { TabProps } from '@/navigation/types';
 import { dropCartIfSold } from '@/stores/cart';
-import { currentShelf } from '@/stores/shelf';
 
 const PANEL_WIDTH = 376;
-const LOOKS_LIKE_BARCODE = /^\d{8,}$/;
 
 export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const isWide = useIsWide();
   const scanning = useScanning();
-  const [search, setSearch] = useState('');
+  const [search] = useState(() => createStore<string>(() => ''));
   const [open, setOpen] = useState<'cart' | 'held' | 'camera'>();
   const [editing, setEditing] = useState<CartEdit>();
   const isCartOpen = open === 'cart' && !isWide;
@@ -35,31 +34,15 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
 
   function pay(): void {
     close();
-    setSearch('');
+    search.setState('');
     navigation.navigate('Payment');
   }
 
-  /** A scanner types into the search field when that has the focus. */
-  function enter(text: string): void {
-    const code = text.trim();
-    const shelf = currentShelf();
-    const isUnknownCode = LOOKS_LIKE_BARCODE.test(code) && searchShelf(shelf, code).length === 0;
-    if (!isUnknownCode && itemsWithCode(shelf, code).length === 0) return;
-    setSearch('');
-    scanning.scan(code);
+  function openCamera(): void {
+    scanning.dismiss();
+    setOpen('camera');
   }
 
-  const scanButton = (
-    <IconButton
-      variant="plain"
-      icon="barcode-outline"
-      label={t('till.scan.open')}
-      onPress={() => {
-        scanning.dismiss();
-        setOpen('camera');
-      }}
-    />
-  );
   const cart = (
     <CartView isPanel={isWide} editing={editing} onEdit={setEditing} onPay={pay} onClose={close} />
   );
@@ -79,21 +62,11 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
           />
         </>
       }
-      search={{
-        placeholder: t('till.search'),
-        value: search,
-        onChange: setSearch,
-        onSubmit: enter,
-        trailing: scanButton,
-      }}
+      search={<TillSearch search={search} onCode={scanning.scan} onOpenCamera={openCamera} />}
       footer={!isWide && <CartBar onOpen={() => setOpen('cart')} onPay={pay} />}
     >
       <View className="flex-1 flex-row">
-        <ShelfView
-          search={search}
-          onClearSearch={() => setSearch('')}
-          width={isWide ? width - PANEL_WIDTH : width}
-        />
+        <ShelfView search={search} width={isWide ? width - PANEL_WIDTH : width} />
         {isWide && (
           <View className="pb-3 pr-4 pt-4" style={{ width: PANEL_WIDTH }}>
             {cart}

@@ -5,7 +5,7 @@ import { ActionTiles } from '@/components/catalog/action-tiles';
 import { passesFilter, ProductFilters } from '@/components/catalog/product-filters';
 import { LowStockList, ProductList } from '@/components/catalog/product-list';
 import { Screen } from '@/components/layout';
-import { EmptyState, IconButton } from '@/components/ui';
+import { EmptyState, IconButton, SearchField } from '@/components/ui';
 import { useMayWrite } from '@/hooks/use-may-write';
 import type { TabProps } from '@/navigation/types';
 import { useProductListings } from '@/stores/records';
@@ -72,11 +72,13 @@ export function ProductsScreen({ navigation, route }: TabProps<'Products'>): Rea
       title={t('common.tabs.Products')}
       subtitle={t('catalog.count', { count: products.filter(({ archived }) => !archived).length })}
       actions={mayEdit && <IconButton variant="onGradient" icon="add" {...add} />}
-      search={{
-        placeholder: t('catalog.search'),
-        value: search.typed,
-        onChange: (typed) => setSearch({ typed, filter }),
-      }}
+      search={
+        <SearchField
+          placeholder={t('catalog.search')}
+          value={search.typed}
+          onChange={(typed) => setSearch({ typed, filter })}
+        />
+      }
     >
       {products.length > 0 && (
         <ProductFilters

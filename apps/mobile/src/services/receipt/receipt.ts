@@ -1,6 +1,8 @@
 import {
+  changeDue,
   lineAmount,
   negateMoney,
+  type Bill,
   type Business,
   type Money,
   type Sale,
@@ -35,6 +37,8 @@ export type ReceiptSale = Omit<
   lines: Pick<SaleLine, 'name' | 'qty' | 'unitPrice' | 'tierApplied'>[];
 };
 
+export type MemberSale = ReceiptSale & Pick<Sale, 'memberId'>;
+
 export interface ReceiptContext {
   business: Pick<Business, 'name' | 'receiptFooter'>;
   cashier: string;
@@ -51,6 +55,22 @@ export function describeLine(
 ): string {
   const priced = `${format.quantity(line.qty)} × ${format.money(line.unitPrice)}`;
   return line.tierApplied ? t('till.receipt.atWholesale', { priced }) : priced;
+}
+
+/** The bill as if paid exactly in cash, and with no number yet. */
+export function likelySaleOf(bill: Bill, memberId: string, now: number): MemberSale {
+  return {
+    ...bill,
+    memberId,
+    number: '-',
+    createdAt: new Date(now).toISOString(),
+    lines: bill.lines.map((line) => ({ ...line, name: line.item.name })),
+    paymentMethod: 'cash',
+    tendered: bill.total,
+    change: changeDue(bill.total, bill.total),
+    status: 'pending_sync',
+    voidReason: null,
+  };
 }
 
 export function receiptOf(sale: ReceiptSale, context: ReceiptContext): Receipt {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useShortages } from '@/hooks/use-shortages';
 import { useBill, useOpenCart } from '@/stores/cart';
@@ -30,7 +30,6 @@ export function CartBar({
   return (
     <View className="flex-row gap-2">
       <Pressable
-        role="button"
         aria-label={t('till.cart.open', { summary, total })}
         onPress={onOpen}
         className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 active:opacity-70"

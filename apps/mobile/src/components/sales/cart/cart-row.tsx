@@ -1,8 +1,8 @@
 import type { BillLine } from '@cashier/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Badge, IconButton, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Badge, IconButton, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { ItemPicture } from '../item-picture';
 import { stepItem } from './cart-actions';
@@ -44,7 +44,6 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
               onPress={() => stepItem(item.id, -1)}
             />
             <Pressable
-              role="button"
               aria-label={t('till.cart.typeQuantity', { name, qty: format.quantity(qty) })}
               onPress={() => line.onTypeQuantity(item.id)}
               className="min-h-11 min-w-11 justify-center rounded border border-line px-2 active:opacity-70"

@@ -2,8 +2,7 @@ import { stockLevel, type ShelfItem } from '@cashier/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import { useQuantityInCart } from '@/stores/cart';
@@ -46,45 +45,50 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
 
   return (
     <Pressable
-      role="button"
       testID="tile"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => stepItem(item.id)}
       className={clsx(
-        'm-1.5 grow rounded-md border-2 bg-card p-1 active:opacity-70',
+        'm-1.5 grow rounded-md border-2 bg-card p-1 active:border-primary active:bg-primary-tint',
         inCart > 0 ? 'border-primary' : 'border-card',
       )}
       style={{ boxShadow: cardShadow }}
     >
-      <View className="overflow-hidden rounded">
-        <ItemPicture wide item={item} size={HEIGHTS.picture} />
-      </View>
-      <View className="grow justify-between gap-0.5 px-1.5 pb-1 pt-1.5">
-        <Text variant="small" weight="medium" numberOfLines={2}>
-          {item.name}
-        </Text>
+      <ItemPicture wide item={item} size={HEIGHTS.picture} />
+      <Text variant="small" weight="medium" numberOfLines={2} className="mx-1.5 mb-0.5 mt-1.5">
+        {item.name}
+      </Text>
+      <Text
+        tabular
+        variant={price.length > LONG_PRICE ? 'caption' : 'body'}
+        weight="bold"
+        tone="good"
+        className="mx-1.5 mb-1 mt-auto"
+      >
+        {price}
+      </Text>
+      {corner ? (
         <Text
           tabular
-          variant={price.length > LONG_PRICE ? 'caption' : 'body'}
-          weight="bold"
-          tone="good"
+          variant="caption"
+          weight="semibold"
+          tone={tone}
+          numberOfLines={1}
+          className="absolute right-2 top-2 max-w-[64%] overflow-hidden rounded-full bg-card px-2 py-0.5"
         >
-          {price}
+          {corner}
         </Text>
-      </View>
-      {corner ? (
-        <View className="absolute right-2 top-2 max-w-[64%] rounded-full bg-card px-2 py-0.5">
-          <Text tabular variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
-            {corner}
-          </Text>
-        </View>
       ) : null}
       {inCart > 0 && (
-        <View className="absolute left-2 top-2 min-h-7 min-w-7 justify-center rounded-full bg-primary-ink px-2">
-          <Text tabular variant="small" weight="bold" tone="onFill" className="text-center">
-            {format.quantity(inCart)}
-          </Text>
-        </View>
+        <Text
+          tabular
+          variant="small"
+          weight="bold"
+          tone="onFill"
+          className="absolute left-2 top-2 min-w-7 overflow-hidden rounded-full bg-primary-ink px-2 py-1 text-center"
+        >
+          {format.quantity(inCart)}
+        </Text>
       )}
     </Pressable>
   );

@@ -2,28 +2,25 @@ import { searchShelf } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCan } from '@/stores/session';
 import { useShelf } from '@/stores/shelf';
 import { ItemGrid } from './item-grid';
 import { SectionChips } from './section-chips';
+import type { Search } from './till-search';
 
-interface ShelfViewProps {
-  search: string;
-  onClearSearch: () => void;
-  width: number;
-}
-
-export function ShelfView({ search, onClearSearch, width }: ShelfViewProps): ReactElement {
+export function ShelfView({ search, width }: { search: Search; width: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const editsCatalog = useCan('editCatalog');
   const shelf = useShelf();
+  const typed = useStore(search);
   const [chosen, choose] = useState<string>();
   // A search looks through everything, so that a forgotten chip hides nothing.
-  const section = search.trim() === '' && chosen && shelf.sections.has(chosen) ? chosen : undefined;
-  const items = searchShelf(shelf, search, section);
+  const section = typed.trim() === '' && chosen && shelf.sections.has(chosen) ? chosen : undefined;
+  const items = searchShelf(shelf, typed, section);
 
   if (shelf.forSale.length === 0) {
     const add = { label: t('till.addProduct'), onPress: () => navigation.navigate('ProductForm') };
@@ -45,7 +42,7 @@ export function ShelfView({ search, onClearSearch, width }: ShelfViewProps): Rea
         chosen={section}
         onChoose={(next) => {
           choose(next);
-          onClearSearch();
+          search.setState('');
         }}
       />
       {items.length === 0 && (
@@ -55,7 +52,7 @@ export function ShelfView({ search, onClearSearch, width }: ShelfViewProps): Rea
           message={t('till.noMatch.message')}
         />
       )}
-      <ItemGrid items={items} width={width} selection={`${section} ${search}`} />
+      <ItemGrid items={items} width={width} selection={`${section} ${typed}`} />
     </View>
   );
 }

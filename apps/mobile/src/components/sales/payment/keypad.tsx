@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { BACKSPACE, keypadRows } from '@/services/cash-entry';
 import { haptics } from '@/services/haptics';
@@ -16,7 +16,6 @@ export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElemen
           {keys.map((key) => (
             <Pressable
               key={key}
-              role="button"
               aria-label={key === BACKSPACE ? t('till.payment.backspace') : key}
               onPress={() => {
                 haptics.select();

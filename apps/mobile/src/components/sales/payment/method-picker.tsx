@@ -2,8 +2,8 @@ import { PAYMENT_METHODS, type PaymentMethod } from '@cashier/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Icon, Text, type IconName } from '@/components/ui';
+import { View } from 'react-native';
+import { Icon, Pressable, Text, type IconName } from '@/components/ui';
 import { haptics } from '@/services/haptics';
 
 export const METHOD_ICONS: Readonly<Record<PaymentMethod, IconName>> = {

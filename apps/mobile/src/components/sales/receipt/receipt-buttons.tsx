@@ -4,24 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, toast } from '@/components/ui';
 import { printReceipt, shareReceipt } from '@/services/receipt/print-receipt';
-import { useReceipt } from './use-receipt';
+import type { Receipt } from '@/services/receipt/receipt';
+import { useReceiptOf } from './use-receipt-of';
 
 /** Only the first print of a sale just made is the original. */
 export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [wasPrinted, setPrinted] = useState(!isNew);
   const [busyWith, setBusyWith] = useState<'print' | 'share'>();
-  const receipt = useReceipt(sale, wasPrinted ? 'reprint' : undefined);
+  const receiptOf = useReceiptOf(sale.memberId);
+  const receipt = (): Receipt => receiptOf(sale, wasPrinted ? 'reprint' : undefined);
 
   async function print(): Promise<void> {
-    if ((await printReceipt(receipt)) === 'shared') toast(t('till.receipt.noPrinter'), 'primary');
+    if ((await printReceipt(receipt())) === 'shared') toast(t('till.receipt.noPrinter'), 'primary');
     else setPrinted(true);
   }
 
   function run(job: 'print' | 'share'): void {
     if (busyWith) return;
     setBusyWith(job);
-    void (job === 'print' ? print() : shareReceipt(receipt))
+    void (job === 'print' ? print() : shareReceipt(receipt()))
       .catch(() => toast(t('till.receipt.failed'), 'bad'))
       .then(() => setBusyWith(undefined));
   }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, FigureRow, Text } from '@/components/ui';
-import type { Receipt } from '@/services/receipt/receipt';
+import type { MemberSale } from '@/services/receipt/receipt';
+import { useReceiptOf } from './use-receipt-of';
 
-export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
+export function ReceiptPaper({ sale }: { sale: MemberSale }): ReactElement {
+  const receipt = useReceiptOf(sale.memberId)(sale);
   return (
     <Card testID="receipt">
       <Text variant="heading" className="text-center">

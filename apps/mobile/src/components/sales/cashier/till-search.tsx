@@ -1,0 +1,48 @@
+import { itemsWithCode, searchShelf } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore, type StoreApi } from 'zustand';
+import { IconButton, SearchField } from '@/components/ui';
+import { currentShelf } from '@/stores/shelf';
+
+const LOOKS_LIKE_BARCODE = /^\d{8,}$/;
+
+/** What is typed. In a store, so that a key draws only the field and the grid again. */
+export type Search = StoreApi<string>;
+
+interface TillSearchProps {
+  search: Search;
+  onCode: (code: string) => void;
+  onOpenCamera: () => void;
+}
+
+export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): ReactElement {
+  const { t } = useTranslation();
+
+  /** A scanner types into the field when that has the focus. */
+  function enter(text: string): void {
+    const code = text.trim();
+    const shelf = currentShelf();
+    const isUnknownCode = LOOKS_LIKE_BARCODE.test(code) && searchShelf(shelf, code).length === 0;
+    if (!isUnknownCode && itemsWithCode(shelf, code).length === 0) return;
+    search.setState('');
+    onCode(code);
+  }
+
+  return (
+    <SearchField
+      placeholder={t('till.search')}
+      value={useStore(search)}
+      onChange={(text) => search.setState(text)}
+      onSubmit={enter}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon="barcode-outline"
+          label={t('till.scan.open')}
+          onPress={onOpenCamera}
+        />
+      }
+    />
+  );
+}

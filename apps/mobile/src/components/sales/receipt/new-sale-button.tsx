@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { useIsSettled } from '@/hooks/use-is-settled';
+
+export function NewSaleButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isSettled = useIsSettled();
+  return (
+    <Button
+      size="large"
+      icon="add"
+      label={t('till.receipt.newSale')}
+      disabled={!isSettled}
+      onPress={onPress}
+    />
+  );
+}

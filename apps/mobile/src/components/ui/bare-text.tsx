@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text } from 'react-native';
+
+export interface BareTextProps {
+  fontFamily: string;
+  /** For a size that is worked out. Any other comes from a class. */
+  fontSize?: number;
+  /** Digits of equal width, for amounts and quantities. */
+  tabular?: boolean;
+  numberOfLines?: 1 | 2 | 3;
+  selectable?: boolean;
+  /** The most that the user's text size may enlarge it. */
+  maxFontSizeMultiplier?: number;
+  allowFontScaling?: boolean;
+  role?: 'heading' | 'alert';
+  'aria-level'?: number;
+  'aria-live'?: 'polite';
+  className?: string;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export function BareText({ fontFamily, fontSize, tabular, ...props }: BareTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={{
+        fontFamily,
+        ...(fontSize !== undefined && { fontSize }),
+        ...(tabular && { fontVariant: ['tabular-nums'] }),
+      }}
+      {...props}
+    />
+  );
+}

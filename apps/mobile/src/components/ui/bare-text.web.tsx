@@ -1,0 +1,30 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import type { BareTextProps } from './bare-text';
+import './primitives.web.css';
+
+const CLAMPS = { 1: 'truncate', 2: 'line-clamp-2', 3: 'line-clamp-3' };
+
+/** One element. Through NativeWind and react-native-web, each text is five components. */
+export function BareText(props: BareTextProps): ReactElement {
+  const { fontFamily, fontSize, tabular, numberOfLines, selectable, className } = props;
+  return (
+    <div
+      dir="auto"
+      role={props.role}
+      aria-level={props['aria-level']}
+      aria-live={props['aria-live']}
+      data-testid={props.testID}
+      className={clsx(
+        'bare-text',
+        tabular && 'tabular-nums',
+        numberOfLines && CLAMPS[numberOfLines],
+        selectable && 'select-text',
+        className,
+      )}
+      style={{ fontFamily, fontSize }}
+    >
+      {props.children}
+    </div>
+  );
+}
