@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/ui';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
 
 /** The bar at the foot of a screen. It rises with the keyboard. */
@@ -16,11 +16,11 @@ export function ActionBar({
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <View className="border-t border-line/70 bg-card" style={{ paddingBottom: bottom }}>
-        <View className={clsx('w-full gap-2 self-center px-4 py-3', MAX_WIDTHS[width])}>
+      <Box className="border-t border-line/70 bg-card" style={{ paddingBottom: bottom }}>
+        <Box className={clsx('w-full gap-2 self-center px-4 py-3', MAX_WIDTHS[width])}>
           {children}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </KeyboardStickyView>
   );
 }

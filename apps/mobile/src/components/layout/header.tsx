@@ -2,9 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GradientFill, IconButton, Pressable, Text } from '@/components/ui';
+import { Box, GradientFill, IconButton, Pressable, Text } from '@/components/ui';
 import { initialsOf } from '@/components/ui/initials';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -40,10 +39,10 @@ export function Header({
   const hasRoomForAvatar = useIsWide() || !actions;
 
   return (
-    <View className="overflow-hidden rounded-b-xl bg-primary-ink" style={{ paddingTop: top }}>
+    <Box className="overflow-hidden rounded-b-xl bg-primary-ink" style={{ paddingTop: top }}>
       <GradientFill />
-      <View className={clsx('w-full gap-3 self-center px-4 pb-4 pt-3', MAX_WIDTHS[width])}>
-        <View className="min-h-12 flex-row items-center gap-2">
+      <Box className={clsx('w-full gap-3 self-center px-4 pb-4 pt-3', MAX_WIDTHS[width])}>
+        <Box className="min-h-12 flex-row items-center gap-2">
           {!isTab(name) && (
             <IconButton
               variant="onGradient"
@@ -62,7 +61,7 @@ export function Header({
               className="mr-1"
             />
           )}
-          <View className="flex-1">
+          <Box className="flex-1">
             <Text
               role="heading"
               aria-level={1}
@@ -78,7 +77,7 @@ export function Header({
                 {subtitle}
               </Text>
             ) : null}
-          </View>
+          </Box>
           {isInFront && badge}
           {actions}
           {isTab(name) && userName && hasRoomForAvatar ? (
@@ -92,9 +91,9 @@ export function Header({
               </Text>
             </Pressable>
           ) : null}
-        </View>
+        </Box>
         {search}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

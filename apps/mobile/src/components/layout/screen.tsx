@@ -1,8 +1,9 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/ui';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { isTab } from '@/navigation/hooks';
@@ -25,21 +26,25 @@ export function Screen({ width = 'form', footer, children, ...header }: ScreenPr
   const isInFront = useIsFocused();
   const isOverTabBar = isTab(useRoute().name);
   return (
-    <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+    // Contained, so that a browser lays out a change from here and not from the top of the page.
+    <Box
+      className="flex-1 bg-page web:absolute web:inset-0 web:[contain:strict]"
+      style={{ paddingLeft: left, paddingRight: right }}
+    >
       <Header {...header} width={width} isInFront={isInFront} />
       {isInFront && (
-        <View className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>{banners}</View>
+        <Box className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>{banners}</Box>
       )}
-      <View className="flex-1" style={{ paddingBottom: isOverTabBar || footer ? 0 : bottom }}>
+      <Box className="flex-1" style={{ paddingBottom: isOverTabBar || footer ? 0 : bottom }}>
         {children}
-      </View>
+      </Box>
       {footer && isOverTabBar && (
-        <View className={clsx('w-full gap-2 self-center px-3 py-2', MAX_WIDTHS[width])}>
+        <Box className={clsx('w-full gap-2 self-center px-3 py-2', MAX_WIDTHS[width])}>
           {footer}
-        </View>
+        </Box>
       )}
       {footer && !isOverTabBar && <ActionBar width={width}>{footer}</ActionBar>}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { Money } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Text, type TextTone } from '@/components/ui';
+import { Box, Text, type TextTone } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 
 const LONG_AMOUNT = 16;
@@ -17,7 +16,7 @@ interface LargeAmountProps {
 export function LargeAmount({ label, amount, tone, testID }: LargeAmountProps): ReactElement {
   const text = useFormat().money(amount);
   return (
-    <View testID={testID} aria-live="polite" className="flex-row flex-wrap items-center gap-x-3">
+    <Box testID={testID} aria-live="polite" className="flex-row flex-wrap items-center gap-x-3">
       <Text weight="medium" tone={tone ?? 'second'}>
         {label}
       </Text>
@@ -30,6 +29,6 @@ export function LargeAmount({ label, amount, tone, testID }: LargeAmountProps): 
       >
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }

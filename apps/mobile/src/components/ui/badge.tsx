@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { TONES, type Tone } from '@/constants/theme';
+import { Box } from './box';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -15,8 +15,8 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactElement {
   return (
     // The outer row keeps the pill at its text's width in a column, wherever that aligns it.
-    <View className={clsx('max-w-full flex-row', className)}>
-      <View
+    <Box className={clsx('max-w-full flex-row', className)}>
+      <Box
         className={clsx(
           'shrink flex-row items-center gap-1 rounded-full px-2 py-1',
           TONES[tone].tint,
@@ -26,7 +26,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
         <Text tabular variant="caption" weight="semibold" tone={tone} className="shrink">
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

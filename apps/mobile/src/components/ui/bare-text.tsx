@@ -5,6 +5,7 @@ export interface BareTextProps {
   fontFamily: string;
   /** For a size that is worked out. Any other comes from a class. */
   fontSize?: number;
+  color?: string;
   /** Digits of equal width, for amounts and quantities. */
   tabular?: boolean;
   numberOfLines?: 1 | 2 | 3;
@@ -13,6 +14,7 @@ export interface BareTextProps {
   maxFontSizeMultiplier?: number;
   allowFontScaling?: boolean;
   role?: 'heading' | 'alert';
+  'aria-hidden'?: boolean;
   'aria-level'?: number;
   'aria-live'?: 'polite';
   className?: string;
@@ -20,13 +22,20 @@ export interface BareTextProps {
   children?: ReactNode;
 }
 
-export function BareText({ fontFamily, fontSize, tabular, ...props }: BareTextProps): ReactElement {
+export function BareText({
+  fontFamily,
+  fontSize,
+  color,
+  tabular,
+  ...props
+}: BareTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={{
         fontFamily,
         ...(fontSize !== undefined && { fontSize }),
+        ...(color && { color }),
         ...(tabular && { fontVariant: ['tabular-nums'] }),
       }}
       {...props}

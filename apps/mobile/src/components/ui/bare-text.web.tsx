@@ -7,11 +7,12 @@ const CLAMPS = { 1: 'truncate', 2: 'line-clamp-2', 3: 'line-clamp-3' };
 
 /** One element. Through NativeWind and react-native-web, each text is five components. */
 export function BareText(props: BareTextProps): ReactElement {
-  const { fontFamily, fontSize, tabular, numberOfLines, selectable, className } = props;
+  const { fontFamily, fontSize, color, tabular, numberOfLines, selectable, className } = props;
   return (
     <div
       dir="auto"
       role={props.role}
+      aria-hidden={props['aria-hidden']}
       aria-level={props['aria-level']}
       aria-live={props['aria-live']}
       data-testid={props.testID}
@@ -22,7 +23,7 @@ export function BareText(props: BareTextProps): ReactElement {
         selectable && 'select-text',
         className,
       )}
-      style={{ fontFamily, fontSize }}
+      style={{ fontFamily, fontSize, color }}
     >
       {props.children}
     </div>

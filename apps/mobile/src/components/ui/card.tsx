@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { TONES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { Box } from './box';
 import { TintedIcon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -38,7 +38,7 @@ export function Card({
   children,
 }: CardProps): ReactElement {
   const { colors, cardShadow } = useTheme();
-  const Frame = onPress ? Pressable : View;
+  const Frame = onPress ? Pressable : Box;
   return (
     <Frame
       {...(onPress && { onPress })}
@@ -52,9 +52,9 @@ export function Card({
       style={{ boxShadow: cardShadow }}
     >
       {title !== undefined && (
-        <View className={clsx('flex-row items-center gap-3', flush && 'px-4 pb-2 pt-4')}>
+        <Box className={clsx('flex-row items-center gap-3', flush && 'px-4 pb-2 pt-4')}>
           {icon && <TintedIcon name={icon} tone={iconTone} size={36} />}
-          <View className="flex-1">
+          <Box className="flex-1">
             <Text role="heading" aria-level={2} weight="semibold">
               {title}
             </Text>
@@ -63,13 +63,13 @@ export function Card({
                 {subtitle}
               </Text>
             ) : null}
-          </View>
+          </Box>
           {action}
-        </View>
+        </Box>
       )}
       {children}
       {edge && (
-        <View
+        <Box
           className="absolute bottom-0 left-0 top-0 w-1"
           style={{ backgroundColor: colors[TONES[edge].bright] }}
         />

@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { TONES, type ColorName, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { BareText } from './bare-text';
+import { Box } from './box';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -17,12 +18,16 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'ink-second' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Ionicons
+    <BareText
       aria-hidden
-      name={name}
-      size={size}
+      allowFontScaling={false}
+      fontFamily={Ionicons.getFontFamily()}
+      fontSize={size}
       color={color === 'white' ? color : colors[color]}
-    />
+      className="web:select-none web:leading-[normal]"
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </BareText>
   );
 }
 
@@ -40,7 +45,7 @@ export function TintedIcon({
   round,
 }: TintedIconProps): ReactElement {
   return (
-    <View
+    <Box
       className={clsx(
         'items-center justify-center',
         TONES[tone].tint,
@@ -49,6 +54,6 @@ export function TintedIcon({
       style={{ width: size, height: size }}
     >
       <Icon name={name} size={size / 2} color={TONES[tone].ink} />
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 export { Badge } from './badge';
 export { Banner } from './banner';
+export { Box } from './box';
 export { Button, IconButton, type ButtonProps, type ButtonVariant } from './button';
 export { Card } from './card';
 export { Chip, ChipRow } from './chip';

@@ -1,6 +1,6 @@
 /* React Native's defaults. `:where` has no specificity, so any class overrides them. */
 
-:where(.pressable) {
+:where(.box, .pressable) {
   position: relative;
   z-index: 0;
   display: flex;
@@ -9,6 +9,9 @@
   align-items: stretch;
   min-width: 0;
   min-height: 0;
+}
+
+:where(.pressable) {
   touch-action: manipulation;
 }
 

@@ -1,14 +1,14 @@
 import { clsx } from 'clsx';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
+import { Box } from './box';
 import { Card } from './card';
 import { Icon, TintedIcon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text, type TextTone } from './text';
 
 export function Divider(): ReactElement {
-  return <View className="h-px bg-line/70" />;
+  return <Box className="h-px bg-line/70" />;
 }
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
@@ -60,7 +60,7 @@ export function ListRow({
   testID,
   children,
 }: ListRowProps): ReactElement {
-  const Frame = onPress ? Pressable : View;
+  const Frame = onPress ? Pressable : Box;
   const hasEnd = Boolean(value) || Boolean(trailing);
   return (
     <Frame
@@ -72,7 +72,7 @@ export function ListRow({
       )}
     >
       {leading ?? (icon && <TintedIcon name={icon} tone={tone} />)}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="medium" numberOfLines={2}>
           {title}
         </Text>
@@ -82,16 +82,16 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
-      </View>
+      </Box>
       {hasEnd && (
-        <View className="max-w-[60%] items-end gap-1">
+        <Box className="max-w-[60%] items-end gap-1">
           {value ? (
             <Text tabular weight="semibold" tone={valueTone} className="text-right">
               {value}
             </Text>
           ) : null}
           {trailing}
-        </View>
+        </Box>
       )}
       {(chevron ?? (onPress && !hasEnd)) && (
         <Icon name="chevron-forward" size={18} color="ink-faint" />
@@ -109,14 +109,14 @@ export function RowGroup({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {title ? <SectionTitle>{title}</SectionTitle> : null}
       <Card flush>
         {Children.toArray(children).flatMap((row, index) =>
           index === 0 ? [row] : [<Divider key={index} />, row],
         )}
       </Card>
-    </View>
+    </Box>
   );
 }
 
@@ -141,14 +141,14 @@ export function FigureRow({
   onPress,
   testID,
 }: FigureRowProps): ReactElement {
-  const Frame = onPress ? Pressable : View;
+  const Frame = onPress ? Pressable : Box;
   return (
     <Frame
       {...(onPress && { onPress })}
       testID={testID}
       className={clsx('flex-row items-center gap-2', onPress && 'min-h-11 active:opacity-70')}
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text
           variant={strong ? 'body' : 'small'}
           weight={strong ? 'semibold' : 'regular'}
@@ -161,7 +161,7 @@ export function FigureRow({
             {note}
           </Text>
         ) : null}
-      </View>
+      </Box>
       <Text
         tabular
         variant={strong ? 'heading' : 'small'}

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { Box } from './box';
 import { IconButton } from './button';
 import { Icon } from './icon';
 
@@ -31,7 +32,7 @@ export function SearchField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View
+    <Box
       className={clsx(
         'flex-row items-center rounded border border-line bg-card pl-3',
         !trailing && 'pr-1',
@@ -61,6 +62,6 @@ export function SearchField({
         />
       )}
       {trailing}
-    </View>
+    </Box>
   );
 }

@@ -29,7 +29,7 @@ const COLORS = {
 
 export type TextTone = keyof typeof COLORS;
 
-export interface TextProps extends Omit<BareTextProps, 'fontFamily'> {
+export interface TextProps extends Omit<BareTextProps, 'fontFamily' | 'color'> {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
   weight?: FontWeight;

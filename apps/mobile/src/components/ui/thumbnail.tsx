@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TONES, type Tone } from '@/constants/theme';
+import { Box } from './box';
 import { Icon, type IconName } from './icon';
 import { initialsOf } from './initials';
 import { Text } from './text';
@@ -39,7 +40,7 @@ export function Thumbnail({
   const tone = toneOf(name);
   const initials = initialsOf(name);
   return (
-    <View
+    <Box
       aria-hidden
       className={clsx(
         'items-center justify-center overflow-hidden',
@@ -68,6 +69,6 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Pressable, Text } from '@/components/ui';
+import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useShortages } from '@/hooks/use-shortages';
 import { useBill, useOpenCart } from '@/stores/cart';
@@ -28,7 +27,7 @@ export function CartBar({
   const summary = bill.lines.length > 0 ? notes : t('till.cart.empty');
 
   return (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       <Pressable
         aria-label={t('till.cart.open', { summary, total })}
         onPress={onOpen}
@@ -39,7 +38,7 @@ export function CartBar({
           size={22}
           color={isShort ? 'warn-ink' : 'primary-ink'}
         />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text variant="caption" tone="second" numberOfLines={1}>
             {summary}
           </Text>
@@ -51,10 +50,10 @@ export function CartBar({
           >
             {bill.isTooLarge ? t('till.cart.tooLarge') : total}
           </Text>
-        </View>
+        </Box>
         <Icon name="chevron-up" size={18} color="primary-ink" />
       </Pressable>
       <PayButton bill={bill} onPay={onPay} className="min-w-24" />
-    </View>
+    </Box>
   );
 }

@@ -1,20 +1,37 @@
 import type { ShelfItem } from '@cashier/core';
 import { createContext, use, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { useWindowDimensions, VirtualizedList } from 'react-native';
+import { Box } from '@/components/ui';
 import { ItemTile, tileHeight } from './item-tile';
 
 const TILE_WIDTH = 170;
 /** The least that the header and the tab bar take of the screen's height. */
 const BARS_HEIGHT = 216;
 
-// Items reach the tiles past the list, so that a search draws no row again.
+// Items reach the rows past the list, so that a search does not draw the list again.
 const FirstItems = createContext<readonly ShelfItem[]>([]);
 /** For the rows that start below the screen's edge. They follow a search a moment later. */
 const LaterItems = createContext<readonly ShelfItem[]>([]);
 
-function TileAt({ index, isFirst }: { index: number; isFirst: boolean }): ReactElement | null {
-  const item = use(isFirst ? FirstItems : LaterItems)[index];
-  return item ? <ItemTile item={item} /> : null;
+interface TileRowProps {
+  row: number;
+  columns: number;
+  height: number;
+  isFirst: boolean;
+}
+
+function TileRow({ row, columns, height, isFirst }: TileRowProps): ReactElement | null {
+  const items = use(isFirst ? FirstItems : LaterItems).slice(row * columns, (row + 1) * columns);
+  if (items.length === 0) return null;
+  return (
+    <Box className="flex-row px-2.5" style={{ height }}>
+      {items.map((item, column) => (
+        <Box key={column} style={{ width: `${100 / columns}%` }}>
+          <ItemTile item={item} />
+        </Box>
+      ))}
+    </Box>
+  );
 }
 
 interface ItemGridProps {
@@ -41,8 +58,7 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
     if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [selection]);
 
-  const tileCount = Math.max(laterItems.length, Math.min(items.length, firstRows * columns));
-  const rowCount = Math.ceil(tileCount / columns);
+  const rowCount = Math.max(firstRows, Math.ceil(laterItems.length / columns));
   return (
     <FirstItems value={items}>
       <LaterItems value={laterItems}>
@@ -54,13 +70,7 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
           getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
           keyExtractor={String}
           renderItem={({ item: row }) => (
-            <View className="flex-row px-2.5" style={{ height }}>
-              {Array.from({ length: columns }, (_, column) => (
-                <View key={column} style={{ width: `${100 / columns}%` }}>
-                  <TileAt index={row * columns + column} isFirst={row < firstRows} />
-                </View>
-              ))}
-            </View>
+            <TileRow row={row} columns={columns} height={height} isFirst={row < firstRows} />
           )}
           initialNumToRender={firstRows}
           windowSize={3}

@@ -1,9 +1,9 @@
 import { searchShelf } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState } from '@/components/ui';
+import { Box, EmptyState } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCan } from '@/stores/session';
 import { useShelf } from '@/stores/shelf';
@@ -36,7 +36,7 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
     );
   }
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <SectionChips
         sections={shelf.sections}
         chosen={section}
@@ -53,6 +53,6 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
         />
       )}
       <ItemGrid items={items} width={width} selection={`${section} ${typed}`} />
-    </View>
+    </Box>
   );
 }

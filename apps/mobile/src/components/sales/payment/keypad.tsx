@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Pressable, Text } from '@/components/ui';
+import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { BACKSPACE, keypadRows } from '@/services/cash-entry';
 import { haptics } from '@/services/haptics';
@@ -10,9 +9,9 @@ export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElemen
   const { t } = useTranslation();
   const { currency, language } = useFormat();
   return (
-    <View className="grow gap-2">
+    <Box className="grow gap-2">
       {keypadRows(currency, language).map((keys) => (
-        <View key={keys[0]} className="min-h-11 grow flex-row gap-2">
+        <Box key={keys[0]} className="min-h-11 grow flex-row gap-2">
           {keys.map((key) => (
             <Pressable
               key={key}
@@ -32,8 +31,8 @@ export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElemen
               )}
             </Pressable>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { Bill, PaymentMethod } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { EmptyState } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { Box, EmptyState } from '@/components/ui';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { ShortageWarning } from '../cart/shortage-warning';
 import { LargeAmount } from '../large-amount';
@@ -27,12 +27,12 @@ export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps):
       contentContainerClassName="w-full max-w-content grow flex-row gap-8 self-center px-4 py-3"
     >
       {isWide && (
-        <View className="flex-1 gap-3 pt-1">
+        <Box className="flex-1 gap-3 pt-1">
           <BillCard bill={bill} />
           <ShortageWarning lines={bill.lines} />
-        </View>
+        </Box>
       )}
-      <View className={isWide ? 'max-h-[620px] w-[420px] gap-3' : 'flex-1 gap-3'}>
+      <Box className={isWide ? 'max-h-[620px] w-[420px] gap-3' : 'flex-1 gap-3'}>
         <LargeAmount testID="total-due" label={t('till.total')} amount={bill.total} />
         <MethodPicker value={method} onChange={onMethod} />
         {method === 'cash' ? (
@@ -44,7 +44,7 @@ export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps):
             message={t('till.payment.byHand')}
           />
         )}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

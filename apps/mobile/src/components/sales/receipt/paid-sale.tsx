@@ -2,8 +2,8 @@ import type { Bill, Sale } from '@cashier/core';
 import { clsx } from 'clsx';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Card, Text, TintedIcon } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { Box, Card, Text, TintedIcon } from '@/components/ui';
 import { likelySaleOf, type ReceiptSale } from '@/services/receipt/receipt';
 import { now, useMe } from '@/stores/session';
 import { VoidButton } from '../history/void-button';
@@ -16,7 +16,7 @@ function Outcome({ status, change }: Pick<ReceiptSale, 'status' | 'change'>): Re
   const isVoided = status === 'voided';
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <TintedIcon
           round
           name={isVoided ? 'ban-outline' : 'checkmark'}
@@ -26,7 +26,7 @@ function Outcome({ status, change }: Pick<ReceiptSale, 'status' | 'change'>): Re
           {t(isVoided ? 'till.receipt.wasVoided' : 'till.receipt.paid')}
         </Text>
         <SaleStatus status={status} />
-      </View>
+      </Box>
       {!isVoided && change > 0 && (
         <LargeAmount testID="change-given" label={t('till.change')} amount={change} tone="good" />
       )}
@@ -46,7 +46,7 @@ export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElem
 
   const shown = sale ?? likelySale;
   return (
-    <View
+    <Box
       aria-hidden={!sale}
       className={clsx('absolute inset-0', !sale && 'pointer-events-none opacity-0 web:invisible')}
     >
@@ -58,6 +58,6 @@ export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElem
         <ReceiptPaper sale={shown} />
         {sale && <VoidButton sale={sale} />}
       </ScrollView>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { Sale } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, toast } from '@/components/ui';
+import { Box, Button, toast } from '@/components/ui';
 import { printReceipt, shareReceipt } from '@/services/receipt/print-receipt';
 import type { Receipt } from '@/services/receipt/receipt';
 import { useReceiptOf } from './use-receipt-of';
@@ -29,7 +28,7 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
   }
 
   return (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       <Button
         variant="tinted"
         size="small"
@@ -48,6 +47,6 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
         onPress={() => run('share')}
         className="flex-1"
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Card, Divider, FigureRow, Text } from '@/components/ui';
+import { Box, Card, Divider, FigureRow, Text } from '@/components/ui';
 import type { MemberSale } from '@/services/receipt/receipt';
 import { useReceiptOf } from './use-receipt-of';
 
@@ -21,26 +20,26 @@ export function ReceiptPaper({ sale }: { sale: MemberSale }): ReactElement {
           {mark}
         </Text>
       ))}
-      <View className="gap-1">
+      <Box className="gap-1">
         {receipt.facts.map(({ label, value }) => (
           <FigureRow key={label} label={label} value={value} />
         ))}
-      </View>
+      </Box>
       <Divider />
       {receipt.lines.map(({ name, label, value }, index) => (
-        <View key={index}>
+        <Box key={index}>
           <Text variant="small" weight="medium">
             {name}
           </Text>
           <FigureRow label={label} value={value} />
-        </View>
+        </Box>
       ))}
       <Divider />
-      <View className="gap-1">
+      <Box className="gap-1">
         {receipt.totals.map(({ label, value, isTotal }) => (
           <FigureRow key={label} label={label} value={value} strong={isTotal} />
         ))}
-      </View>
+      </Box>
       {receipt.footer ? (
         <Text variant="small" tone="second" className="text-center">
           {receipt.footer}
