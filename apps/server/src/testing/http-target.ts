@@ -3,16 +3,23 @@ import { request, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import type { Target } from './client';
 
-/** A server that listens at `address`, on the real clock. Bodies are JSON. */
+async function encode(body: unknown): Promise<[type: string, content: string | Buffer]> {
+  if (!(body instanceof FormData)) return ['application/json', JSON.stringify(body)];
+  const form = new Response(body);
+  return [form.headers.get('content-type') ?? '', Buffer.from(await form.arrayBuffer())];
+}
+
+/** A server that listens at `address`, on the real clock. Bodies are JSON or forms. */
 export function httpTarget(address: string): Target {
   return {
     get now() {
       return Date.now();
     },
     async send({ method, url, body, headers }) {
-      const type = body === undefined ? {} : { 'content-type': 'application/json' };
+      const [contentType, content] = await encode(body);
+      const type = body === undefined ? {} : { 'content-type': contentType };
       const sent = request(address + url, { method, headers: { ...type, ...headers } });
-      sent.end(JSON.stringify(body));
+      sent.end(content);
       const [reply] = (await once(sent, 'response')) as [IncomingMessage];
       const bytes = await buffer(reply);
       const isJson = reply.headers['content-type']?.startsWith('application/json');

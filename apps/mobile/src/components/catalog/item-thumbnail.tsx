@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { Thumbnail } from '@/components/ui';
+import { Thumbnail, type ThumbnailProps } from '@/components/ui';
 import { usePhoto } from '@/hooks/use-photo';
 
-interface ItemThumbnailProps {
+interface ItemThumbnailProps extends Pick<ThumbnailProps, 'size' | 'wide'> {
   item: { id: string; name: string; photoKey: string | null };
-  size?: number;
 }
 
-export function ItemThumbnail({ item, size }: ItemThumbnailProps): ReactElement {
-  return <Thumbnail name={item.name} source={usePhoto(item)} size={size} />;
+export function ItemThumbnail({ item, ...shape }: ItemThumbnailProps): ReactElement {
+  return <Thumbnail name={item.name} source={usePhoto(item)} {...shape} />;
 }

@@ -34,7 +34,7 @@ export function SyncBadge(): ReactElement | null {
   const noted = useNotedUnreadable(({ count }) => count);
   const state = useSync((status) => syncStateOf(status, noted));
   const waiting = useSync((status) => status.waiting);
-  const isSlow = useHasLasted(state === 'waiting');
+  const isSlow = useHasLasted(state !== 'synced');
   if (isReviewing || state === 'synced' || (state === 'waiting' && !isSlow)) return null;
 
   const { icon, tone } = STATE_LOOKS[state];

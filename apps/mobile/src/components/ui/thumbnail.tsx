@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
-import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { TONES, type Tone } from '@/constants/theme';
 import { Box } from './box';
+import { CoverPhoto, type CoverPhotoProps } from './cover-photo';
 import { Icon, type IconName } from './icon';
 import { initialsOf } from './initials';
 import { Text } from './text';
@@ -18,7 +17,7 @@ function toneOf(name: string): Tone {
 
 export interface ThumbnailProps {
   name: string;
-  source?: ImageProps['source'];
+  source?: CoverPhotoProps;
   /** Its height, and its width unless `wide`. */
   size?: number;
   /** As wide as its parent, for the top of a tile. */
@@ -61,14 +60,7 @@ export function Thumbnail({
           {initials}
         </Text>
       )}
-      {source ? (
-        <Image
-          source={source}
-          contentFit="cover"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {source && <CoverPhoto uri={source.uri} />}
     </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { PaymentMethod, Sale } from '@cashier/core';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Screen } from '@/components/layout';
@@ -24,6 +24,8 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   const cash = useCash(bill.total);
   const [asPaid, setPaid] = useState<Sale>();
   const sale = useSale(asPaid?.id) ?? asPaid;
+  // The receipt covers the form at once, and need not wait for it to be taken down.
+  const hasForm = useDeferredValue(!sale);
 
   function showReceipt(paid: Sale): void {
     setPaid(paid);
@@ -53,8 +55,8 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
         )
       }
     >
+      {hasForm && <PaymentForm bill={bill} method={method} onMethod={setMethod} cash={cash} />}
       <PaidSale bill={bill} sale={sale} />
-      {!sale && <PaymentForm bill={bill} method={method} onMethod={setMethod} cash={cash} />}
     </Screen>
   );
 }

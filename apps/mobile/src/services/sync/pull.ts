@@ -32,8 +32,8 @@ function isMissing(
 ): boolean {
   const { sales } = cache.rows();
   if (kind === 'sale.void') return sales.get(payload.id)?.status === 'completed';
-  const isRecent = localDateAt(createdAt, cache.head().utcOffsetMinutes) > weekEnding(today).from;
-  return kind === 'sale.create' && isRecent && !sales.has(payload.id);
+  if (kind !== 'sale.create' || sales.has(payload.id)) return false;
+  return localDateAt(createdAt, cache.head().utcOffsetMinutes) > weekEnding(today).from;
 }
 
 /** Takes out of the queue the items whose effects the cache now has, and answers how many. */

@@ -2,9 +2,9 @@ import type { BillLine } from '@cashier/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Badge, IconButton, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { ItemPicture } from '../item-picture';
 import { stepItem } from './cart-actions';
 
 interface CartRowProps extends BillLine {
@@ -21,7 +21,7 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
 
   return (
     <View testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-2.5">
-      <ItemPicture item={item} size={44} />
+      <ItemThumbnail item={item} size={44} />
       <View className="flex-1 gap-0.5">
         <Text variant="small" weight="semibold" numberOfLines={3}>
           {name}

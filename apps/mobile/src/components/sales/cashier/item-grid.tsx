@@ -1,5 +1,13 @@
 import type { ShelfItem } from '@cashier/core';
-import { createContext, use, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  startTransition,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useWindowDimensions, VirtualizedList } from 'react-native';
 import { Box } from '@/components/ui';
 import { ItemTile, tileHeight } from './item-tile';
@@ -7,10 +15,11 @@ import { ItemTile, tileHeight } from './item-tile';
 const TILE_WIDTH = 170;
 /** The least that the header and the tab bar take of the screen's height. */
 const BARS_HEIGHT = 216;
+const TYPING_PAUSE_MS = 400;
 
 // Items reach the rows past the list, so that a search does not draw the list again.
 const FirstItems = createContext<readonly ShelfItem[]>([]);
-/** For the rows that start below the screen's edge. They follow a search a moment later. */
+/** For the rows that start below the screen's edge. They wait for a pause or a scroll. */
 const LaterItems = createContext<readonly ShelfItem[]>([]);
 
 interface TileRowProps {
@@ -51,7 +60,14 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
   const height = tileHeight(screen.fontScale);
   const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
   const firstRows = Math.max(1, Math.ceil((screen.height - BARS_HEIGHT) / height));
-  const laterItems = useDeferredValue(items);
+  const [laterItems, setLaterItems] = useState(items);
+  // Under a short list they would come into view.
+  if (items.length <= firstRows * columns && laterItems.length > items.length) setLaterItems(items);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLaterItems(items)), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [items]);
+
   const isScrolled = useRef(false);
   // In a browser, scrolling lays the page out at once, even to where it already is.
   useEffect(() => {
@@ -76,6 +92,7 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
           windowSize={3}
           onScroll={({ nativeEvent }) => {
             isScrolled.current = nativeEvent.contentOffset.y > 0;
+            setLaterItems(items);
           }}
           keyboardShouldPersistTaps="handled"
         />

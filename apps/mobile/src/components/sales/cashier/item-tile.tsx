@@ -1,6 +1,7 @@
 import { stockLevel, type ShelfItem } from '@cashier/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
@@ -8,7 +9,6 @@ import { i18n } from '@/language/i18n';
 import { useQuantityInCart } from '@/stores/cart';
 import { useProduct } from '@/stores/records';
 import { stepItem } from '../cart/cart-actions';
-import { ItemPicture } from '../item-picture';
 
 // Longer than this, a price needs smaller type to stay whole in half a phone's width.
 const LONG_PRICE = 13;
@@ -55,7 +55,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
       )}
       style={{ boxShadow: cardShadow }}
     >
-      <ItemPicture wide item={item} size={HEIGHTS.picture} />
+      <ItemThumbnail wide item={item} size={HEIGHTS.picture} />
       <Text variant="small" weight="medium" numberOfLines={2} className="mx-1.5 mb-0.5 mt-1.5">
         {item.name}
       </Text>

@@ -2,11 +2,11 @@ import type { ShelfItem } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Banner, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useQuantityInCart } from '@/stores/cart';
 import { useCan } from '@/stores/session';
-import { ItemPicture } from '../item-picture';
 import type { ScanResult } from './use-scanning';
 
 interface ScanFeedbackProps {
@@ -55,7 +55,7 @@ export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackPro
             {result.items.map((item) => (
               <ListRow
                 key={item.id}
-                leading={<ItemPicture item={item} size={40} />}
+                leading={<ItemThumbnail item={item} size={40} />}
                 title={item.name}
                 value={format.money(item.price)}
                 onPress={() => onChoose(item)}

@@ -48,7 +48,10 @@ export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElem
   return (
     <Box
       aria-hidden={!sale}
-      className={clsx('absolute inset-0', !sale && 'pointer-events-none opacity-0 web:invisible')}
+      className={clsx(
+        'absolute inset-0 bg-page',
+        !sale && 'pointer-events-none opacity-0 web:invisible',
+      )}
     >
       <ScrollView
         tabIndex={0}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { CoverPhotoProps } from './cover-photo';
+
+export function CoverPhoto({ uri }: CoverPhotoProps): ReactElement {
+  return (
+    <img
+      key={uri}
+      src={uri}
+      alt=""
+      decoding="async"
+      draggable={false}
+      className="absolute inset-0 h-full w-full object-cover"
+    />
+  );
+}
