@@ -9,7 +9,7 @@ export function CoverPhoto({ uri }: CoverPhotoProps): ReactElement {
       alt=""
       decoding="async"
       draggable={false}
-      className="absolute inset-0 h-full w-full object-cover"
+      className="h-full w-full rounded-[inherit] object-cover"
     />
   );
 }

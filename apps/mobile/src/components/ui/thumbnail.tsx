@@ -27,7 +27,7 @@ export interface ThumbnailProps {
   icon?: IconName;
 }
 
-/** A photo, over initials that show while it loads or when there is none. */
+/** A photo, or initials while there is none. */
 export function Thumbnail({
   name,
   source,
@@ -42,13 +42,15 @@ export function Thumbnail({
     <Box
       aria-hidden
       className={clsx(
-        'items-center justify-center overflow-hidden',
+        'items-center justify-center native:overflow-hidden',
         TONES[tone].tint,
         round ? 'rounded-full' : 'rounded',
       )}
       style={{ height: size, width: wide ? '100%' : size }}
     >
-      {icon || initials === '' ? (
+      {source ? (
+        <CoverPhoto uri={source.uri} />
+      ) : icon || initials === '' ? (
         <Icon name={icon ?? 'cube-outline'} size={size * 0.42} color={TONES[tone].ink} />
       ) : (
         <Text
@@ -60,7 +62,6 @@ export function Thumbnail({
           {initials}
         </Text>
       )}
-      {source && <CoverPhoto uri={source.uri} />}
     </Box>
   );
 }

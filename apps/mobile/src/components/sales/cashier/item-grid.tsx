@@ -4,6 +4,7 @@ import {
   startTransition,
   use,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactElement,
@@ -13,14 +14,25 @@ import { Box } from '@/components/ui';
 import { ItemTile, tileHeight } from './item-tile';
 
 const TILE_WIDTH = 170;
-/** The least that the header and the tab bar take of the screen's height. */
-const BARS_HEIGHT = 216;
 const TYPING_PAUSE_MS = 400;
 
+type Items = readonly ShelfItem[];
+
 // Items reach the rows past the list, so that a search does not draw the list again.
-const FirstItems = createContext<readonly ShelfItem[]>([]);
-/** For the rows that start below the screen's edge. They wait for a pause or a scroll. */
-const LaterItems = createContext<readonly ShelfItem[]>([]);
+const FirstItems = createContext<Items>([]);
+/** For the rows that start below the grid's edge. */
+const LaterItems = createContext<Items>([]);
+
+/** While they are out of view, the later rows follow `items` only once typing pauses. */
+function useLaterItems(items: Items, areInView: boolean): Items {
+  const [later, setLater] = useState(items);
+  if (areInView && later !== items) setLater(items);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLater(items)), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [items]);
+  return later;
+}
 
 interface TileRowProps {
   row: number;
@@ -44,7 +56,7 @@ function TileRow({ row, columns, height, isFirst }: TileRowProps): ReactElement 
 }
 
 interface ItemGridProps {
-  items: readonly ShelfItem[];
+  items: Items;
   width: number;
   /** The grid returns to its top when this changes. */
   selection: string;
@@ -59,22 +71,19 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
   const screen = useWindowDimensions();
   const height = tileHeight(screen.fontScale);
   const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
-  const firstRows = Math.max(1, Math.ceil((screen.height - BARS_HEIGHT) / height));
-  const [laterItems, setLaterItems] = useState(items);
-  // Under a short list they would come into view.
-  if (items.length <= firstRows * columns && laterItems.length > items.length) setLaterItems(items);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setLaterItems(items)), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [items]);
-
-  const isScrolled = useRef(false);
-  // In a browser, scrolling lays the page out at once, even to where it already is.
-  useEffect(() => {
-    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [selection]);
-
+  const [gridHeight, setGridHeight] = useState(screen.height);
+  const firstRows = Math.ceil(gridHeight / height);
+  const [isScrolled, setScrolled] = useState(false);
+  // Empty first rows have no height, so later rows would rise into their place.
+  const laterItems = useLaterItems(items, isScrolled || items.length <= firstRows * columns);
   const rowCount = Math.max(firstRows, Math.ceil(laterItems.length / columns));
+
+  // In a browser, scrolling lays the page out at once, even to where it already is.
+  const returnToTop = useEffectEvent(() => {
+    if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => returnToTop(), [selection]);
+
   return (
     <FirstItems value={items}>
       <LaterItems value={laterItems}>
@@ -90,10 +99,10 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
           )}
           initialNumToRender={firstRows}
           windowSize={3}
-          onScroll={({ nativeEvent }) => {
-            isScrolled.current = nativeEvent.contentOffset.y > 0;
-            setLaterItems(items);
-          }}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setGridHeight(layout.height)
+          }
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
           keyboardShouldPersistTaps="handled"
         />
       </LaterItems>

@@ -50,7 +50,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => stepItem(item.id)}
       className={clsx(
-        'm-1.5 grow rounded-md border-2 bg-card p-1 active:border-primary active:bg-primary-tint',
+        'm-1.5 grow rounded-md border-2 bg-card p-1 active:border-primary active:bg-primary-tint web:[contain:size_layout]',
         inCart > 0 ? 'border-primary' : 'border-card',
       )}
       style={{ boxShadow: cardShadow }}
@@ -86,7 +86,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
           variant="small"
           weight="bold"
           tone="onFill"
-          className="absolute left-2 top-2 min-w-7 overflow-hidden rounded-full bg-primary-ink px-2 py-1 text-center"
+          className="absolute left-2 top-2 min-w-7 rounded-full native:overflow-hidden bg-primary-ink px-2 py-1 text-center"
         >
           {format.quantity(inCart)}
         </Text>
