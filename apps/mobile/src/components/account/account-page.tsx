@@ -51,7 +51,7 @@ export function AccountPage({
         <View className="w-full max-w-narrow grow justify-center gap-5 self-center px-4 pb-6 pt-4">
           <View className="items-center gap-1">
             <Image source={mark} accessibilityLabel="" style={{ width: 72, height: 72 }} />
-            <Text role="heading" aria-level={1} variant="figure" className="mt-3 text-center">
+            <Text headingLevel={1} variant="figure" className="mt-3 text-center">
               {title}
             </Text>
             <Text variant="small" tone="second" className="text-center">

@@ -63,8 +63,7 @@ export function Header({
           )}
           <Box className="flex-1">
             <Text
-              role="heading"
-              aria-level={1}
+              headingLevel={1}
               variant="title"
               tone="onFill"
               numberOfLines={2}

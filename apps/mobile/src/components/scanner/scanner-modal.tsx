@@ -35,7 +35,7 @@ function Scanner({ onCode, onClose, children }: Omit<ScannerModalProps, 'visible
       <View className="flex-1 bg-black">
         <View className="flex-row items-center gap-3 p-3">
           <IconButton variant="onCamera" icon="close" label={t('common.close')} onPress={onClose} />
-          <Text role="heading" variant="heading" tone="white" className="flex-1 text-center">
+          <Text headingLevel={2} variant="heading" tone="white" className="flex-1 text-center">
             {t('scanner.title')}
           </Text>
           <IconButton

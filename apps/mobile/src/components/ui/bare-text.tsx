@@ -13,9 +13,10 @@ export interface BareTextProps {
   /** The most that the user's text size may enlarge it. */
   maxFontSizeMultiplier?: number;
   allowFontScaling?: boolean;
-  role?: 'heading' | 'alert';
+  /** Makes it a heading for screen readers. */
+  headingLevel?: 1 | 2;
+  role?: 'alert';
   'aria-hidden'?: boolean;
-  'aria-level'?: number;
   'aria-live'?: 'polite';
   className?: string;
   testID?: string;
@@ -27,10 +28,12 @@ export function BareText({
   fontSize,
   color,
   tabular,
+  headingLevel,
   ...props
 }: BareTextProps): ReactElement {
   return (
     <Text
+      role={headingLevel && 'heading'}
       maxFontSizeMultiplier={2}
       style={{
         fontFamily,

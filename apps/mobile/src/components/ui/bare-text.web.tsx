@@ -11,9 +11,9 @@ export function BareText(props: BareTextProps): ReactElement {
   return (
     <div
       dir="auto"
-      role={props.role}
+      role={props.headingLevel ? 'heading' : props.role}
       aria-hidden={props['aria-hidden']}
-      aria-level={props['aria-level']}
+      aria-level={props.headingLevel}
       aria-live={props['aria-live']}
       data-testid={props.testID}
       className={clsx(

@@ -55,7 +55,7 @@ export function Card({
         <Box className={clsx('flex-row items-center gap-3', flush && 'px-4 pb-2 pt-4')}>
           {icon && <TintedIcon name={icon} tone={iconTone} size={36} />}
           <Box className="flex-1">
-            <Text role="heading" aria-level={2} weight="semibold">
+            <Text headingLevel={2} weight="semibold">
               {title}
             </Text>
             {subtitle ? (

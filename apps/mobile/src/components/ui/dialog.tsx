@@ -40,12 +40,7 @@ export function Dialog({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
           <View className="items-center gap-2 pt-1">
             <TintedIcon round name={icon ?? TONE_ICONS[tone]} tone={tone} size={56} />
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="heading"
-              className="mt-1 max-w-full text-center"
-            >
+            <Text headingLevel={2} variant="heading" className="mt-1 max-w-full text-center">
               {title}
             </Text>
             {message ? (

@@ -13,14 +13,7 @@ export function Divider(): ReactElement {
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
   return (
-    <Text
-      role="heading"
-      aria-level={2}
-      variant="small"
-      weight="semibold"
-      tone="second"
-      className="px-1"
-    >
+    <Text headingLevel={2} variant="small" weight="semibold" tone="second" className="px-1">
       {children}
     </Text>
   );

@@ -98,7 +98,7 @@ export function CartView({
   return (
     <Card flush className="flex-1">
       <View className="min-h-14 flex-row items-center border-b border-line/70 pl-4 pr-2">
-        <Text role="heading" aria-level={2} variant="heading" numberOfLines={1} className="flex-1">
+        <Text headingLevel={2} variant="heading" numberOfLines={1} className="flex-1">
           {title}
         </Text>
         {clearButton}
