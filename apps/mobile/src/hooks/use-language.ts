@@ -1,14 +1,9 @@
 import type { Language } from '@cashier/core';
-import { useSyncExternalStore } from 'react';
+import type { TFunction } from 'i18next';
 import { i18n } from '@/language/i18n';
-import { createListeners } from '@/services/listeners';
+import { useFormat } from './use-format';
 
-const changes = createListeners();
-i18n.on('languageChanged', () => changes.emit());
+export const useLanguage = (): Language => useFormat().language;
 
-const currentLanguage = (): Language => i18n.language as Language;
-
-/** Not from `useTranslation`, which copies the whole i18next instance for each component. */
-export function useLanguage(): Language {
-  return useSyncExternalStore(changes.add, currentLanguage);
-}
+/** For tiles and rows: `useTranslation` copies the whole i18next instance for each component. */
+export const useRowTranslation = (): TFunction => i18n.getFixedT(useLanguage());

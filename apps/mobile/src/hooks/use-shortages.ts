@@ -1,4 +1,5 @@
 import { RuleError, type BillLine, type Quantity } from '@cashier/core';
+import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
 import { device } from '@/stores/device';
 import { records, stockTakenBy } from '@/stores/records';
@@ -8,7 +9,7 @@ export interface Shortage {
   needed: Quantity;
 }
 
-function needsOf(lines: readonly BillLine[]): Shortage[] {
+const needsOf = memoizeOne((lines: readonly BillLine[]): Shortage[] => {
   try {
     return [...stockTakenBy(lines)].map(([productId, needed]) => ({ productId, needed }));
   } catch (error) {
@@ -16,7 +17,7 @@ function needsOf(lines: readonly BillLine[]): Shortage[] {
     if (error instanceof RuleError) return [];
     throw error;
   }
-}
+});
 
 const isShort = ({ productId, needed }: Shortage): boolean =>
   needed > (records.products.get(productId)?.stockQty ?? needed);

@@ -14,6 +14,7 @@ import {
   type Quantity,
   type Sale,
 } from '@cashier/core';
+import memoizeOne from 'memoize-one';
 import { z } from 'zod';
 import { device } from './device';
 import { newId, recordSale, wasSold } from './outbox';
@@ -54,29 +55,40 @@ function useTill<Slice>(select: (till: Till) => Slice): Slice {
   return useTills((tills) => select(tillIn(tills)));
 }
 
-export const useOpenCart = (): Cart => useTill(({ cart }) => cart);
-export const useHeldCarts = (): readonly HeldCart[] => useTill(({ held }) => held);
-export const useQuantityInCart = (itemId: string): Quantity =>
-  useTill(({ cart }) => quantityIn(cart, itemId));
-
-export function useBill(cart: Cart): Bill {
-  return billOf(cart, useShelf().byId, useBusiness().taxRatePct);
+export function useOpenCart<Slice>(select: (cart: Cart) => Slice): Slice {
+  return useTill(({ cart }) => select(cart));
 }
 
+export const useHasCartInHand = (): boolean => useOpenCart(({ lines }) => lines.length > 0);
+export const useHeldCarts = (): readonly HeldCart[] => useTill(({ held }) => held);
+export const useQuantityInCart = (itemId: string): Quantity =>
+  useOpenCart((cart) => quantityIn(cart, itemId));
+
+// A change is priced once, for its check and for every part of the till that shows it.
+const latestBillOf = memoizeOne(billOf);
+
+export function useBill(cart: Cart): Bill {
+  return latestBillOf(cart, useShelf().byId, useBusiness().taxRatePct);
+}
+
+export const useOpenBill = (): Bill => useBill(useTill(({ cart }) => cart));
+
 function currentBillOf(cart: Cart): Bill {
-  return billOf(cart, currentShelf().byId, device.session.getState().business?.taxRatePct ?? 0);
+  const taxRatePct = device.session.getState().business?.taxRatePct ?? 0;
+  return latestBillOf(cart, currentShelf().byId, taxRatePct);
 }
 
 export const currentBill = (): Bill => currentBillOf(till().cart);
 
 /** Throws a `RuleError`, and changes nothing, if the cart would grow past what a sale can hold. */
-function changeCart(cart: Cart, hasGrown: boolean): void {
+function changeCart(changed: Cart, hasGrown: boolean): void {
+  const cart = { ...changed, saleId: newId() };
   if (hasGrown) {
     const bill = currentBillOf(cart);
     if (bill.isTooLarge) throw new RuleError('amount_too_large', 'qty');
     stockTakenBy(bill.lines);
   }
-  save({ cart: { ...cart, saleId: newId() } });
+  save({ cart });
 }
 
 export function stepQuantity(itemId: string, step: 1 | -1): void {

@@ -21,7 +21,7 @@ function Tile({ name, onPress }: { name: keyof typeof LOOKS; onPress: () => void
   return (
     <Pressable
       onPress={onPress}
-      className="min-w-[40%] flex-1 items-center gap-1.5 overflow-hidden rounded-md bg-primary-ink px-2 py-3.5 active:opacity-70 md:min-w-0"
+      className="relative min-w-[40%] flex-1 items-center gap-1.5 overflow-hidden rounded-md bg-primary-ink px-2 py-3.5 active:opacity-70 md:min-w-0"
     >
       <GradientFill from={from} to={to} />
       <View>

@@ -39,7 +39,10 @@ export function Header({
   const hasRoomForAvatar = useIsWide() || !actions;
 
   return (
-    <Box className="overflow-hidden rounded-b-xl bg-primary-ink" style={{ paddingTop: top }}>
+    <Box
+      className="relative overflow-hidden rounded-b-xl bg-primary-ink"
+      style={{ paddingTop: top }}
+    >
       <GradientFill />
       <Box className={clsx('w-full gap-3 self-center px-4 pb-4 pt-3', MAX_WIDTHS[width])}>
         <Box className="min-h-12 flex-row items-center gap-2">

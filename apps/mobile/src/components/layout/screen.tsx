@@ -35,7 +35,10 @@ export function Screen({ width = 'form', footer, children, ...header }: ScreenPr
       {isInFront && (
         <Box className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>{banners}</Box>
       )}
-      <Box className="flex-1" style={{ paddingBottom: isOverTabBar || footer ? 0 : bottom }}>
+      <Box
+        className="relative flex-1"
+        style={{ paddingBottom: isOverTabBar || footer ? 0 : bottom }}
+      >
         {children}
       </Box>
       {footer && isOverTabBar && (

@@ -20,7 +20,10 @@ export interface BoxProps {
   children?: ReactNode;
 }
 
-/** A `View` that is never measured or touched, which makes it much cheaper in a browser. */
+/**
+ * A `View` that is never measured or touched, which makes it much cheaper in a browser. Like
+ * `Pressable`, it needs the class `relative` to hold an absolute child.
+ */
 export function Box(props: BoxProps): ReactElement {
   return <View {...props} />;
 }

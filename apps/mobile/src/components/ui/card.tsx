@@ -45,6 +45,7 @@ export function Card({
       testID={testID}
       className={clsx(
         'overflow-hidden rounded bg-card',
+        edge && 'relative',
         !flush && 'gap-3 p-4',
         onPress && 'active:opacity-70',
         className,

@@ -9,7 +9,7 @@ interface GradientFillProps {
   to?: ColorName;
 }
 
-/** Fills its parent, which should be `overflow-hidden`. Text on it takes the tone `onFill`. */
+/** Fills a parent that is `relative overflow-hidden`. Text on it takes the tone `onFill`. */
 export function GradientFill({
   from = 'primary-ink',
   to = 'accent-ink',

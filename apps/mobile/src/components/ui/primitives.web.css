@@ -1,8 +1,6 @@
 /* React Native's defaults. `:where` has no specificity, so any class overrides them. */
 
 :where(.box, .pressable) {
-  position: relative;
-  z-index: 0;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
@@ -11,12 +9,19 @@
   min-height: 0;
 }
 
+/*
+ * Unlike in React Native, nothing is positioned by default, since a browser paints each positioned
+ * element as a layer. The parent of an absolute child is `relative`, and stacks its children in order.
+ */
+:where(.relative > *) {
+  position: relative;
+}
+
 :where(.pressable) {
   touch-action: manipulation;
 }
 
 :where(.bare-text) {
-  position: relative;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { useShortages } from '@/hooks/use-shortages';
-import { useBill, useOpenCart } from '@/stores/cart';
+import { useOpenBill, useOpenCart } from '@/stores/cart';
 import { PayButton } from './pay-button';
 
 const LONG_TOTAL = 14;
@@ -18,12 +18,12 @@ export function CartBar({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const cart = useOpenCart();
-  const bill = useBill(cart);
+  const name = useOpenCart((cart) => cart.name);
+  const bill = useOpenBill();
   const isShort = useShortages(bill.lines).length > 0;
   const total = format.money(bill.total);
   const count = t('till.items', { count: bill.itemCount });
-  const notes = [count, isShort && t('till.cart.short'), cart.name].filter(Boolean).join(' · ');
+  const notes = [count, isShort && t('till.cart.short'), name].filter(Boolean).join(' · ');
   const summary = bill.lines.length > 0 ? notes : t('till.cart.empty');
 
   return (

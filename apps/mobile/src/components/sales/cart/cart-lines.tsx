@@ -1,34 +1,63 @@
-import type { Bill } from '@cashier/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui';
+import { useShownHeight } from '@/hooks/use-shown-height';
+import { useOpenBill } from '@/stores/cart';
 import { CartRow } from './cart-row';
 import { ShortageWarning } from './shortage-warning';
 
+const LEAST_ROW_HEIGHT = 80;
+/** Drawn past the place scrolled to, so that a flick does not run out of rows. */
+const SCREENS_AHEAD = 3;
+
 interface CartLinesProps {
-  bill: Bill;
   onTypeQuantity: (itemId: string) => void;
 }
 
-/** The newest line is at the top, where it is in view however long the cart is. */
-export function CartLines({ bill, onTypeQuantity }: CartLinesProps): ReactElement {
+function NewestLines({ count, onTypeQuantity }: CartLinesProps & { count: number }): ReactElement {
   const { t } = useTranslation();
+  const { lines } = useOpenBill();
+  if (lines.length === 0) {
+    return (
+      <EmptyState
+        icon="cart-outline"
+        title={t('till.cart.empty')}
+        message={t('till.cart.emptyHint')}
+      />
+    );
+  }
   return (
-    <FlatList
-      data={[...bill.lines].reverse()}
-      keyExtractor={({ item }) => item.id}
-      renderItem={({ item: line }) => <CartRow {...line} onTypeQuantity={onTypeQuantity} />}
+    <>
+      {lines
+        .slice(-count)
+        .reverse()
+        .map((line) => (
+          <CartRow key={line.item.id} {...line} onTypeQuantity={onTypeQuantity} />
+        ))}
+      {lines.length <= count && <ShortageWarning lines={lines} className="mx-4 my-3" />}
+    </>
+  );
+}
+
+/**
+ * The newest line is at the top, where it is in view however long the cart is. Older ones are drawn
+ * as far as it is scrolled. A `FlatList` would draw every row again for each line put before them.
+ */
+export function CartLines({ onTypeQuantity }: CartLinesProps): ReactElement {
+  const [height, onLayout] = useShownHeight();
+  const [screens, setScreens] = useState(1);
+  const count = Math.floor((screens * height) / LEAST_ROW_HEIGHT) + 1;
+  return (
+    <ScrollView
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
-      ListFooterComponent={<ShortageWarning lines={bill.lines} className="mx-4 my-3" />}
-      ListEmptyComponent={
-        <EmptyState
-          icon="cart-outline"
-          title={t('till.cart.empty')}
-          message={t('till.cart.emptyHint')}
-        />
+      scrollEventThrottle={16}
+      onLayout={onLayout}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        setScreens(contentOffset.y > 0 ? Math.ceil(contentOffset.y / height) + SCREENS_AHEAD : 1)
       }
-    />
+    >
+      <NewestLines count={count} onTypeQuantity={onTypeQuantity} />
+    </ScrollView>
   );
 }

@@ -1,10 +1,9 @@
 import type { BillLine } from '@cashier/core';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
-import { Badge, IconButton, Pressable, Text } from '@/components/ui';
+import { Badge, Box, IconButton, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
+import { useRowTranslation } from '@/hooks/use-language';
 import { stepItem } from './cart-actions';
 
 interface CartRowProps extends BillLine {
@@ -13,29 +12,29 @@ interface CartRowProps extends BillLine {
 
 /** The line comes as separate values, so that a row whose values are the same is not drawn again. */
 export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const format = useFormat();
   const { item, qty, nextTier } = line;
   const { name } = item;
   const unitPrice = format.money(line.unitPrice);
 
   return (
-    <View testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-2.5">
+    <Box testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-2.5">
       <ItemThumbnail item={item} size={44} />
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="small" weight="semibold" numberOfLines={3}>
           {name}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View>
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Box>
             <Text tabular weight="bold">
               {format.money(line.amount)}
             </Text>
             <Text tabular variant="caption" weight="regular" tone="faint">
               {item.unit ? `${unitPrice} / ${item.unit}` : unitPrice}
             </Text>
-          </View>
-          <View className="ml-auto flex-row items-center gap-1">
+          </Box>
+          <Box className="ml-auto flex-row items-center gap-1">
             <IconButton
               round
               variant={qty > 1 ? 'tinted' : 'dangerTinted'}
@@ -59,10 +58,10 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
               label={t('till.cart.more', { name })}
               onPress={() => stepItem(item.id)}
             />
-          </View>
-        </View>
+          </Box>
+        </Box>
         {(line.tierApplied || nextTier) && (
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {line.tierApplied && <Badge tone="good" icon="pricetags" label={t('till.wholesale')} />}
             {nextTier && (
               <Text variant="caption" tone="primary" className="shrink">
@@ -72,9 +71,9 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
                 })}
               </Text>
             )}
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Card, confirm, IconButton, Sheet, Text } from '@/components/ui';
-import { clearCart, useBill, useOpenCart } from '@/stores/cart';
+import { useWindowDimensions } from 'react-native';
+import { Box, Card, confirm, IconButton, Sheet, Text } from '@/components/ui';
+import { clearCart, useHasCartInHand, useOpenCart } from '@/stores/cart';
+import { CartDialog, type CartEdit } from './cart-dialog';
 import { CartLines } from './cart-lines';
 import { CartTotals } from './cart-totals';
-import { DiscountDialog } from './discount-dialog';
-import { HoldDialog } from './hold-dialog';
-import { QuantityDialog } from './quantity-dialog';
-
-export type CartEdit = 'discount' | 'hold' | { itemId: string };
 
 interface CartViewProps {
   /** Beside the grid, and not a sheet over it. */
@@ -20,6 +16,7 @@ interface CartViewProps {
   onClose: () => void;
 }
 
+/** The lines and the totals follow the cart themselves, so a tap does not draw their frame again. */
 export function CartView({
   isPanel,
   editing,
@@ -29,12 +26,8 @@ export function CartView({
 }: CartViewProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const cart = useOpenCart();
-  const bill = useBill(cart);
-  const title = cart.name || t('till.cart.title');
-  const stopEditing = (): void => onEdit(undefined);
-  const typedLine =
-    typeof editing === 'object' && bill.lines.find(({ item }) => item.id === editing.itemId);
+  const hasLines = useHasCartInHand();
+  const title = useOpenCart(({ name }) => name) || t('till.cart.title');
 
   async function clear(): Promise<void> {
     const question = {
@@ -46,36 +39,26 @@ export function CartView({
     onClose();
   }
 
-  const clearButton = bill.lines.length > 0 && (
+  const clearButton = hasLines && (
     <IconButton icon="trash-outline" label={t('till.cart.clear')} onPress={clear} />
   );
   const content = (
     <>
-      <CartLines bill={bill} onTypeQuantity={(itemId) => onEdit({ itemId })} />
-      {typedLine && <QuantityDialog line={typedLine} onClose={stopEditing} />}
-      {editing === 'discount' && (
-        <DiscountDialog discount={cart.discount} subtotal={bill.subtotal} onClose={stopEditing} />
-      )}
-      {editing === 'hold' && (
-        <HoldDialog
-          name={cart.name}
+      <CartLines onTypeQuantity={(itemId) => onEdit({ itemId })} />
+      {editing && (
+        <CartDialog
+          edit={editing}
           onHeld={() => {
-            stopEditing();
+            onEdit(undefined);
             onClose();
           }}
-          onClose={stopEditing}
+          onClose={() => onEdit(undefined)}
         />
       )}
     </>
   );
   const summary = (
-    <CartTotals
-      bill={bill}
-      discount={cart.discount}
-      onDiscount={() => onEdit('discount')}
-      onHold={() => onEdit('hold')}
-      onPay={onPay}
-    />
+    <CartTotals onDiscount={() => onEdit('discount')} onHold={() => onEdit('hold')} onPay={onPay} />
   );
 
   if (!isPanel) {
@@ -89,22 +72,22 @@ export function CartView({
         onClose={onClose}
       >
         {/* At full height from the start, or a growing line would move the steppers under a thumb. */}
-        <View className="shrink" style={{ height }}>
+        <Box className="shrink" style={{ height }}>
           {content}
-        </View>
+        </Box>
       </Sheet>
     );
   }
   return (
     <Card flush className="flex-1">
-      <View className="min-h-14 flex-row items-center border-b border-line/70 pl-4 pr-2">
+      <Box className="min-h-14 flex-row items-center border-b border-line/70 pl-4 pr-2">
         <Text headingLevel={2} variant="heading" numberOfLines={1} className="flex-1">
           {title}
         </Text>
         {clearButton}
-      </View>
-      <View className="flex-1">{content}</View>
-      <View className="border-t border-line/70 p-4">{summary}</View>
+      </Box>
+      <Box className="flex-1">{content}</Box>
+      <Box className="border-t border-line/70 p-4">{summary}</Box>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import {
   discardHeldCart,
   resumeCart,
   useBill,
-  useOpenCart,
+  useHasCartInHand,
   useHeldCarts,
   type HeldCart,
 } from '@/stores/cart';
@@ -62,7 +62,7 @@ function HeldRow({ cart, onResume }: { cart: HeldCart; onResume: () => void }): 
 export function HeldCartsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const held = useHeldCarts();
-  const hasCartInHand = useOpenCart().lines.length > 0;
+  const hasCartInHand = useHasCartInHand();
 
   function resume({ saleId }: HeldCart): void {
     resumeCart(saleId);

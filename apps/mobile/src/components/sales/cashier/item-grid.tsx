@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { useWindowDimensions, VirtualizedList } from 'react-native';
 import { Box } from '@/components/ui';
+import { useShownHeight } from '@/hooks/use-shown-height';
 import { ItemTile, tileHeight } from './item-tile';
 
 const TILE_WIDTH = 170;
@@ -68,10 +69,9 @@ interface ItemGridProps {
  */
 export function ItemGrid({ items, width, selection }: ItemGridProps): ReactElement {
   const list = useRef<VirtualizedList<number>>(null);
-  const screen = useWindowDimensions();
-  const height = tileHeight(screen.fontScale);
+  const height = tileHeight(useWindowDimensions().fontScale);
   const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
-  const [gridHeight, setGridHeight] = useState(screen.height);
+  const [gridHeight, onLayout] = useShownHeight();
   const firstRows = Math.ceil(gridHeight / height);
   const [isScrolled, setScrolled] = useState(false);
   // Empty first rows have no height, so later rows would rise into their place.
@@ -99,9 +99,7 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
           )}
           initialNumToRender={firstRows}
           windowSize={3}
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.height > 0 && setGridHeight(layout.height)
-          }
+          onLayout={onLayout}
           onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
           keyboardShouldPersistTaps="handled"
         />

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
+import { useRowTranslation } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
-import { i18n } from '@/language/i18n';
 import { useQuantityInCart } from '@/stores/cart';
 import { useProduct } from '@/stores/records';
 import { stepItem } from '../cart/cart-actions';
@@ -25,8 +25,7 @@ export function tileHeight(fontScale: number): number {
 /** It follows its own stock and its own line of the cart, so a tap redraws no other tile. */
 export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
   const format = useFormat();
-  // Most tiles need no words, and `useTranslation` would be a third of drawing one.
-  const t = i18n.getFixedT(format.language);
+  const t = useRowTranslation();
   const { cardShadow } = useTheme();
   const inCart = useQuantityInCart(item.id);
   const product = useProduct(item.id);
