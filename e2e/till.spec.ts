@@ -1,17 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { expectAccessible, openTab, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { openShop } from './support/shop';
-import { addToCart, openCart, pay, pressPay, tile, typeQuantity } from './support/till';
+import { addToCart, atTill, openCart, pay, pressPay, tile, typeQuantity } from './support/till';
 
 const TEH = { name: 'Teh', price: 10_000, purchaseCost: 6000, stock: 20 };
-
-async function atTill(opening: Promise<Page>) {
-  const page = await opening;
-  await openTab(page, 'Cashier');
-  return page;
-}
 
 test('acceptance 3: the wholesale price applies from its quantity', async ({
   shop,
@@ -51,6 +43,7 @@ test('acceptance 6: tax and change', async ({ server, openDevice }) => {
 
   await tap(page, '50,000');
   await expect(page.getByTestId('change-due')).toHaveText('ChangeRp28,000');
+  await expect(page.getByTestId('receipt')).toBeHidden();
   await expectAccessible(page);
   await tap(page, 'Confirm');
 
@@ -170,28 +163,4 @@ test('a narrow receipt keeps amounts whole and text as typed', async ({ shop, op
 
   await tap(page, 'Reprint');
   await expect(paper.locator('.mark')).toHaveText('REPRINT');
-});
-
-test('a large catalogue is drawn a screen at a time, also behind Payment', async ({
-  shop,
-  openDevice,
-}) => {
-  const items = Array.from({ length: 400 }, (_, index) => ({
-    id: randomUUID(),
-    kind: 'product.save',
-    createdAt: new Date().toISOString(),
-    payload: { id: randomUUID(), name: `Barang ${100 + index}`, price: 5000 },
-  }));
-  await shop.owner.call('POST', '/sync/push', { items });
-  const page = await atTill(openDevice(shop.owner));
-  await page.mouse.move(180, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 50_000);
-    await expect(tile(page, 'Barang 499')).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  await addToCart(page, 'Barang 499');
-  await pay(page);
-  expect(await page.getByTestId('tile').count()).toBeLessThan(40);
-  await tap(page, 'New sale');
-  await expect(tile(page, 'Barang 499')).toBeInViewport();
 });

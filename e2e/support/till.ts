@@ -3,6 +3,12 @@ import { openTab, tap } from './app';
 
 // The steps of a sale, in English.
 
+export async function atTill(opening: Promise<Page>) {
+  const page = await opening;
+  await openTab(page, 'Cashier');
+  return page;
+}
+
 export const tile = (page: Page, name: string) =>
   page.getByTestId('tile').filter({ has: page.getByText(name, { exact: true }) });
 

@@ -52,6 +52,7 @@ test('a failed write says so and keeps the cart, which can then be paid once', a
   await press('Confirm');
 
   expect(await screen.findByText(/could not be saved on the device/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('receipt')).toBeNull();
   expect(records.sales.list()).toEqual([]);
   expect(currentBill().total).toBe(10_000);
 
