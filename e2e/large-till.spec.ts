@@ -44,7 +44,7 @@ test('scrolling straight after a key shows only what matches', async ({ shop, op
   const page = await atTill(openDevice(shop.owner));
   await expect(tile(page, 'Barang 107')).toBeAttached();
   // With timers stopped, typing never counts as paused.
-  await page.clock.pauseAt(Date.now() + 1000);
+  await page.clock.pauseAt(Date.now() + 60_000);
   await page.getByRole('textbox', { name: 'Name, SKU or barcode' }).fill('barang 3');
   await expect(tile(page, 'Barang 300')).toBeVisible();
   await page.mouse.move(180, 400);
