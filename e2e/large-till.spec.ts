@@ -55,13 +55,10 @@ test('scrolling straight after a key shows only what matches', async ({ shop, op
 });
 
 for (const [place, width] of Object.entries({ 'its sheet': 360, 'its panel': 1280 })) {
-  test(`a long cart in ${place} scrolls to its first line`, async ({ shop, openDevice }) => {
+  test(`sixty quick scans all reach the cart, in ${place}`, async ({ shop, openDevice }) => {
     const page = await atTill(openDevice(shop.owner, { viewport: { width, height: 740 } }));
-    const search = page.getByRole('textbox', { name: 'Name, SKU or barcode' });
-    for (let number = 100; number < 160; number++) {
-      await search.fill(`B${number}`);
-      await page.keyboard.press('Enter');
-    }
+    await page.getByRole('textbox', { name: 'Name, SKU or barcode' }).click();
+    for (let number = 100; number < 160; number++) await page.keyboard.type(`B${number}\n`);
     if (place === 'its sheet') await openCart(page);
     const lines = page.getByTestId('cart-line');
     await expect(lines.first()).toContainText('Barang 159');

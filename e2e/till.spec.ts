@@ -125,11 +125,14 @@ test('on a wide screen the cart stands beside the grid, and a scanner types', as
   const search = page.getByRole('textbox', { name: 'Name, SKU or barcode' });
   await search.fill('CREME bru');
   await expect(page.getByTestId('tile').filter({ visible: true })).toHaveText([/Crème Brûlée/]);
+  await page.keyboard.press('Enter');
+  await expect(search).not.toBeFocused();
   for (const code of ['cb-1', '0041234567891']) {
     await search.fill(code);
     await page.keyboard.press('Enter');
     await expect(search).toBeEmpty();
   }
+  await expect(search).toBeFocused();
 
   await expect(page.getByTestId('cart-line')).toHaveText([/Teh/, /Crème Brûlée/]);
   await expect(page.getByTestId('cart-summary-total')).toContainText('Rp40,000');

@@ -13,6 +13,7 @@ export interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (text: string) => void;
+  /** With this, Enter leaves the focus in the field. */
   onSubmit?: (text: string) => void;
   /** Inside the field at its right, such as a scan button. */
   trailing?: ReactNode;
@@ -47,6 +48,8 @@ export function SearchField({
         value={value}
         onChangeText={onChange}
         onSubmitEditing={(event) => onSubmit?.(event.nativeEvent.text)}
+        submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
+        blurOnSubmit={!onSubmit}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,6 +1,7 @@
 import { itemsWithCode, searchShelf } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { IconButton, SearchField } from '@/components/ui';
 import { currentShelf } from '@/stores/shelf';
@@ -19,12 +20,12 @@ interface TillSearchProps {
 export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): ReactElement {
   const { t } = useTranslation();
 
-  /** A scanner types into the field when that has the focus. */
+  /** A scanner types into the field when that has the focus, which must stay for its next code. */
   function enter(text: string): void {
     const code = text.trim();
     const shelf = currentShelf();
     const isUnknownCode = LOOKS_LIKE_BARCODE.test(code) && searchShelf(shelf, code).length === 0;
-    if (!isUnknownCode && itemsWithCode(shelf, code).length === 0) return;
+    if (!isUnknownCode && itemsWithCode(shelf, code).length === 0) return Keyboard.dismiss();
     search.setState('');
     onCode(code);
   }
