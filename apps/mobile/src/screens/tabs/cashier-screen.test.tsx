@@ -92,6 +92,12 @@ test('a code that two products share asks which', async () => {
   expect(total()).toHaveTextContent('Rp15,000');
 });
 
+test('a code scanned after the words of a search is added', async () => {
+  await openTill();
+  await enterCode('kopi041234567891');
+  expect(total()).toHaveTextContent('Rp10,000');
+});
+
 test.each([
   ['owner', 1],
   ['cashier', 0],

@@ -6,7 +6,14 @@ import { useStore, type StoreApi } from 'zustand';
 import { IconButton, SearchField } from '@/components/ui';
 import { currentShelf } from '@/stores/shelf';
 
-const LOOKS_LIKE_BARCODE = /^\d{8,}$/;
+/** A barcode alone, or a long one scanned after the words of the last search. */
+const BARCODE = /^\d{8,}$|\d{12,}$/;
+
+function codeIn(typed: string): string | undefined {
+  const shelf = currentShelf();
+  if (itemsWithCode(shelf, typed).length > 0) return typed;
+  return searchShelf(shelf, typed).length === 0 ? BARCODE.exec(typed)?.[0] : undefined;
+}
 
 /** What is typed. In a store, so that a key draws only the field and the grid again. */
 export type Search = StoreApi<string>;
@@ -22,10 +29,8 @@ export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): R
 
   /** A scanner types into the field when that has the focus, which must stay for its next code. */
   function enter(text: string): void {
-    const code = text.trim();
-    const shelf = currentShelf();
-    const isUnknownCode = LOOKS_LIKE_BARCODE.test(code) && searchShelf(shelf, code).length === 0;
-    if (!isUnknownCode && itemsWithCode(shelf, code).length === 0) return Keyboard.dismiss();
+    const code = codeIn(text.trim());
+    if (!code) return Keyboard.dismiss();
     search.setState('');
     onCode(code);
   }
