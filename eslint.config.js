@@ -8,9 +8,12 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'integration/**'];
 const APP = 'apps/mobile/**/*.{ts,tsx}';
 
-const forbidImports = (regex, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
-});
+const APP_FROM_SERVER = {
+  regex: '@cashier/mobile|/mobile/|/packages/core|^react|^expo',
+  message: 'The server shares code with the app only through @cashier/core.',
+};
+
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'playwright-report/']),
@@ -31,10 +34,10 @@ export default defineConfig(
     files: ['packages/core/**'],
     ignores: TESTS,
     rules: {
-      ...forbidImports(
-        '^(?!\\.|zod$|date-fns$|currency-codes$)|/apps/',
-        'Core is pure: no app, React, database, network or Node.',
-      ),
+      ...forbidImports({
+        regex: '^(?!\\.|zod$|date-fns$|currency-codes$)|/apps/',
+        message: 'Core is pure: no app, React, database, network or Node.',
+      }),
       'no-restricted-syntax': [
         'error',
         {
@@ -45,12 +48,14 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['apps/server/**'], rules: forbidImports(APP_FROM_SERVER) },
   {
-    files: ['apps/server/**'],
-    rules: forbidImports(
-      '@cashier/mobile|/mobile/|/packages/core|^react|^expo',
-      'The server shares code with the app only through @cashier/core.',
-    ),
+    files: ['apps/server/src/*/**'],
+    ignores: TESTS,
+    rules: forbidImports(APP_FROM_SERVER, {
+      regex: '\\.\\./sync/',
+      message: 'Sync imports the subjects. What they need of it belongs in changes/.',
+    }),
   },
   {
     files: [APP],
@@ -65,10 +70,10 @@ export default defineConfig(
             'On the web NativeWind pushes classes into this array, which React Compiler keeps between renders. Flatten it.',
         },
       ],
-      ...forbidImports(
-        '@cashier/server|/server/src|/packages/core|/integration/',
-        'The app shares code with the server only through @cashier/core.',
-      ),
+      ...forbidImports({
+        regex: '@cashier/server|/server/src|/packages/core|/integration/',
+        message: 'The app shares code with the server only through @cashier/core.',
+      }),
     },
   },
   { files: ['apps/mobile/src/**/*.tsx'], ignores: TESTS, ...i18next.configs['flat/recommended'] },

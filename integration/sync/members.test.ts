@@ -53,7 +53,7 @@ test('a new owner signs up and creates a business, even if the first reply is lo
 test('an old access token is refreshed once, for all the requests that met it', async () => {
   const { server, phone } = await shopWithPhone();
   server.advance(HOUR);
-  await Promise.all([phone.app.accounts.api.sales({}), phone.app.accounts.api.expenses({})]);
+  await Promise.all([phone.app.signIns.api.sales({}), phone.app.signIns.api.expenses({})]);
 
   expect(phone.network.log.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
 });
@@ -152,7 +152,7 @@ test('a deactivated member who signs in is told so, and stays signed out', async
   const phone = await new Phone(owner.server).restart();
 
   await expect(phone.signIn(user)).rejects.toThrow('forbidden');
-  expect([phone.session.phase, phone.app.accounts.current()]).toEqual(['signed_out', null]);
+  expect([phone.session.phase, phone.app.signIns.current()]).toEqual(['signed_out', null]);
 });
 
 test.each(['demotion', 'change of user'])(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { cachedPhotoUri } from '@/services/photos/photo-cache';
+import { cachedPhotoUri } from '@/services/media/photo-cache';
 import { refuse } from './support/fake-network';
 import { phoneOf } from './support/phone';
 import { addStaff, PNG, shopWithPhone } from './support/shop';

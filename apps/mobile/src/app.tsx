@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppFrame } from '@/components/layout/app-frame';
 import { CrashBoundary } from '@/components/layout/crash-boundary';
 import { EmptyState } from '@/components/ui';
-import { useAppFonts } from '@/hooks/use-app-fonts';
+import { useAppFonts } from '@/hooks/ui/use-app-fonts';
 import { useAppliedLanguage } from '@/language/use-applied-language';
 import { RootNavigation } from '@/navigation/root';
 import { startCrashReports } from '@/stores/crash-reports';
@@ -51,8 +51,8 @@ function StorageFailed({ onRetry }: { onRetry: () => void }): ReactElement {
       <EmptyState
         icon="file-tray-outline"
         tone="bad"
-        title={t('account.storageFailed.title')}
-        message={t('account.storageFailed.message')}
+        title={t('auth.storageFailed.title')}
+        message={t('auth.storageFailed.message')}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
     </View>

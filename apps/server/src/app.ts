@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import { milliseconds } from 'date-fns';
 import fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { registerTokens } from './accounts/tokens';
+import { registerTokens } from './auth/tokens';
 import { scheduleHousekeeping } from './deletion/housekeeping';
 import { guardRoutes } from './http/access';
 import { sendError } from './http/errors';

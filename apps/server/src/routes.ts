@@ -1,4 +1,4 @@
-import { accountRoutes } from './accounts/routes';
+import { authRoutes } from './auth/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { businessRoutes } from './business/routes';
 import { deletionRoutes } from './deletion/routes';
@@ -17,7 +17,7 @@ import { syncRoutes } from './sync/routes';
 export const ROUTES: ((app: App, services: Services) => void)[] = [
   healthRoutes,
   openApiRoutes,
-  accountRoutes,
+  authRoutes,
   businessRoutes,
   deletionRoutes,
   deviceRoutes,

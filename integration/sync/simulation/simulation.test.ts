@@ -1,6 +1,6 @@
-import { weekEnding } from '@cashier/core';
+import { TABLE_NAMES, weekEnding } from '@cashier/core';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { keyOf, TABLE_NAMES } from '@/services/records/tables';
+import { keyOf } from '@/services/records/tables';
 import { idsOf, salesInBooks } from '../support/shop';
 import { disturbNetwork, MISHAPS, step } from './mishaps';
 import { World } from './world';

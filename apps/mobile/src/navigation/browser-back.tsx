@@ -5,7 +5,7 @@ import type {
   PartialState,
 } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { useBrowserBack } from '@/hooks/use-browser-back';
+import { useBrowserBack } from '@/hooks/ui/use-browser-back';
 
 /** From any tab, Back leads straight to the first. */
 function stepsBack(state?: NavigationState | PartialState<NavigationState>): number {

@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FONTS } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { RecoveryCodeScreen } from '@/screens/signed-out/recovery-code-screen';
 import { useSession } from '@/stores/session';
 import { BrowserBack } from './browser-back';

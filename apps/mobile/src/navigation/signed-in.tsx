@@ -4,22 +4,30 @@ import type { ComponentType, ReactElement } from 'react';
 import { DeletionBanner } from '@/components/deletion/deletion-banner';
 import { ShellContext } from '@/components/layout/shell';
 import { SyncBadge } from '@/components/sync/sync-badge';
+import { attendanceRoutes } from '@/screens/attendance/routes';
+import { businessRoutes } from '@/screens/business/routes';
+import { catalogRoutes } from '@/screens/catalog/routes';
+import { expensesRoutes } from '@/screens/expenses/routes';
+import { reportsRoutes } from '@/screens/reports/routes';
+import { salesRoutes } from '@/screens/sales/routes';
+import { settingsRoutes } from '@/screens/settings/routes';
+import { stockRoutes } from '@/screens/stock/routes';
+import { syncRoutes } from '@/screens/sync/routes';
 import { useMe } from '@/stores/session';
-import { catalogRoutes } from './catalog-routes';
-import { peopleRoutes } from './people-routes';
-import { reportsRoutes } from './reports-routes';
-import { syncRoutes } from './sync-routes';
 import { Tabs } from './tabs';
-import { tillRoutes } from './till-routes';
 import type { AppParams, DetailParams } from './types';
 
 const Stack = createNativeStackNavigator<AppParams>();
 
 const DETAIL_ROUTES = Object.entries({
-  ...tillRoutes,
+  ...attendanceRoutes,
+  ...businessRoutes,
   ...catalogRoutes,
+  ...expensesRoutes,
   ...reportsRoutes,
-  ...peopleRoutes,
+  ...salesRoutes,
+  ...settingsRoutes,
+  ...stockRoutes,
   ...syncRoutes,
 });
 

@@ -4,11 +4,15 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ProductFilter } from '@/components/catalog/product-filters';
-import type { CatalogParams } from './catalog-routes';
-import type { PeopleParams } from './people-routes';
-import type { ReportsParams } from './reports-routes';
-import type { SyncParams } from './sync-routes';
-import type { TillParams } from './till-routes';
+import type { AttendanceParams } from '@/screens/attendance/params';
+import type { BusinessParams } from '@/screens/business/params';
+import type { CatalogParams } from '@/screens/catalog/params';
+import type { ExpensesParams } from '@/screens/expenses/params';
+import type { ReportsParams } from '@/screens/reports/params';
+import type { SalesParams } from '@/screens/sales/params';
+import type { SettingsParams } from '@/screens/settings/params';
+import type { StockParams } from '@/screens/stock/params';
+import type { SyncParams } from '@/screens/sync/params';
 
 export type TabParams = {
   Home: undefined;
@@ -18,7 +22,15 @@ export type TabParams = {
   More: undefined;
 };
 
-export type DetailParams = TillParams & CatalogParams & ReportsParams & PeopleParams & SyncParams;
+export type DetailParams = AttendanceParams &
+  BusinessParams &
+  CatalogParams &
+  ExpensesParams &
+  ReportsParams &
+  SalesParams &
+  SettingsParams &
+  StockParams &
+  SyncParams;
 export type AppParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & DetailParams;
 
 export type DetailProps<Name extends keyof AppParams> = NativeStackScreenProps<AppParams, Name>;
@@ -27,7 +39,7 @@ export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
   DetailProps<'Tabs'>
 >;
 
-/** An area's screens. One with a `permission` does not exist for a role that lacks it. */
+/** A subject's screens. One with a `permission` does not exist for a role that lacks it. */
 export type RouteTable<Params> = {
   [Name in keyof Params & keyof AppParams]: {
     screen: ComponentType<DetailProps<Name>>;

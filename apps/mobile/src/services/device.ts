@@ -1,11 +1,11 @@
 import { createWriter, type Writer } from './outbox/writer';
-import { createParts, type Parts } from './parts';
+import { createDeviceData, type DeviceData } from './device-data';
 import type { Ports } from './ports';
-import { createActions, type SessionActions } from './session/actions';
-import { keepSession, type SessionKeeper } from './session/session';
+import { createActions, type SessionActions } from './auth/actions';
+import { keepSession, type SessionKeeper } from './auth/session';
 import { createSync, type Sync } from './sync/sync';
 
-export interface Device extends Parts, Writer, SessionActions {
+export interface Device extends DeviceData, Writer, SessionActions {
   /** Reads what the till needs from storage. Call it once, before anything else. */
   open(): Promise<void>;
   session: SessionKeeper['state'];
@@ -14,19 +14,19 @@ export interface Device extends Parts, Writer, SessionActions {
 
 /** The app's whole data layer. It starts no timer: its owner decides when to sync. */
 export function createDevice(ports: Ports): Device {
-  const parts = createParts(ports);
-  const { accounts, cache, installation, outbox, values, view } = parts;
-  const session = keepSession(parts);
-  const sync = createSync(parts);
+  const data = createDeviceData(ports);
+  const { signIns, cache, installation, outbox, values, view } = data;
+  const session = keepSession(data);
+  const sync = createSync(data);
 
   return {
-    ...parts,
-    ...createWriter(parts),
-    ...createActions(parts, session, sync),
+    ...data,
+    ...createWriter(data),
+    ...createActions(data, session, sync),
     session: session.state,
     sync,
     async open() {
-      await Promise.all([installation.load(), accounts.load(), values.load(), cache.loadCatalog()]);
+      await Promise.all([installation.load(), signIns.load(), values.load(), cache.loadCatalog()]);
       view.refresh();
       await outbox.load();
       await session.begin();

@@ -1,18 +1,18 @@
-import type {
-  Attendance,
-  Bundle,
-  Category,
-  Expense,
-  LocalDate,
-  Member,
-  Product,
-  Quantity,
-  Sale,
+import {
+  attendanceKey,
+  type Attendance,
+  type Bundle,
+  type Category,
+  type Expense,
+  type LocalDate,
+  type Member,
+  type Product,
+  type Quantity,
+  type Sale,
 } from '@cashier/core';
 import { useSyncExternalStore } from 'react';
-import { takesOfLines, type SoldLine } from '@/services/records/catalog-lookups';
+import { takesOfLines, type SoldLine } from '@/services/catalog/lookups';
 import type { ShownTable } from '@/services/records/shown-table';
-import { attendanceKey } from '@/services/records/tables';
 import type { ProductListing } from '@/services/records/view';
 import { device } from './device';
 

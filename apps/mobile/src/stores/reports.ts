@@ -5,13 +5,13 @@ import { createPersistedStore } from './persisted';
 const KEPT_REPORTS = 4;
 
 /** A report, and when the server gave it. */
-export interface Reading {
+export interface FetchedReport {
   report: Report;
   readAt: number;
 }
 
 /** The reports last read, newest first, for when the server cannot be reached. */
-export const useKeptReports = createPersistedStore<{ readings: Reading[] }>({
+export const useKeptReports = createPersistedStore<{ readings: FetchedReport[] }>({
   name: 'reports',
   version: 1,
   schema: z.object({ readings: z.array(z.object({ report: reportSchema, readAt: z.number() })) }),
@@ -20,17 +20,17 @@ export const useKeptReports = createPersistedStore<{ readings: Reading[] }>({
   holdsCosts: true,
 });
 
-export function covers({ report }: Reading, { from, to }: Period): boolean {
+export function covers({ report }: FetchedReport, { from, to }: Period): boolean {
   return report.from === from && report.to === to;
 }
 
-export function keepReport(reading: Reading): void {
+export function keepReport(fetched: FetchedReport): void {
   const { readings } = useKeptReports.getState();
   // Two tabs that each stored theirs again would wake one another for ever.
-  if (readings.some((kept) => covers(kept, reading.report) && kept.readAt === reading.readAt))
+  if (readings.some((kept) => covers(kept, fetched.report) && kept.readAt === fetched.readAt))
     return;
-  const others = readings.filter((kept) => !covers(kept, reading.report));
-  useKeptReports.setState({ readings: [reading, ...others].slice(0, KEPT_REPORTS) });
+  const others = readings.filter((kept) => !covers(kept, fetched.report));
+  useKeptReports.setState({ readings: [fetched, ...others].slice(0, KEPT_REPORTS) });
 }
 
 export async function readAllPages<Item>(

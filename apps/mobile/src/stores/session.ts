@@ -1,14 +1,14 @@
 import { can, type Business, type LocalDate, type Member, type Permission } from '@cashier/core';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { todayOf } from '@/services/parts';
+import { todayOf } from '@/services/device-data';
 import { host } from '@/services/platform/host';
-import type { SessionState } from '@/services/session/session';
+import type { SessionState } from '@/services/auth/session';
 import { device } from './device';
 
-export type { Phase, SessionState } from '@/services/session/session';
+export type { Phase, SessionState } from '@/services/auth/session';
 
-export const { api } = device.accounts;
+export const { api } = device.signIns;
 export const { invite } = api;
 export const { canSetServerAddress } = host;
 export const { now } = device.installation;

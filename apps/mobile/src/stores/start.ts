@@ -16,7 +16,7 @@ async function poll(): Promise<void> {
 function keepSyncing(): void {
   const syncSoon = (): void => void setTimeout(device.sync.run, AFTER_WRITE_MS);
   device.outbox.onChange(({ type }) => type === 'appended' && syncSoon());
-  device.accounts.onChange(syncSoon);
+  device.signIns.onChange(syncSoon);
   onConnectionChange(device.sync.runNow);
   AppState.addEventListener('change', (state) => state === 'active' && void poll());
   setInterval(() => {

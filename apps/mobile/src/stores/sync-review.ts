@@ -6,7 +6,7 @@ import { createPersistedStore } from './persisted';
 
 let entries: readonly ReviewEntry[] | undefined;
 
-for (const source of [device.outbox, device.view, device.accounts]) {
+for (const source of [device.outbox, device.view, device.signIns]) {
   source.onChange(() => (entries = undefined));
 }
 

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { Business, Changes, Member, Product, Role } from '@cashier/core';
-import { emptyRows, putRow, TABLE_NAMES } from '@/services/records/tables';
+import {
+  TABLE_NAMES,
+  type Business,
+  type Changes,
+  type Member,
+  type Product,
+  type Role,
+} from '@cashier/core';
+import { emptyRows, putRow } from '@/services/records/tables';
 import { device } from '@/stores/device';
 import { queryClient } from '@/stores/queries';
 import { startDevice } from '@/stores/start';
@@ -77,7 +84,7 @@ export async function openTestShop({ role = 'owner', business: profile, ...recor
   device.cache.replace(rows);
   const holder = { id: member.id, businessId: business.id, role };
   device.cache.setHead({ holder, utcOffsetMinutes: 420 });
-  await device.accounts.enter({ accessToken: 'access', refreshToken: 'refresh', user, member });
+  await device.signIns.enter({ accessToken: 'access', refreshToken: 'refresh', user, member });
   device.view.refresh();
   return { business, member };
 }

@@ -3,7 +3,7 @@ import { findMember } from '../business/records';
 import { dayAt, wallClockIn } from '../business/time-zone';
 import { toFlag } from '../db/values';
 import { requireOwnSelfie } from '../media/photos';
-import type { Handlers, Item, Push } from '../sync/push-context';
+import type { Handlers, Item, Push } from '../changes/push-context';
 import { dayOf, saveDay } from './records';
 
 type Clocking = Item<'attendance.clock_in' | 'attendance.clock_out'>;

@@ -1,6 +1,6 @@
 import { clockInStatus } from '@cashier/core';
 import { dayAt, wallClockIn } from '../business/time-zone';
-import type { Push } from '../sync/push-context';
+import type { Push } from '../changes/push-context';
 import { dayOf, saveDay } from './records';
 
 /** Moves each clock-in to its day in the new time zone. One whose new day has another stays put. */

@@ -5,11 +5,11 @@ import { findBusiness, toBusiness } from '../business/records';
 import type { Database, Db } from '../db/database';
 import { preparedIn } from '../db/prepared';
 import { checkLedgers } from '../stock/check-ledgers';
-import { beginChange } from '../sync/change-counter';
+import { beginChange } from '../changes/change-counter';
 import { loadCounters, saveCounters } from './counters';
 import { recountDays, recountVolumes, ROLLUP_TABLES, type DayRollups } from './recount';
 import { refileBooks } from './refile';
-import { sumOf } from './sums';
+import { sumOf } from '../db/sums';
 
 type RollupTable = (typeof ROLLUP_TABLES)[number];
 

@@ -2,7 +2,7 @@ import { RuleError } from '@cashier/core';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { BooksRow } from './tables';
-import { insertOrReplace } from './upsert';
+import { insertOrReplace } from '../db/upsert';
 
 /** Before any record: an item's first version is in force from here. */
 export const DAWN_OF_TIME = Date.UTC(1000, 0);

@@ -2,9 +2,9 @@ import { fromMicros, type LocalDate } from '@cashier/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
-import { packed, unpacked } from './packed';
+import { packed, unpacked } from '../db/packed';
 import type { ItemAmounts, ItemTotalRow } from './tables';
-import { insertOrReplace } from './upsert';
+import { insertOrReplace } from '../db/upsert';
 
 export const NOTHING_SOLD: ItemAmounts = { qty: 0, sales: 0, cogs: 0 };
 

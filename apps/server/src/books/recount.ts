@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 import { DAWN_OF_TIME, END_OF_TIME } from './counters';
 import { addAmounts, NOTHING_SOLD } from './item-totals';
 import { dayEnd, type Span } from './paging';
-import { sumOf } from './sums';
+import { sumOf } from '../db/sums';
 import type { BooksRow, ItemAmounts, ItemTotalRow, StockFlowRow, TakingsRow } from './tables';
 
 // The rollups as they follow from the records alone, summed by the database.

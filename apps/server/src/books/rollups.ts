@@ -6,7 +6,7 @@ import type { StockMoveRow } from '../stock/tables';
 import { addVolume } from './counters';
 import { addAmounts, addToItemTotals, NOTHING_SOLD } from './item-totals';
 import type { BooksRow, ItemAmounts, StockFlowRow, TakingsRow } from './tables';
-import { insertOrAdd } from './upsert';
+import { insertOrAdd } from '../db/upsert';
 
 export const TAKINGS_AMOUNTS = [
   'count',
@@ -44,7 +44,7 @@ function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Valu
   return value;
 }
 
-/** Gathers what a posting changes in the daily totals. A sign of -1 takes a record back out. */
+/** Gathers what a pass changes in the daily totals. A sign of -1 takes a record back out. */
 export class Rollups {
   private readonly takings = new Map<string, TakingsTally>();
   private readonly flows = new Map<LocalDate, FlowTally>();

@@ -1,7 +1,7 @@
 import { refileAttendance } from '../attendance/refile';
 import { refileBooks } from '../books/refile';
 import type { Tables } from '../db/tables';
-import type { Push } from '../sync/push-context';
+import type { Push } from '../changes/push-context';
 
 /** Each files its subject's past again after a change of time zone; `push.business` has the new one. */
 export const REFILERS: ((push: Push) => Promise<void>)[] = [refileAttendance, refileBooks];

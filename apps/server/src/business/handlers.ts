@@ -1,7 +1,7 @@
 import { RuleError } from '@cashier/core';
 import { sql } from 'kysely';
 import { toFlag } from '../db/values';
-import { createPush, type Handlers, type Item, type Push } from '../sync/push-context';
+import type { Handlers, Item, Push } from '../changes/push-context';
 import { REFILERS, TABLES_WITH_MONEY } from './dependents';
 import { saveMember } from './members';
 import { findMember, toBusiness } from './records';
@@ -26,7 +26,7 @@ async function updateBusiness(push: Push, { payload }: Item<'business.update'>):
     .returningAll()
     .executeTakeFirstOrThrow();
   if (row.timeZone === business.timeZone) return;
-  const moved = createPush({ ...push, business: toBusiness(row) });
+  const moved = { ...push, business: toBusiness(row) };
   for (const refile of REFILERS) await refile(moved);
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   INVITATION_DAYS,
+  memberTable,
   RuleError,
   type createBusinessBody,
   type invitationBody,
@@ -8,13 +9,12 @@ import {
 } from '@cashier/core';
 import { milliseconds } from 'date-fns';
 import type { z } from 'zod';
-import { hashCode, newCode } from '../accounts/secrets';
-import type { UserRow } from '../accounts/tables';
-import { lockUser } from '../accounts/users';
+import { hashCode, newCode } from '../auth/secrets';
+import type { UserRow } from '../auth/tables';
+import { lockUser } from '../auth/users';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
-import { beginChange } from '../sync/change-counter';
-import { memberFor } from '../sync/visibility';
+import { beginChange } from '../changes/change-counter';
 import { saveMember } from './members';
 import { findMemberOfUser, toMember } from './records';
 import type { MemberRow } from './tables';
@@ -47,7 +47,7 @@ async function addMember(
     changeSeq,
   };
   await saveMember(db, member, now);
-  return { business, member: memberFor(member.role, toMember(member)) };
+  return { business, member: memberTable.fieldsFor(member.role, toMember(member)) };
 }
 
 export async function createBusiness(

@@ -1,7 +1,7 @@
 import { createBusinessBody, invitationBody, joinBody, membershipSchema } from '@cashier/core';
 import { z } from 'zod';
-import { limitGuesses } from '../accounts/attempts';
-import { signedInUser } from '../accounts/users';
+import { limitGuesses } from '../auth/attempts';
+import { signedInUser } from '../auth/users';
 import { membershipOf, userIdOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { createBusiness, invite, joinBusiness } from './membership';

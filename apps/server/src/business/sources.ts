@@ -1,4 +1,4 @@
-import { changedRows, type PullSources } from '../sync/pull-source';
+import { changedRows, type PullSources } from '../changes/pull-source';
 import { findBusiness, toMember } from './records';
 
 export const businessSources = {

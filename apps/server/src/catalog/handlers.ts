@@ -1,4 +1,4 @@
-import type { Handlers } from '../sync/push-context';
+import type { Handlers } from '../changes/push-context';
 import { saveBundle } from './save-bundle';
 import { saveCategory } from './save-category';
 import { saveProduct } from './save-product';

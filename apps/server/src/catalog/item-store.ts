@@ -1,9 +1,9 @@
 import { RuleError } from '@cashier/core';
 import { DAWN_OF_TIME } from '../books/counters';
-import type { Posting } from '../books/posting';
-import { insertOrReplace } from '../books/upsert';
+import type { LedgerPass } from '../books/ledger-pass';
+import { insertOrReplace } from '../db/upsert';
 import { bulkInsert, prepared } from '../db/prepared';
-import type { Push } from '../sync/push-context';
+import type { Push } from '../changes/push-context';
 import type { ItemRow, ItemType } from './tables';
 import type { ItemMakeup } from './timeline';
 
@@ -40,21 +40,21 @@ function makeupText(fields: ItemMakeup): string {
  * Edits never overtake one another, so the catalogue at any time is one that really existed.
  */
 export async function storeItem(
-  posting: Posting,
+  pass: LedgerPass,
   edit: { id: string; kind: ItemType; at: number; fields: ItemMakeup & { name: string } },
   current: ItemRow | undefined,
 ): Promise<number> {
   const { id, kind, fields } = edit;
-  const { db, business, changeSeq } = posting.push;
+  const { db, business, changeSeq } = pass.push;
   const businessId = business.id;
-  const updatedAt = Math.max(edit.at, posting.counters.lastEditAt);
-  posting.counters.lastEditAt = updatedAt;
+  const updatedAt = Math.max(edit.at, pass.counters.lastEditAt);
+  pass.counters.lastEditAt = updatedAt;
 
   const makeup = makeupText(fields);
   let costedFrom = current?.costedFrom ?? DAWN_OF_TIME;
   if (!current || makeup !== makeupText(JSON.parse(current.fields) as ItemMakeup)) {
     if (current) costedFrom = updatedAt;
-    const arrival = posting.nextArrival();
+    const arrival = pass.nextArrival();
     await insertVersions(db, [
       { businessId, itemId: id, arrival, inForceFrom: costedFrom, makeup },
     ]);
@@ -66,7 +66,7 @@ export async function storeItem(
 
 /** Refuses the first of these lines that names no product of the business. */
 export async function checkProductsExist(
-  { catalog }: Posting,
+  { catalog }: LedgerPass,
   productIds: readonly string[],
   fieldAt: (index: number) => string,
 ): Promise<void> {

@@ -1,6 +1,6 @@
-import { insertOrReplace } from '../books/upsert';
+import { insertOrReplace } from '../db/upsert';
 import { prepared } from '../db/prepared';
-import type { Item, Push } from '../sync/push-context';
+import type { Item, Push } from '../changes/push-context';
 
 const findCategory = prepared((db, p: { businessId: string; id: string }) =>
   db

@@ -8,10 +8,10 @@ import {
   type ProductFields,
 } from '@cashier/core';
 import { END_OF_TIME } from '../books/counters';
-import { post, type Posting } from '../books/posting';
+import { workLedgers, type LedgerPass } from '../books/ledger-pass';
 import { findLevels, writeLevels } from '../stock/move-store';
 import type { StockLevelRow } from '../stock/tables';
-import type { Item, Push } from '../sync/push-context';
+import type { Item, Push } from '../changes/push-context';
 import { categoryExists } from './save-category';
 import { checkProductsExist, itemToSave, storeItem } from './item-store';
 import { replaceRecipeUses, withDependents } from './recipe-uses';
@@ -23,10 +23,10 @@ function emptyLevel({ business, changeSeq }: Push, id: string): StockLevelRow {
   return { businessId: business.id, id, ...stock, shownCost: NO_MONEY, changeSeq };
 }
 
-async function storeRecipe(posting: Posting, id: string, fields: ProductFields): Promise<void> {
-  const { catalog, push } = posting;
+async function storeRecipe(pass: LedgerPass, id: string, fields: ProductFields): Promise<void> {
+  const { catalog, push } = pass;
   const ingredientIds = fields.recipe.map(({ ingredientId }) => ingredientId);
-  await checkProductsExist(posting, ingredientIds, (index) => `recipe.${index}.ingredientId`);
+  await checkProductsExist(pass, ingredientIds, (index) => `recipe.${index}.ingredientId`);
   await replaceRecipeUses(push.db, push.business.id, id, fields.recipe);
 
   const affected = await withDependents(push.db, push.business.id, [id]);
@@ -56,14 +56,14 @@ export async function saveProduct(push: Push, item: Item<'product.save'>): Promi
     throw new RuleError('unknown_category', 'categoryId');
   }
 
-  await post(push, END_OF_TIME, async (posting) => {
-    const at = await storeItem(posting, { id, kind: 'product', at: item.createdAt, fields }, row);
+  await workLedgers(push, END_OF_TIME, async (pass) => {
+    const at = await storeItem(pass, { id, kind: 'product', at: item.createdAt, fields }, row);
     if (!level) await writeLevels(db, [emptyLevel(push, id)]);
-    if (patch.recipe) await storeRecipe(posting, id, fields);
-    await posting.catalog.load([id]);
-    posting.edited.add(id);
+    if (patch.recipe) await storeRecipe(pass, id, fields);
+    await pass.catalog.load([id]);
+    pass.edited.add(id);
     if (current?.trackStock && current.hasMoves && !fields.trackStock) {
-      await posting.countToZero(id, at);
+      await pass.countToZero(id, at);
     }
   });
 }

@@ -2,7 +2,7 @@ import { fromMicros, type BundleFields, type Product, type ProductFields } from 
 import { sql } from 'kysely';
 import { preparedIn } from '../db/prepared';
 import { toIso } from '../db/values';
-import { changedRows, type PullSource, type PullSources } from '../sync/pull-source';
+import { changedRows, type PullSource, type PullSources } from '../changes/pull-source';
 
 const findProducts = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db

@@ -50,7 +50,7 @@ function partsOf(makeup: ItemMakeup): string[] {
   return makeup.recipe.map(({ ingredientId }) => ingredientId);
 }
 
-/** The part of the catalogue that a posting needs, at any time from `earliest` on. */
+/** The part of the catalogue that a pass needs, at any time from `earliest` on. */
 export class CatalogTimeline {
   private readonly items = new Map<string, LoadedItem>();
 

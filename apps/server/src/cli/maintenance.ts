@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { identityField, parseOrRefuse } from '@cashier/core';
-import { newCode } from '../accounts/secrets';
-import { findUser, newCredentials, replaceCredentials } from '../accounts/users';
+import { newCode } from '../auth/secrets';
+import { findUser, newCredentials, replaceCredentials } from '../auth/users';
 import { checkBooks, rebuildBooks } from '../books/check';
 import type { Database } from '../db/database';
 import { openDatabase, sqliteFile, type Storage } from '../db/open';

@@ -1,17 +1,17 @@
-import type { AccountTables } from '../accounts/tables';
+import type { AuthTables } from '../auth/tables';
 import type { AttendanceTables } from '../attendance/tables';
 import type { BookTables } from '../books/tables';
 import type { BusinessTables } from '../business/tables';
 import type { DeviceTables } from '../devices/tables';
 import type { MediaTables } from '../media/tables';
-import type { SyncTables } from '../sync/tables';
+import type { ChangeTables } from '../changes/tables';
 
-type PlatformTables = AccountTables &
+type PlatformTables = AuthTables &
   AttendanceTables &
   BusinessTables &
   DeviceTables &
   MediaTables &
-  SyncTables & {
+  ChangeTables & {
     /** What the server keeps about itself. */
     settings: { name: 'signingSecret' | 'scrubDue'; value: string };
   };

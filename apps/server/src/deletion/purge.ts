@@ -3,7 +3,7 @@ import { DELETION_DAYS } from '@cashier/core';
 import { milliseconds } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database, Db } from '../db/database';
-import { removeUser } from './accounts';
+import { removeUser } from './users';
 
 const GRACE_MS = milliseconds({ days: DELETION_DAYS });
 

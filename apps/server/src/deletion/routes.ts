@@ -1,13 +1,13 @@
 import { businessSchema, deleteAccountBody, type Business } from '@cashier/core';
 import { z } from 'zod';
-import { limitGuesses } from '../accounts/attempts';
-import { requirePassword, signedInUser } from '../accounts/users';
+import { limitGuesses } from '../auth/attempts';
+import { requirePassword, signedInUser } from '../auth/users';
 import { toBusiness } from '../business/records';
 import type { Db } from '../db/database';
 import { membershipOf, userIdOf } from '../http/access';
 import type { App, Services } from '../http/services';
-import { beginChange } from '../sync/change-counter';
-import { deleteAccount } from './accounts';
+import { beginChange } from '../changes/change-counter';
+import { deleteAccount } from './users';
 
 async function setDeletion(
   db: Db,

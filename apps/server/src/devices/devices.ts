@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { milliseconds } from 'date-fns';
-import { READABLE_CHARACTERS } from '../accounts/secrets';
+import { READABLE_CHARACTERS } from '../auth/secrets';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { toIso } from '../db/values';

@@ -1,8 +1,8 @@
 import { expenseCategoryKey, NO_MONEY, RuleError } from '@cashier/core';
 import { addVolume, loadCounters, saveCounters } from '../books/counters';
-import { insertOrReplace } from '../books/upsert';
+import { insertOrReplace } from '../db/upsert';
 import { prepared } from '../db/prepared';
-import type { Handlers, Item, Push } from '../sync/push-context';
+import type { Handlers, Item, Push } from '../changes/push-context';
 import type { ExpenseRow } from './tables';
 
 const findExpense = prepared((db, p: { businessId: string; id: string }) =>

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { changedRows, type PullSource, type PullSources } from '../sync/pull-source';
+import { changedRows, type PullSource, type PullSources } from '../changes/pull-source';
 import { toExpense } from './records';
 
 /** After the first pull every change is sent: an expense may have been dated out of the week. */

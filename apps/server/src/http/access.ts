@@ -1,7 +1,7 @@
 import { can, type Member, type Membership, type Permission } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
-import { userIdOfSession } from '../accounts/sessions';
-import { readToken } from '../accounts/tokens';
+import { userIdOfSession } from '../auth/sessions';
+import { readToken } from '../auth/tokens';
 import { findBusiness, findMemberOfUser, toBusiness, toMember } from '../business/records';
 import type { MemberRow } from '../business/tables';
 import { Refusal } from './refusal';

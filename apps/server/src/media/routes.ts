@@ -6,7 +6,7 @@ import { findMember } from '../business/records';
 import { activeMember, membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
-import { beginChange } from '../sync/change-counter';
+import { beginChange } from '../changes/change-counter';
 import { findPhoto } from './photos';
 import { readUpload } from './upload';
 

@@ -8,7 +8,7 @@ import {
   type Report,
 } from '@cashier/core';
 import { TAKINGS_AMOUNTS } from '../books/rollups';
-import { sumOf } from '../books/sums';
+import { sumOf } from '../db/sums';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 

@@ -7,7 +7,7 @@ import {
   type LocalDate,
 } from '@cashier/core';
 import { sql } from 'kysely';
-import { packed, unpacked } from '../books/packed';
+import { packed, unpacked } from '../db/packed';
 import { dayEnd } from '../books/paging';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';

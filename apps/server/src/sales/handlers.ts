@@ -1,9 +1,9 @@
 import { RuleError } from '@cashier/core';
 import { END_OF_TIME } from '../books/counters';
-import { post } from '../books/posting';
+import { workLedgers } from '../books/ledger-pass';
 import { findMovesOfSale } from '../stock/move-store';
 import { reverseMoves } from '../stock/movements';
-import type { Handlers, Item, Push } from '../sync/push-context';
+import type { Handlers, Item, Push } from '../changes/push-context';
 import { recordSales } from './record-sales';
 import { findLines, findSale } from './sale-store';
 
@@ -22,9 +22,9 @@ async function voidSale(push: Push, { payload, createdAt }: Item<'sale.void'>): 
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .execute();
-  await post(push, END_OF_TIME, async (posting) => {
-    posting.rollups.voidSale(sale, await findLines(db, [sale.arrival], { businessId }));
-    await reverseMoves(posting, await findMovesOfSale(db, sale), { at, reason });
+  await workLedgers(push, END_OF_TIME, async (pass) => {
+    pass.rollups.voidSale(sale, await findLines(db, [sale.arrival], { businessId }));
+    await reverseMoves(pass, await findMovesOfSale(db, sale), { at, reason });
   });
 }
 

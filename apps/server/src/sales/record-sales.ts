@@ -11,11 +11,11 @@ import {
   totalOf,
   type Payload,
 } from '@cashier/core';
-import { checkAmount, post, type Posting } from '../books/posting';
+import { checkAmount, workLedgers, type LedgerPass } from '../books/ledger-pass';
 import { bulkInsert, preparedIn } from '../db/prepared';
 import { toFlag } from '../db/values';
 import { issueStock } from '../stock/movements';
-import type { Item, Push } from '../sync/push-context';
+import type { Item, Push } from '../changes/push-context';
 import type { SaleLineRow, SaleRow } from './tables';
 
 type SaleItem = Item<'sale.create'>;
@@ -29,7 +29,7 @@ const insertLines = bulkInsert('saleLines');
 
 const itemIdOf = (line: Line): string => line.productId ?? line.bundleId ?? '';
 
-function checkItemsExist({ catalog }: Posting, lines: readonly Line[]): void {
+function checkItemsExist({ catalog }: LedgerPass, lines: readonly Line[]): void {
   lines.forEach((line, index) => {
     const kind = line.bundleId ? 'bundle' : 'product';
     if (!catalog.has(itemIdOf(line), kind)) {
@@ -39,14 +39,14 @@ function checkItemsExist({ catalog }: Posting, lines: readonly Line[]): void {
 }
 
 /** Costs a sale as things stood at its own time, and takes its stock. */
-async function postSale(
-  posting: Posting,
+async function costSale(
+  pass: LedgerPass,
   { payload, createdAt }: SaleItem,
 ): Promise<{ sale: SaleRow; lines: SaleLineRow[] }> {
-  const { catalog, push } = posting;
-  checkItemsExist(posting, payload.lines);
+  const { catalog, push } = pass;
+  checkItemsExist(pass, payload.lines);
   const itemIds = payload.lines.map(itemIdOf);
-  const costing = await posting.costingAt(createdAt, itemIds);
+  const costing = await pass.costingAt(createdAt, itemIds);
   const usages = payload.lines.map((line) => {
     const items = line.bundleId
       ? catalog.bundleItemsAt(line.bundleId, createdAt)
@@ -55,7 +55,7 @@ async function postSale(
   });
 
   const businessId = push.business.id;
-  const arrival = posting.nextArrival();
+  const arrival = pass.nextArrival();
   const soldFor = lineSales(payload.lines, payload.discount);
   const lines = usages.map(({ line, items, qty }, position): SaleLineRow => ({
     businessId,
@@ -102,12 +102,12 @@ async function postSale(
   };
 
   const takes = stockTakes(usages, (productId) => catalog.productAt(productId, createdAt));
-  issueStock(posting, takes, costing, { at: createdAt, type: 'sale', refId: sale.id });
-  posting.rollups.addSale(sale, lines);
+  issueStock(pass, takes, costing, { at: createdAt, type: 'sale', refId: sale.id });
+  pass.rollups.addSale(sale, lines);
   return { sale, lines };
 }
 
-/** A posting only goes forward, so a sale that is older than the one before it starts another. */
+/** A pass only goes forward, so a sale that is older than the one before it starts another. */
 function ascendingRuns(items: readonly SaleItem[]): SaleItem[][] {
   const runs: SaleItem[][] = [];
   let previous = Infinity;
@@ -128,17 +128,17 @@ async function withoutRepeats({ db, business }: Push, items: SaleItem[]): Promis
 
 export async function recordSales(push: Push, items: SaleItem[]): Promise<void> {
   for (const run of ascendingRuns(await withoutRepeats(push, items))) {
-    await post(push, run[0]?.createdAt ?? push.now, async (posting) => {
-      await posting.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOf)));
-      const posted = [];
-      for (const item of run) posted.push(await postSale(posting, item));
+    await workLedgers(push, run[0]?.createdAt ?? push.now, async (pass) => {
+      await pass.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOf)));
+      const costed = [];
+      for (const item of run) costed.push(await costSale(pass, item));
       await insertSales(
         push.db,
-        posted.map(({ sale }) => sale),
+        costed.map(({ sale }) => sale),
       );
       await insertLines(
         push.db,
-        posted.flatMap(({ lines }) => lines),
+        costed.flatMap(({ lines }) => lines),
       );
     });
   }

@@ -5,6 +5,7 @@ import {
   RECENT_DAYS,
   saleSchema,
   salesQuery,
+  saleTable,
   shiftDate,
   type Membership,
 } from '@cashier/core';
@@ -15,7 +16,6 @@ import { dayAt, dayStart } from '../business/time-zone';
 import { membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
-import { saleFor } from '../sync/visibility';
 import { listSales } from './list-sales';
 import { findSale, withLines } from './sale-store';
 
@@ -42,7 +42,7 @@ export function saleRoutes(app: App, { database, clock }: Services): void {
       const { items, next } = await database.read((db) =>
         listSales(db, business.id, span, request.query),
       );
-      return { items: items.map((sale) => saleFor(member.role, sale)), next };
+      return { items: items.map((sale) => saleTable.fieldsFor(member.role, sale)), next };
     },
   );
 
@@ -67,7 +67,7 @@ export function saleRoutes(app: App, { database, clock }: Services): void {
         );
       });
       if (!sale) throw new Refusal('not_found');
-      return saleFor(member.role, sale);
+      return saleTable.fieldsFor(member.role, sale);
     },
   );
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { changedRows, type PullSource, type PullSources } from '../sync/pull-source';
+import { changedRows, type PullSource, type PullSources } from '../changes/pull-source';
 import { fitPage, withLines } from './sale-store';
 
 const PULL_PAGE_SALES = 500;

@@ -10,34 +10,34 @@ import {
   toMicros,
 } from '@cashier/core';
 import { END_OF_TIME } from '../books/counters';
-import { checkAmount, post, type Posting } from '../books/posting';
-import type { Handlers, Item, Push } from '../sync/push-context';
+import { checkAmount, workLedgers, type LedgerPass } from '../books/ledger-pass';
+import type { Handlers, Item, Push } from '../changes/push-context';
 import { findMovesOfRecord } from './move-store';
 import { issueStock, reverseMoves } from './movements';
 
 type StockItem = Item<'stock.in'> | Item<'stock.adjust'> | Item<'stock.produce'>;
 
 /** Posts a stock-in, count or batch that stands at `at`, unless its id is in the ledger already. */
-async function postOnce(
+async function recordOnce(
   push: Push,
   { payload, createdAt }: StockItem,
   at: number,
-  work: (posting: Posting) => Promise<void>,
+  work: (pass: LedgerPass) => Promise<void>,
 ): Promise<void> {
   const known = await findMovesOfRecord(push.db, {
     businessId: push.business.id,
     refId: payload.id,
   });
   if (known.some(({ type }) => type !== 'void')) return;
-  await post(push, Math.min(at, createdAt), async (posting) => {
-    const { catalog } = posting;
+  await workLedgers(push, Math.min(at, createdAt), async (pass) => {
+    const { catalog } = pass;
     await catalog.load([payload.productId]);
     // It may have been entered offline, before or after an edit that has overtaken it.
     const wasTracked = catalog.productAt(payload.productId, createdAt).trackStock;
     if (!wasTracked && !catalog.productAt(payload.productId).trackStock) {
       throw new RuleError('not_tracked', 'productId');
     }
-    await work(posting);
+    await work(pass);
   });
 }
 
@@ -51,32 +51,32 @@ function receiveStock(push: Push, item: Item<'stock.in'>): Promise<void> {
   const at = timeOf(push, item, deliveredAt);
   const cost =
     totalCost === undefined ? { unitCost: item.payload.unitCost ?? NO_MONEY } : { totalCost };
-  return postOnce(push, item, at, async (posting) => {
+  return recordOnce(push, item, at, async (pass) => {
     const unitCost = checkAmount(deliveryUnitCost(qty, cost), 'totalCost');
-    await posting.ledgerOf(productId).advanceTo(at);
+    await pass.ledgerOf(productId).advanceTo(at);
     const delivery = { qty: toMicros(qty), unitCost, totalCost };
-    posting.addMove(productId, at, { id, refId: id, type: 'stock_in', ...delivery });
+    pass.addMove(productId, at, { id, refId: id, type: 'stock_in', ...delivery });
   });
 }
 
 function countStock(push: Push, item: Item<'stock.adjust'>): Promise<void> {
   const { id, productId, countedQty, reason, countedAt } = item.payload;
   const at = timeOf(push, item, countedAt);
-  return postOnce(push, item, at, async (posting) => {
-    const costing = await posting.costingAt(at, [productId]);
+  return recordOnce(push, item, at, async (pass) => {
+    const costing = await pass.costingAt(at, [productId]);
     const count = {
       countedQty: toMicros(countedQty),
       startingCost: costing.startingCost(productId),
     };
-    posting.addMove(productId, at, { id, refId: id, type: 'adjust', reason, ...count });
+    pass.addMove(productId, at, { id, refId: id, type: 'adjust', reason, ...count });
   });
 }
 
 function makeBatch(push: Push, item: Item<'stock.produce'>): Promise<void> {
   const { id, productId, qty, madeAt } = item.payload;
   const at = timeOf(push, item, madeAt);
-  return postOnce(push, item, at, async (posting) => {
-    const { catalog } = posting;
+  return recordOnce(push, item, at, async (pass) => {
+    const { catalog } = pass;
     const catalogAt = [at, END_OF_TIME].find(
       (time) => productKind(catalog.productAt(productId, time)) === 'made_ahead',
     );
@@ -84,7 +84,7 @@ function makeBatch(push: Push, item: Item<'stock.produce'>): Promise<void> {
 
     const product = catalog.productAt(productId, catalogAt);
     const items = ingredientsOf(product);
-    const costing = await posting.costingAt(at, [productId], catalogAt);
+    const costing = await pass.costingAt(at, [productId], catalogAt);
     const extraPerUnit = addMoney(costing.bundleExtraCost(items), product.extraCostPerUnit);
     const batch = {
       qty: toMicros(qty),
@@ -92,8 +92,8 @@ function makeBatch(push: Push, item: Item<'stock.produce'>): Promise<void> {
       extraCost: multiplyMoney(extraPerUnit, qty),
     };
     const takes = stockTakes([{ items, qty }], (part) => catalog.productAt(part, catalogAt));
-    issueStock(posting, takes, costing, { at, type: 'production', refId: id });
-    posting.addMove(productId, at, { id, refId: id, type: 'production', ...batch });
+    issueStock(pass, takes, costing, { at, type: 'production', refId: id });
+    pass.addMove(productId, at, { id, refId: id, type: 'production', ...batch });
   });
 }
 
@@ -103,8 +103,8 @@ async function cancelRecord(push: Push, item: Item<'stock.cancel'>): Promise<voi
   const moves = found.filter(({ type }) => type !== 'void').sort((a, b) => a.arrival - b.arrival);
   if (moves.length === 0) throw new RuleError('unknown_move', 'id');
   if (moves.some(({ cancelled }) => cancelled)) return;
-  await post(push, END_OF_TIME, (posting) =>
-    reverseMoves(posting, moves, { at: item.createdAt, reason }),
+  await workLedgers(push, END_OF_TIME, (pass) =>
+    reverseMoves(pass, moves, { at: item.createdAt, reason }),
   );
 }
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { insertOrReplace } from '../books/upsert';
+import { insertOrReplace } from '../db/upsert';
 import { bulkInsert, prepared, preparedIn } from '../db/prepared';
 import { MOVE_RESULTS } from './work-move';
 

@@ -1,16 +1,16 @@
 import { toMicros, type Costing, type MoveType, type Quantity } from '@cashier/core';
-import type { Posting } from '../books/posting';
+import type { LedgerPass } from '../books/ledger-pass';
 import type { StockMoveRow } from './tables';
 
 /** Takes products off the shelves, each at its average of that moment. */
 export function issueStock(
-  posting: Posting,
+  pass: LedgerPass,
   takes: ReadonlyMap<string, Quantity>,
   costing: Costing,
   { at, type, refId }: { at: number; type: MoveType; refId: string },
 ): void {
   for (const [productId, qty] of takes) {
-    posting.addMove(productId, at, {
+    pass.addMove(productId, at, {
       type,
       refId,
       qty: -toMicros(qty),
@@ -22,18 +22,18 @@ export function issueStock(
 
 /** Marks the moves of one record as cancelled, and writes a reversing move for each. */
 export async function reverseMoves(
-  posting: Posting,
+  pass: LedgerPass,
   moves: readonly StockMoveRow[],
   { at, reason }: { at: number; reason: string },
 ): Promise<void> {
-  await posting.catalog.load(moves.map(({ productId }) => productId));
+  await pass.catalog.load(moves.map(({ productId }) => productId));
   for (const move of moves) {
     const { productId, refId, unitCost } = move;
     const reversedAt = Math.max(at, move.createdAt);
-    const ledger = posting.ledgerOf(productId);
+    const ledger = pass.ledgerOf(productId);
     await ledger.cancel(move);
     await ledger.advanceTo(reversedAt);
     const qty = 0 - move.qty;
-    posting.addMove(productId, reversedAt, { type: 'void', refId, reason, qty, unitCost });
+    pass.addMove(productId, reversedAt, { type: 'void', refId, reason, qty, unitCost });
   }
 }

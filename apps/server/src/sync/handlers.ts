@@ -4,9 +4,9 @@ import { catalogHandlers } from '../catalog/handlers';
 import { expenseHandlers } from '../expenses/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { stockHandlers } from '../stock/handlers';
-import type { Handlers } from './push-context';
+import type { Handlers } from '../changes/push-context';
 
-export const HANDLERS: Handlers = {
+export const HANDLERS: Required<Handlers> = {
   ...attendanceHandlers,
   ...businessHandlers,
   ...catalogHandlers,

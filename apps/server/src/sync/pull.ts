@@ -1,8 +1,12 @@
 import {
+  byTable,
   can,
   changesSchema,
   RECENT_DAYS,
   shiftDate,
+  SYNCED_TABLES,
+  TABLE_NAMES,
+  visibleRow,
   type Changes,
   type Member,
   type PullReply,
@@ -15,10 +19,9 @@ import { toIso } from '../db/values';
 import { activeMember } from '../http/access';
 import { encodeCursor, readCursor } from '../http/cursor';
 import { Refusal } from '../http/refusal';
-import { markOf } from './change-counter';
-import type { Position, PullWindow } from './pull-source';
+import { markOf } from '../changes/change-counter';
+import type { Position, PullWindow } from '../changes/pull-source';
 import { SOURCES } from './sources';
-import { changesFor } from './visibility';
 
 const sourceName = changesSchema.keyof();
 type Positions = Partial<Record<keyof Changes, Position>>;
@@ -59,28 +62,20 @@ async function readPage(
   window: Omit<PullWindow, 'after' | 'recent'>,
   positions: Positions | undefined,
 ): Promise<{ changes: Changes; after: Positions }> {
-  const changes: Changes = {
-    businesses: [],
-    members: [],
-    categories: [],
-    products: [],
-    bundles: [],
-    sales: [],
-    expenses: [],
-    attendance: [],
-  };
+  const changes = byTable<Changes>(() => []);
   const after: Positions = {};
   if (window.since === window.upTo) return { changes, after };
 
   const { timeZone } = window.business;
   const date = shiftDate(dayAt(window.now, timeZone), 1 - RECENT_DAYS);
   const recent = { date, at: dayStart(date, timeZone) };
-  for (const name of sourceName.options) {
+  for (const name of TABLE_NAMES) {
     if (positions && !positions[name]) continue;
-    if (name === 'expenses' && !can(window.member.role, 'seeBooks')) continue;
-    const page = await SOURCES[name]?.({ ...window, recent, after: positions?.[name] });
-    if (page) Object.assign(changes, { [name]: page.records });
-    if (page?.next) after[name] = page.next;
+    if (!can(window.member.role, SYNCED_TABLES[name].seenBy)) continue;
+    const { records, next } = await SOURCES[name]({ ...window, recent, after: positions?.[name] });
+    const seen = records.flatMap((record) => visibleRow(name, record, window.member) ?? []);
+    Object.assign(changes, { [name]: seen });
+    if (next) after[name] = next;
   }
   return { changes, after };
 }
@@ -111,6 +106,6 @@ export async function pull(
     reset: sentCursor !== undefined && !cursor,
     serverTime: toIso(now),
     utcOffsetMinutes: utcOffsetAt(now, row.timeZone),
-    changes: changesFor(member.role, changes),
+    changes,
   };
 }

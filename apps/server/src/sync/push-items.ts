@@ -9,16 +9,10 @@ import {
 } from '@cashier/core';
 import { Refusal } from '../http/refusal';
 import { HANDLERS } from './handlers';
-import type { Handler, Item, Push } from './push-context';
+import type { Handler, Item, Push } from '../changes/push-context';
 
 export interface CheckedItem extends Item<ItemKind> {
   kind: ItemKind;
-}
-
-export function handlerOf(kind: ItemKind): Handler<ItemKind> {
-  const handler = HANDLERS[kind];
-  if (!handler) throw new RuleError('unknown_kind', 'kind');
-  return handler as Handler<ItemKind>;
 }
 
 /** Everything that can be judged without the database. */
@@ -36,7 +30,7 @@ export function checkItem({ business, member, now }: Push, sent: unknown): Check
 }
 
 export async function applyItems(push: Push, kind: ItemKind, items: CheckedItem[]): Promise<void> {
-  const handler = handlerOf(kind);
+  const handler = HANDLERS[kind] as Handler<ItemKind>;
   if ('applyRun' in handler) return handler.applyRun(push, items);
   for (const item of items) await handler.applyOne(push, item);
 }

@@ -7,8 +7,8 @@ import { bulkInsert, preparedIn } from '../db/prepared';
 import { activeMember } from '../http/access';
 import { explain } from '../http/errors';
 import type { Clock } from '../http/services';
-import { beginChange } from './change-counter';
-import { createPush, type Push } from './push-context';
+import { beginChange } from '../changes/change-counter';
+import type { Push } from '../changes/push-context';
 import { applyItems, checkItem, type CheckedItem } from './push-items';
 
 const selectAccepted = preparedIn((db, ids: string[], { businessId }: { businessId: string }) =>
@@ -46,7 +46,7 @@ export async function applyPush(
 ): Promise<PushOutcome> {
   const change = await beginChange(db, businessId);
   const member = activeMember(await findMember(db, businessId, memberId));
-  let push: Push = createPush({ db, member, now: clock(), ...change });
+  let push: Push = { db, member, now: clock(), ...change };
 
   const ids = sentItems.map(({ id }) => idField.safeParse(id).data);
   const known = await selectAccepted(
@@ -73,7 +73,6 @@ export async function applyPush(
       if (isOutage(error)) throw error;
       await execute(db, 'rollback to items');
       await execute(db, 'release items');
-      push = createPush(push);
       if (run.length === 1) Object.assign(first.result, explain(error, log));
       else for (const waiting of run) await apply([waiting]);
       return;
@@ -109,5 +108,5 @@ export async function applyPush(
 
 async function withCurrentBusiness(push: Push): Promise<Push> {
   const row = await findBusiness(push.db, push.business.id);
-  return createPush({ ...push, business: row ? toBusiness(row) : push.business });
+  return { ...push, business: row ? toBusiness(row) : push.business };
 }

@@ -1,11 +1,11 @@
-import { attendanceSources } from '../attendance/source';
+import { attendanceSources } from '../attendance/sources';
 import { businessSources } from '../business/sources';
 import { catalogSources } from '../catalog/sources';
 import { expenseSources } from '../expenses/sources';
 import { saleSources } from '../sales/sources';
-import type { PullSources } from './pull-source';
+import type { PullSources } from '../changes/pull-source';
 
-export const SOURCES: PullSources = {
+export const SOURCES: Required<PullSources> = {
   ...attendanceSources,
   ...businessSources,
   ...catalogSources,

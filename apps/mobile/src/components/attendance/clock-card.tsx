@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, confirm, Text, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useFormat } from '@/hooks/use-format';
-import { latestClockIn } from '@/services/effects/attendance';
+import { useAction } from '@/hooks/ui/use-action';
+import { useFormat } from '@/hooks/language/use-format';
+import { latestClockIn } from '@/services/attendance/effects';
 import { haptics } from '@/services/haptics';
-import { shrinkPhoto } from '@/services/photos/shrink-photo';
+import { shrinkPhoto } from '@/services/media/shrink-photo';
 import { attachPhoto, submit } from '@/stores/outbox';
 import { useAttendance, useAttendanceOn } from '@/stores/records';
 import { useMe, useReadOnly, useToday } from '@/stores/session';
@@ -32,24 +32,24 @@ export function ClockCard(): ReactElement {
     setPosing(false);
     await submit('attendance.clock_in', { offline: false });
     haptics.success();
-    if (selfie === 'no_camera') return toast(t('people.clock.selfie.noCamera'), 'warn');
-    toast(t('people.clock.clockedIn'));
+    if (selfie === 'no_camera') return toast(t('attendance.clock.selfie.noCamera'), 'warn');
+    toast(t('attendance.clock.clockedIn'));
     if (selfie === 'skipped') return;
     await shrinkPhoto(selfie.uri)
       .then((uri) => attachPhoto({ type: 'selfie' }, uri))
-      .catch(() => toast(t('people.clock.selfie.notSaved'), 'warn'));
+      .catch(() => toast(t('attendance.clock.selfie.notSaved'), 'warn'));
   }
 
   async function clockOut(): Promise<void> {
     const isSure = await confirm({
       icon: 'exit-outline',
-      title: t('people.clock.confirmOut.title'),
-      message: t('people.clock.confirmOut.message'),
-      confirmLabel: t('people.clock.out'),
+      title: t('attendance.clock.confirmOut.title'),
+      message: t('attendance.clock.confirmOut.message'),
+      confirmLabel: t('attendance.clock.out'),
     });
     if (!isSure) return;
     await submit('attendance.clock_out', { offline: false });
-    toast(t('people.clock.clockedOut'));
+    toast(t('attendance.clock.clockedOut'));
   }
 
   const button = { disabled: isReadOnly || busy, className: 'grow', size: 'small' } as const;
@@ -57,14 +57,14 @@ export function ClockCard(): ReactElement {
     <Card
       testID="clock-card"
       icon="time-outline"
-      title={t('people.clock.title')}
-      subtitle={day || openSince ? undefined : t('people.clock.notYet')}
+      title={t('attendance.clock.title')}
+      subtitle={day || openSince ? undefined : t('attendance.clock.notYet')}
       action={day && <StatusBadge day={day} />}
     >
       <ClockTimes day={day} />
       {openSince && !day?.clockIn && (
         <Text variant="small" tone="second">
-          {t('people.clock.stillOpen', { time: format.dateTime(openSince, 'weekday') })}
+          {t('attendance.clock.stillOpen', { time: format.dateTime(openSince, 'weekday') })}
         </Text>
       )}
       {openSince && (
@@ -72,7 +72,7 @@ export function ClockCard(): ReactElement {
           {...button}
           variant="tinted"
           icon="exit-outline"
-          label={t('people.clock.out')}
+          label={t('attendance.clock.out')}
           onPress={() => run(clockOut)}
         />
       )}
@@ -81,14 +81,14 @@ export function ClockCard(): ReactElement {
           <Button
             {...button}
             icon="enter-outline"
-            label={t('people.clock.in')}
+            label={t('attendance.clock.in')}
             onPress={() => run(() => clockIn('skipped'))}
           />
           <Button
             {...button}
             variant="tinted"
             icon="camera-outline"
-            label={t('people.clock.withSelfie')}
+            label={t('attendance.clock.withSelfie')}
             onPress={() => setPosing(true)}
           />
         </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 export const STATUS_TONES: Readonly<Record<AttendanceStatus, Tone>> = {
   present: 'good',
@@ -18,7 +18,7 @@ export function StatusBadge({ day }: { day: Attendance | undefined }): ReactElem
   return (
     <Badge
       tone={day && STATUS_TONES[day.status]}
-      label={t(`people.attendance.status.${day?.status ?? 'none'}`)}
+      label={t(`attendance.status.${day?.status ?? 'none'}`)}
     />
   );
 }
@@ -33,10 +33,10 @@ export function ClockTimes({ day }: { day: Attendance | undefined }): ReactEleme
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Text tabular variant="small" tone="second" className="shrink">
         {day.clockOut
-          ? t('people.attendance.inAndOut', { time, out: format.time(day.clockOut) })
-          : t('people.attendance.in', { time })}
+          ? t('attendance.inAndOut', { time, out: format.time(day.clockOut) })
+          : t('attendance.in', { time })}
       </Text>
-      {day.offline && <Badge icon="cloud-offline-outline" label={t('people.attendance.offline')} />}
+      {day.offline && <Badge icon="cloud-offline-outline" label={t('attendance.offline')} />}
     </View>
   );
 }

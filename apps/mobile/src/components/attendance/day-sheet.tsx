@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Sheet, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { usePhoto } from '@/hooks/use-photo';
-import type { MemberDay } from '@/services/attendance-days';
+import { useFormat } from '@/hooks/language/use-format';
+import { usePhoto } from '@/hooks/media/use-photo';
+import type { MemberDay } from '@/services/attendance/days';
 import { useCan, useReadOnly } from '@/stores/session';
 import { ClockTimes, StatusBadge } from './day-parts';
 import { MarkForm } from './mark-form';
@@ -24,7 +24,7 @@ export function DaySheet({ member, day, date, onClose }: DaySheetProps): ReactEl
   const isReadOnly = useReadOnly();
   const canMark =
     useCan('markAttendance') && !isReadOnly && !day?.clockIn && member.userId !== null;
-  const name = member.displayName || t('people.formerEmployee');
+  const name = member.displayName || t('business.formerEmployee');
   return (
     <Sheet visible title={name} onClose={onClose}>
       <View className="flex-row items-center gap-2">
@@ -34,18 +34,18 @@ export function DaySheet({ member, day, date, onClose }: DaySheetProps): ReactEl
         <StatusBadge day={day} />
       </View>
       <ClockTimes day={day} />
-      {day?.offline && <Banner tone="neutral" message={t('people.attendance.offlineHelp')} />}
+      {day?.offline && <Banner tone="neutral" message={t('attendance.offlineHelp')} />}
       {selfie && (
         <View className="aspect-square w-full max-w-80 self-center overflow-hidden rounded-lg bg-sunken">
           <Image
             source={selfie}
-            accessibilityLabel={t('people.attendance.selfieOf', { name })}
+            accessibilityLabel={t('attendance.selfieOf', { name })}
             style={StyleSheet.absoluteFill}
           />
         </View>
       )}
       {!selfie && day?.photoKey && (
-        <Banner tone="neutral" message={t('people.attendance.selfieMissing')} />
+        <Banner tone="neutral" message={t('attendance.selfieMissing')} />
       )}
       {canMark ? (
         <MarkForm memberId={member.id} date={date} day={day} onSaved={onClose} />

@@ -29,20 +29,20 @@ export function MarkForm({ memberId, date, day, onSaved }: MarkFormProps): React
   });
   const options = markPayload.shape.status.options.map((value) => ({
     value,
-    label: t(`people.attendance.status.${value}`),
+    label: t(`attendance.status.${value}`),
   }));
   return (
     <>
       <ChoiceField
         control={form.control}
         name="status"
-        label={t('people.attendance.markAs')}
+        label={t('attendance.markAs')}
         options={options}
       />
       <TextField
         control={form.control}
         name="note"
-        label={t('people.attendance.note')}
+        label={t('attendance.note')}
         onSubmitEditing={submit}
       />
       {error && <Banner tone="bad" message={error} />}

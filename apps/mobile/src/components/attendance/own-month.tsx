@@ -11,8 +11,8 @@ import {
   RowGroup,
   Text,
 } from '@/components/ui';
-import { useAttendanceIn } from '@/hooks/use-attendance-in';
-import { useFormat } from '@/hooks/use-format';
+import { useAttendanceIn } from '@/hooks/attendance/use-attendance-in';
+import { useFormat } from '@/hooks/language/use-format';
 import { today, useMe } from '@/stores/session';
 import { ClockTimes, StatusBadge } from './day-parts';
 import { DaySheet } from './day-sheet';
@@ -36,7 +36,7 @@ export function OwnMonth(): ReactElement {
           <IconButton
             variant="tinted"
             icon="chevron-back"
-            label={t('people.attendance.previousMonth')}
+            label={t('attendance.previousMonth')}
             onPress={() => setMonth(monthOf(month.from, -1))}
           />
           <Text weight="semibold" className="flex-1 text-center">
@@ -45,7 +45,7 @@ export function OwnMonth(): ReactElement {
           <IconButton
             variant="tinted"
             icon="chevron-forward"
-            label={t('people.attendance.nextMonth')}
+            label={t('attendance.nextMonth')}
             onPress={() => setMonth(monthOf(month.from, 1))}
           />
         </View>
@@ -72,8 +72,8 @@ export function OwnMonth(): ReactElement {
         <EmptyState
           compact
           icon="calendar-outline"
-          title={t('people.attendance.emptyOwn.title')}
-          message={t('people.attendance.emptyOwn.message')}
+          title={t('attendance.emptyOwn.title')}
+          message={t('attendance.emptyOwn.message')}
         />
       )}
       {open && (

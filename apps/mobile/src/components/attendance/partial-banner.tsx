@@ -7,7 +7,7 @@ export function PartialBanner({ onRetry }: { onRetry: () => void }): ReactElemen
   return (
     <Banner
       tone="warn"
-      message={t('people.attendance.partial')}
+      message={t('attendance.partial')}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -37,28 +37,28 @@ export function SelfieSheet({ onDone, onClose }: SelfieSheetProps): ReactElement
     if (picture) return onDone(picture);
     // A browser's camera says that it is ready a moment before its first frame.
     setState('ready');
-    toast(t('people.clock.selfie.notTaken'), 'warn');
+    toast(t('attendance.clock.selfie.notTaken'), 'warn');
   }
 
   const actions = (
     <>
       <Button
         icon="camera"
-        label={t('people.clock.selfie.take')}
+        label={t('attendance.clock.selfie.take')}
         disabled={state === 'asking' || state === 'starting'}
         busy={state === 'taking'}
         onPress={take}
       />
       <Button
         variant="outline"
-        label={t('people.clock.selfie.skip')}
+        label={t('attendance.clock.selfie.skip')}
         disabled={state === 'taking'}
         onPress={() => onDone('skipped')}
       />
     </>
   );
   return (
-    <Sheet visible title={t('people.clock.selfie.title')} onClose={onClose} footer={actions}>
+    <Sheet visible title={t('attendance.clock.selfie.title')} onClose={onClose} footer={actions}>
       <View className="aspect-square w-full max-w-80 self-center overflow-hidden rounded-lg bg-black">
         {state !== 'asking' && (
           <CameraView
@@ -71,7 +71,7 @@ export function SelfieSheet({ onDone, onClose }: SelfieSheetProps): ReactElement
         )}
       </View>
       <Text variant="small" tone="second" className="text-center">
-        {t('people.clock.selfie.seenBy')}
+        {t('attendance.clock.selfie.seenBy')}
       </Text>
     </Sheet>
   );

@@ -20,7 +20,7 @@ export function StatusCounts({ days }: { days: readonly Attendance[] }): ReactEl
             {days.filter((day) => day.status === status).length}
           </Text>
           <Text variant="caption" tone="second">
-            {t(`people.attendance.status.${status}`)}
+            {t(`attendance.status.${status}`)}
           </Text>
         </View>
       ))}

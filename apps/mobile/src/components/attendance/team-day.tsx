@@ -11,10 +11,10 @@ import {
   Text,
   Thumbnail,
 } from '@/components/ui';
-import { useAttendanceIn } from '@/hooks/use-attendance-in';
-import { useFormat } from '@/hooks/use-format';
-import { usePhoto } from '@/hooks/use-photo';
-import { rollCall, type MemberDay } from '@/services/attendance-days';
+import { useAttendanceIn } from '@/hooks/attendance/use-attendance-in';
+import { useFormat } from '@/hooks/language/use-format';
+import { usePhoto } from '@/hooks/media/use-photo';
+import { rollCall, type MemberDay } from '@/services/attendance/days';
 import { useMembers } from '@/stores/records';
 import { today } from '@/stores/session';
 import { ClockTimes, StatusBadge } from './day-parts';
@@ -47,12 +47,12 @@ export function TeamDay(): ReactElement {
           <IconButton
             variant="tinted"
             icon="chevron-back"
-            label={t('people.attendance.previousDay')}
+            label={t('attendance.previousDay')}
             onPress={() => choose(shiftDate(date, -1))}
           />
           <DateInput
             hideLabel
-            label={t('people.attendance.day')}
+            label={t('attendance.day')}
             value={typed}
             onChange={choose}
             className="flex-1"
@@ -60,7 +60,7 @@ export function TeamDay(): ReactElement {
           <IconButton
             variant="tinted"
             icon="chevron-forward"
-            label={t('people.attendance.nextDay')}
+            label={t('attendance.nextDay')}
             onPress={() => choose(shiftDate(date, 1))}
           />
         </View>
@@ -84,8 +84,8 @@ export function TeamDay(): ReactElement {
         <EmptyState
           compact
           icon="people-outline"
-          title={t('people.attendance.emptyTeam.title')}
-          message={t('people.attendance.emptyTeam.message')}
+          title={t('attendance.emptyTeam.title')}
+          message={t('attendance.emptyTeam.message')}
         />
       )}
       {open && <DaySheet {...open} date={date} onClose={() => setOpenId(undefined)} />}
@@ -96,7 +96,7 @@ export function TeamDay(): ReactElement {
 function MemberTile({ member, day, onPress }: MemberDay & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const selfie = usePhoto(day);
-  const name = member.displayName || t('people.formerEmployee');
+  const name = member.displayName || t('business.formerEmployee');
   return (
     <View className="w-1/2 p-1 md:w-1/3">
       <Card flush onPress={onPress} className="grow gap-2 p-3">

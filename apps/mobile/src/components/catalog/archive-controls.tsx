@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, confirm, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useMayWrite } from '@/hooks/use-may-write';
+import { useAction } from '@/hooks/ui/use-action';
+import { useMayWrite } from '@/hooks/business/use-may-write';
 import { submit } from '@/stores/outbox';
 
 interface ArchiveProps {

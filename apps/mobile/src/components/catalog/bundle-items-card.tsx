@@ -4,10 +4,10 @@ import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hoo
 import { useTranslation } from 'react-i18next';
 import { useErrorText, type DraftOf } from '@/components/form';
 import { Button, Card, FieldError, FigureRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useProductLookup } from '@/hooks/use-product-lookup';
+import { useFormat } from '@/hooks/language/use-format';
+import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
 import type { bundleForm, BundleValues } from '@/services/catalog/edits';
-import { costingOver } from '@/services/records/catalog-lookups';
+import { costingOver } from '@/services/catalog/lookups';
 import { ComponentLines, typedItems } from './component-lines';
 import { MarginBanner } from './margin-banner';
 import { ProductPicker } from './product-picker';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, ListRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import type { ProductLookup } from '@/hooks/use-product-lookup';
+import { useFormat } from '@/hooks/language/use-format';
+import type { ProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { ItemThumbnail } from './item-thumbnail';
 
 interface BundleRowProps {

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuantityField } from '@/components/form';
 import { Badge, Divider, IconButton, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useProduct } from '@/stores/records';
 
 export interface DraftLine {

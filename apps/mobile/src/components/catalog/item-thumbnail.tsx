@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Thumbnail, type ThumbnailProps } from '@/components/ui';
-import { usePhoto } from '@/hooks/use-photo';
+import { usePhoto } from '@/hooks/media/use-photo';
 
 interface ItemThumbnailProps extends Pick<ThumbnailProps, 'size' | 'wide'> {
   item: { id: string; name: string; photoKey: string | null };

@@ -2,7 +2,7 @@ import { marginOf, negateMoney, type Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 interface MarginBannerProps {
   price: Money | null;

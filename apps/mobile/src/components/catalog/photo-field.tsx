@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoundField } from '@/components/form';
 import { Button, FieldFrame, IconButton, Thumbnail } from '@/components/ui';
-import { usePhoto } from '@/hooks/use-photo';
+import { usePhoto } from '@/hooks/media/use-photo';
 import { KEPT_PHOTO } from '@/services/catalog/edits';
-import { pickPhoto, type PhotoOrigin } from '@/services/photos/pick-photo';
+import { pickPhoto, type PhotoOrigin } from '@/services/media/pick-photo';
 
 interface PhotoFieldProps {
   /** The product or bundle as it is saved. */

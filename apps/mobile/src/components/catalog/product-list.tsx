@@ -1,7 +1,7 @@
 import { needsRestocking, stockLevel } from '@cashier/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Card, List } from '@/components/ui';
-import { useProductLookup } from '@/hooks/use-product-lookup';
+import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ProductListing } from '@/stores/records';
 import { syncNow } from '@/stores/sync';

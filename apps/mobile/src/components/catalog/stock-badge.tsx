@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 export const LEVEL_TONES: Readonly<Record<StockLevel, Tone>> = {
   untracked: 'neutral',

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { FONTS } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { LABEL_SIZE, type Drawing } from './geometry';
 
 const WIDTH_BEFORE_LAYOUT = 240;

@@ -14,8 +14,8 @@ export function DeleteAccountRow(): ReactElement {
       <ListRow
         icon="trash-outline"
         tone="bad"
-        title={t('people.deletion.title')}
-        subtitle={t('people.deletion.account.help')}
+        title={t('deletion.title')}
+        subtitle={t('deletion.account.help')}
         onPress={() => setAsking(true)}
       />
       {isAsking && <DeleteAccountDialog onClose={() => setAsking(false)} />}
@@ -29,20 +29,20 @@ function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement
   const form = useZodForm(deleteAccountBody, { password: '' });
   const { submit, busy, error } = useSubmit(form, async (body) => {
     await deleteAccount(body);
-    toast(t('people.deletion.account.done'));
+    toast(t('deletion.account.done'));
   });
   return (
     <Dialog
       visible
       tone="bad"
       icon="trash-outline"
-      title={t('people.deletion.account.title')}
-      message={t('people.deletion.account.message')}
-      action={{ label: t('people.deletion.account.confirm'), busy, onPress: submit }}
+      title={t('deletion.account.title')}
+      message={t('deletion.account.message')}
+      action={{ label: t('deletion.account.confirm'), busy, onPress: submit }}
       onClose={onClose}
     >
-      {count > 0 && <Banner tone="warn" message={t('people.deletion.account.unsent', { count })} />}
-      <PasswordField control={form.control} name="password" label={t('account.password')} />
+      {count > 0 && <Banner tone="warn" message={t('deletion.account.unsent', { count })} />}
+      <PasswordField control={form.control} name="password" label={t('auth.password')} />
       {error && <Banner tone="bad" message={error} />}
     </Dialog>
   );

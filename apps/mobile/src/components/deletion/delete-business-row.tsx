@@ -2,7 +2,7 @@ import { DELETION_DAYS } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, ListRow } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { requestDeletion, useBusiness, useReadOnly } from '@/stores/session';
 
 export function DeleteBusinessRow(): ReactElement {
@@ -15,9 +15,9 @@ export function DeleteBusinessRow(): ReactElement {
     const isSure = await confirm({
       tone: 'bad',
       icon: 'trash-outline',
-      title: t('people.deletion.business.title', { name }),
-      message: t('people.deletion.business.message', { days: DELETION_DAYS }),
-      confirmLabel: t('people.deletion.business.confirm'),
+      title: t('deletion.business.title', { name }),
+      message: t('deletion.business.message', { days: DELETION_DAYS }),
+      confirmLabel: t('deletion.business.confirm'),
     });
     if (isSure) await requestDeletion();
   }
@@ -26,11 +26,11 @@ export function DeleteBusinessRow(): ReactElement {
     <ListRow
       icon="trash-outline"
       tone="bad"
-      title={t('people.deletion.title')}
+      title={t('deletion.title')}
       subtitle={
         isRequested
-          ? t('people.deletion.business.requested')
-          : t('people.deletion.business.help', { days: DELETION_DAYS })
+          ? t('deletion.business.requested')
+          : t('deletion.business.help', { days: DELETION_DAYS })
       }
       onPress={isRequested ? undefined : () => run(request)}
     />

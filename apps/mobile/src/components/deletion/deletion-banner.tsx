@@ -2,8 +2,8 @@ import { purgeTimeOf } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useFormat } from '@/hooks/use-format';
+import { useAction } from '@/hooks/ui/use-action';
+import { useFormat } from '@/hooks/language/use-format';
 import { cancelDeletion, useBusiness, useCan } from '@/stores/session';
 
 /** On every screen while the business waits for its purge. */
@@ -17,7 +17,7 @@ export function DeletionBanner(): ReactElement | null {
 
   async function cancel(): Promise<void> {
     await cancelDeletion();
-    toast(t('people.deletion.banner.cancelled'));
+    toast(t('deletion.banner.cancelled'));
   }
 
   const date = format.date(format.dayOf(purgeTimeOf(deletionRequestedAt)));
@@ -26,12 +26,12 @@ export function DeletionBanner(): ReactElement | null {
       tone="bad"
       icon="lock-closed"
       className="mt-3"
-      title={t('people.deletion.banner.title', { date })}
-      message={isOwner ? undefined : t('people.deletion.banner.staff')}
+      title={t('deletion.banner.title', { date })}
+      message={isOwner ? undefined : t('deletion.banner.staff')}
       action={
         isOwner
           ? {
-              label: t('people.deletion.banner.cancel'),
+              label: t('deletion.banner.cancel'),
               variant: 'outline',
               className: 'mt-1 self-start',
               busy,

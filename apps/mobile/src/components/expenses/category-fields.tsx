@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoundField } from '@/components/form';
 import { Banner, Chip, FieldFrame, Input } from '@/components/ui';
-import { useExpenseCategories } from '@/hooks/use-expenses';
+import { useExpenseCategories } from '@/hooks/expenses/use-expenses';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ExpenseForm } from './expense-form';
 

@@ -2,7 +2,7 @@ import { addMoney, expenseCategoryName, type Expense } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { categoryIcon } from './category-icon';
 

@@ -11,8 +11,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MoneyField } from '@/components/form';
 import { Banner, Card, FigureRow, SwitchRow, Text } from '@/components/ui';
-import { useExtraCostsLeft } from '@/hooks/use-expenses';
-import { useFormat } from '@/hooks/use-format';
+import { useExtraCostsLeft } from '@/hooks/expenses/use-expenses';
+import { useFormat } from '@/hooks/language/use-format';
 import type { ExpenseForm } from './expense-form';
 
 interface ExtraCostsProps {

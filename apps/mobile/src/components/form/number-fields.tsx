@@ -13,7 +13,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Input } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import type { TextFieldProps } from './text-fields';
 import { useTypedNumber, type Notation } from './use-typed-number';
 

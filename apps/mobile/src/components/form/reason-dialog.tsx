@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner, Dialog, type DialogProps } from '@/components/ui';
-import { askToDiscard } from '@/hooks/use-discard-guard';
+import { askToDiscard } from '@/hooks/ui/use-discard-guard';
 import { TextField } from './text-fields';
 import { useSubmit } from './use-submit';
 import { useZodForm } from './use-zod-form';

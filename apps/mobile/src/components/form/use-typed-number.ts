@@ -2,7 +2,7 @@ import { NUMBER_MARKS, type Parsed, type ProblemCode } from '@cashier/core';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { InputProps } from '@/components/ui';
-import { useLanguage } from '@/hooks/use-language';
+import { useLanguage } from '@/hooks/language/use-language';
 import { useBoundField, useUnreadableText, type BoundProps } from './use-zod-form';
 
 export interface Notation {

@@ -9,7 +9,7 @@ jest.mock('@/screens/tabs/more-screen', () => ({
     throw new Error('A broken screen');
   },
 }));
-jest.mock('@/hooks/use-app-fonts', () => ({ useAppFonts: () => true }));
+jest.mock('@/hooks/ui/use-app-fonts', () => ({ useAppFonts: () => true }));
 
 test('a crash shows a screen that recovers, with the cart and the outbox as they were', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -33,9 +33,9 @@ function CrashScreen({ onRecover }: { onRecover: () => void }): ReactElement {
       <EmptyState
         icon="construct-outline"
         tone="warn"
-        title={t('people.crash.title')}
-        message={t('people.crash.message')}
-        action={{ label: t('people.crash.recover'), icon: 'refresh', onPress: onRecover }}
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.crash.recover'), icon: 'refresh', onPress: onRecover }}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSubmit } from '@/components/form';
 import { Banner, Button, Text, type IconName } from '@/components/ui';
 import { MAX_WIDTHS } from '@/constants/theme';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { Screen, type ScreenProps } from './screen';
 
 // The action bar rides on the keyboard, so a focused field and its error must clear that too.

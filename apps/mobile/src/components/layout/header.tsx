@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, GradientFill, IconButton, Pressable, Text } from '@/components/ui';
 import { initialsOf } from '@/components/ui/initials';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { isTab, useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { ShellContext } from './shell';
 

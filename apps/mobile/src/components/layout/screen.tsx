@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/ui';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { isTab } from '@/navigation/hooks';
 import { ActionBar } from './action-bar';
 import { Header, type HeaderProps } from './header';

@@ -9,9 +9,9 @@ import {
 import { useFormContext, useWatch, type UseFormReturn } from 'react-hook-form';
 import { typedItems } from '@/components/catalog/component-lines';
 import type { DraftOf } from '@/components/form';
-import { useProductLookup, type ProductLookup } from '@/hooks/use-product-lookup';
+import { useProductLookup, type ProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { recipeOf, type productForm } from '@/services/catalog/edits';
-import { costingOver } from '@/services/records/catalog-lookups';
+import { costingOver } from '@/services/catalog/lookups';
 
 export type ProductDraft = DraftOf<typeof productForm>;
 

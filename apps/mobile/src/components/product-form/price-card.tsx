@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MarginBanner } from '@/components/catalog/margin-banner';
 import { MoneyField, SwitchField } from '@/components/form';
 import { Card, SwitchRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useDraftCosts, useDraftForm } from './draft';
 
 interface PriceCardProps {

@@ -7,7 +7,7 @@ import { MarginBanner } from '@/components/catalog/margin-banner';
 import { ProductPicker } from '@/components/catalog/product-picker';
 import { MoneyField } from '@/components/form';
 import { Banner, Button, Card, FigureRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { describeError } from '@/language/describe-error';
 import { records } from '@/stores/records';
 import { checkDraftRecipe, useDraftCosts, useDraftForm } from './draft';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyField, QuantityField } from '@/components/form';
 import { Button, Card, IconButton, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useDraftCosts, useDraftForm } from './draft';
 
 export function TiersCard({ id }: { id: string }): ReactElement {

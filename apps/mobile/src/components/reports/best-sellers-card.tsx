@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RANKINGS, type Ranking } from '@/components/charts/report-charts';
 import { Button, Card } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { RankedBars } from './ranked-bars';
 import { RankingControl } from './ranking-control';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, FigureRow, Text, Thumbnail } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useMemberName } from '@/hooks/use-member-name';
+import { useFormat } from '@/hooks/language/use-format';
+import { useMemberName } from '@/hooks/business/use-member-name';
 import { useOpenFigure } from './use-open-figure';
 
 export function CashiersCard({ report }: { report: Report }): ReactElement {

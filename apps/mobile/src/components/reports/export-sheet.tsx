@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Banner, ListRow, Sheet, Text, type IconName } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useMemberName } from '@/hooks/use-member-name';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormat } from '@/hooks/language/use-format';
+import { useMemberName } from '@/hooks/business/use-member-name';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { describeError } from '@/language/describe-error';
 import { shareHtmlAsPdf } from '@/services/printing';
 import { downloadExport } from '@/stores/exports';
-import type { Reading } from '@/stores/reports';
+import type { FetchedReport } from '@/stores/reports';
 import { useBusiness } from '@/stores/session';
-import { useUnsentBookCount } from './gaps';
+import { useUnsentBookCount } from './unsynced-banners';
 import { reportPage } from './pdf/report-page';
 import { periodName } from './period-name';
 
@@ -25,10 +25,10 @@ const FILES = {
 } as const satisfies Record<ExportFile, { name: string; icon: IconName }>;
 
 export function ExportSheet({
-  reading,
+  fetched,
   onClose,
 }: {
-  reading: Reading;
+  fetched: FetchedReport;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -39,11 +39,11 @@ export function ExportSheet({
   const unsentCount = useUnsentBookCount();
   const [underWay, setUnderWay] = useState<ExportFile | 'pdf'>();
   const [failure, setFailure] = useState<string>();
-  const { from, to } = reading.report;
+  const { from, to } = fetched.report;
 
   async function make(file: ExportFile | 'pdf'): Promise<void> {
     if (file !== 'pdf') return downloadExport(file, { from, to });
-    const page = reportPage({ ...reading, business, unsentCount, nameOf, t, format });
+    const page = reportPage({ ...fetched, business, unsentCount, nameOf, t, format });
     return shareHtmlAsPdf(page, `${t('reports.pdf.title')} ${from} ${to}`);
   }
 
@@ -71,7 +71,7 @@ export function ExportSheet({
       footer={failure && <Banner tone="bad" message={failure} />}
     >
       <Text variant="small" tone="second">
-        {periodName(reading.report, format)}
+        {periodName(fetched.report, format)}
       </Text>
       <View className="-mx-4">
         <ListRow

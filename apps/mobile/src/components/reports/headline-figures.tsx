@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useMeasuredWidth } from '@/components/charts/chart';
 import { Card, Icon, Text, TintedIcon, type IconName } from '@/components/ui';
 import { TONES, type Tone } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useToday } from '@/stores/session';
 import { periodName } from './period-name';
 import { HEADLINE_TERMS } from './statement';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 /** Long amounts push the next column to a line of its own. */
 export function ItemColumns({

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { FigureRow } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 /** A figure with the colour that it has in the chart above. */
 export function LegendRow({

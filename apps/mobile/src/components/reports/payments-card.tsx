@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Chart } from '@/components/charts/chart';
 import { METHOD_COLORS, paymentRing } from '@/components/charts/report-charts';
 import { Card, Divider, FigureRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { LegendRow } from './legend-row';
 import { useOpenFigure } from './use-open-figure';
 

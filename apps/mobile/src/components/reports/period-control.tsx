@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DatesDialog } from '@/components/form/dates-dialog';
 import { Button, SegmentedControl } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useToday } from '@/stores/session';
 import { MonthStepper } from './stepper';
 

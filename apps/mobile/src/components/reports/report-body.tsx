@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, EmptyState } from '@/components/ui';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { useOpenTab } from '@/navigation/hooks';
 import { BestSellersCard } from './best-sellers-card';
 import { CashiersCard } from './cashiers-card';

@@ -2,7 +2,7 @@ import { expenseCategoryName, type Report } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { RankedBars } from './ranked-bars';
 import { useOpenFigure } from './use-open-figure';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, FigureRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { APART_TERMS, BRIDGE_LINES, isProfit, PROFIT_TERMS, statementLines } from './statement';
 import { useOpenFigure } from './use-open-figure';
 

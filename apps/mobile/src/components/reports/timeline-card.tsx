@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Chart, useMeasuredWidth } from '@/components/charts/chart';
 import { SERIES_COLORS, timelineChart, timelineOf } from '@/components/charts/report-charts';
 import { Card } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useToday } from '@/stores/session';
 import { LegendRow } from './legend-row';
 import { bucketName } from './period-name';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, List, ListRow, Sheet, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { records } from '@/stores/records';
 import { useCan } from '@/stores/session';

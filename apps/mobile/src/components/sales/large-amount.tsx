@@ -1,7 +1,7 @@
 import type { Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { Box, Text, type TextTone } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 const LONG_AMOUNT = 16;
 

@@ -11,5 +11,5 @@ export const STATUS_LOOKS = {
 
 export function SaleStatus({ status }: Pick<Sale, 'status'>): ReactElement {
   const { t } = useTranslation();
-  return <Badge label={t(`till.status.${status}`)} {...STATUS_LOOKS[status]} />;
+  return <Badge label={t(`sales.status.${status}`)} {...STATUS_LOOKS[status]} />;
 }

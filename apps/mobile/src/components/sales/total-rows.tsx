@@ -2,7 +2,7 @@ import { negateMoney, type SaleTotals } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 type TotalRowsProps = { totals: SaleTotals & { taxRatePct: number }; testID?: string };
 
@@ -13,15 +13,15 @@ export function TotalRows({ totals, testID }: TotalRowsProps): ReactElement {
   return (
     <>
       {(discount > 0 || taxRatePct > 0) && (
-        <FigureRow label={t('till.subtotal')} value={money(subtotal)} />
+        <FigureRow label={t('sales.subtotal')} value={money(subtotal)} />
       )}
       {discount > 0 && (
-        <FigureRow label={t('till.discount.title')} value={money(negateMoney(discount))} />
+        <FigureRow label={t('sales.discount.title')} value={money(negateMoney(discount))} />
       )}
       {taxRatePct > 0 && (
-        <FigureRow label={t('till.tax', { rate: percent(taxRatePct) })} value={money(tax)} />
+        <FigureRow label={t('sales.tax', { rate: percent(taxRatePct) })} value={money(tax)} />
       )}
-      <FigureRow strong testID={testID} label={t('till.total')} value={money(total)} />
+      <FigureRow strong testID={testID} label={t('sales.total')} value={money(total)} />
     </>
   );
 }

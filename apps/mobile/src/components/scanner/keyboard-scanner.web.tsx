@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { collectKeystrokes } from '@/services/scanning/keystrokes';
+import { collectKeystrokes } from '@/services/scanner/keystrokes';
 import type { KeyboardScannerProps } from './keyboard-scanner';
 
 export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactElement | null {

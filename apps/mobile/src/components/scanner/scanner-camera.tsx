@@ -3,8 +3,8 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { trackPresentations } from '@/services/scanning/presentations';
-import { prepareBarcodeReader } from '@/services/scanning/reader';
+import { trackPresentations } from '@/services/scanner/presentations';
+import { prepareBarcodeReader } from '@/services/scanner/reader';
 
 // No QR: packets often carry one beside the barcode, and it is a web address.
 const BARCODE_TYPES: BarcodeType[] = [

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FieldFrame, IconButton, SegmentedControl, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useFormat } from '@/hooks/use-format';
+import { useAction } from '@/hooks/ui/use-action';
+import { useFormat } from '@/hooks/language/use-format';
 import { canChoosePrinter, choosePrinter } from '@/services/printing';
-import { printSampleReceipt } from '@/services/receipt/print-receipt';
+import { printSampleReceipt } from '@/services/sales/receipt/print-receipt';
 import { PAPER_WIDTHS_MM, usePrinter } from '@/stores/printer';
 import { useBusiness, useMe } from '@/stores/session';
 
@@ -17,35 +17,35 @@ export function PrinterCard(): ReactElement {
   const { run } = useAction();
   const widths = PAPER_WIDTHS_MM.map((mm) => ({
     value: mm,
-    label: t('people.settings.printer.width', { mm }),
+    label: t('settings.printer.width', { mm }),
   }));
 
   async function printSample(): Promise<void> {
     const outcome = await printSampleReceipt({ business, cashier, format, t }).catch(
       () => 'failed' as const,
     );
-    if (outcome !== 'printed') toast(t(`people.settings.printer.${outcome}`), 'warn');
+    if (outcome !== 'printed') toast(t(`settings.printer.${outcome}`), 'warn');
   }
 
   return (
     <Card
       icon="print-outline"
       iconTone="accent"
-      title={t('people.settings.printer.title')}
-      subtitle={printer?.name ?? t('people.settings.printer.asks')}
+      title={t('settings.printer.title')}
+      subtitle={printer?.name ?? t('settings.printer.asks')}
       action={
         printer && (
           <IconButton
             icon="close"
-            label={t('people.settings.printer.forget')}
+            label={t('settings.printer.forget')}
             onPress={() => usePrinter.setState({ printer: null })}
           />
         )
       }
     >
-      <FieldFrame label={t('people.settings.printer.paper')}>
+      <FieldFrame label={t('settings.printer.paper')}>
         <SegmentedControl
-          label={t('people.settings.printer.paper')}
+          label={t('settings.printer.paper')}
           options={widths}
           value={paperWidthMm}
           onChange={(mm) => usePrinter.setState({ paperWidthMm: mm })}
@@ -54,14 +54,14 @@ export function PrinterCard(): ReactElement {
       {canChoosePrinter && (
         <Button
           variant="outline"
-          label={t('people.settings.printer.choose')}
+          label={t('settings.printer.choose')}
           onPress={() => run(choosePrinter)}
         />
       )}
       <Button
         variant="tinted"
         icon="print-outline"
-        label={t('people.settings.printer.test')}
+        label={t('settings.printer.test')}
         onPress={() => run(printSample)}
       />
     </Card>

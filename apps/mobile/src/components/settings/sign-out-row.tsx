@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Dialog, ListRow } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '@/hooks/ui/use-action';
 import { signOut, useSession } from '@/stores/session';
 import { useSync, useUnsentCount } from '@/stores/sync';
 
@@ -17,7 +17,7 @@ export function SignOutRow(): ReactElement {
       <ListRow
         icon="log-out-outline"
         tone="neutral"
-        title={t('account.signOut')}
+        title={t('auth.signOut')}
         subtitle={identity}
         onPress={() => setAsking(true)}
       />
@@ -25,15 +25,13 @@ export function SignOutRow(): ReactElement {
         visible={isAsking}
         icon="log-out-outline"
         tone={isCutOff || count > 0 ? 'warn' : 'primary'}
-        title={t('people.settings.signOut.title')}
-        message={t('people.settings.signOut.plain')}
-        action={{ label: t('account.signOut'), busy, onPress: () => run(signOut) }}
+        title={t('settings.signOut.title')}
+        message={t('settings.signOut.plain')}
+        action={{ label: t('auth.signOut'), busy, onPress: () => run(signOut) }}
         onClose={() => setAsking(false)}
       >
-        {isCutOff && <Banner tone="warn" message={t('people.settings.signOut.offline')} />}
-        {count > 0 && (
-          <Banner tone="warn" message={t('people.settings.signOut.unsent', { count })} />
-        )}
+        {isCutOff && <Banner tone="warn" message={t('settings.signOut.offline')} />}
+        {count > 0 && <Banner tone="warn" message={t('settings.signOut.unsent', { count })} />}
       </Dialog>
     </>
   );

@@ -30,8 +30,8 @@ export function TimeZoneField<Values extends FieldValues, Output>(
     <View className="gap-1">
       <TextField
         {...bound}
-        label={t('account.business.timeZone')}
-        hint={t('account.business.timeZoneHint')}
+        label={t('auth.business.timeZone')}
+        hint={t('auth.business.timeZoneHint')}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -2,10 +2,10 @@ import { applyLedgerEntry, previewOf, type Product, type Quantity } from '@cashi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Divider, FigureRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useProductLookup } from '@/hooks/use-product-lookup';
-import { stockOf } from '@/services/catalog/stock-history';
-import { costingOver, takesOfBatch } from '@/services/records/catalog-lookups';
+import { useFormat } from '@/hooks/language/use-format';
+import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
+import { stockOf } from '@/services/stock/history';
+import { costingOver, takesOfBatch } from '@/services/catalog/lookups';
 
 interface BatchPreviewProps {
   product: Product;

@@ -2,7 +2,7 @@ import { applyLedgerEntry, previewOf, type Quantity, type StockState } from '@ca
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { signedQuantity } from './move-label';
 
 interface CountPreviewProps {

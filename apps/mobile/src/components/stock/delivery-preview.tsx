@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, FigureRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { deliveryCostOf, type DeliveryDraft } from './delivery';
 
 interface DeliveryPreviewProps extends Pick<DeliveryDraft, 'qty' | 'cost' | 'costIs'> {

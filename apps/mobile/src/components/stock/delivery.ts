@@ -12,7 +12,7 @@ import {
 } from '@cashier/core';
 import { z } from 'zod';
 import type { DraftOf } from '@/components/form';
-import type { ShownMove } from '@/services/catalog/stock-history';
+import type { ShownMove } from '@/services/stock/history';
 
 export const deliveryForm = z.object({
   productId: z.string().min(1, 'required').pipe(idField),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { LEVEL_TONES } from '@/components/catalog/stock-badge';
 import { Badge, Card, ListRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useCan } from '@/stores/session';
 
 interface LevelRowProps {

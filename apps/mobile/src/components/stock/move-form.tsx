@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { Banner, Card, toast } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
-import type { ShownMove } from '@/services/catalog/stock-history';
+import type { ShownMove } from '@/services/stock/history';
 import { submit } from '@/stores/outbox';
 import { useReadOnly } from '@/stores/session';
 

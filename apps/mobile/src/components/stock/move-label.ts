@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import type { Format } from '@/language/format';
-import type { ShownMove } from '@/services/catalog/stock-history';
+import type { ShownMove } from '@/services/stock/history';
 
 export const MOVE_LOOKS = {
   stock_in: { icon: 'download-outline', tone: 'good' },

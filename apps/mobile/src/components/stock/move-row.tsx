@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, ListRow, Text, type TextTone } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import type { ShownMove } from '@/services/catalog/stock-history';
+import { useFormat } from '@/hooks/language/use-format';
+import type { ShownMove } from '@/services/stock/history';
 import { useMember, useProduct } from '@/stores/records';
 import { MOVE_LOOKS, moveKind, moveLabel, signedQuantity } from './move-label';
 

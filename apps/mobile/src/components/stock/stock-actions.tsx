@@ -2,7 +2,7 @@ import { productKind, type Product } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTiles } from '@/components/catalog/action-tiles';
-import { useMayWrite } from '@/hooks/use-may-write';
+import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCan } from '@/stores/session';
 import { MOVE_LOOKS } from './move-label';

@@ -1,60 +1,88 @@
+import type { Quantity } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import type { Format } from '@/language/format';
 import type { OutboxItem, OutboxKind } from '@/services/outbox/item';
 import { records } from '@/stores/records';
 
-export const KIND_ICONS: Readonly<Record<OutboxKind, IconName>> = {
-  'business.update': 'storefront-outline',
-  'member.update': 'person-outline',
-  'category.save': 'pricetags-outline',
-  'product.save': 'cube-outline',
-  'bundle.save': 'gift-outline',
-  'stock.in': 'download-outline',
-  'stock.adjust': 'calculator-outline',
-  'stock.produce': 'flame-outline',
-  'stock.cancel': 'arrow-undo-outline',
-  'sale.create': 'receipt-outline',
-  'sale.void': 'arrow-undo-outline',
-  'expense.save': 'wallet-outline',
-  'expense.delete': 'wallet-outline',
-  'attendance.clock_in': 'log-in-outline',
-  'attendance.clock_out': 'log-out-outline',
-  'attendance.photo': 'camera-outline',
-  'attendance.mark': 'calendar-outline',
-  'photo.upload': 'image-outline',
+/** How the Sync screen shows a kind of item. Its label is under `sync.kinds`. */
+interface Wording<Payload> {
+  icon: IconName;
+  name: ((payload: Payload) => string | undefined) | null;
+  figure: ((payload: Payload, format: Format) => string | undefined) | null;
+}
+
+type Wordings = { [Kind in OutboxKind]: Wording<Extract<OutboxItem, { kind: Kind }>['payload']> };
+
+const itemName = ({ id, name }: { id: string; name?: string }): string | undefined =>
+  name ?? (records.products.get(id) ?? records.bundles.get(id))?.name;
+const memberName = (id: string): string | undefined => records.members.get(id)?.displayName;
+const expenseName = ({ id }: { id: string }): string | undefined =>
+  records.expenses.get(id)?.category;
+const productName = ({ productId }: { productId: string }): string | undefined =>
+  itemName({ id: productId });
+const quantityOf = (
+  { productId, qty }: { productId: string; qty: Quantity },
+  format: Format,
+): string => format.quantity(qty, records.products.get(productId)?.unit);
+
+const WORDINGS: Wordings = {
+  'business.update': { icon: 'storefront-outline', name: ({ name }) => name, figure: null },
+  'member.update': { icon: 'person-outline', name: ({ id }) => memberName(id), figure: null },
+  'category.save': { icon: 'pricetags-outline', name: ({ name }) => name, figure: null },
+  'product.save': { icon: 'cube-outline', name: itemName, figure: null },
+  'bundle.save': { icon: 'gift-outline', name: itemName, figure: null },
+  'stock.in': { icon: 'download-outline', name: productName, figure: quantityOf },
+  'stock.adjust': {
+    icon: 'calculator-outline',
+    name: productName,
+    figure: ({ productId, countedQty }, format) =>
+      quantityOf({ productId, qty: countedQty }, format),
+  },
+  'stock.produce': { icon: 'flame-outline', name: productName, figure: quantityOf },
+  'stock.cancel': { icon: 'arrow-undo-outline', name: ({ reason }) => reason, figure: null },
+  'sale.create': {
+    icon: 'receipt-outline',
+    name: ({ number }) => number,
+    figure: ({ total }, format) => format.money(total),
+  },
+  'sale.void': {
+    icon: 'arrow-undo-outline',
+    name: ({ id }) => records.sales.get(id)?.number,
+    figure: null,
+  },
+  'expense.save': {
+    icon: 'wallet-outline',
+    name: expenseName,
+    figure: ({ amount }, format) => format.money(amount),
+  },
+  'expense.delete': { icon: 'wallet-outline', name: expenseName, figure: null },
+  'attendance.clock_in': { icon: 'log-in-outline', name: null, figure: null },
+  'attendance.clock_out': { icon: 'log-out-outline', name: null, figure: null },
+  'attendance.photo': { icon: 'camera-outline', name: null, figure: null },
+  'attendance.mark': {
+    icon: 'calendar-outline',
+    name: ({ memberId }) => memberName(memberId),
+    figure: null,
+  },
+  'photo.upload': {
+    icon: 'image-outline',
+    name: (photo) => (photo.of === 'selfie' ? undefined : itemName(photo)),
+    figure: null,
+  },
 };
 
-function nameOf(id: string): string | undefined {
-  const { products, bundles, members, sales, expenses } = records;
-  return (
-    (products.get(id) ?? bundles.get(id))?.name ??
-    members.get(id)?.displayName ??
-    sales.get(id)?.number ??
-    expenses.get(id)?.category
-  );
-}
+const wordingOf = ({ kind }: OutboxItem) => WORDINGS[kind] as Wording<OutboxItem['payload']>;
 
-function subjectNameOf({ kind, payload }: OutboxItem): string | undefined {
-  if (kind === 'sale.create') return payload.number;
-  if (kind === 'stock.cancel') return payload.reason;
-  if ('name' in payload && payload.name) return payload.name;
-  if ('productId' in payload) return nameOf(payload.productId);
-  if ('memberId' in payload) return nameOf(payload.memberId);
-  return 'id' in payload ? nameOf(payload.id) : undefined;
-}
+export const iconOf = (item: OutboxItem): IconName => wordingOf(item).icon;
 
 /** Such as "Sale: K7P-0012". */
 export function titleOf(item: OutboxItem, t: TFunction): string {
   const kind = t(`sync.kinds.${item.kind}`);
-  const name = subjectNameOf(item);
+  const name = wordingOf(item).name?.(item.payload);
   return name ? `${kind}: ${name}` : kind;
 }
 
-export function figureOf({ kind, payload }: OutboxItem, format: Format): string | undefined {
-  if (kind === 'sale.create') return format.money(payload.total);
-  if (kind === 'expense.save') return format.money(payload.amount);
-  if (!('productId' in payload)) return undefined;
-  const qty = 'qty' in payload ? payload.qty : payload.countedQty;
-  return format.quantity(qty, records.products.get(payload.productId)?.unit);
+export function figureOf(item: OutboxItem, format: Format): string | undefined {
+  return wordingOf(item).figure?.(item.payload, format);
 }

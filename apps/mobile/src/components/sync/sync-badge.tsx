@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Pressable, Text } from '@/components/ui';
 import { TONES } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSync } from '@/stores/sync';
 import { useNotedUnreadable } from '@/stores/sync-review';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, FigureRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { syncNow, useSync } from '@/stores/sync';
 import { useNotedUnreadable } from '@/stores/sync-review';
 import { STATE_LOOKS, syncStateOf } from './sync-state';

@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Card, confirm, ListRow, Text, toast } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { describeError, describeFailure } from '@/language/describe-error';
 import { FLAG_AFTER_ATTEMPTS, isFlagged, waitsForRetry } from '@/services/outbox/item';
 import type { ReviewEntry } from '@/services/sync/status';
 import { useMember } from '@/stores/records';
 import { useCan } from '@/stores/session';
 import { discard, retry } from '@/stores/sync';
-import { figureOf, KIND_ICONS, titleOf } from './describe-item';
+import { figureOf, iconOf, titleOf } from './describe-item';
 
 /** What happens next, or what someone has to do. */
 function adviceOn(entry: ReviewEntry, name: string, canDiscard: boolean, t: TFunction): string {
@@ -56,7 +56,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
   return (
     <Card flush edge={tone} testID="unsent-item">
       <ListRow
-        icon={KIND_ICONS[item.kind]}
+        icon={iconOf(item)}
         tone={tone}
         title={title}
         subtitle={`${format.dateTime(item.createdAt, 'short')} · ${name}`}

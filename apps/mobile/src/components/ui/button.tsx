@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text, type TextTone } from './text';

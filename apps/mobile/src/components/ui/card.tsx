@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { TONES, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { Box } from './box';
 import { TintedIcon, type IconName } from './icon';
 import { Pressable } from './pressable';

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { haptics } from '@/services/haptics';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';

@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { today } from '@/stores/session';
 import { fieldBoxClass, FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon } from './icon';

@@ -3,7 +3,7 @@ import { isValid, parseISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FONTS } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import type { DateInputProps } from './date-input';
 import { fieldBoxClass, FieldFrame } from './field-frame';
 import { Icon } from './icon';

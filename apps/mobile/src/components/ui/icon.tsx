@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { TONES, type ColorName, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { BareText } from './bare-text';
 import { Box } from './box';
 

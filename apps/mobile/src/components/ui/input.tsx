@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { fieldBoxClass, FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { LoadingState, RetryState } from './states';
 
 interface ListProps<Item> {

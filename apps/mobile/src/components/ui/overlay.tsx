@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useBrowserBack } from '@/hooks/use-browser-back';
+import { useBrowserBack } from '@/hooks/ui/use-browser-back';
 import { ToastHost } from './toast';
 import { useIsTopLayer } from './use-top-layer';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { describeError } from '@/language/describe-error';
 import { Button, type ButtonProps } from './button';
 import { TintedIcon, type IconName } from './icon';

@@ -1,16 +1,19 @@
 import { PROBLEMS, REFUSALS } from '@cashier/core';
-import account from './account.json';
+import attendance from './attendance.json';
+import auth from './auth.json';
+import business from './business.json';
 import catalog from './catalog.json';
 import common from './common.json';
+import deletion from './deletion.json';
 import expenses from './expenses.json';
 import home from './home.json';
-import people from './people.json';
 import problems from './problems.json';
 import reports from './reports.json';
+import sales from './sales.json';
 import scanner from './scanner.json';
+import settings from './settings.json';
 import stock from './stock.json';
 import sync from './sync.json';
-import till from './till.json';
 
 const refusals = Object.fromEntries(
   Object.entries(REFUSALS).map(([code, [, text]]) => [code, text]),
@@ -20,14 +23,17 @@ export const english = {
   common,
   // Core words each problem for the API. The file beside this rewords a few for a shopkeeper.
   problems: { ...PROBLEMS, ...refusals, ...problems },
-  account,
-  till,
-  scanner,
+  attendance,
+  auth,
+  business,
   catalog,
-  stock,
-  reports,
-  home,
+  deletion,
   expenses,
-  people,
+  home,
+  reports,
+  sales,
+  scanner,
+  settings,
+  stock,
   sync,
 };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/account/account-page';
+import { AuthPage } from '@/components/auth/auth-page';
 import { ChoiceField, PercentField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { NoBusinessParams } from '@/navigation/types';
@@ -28,15 +28,15 @@ export function CreateBusinessScreen({
     label: t(`common.businessTypes.${value}`),
   }));
   return (
-    <AccountPage
-      title={t('account.business.title')}
-      message={t('account.business.message')}
+    <AuthPage
+      title={t('auth.business.title')}
+      message={t('auth.business.message')}
       links={
         <Button
           variant="quiet"
           size="small"
           icon="log-out-outline"
-          label={t('account.signOut')}
+          label={t('auth.signOut')}
           onPress={signOut}
         />
       }
@@ -45,27 +45,22 @@ export function CreateBusinessScreen({
         variant="tinted"
         size="small"
         icon="ticket-outline"
-        label={t('account.business.toJoin')}
+        label={t('auth.business.toJoin')}
         onPress={() => navigation.navigate('Join')}
       />
       <TextField
         control={control}
         name="name"
-        label={t('account.business.name')}
+        label={t('auth.business.name')}
         icon="storefront-outline"
         autoCapitalize="words"
       />
-      <ChoiceField
-        control={control}
-        name="type"
-        label={t('account.business.type')}
-        options={types}
-      />
+      <ChoiceField control={control} name="type" label={t('auth.business.type')} options={types} />
       <View className="flex-row gap-3">
         <TextField
           control={control}
           name="currency"
-          label={t('account.business.currency')}
+          label={t('auth.business.currency')}
           autoCapitalize="characters"
           autoCorrect={false}
           className="flex-1"
@@ -74,20 +69,20 @@ export function CreateBusinessScreen({
           emptyIsZero
           control={control}
           name="taxRatePct"
-          label={t('account.business.taxRate')}
+          label={t('auth.business.taxRate')}
           className="flex-1"
         />
       </View>
       <TextField
         control={control}
         name="timeZone"
-        label={t('account.business.timeZone')}
-        hint={t('account.business.timeZoneHint')}
+        label={t('auth.business.timeZone')}
+        hint={t('auth.business.timeZoneHint')}
         autoCapitalize="none"
         autoCorrect={false}
       />
       {error && <Banner tone="bad" message={error} />}
-      <Button label={t('account.business.submit')} busy={busy} onPress={submit} className="mt-1" />
-    </AccountPage>
+      <Button label={t('auth.business.submit')} busy={busy} onPress={submit} className="mt-1" />
+    </AuthPage>
   );
 }

@@ -2,7 +2,7 @@ import { joinBody } from '@cashier/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/account/account-page';
+import { AuthPage } from '@/components/auth/auth-page';
 import { TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { NoBusinessParams } from '@/navigation/types';
@@ -16,15 +16,15 @@ export function JoinScreen({
   const form = useZodForm(joinBody, { code: '' });
   const { submit, busy, error } = useSubmit(form, join);
   return (
-    <AccountPage
-      title={t('account.join.title')}
-      message={t('account.join.message', { identity })}
+    <AuthPage
+      title={t('auth.join.title')}
+      message={t('auth.join.message', { identity })}
       onBack={navigation.goBack}
     >
       <TextField
         control={form.control}
         name="code"
-        label={t('account.join.code')}
+        label={t('auth.join.code')}
         icon="ticket-outline"
         autoCapitalize="characters"
         autoComplete="off"
@@ -33,7 +33,7 @@ export function JoinScreen({
         onSubmitEditing={submit}
       />
       {error && <Banner tone="bad" message={error} />}
-      <Button label={t('account.join.submit')} busy={busy} onPress={submit} className="mt-1" />
-    </AccountPage>
+      <Button label={t('auth.join.submit')} busy={busy} onPress={submit} className="mt-1" />
+    </AuthPage>
   );
 }

@@ -2,8 +2,8 @@ import { LIMITS, recoverBody } from '@cashier/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/account/account-page';
-import { IdentityField } from '@/components/account/identity-field';
+import { AuthPage } from '@/components/auth/auth-page';
+import { IdentityField } from '@/components/auth/identity-field';
 import { PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { SignedOutParams } from '@/navigation/types';
@@ -16,9 +16,9 @@ export function RecoverScreen({
   const form = useZodForm(recoverBody, { identity: '', recoveryCode: '', password: '' });
   const { submit, busy, error } = useSubmit(form, recover);
   return (
-    <AccountPage
-      title={t('account.recover.title')}
-      message={t('account.recover.message')}
+    <AuthPage
+      title={t('auth.recover.title')}
+      message={t('auth.recover.message')}
       onBack={navigation.goBack}
     >
       <IdentityField
@@ -30,8 +30,8 @@ export function RecoverScreen({
       <TextField
         control={form.control}
         name="recoveryCode"
-        label={t('account.recover.code')}
-        hint={t('account.recover.codeHint')}
+        label={t('auth.recover.code')}
+        hint={t('auth.recover.codeHint')}
         icon="key-outline"
         autoCapitalize="characters"
         autoComplete="off"
@@ -42,14 +42,14 @@ export function RecoverScreen({
       <PasswordField
         control={form.control}
         name="password"
-        label={t('account.recover.password')}
-        hint={t('account.passwordHint', { length: LIMITS.passwordMinLength })}
+        label={t('auth.recover.password')}
+        hint={t('auth.passwordHint', { length: LIMITS.passwordMinLength })}
         autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       {error && <Banner tone="bad" message={error} />}
-      <Button label={t('account.recover.submit')} busy={busy} onPress={submit} className="mt-1" />
-    </AccountPage>
+      <Button label={t('auth.recover.submit')} busy={busy} onPress={submit} className="mt-1" />
+    </AuthPage>
   );
 }

@@ -2,9 +2,9 @@ import { signInBody } from '@cashier/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/account/account-page';
-import { IdentityField } from '@/components/account/identity-field';
-import { ServerSetting } from '@/components/account/server-setting';
+import { AuthPage } from '@/components/auth/auth-page';
+import { IdentityField } from '@/components/auth/identity-field';
+import { ServerSetting } from '@/components/auth/server-setting';
 import { PasswordField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { SignedOutParams } from '@/navigation/types';
@@ -18,21 +18,21 @@ export function SignInScreen({
   const form = useZodForm(signInBody, { identity: '', password: '' });
   const { submit, busy, error } = useSubmit(form, signIn);
   return (
-    <AccountPage
+    <AuthPage
       title={t('common.appName')}
-      message={t('account.signIn.message')}
+      message={t('auth.signIn.message')}
       links={
         <>
           <Button
             variant="tinted"
-            label={t('account.signIn.toSignUp')}
+            label={t('auth.signIn.toSignUp')}
             onPress={() => navigation.navigate('SignUp')}
           />
           {canSetServerAddress && <ServerSetting />}
         </>
       }
     >
-      {expired && <Banner tone="warn" message={t('account.signIn.expired')} />}
+      {expired && <Banner tone="warn" message={t('auth.signIn.expired')} />}
       <IdentityField
         control={form.control}
         name="identity"
@@ -42,19 +42,19 @@ export function SignInScreen({
       <PasswordField
         control={form.control}
         name="password"
-        label={t('account.password')}
+        label={t('auth.password')}
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       {error && <Banner tone="bad" message={error} />}
-      <Button label={t('account.signIn.submit')} busy={busy} onPress={submit} className="mt-1" />
+      <Button label={t('auth.signIn.submit')} busy={busy} onPress={submit} className="mt-1" />
       <Button
         variant="plain"
         size="small"
-        label={t('account.signIn.toRecover')}
+        label={t('auth.signIn.toRecover')}
         onPress={() => navigation.navigate('Recover')}
         className="-my-1.5"
       />
-    </AccountPage>
+    </AuthPage>
   );
 }

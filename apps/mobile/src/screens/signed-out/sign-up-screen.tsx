@@ -2,8 +2,8 @@ import { LIMITS, signUpBody } from '@cashier/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountPage } from '@/components/account/account-page';
-import { IdentityField } from '@/components/account/identity-field';
+import { AuthPage } from '@/components/auth/auth-page';
+import { IdentityField } from '@/components/auth/identity-field';
 import { PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { SignedOutParams } from '@/navigation/types';
@@ -16,15 +16,15 @@ export function SignUpScreen({
   const form = useZodForm(signUpBody, { displayName: '', identity: '', password: '' });
   const { submit, busy, error } = useSubmit(form, signUp);
   return (
-    <AccountPage
-      title={t('account.signUp.title')}
-      message={t('account.signUp.message')}
+    <AuthPage
+      title={t('auth.signUp.title')}
+      message={t('auth.signUp.message')}
       onBack={navigation.goBack}
     >
       <TextField
         control={form.control}
         name="displayName"
-        label={t('account.signUp.name')}
+        label={t('auth.signUp.name')}
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
@@ -40,14 +40,14 @@ export function SignUpScreen({
       <PasswordField
         control={form.control}
         name="password"
-        label={t('account.password')}
-        hint={t('account.passwordHint', { length: LIMITS.passwordMinLength })}
+        label={t('auth.password')}
+        hint={t('auth.passwordHint', { length: LIMITS.passwordMinLength })}
         autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       {error && <Banner tone="bad" message={error} />}
-      <Button label={t('account.signUp.submit')} busy={busy} onPress={submit} className="mt-1" />
-    </AccountPage>
+      <Button label={t('auth.signUp.submit')} busy={busy} onPress={submit} className="mt-1" />
+    </AuthPage>
   );
 }

@@ -13,7 +13,7 @@ import { ShelfView } from '@/components/sales/cashier/shelf-view';
 import { TillSearch } from '@/components/sales/cashier/till-search';
 import { useScanning } from '@/components/sales/cashier/use-scanning';
 import { IconButton } from '@/components/ui';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
 import { dropCartIfSold } from '@/stores/cart';
 
@@ -58,7 +58,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
           <IconButton
             variant="onGradient"
             icon="receipt-outline"
-            label={t('till.history.title')}
+            label={t('sales.history.title')}
             onPress={() => navigation.navigate('Transactions')}
           />
         </>

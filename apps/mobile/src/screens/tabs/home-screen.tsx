@@ -8,7 +8,7 @@ import { Shortcuts } from '@/components/dashboard/shortcuts';
 import { TodayCard } from '@/components/dashboard/today-card';
 import { ScrollScreen } from '@/components/layout';
 import { Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { OpenTabContext } from '@/navigation/hooks';
 import { useProductListings } from '@/stores/records';
 import { useBusiness, useMe, useToday } from '@/stores/session';

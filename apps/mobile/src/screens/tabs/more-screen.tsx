@@ -59,14 +59,14 @@ export function MoreScreen(): ReactElement {
         />
       </Card>
       {GROUPS.map(({ name, entries }) => (
-        <RowGroup key={name} title={t(`people.more.${name}`)}>
+        <RowGroup key={name} title={t(`common.more.${name}`)}>
           {[...entries].filter(isAllowed).map(({ route, icon, tone }) => (
             <ListRow
               key={route}
               icon={icon}
               tone={tone}
-              title={t(`people.more.${route}.title`)}
-              subtitle={t(`people.more.${route}.help`)}
+              title={t(`common.more.${route}.title`)}
+              subtitle={t(`common.more.${route}.help`)}
               onPress={() => navigation.navigate(route)}
             />
           ))}

@@ -6,7 +6,7 @@ import { passesFilter, ProductFilters } from '@/components/catalog/product-filte
 import { LowStockList, ProductList } from '@/components/catalog/product-list';
 import { Screen } from '@/components/layout';
 import { EmptyState, IconButton, SearchField } from '@/components/ui';
-import { useMayWrite } from '@/hooks/use-may-write';
+import { useMayWrite } from '@/hooks/business/use-may-write';
 import type { TabProps } from '@/navigation/types';
 import { useProductListings } from '@/stores/records';
 import { useCan } from '@/stores/session';

@@ -2,13 +2,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout';
 import { ExportSheet } from '@/components/reports/export-sheet';
-import { Gaps } from '@/components/reports/gaps';
+import { UnsyncedBanners } from '@/components/reports/unsynced-banners';
 import { PeriodControl, periodOf, type PeriodChoice } from '@/components/reports/period-control';
 import { periodName } from '@/components/reports/period-name';
 import { ReportBody } from '@/components/reports/report-body';
 import { Banner, IconButton, LoadingState, RetryState, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useReport } from '@/hooks/use-report';
+import { useFormat } from '@/hooks/language/use-format';
+import { useReport } from '@/hooks/reports/use-report';
 import { describeError } from '@/language/describe-error';
 import { keepReport, useKeptReports } from '@/stores/reports';
 import { useToday } from '@/stores/session';
@@ -20,9 +20,9 @@ export function ReportsScreen(): ReactElement {
   const [choice, setChoice] = useState<PeriodChoice>({ kind: 'today' });
   const [isExporting, setExporting] = useState(false);
   const period = periodOf(choice, useToday());
-  const { reading: asked, error, refetch } = useReport(period);
+  const { fetched: asked, error, refetch } = useReport(period);
   const lastKept = useKeptReports(({ readings }) => readings[0]);
-  const reading = asked ?? (error ? lastKept : undefined);
+  const fetched = asked ?? (error ? lastKept : undefined);
   const isOnline = useSync(({ online }) => online);
   const refresh = (): Promise<unknown> => syncNow().then(() => refetch());
 
@@ -33,7 +33,7 @@ export function ReportsScreen(): ReactElement {
   return (
     <ScrollScreen
       title={t('common.tabs.Reports')}
-      subtitle={periodName(reading?.report ?? period, format)}
+      subtitle={periodName(fetched?.report ?? period, format)}
       width="content"
       onRefresh={refresh}
       actions={
@@ -41,18 +41,18 @@ export function ReportsScreen(): ReactElement {
           variant="onGradient"
           icon="share-outline"
           label={t('reports.export.title')}
-          disabled={!reading}
+          disabled={!fetched}
           onPress={() => setExporting(true)}
         />
       }
     >
       <PeriodControl choice={choice} onChange={setChoice} />
-      {reading && (error || !isOnline) && (
+      {fetched && (error || !isOnline) && (
         <Banner
           testID="kept-report"
           tone={asked ? 'primary' : 'warn'}
           icon="cloud-offline-outline"
-          title={t('reports.kept.title', { time: format.dateTime(reading.readAt) })}
+          title={t('reports.kept.title', { time: format.dateTime(fetched.readAt) })}
           message={
             asked
               ? error
@@ -60,23 +60,23 @@ export function ReportsScreen(): ReactElement {
                 : t('reports.kept.offline')
               : t('reports.kept.otherPeriod', {
                   asked: periodName(period, format),
-                  shown: periodName(reading.report, format),
+                  shown: periodName(fetched.report, format),
                 })
           }
           action={{ label: t('common.retry'), onPress: refresh }}
         />
       )}
-      <Gaps reading={reading} />
-      {reading && (
+      <UnsyncedBanners fetched={fetched} />
+      {fetched && (
         <>
-          <ReportBody report={reading.report} />
+          <ReportBody report={fetched.report} />
           <Text variant="caption" weight="regular" tone="faint" className="text-center">
-            {t('reports.readAt', { time: format.dateTime(reading.readAt) })}
+            {t('reports.readAt', { time: format.dateTime(fetched.readAt) })}
           </Text>
-          {isExporting && <ExportSheet reading={reading} onClose={() => setExporting(false)} />}
+          {isExporting && <ExportSheet fetched={fetched} onClose={() => setExporting(false)} />}
         </>
       )}
-      {!reading && (error ? <RetryState error={error} onRetry={refresh} /> : <LoadingState />)}
+      {!fetched && (error ? <RetryState error={error} onRetry={refresh} /> : <LoadingState />)}
     </ScrollScreen>
   );
 }

@@ -1,31 +1,9 @@
+import { earlierItemKey, TABLE_NAMES } from '@cashier/core';
 import type { Rows } from '../records/tables';
-import type { OutboxItem } from './item';
+import { OUTBOX_KINDS, type OutboxItem } from './item';
 
-/** The record that an item changes. Changes to one record reach the server in order. */
-export function subjectOf({ kind, payload }: OutboxItem): string | undefined {
-  if (kind === 'business.update') return 'business';
-  if (kind === 'attendance.mark') return `${payload.memberId}/${payload.date}`;
-  return kind !== 'photo.upload' && 'id' in payload ? payload.id : undefined;
-}
-
-const clockInOf = (item: OutboxItem): string => `clock-in/${item.memberId}`;
-
-/** The other records that must exist before an item makes sense. */
-function referencesOf(item: OutboxItem): (string | null | undefined)[] {
-  const { kind, payload } = item;
-  switch (kind) {
-    case 'sale.create':
-      return payload.lines.map((line) => line.productId ?? line.bundleId);
-    case 'product.save':
-      return [payload.categoryId, ...(payload.recipe ?? []).map((line) => line.ingredientId)];
-    case 'bundle.save':
-      return (payload.items ?? []).map(({ productId }) => productId);
-    case 'attendance.clock_out':
-    case 'attendance.photo':
-      return [clockInOf(item)];
-    default:
-      return 'productId' in payload ? [payload.productId] : [];
-  }
+export function recordChangedBy({ kind, payload }: OutboxItem): string | undefined {
+  return OUTBOX_KINDS[kind].changes(payload) ?? undefined;
 }
 
 export interface HeldItems {
@@ -40,17 +18,17 @@ export interface HeldItems {
  */
 export function createHeldItems(server: Rows): HeldItems {
   const held = new Map<string, OutboxItem>();
-  const serverHas = (id: string): boolean =>
-    server.products.has(id) || server.bundles.has(id) || server.categories.has(id);
+  const serverHas = (id: string): boolean => TABLE_NAMES.some((table) => server[table].has(id));
 
   return {
     hold(item) {
-      const subject = item.kind === 'attendance.clock_in' ? clockInOf(item) : subjectOf(item);
-      if (subject && !held.has(subject)) held.set(subject, item);
+      const key = recordChangedBy(item) ?? earlierItemKey(item.kind, item.memberId);
+      if (!held.has(key)) held.set(key, item);
     },
     blockerOf(item) {
       if (held.size === 0) return undefined;
-      const needs = [subjectOf(item), ...referencesOf(item).filter((id) => id && !serverHas(id))];
+      const references = OUTBOX_KINDS[item.kind].refersTo(item.payload, item.memberId);
+      const needs = [recordChangedBy(item), ...references.filter((id) => id && !serverHas(id))];
       return needs.map((id) => (id ? held.get(id) : undefined)).find(Boolean);
     },
   };

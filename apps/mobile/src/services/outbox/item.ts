@@ -2,9 +2,12 @@ import {
   dateField,
   failureSchema,
   idField,
-  isItemKind,
   ITEM_KINDS,
+  itemKind,
+  noRecord,
+  noRecords,
   type ItemKind,
+  type KindRules,
   type Payload,
 } from '@cashier/core';
 import { z } from 'zod';
@@ -50,9 +53,22 @@ export type OutboxKind = OutboxItem['kind'];
 
 export const UNTRIED = { attempts: 0, lastError: null, refused: false } as const;
 
+const photoUpload = itemKind(photoPayload, {
+  needs: 'seeShop',
+  changes: noRecord,
+  refersTo: noRecords,
+  undoes: noRecord,
+  posts: [],
+});
+
+/** The server's kinds and the device's own. Each must be given a payload of its kind. */
+export const OUTBOX_KINDS: Record<OutboxKind, KindRules<unknown> & { payload: z.ZodType }> = {
+  ...ITEM_KINDS,
+  'photo.upload': photoUpload,
+};
+
 function payloadSchemaOf(kind: string): z.ZodType {
-  if (kind === 'photo.upload') return photoPayload;
-  return isItemKind(kind) ? ITEM_KINDS[kind].payload : z.never();
+  return Object.hasOwn(OUTBOX_KINDS, kind) ? OUTBOX_KINDS[kind as OutboxKind].payload : z.never();
 }
 
 export const outboxItemSchema = stampSchema

@@ -11,11 +11,11 @@ import {
   type Sale,
 } from '@cashier/core';
 import isEqual from 'fast-deep-equal';
-import { latestClockIn } from '../effects/attendance';
-import { unsentSaleOf } from '../effects/sales';
+import { latestClockIn } from '../attendance/effects';
+import { unsentSaleOf } from '../sales/effects';
 import { refusalOf } from '../failure';
-import { businessOf, type Parts } from '../parts';
-import { dropUnsentPhotos, photoOwnerOf, unsentPhotoName } from '../photos/photo-names';
+import { businessOf, type DeviceData } from '../device-data';
+import { dropUnsentPhotos, photoOwnerOf, unsentPhotoName } from '../media/photo-names';
 import { refuseAsFull } from '../storage/storage';
 import { takeTurns } from '../turns';
 import { UNTRIED, type ChangeItem, type PhotoItem, type PhotoPayload, type Stamp } from './item';
@@ -40,15 +40,15 @@ function contentsOf({ lines, total }: Payload<'sale.create'> | Sale): unknown {
 }
 
 /** The one way into the outbox. Each call resolves once its item is stored. */
-export function createWriter(parts: Parts): Writer {
-  const { ports, accounts, cache, installation, outbox, view } = parts;
+export function createWriter(device: DeviceData): Writer {
+  const { ports, signIns, cache, installation, outbox, view } = device;
   const inTurn = takeTurns();
 
   function authorWho(needs: Permission): Author {
     const { holder } = cache.head();
-    if (!holder || holder.id !== accounts.current()?.member?.id) throw refusalOf('unauthorized');
+    if (!holder || holder.id !== signIns.current()?.member?.id) throw refusalOf('unauthorized');
     if (!can(holder.role, needs)) throw refusalOf('forbidden');
-    if (businessOf(parts)?.deletionRequestedAt) throw refusalOf('read_only');
+    if (businessOf(device)?.deletionRequestedAt) throw refusalOf('read_only');
     return { memberId: holder.id, businessId: holder.businessId };
   }
 
@@ -61,19 +61,19 @@ export function createWriter(parts: Parts): Writer {
     const payload = parseOrRefuse(ITEM_KINDS[kind].payload, input);
     // Stored as it must be sent after a restart; only a first attempt goes as online.
     if ('offline' in payload) payload.offline = true;
-    await parts.historyLoaded();
+    await device.historyLoaded();
     const item = { ...stamp(author, await installation.takeStamp()), kind, payload } as ChangeItem;
     view.check(item);
     await outbox.append(item);
     if ('id' in payload && 'photoKey' in payload && payload.photoKey !== undefined) {
-      await dropUnsentPhotos(parts, payload.id);
+      await dropUnsentPhotos(device, payload.id);
     }
   }
 
   async function recordSale(cart: PaidCart): Promise<Sale> {
     const author = authorWho('sell');
     const checked = parseOrRefuse(salePayload, { ...cart, number: '-' });
-    await parts.historyLoaded();
+    await device.historyLoaded();
     if (!view.records.sales.get(checked.id)) {
       const { number, createdAt } = await installation.takeSaleNumber(author.businessId);
       const item: ChangeItem<'sale.create'> = {
@@ -104,7 +104,7 @@ export function createWriter(parts: Parts): Writer {
     const item: PhotoItem = { ...stamp(author, createdAt), kind: 'photo.upload', payload };
     await ports.photoFiles.copyFrom(localUri, unsentPhotoName(item.id)).catch(refuseAsFull);
     await outbox.append(item);
-    await dropUnsentPhotos(parts, photoOwnerOf(item), item.id);
+    await dropUnsentPhotos(device, photoOwnerOf(item), item.id);
   }
 
   return {
@@ -112,7 +112,7 @@ export function createWriter(parts: Parts): Writer {
     recordSale: (cart) => inTurn(() => recordSale(cart)),
     attachPhoto: (target, localUri) => inTurn(() => attachPhoto(target, localUri)),
     async wasSold(saleId) {
-      await parts.historyLoaded();
+      await device.historyLoaded();
       return view.records.sales.get(saleId) !== undefined;
     },
   };

@@ -1,22 +1,11 @@
-import { changesSchema, ROLES } from '@cashier/core';
+import { changesSchema, ROLES, TABLE_NAMES, type Row, type TableName } from '@cashier/core';
 import { z } from 'zod';
 import type { Ports } from '../ports';
 import { decode, encode } from '../storage/format';
 import { refuseAsFull, type Write } from '../storage/storage';
 import { takeTurns } from '../turns';
 import { CHUNK_PREFIX, chunkPrefix, createChunks } from './chunks';
-import {
-  emptyRows,
-  HISTORY_TABLES,
-  keyOf,
-  putRow,
-  refsOf,
-  TABLE_NAMES,
-  type Row,
-  type RowRef,
-  type Rows,
-  type TableName,
-} from './tables';
+import { emptyRows, HISTORY_TABLES, keyOf, putRow, refsOf, type RowRef, type Rows } from './tables';
 
 const HEAD_KEY = 'cache/head';
 

@@ -1,6 +1,7 @@
+import { byTable, type Row, type TableName } from '@cashier/core';
 import { encode } from '../storage/format';
 import type { Write } from '../storage/storage';
-import { byTable, keyOf, type Row, type Rows, type TableName } from './tables';
+import { keyOf, type Rows } from './tables';
 
 // Android reads at most 2 MB from one key. A full chunk stays under that even if each of its
 // products then grows to the most tiers and recipe lines.

@@ -1,12 +1,5 @@
-import {
-  emptyRows,
-  keyOf,
-  putRow,
-  type Row,
-  type RowRef,
-  type Rows,
-  type TableName,
-} from './tables';
+import { type Row, type TableName } from '@cashier/core';
+import { emptyRows, keyOf, putRow, type RowRef, type Rows } from './tables';
 
 export interface RowSource {
   get<Name extends TableName>(table: Name, key: string): Row<Name> | undefined;

@@ -1,30 +1,19 @@
 import {
-  changesSchema,
-  type Changes,
-  type LocalDate,
-  type Product,
-  type Sale,
+  attendanceKey,
+  byTable,
+  SYNCED_TABLES,
+  TABLE_NAMES,
+  type Row,
+  type TableName,
 } from '@cashier/core';
 
-export type TableName = keyof Changes;
-export type Row<Name extends TableName = TableName> = Changes[Name][number];
 export type Rows = { [Name in TableName]: Map<string, Row<Name>> };
 export type RowRef = readonly [table: TableName, key: string];
 
-export const TABLE_NAMES = changesSchema.keyof().options;
-
 /** The tables that the till can open without. */
-export const HISTORY_TABLES: readonly TableName[] = ['sales', 'expenses', 'attendance'];
-
-export function byTable<Tables extends Record<TableName, unknown>>(make: () => unknown): Tables {
-  return Object.fromEntries(TABLE_NAMES.map((name) => [name, make()])) as Tables;
-}
+export const HISTORY_TABLES = TABLE_NAMES.filter((name) => SYNCED_TABLES[name].dayOf !== null);
 
 export const emptyRows = (): Rows => byTable<Rows>(() => new Map());
-
-export function attendanceKey(memberId: string, date: LocalDate): string {
-  return `${memberId}/${date}`;
-}
 
 /** A member's day has no id until the server gives it one. */
 export function keyOf(row: { id: string } | Row): string {
@@ -37,13 +26,4 @@ export function putRow(rows: Rows, table: TableName, row: Row): void {
 
 export function refsOf(rows: Rows): RowRef[] {
   return TABLE_NAMES.flatMap((table) => [...rows[table].keys()].map((key): RowRef => [table, key]));
-}
-
-export function productWithoutCosts(product: Product): Product {
-  const { purchaseCost, avgCost, extraCostPerUnit, ...rest } = product;
-  return rest;
-}
-
-export function saleWithoutCosts({ cogs, lines, ...sale }: Sale): Sale {
-  return { ...sale, lines: lines.map(({ lineCost, ...line }) => line) };
 }

@@ -1,15 +1,22 @@
-import { can, RuleError, type Product } from '@cashier/core';
-import { applyChange } from '../effects/apply';
-import { deriveAverageCosts } from '../effects/catalog';
-import type { EffectContext } from '../effects/effect';
+import {
+  byTable,
+  can,
+  RuleError,
+  visibleRow,
+  type Product,
+  type Row,
+  type TableName,
+} from '@cashier/core';
+import { applyChange } from './effects';
+import { deriveAverageCosts } from '../catalog/effects';
+import type { EffectContext } from './effect';
 import { createListeners } from '../listeners';
-import type { ChangeItem, OutboxItem } from '../outbox/item';
+import { OUTBOX_KINDS, type ChangeItem, type OutboxItem } from '../outbox/item';
 import type { Outbox } from '../outbox/outbox';
 import type { Cache } from './cache';
 import { createDraft, sourceOf } from './draft';
 import { createShownTable, type ShownTable, type WritableTable } from './shown-table';
-import { byTable, refsOf, type Row, type RowRef, type TableName } from './tables';
-import { visibleRow } from './visibility';
+import { refsOf, type RowRef } from './tables';
 
 /** A product less what a sale or a delivery changes. */
 export type ProductListing = Omit<
@@ -69,7 +76,8 @@ const changesCosts = ({ kind }: OutboxItem): boolean =>
   kind === 'product.save' || kind.startsWith('stock.');
 
 function undoneBy({ kind, payload }: OutboxItem): string[] {
-  return kind === 'sale.void' || kind === 'stock.cancel' ? [payload.id] : [];
+  const id = OUTBOX_KINDS[kind].undoes(payload);
+  return id ? [id] : [];
 }
 
 function unlessRefused(work: () => void): void {
@@ -105,7 +113,9 @@ export function createView(cache: Cache, outbox: Outbox): View {
   function show(table: TableName, key: string): void {
     const { holder } = cache.head();
     const found = draft.get(table, key);
-    const row = (found && holder && visibleRow(table, found, holder)) || undefined;
+    const isDeleted = found && 'deleted' in found && found.deleted;
+    // The server filters its own records, but an owner's unsent changes may lie under a cashier.
+    const row = found && holder && !isDeleted ? visibleRow(table, found, holder) : undefined;
     tables[table].set(key, row);
     if (table === 'products') productListings.set(key, row && listingOf(row as Product));
   }

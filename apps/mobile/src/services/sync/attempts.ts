@@ -6,7 +6,7 @@ import {
   type OutboxItem,
   type OutboxKind,
 } from '../outbox/item';
-import type { Parts } from '../parts';
+import type { DeviceData } from '../device-data';
 
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 60_000;
@@ -37,7 +37,7 @@ export function pauseAfter(attempts: number): number {
   return Math.min(FIRST_PAUSE_MS * 2 ** Math.max(0, attempts - 1), LONGEST_PAUSE_MS);
 }
 
-export function createAttempts({ ports, outbox }: Parts): Attempts {
+export function createAttempts({ ports, outbox }: DeviceData): Attempts {
   const flagged = createListeners<FlaggedItem>();
   const pauses = new Map<string, { from: number; ms: number }>();
 

@@ -1,7 +1,7 @@
-import { localDateAt, type LocalDate } from '@cashier/core';
-import type { Parts } from '../parts';
-import { emptyRows, putRow, TABLE_NAMES, type Rows } from '../records/tables';
-import type { SignIn } from '../session/accounts';
+import { localDateAt, TABLE_NAMES, type LocalDate } from '@cashier/core';
+import type { DeviceData } from '../device-data';
+import { emptyRows, putRow, type Rows } from '../records/tables';
+import type { SignIn } from '../auth/sign-ins';
 
 interface Pages {
   signInId: string;
@@ -23,8 +23,8 @@ export interface Download extends Pages {
  * Gathers every page of a pull, so that no screen sees a recipe without its ingredients. The
  * pages so far outlast a failure, so a weak signal still gets to the last.
  */
-export function createDownloader(parts: Parts): (signIn: SignIn) => Promise<Download> {
-  const { accounts, cache, installation } = parts;
+export function createDownloader(device: DeviceData): (signIn: SignIn) => Promise<Download> {
+  const { signIns, cache, installation } = device;
   let kept: Pages | undefined;
 
   return async (signIn) => {
@@ -34,7 +34,7 @@ export function createDownloader(parts: Parts): (signIn: SignIn) => Promise<Down
         ? kept
         : { signInId: signIn.id, since, cursor: since, isReset: since === null, rows: emptyRows() };
     for (;;) {
-      const page = await accounts.apiOf(signIn).pull(pages.cursor);
+      const page = await signIns.apiOf(signIn).pull(pages.cursor);
       const { changes, cursor, serverTime, utcOffsetMinutes } = page;
       if (page.reset) pages = { ...pages, isReset: true, rows: emptyRows() };
       for (const table of TABLE_NAMES) {

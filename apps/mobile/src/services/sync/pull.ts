@@ -1,11 +1,18 @@
-import { localDateAt, weekEnding, type LocalDate, type Member } from '@cashier/core';
+import {
+  localDateAt,
+  SYNCED_TABLES,
+  TABLE_NAMES,
+  weekEnding,
+  type LocalDate,
+  type Member,
+  type TableName,
+} from '@cashier/core';
 import { ignoreExpected } from '../failure';
 import type { OutboxItem } from '../outbox/item';
-import { saveCacheThenClearSettled, type Parts } from '../parts';
+import { saveCacheThenClearSettled, type DeviceData } from '../device-data';
 import type { Cache } from '../records/cache';
-import { TABLE_NAMES } from '../records/tables';
-import type { SignIn } from '../session/accounts';
-import { dropPrivateData } from '../session/handover';
+import type { SignIn } from '../auth/sign-ins';
+import { dropPrivateData } from '../auth/handover';
 import { createDownloader, type Download } from './download';
 import { itemsLostByServer } from './requeue';
 
@@ -15,13 +22,16 @@ export type Pull = (
 ) => Promise<{ changed: boolean; isReset: boolean }>;
 
 function dropOldHistory(cache: Cache, today: LocalDate): void {
-  const { sales, expenses, attendance } = cache.rows();
   const { from } = weekEnding(today);
-  for (const [id, { createdAt }] of sales) {
-    if (localDateAt(createdAt, cache.head().utcOffsetMinutes) < from) cache.remove('sales', id);
+  const { utcOffsetMinutes } = cache.head();
+  function dropFrom<Name extends TableName>(table: Name): void {
+    const { dayOf } = SYNCED_TABLES[table];
+    if (!dayOf) return;
+    for (const [key, row] of cache.rows()[table]) {
+      if (dayOf(row, utcOffsetMinutes) < from) cache.remove(table, key);
+    }
   }
-  for (const [id, { date }] of expenses) if (date < from) cache.remove('expenses', id);
-  for (const [key, { date }] of attendance) if (date < from) cache.remove('attendance', key);
+  TABLE_NAMES.forEach(dropFrom);
 }
 
 /** Whether the pull shows that the server has lost an item since accepting it. */
@@ -37,7 +47,11 @@ function isMissing(
 }
 
 /** Takes out of the queue the items whose effects the cache now has, and answers how many. */
-function settleItems({ cache, outbox }: Parts, accepted: OutboxItem[], download: Download): number {
+function settleItems(
+  { cache, outbox }: DeviceData,
+  accepted: OutboxItem[],
+  download: Download,
+): number {
   // A restore goes unreported if the backup is newer than this device's cursor.
   const wasRestored =
     download.isReset ||
@@ -55,9 +69,9 @@ function settleItems({ cache, outbox }: Parts, accepted: OutboxItem[], download:
   return settled.length;
 }
 
-export function createPuller(parts: Parts): Pull {
-  const { accounts, cache, installation, outbox, view } = parts;
-  const downloadFor = createDownloader(parts);
+export function createPuller(device: DeviceData): Pull {
+  const { signIns, cache, installation, outbox, view } = device;
+  const downloadFor = createDownloader(device);
   let lastDay: LocalDate | undefined;
 
   return async (signIn, member) => {
@@ -68,12 +82,12 @@ export function createPuller(parts: Parts): Pull {
     const me = rows.members.get(member.id) ?? cache.rows().members.get(member.id) ?? member;
     const holder = { id: me.id, businessId, role: me.role };
     const isCurrent = (): boolean =>
-      accounts.current()?.id === signIn.id && cache.head().cursor === since;
+      signIns.current()?.id === signIn.id && cache.head().cursor === since;
 
-    if (isReset && isCurrent()) await outbox.put(itemsLostByServer(parts, holder, rows, today));
+    if (isReset && isCurrent()) await outbox.put(itemsLostByServer(device, holder, rows, today));
     // A restored server may have forgotten this device's prefix, and give it to another.
     if (isReset || !installation.hasPrefix(businessId)) {
-      const { registerDevice } = accounts.apiOf(signIn);
+      const { registerDevice } = signIns.apiOf(signIn);
       await installation.register(businessId, registerDevice).catch(ignoreExpected);
     }
     if (!isCurrent()) return { changed: false, isReset: false };
@@ -83,16 +97,16 @@ export function createPuller(parts: Parts): Pull {
     if (isReset) cache.replace(rows);
     else for (const table of TABLE_NAMES) rows[table].forEach((row) => cache.put(table, row));
     cache.setHead({ holder, cursor, utcOffsetMinutes });
-    const settled = settleItems(parts, accepted, download);
+    const settled = settleItems(device, accepted, download);
     const isNewDay = lastDay !== today;
     if (isNewDay || rows.expenses.size > 0) dropOldHistory(cache, today);
     lastDay = today;
     const changed = settled > 0 || TABLE_NAMES.some((table) => rows[table].size > 0);
     if (changed || isNewDay) view.refresh();
 
-    await saveCacheThenClearSettled(parts).catch(ignoreExpected);
-    if (roleChanged) await dropPrivateData(parts);
-    if (me.role !== member.role) await accounts.setMember(signIn, me);
+    await saveCacheThenClearSettled(device).catch(ignoreExpected);
+    if (roleChanged) await dropPrivateData(device);
+    if (me.role !== member.role) await signIns.setMember(signIn, me);
     return { changed, isReset };
   };
 }

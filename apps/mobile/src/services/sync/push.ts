@@ -1,8 +1,8 @@
 import { ITEM_VERSION, type PushItem, type PushResult } from '@cashier/core';
 import { ApiError, refusalOf } from '../failure';
-import { createHeldItems, subjectOf } from '../outbox/dependencies';
+import { createHeldItems, recordChangedBy } from '../outbox/dependencies';
 import type { ChangeItem, OutboxItem } from '../outbox/item';
-import type { Parts } from '../parts';
+import type { DeviceData } from '../device-data';
 import type { Attempts, FailedItem } from './attempts';
 
 const LARGEST_BATCH = 200;
@@ -16,8 +16,8 @@ export type Push = (onSent: (count: number) => void) => Promise<void>;
 const isSetAside = (item: OutboxItem): boolean =>
   item.refused || item.lastError?.code === 'internal';
 
-export function createPusher(parts: Parts, attempts: Attempts): Push {
-  const { accounts, cache, installation, outbox, ports } = parts;
+export function createPusher(device: DeviceData, attempts: Attempts): Push {
+  const { signIns, cache, installation, outbox, ports } = device;
   const unattempted = new Set<string>();
   let batchSize = LARGEST_BATCH;
 
@@ -41,14 +41,14 @@ export function createPusher(parts: Parts, attempts: Attempts): Push {
       if (item.kind === 'photo.upload') continue;
       const { id, memberId } = item;
       const isDue = !tried.has(id) && attempts.isDue(item);
-      const isBlocked = !accounts.signInOf(memberId) || held.blockerOf(item) !== undefined;
+      const isBlocked = !signIns.signInOf(memberId) || held.blockerOf(item) !== undefined;
       if (!isDue && !isBlocked && !isSetAside(item)) stopped.add(memberId);
       if (!isDue || isBlocked || stopped.has(memberId)) {
         held.hold(item);
         continue;
       }
       // A second change to a record goes only once the first is accepted.
-      const subject = subjectOf(item);
+      const subject = recordChangedBy(item);
       const fits = memberId === (batch[0] ?? item).memberId && !(subject && subjects.has(subject));
       if (!fits || batch.length === batchSize) break;
       subjects.add(subject);
@@ -83,10 +83,10 @@ export function createPusher(parts: Parts, attempts: Attempts): Push {
     const stopped = new Set<string>();
     while (ports.isOnline()) {
       const batch = nextBatch(tried, stopped);
-      const signIn = batch[0] && accounts.signInOf(batch[0].memberId);
+      const signIn = batch[0] && signIns.signInOf(batch[0].memberId);
       if (!batch[0] || !signIn) return;
       try {
-        const results = await accounts.apiOf(signIn).push(batch.map(toPushItem));
+        const results = await signIns.apiOf(signIn).push(batch.map(toPushItem));
         onSent(await takeResults(batch, results));
         if (batch.length === batchSize) batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
         for (const { id } of batch) tried.add(id);

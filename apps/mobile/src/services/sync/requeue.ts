@@ -11,7 +11,7 @@ import {
   type Sale,
 } from '@cashier/core';
 import { UNTRIED, type Change, type OutboxItem } from '../outbox/item';
-import type { Parts } from '../parts';
+import type { DeviceData } from '../device-data';
 import type { Head } from '../records/cache';
 import type { Rows } from '../records/tables';
 
@@ -53,12 +53,12 @@ function lostCatalog(cached: Rows, server: Rows): Change[] {
  * sales and voids, the recent sales that others made on this device, and an owner's new products.
  */
 export function itemsLostByServer(
-  parts: Parts,
+  device: DeviceData,
   me: Holder,
   server: Rows,
   today: LocalDate,
 ): OutboxItem[] {
-  const { cache, installation, outbox, ports } = parts;
+  const { cache, installation, outbox, ports } = device;
   const { businessId } = me;
   const cached = cache.rows();
   const item = (memberId: string, order: number, createdAt: string, change: Change): OutboxItem => {

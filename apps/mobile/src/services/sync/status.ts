@@ -1,7 +1,7 @@
 import { can } from '@cashier/core';
 import { createHeldItems } from '../outbox/dependencies';
 import { isFlagged, type OutboxItem } from '../outbox/item';
-import type { Parts } from '../parts';
+import type { DeviceData } from '../device-data';
 
 export interface SyncStatus {
   online: boolean;
@@ -30,7 +30,7 @@ export interface ReviewEntry {
 }
 
 /** A member's own unsent items; for a manager, everyone's in the business. */
-export function reviewableItems({ cache, outbox }: Parts): OutboxItem[] {
+export function reviewableItems({ cache, outbox }: DeviceData): OutboxItem[] {
   const { holder } = cache.head();
   if (!holder) return [];
   const seesAll = can(holder.role, 'reviewOutboxes');
@@ -42,24 +42,24 @@ export function reviewableItems({ cache, outbox }: Parts): OutboxItem[] {
 }
 
 export function countsOf(
-  parts: Parts,
+  device: DeviceData,
 ): Pick<SyncStatus, 'waiting' | 'failing' | 'flagged' | 'unreadable'> {
-  const items = reviewableItems(parts);
+  const items = reviewableItems(device);
   const failing = items.filter(({ attempts }) => attempts > 0);
   return {
     waiting: items.length,
     failing: failing.length,
     flagged: failing.filter(isFlagged).length,
-    unreadable: parts.outbox.unreadableCount(),
+    unreadable: device.outbox.unreadableCount(),
   };
 }
 
-export function reviewEntries(parts: Parts): ReviewEntry[] {
-  const held = createHeldItems(parts.cache.rows());
-  const shown = new Set(reviewableItems(parts));
-  const entries = parts.outbox.unsent().map((item) => {
+export function reviewEntries(device: DeviceData): ReviewEntry[] {
+  const held = createHeldItems(device.cache.rows());
+  const shown = new Set(reviewableItems(device));
+  const entries = device.outbox.unsent().map((item) => {
     const waitsFor = held.blockerOf(item);
-    const needsSignIn = !parts.accounts.signInOf(item.memberId);
+    const needsSignIn = !device.signIns.signInOf(item.memberId);
     if (item.refused || waitsFor || needsSignIn) held.hold(item);
     return { item, waitsFor, needsSignIn };
   });

@@ -2,11 +2,11 @@ import { can } from '@cashier/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, ignoreExpected, isUnreachable, refusalOf } from '../failure';
 import type { OutboxItem } from '../outbox/item';
-import type { Parts } from '../parts';
-import { tidyPhotoCache } from '../photos/photo-cache';
-import { unsentPhotoName } from '../photos/photo-names';
-import { uploadPhotos } from '../photos/upload';
-import { endEmptiedSignIns } from '../session/handover';
+import type { DeviceData } from '../device-data';
+import { tidyPhotoCache } from '../media/photo-cache';
+import { unsentPhotoName } from '../media/photo-names';
+import { uploadPhotos } from '../media/upload';
+import { endEmptiedSignIns } from '../auth/handover';
 import { coalesce } from '../turns';
 import { createAttempts, type Attempts } from './attempts';
 import { createPuller } from './pull';
@@ -35,28 +35,28 @@ function isMoveInDoubt({ kind, attempts, lastError }: OutboxItem): boolean {
   return kind.startsWith('stock.') && gotNoAnswer && attempts < 3;
 }
 
-export function createSync(parts: Parts): Sync {
-  const { accounts, cache, installation, outbox, ports, view } = parts;
-  const attempts = createAttempts(parts);
-  const push = createPusher(parts, attempts);
-  const pull = createPuller(parts);
+export function createSync(device: DeviceData): Sync {
+  const { signIns, cache, installation, outbox, ports, view } = device;
+  const attempts = createAttempts(device);
+  const push = createPusher(device, attempts);
+  const pull = createPuller(device);
   const status = createStore<SyncStatus>(() => ({
     online: true,
     reachable: true,
     inactive: false,
-    ...countsOf(parts),
+    ...countsOf(device),
     progress: null,
     lastSyncAt: null,
     serverRevision: 0,
   }));
   let hasTidied = false;
 
-  outbox.onChange((event) => event.type === 'tried' && status.setState(countsOf(parts)));
+  outbox.onChange((event) => event.type === 'tried' && status.setState(countsOf(device)));
   // A new item is the signed-in member's own. Counting again would slow a long queue's next sale.
   view.onChange(({ added }) =>
-    status.setState(({ waiting }) => (added ? { waiting: waiting + 1 } : countsOf(parts))),
+    status.setState(({ waiting }) => (added ? { waiting: waiting + 1 } : countsOf(device))),
   );
-  accounts.onChange(() => status.setState({ inactive: false }));
+  signIns.onChange(() => status.setState({ inactive: false }));
 
   async function pushWithProgress(): Promise<void> {
     let done = 0;
@@ -70,7 +70,7 @@ export function createSync(parts: Parts): Sync {
 
   async function pushAndPull(): Promise<void> {
     await pushWithProgress();
-    const signIn = accounts.current();
+    const signIn = signIns.current();
     if (!signIn?.member) return;
     if (cache.head().cursor !== null && outbox.unsent().some(isMoveInDoubt)) return;
     const { changed, isReset } = await pull(signIn, signIn.member);
@@ -93,7 +93,7 @@ export function createSync(parts: Parts): Sync {
 
   const exchange = coalesce(async () => {
     status.setState({ online: ports.isOnline() });
-    await parts.historyLoaded();
+    await device.historyLoaded();
     // A tab that was closed in mid-sale has told no one of it.
     if (ports.isOnline()) await outbox.load();
     try {
@@ -102,17 +102,17 @@ export function createSync(parts: Parts): Sync {
       if (error instanceof ApiError) noteFailure(error);
       throw error;
     }
-    await endEmptiedSignIns(parts).catch(ignoreExpected);
+    await endEmptiedSignIns(device).catch(ignoreExpected);
   });
 
   // A lane of its own, so that no exchange waits behind an upload.
   const sendPhotos = coalesce(async () => {
-    if (ports.isOnline() && (await uploadPhotos(parts, attempts))) {
+    if (ports.isOnline() && (await uploadPhotos(device, attempts))) {
       await exchange().catch(ignoreExpected);
     }
     if (!hasTidied && status.getState().lastSyncAt !== null) {
       hasTidied = true;
-      await tidyPhotoCache(parts);
+      await tidyPhotoCache(device);
     }
   });
 
@@ -126,7 +126,7 @@ export function createSync(parts: Parts): Sync {
     return run();
   }
 
-  const reviewable = (itemId: string) => reviewableItems(parts).filter(({ id }) => id === itemId);
+  const reviewable = (itemId: string) => reviewableItems(device).filter(({ id }) => id === itemId);
 
   return {
     status,

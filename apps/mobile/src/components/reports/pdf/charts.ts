@@ -16,7 +16,7 @@ import {
   timelineOf,
 } from '@/components/charts/report-charts';
 import { html, type Html } from '@/services/printing/html';
-import { chartHtml, keyHtml, sectionHtml, tableHtml, type PageFacts, type Row } from './parts';
+import { chartHtml, keyHtml, sectionHtml, tableHtml, type PageFacts, type Row } from './blocks';
 
 const SIZES = { timeline: { width: 680, height: 170 }, bar: 90, ring: 120 };
 

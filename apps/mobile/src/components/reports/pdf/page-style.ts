@@ -1,6 +1,6 @@
 import { html } from '@/services/printing/html';
 import { A4_MARGIN_MM } from '@/services/printing/printing';
-import { PAPER } from './parts';
+import { PAPER } from './blocks';
 
 export const PAGE_STYLE = html`<style>
   @page {

@@ -4,7 +4,7 @@ import { periodName } from '../period-name';
 import { HEADLINE_TERMS } from '../statement';
 import { itemsSection, paymentsSection, timelineSection } from './charts';
 import { PAGE_STYLE } from './page-style';
-import { sectionHtml, type PageFacts } from './parts';
+import { sectionHtml, type PageFacts } from './blocks';
 import { cashiersSection, profitSection, stockSection } from './statements';
 
 const EXPLAINED: readonly Term[] = ['sales', 'cogs', 'counts', 'differences'];
@@ -20,9 +20,9 @@ function cautions({ report, readAt, unsentCount, t, format }: PageFacts): string
       return `${t(`reports.warnings.${kind}.title`, { count: report[kind].length })}: ${names.join(', ')}${more}`;
     });
   return [
-    ...(unsentCount > 0 ? [t('reports.gaps.unsent', { count: unsentCount })] : []),
+    ...(unsentCount > 0 ? [t('reports.unsynced.unsent', { count: unsentCount })] : []),
     ...silentDevices(report, readAt).map(({ prefix, lastSyncAt }) =>
-      t('reports.gaps.silent', { prefix, time: format.dateTime(lastSyncAt) }),
+      t('reports.unsynced.silent', { prefix, time: format.dateTime(lastSyncAt) }),
     ),
     ...flagged,
   ];

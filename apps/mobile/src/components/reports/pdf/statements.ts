@@ -8,7 +8,7 @@ import {
 import { html, type Html } from '@/services/printing/html';
 import { periodName } from '../period-name';
 import { APART_TERMS, BRIDGE_LINES, PROFIT_TERMS, statementLines } from '../statement';
-import { sectionHtml, tableHtml, type PageFacts, type Row } from './parts';
+import { sectionHtml, tableHtml, type PageFacts, type Row } from './blocks';
 
 /** The period before, signed as the statement is. It has only the main lines. */
 function earlierAmounts({ previous }: Report): Partial<Record<Term, Money>> {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Pressable, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useShortages } from '@/hooks/use-shortages';
+import { useFormat } from '@/hooks/language/use-format';
+import { useShortages } from '@/hooks/sales/use-shortages';
 import { useOpenBill, useOpenCart } from '@/stores/cart';
 import { PayButton } from './pay-button';
 
@@ -22,14 +22,14 @@ export function CartBar({
   const bill = useOpenBill();
   const isShort = useShortages(bill.lines).length > 0;
   const total = format.money(bill.total);
-  const count = t('till.items', { count: bill.itemCount });
-  const notes = [count, isShort && t('till.cart.short'), name].filter(Boolean).join(' · ');
-  const summary = bill.lines.length > 0 ? notes : t('till.cart.empty');
+  const count = t('sales.items', { count: bill.itemCount });
+  const notes = [count, isShort && t('sales.cart.short'), name].filter(Boolean).join(' · ');
+  const summary = bill.lines.length > 0 ? notes : t('sales.cart.empty');
 
   return (
     <Box className="flex-row gap-2">
       <Pressable
-        aria-label={t('till.cart.open', { summary, total })}
+        aria-label={t('sales.cart.open', { summary, total })}
         onPress={onOpen}
         className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 active:opacity-70"
       >
@@ -48,7 +48,7 @@ export function CartBar({
             variant={total.length > LONG_TOTAL ? 'caption' : 'heading'}
             weight="bold"
           >
-            {bill.isTooLarge ? t('till.cart.tooLarge') : total}
+            {bill.isTooLarge ? t('sales.cart.tooLarge') : total}
           </Text>
         </Box>
         <Icon name="chevron-up" size={18} color="primary-ink" />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui';
-import { useShownHeight } from '@/hooks/use-shown-height';
+import { useShownHeight } from '@/hooks/ui/use-shown-height';
 import { useOpenBill } from '@/stores/cart';
 import { CartRow } from './cart-row';
 import { ShortageWarning } from './shortage-warning';
@@ -22,8 +22,8 @@ function NewestLines({ count, onTypeQuantity }: CartLinesProps & { count: number
     return (
       <EmptyState
         icon="cart-outline"
-        title={t('till.cart.empty')}
-        message={t('till.cart.emptyHint')}
+        title={t('sales.cart.empty')}
+        message={t('sales.cart.emptyHint')}
       />
     );
   }

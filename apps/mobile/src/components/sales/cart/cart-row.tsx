@@ -2,8 +2,8 @@ import type { BillLine } from '@cashier/core';
 import { memo, type ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Badge, Box, IconButton, Pressable, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useRowTranslation } from '@/hooks/use-language';
+import { useFormat } from '@/hooks/language/use-format';
+import { useRowTranslation } from '@/hooks/language/use-language';
 import { stepItem } from './cart-actions';
 
 interface CartRowProps extends BillLine {
@@ -39,11 +39,11 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
               round
               variant={qty > 1 ? 'tinted' : 'dangerTinted'}
               icon={qty > 1 ? 'remove' : 'trash-outline'}
-              label={t(qty > 1 ? 'till.cart.less' : 'till.cart.remove', { name })}
+              label={t(qty > 1 ? 'sales.cart.less' : 'sales.cart.remove', { name })}
               onPress={() => stepItem(item.id, -1)}
             />
             <Pressable
-              aria-label={t('till.cart.typeQuantity', { name, qty: format.quantity(qty) })}
+              aria-label={t('sales.cart.typeQuantity', { name, qty: format.quantity(qty) })}
               onPress={() => line.onTypeQuantity(item.id)}
               className="min-h-11 min-w-11 justify-center rounded border border-line px-2 active:opacity-70"
             >
@@ -55,17 +55,19 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
               round
               variant="tinted"
               icon="add"
-              label={t('till.cart.more', { name })}
+              label={t('sales.cart.more', { name })}
               onPress={() => stepItem(item.id)}
             />
           </Box>
         </Box>
         {(line.tierApplied || nextTier) && (
           <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {line.tierApplied && <Badge tone="good" icon="pricetags" label={t('till.wholesale')} />}
+            {line.tierApplied && (
+              <Badge tone="good" icon="pricetags" label={t('sales.wholesale')} />
+            )}
             {nextTier && (
               <Text variant="caption" tone="primary" className="shrink">
-                {t('till.cart.nextTier', {
+                {t('sales.cart.nextTier', {
                   qty: format.quantity(nextTier.minQty, item.unit),
                   price: format.money(nextTier.unitPrice),
                 })}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Box, Button, Icon, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useShortages } from '@/hooks/use-shortages';
+import { useFormat } from '@/hooks/language/use-format';
+import { useShortages } from '@/hooks/sales/use-shortages';
 import { describeFailure } from '@/language/describe-error';
 import { useOpenBill, useOpenCart } from '@/stores/cart';
 import { TotalRows } from '../total-rows';
@@ -28,7 +28,7 @@ export function CartTotals({ onDiscount, onHold, onPay }: CartTotalsProps): Reac
         <Box className="flex-row items-center gap-1.5">
           <Icon name="warning" size={16} color="warn-ink" />
           <Text variant="caption" tone="warn" className="flex-1">
-            {t('till.shortage.title')}
+            {t('sales.shortage.title')}
           </Text>
         </Box>
       )}
@@ -43,14 +43,14 @@ export function CartTotals({ onDiscount, onHold, onPay }: CartTotalsProps): Reac
         <Button
           size="small"
           variant="outline"
-          label={t('till.discount.title') + rate}
+          label={t('sales.discount.title') + rate}
           disabled={isEmpty}
           onPress={onDiscount}
         />
         <Button
           size="small"
           variant="outline"
-          label={t('till.held.hold')}
+          label={t('sales.held.hold')}
           disabled={isEmpty}
           onPress={onHold}
           className="min-w-20"

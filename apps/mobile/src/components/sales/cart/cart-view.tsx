@@ -27,12 +27,12 @@ export function CartView({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const hasLines = useHasCartInHand();
-  const title = useOpenCart(({ name }) => name) || t('till.cart.title');
+  const title = useOpenCart(({ name }) => name) || t('sales.cart.title');
 
   async function clear(): Promise<void> {
     const question = {
-      title: t('till.cart.clearTitle'),
-      confirmLabel: t('till.cart.clearConfirm'),
+      title: t('sales.cart.clearTitle'),
+      confirmLabel: t('sales.cart.clearConfirm'),
     };
     if (!(await confirm({ ...question, icon: 'trash-outline', tone: 'bad' }))) return;
     clearCart();
@@ -40,7 +40,7 @@ export function CartView({
   }
 
   const clearButton = hasLines && (
-    <IconButton icon="trash-outline" label={t('till.cart.clear')} onPress={clear} />
+    <IconButton icon="trash-outline" label={t('sales.cart.clear')} onPress={clear} />
   );
   const content = (
     <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { MoneyField, PercentField, useSubmit, useZodForm } from '@/components/form';
 import { Dialog, SegmentedControl } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { setDiscount } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
 import { useFocusOnOpen } from './use-focus-on-open';
@@ -40,7 +40,7 @@ export function DiscountDialog({ discount, subtotal, onClose }: DiscountDialogPr
   const field = {
     control,
     selectTextOnFocus: true,
-    hint: discount ? t('till.discount.removeHint') : undefined,
+    hint: discount ? t('sales.discount.removeHint') : undefined,
     onSubmitEditing: submit,
   };
 
@@ -48,24 +48,24 @@ export function DiscountDialog({ discount, subtotal, onClose }: DiscountDialogPr
     <Dialog
       visible
       icon="pricetag-outline"
-      title={t('till.discount.title')}
-      message={t('till.discount.from', { subtotal: format.money(subtotal) })}
-      action={{ label: t('till.discount.apply'), onPress: submit }}
+      title={t('sales.discount.title')}
+      message={t('sales.discount.from', { subtotal: format.money(subtotal) })}
+      action={{ label: t('sales.discount.apply'), onPress: submit }}
       onClose={onClose}
     >
       <SegmentedControl<'amount' | 'percent'>
-        label={t('till.discount.kind')}
+        label={t('sales.discount.kind')}
         value={chosen}
         options={[
-          { value: 'amount', label: t('till.discount.amount') },
-          { value: 'percent', label: t('till.discount.percent') },
+          { value: 'amount', label: t('sales.discount.amount') },
+          { value: 'percent', label: t('sales.discount.percent') },
         ]}
         onChange={(kind) => form.reset({ kind, amount: null, percent: null })}
       />
       {chosen === 'amount' ? (
-        <MoneyField {...field} name="amount" label={t('till.discount.amountOff')} />
+        <MoneyField {...field} name="amount" label={t('sales.discount.amountOff')} />
       ) : (
-        <PercentField {...field} name="percent" label={t('till.discount.percentOff')} />
+        <PercentField {...field} name="percent" label={t('sales.discount.percentOff')} />
       )}
     </Dialog>
   );

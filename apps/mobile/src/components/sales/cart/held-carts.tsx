@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, IconButton, ListRow, Sheet, Text, toast } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import {
   discardHeldCart,
   resumeCart,
@@ -24,7 +24,7 @@ export function HeldCartsButton({ onPress }: { onPress: () => void }): ReactElem
       variant="onGradient"
       icon="pause"
       label={String(count)}
-      aria-label={t('till.held.open', { count })}
+      aria-label={t('sales.held.open', { count })}
       onPress={onPress}
     />
   );
@@ -34,11 +34,11 @@ function HeldRow({ cart, onResume }: { cart: HeldCart; onResume: () => void }): 
   const { t } = useTranslation();
   const format = useFormat();
   const bill = useBill(cart);
-  const name = cart.name || t('till.held.unnamed');
+  const name = cart.name || t('sales.held.unnamed');
 
   async function discard(): Promise<void> {
     const question = {
-      title: t('till.held.discardTitle', { name }),
+      title: t('sales.held.discardTitle', { name }),
       confirmLabel: t('common.delete'),
     };
     if (await confirm({ ...question, icon: 'trash-outline', tone: 'bad' }))
@@ -50,11 +50,15 @@ function HeldRow({ cart, onResume }: { cart: HeldCart; onResume: () => void }): 
       <View className="flex-1 overflow-hidden rounded">
         <ListRow title={name} value={format.money(bill.total)} onPress={onResume}>
           <Text variant="small" tone="faint">
-            {`${t('till.items', { count: bill.itemCount })} · ${format.dateTime(cart.heldAt, 'short')}`}
+            {`${t('sales.items', { count: bill.itemCount })} · ${format.dateTime(cart.heldAt, 'short')}`}
           </Text>
         </ListRow>
       </View>
-      <IconButton icon="trash-outline" label={t('till.held.discard', { name })} onPress={discard} />
+      <IconButton
+        icon="trash-outline"
+        label={t('sales.held.discard', { name })}
+        onPress={discard}
+      />
     </View>
   );
 }
@@ -67,14 +71,14 @@ export function HeldCartsSheet({ onClose }: { onClose: () => void }): ReactEleme
   function resume({ saleId }: HeldCart): void {
     resumeCart(saleId);
     onClose();
-    if (hasCartInHand) toast(t('till.held.swapped'), 'primary');
+    if (hasCartInHand) toast(t('sales.held.swapped'), 'primary');
     warnIfUnsaved();
   }
 
   return (
-    <Sheet visible title={t('till.held.title')} onClose={onClose}>
+    <Sheet visible title={t('sales.held.title')} onClose={onClose}>
       <Text variant="small" tone="second">
-        {t(held.length > 0 ? 'till.held.hint' : 'till.held.none')}
+        {t(held.length > 0 ? 'sales.held.hint' : 'sales.held.none')}
       </Text>
       {held.map((cart) => (
         <HeldRow key={cart.saleId} cart={cart} onResume={() => resume(cart)} />

@@ -22,7 +22,7 @@ export function HoldDialog({ name, onHeld, onClose }: HoldDialogProps): ReactEle
   useFocusOnOpen(form.setFocus, 'name');
   const { submit } = useSubmit(form, (values) => {
     holdCart(values.name);
-    toast(t('till.held.done'));
+    toast(t('sales.held.done'));
     warnIfUnsaved();
     onHeld();
   });
@@ -30,16 +30,16 @@ export function HoldDialog({ name, onHeld, onClose }: HoldDialogProps): ReactEle
     <Dialog
       visible
       icon="pause-outline"
-      title={t('till.held.holdTitle')}
-      message={t('till.held.holdMessage')}
-      action={{ label: t('till.held.confirm'), onPress: submit }}
+      title={t('sales.held.holdTitle')}
+      message={t('sales.held.holdMessage')}
+      action={{ label: t('sales.held.confirm'), onPress: submit }}
       onClose={onClose}
     >
       <TextField
         control={form.control}
         name="name"
-        label={t('till.held.name')}
-        placeholder={t('till.held.example')}
+        label={t('sales.held.name')}
+        placeholder={t('sales.held.example')}
         onSubmitEditing={submit}
       />
     </Dialog>

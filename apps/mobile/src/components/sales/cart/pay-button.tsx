@@ -16,7 +16,7 @@ export function PayButton({ bill, onPay, className }: PayButtonProps): ReactElem
   return (
     <Button
       size="large"
-      label={t('till.pay')}
+      label={t('sales.pay')}
       disabled={bill.lines.length === 0 || bill.isTooLarge || isReadOnly}
       onPress={onPay}
       className={className}

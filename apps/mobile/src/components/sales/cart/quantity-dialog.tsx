@@ -37,7 +37,7 @@ export function QuantityDialog({
         selectTextOnFocus
         control={form.control}
         name="qty"
-        label={t('till.cart.quantity')}
+        label={t('sales.cart.quantity')}
         unit={line.item.unit}
         onSubmitEditing={submit}
       />
@@ -46,7 +46,7 @@ export function QuantityDialog({
         size="small"
         variant="dangerTinted"
         icon="trash-outline"
-        label={t('till.cart.removeLine')}
+        label={t('sales.cart.removeLine')}
         onPress={() => {
           form.setValue('qty', 0);
           submit();

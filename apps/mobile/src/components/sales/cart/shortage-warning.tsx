@@ -2,8 +2,8 @@ import type { BillLine } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useShortages, type Shortage } from '@/hooks/use-shortages';
+import { useFormat } from '@/hooks/language/use-format';
+import { useShortages, type Shortage } from '@/hooks/sales/use-shortages';
 import { useProduct } from '@/stores/records';
 
 const MOST_NAMED = 3;
@@ -15,7 +15,7 @@ function ShortProduct({ productId, needed }: Shortage): ReactElement | null {
   if (!product) return null;
   return (
     <Text variant="small">
-      {t('till.shortage.product', {
+      {t('sales.shortage.product', {
         name: product.name,
         needed: format.quantity(needed, product.unit),
         stock: format.quantity(product.stockQty),
@@ -34,13 +34,13 @@ export function ShortageWarning({ lines, className }: ShortageWarningProps): Rea
   const shortages = useShortages(lines);
   if (shortages.length === 0) return null;
   return (
-    <Banner tone="warn" title={t('till.shortage.list')} className={className}>
+    <Banner tone="warn" title={t('sales.shortage.list')} className={className}>
       {shortages.slice(0, MOST_NAMED).map((shortage) => (
         <ShortProduct key={shortage.productId} {...shortage} />
       ))}
       {shortages.length > MOST_NAMED && (
         <Text variant="small">
-          {t('till.shortage.more', { count: shortages.length - MOST_NAMED })}
+          {t('sales.shortage.more', { count: shortages.length - MOST_NAMED })}
         </Text>
       )}
     </Banner>

@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { useWindowDimensions, VirtualizedList } from 'react-native';
 import { Box } from '@/components/ui';
-import { useShownHeight } from '@/hooks/use-shown-height';
+import { useShownHeight } from '@/hooks/ui/use-shown-height';
 import { ItemTile, tileHeight } from './item-tile';
 
 const TILE_WIDTH = 170;

@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Pressable, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useRowTranslation } from '@/hooks/use-language';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormat } from '@/hooks/language/use-format';
+import { useRowTranslation } from '@/hooks/language/use-language';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { useQuantityInCart } from '@/stores/cart';
 import { useProduct } from '@/stores/records';
 import { stepItem } from '../cart/cart-actions';
@@ -34,13 +34,13 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
   const level = product?.trackStock ? stockLevel(product) : undefined;
   const isOut = level === 'out' || level === 'below_zero';
   const stock = product && level && format.quantity(product.stockQty, item.unit);
-  const corner = item.isBundle ? t('till.bundle') : isOut ? t('till.outOfStock') : stock;
+  const corner = item.isBundle ? t('sales.bundle') : isOut ? t('sales.outOfStock') : stock;
   const tone = item.isBundle ? 'accent' : isOut ? 'bad' : level === 'low' ? 'warn' : 'second';
   const spoken = [
     item.name,
     price,
     corner,
-    inCart > 0 && t('till.inCart', { qty: format.quantity(inCart) }),
+    inCart > 0 && t('sales.inCart', { qty: format.quantity(inCart) }),
   ];
 
   return (

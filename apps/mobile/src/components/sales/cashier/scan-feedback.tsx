@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Banner, ListRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 import { useQuantityInCart } from '@/stores/cart';
 import { useCan } from '@/stores/session';
-import type { ScanResult } from './use-scanning';
+import type { ScanOutcome } from './use-scanning';
 
 interface ScanFeedbackProps {
-  result: ScanResult;
+  result: ScanOutcome;
   onChoose: (item: ShelfItem) => void;
   onAddProduct: (barcode: string) => void;
 }
@@ -21,7 +21,7 @@ function Added({ item }: { item: ShelfItem }): ReactElement {
   const qty = format.quantity(useQuantityInCart(item.id));
   return (
     <View aria-live="polite">
-      <Banner tone="good" title={item.name} message={t('till.inCart', { qty })} />
+      <Banner tone="good" title={item.name} message={t('sales.inCart', { qty })} />
     </View>
   );
 }
@@ -35,14 +35,14 @@ export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackPro
     case 'added':
       return <Added item={result.item} />;
     case 'notForSale':
-      return <Banner tone="bad" title={result.item.name} message={t('till.scan.notForSale')} />;
+      return <Banner tone="bad" title={result.item.name} message={t('sales.scan.notForSale')} />;
     case 'unknown': {
-      const add = { label: t('till.addProduct'), onPress: () => onAddProduct(result.code) };
+      const add = { label: t('sales.addProduct'), onPress: () => onAddProduct(result.code) };
       return (
         <Banner
           tone="bad"
-          title={t('till.scan.unknown', { code: result.code })}
-          message={editsCatalog ? undefined : t('till.scan.askOwner')}
+          title={t('sales.scan.unknown', { code: result.code })}
+          message={editsCatalog ? undefined : t('sales.scan.askOwner')}
           action={editsCatalog ? add : undefined}
         />
       );
@@ -50,7 +50,7 @@ export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackPro
     case 'several':
       return (
         <View className="gap-1">
-          <Text weight="semibold">{t('till.scan.several')}</Text>
+          <Text weight="semibold">{t('sales.scan.several')}</Text>
           <ScrollView className="-mx-4 max-h-56">
             {result.items.map((item) => (
               <ListRow

@@ -53,7 +53,7 @@ export function Scanners({
         visible={needsAnswer}
         icon="barcode-outline"
         tone="warn"
-        title={t('till.scan.notAdded')}
+        title={t('sales.scan.notAdded')}
         onClose={dismiss}
       >
         {feedback}

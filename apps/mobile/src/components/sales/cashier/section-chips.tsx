@@ -18,7 +18,7 @@ export function SectionChips({ sections, chosen, onChoose }: SectionChipsProps):
   const chips = [
     { id: undefined, name: t('common.all') },
     ...categories,
-    ...(sections.has(BUNDLES) ? [{ id: BUNDLES, name: t('till.bundles') }] : []),
+    ...(sections.has(BUNDLES) ? [{ id: BUNDLES, name: t('sales.bundles') }] : []),
   ];
   if (chips.length === 1) return <View className="h-2.5" />;
   return (

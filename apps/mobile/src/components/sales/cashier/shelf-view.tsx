@@ -23,13 +23,13 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
   const items = searchShelf(shelf, typed, section);
 
   if (shelf.forSale.length === 0) {
-    const add = { label: t('till.addProduct'), onPress: () => navigation.navigate('ProductForm') };
+    const add = { label: t('sales.addProduct'), onPress: () => navigation.navigate('ProductForm') };
     return (
       <ScrollView>
         <EmptyState
           icon="storefront-outline"
-          title={t('till.noProducts.title')}
-          message={t(editsCatalog ? 'till.noProducts.owner' : 'till.noProducts.staff')}
+          title={t('sales.noProducts.title')}
+          message={t(editsCatalog ? 'sales.noProducts.owner' : 'sales.noProducts.staff')}
           action={editsCatalog ? add : undefined}
         />
       </ScrollView>
@@ -48,8 +48,8 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
       {items.length === 0 && (
         <EmptyState
           icon="search-outline"
-          title={t('till.noMatch.title')}
-          message={t('till.noMatch.message')}
+          title={t('sales.noMatch.title')}
+          message={t('sales.noMatch.message')}
         />
       )}
       <ItemGrid items={items} width={width} selection={`${section} ${typed}`} />

@@ -37,7 +37,7 @@ export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): R
 
   return (
     <SearchField
-      placeholder={t('till.search')}
+      placeholder={t('sales.search')}
       value={useStore(search)}
       onChange={(text) => search.setState(text)}
       onSubmit={enter}
@@ -45,7 +45,7 @@ export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): R
         <IconButton
           variant="plain"
           icon="barcode-outline"
-          label={t('till.scan.open')}
+          label={t('sales.scan.open')}
           onPress={onOpenCamera}
         />
       }

@@ -4,21 +4,21 @@ import { haptics } from '@/services/haptics';
 import { currentShelf } from '@/stores/shelf';
 import { stepItem } from '../cart/cart-actions';
 
-export type ScanResult =
+export type ScanOutcome =
   | { kind: 'added' | 'notForSale'; item: ShelfItem }
   | { kind: 'several'; items: ShelfItem[] }
   | { kind: 'unknown'; code: string };
 
 export interface Scanning {
   /** What came of the last code. */
-  result: ScanResult | undefined;
+  result: ScanOutcome | undefined;
   scan: (code: string) => void;
   choose: (item: ShelfItem) => void;
   dismiss: () => void;
 }
 
 export function useScanning(): Scanning {
-  const [result, setResult] = useState<ScanResult>();
+  const [result, setResult] = useState<ScanOutcome>();
 
   function choose(item: ShelfItem): void {
     setResult(stepItem(item.id) ? { kind: 'added', item } : undefined);

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DatesDialog } from '@/components/form/dates-dialog';
 import { Chip, ChipRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useMemberName } from '@/hooks/use-member-name';
+import { useFormat } from '@/hooks/language/use-format';
+import { useMemberName } from '@/hooks/business/use-member-name';
 import { useBundle, useMembers, useProduct } from '@/stores/records';
 import { useCan, useToday } from '@/stores/session';
 
@@ -22,10 +22,10 @@ function DateChips({ filter: { from, to }, onChange }: FilterProps): ReactElemen
   const [isPicking, setPicking] = useState(false);
   const yesterday = shiftDate(today, -1);
   const presets: (Partial<Period> & { label: string })[] = [
-    { label: t('till.history.allDates') },
+    { label: t('sales.history.allDates') },
     { label: t('common.today'), from: today, to: today },
     { label: t('common.yesterday'), from: yesterday, to: yesterday },
-    ...(seesAll ? [{ label: t('till.history.week'), ...weekEnding(today) }] : []),
+    ...(seesAll ? [{ label: t('sales.history.week'), ...weekEnding(today) }] : []),
   ];
   const chosen = presets.find((preset) => preset.from === from && preset.to === to);
   const period = { from: from ?? today, to: to ?? today };
@@ -73,7 +73,7 @@ function CashierChips({ filter: { memberId }, onChange }: FilterProps): ReactEle
     <ChipRow>
       <Chip
         icon="people-outline"
-        label={t('till.history.everyone')}
+        label={t('sales.history.everyone')}
         selected={!memberId}
         onPress={() => onChange({ memberId: undefined })}
       />
@@ -97,9 +97,9 @@ function OtherChips({ filter, onChange }: FilterProps): ReactElement | null {
   const bundle = useBundle(itemId);
   const labels = Object.entries({
     paymentMethod: paymentMethod && t(`common.paymentMethods.${paymentMethod}`),
-    status: status && t(`till.status.${status}`),
-    having: having && t(having === 'tax' ? 'till.history.withTax' : 'till.history.withDiscount'),
-    itemId: itemId && ((product ?? bundle)?.name ?? t('till.history.oneItem')),
+    status: status && t(`sales.status.${status}`),
+    having: having && t(having === 'tax' ? 'sales.history.withTax' : 'sales.history.withDiscount'),
+    itemId: itemId && ((product ?? bundle)?.name ?? t('sales.history.oneItem')),
   }).filter(([, label]) => label);
   if (labels.length === 0) return null;
   return (

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, FigureRow, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/language/use-format';
 
 /** The costs that the server froze when it recorded the sale. */
 export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
@@ -19,14 +19,14 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
   const heading = {
     icon: 'trending-up',
     iconTone: 'good',
-    title: t('till.detail.profit'),
-    subtitle: sale.status === 'voided' ? t('till.detail.profitVoided') : undefined,
+    title: t('sales.detail.profit'),
+    subtitle: sale.status === 'voided' ? t('sales.detail.profitVoided') : undefined,
   } as const;
   if (cogs === undefined) {
     return (
       <Card {...heading}>
         <Text variant="small" tone="second">
-          {t('till.detail.notCosted')}
+          {t('sales.detail.notCosted')}
         </Text>
       </Card>
     );
@@ -44,7 +44,7 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
           <FigureRow
             key={id}
             label={name}
-            note={t('till.detail.lineCost', {
+            note={t('sales.detail.lineCost', {
               sales: format.money(amount),
               cost: format.money(lineCost),
             })}
@@ -54,13 +54,15 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
         );
       })}
       <Divider />
-      <FigureRow label={t('till.detail.sales')} value={format.money(sales)} />
-      <FigureRow label={t('till.detail.cogs')} value={format.money(negateMoney(cogs))} />
+      <FigureRow label={t('sales.detail.sales')} value={format.money(sales)} />
+      <FigureRow label={t('sales.detail.cogs')} value={format.money(negateMoney(cogs))} />
       <FigureRow
         strong
-        label={t('till.detail.grossProfit')}
+        label={t('sales.detail.grossProfit')}
         note={
-          margin === null ? undefined : t('till.detail.margin', { percent: format.percent(margin) })
+          margin === null
+            ? undefined
+            : t('sales.detail.margin', { percent: format.percent(margin) })
         }
         value={format.money(profit)}
         tone={profit < 0 ? 'bad' : 'good'}

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonDialog } from '@/components/form';
 import { Banner, Button, toast } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { useCountedSince } from '@/hooks/use-counted-since';
+import { useFormat } from '@/hooks/language/use-format';
+import { useCountedSince } from '@/hooks/sales/use-counted-since';
 import { haptics } from '@/services/haptics';
 import { submit } from '@/stores/outbox';
 import { useCan, useReadOnly, useToday } from '@/stores/session';
@@ -19,12 +19,12 @@ function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   const earlier = day < monthOf(today).from ? 'earlierMonth' : 'earlierDay';
   return (
     <>
-      {day < today && <Banner tone="warn" message={t(`till.void.${earlier}`, when)} />}
+      {day < today && <Banner tone="warn" message={t(`sales.void.${earlier}`, when)} />}
       {names.length > 0 && (
-        <Banner tone="warn" message={t('till.void.counted', { names: names.join(', ') })} />
+        <Banner tone="warn" message={t('sales.void.counted', { names: names.join(', ') })} />
       )}
-      {isChecking && <Banner tone="neutral" message={t('till.void.checking')} />}
-      {couldNotCheck && <Banner tone="neutral" message={t('till.void.unchecked')} />}
+      {isChecking && <Banner tone="neutral" message={t('sales.void.checking')} />}
+      {couldNotCheck && <Banner tone="neutral" message={t('sales.void.unchecked')} />}
     </>
   );
 }
@@ -41,7 +41,7 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement | null {
   async function voidSale(reason: string): Promise<void> {
     await submit('sale.void', { id: sale.id, reason });
     haptics.success();
-    toast(t('till.void.done', { number: sale.number }));
+    toast(t('sales.void.done', { number: sale.number }));
   }
 
   return (
@@ -49,18 +49,18 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement | null {
       <Button
         variant="dangerTinted"
         icon="ban-outline"
-        label={t('till.void.open')}
+        label={t('sales.void.open')}
         disabled={isReadOnly}
         onPress={() => setAsking(true)}
       />
       <ReasonDialog
         visible={isAsking}
         icon="ban-outline"
-        title={t('till.void.title', { number: sale.number })}
-        message={t('till.void.message', { total: format.money(sale.total) })}
-        placeholder={t('till.void.example')}
-        confirmLabel={t('till.void.confirm')}
-        closeLabel={t('till.void.keep')}
+        title={t('sales.void.title', { number: sale.number })}
+        message={t('sales.void.message', { total: format.money(sale.total) })}
+        placeholder={t('sales.void.example')}
+        confirmLabel={t('sales.void.confirm')}
+        closeLabel={t('sales.void.keep')}
         onConfirm={voidSale}
         onClose={() => setAsking(false)}
       >

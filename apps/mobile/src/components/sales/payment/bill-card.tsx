@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Card, Divider, FigureRow } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { describeLine } from '@/services/receipt/receipt';
+import { useFormat } from '@/hooks/language/use-format';
+import { describeLine } from '@/services/sales/receipt/receipt';
 import { TotalRows } from '../total-rows';
 
 /** What is being paid for, where there is room beside the keypad. */
@@ -12,7 +12,7 @@ export function BillCard({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Card icon="cart-outline" title={t('till.cart.title')}>
+    <Card icon="cart-outline" title={t('sales.cart.title')}>
       <ScrollView tabIndex={0} className="max-h-72" contentContainerClassName="gap-2">
         {bill.lines.map((line) => (
           <FigureRow

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Chip, ChipRow, FieldError, Text } from '@/components/ui';
 import { FONTS } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormat } from '@/hooks/language/use-format';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { describeFailure } from '@/language/describe-error';
 import { Keypad } from './keypad';
 import type { Cash } from './use-cash';
@@ -26,14 +26,14 @@ function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement 
       )}
     >
       <Text variant="caption" tone="second">
-        {t('till.payment.received')}
+        {t('sales.payment.received')}
       </Text>
       <View className="-mt-1.5 flex-row items-center gap-2">
         <Text variant="heading" tone="faint">
           {currencySymbol(format.currency)}
         </Text>
         <TextInput
-          aria-label={t('till.payment.received')}
+          aria-label={t('sales.payment.received')}
           aria-invalid={!tendered.ok}
           inputMode="none"
           showSoftInputOnFocus={false}
@@ -63,7 +63,7 @@ export function CashEntry({ total, cash }: { total: Money; cash: Cash }): ReactE
       {!tendered.ok && <FieldError>{describeFailure({ code: tendered.problem }, t)}</FieldError>}
       <ChipRow>
         <Chip
-          label={t('till.payment.exact')}
+          label={t('sales.payment.exact')}
           selected={handed === total}
           onPress={() => cash.pick()}
         />

@@ -9,7 +9,7 @@ import {
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
-import { useIsSettled } from '@/hooks/use-is-settled';
+import { useIsSettled } from '@/hooks/ui/use-is-settled';
 import { describeError } from '@/language/describe-error';
 import { haptics } from '@/services/haptics';
 import { payBill } from '@/stores/cart';
@@ -49,11 +49,11 @@ export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): Rea
 
   return (
     <>
-      {failure && <Banner tone="bad" title={t('till.payment.failed')} message={failure} />}
+      {failure && <Banner tone="bad" title={t('sales.payment.failed')} message={failure} />}
       {method === 'cash' && change !== undefined && (
         <LargeAmount
           testID="change-due"
-          label={t(change < 0 ? 'till.payment.short' : 'till.change')}
+          label={t(change < 0 ? 'sales.payment.short' : 'sales.change')}
           amount={change < 0 ? negateMoney(change) : change}
           tone={change < 0 ? 'bad' : 'good'}
         />
@@ -62,7 +62,7 @@ export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): Rea
         size="large"
         variant="good"
         icon="checkmark-circle"
-        label={t('till.payment.confirm')}
+        label={t('sales.payment.confirm')}
         disabled={!isSettled || change === undefined || change < 0}
         onPress={confirm}
       />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Pressable, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
-import { BACKSPACE, keypadRows } from '@/services/cash-entry';
+import { useFormat } from '@/hooks/language/use-format';
+import { BACKSPACE, keypadRows } from '@/services/sales/cash-entry';
 import { haptics } from '@/services/haptics';
 
 export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElement {
@@ -15,7 +15,7 @@ export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElemen
           {keys.map((key) => (
             <Pressable
               key={key}
-              aria-label={key === BACKSPACE ? t('till.payment.backspace') : key}
+              aria-label={key === BACKSPACE ? t('sales.payment.backspace') : key}
               onPress={() => {
                 haptics.select();
                 onKey(key);

@@ -23,7 +23,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps): ReactEleme
   return (
     <View
       role="radiogroup"
-      aria-label={t('till.payment.method')}
+      aria-label={t('sales.payment.method')}
       className="flex-row flex-wrap gap-2"
     >
       {PAYMENT_METHODS.map((method) => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, EmptyState } from '@/components/ui';
-import { useIsWide } from '@/hooks/use-is-wide';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { ShortageWarning } from '../cart/shortage-warning';
 import { LargeAmount } from '../large-amount';
 import { BillCard } from './bill-card';
@@ -33,15 +33,15 @@ export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps):
         </Box>
       )}
       <Box className={isWide ? 'max-h-[620px] w-[420px] gap-3' : 'flex-1 gap-3'}>
-        <LargeAmount testID="total-due" label={t('till.total')} amount={bill.total} />
+        <LargeAmount testID="total-due" label={t('sales.total')} amount={bill.total} />
         <MethodPicker value={method} onChange={onMethod} />
         {method === 'cash' ? (
           <CashEntry total={bill.total} cash={cash} />
         ) : (
           <EmptyState
             icon={METHOD_ICONS[method]}
-            title={t(`till.payment.check.${method}`)}
-            message={t('till.payment.byHand')}
+            title={t(`sales.payment.check.${method}`)}
+            message={t('sales.payment.byHand')}
           />
         )}
       </Box>

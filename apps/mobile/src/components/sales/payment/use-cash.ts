@@ -1,7 +1,7 @@
 import { NUMBER_MARKS, parseMoney, type Money, type Parsed } from '@cashier/core';
 import { useState } from 'react';
-import { useFormat } from '@/hooks/use-format';
-import { BACKSPACE, pressKey } from '@/services/cash-entry';
+import { useFormat } from '@/hooks/language/use-format';
+import { BACKSPACE, pressKey } from '@/services/sales/cash-entry';
 
 export interface Cash {
   text: string;

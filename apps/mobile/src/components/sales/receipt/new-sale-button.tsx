@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { useIsSettled } from '@/hooks/use-is-settled';
+import { useIsSettled } from '@/hooks/ui/use-is-settled';
 
 export function NewSaleButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function NewSaleButton({ onPress }: { onPress: () => void }): ReactElemen
     <Button
       size="large"
       icon="add"
-      label={t('till.receipt.newSale')}
+      label={t('sales.receipt.newSale')}
       disabled={!isSettled}
       onPress={onPress}
     />

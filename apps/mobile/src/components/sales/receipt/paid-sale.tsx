@@ -4,7 +4,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, Card, Text, TintedIcon } from '@/components/ui';
-import { likelySaleOf, type ReceiptSale } from '@/services/receipt/receipt';
+import { likelySaleOf, type ReceiptSale } from '@/services/sales/receipt/receipt';
 import { now, useMe } from '@/stores/session';
 import { VoidButton } from '../history/void-button';
 import { LargeAmount } from '../large-amount';
@@ -23,12 +23,12 @@ function Outcome({ status, change }: Pick<ReceiptSale, 'status' | 'change'>): Re
           tone={isVoided ? 'bad' : 'good'}
         />
         <Text variant="heading" className="flex-1">
-          {t(isVoided ? 'till.receipt.wasVoided' : 'till.receipt.paid')}
+          {t(isVoided ? 'sales.receipt.wasVoided' : 'sales.receipt.paid')}
         </Text>
         <SaleStatus status={status} />
       </Box>
       {!isVoided && change > 0 && (
-        <LargeAmount testID="change-given" label={t('till.change')} amount={change} tone="good" />
+        <LargeAmount testID="change-given" label={t('sales.change')} amount={change} tone="good" />
       )}
     </Card>
   );

@@ -2,8 +2,8 @@ import type { Sale } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, toast } from '@/components/ui';
-import { printReceipt, shareReceipt } from '@/services/receipt/print-receipt';
-import type { Receipt } from '@/services/receipt/receipt';
+import { printReceipt, shareReceipt } from '@/services/sales/receipt/print-receipt';
+import type { Receipt } from '@/services/sales/receipt/receipt';
 import { useReceiptOf } from './use-receipt-of';
 
 /** Only the first print of a sale just made is the original. */
@@ -15,7 +15,8 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
   const receipt = (): Receipt => receiptOf(sale, wasPrinted ? 'reprint' : undefined);
 
   async function print(): Promise<void> {
-    if ((await printReceipt(receipt())) === 'shared') toast(t('till.receipt.noPrinter'), 'primary');
+    if ((await printReceipt(receipt())) === 'shared')
+      toast(t('sales.receipt.noPrinter'), 'primary');
     else setPrinted(true);
   }
 
@@ -23,7 +24,7 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
     if (busyWith) return;
     setBusyWith(job);
     void (job === 'print' ? print() : shareReceipt(receipt()))
-      .catch(() => toast(t('till.receipt.failed'), 'bad'))
+      .catch(() => toast(t('sales.receipt.failed'), 'bad'))
       .then(() => setBusyWith(undefined));
   }
 
@@ -33,7 +34,7 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
         variant="tinted"
         size="small"
         icon="print-outline"
-        label={t(wasPrinted ? 'till.receipt.printAgain' : 'till.receipt.print')}
+        label={t(wasPrinted ? 'sales.receipt.printAgain' : 'sales.receipt.print')}
         busy={busyWith === 'print'}
         onPress={() => run('print')}
         className="flex-1"
@@ -42,7 +43,7 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
         variant="tinted"
         size="small"
         icon="share-outline"
-        label={t('till.receipt.share')}
+        label={t('sales.receipt.share')}
         busy={busyWith === 'share'}
         onPress={() => run('share')}
         className="flex-1"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Box, Card, Divider, FigureRow, Text } from '@/components/ui';
-import type { MemberSale } from '@/services/receipt/receipt';
+import type { MemberSale } from '@/services/sales/receipt/receipt';
 import { useReceiptOf } from './use-receipt-of';
 
 export function ReceiptPaper({ sale }: { sale: MemberSale }): ReactElement {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/use-format';
-import { receiptOf, type Receipt, type ReceiptSale } from '@/services/receipt/receipt';
+import { useFormat } from '@/hooks/language/use-format';
+import { receiptOf, type Receipt, type ReceiptSale } from '@/services/sales/receipt/receipt';
 import { useMember } from '@/stores/records';
 import { useBusiness } from '@/stores/session';
 

@@ -1,0 +1,139 @@
+import { sumMoney, type Money, type Period, type Term } from '@cashier/core';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { periodName } from '@/components/reports/period-name';
+import { Button, Card, EmptyState, FigureRow, Icon, List, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/language/use-format';
+import type { ServerList } from '@/hooks/sync/use-server';
+
+export type Records<Item> = Pick<ServerList<Item>, 'items' | 'error' | 'isPending' | 'refetch'> &
+  Partial<ServerList<Item>>;
+
+interface TracedListProps<Item> {
+  term: Term;
+  period: Period;
+  /** Whose figure it is: a cashier, an item, a payment method or a category. */
+  scope?: string;
+  /** The figure as the report has it, which is not worked out from these rows. */
+  amount: Money | undefined;
+  records: Records<Item>;
+  partOf: (item: Item) => Money;
+  renderRow: (item: Item, part: string) => ReactElement;
+  /** In the card of the figure. */
+  children?: ReactNode;
+}
+
+/** A figure and what it means, over its records and their sum. */
+export function TracedList<Item extends { id: string }>({
+  term,
+  period,
+  scope,
+  amount,
+  records,
+  partOf,
+  renderRow,
+  children,
+}: TracedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { items, hasMore, isPending, isLoadingMore, error, loadMore } = records;
+  const [isAddingAll, setAddingAll] = useState(false);
+  const sum = sumMoney(items.map(partOf));
+  const isWhole = !isPending && !hasMore && (!error || items.length > 0);
+  const shown = amount ?? (isWhole ? sum : undefined);
+  const addsUp = isWhole && sum === amount;
+
+  useEffect(() => {
+    if (isAddingAll && hasMore && !isLoadingMore && !error) loadMore?.();
+  }, [isAddingAll, hasMore, isLoadingMore, error, loadMore]);
+
+  const header = (
+    <Card>
+      <View>
+        <Text variant="small" weight="medium" tone="second">
+          {scope ?? t(`reports.terms.${term}.name`)}
+        </Text>
+        {shown !== undefined && (
+          <Text
+            tabular
+            testID="figure-amount"
+            variant={format.money(shown).length > 16 ? 'title' : 'display'}
+            tone={shown < 0 ? 'bad' : 'main'}
+          >
+            {format.money(shown)}
+          </Text>
+        )}
+      </View>
+      <Text variant="small" tone="second">
+        {t(`reports.terms.${term}.meaning`)}
+      </Text>
+      {children}
+    </Card>
+  );
+  const footer = items.length > 0 && (
+    <>
+      <View className="flex-row items-center gap-2">
+        {addsUp && <Icon name="checkmark-circle" size={22} color="good-ink" />}
+        <View className="flex-1">
+          <FigureRow
+            strong
+            testID="figure-sum"
+            label={t(hasMore ? 'reports.figure.sumSoFar' : 'reports.figure.sum', {
+              count: items.length,
+              number: format.count(items.length),
+            })}
+            note={addsUp ? t('reports.figure.addsUp') : undefined}
+            value={format.money(sum)}
+          />
+        </View>
+      </View>
+      {hasMore && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon="calculator-outline"
+          label={t('reports.figure.addAll')}
+          busy={isAddingAll && !error}
+          onPress={() => {
+            setAddingAll(true);
+            loadMore?.();
+          }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(`reports.terms.${term}.name`)}
+      subtitle={periodName(period, format)}
+      footer={footer}
+    >
+      <List
+        items={items}
+        keyOf={({ id }) => id}
+        header={header}
+        renderItem={(item) => (
+          <Card flush testID="figure-record">
+            {renderRow(item, format.money(partOf(item)))}
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            compact
+            icon="file-tray-outline"
+            title={t('reports.figure.none')}
+            message={t('reports.figure.noneAdvice')}
+          />
+        }
+        loading={isPending || isLoadingMore}
+        error={error}
+        onRetry={records.refetch}
+        onRefresh={records.refetch}
+        onEndReached={loadMore}
+      />
+    </Screen>
+  );
+}

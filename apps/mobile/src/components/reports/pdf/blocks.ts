@@ -1,0 +1,86 @@
+import type { Business } from '@cashier/core';
+import { LABEL_SIZE, type Drawing, type Shape } from '@/components/charts/geometry';
+import type { Wording } from '@/components/charts/report-charts';
+import { PALETTES, type ColorName } from '@/constants/theme';
+import { html, type Html, type HtmlValue } from '@/services/printing/html';
+import type { FetchedReport } from '@/stores/reports';
+
+export interface PageFacts extends FetchedReport, Wording {
+  business: Business;
+  unsentCount: number;
+  nameOf: (memberId: string) => string;
+}
+
+export const PAPER = PALETTES.light;
+
+function shapeHtml(shape: Shape): Html {
+  const color = PAPER[shape.color];
+  if (shape.kind === 'arc') {
+    return html`<path
+      d="${shape.path}"
+      stroke="${color}"
+      stroke-width="${shape.thickness}"
+      fill="none"
+    />`;
+  }
+  const { x, y } = shape;
+  return shape.kind === 'rect'
+    ? html`<rect
+        x="${x}"
+        y="${y}"
+        width="${shape.width}"
+        height="${shape.height}"
+        rx="${shape.radius}"
+        fill="${color}"
+      />`
+    : html`<text
+        x="${x}"
+        y="${y}"
+        fill="${color}"
+        text-anchor="${shape.anchor}"
+        font-size="${LABEL_SIZE}"
+        >${shape.text}</text
+      >`;
+}
+
+export function chartHtml({ width, height, shapes }: Drawing): Html {
+  return html`<svg viewBox="0 0 ${width} ${height}" width="${width}">
+    ${shapes.map(shapeHtml)}
+  </svg>`;
+}
+
+export function keyHtml(color: ColorName, label: string): Html {
+  return html`<span class="key" style="background: ${PAPER[color]}"></span>${label}`;
+}
+
+export interface Row {
+  cells: readonly HtmlValue[];
+  look?: 'total' | 'detail';
+}
+
+/** The first column names each row, and the others hold its figures. */
+export function tableHtml(headings: readonly string[], rows: readonly Row[]): Html {
+  const cellsOf = ({ cells }: Row): Html[] => cells.map((cell) => html`<td>${cell}</td>`);
+  return html`<table>
+    <thead>
+      <tr>
+        ${headings.map((heading) => html`<th>${heading}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(
+        (row) =>
+          html`<tr class="${row.look}">
+            ${cellsOf(row)}
+          </tr>`,
+      )}
+    </tbody>
+  </table>`;
+}
+
+export function sectionHtml(title: string, content: HtmlValue): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+}

@@ -1,0 +1,88 @@
+import {
+  compareText,
+  expenseCategoryKey,
+  expenseCategoryName,
+  monthOf,
+  READY_CATEGORIES,
+  totalOf,
+  type Expense,
+  type Period,
+} from '@cashier/core';
+import { useShallow } from 'zustand/react/shallow';
+import { device } from '@/stores/device';
+import { useExpenses } from '@/stores/records';
+import { readAllPages } from '@/stores/reports';
+import { useToday } from '@/stores/session';
+import { useSync } from '@/stores/sync';
+import { useLanguage } from '@/hooks/language/use-language';
+import { useReport } from '@/hooks/reports/use-report';
+import { useServerRead } from '@/hooks/sync/use-server';
+
+interface MonthExpenses {
+  expenses: Expense[];
+  unsentIds: string[];
+  isPending: boolean;
+  /** The server's list could not be read, so there is only what this device holds. */
+  isPartial: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+function useQueuedIds(kind: 'expense.save' | 'expense.delete'): string[] {
+  return useSync(
+    useShallow(() =>
+      device.outbox.items().flatMap((item) => (item.kind === kind ? [item.payload.id] : [])),
+    ),
+  );
+}
+
+/** The server's list for a month with this device's own changes on top, newest first. */
+export function useMonthExpenses({ from, to }: Period): MonthExpenses {
+  const { data, isPending, refetch } = useServerRead(['month-expenses', from], (api) =>
+    readAllPages((cursor) => api.expenses({ from, to, cursor })),
+  );
+  const held = useExpenses();
+  const unsentIds = useQueuedIds('expense.save');
+  const deletedIds = useQueuedIds('expense.delete');
+  const listed = new Set(data?.map(({ id }) => id));
+  const newlyHeld = held.filter(({ id }) => !listed.has(id)).reverse();
+  const latest = new Map(
+    [...newlyHeld, ...(data ?? []), ...held].map((expense) => [expense.id, expense]),
+  );
+  const expenses = [...latest.values()]
+    .filter(({ id, date }) => date >= from && date <= to && !deletedIds.includes(id))
+    .sort((a, b) => compareText(b.date, a.date));
+  return { expenses, unsentIds, isPending, isPartial: !data && !isPending, refetch };
+}
+
+/** The month's extra costs that no other expense has left out yet; 0 until both are known. */
+export function useExtraCostsLeft(
+  month: Period,
+  expenseId: string,
+): { remaining: number; isUnknown: boolean } {
+  const { fetched, error } = useReport(month);
+  const { expenses, isPending, isPartial } = useMonthExpenses(month);
+  if (!fetched || isPending || isPartial) {
+    return { remaining: 0, isUnknown: isPartial || Boolean(error) };
+  }
+  const others = expenses.filter(({ id }) => id !== expenseId);
+  const remaining = Math.max(0, fetched.report.extraCosts - totalOf(others, 'leftOut'));
+  return { remaining, isUnknown: false };
+}
+
+/** The ready categories, then the shop's own of the last twelve months, each once. */
+export function useExpenseCategories(alsoOffered: string): string[] {
+  const language = useLanguage();
+  const today = useToday();
+  const { fetched } = useReport({ from: monthOf(today, -12).from, to: monthOf(today).to });
+  const used = [...useExpenses(), ...(fetched?.report.expenseBreakdown ?? [])].map(
+    ({ category }) => category,
+  );
+  const all = [
+    ...Object.values(READY_CATEGORIES).map(({ en }) => en),
+    ...[...used, alsoOffered].filter(Boolean).sort(),
+  ];
+  const byKey = new Map(
+    all.map((category) => [expenseCategoryKey(category), expenseCategoryName(category, language)]),
+  );
+  return [...byKey.values()];
+}

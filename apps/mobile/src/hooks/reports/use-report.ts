@@ -1,0 +1,42 @@
+import type { ItemSales, ItemStock, LocalDate, Period } from '@cashier/core';
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { covers, readAllPages, useKeptReports, type FetchedReport } from '@/stores/reports';
+import { now } from '@/stores/session';
+import { useServerRead } from '@/hooks/sync/use-server';
+
+export interface ReportState {
+  /** The server's answer, or until there is one, the one kept for this period. */
+  fetched: FetchedReport | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** Asked for only by the screen in front, so that a sale at the till costs no report. */
+export function useReport({ from, to }: Period): ReportState {
+  const kept = useKeptReports(({ readings }) =>
+    readings.find((fetched) => covers(fetched, { from, to })),
+  );
+  const { data, error, refetch } = useServerRead(
+    ['report', from, to],
+    async (api) => ({ report: await api.report({ from, to }), readAt: now() }),
+    { enabled: useIsFocused() },
+  );
+  return { fetched: data ?? kept, error, refetch };
+}
+
+export function useItemSales({ from, to }: Period, enabled = true): UseQueryResult<ItemSales[]> {
+  return useServerRead(
+    ['item-sales', from, to],
+    (api) => readAllPages((cursor) => api.itemSales({ from, to, cursor })),
+    { enabled },
+  );
+}
+
+export function useStockOnHand(on: LocalDate, enabled = true): UseQueryResult<ItemStock[]> {
+  return useServerRead(
+    ['stock-on-hand', on],
+    (api) => readAllPages((cursor) => api.stockReport({ on, cursor })),
+    { enabled },
+  );
+}

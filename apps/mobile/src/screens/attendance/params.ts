@@ -1,0 +1,3 @@
+export type AttendanceParams = {
+  Attendance: undefined;
+};

@@ -1,0 +1,106 @@
+import { BUSINESS_TYPES, businessFields } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { ChoiceField, PercentField, TextField, useZodForm } from '@/components/form';
+import { changedValues } from '@/components/form/changed-values';
+import { FormScreen } from '@/components/layout';
+import { TimeZoneField, typedTimeZoneField } from '@/components/settings/time-zone-field';
+import { Card, confirm, toast } from '@/components/ui';
+import type { DetailProps } from '@/navigation/types';
+import { submit } from '@/stores/outbox';
+import { useProductListings } from '@/stores/records';
+import { useBusiness, useReadOnly } from '@/stores/session';
+
+const profileForm = businessFields.extend({ timeZone: typedTimeZoneField });
+
+export function BusinessProfileScreen({
+  navigation,
+}: DetailProps<'BusinessProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const isReadOnly = useReadOnly();
+  const hasProducts = useProductListings().length > 0;
+  const [opened] = useState(useBusiness());
+  const { name, type, currency, taxRatePct, timeZone, receiptFooter } = opened;
+  const form = useZodForm(profileForm, {
+    name,
+    type,
+    currency,
+    taxRatePct,
+    timeZone,
+    receiptFooter,
+  });
+  const { control } = form;
+  const types = BUSINESS_TYPES.map((value) => ({
+    value,
+    label: t(`common.businessTypes.${value}`),
+  }));
+
+  const confirmNewZone = (): Promise<boolean> =>
+    confirm({
+      tone: 'warn',
+      title: t('settings.profile.changeZone.title'),
+      message: t('settings.profile.changeZone.message'),
+      confirmLabel: t('settings.profile.changeZone.confirm'),
+    });
+
+  async function save(values: z.output<typeof profileForm>): Promise<void> {
+    const changes = changedValues(values, opened);
+    if (changes.timeZone && !(await confirmNewZone())) return;
+    await submit('business.update', changes);
+    toast(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('settings.profile.title')}
+      form={form}
+      submitDisabled={isReadOnly}
+      onSubmit={save}
+    >
+      <Card title={t('settings.business')} icon="storefront-outline">
+        <TextField
+          control={control}
+          name="name"
+          label={t('auth.business.name')}
+          autoCapitalize="words"
+        />
+        <ChoiceField
+          control={control}
+          name="type"
+          label={t('auth.business.type')}
+          options={types}
+        />
+      </Card>
+      <Card title={t('settings.profile.receipt')} icon="receipt-outline" iconTone="accent">
+        <TextField
+          multiline
+          control={control}
+          name="receiptFooter"
+          label={t('settings.profile.footer')}
+          placeholder={t('settings.profile.footerExample')}
+        />
+      </Card>
+      <Card title={t('settings.profile.money')} icon="cash-outline" iconTone="good">
+        <PercentField
+          emptyIsZero
+          control={control}
+          name="taxRatePct"
+          label={t('auth.business.taxRate')}
+          hint={t('settings.profile.taxHint')}
+        />
+        <TextField
+          control={control}
+          name="currency"
+          label={t('auth.business.currency')}
+          hint={t('settings.profile.currencyFixed')}
+          disabled={hasProducts}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TimeZoneField control={control} name="timeZone" />
+      </Card>
+    </FormScreen>
+  );
+}

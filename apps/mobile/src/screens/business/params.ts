@@ -1,0 +1,6 @@
+export type BusinessParams = {
+  Employees: undefined;
+  EmployeeForm: { memberId: string };
+  Invite: undefined;
+  BusinessProfile: undefined;
+};

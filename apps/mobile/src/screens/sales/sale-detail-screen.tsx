@@ -1,0 +1,63 @@
+import type { Sale } from '@cashier/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScrollScreen } from '@/components/layout';
+import { SaleProfitCard } from '@/components/sales/history/sale-profit-card';
+import { VoidButton } from '@/components/sales/history/void-button';
+import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
+import { ReceiptPaper } from '@/components/sales/receipt/receipt-paper';
+import { SaleStatus, STATUS_LOOKS } from '@/components/sales/sale-status';
+import { Card, LoadingState, RetryState, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/language/use-format';
+import { useMemberName } from '@/hooks/business/use-member-name';
+import { useAnySale } from '@/hooks/sales/use-sale-history';
+import type { DetailProps } from '@/navigation/types';
+import { useCan } from '@/stores/session';
+
+function SaleDetail({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useMemberName();
+  const seesBooks = useCan('seeBooks');
+  const { status, voidedAt, voidedBy } = sale;
+  const note =
+    voidedAt && voidedBy
+      ? t('sales.detail.voidedBy', { name: nameOf(voidedBy), time: format.dateTime(voidedAt) })
+      : status === 'pending_sync' && t('sales.detail.pending');
+
+  return (
+    <>
+      <Card edge={STATUS_LOOKS[status].tone}>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text tabular variant="figure">
+            {format.money(sale.total)}
+          </Text>
+          <SaleStatus status={status} />
+        </View>
+        {note ? (
+          <Text variant="small" tone="second">
+            {note}
+          </Text>
+        ) : null}
+      </Card>
+      <ReceiptPaper sale={sale} />
+      {seesBooks && <SaleProfitCard sale={sale} />}
+      <VoidButton sale={sale} />
+    </>
+  );
+}
+
+export function SaleDetailScreen({ route }: DetailProps<'SaleDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { sale, error, retry } = useAnySale(route.params.saleId);
+  return (
+    <ScrollScreen
+      title={sale ? t('sales.detail.title', { number: sale.number }) : t('sales.detail.loading')}
+      footer={sale && <ReceiptButtons sale={sale} />}
+    >
+      {sale && <SaleDetail sale={sale} />}
+      {!sale && (error ? <RetryState error={error} onRetry={retry} /> : <LoadingState />)}
+    </ScrollScreen>
+  );
+}

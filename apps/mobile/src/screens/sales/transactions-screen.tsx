@@ -1,0 +1,114 @@
+import { LIMITS, totalOf, type Sale, type SalesQuery } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout';
+import { SaleFilters } from '@/components/sales/history/sale-filters';
+import { SaleRow } from '@/components/sales/history/sale-row';
+import { Banner, EmptyState, FigureRow, List, SearchField, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/language/use-format';
+import { useSaleHistory } from '@/hooks/sales/use-sale-history';
+import { describeError } from '@/language/describe-error';
+import { useOpenTab } from '@/navigation/hooks';
+import type { DetailProps } from '@/navigation/types';
+import { useCan } from '@/stores/session';
+import { syncNow } from '@/stores/sync';
+
+function Takings({ sales }: { sales: readonly Sale[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const standing = sales.filter(({ status }) => status !== 'voided');
+  return (
+    <View className="rounded bg-primary-tint px-4 py-3">
+      <FigureRow
+        strong
+        testID="takings"
+        label={t(
+          standing.length < sales.length ? 'sales.history.withoutVoids' : 'sales.history.summary',
+          {
+            count: standing.length,
+          },
+        )}
+        value={format.money(totalOf(standing, 'total'))}
+      />
+    </View>
+  );
+}
+
+export function TransactionsScreen({
+  navigation,
+  route,
+}: DetailProps<'Transactions'>): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const seesAll = useCan('seeAllSales');
+  const [search, setSearch] = useState('');
+  const filter = route.params?.filter ?? {};
+  const query = { ...filter, number: search.trim().slice(0, LIMITS.nameLength) || undefined };
+  const { sales, isLoading, isComplete, error, loadMore, retry } = useSaleHistory(query);
+  const narrow = (change: SalesQuery): void =>
+    navigation.setParams({ filter: { ...filter, ...change } });
+
+  function showAll(): void {
+    setSearch('');
+    navigation.setParams({ filter: {} });
+  }
+
+  const empty = Object.values(query).some(Boolean) ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('sales.history.noMatch.title')}
+      action={{ label: t('sales.history.noMatch.action'), variant: 'tinted', onPress: showAll }}
+    />
+  ) : (
+    <EmptyState
+      icon="receipt-outline"
+      title={t('sales.history.none.title')}
+      message={t('sales.history.none.message')}
+      action={{ label: t('sales.history.none.action'), onPress: () => openTab('Cashier') }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('sales.history.title')}
+      search={
+        <SearchField placeholder={t('sales.history.search')} value={search} onChange={setSearch} />
+      }
+    >
+      <List
+        items={sales}
+        keyOf={({ id }) => id}
+        renderItem={(sale, index) => <SaleRow sale={sale} above={sales[index - 1]} />}
+        header={
+          <>
+            <SaleFilters filter={filter} onChange={narrow} />
+            {isComplete && sales.length > 0 && <Takings sales={sales} />}
+          </>
+        }
+        footer={
+          <>
+            {error && (
+              <Banner
+                tone="neutral"
+                icon="cloud-offline-outline"
+                title={t('sales.history.olderOffline')}
+                message={describeError(error, t)}
+                action={{ label: t('common.retry'), onPress: retry }}
+              />
+            )}
+            {!seesAll && (
+              <Text variant="small" tone="faint" className="pt-2 text-center">
+                {t('sales.history.weekOnly')}
+              </Text>
+            )}
+          </>
+        }
+        empty={isComplete && empty}
+        loading={isLoading}
+        onEndReached={error ? undefined : loadMore}
+        onRefresh={syncNow}
+      />
+    </Screen>
+  );
+}

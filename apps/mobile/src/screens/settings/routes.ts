@@ -1,0 +1,7 @@
+import type { RouteTable } from '@/navigation/types';
+import type { SettingsParams } from './params';
+import { SettingsScreen } from './settings-screen';
+
+export const settingsRoutes: RouteTable<SettingsParams> = {
+  Settings: { screen: SettingsScreen },
+};

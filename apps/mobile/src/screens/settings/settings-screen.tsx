@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LanguageSwitch } from '@/components/auth/language-switch';
+import { DeleteAccountRow } from '@/components/deletion/delete-account-row';
+import { DeleteBusinessRow } from '@/components/deletion/delete-business-row';
+import { ScrollScreen } from '@/components/layout';
+import { PrinterCard } from '@/components/settings/printer-card';
+import { SignOutRow } from '@/components/settings/sign-out-row';
+import { Card, ListRow, RowGroup } from '@/components/ui';
+import type { DetailProps } from '@/navigation/types';
+import { useCan } from '@/stores/session';
+
+export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const isOwner = useCan('manageBusiness');
+  return (
+    <ScrollScreen title={t('settings.title')}>
+      {isOwner && (
+        <RowGroup>
+          <ListRow
+            icon="storefront-outline"
+            title={t('settings.profile.title')}
+            subtitle={t('settings.profile.help')}
+            onPress={() => navigation.navigate('BusinessProfile')}
+          />
+        </RowGroup>
+      )}
+      <PrinterCard />
+      <Card icon="language-outline" iconTone="good" title={t('common.language')}>
+        <LanguageSwitch />
+      </Card>
+      <RowGroup title={t('settings.account')}>
+        <SignOutRow />
+        {isOwner ? <DeleteBusinessRow /> : <DeleteAccountRow />}
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import { RuleError, type Business, type Membership, type Session } from '@cashier/core';
+import type {
+  CreateBusinessBody,
+  DeleteAccountBody,
+  JoinBody,
+  RecoverBody,
+  SignInBody,
+  SignUpBody,
+} from '../api/api';
+import { parseServerAddress } from '../api/server-address';
+import { ApiError, ignoreExpected } from '../failure';
+import type { DeviceData } from '../device-data';
+import type { Sync } from '../sync/sync';
+import type { SessionKeeper } from './session';
+
+export interface SessionActions {
+  signUp(body: SignUpBody): Promise<void>;
+  /** Resolves once the member's shop is on the device. */
+  signIn(body: SignInBody): Promise<void>;
+  recover(body: RecoverBody): Promise<void>;
+  dismissRecoveryCode(): void;
+  createBusiness(body: CreateBusinessBody): Promise<void>;
+  join(body: JoinBody): Promise<void>;
+  /** Works offline. Unsent items still go later, as their own member. */
+  signOut(): Promise<void>;
+  deleteAccount(body: DeleteAccountBody): Promise<void>;
+  requestDeletion(): Promise<void>;
+  cancelDeletion(): Promise<void>;
+  setServerAddress(typed: string): Promise<void>;
+}
+
+export function createActions(
+  device: DeviceData,
+  session: SessionKeeper,
+  sync: Sync,
+): SessionActions {
+  const { signIns, cache, view } = device;
+  const { api } = signIns;
+
+  async function signOut(): Promise<void> {
+    await signIns.leave();
+    await session.settled();
+  }
+
+  async function download(): Promise<void> {
+    await session.settled();
+    try {
+      await sync.exchange();
+    } catch (error) {
+      if (session.state.getState().phase !== 'signed_out') return ignoreExpected(error);
+      await signOut();
+      throw error;
+    }
+  }
+
+  async function enter(given: Session & { recoveryCode?: string }): Promise<void> {
+    session.state.setState({ recoveryCode: given.recoveryCode ?? null });
+    await signIns.enter(given);
+    await (given.member ? download() : session.settled());
+  }
+
+  async function becomeMember(request: Promise<Membership>): Promise<void> {
+    const signIn = signIns.current();
+    const { member, business } = await request.catch(async (error: unknown) => {
+      // An earlier try may have worked, with its reply lost.
+      const isRefusal = error instanceof ApiError && error.reason === 'refused';
+      const found = isRefusal && signIn ? (await signIns.refresh(signIn)).member : null;
+      if (!found) throw error;
+      return { member: found, business: undefined };
+    });
+    if (!signIn) return;
+    if (business) {
+      await device.historyLoaded();
+      const { id, businessId, role } = member;
+      cache.setHead({ holder: { id, businessId, role }, cursor: null });
+      cache.put('businesses', business);
+      view.refresh();
+      await cache.save();
+    }
+    await signIns.setMember(signIn, member);
+    await download();
+  }
+
+  async function setDeletion(request: () => Promise<{ business: Business }>): Promise<void> {
+    await sync.exchange().catch(ignoreExpected);
+    cache.put('businesses', (await request()).business);
+    view.refresh();
+    await sync.runNow();
+  }
+
+  return {
+    signUp: async (body) => enter(await api.signUp(body)),
+    signIn: async (body) => enter(await api.signIn(body)),
+    recover: async (body) => enter(await api.recover(body)),
+    dismissRecoveryCode: () => session.state.setState({ recoveryCode: null }),
+    createBusiness: (body) => becomeMember(api.createBusiness(body)),
+    join: (body) => becomeMember(api.join(body)),
+    signOut,
+    async deleteAccount(body) {
+      const signIn = signIns.current();
+      // Nobody else could ever send this member's items.
+      await sync.runNow();
+      const memberId = session.state.getState().member?.id;
+      const unsent = device.outbox.unsent().filter((item) => item.memberId === memberId);
+      if (unsent.some(({ kind }) => kind === 'sale.create')) throw new RuleError('sales_unsent');
+      await api.deleteAccount(body);
+      if (signIn) await signIns.forget(signIn);
+      await session.settled();
+    },
+    requestDeletion: () => setDeletion(api.requestDeletion),
+    cancelDeletion: () => setDeletion(api.cancelDeletion),
+    setServerAddress: async (typed) => signIns.setServerAddress(parseServerAddress(typed)),
+  };
+}

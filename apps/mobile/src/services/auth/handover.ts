@@ -1,0 +1,67 @@
+import { saleTable, type Member } from '@cashier/core';
+import { unsentSaleOf } from '../sales/effects';
+import { ignoreExpected } from '../failure';
+import { businessOf, saveCacheThenClearSettled, type DeviceData } from '../device-data';
+import { tidyPhotoCache } from '../media/photo-cache';
+import { emptyRows } from '../records/tables';
+
+export async function dropPrivateData(device: DeviceData): Promise<void> {
+  await device.values.dropCosts().catch(ignoreExpected);
+  await tidyPhotoCache(device);
+}
+
+/** Whether the cached records may stay, given who is signed in now. */
+export function cacheFitsSignIn(device: DeviceData): boolean {
+  const { signIns, cache } = device;
+  const { holder } = cache.head();
+  const signIn = signIns.current();
+  // A restored server ends sign-ins too, and needs the cache of whoever comes back. A business
+  // that was being deleted has most likely been purged.
+  if (!signIn && signIns.isExpired()) return !businessOf(device)?.deletionRequestedAt;
+  if (!holder) return cache.rows().products.size === 0;
+  return holder.id === signIn?.member?.id && holder.role === signIn.member.role;
+}
+
+/**
+ * Drops the cached records. The week's sales stay without their costs, unseen, until a pull has
+ * shown that the server still has them.
+ */
+export function emptyCache(device: DeviceData, next: Member | null | undefined): void {
+  const { cache, view } = device;
+  const business = businessOf(device);
+  const kept = emptyRows();
+  if (!business?.deletionRequestedAt) {
+    for (const [id, sale] of cache.rows().sales)
+      kept.sales.set(id, saleTable.fieldsFor('cashier', sale));
+  }
+  // A member whose role has changed stays in the shop while their records are fetched again.
+  const stays = business && next && cache.head().holder?.id === next.id;
+  if (stays) kept.businesses.set(business.id, business);
+  cache.replace(kept);
+  const holder = stays ? { id: next.id, businessId: next.businessId, role: next.role } : null;
+  cache.setHead({ holder, cursor: null });
+  view.refresh();
+}
+
+/** Ends each sign-in that was kept for an outbox which the server has now taken. */
+export async function endEmptiedSignIns(device: DeviceData): Promise<void> {
+  const { signIns, cache, outbox, view } = device;
+  for (const signIn of signIns.leaving()) {
+    const memberId = signIn.member?.id ?? '';
+    const isTheirLast = signIns.signInOf(memberId)?.id === signIn.id;
+    const items = outbox.items().filter((item) => isTheirLast && item.memberId === memberId);
+    if (items.some(({ id }) => !outbox.isAccepted(id))) continue;
+    // While the cache is somebody's, their pull settles these.
+    const isOurs = items[0]?.businessId === cache.head().holder?.businessId;
+    if (items.length > 0 && isOurs) continue;
+    // No pull of theirs will follow, so their sales join those that the next sign-in checks.
+    for (const item of items) {
+      if (item.kind === 'sale.create' && !cache.head().holder)
+        cache.put('sales', unsentSaleOf(item));
+    }
+    outbox.settle(items.map(({ id }) => id));
+    view.refresh();
+    await saveCacheThenClearSettled(device);
+    await signIns.end(signIn).catch(ignoreExpected);
+  }
+}

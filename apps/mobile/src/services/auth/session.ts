@@ -1,0 +1,84 @@
+import type { Business, Member, User } from '@cashier/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ignoreExpected } from '../failure';
+import { businessOf, type DeviceData } from '../device-data';
+import { takeTurns } from '../turns';
+import { cacheFitsSignIn, dropPrivateData, emptyCache } from './handover';
+
+export type Phase = 'loading' | 'signed_out' | 'no_business' | 'ready';
+
+export interface SessionState {
+  phase: Phase;
+  user: User | null;
+  member: Member | null;
+  business: Business | null;
+  utcOffsetMinutes: number;
+  /** The business is waiting to be deleted. */
+  readOnly: boolean;
+  /** The last sign-in ran out. */
+  expired: boolean;
+  /** Given once by the server, and held until the user has noted it. */
+  recoveryCode: string | null;
+  serverAddress: string;
+}
+
+export interface SessionKeeper {
+  state: StoreApi<SessionState>;
+  /** Leaves the loading phase, once the stored values are read. */
+  begin(): Promise<void>;
+  /** Resolves once the cache matches whoever is signed in. */
+  settled(): Promise<void>;
+}
+
+function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
+  const { signIns, cache, view } = device;
+  const signIn = signIns.current();
+  const { holder, utcOffsetMinutes } = cache.head();
+  const account = signIn?.member;
+  const business = account && holder?.id === account.id ? businessOf(device) : undefined;
+  // Until their shop is downloaded, a member is still signing in.
+  const phase = business ? 'ready' : signIn && !account ? 'no_business' : 'signed_out';
+  return {
+    phase,
+    user: signIn?.user ?? null,
+    member: account && business ? (view.records.members.get(account.id) ?? account) : null,
+    business: business ?? null,
+    utcOffsetMinutes,
+    readOnly: Boolean(business?.deletionRequestedAt),
+    expired: signIns.isExpired(),
+    serverAddress: signIns.serverAddress(),
+  };
+}
+
+export function keepSession(device: DeviceData): SessionKeeper {
+  const { signIns, cache, view } = device;
+  const inTurn = takeTurns();
+  const state = createStore<SessionState>(() => ({
+    ...derive(device),
+    phase: 'loading',
+    recoveryCode: null,
+  }));
+  const publish = (): void => state.setState(derive(device));
+
+  const followSignIn = ({ outside }: { outside: boolean }): Promise<void> =>
+    inTurn(async () => {
+      if (cacheFitsSignIn(device)) return publish();
+      await device.historyLoaded();
+      emptyCache(device, signIns.current()?.member);
+      publish();
+      // The tab where it happened has done the rest, and may have stored a new shop since.
+      if (outside) return;
+      await cache.save().catch(ignoreExpected);
+      await dropPrivateData(device);
+    });
+
+  return {
+    state,
+    async begin() {
+      await followSignIn({ outside: false });
+      view.onChange(publish);
+      signIns.onChange((change) => void followSignIn(change));
+    },
+    settled: () => inTurn(async () => undefined),
+  };
+}

@@ -1,0 +1,123 @@
+import { memberSchema, userSchema, type Member, type Session } from '@cashier/core';
+import { z } from 'zod';
+import type { Api } from '../api/api';
+import { sendTo, type Send } from '../api/http';
+import { createHttpApi } from '../api/http-api';
+import { refusalOf } from '../failure';
+import { createListeners } from '../listeners';
+import type { Ports } from '../ports';
+import { createSharedRecord } from '../storage/shared-record';
+import { createCredentials, type Credentials } from './tokens';
+
+const signInSchema = z.object({
+  id: z.string(),
+  /** Its tokens go to this server alone, whatever the address is changed to. */
+  server: z.string(),
+  user: userSchema,
+  member: memberSchema.omit({ identity: true, payNote: true }).nullable(),
+});
+
+const signInsSchema = z.object({
+  serverAddress: z.string().nullable(),
+  current: signInSchema.nullable(),
+  /** The last sign-in ran out, and nobody has signed in since. */
+  expired: z.boolean(),
+  /** Signed out, and kept only to empty their outboxes. */
+  leaving: z.array(signInSchema),
+});
+
+export type SignIn = z.infer<typeof signInSchema>;
+type Stored = z.infer<typeof signInsSchema>;
+
+export type SignIns = ReturnType<typeof createSignIns>;
+
+const withCurrentLeaving = ({ current, leaving }: Stored): SignIn[] =>
+  current ? [...leaving, current] : leaving;
+
+/** Who is signed in on this device, and an `Api` for each of them. */
+export function createSignIns(ports: Ports, deviceId: () => string) {
+  const record = createSharedRecord<Stored>(ports.storage, 'accounts', signInsSchema, {
+    serverAddress: null,
+    current: null,
+    expired: false,
+    leaving: [],
+  });
+  const changes = createListeners<{ outside: boolean }>();
+  const credentials = new Map<string, Credentials>();
+  record.onOutsideChange(() => changes.emit({ outside: true }));
+
+  const current = (): SignIn | null => record.get().current;
+  const serverAddress = (): string => record.get().serverAddress ?? ports.defaultServerAddress;
+
+  async function change(fields: (stored: Stored) => Partial<Stored>): Promise<void> {
+    await record.update((stored) => signInsSchema.parse({ ...stored, ...fields(stored) }));
+    changes.emit({ outside: false });
+  }
+
+  async function forget(signIn: SignIn, expired: boolean): Promise<void> {
+    await change(({ current, leaving }) => ({
+      leaving: leaving.filter(({ id }) => id !== signIn.id),
+      ...(current?.id === signIn.id && { current: null, expired }),
+    }));
+    await credentialsOf(signIn).forget();
+    credentials.delete(signIn.id);
+  }
+
+  function credentialsOf(signIn: SignIn): Credentials {
+    const send = sendTo(signIn.server, ports);
+    const found =
+      credentials.get(signIn.id) ??
+      createCredentials(ports.secrets, signIn.id, send, () => forget(signIn, true));
+    credentials.set(signIn.id, found);
+    return found;
+  }
+
+  function sendAs(signInOf: () => SignIn | null): Send {
+    return async (request) => {
+      if (request.anonymous) return sendTo(serverAddress(), ports)(request);
+      const signIn = signInOf();
+      if (!signIn) throw refusalOf('unauthorized');
+      return credentialsOf(signIn).send({ ...request, headers: { 'X-Device-Id': deviceId() } });
+    };
+  }
+
+  return {
+    load: record.load,
+    onChange: changes.add,
+    current,
+    leaving: (): readonly SignIn[] => record.get().leaving,
+    isExpired: (): boolean => record.get().expired,
+    serverAddress,
+    setServerAddress: (address: string): Promise<void> =>
+      change(() => ({ serverAddress: address })),
+
+    /** Acts as whoever is signed in at the time of each request. */
+    api: createHttpApi(sendAs(current)),
+    apiOf: (signIn: SignIn): Api => createHttpApi(sendAs(() => signIn)),
+    signInOf: (memberId: string): SignIn | undefined =>
+      withCurrentLeaving(record.get()).findLast(({ member }) => member?.id === memberId),
+    refresh: (signIn: SignIn): Promise<Session> => credentialsOf(signIn).refresh(),
+
+    async enter(session: Session): Promise<void> {
+      const { user, member } = session;
+      const signIn = { id: ports.newId(), server: serverAddress(), user, member };
+      await credentialsOf(signIn).save(session);
+      await change((stored) => ({
+        current: signIn,
+        expired: false,
+        leaving: withCurrentLeaving(stored),
+      }));
+    },
+    setMember: (signIn: SignIn, member: Member): Promise<void> =>
+      change(({ current }) =>
+        current?.id === signIn.id ? { current: { ...current, member } } : {},
+      ),
+    leave: (): Promise<void> =>
+      change((stored) => ({ current: null, expired: false, leaving: withCurrentLeaving(stored) })),
+    async end(signIn: SignIn): Promise<void> {
+      await credentialsOf(signIn).revoke();
+      await forget(signIn, false);
+    },
+    forget: (signIn: SignIn): Promise<void> => forget(signIn, false),
+  };
+}

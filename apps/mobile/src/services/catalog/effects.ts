@@ -1,0 +1,62 @@
+import {
+  checkRecipes,
+  NO_MONEY,
+  NO_QUANTITY,
+  RuleError,
+  savedBundleFields,
+  savedProductFields,
+  type Product,
+} from '@cashier/core';
+import { costingOver } from './lookups';
+import type { Draft } from '../records/draft';
+import type { Effects } from '../records/effect';
+
+function checkRecipeOf(saved: Product, draft: Draft): void {
+  const withRecipes = draft.all('products').filter(({ recipe }) => recipe.length > 0);
+  checkRecipes(
+    [saved, ...withRecipes].map(({ id }) => id),
+    (id) => (id === saved.id ? saved : draft.get('products', id)),
+  );
+}
+
+/** Works out again each `avgCost` that follows the catalogue and not a moving average. */
+export function deriveAverageCosts(draft: Draft): void {
+  const costing = costingOver((id) => draft.get('products', id));
+  for (const product of draft.all('products')) {
+    const avgCost = costing.averageCost(product.id);
+    if (avgCost !== product.avgCost) draft.put('products', { ...product, avgCost });
+  }
+}
+
+export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.save'> = {
+  'category.save'({ payload: { id, name, sortOrder }, businessId }, { draft }) {
+    const current = draft.get('categories', id);
+    const order = sortOrder ?? current?.sortOrder ?? 0;
+    draft.put('categories', { id, businessId, name, sortOrder: order });
+  },
+
+  'product.save'({ payload, businessId, createdAt }, { draft }) {
+    const current = draft.get('products', payload.id);
+    const costs = { purchaseCost: NO_MONEY, extraCostPerUnit: NO_MONEY };
+    const fields = savedProductFields(current && { ...costs, ...current }, payload);
+    const saved: Product = {
+      hasMoves: false,
+      hasReceived: false,
+      ...current,
+      ...fields,
+      id: payload.id,
+      businessId,
+      updatedAt: createdAt,
+      stockQty: fields.trackStock && current ? current.stockQty : NO_QUANTITY,
+    };
+    if (payload.recipe?.length) checkRecipeOf(saved, draft);
+    draft.put('products', saved);
+  },
+
+  'bundle.save'({ payload, businessId }, { draft }) {
+    const fields = savedBundleFields(draft.get('bundles', payload.id), payload);
+    const unknown = fields.items.findIndex(({ productId }) => !draft.get('products', productId));
+    if (unknown >= 0) throw new RuleError('unknown_product', `items.${unknown}.productId`);
+    draft.put('bundles', { ...fields, id: payload.id, businessId });
+  },
+};

@@ -1,0 +1,22 @@
+import type { ItemKind } from '@cashier/core';
+import type { ChangeItem } from '../outbox/item';
+import { attendanceEffects } from '../attendance/effects';
+import { businessEffects } from '../business/effects';
+import { catalogEffects } from '../catalog/effects';
+import { expenseEffects } from '../expenses/effects';
+import type { EffectContext, Effects } from './effect';
+import { saleEffects } from '../sales/effects';
+import { stockEffects } from '../stock/effects';
+
+const EFFECTS: Effects<ItemKind> = {
+  ...businessEffects,
+  ...catalogEffects,
+  ...stockEffects,
+  ...saleEffects,
+  ...expenseEffects,
+  ...attendanceEffects,
+};
+
+export function applyChange(item: ChangeItem, context: EffectContext): void {
+  (EFFECTS[item.kind] as (item: ChangeItem, context: EffectContext) => void)(item, context);
+}

@@ -1,0 +1,61 @@
+import {
+  currencyDigits,
+  saleTotals,
+  toMoney,
+  toQuantity,
+  NO_MONEY,
+  type Business,
+} from '@cashier/core';
+import { printHtml, shareHtmlAsPdf, type Html } from '@/services/printing';
+import type { Paper } from '@/services/printing/printing';
+import { usePrinter } from '@/stores/printer';
+import { now } from '@/stores/session';
+import { receiptOf, type Receipt, type ReceiptContext, type ReceiptSale } from './receipt';
+import { receiptHeightMm, receiptPage } from './receipt-page';
+
+function onRoll(receipt: Receipt): { page: Html; paper: Paper } {
+  const { paperWidthMm } = usePrinter.getState();
+  const paper = { paperWidthMm, paperHeightMm: receiptHeightMm(receipt, paperWidthMm) };
+  return { page: receiptPage(receipt, paperWidthMm), paper };
+}
+
+/** Answers `shared` when no printer took it, and it was offered as a PDF. */
+export function printReceipt(receipt: Receipt): Promise<'printed' | 'shared'> {
+  const { page, paper } = onRoll(receipt);
+  return printHtml(page, { ...paper, fileName: receipt.title });
+}
+
+export function shareReceipt(receipt: Receipt): Promise<void> {
+  const { page, paper } = onRoll(receipt);
+  return shareHtmlAsPdf(page, receipt.title, paper);
+}
+
+/** Shows how the shop's name, tax and footer come out on the chosen paper. */
+export function printSampleReceipt(
+  context: Omit<ReceiptContext, 'mark'> & { business: Business },
+): Promise<'printed' | 'shared'> {
+  const { currency, taxRatePct } = context.business;
+  const unitPrice = toMoney(currencyDigits(currency) === 0 ? 10_000 : 500);
+  const lines = [
+    {
+      name: context.t('sales.receipt.sampleItem'),
+      qty: toQuantity(2),
+      unitPrice,
+      tierApplied: false,
+    },
+  ];
+  const totals = saleTotals(lines, null, taxRatePct);
+  const sale: ReceiptSale = {
+    ...totals,
+    lines,
+    taxRatePct,
+    number: '0000',
+    createdAt: new Date(now()).toISOString(),
+    paymentMethod: 'cash',
+    tendered: totals.total,
+    change: NO_MONEY,
+    status: 'completed',
+    voidReason: null,
+  };
+  return printReceipt(receiptOf(sale, { ...context, mark: 'sample' }));
+}

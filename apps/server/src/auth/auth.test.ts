@@ -1,0 +1,120 @@
+import { milliseconds } from 'date-fns';
+import { expect, test } from 'vitest';
+import { testServer } from '../testing/server';
+import { newIdentity, openShop, PASSWORD, signUp } from '../testing/shop';
+
+const post = (server, url, body, more = {}) =>
+  server.send({ method: 'POST', url: `/auth/${url}`, body, ...more });
+const pullStatus = async (client) => (await client.requestOnce('GET', '/sync/pull')).status;
+const statusesOf = async (count, send) =>
+  (await Promise.all(Array.from({ length: count }, (_, index) => send(index))))
+    .map(({ status }) => status)
+    .sort();
+
+test.each([
+  [' Toko@Example.com ', 'toko@example.COM'],
+  ['0812-3456 7890', '081234567890'],
+])('%s and %s are one identity', async (typed, retyped) => {
+  const server = await testServer();
+  const { session } = await signUp(server, typed);
+  const again = { identity: retyped, password: PASSWORD, displayName: 'Lain' };
+  expect((await post(server, 'sign-in', again)).body).toMatchObject({
+    user: session.user,
+    member: null,
+  });
+  expect((await post(server, 'sign-up', again)).status).toBe(409);
+});
+
+test('an access token lasts 15 minutes and a refresh token 90 days, across a restart', async () => {
+  const server = await testServer();
+  const owner = await openShop(server);
+  const { accessToken, refreshToken } = owner.session;
+  const start = server.now;
+  expect((await post(server, 'refresh', { refreshToken: accessToken })).status).toBe(401);
+  server.advance(milliseconds({ minutes: 15 }) - 1);
+  await server.restart();
+  expect(await pullStatus(owner)).toBe(200);
+  server.advance(1);
+  expect(await pullStatus(owner)).toBe(401);
+  owner.session.accessToken = refreshToken;
+  expect(await pullStatus(owner)).toBe(401);
+  server.setTime(start + milliseconds({ days: 90 }) - 1);
+  expect((await post(server, 'refresh', { refreshToken })).status).toBe(200);
+  server.advance(1);
+  expect((await post(server, 'refresh', { refreshToken })).status).toBe(401);
+});
+
+test('a refresh token works until its successor is used, and signing out ends both tokens', async () => {
+  const server = await testServer();
+  const owner = await openShop(server);
+  const refresh = ({ refreshToken }) => post(server, 'refresh', { refreshToken });
+  const lost = await refresh(owner.session);
+  expect((await refresh(owner.session)).status).toBe(200);
+  const latest = await refresh(lost.body);
+  expect((await refresh(owner.session)).status).toBe(401);
+
+  owner.session = latest.body;
+  expect(await pullStatus(owner)).toBe(200);
+  expect((await post(server, 'sign-out', latest.body)).status).toBe(204);
+  expect([await pullStatus(owner), (await refresh(latest.body)).status]).toEqual([401, 401]);
+});
+
+test('a recovery code sets a new password once, and ends the other sign-ins', async () => {
+  const server = await testServer();
+  const owner = await openShop(server);
+  const { identity } = owner.session.user;
+  const body = {
+    identity,
+    password: 'teh-manis-hangat',
+    recoveryCode: owner.session.recoveryCode.toLowerCase().replaceAll('-', ' '),
+  };
+  expect(await statusesOf(2, () => post(server, 'recover', body))).toEqual([200, 401]);
+  expect(await pullStatus(owner)).toBe(401);
+  expect((await post(server, 'sign-in', { identity, password: PASSWORD })).status).toBe(401);
+  expect((await post(server, 'sign-in', body)).status).toBe(200);
+});
+
+test('ten wrong passwords hold up that identity, at that address, for 15 minutes', async () => {
+  const server = await testServer();
+  const { identity } = (await signUp(server)).session.user;
+  const signIn = (password, more) => post(server, 'sign-in', { identity, password }, more);
+  expect(await statusesOf(3, () => signIn(PASSWORD))).toEqual([200, 200, 200]);
+  expect(await statusesOf(12, () => signIn('wrong'))).toEqual([...Array(10).fill(401), 429, 429]);
+  await server.restart();
+  const claimsOtherAddress = { headers: { 'x-forwarded-for': '192.0.2.9' } };
+  expect(await signIn(PASSWORD, claimsOtherAddress)).toMatchObject({
+    status: 429,
+    headers: { 'retry-after': '900' },
+  });
+  expect((await signIn(PASSWORD, { address: '192.0.2.9' })).status).toBe(200);
+  expect((await post(server, 'sign-in', { identity: newIdentity(), password: 'x' })).status).toBe(
+    401,
+  );
+  server.advance(milliseconds({ minutes: 15 }));
+  expect((await signIn(PASSWORD)).status).toBe(200);
+});
+
+test("behind a trusted proxy, wrong codes count against the client's own address", async () => {
+  const server = await testServer({ trustProxy: 'loopback' });
+  const body = { identity: newIdentity(), password: PASSWORD, recoveryCode: 'X' };
+  const from = (address) =>
+    post(server, 'recover', body, { headers: { 'x-forwarded-for': address } });
+  expect(await statusesOf(11, (index) => from(`198.51.100.${index}, 192.0.2.1`))).toEqual([
+    ...Array(10).fill(401),
+    429,
+  ]);
+  expect((await from('192.0.2.2')).status).toBe(401);
+});
+
+test('an address gets 100 sign-ups an hour', async () => {
+  const server = await testServer();
+  const create = () =>
+    post(server, 'sign-up', {
+      identity: newIdentity(),
+      password: PASSWORD,
+      displayName: 'Kasir',
+    });
+  expect(await statusesOf(101, create)).toEqual([...Array(100).fill(201), 429]);
+  server.advance(milliseconds({ hours: 1 }));
+  expect((await create()).status).toBe(201);
+});

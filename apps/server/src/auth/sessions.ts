@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { memberTable, type Session, type User } from '@cashier/core';
+import type { JWT } from '@fastify/jwt';
+import { findMemberOfUser, toMember } from '../business/records';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { Refusal } from '../http/refusal';
+import { readToken, signToken, TOKEN_LIFE_MS, type SessionClaims } from './tokens';
+
+const selectSession = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('sessions').select('userId').where('id', '=', id),
+);
+
+export async function userIdOfSession(db: Db, id: string): Promise<string | undefined> {
+  return (await selectSession(db, { id }))[0]?.userId;
+}
+
+async function issue(
+  db: Db,
+  signer: JWT,
+  user: User,
+  claims: SessionClaims,
+  now: number,
+): Promise<Session> {
+  const member = await findMemberOfUser(db, user.id);
+  return {
+    accessToken: signToken(signer, claims, 'access', now),
+    refreshToken: signToken(signer, claims, 'refresh', now),
+    user: { id: user.id, identity: user.identity, displayName: user.displayName },
+    member: member ? memberTable.fieldsFor(member.role, toMember(member)) : null,
+  };
+}
+
+export async function startSession(db: Db, signer: JWT, user: User, now: number): Promise<Session> {
+  const id = randomUUID();
+  await db
+    .insertInto('sessions')
+    .values({ id, userId: user.id, generation: 0, expiresAt: now + TOKEN_LIFE_MS.refresh })
+    .execute();
+  return issue(db, signer, user, { sid: id, gen: 0 }, now);
+}
+
+/**
+ * Using a token ends those before it, not itself, so a lost reply signs no one out. Nor does a
+ * restored backup: a token newer than the stored generation is still signed by us.
+ */
+export async function refreshSession(
+  db: Db,
+  signer: JWT,
+  token: string,
+  now: number,
+): Promise<Session> {
+  const claims = readToken(signer, token, 'refresh', now);
+  if (!claims) throw new Refusal('unauthorized');
+  const session = await db
+    .updateTable('sessions')
+    .set({ generation: claims.gen, expiresAt: now + TOKEN_LIFE_MS.refresh })
+    .where('id', '=', claims.sid)
+    .where('generation', '<=', claims.gen)
+    .returning('userId')
+    .executeTakeFirst();
+  const user =
+    session &&
+    (await db.selectFrom('users').selectAll().where('id', '=', session.userId).executeTakeFirst());
+  if (!user) throw new Refusal('unauthorized');
+  return issue(db, signer, user, { sid: claims.sid, gen: claims.gen + 1 }, now);
+}
+
+export async function endSession(db: Db, signer: JWT, token: string, now: number): Promise<void> {
+  const claims = readToken(signer, token, 'refresh', now);
+  if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sid).execute();
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { memberSchema } from '../business/records';
+import { codeField, identityField, nameField, passwordField, refusedAs } from '../input/fields';
+import { LIMITS } from '../input/limits';
+
+/** A password being checked, not chosen: a short one is simply wrong. */
+const givenPassword = z
+  .string(refusedAs('required'))
+  .min(1, refusedAs('required'))
+  .max(LIMITS.passwordMaxLength, refusedAs('password_length'));
+
+export const signUpBody = z.object({
+  identity: identityField,
+  password: passwordField,
+  displayName: nameField,
+});
+export const signInBody = z.object({ identity: identityField, password: givenPassword });
+export const refreshBody = z.object({ refreshToken: z.string(refusedAs('required')) });
+export const recoverBody = z.object({
+  identity: identityField,
+  recoveryCode: codeField,
+  password: passwordField,
+});
+export const deleteAccountBody = z.object({ password: givenPassword });
+
+export const userSchema = z.object({
+  id: z.string(),
+  identity: z.string(),
+  displayName: z.string(),
+});
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+  member: memberSchema.nullable(),
+});
+export const recoverableSessionSchema = sessionSchema.extend({ recoveryCode: z.string() });
+
+export type User = z.infer<typeof userSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+export type RecoverableSession = z.infer<typeof recoverableSessionSchema>;

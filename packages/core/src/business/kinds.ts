@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { itemKind, itsId, noRecord, noRecords } from '../changes/kind';
+import {
+  currencyField,
+  idField,
+  nameField,
+  noteField,
+  percentField,
+  timeOfDayField,
+  timeZoneField,
+} from '../input/fields';
+import { BUSINESS_TYPES } from './records';
+import { ROLES } from './roles';
+
+export const businessFields = z.object({
+  name: nameField,
+  type: z.enum(BUSINESS_TYPES),
+  currency: currencyField,
+  taxRatePct: percentField,
+  timeZone: timeZoneField,
+  receiptFooter: noteField,
+});
+
+export const memberFields = z.object({
+  displayName: nameField,
+  role: z.enum(ROLES),
+  active: z.boolean(),
+  shiftStart: timeOfDayField.nullable(),
+  payNote: noteField,
+});
+
+export const businessKinds = {
+  'business.update': itemKind(businessFields.partial(), {
+    needs: 'manageBusiness',
+    changes: () => 'business',
+    refersTo: noRecords,
+    undoes: noRecord,
+    posts: [],
+  }),
+  'member.update': itemKind(memberFields.partial().extend({ id: idField }), {
+    needs: 'manageBusiness',
+    changes: itsId,
+    refersTo: noRecords,
+    undoes: noRecord,
+    posts: [],
+  }),
+};

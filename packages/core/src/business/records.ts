@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { everyRow, syncedTable } from '../changes/synced-table';
+import { ROLES } from './roles';
+
+export const BUSINESS_TYPES = [
+  'restaurant',
+  'salon',
+  'repair',
+  'car_wash',
+  'pharmacy',
+  'retail',
+  'other',
+] as const;
+export type BusinessType = (typeof BUSINESS_TYPES)[number];
+
+const text = z.string();
+
+export const businessSchema = z.object({
+  id: text,
+  name: text,
+  type: z.enum(BUSINESS_TYPES),
+  currency: text,
+  taxRatePct: z.number(),
+  timeZone: text,
+  receiptFooter: text,
+  createdAt: text,
+  deletionRequestedAt: text.nullable(),
+});
+
+export const memberSchema = z.object({
+  id: text,
+  businessId: text,
+  /** Null, with an empty name, once the employee has deleted their account. */
+  userId: text.nullable(),
+  displayName: text,
+  role: z.enum(ROLES),
+  active: z.boolean(),
+  shiftStart: text.nullable(),
+  identity: text.nullable().optional(),
+  payNote: text.optional(),
+});
+
+export type Business = z.infer<typeof businessSchema>;
+export type Member = z.infer<typeof memberSchema>;
+
+export const businessTable = syncedTable(businessSchema, {
+  seenBy: 'seeShop',
+  seesRow: everyRow,
+  dayOf: null,
+  fields: {
+    id: 'seeShop',
+    name: 'seeShop',
+    type: 'seeShop',
+    currency: 'seeShop',
+    taxRatePct: 'seeShop',
+    timeZone: 'seeShop',
+    receiptFooter: 'seeShop',
+    createdAt: 'seeShop',
+    deletionRequestedAt: 'seeShop',
+  },
+});
+
+export const memberTable = syncedTable(memberSchema, {
+  seenBy: 'seeShop',
+  seesRow: everyRow,
+  dayOf: null,
+  fields: {
+    id: 'seeShop',
+    businessId: 'seeShop',
+    userId: 'seeShop',
+    displayName: 'seeShop',
+    role: 'seeShop',
+    active: 'seeShop',
+    shiftStart: 'seeShop',
+    identity: 'manageBusiness',
+    payNote: 'manageBusiness',
+  },
+});

@@ -1,0 +1,31 @@
+export const ROLES = ['owner', 'manager', 'cashier'] as const;
+export type Role = (typeof ROLES)[number];
+
+const MANAGERS = ['owner', 'manager'] as const;
+const OWNER = ['owner'] as const;
+
+const GRANTS = {
+  /** The shop's profile, its people and its catalogue. */
+  seeShop: ROLES,
+  sell: ROLES,
+  clockIn: ROLES,
+  seeAllSales: MANAGERS,
+  seeAllAttendance: MANAGERS,
+  /** Costs, stock history, expenses, reports and exports. */
+  seeBooks: MANAGERS,
+  voidSale: MANAGERS,
+  moveStock: MANAGERS,
+  recordExpenses: MANAGERS,
+  markAttendance: MANAGERS,
+  /** Every member's unsent items on the device, and discarding one. */
+  reviewOutboxes: MANAGERS,
+  editCatalog: OWNER,
+  /** Employees, pay notes, the business profile and deletion. */
+  manageBusiness: OWNER,
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof GRANTS;
+
+export function can(role: Role, permission: Permission): boolean {
+  return (GRANTS[permission] as readonly Role[]).includes(role);
+}

@@ -1,0 +1,29 @@
+import { itemKind, itsId, noRecord, noRecords } from '../changes/kind';
+import { bundlePayload, categoryPayload, productPayload } from './payloads';
+
+export const catalogKinds = {
+  'category.save': itemKind(categoryPayload, {
+    needs: 'editCatalog',
+    changes: itsId,
+    refersTo: noRecords,
+    undoes: noRecord,
+    posts: [],
+  }),
+  'product.save': itemKind(productPayload, {
+    needs: 'editCatalog',
+    changes: itsId,
+    refersTo: ({ categoryId, recipe = [] }) => [
+      categoryId,
+      ...recipe.map((line) => line.ingredientId),
+    ],
+    undoes: noRecord,
+    posts: [],
+  }),
+  'bundle.save': itemKind(bundlePayload, {
+    needs: 'editCatalog',
+    changes: itsId,
+    refersTo: ({ items = [] }) => items.map(({ productId }) => productId),
+    undoes: noRecord,
+    posts: [],
+  }),
+};

@@ -1,0 +1,83 @@
+import { RuleError } from '../input/problems';
+import { MICROS_PER_UNIT, toMicros, type Quantity } from './quantity';
+import { divideRounded } from './rounding';
+
+/** A whole number of minor units. */
+export type Money = number & { readonly __brand: 'Money' };
+
+export const NO_MONEY = 0 as Money;
+
+/** The guard that every computed amount passes: whole, and small enough to be exact. */
+export function toMoney(value: number | bigint): Money {
+  const amount = Number(value);
+  if (!Number.isInteger(amount)) throw new RuleError('too_many_decimals');
+  if (!Number.isSafeInteger(amount)) throw new RuleError('amount_too_large');
+  return (amount + 0) as Money; // + 0 turns -0 into 0
+}
+
+export function addMoney(left: Money, right: Money): Money {
+  return toMoney(left + right);
+}
+
+export function subtractMoney(left: Money, right: Money): Money {
+  return toMoney(left - right);
+}
+
+export function negateMoney(amount: Money): Money {
+  return toMoney(-amount);
+}
+
+export function sumMoney(amounts: readonly Money[]): Money {
+  return amounts.reduce(addMoney, NO_MONEY);
+}
+
+export function totalOf<Key extends string>(rows: readonly Record<Key, Money>[], key: Key): Money {
+  return sumMoney(rows.map((row) => row[key]));
+}
+
+/** `unitAmount × qty` in millionths of a minor unit, for sums that are rounded only once. */
+export function exactAmount(unitAmount: Money, qty: Quantity): bigint {
+  return BigInt(unitAmount) * BigInt(toMicros(qty));
+}
+
+export function roundAmount(exact: bigint): Money {
+  return toMoney(divideRounded(exact, MICROS_PER_UNIT));
+}
+
+/** `round(unitAmount × qty)` */
+export function multiplyMoney(unitAmount: Money, qty: Quantity): Money {
+  return roundAmount(exactAmount(unitAmount, qty));
+}
+
+/** `round(total ÷ qty)`, for a quantity above zero. */
+export function divideMoney(total: Money, qty: Quantity): Money {
+  return toMoney(divideRounded(BigInt(total) * MICROS_PER_UNIT, BigInt(toMicros(qty))));
+}
+
+/** `round(amount × percent ÷ 100)`, for a percentage of up to 2 decimals. */
+export function percentOf(amount: Money, percent: number): Money {
+  return toMoney(divideRounded(BigInt(amount) * BigInt(Math.round(percent * 100)), 10_000n));
+}
+
+/** `part` as a percentage of `whole` to one decimal, or null where there is no whole. */
+export function sharePercent(part: Money, whole: Money): number | null {
+  if (whole === 0) return null;
+  return Number(divideRounded(BigInt(part) * 1000n, BigInt(Math.abs(whole)))) / 10;
+}
+
+/**
+ * Splits `amount` in proportion to `weights`, so that the shares add up to it exactly: each is
+ * rounded down, and the units left over go to the largest remainders, the earlier one first.
+ */
+export function apportion(amount: Money, weights: readonly Money[]): Money[] {
+  if (amount === 0) return weights.map(() => NO_MONEY);
+  const whole = BigInt(sumMoney(weights));
+  const parts = weights.map((weight, index) => {
+    const scaled = BigInt(amount) * BigInt(weight);
+    return { index, share: Number(scaled / whole), remainder: Number(scaled % whole) };
+  });
+  const leftOver = parts.reduce<number>((rest, part) => rest - part.share, amount);
+  const byRemainder = [...parts].sort((a, b) => b.remainder - a.remainder || a.index - b.index);
+  for (const part of byRemainder.slice(0, leftOver)) part.share += 1;
+  return parts.map((part) => toMoney(part.share));
+}

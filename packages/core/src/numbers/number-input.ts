@@ -1,0 +1,74 @@
+import { LIMITS } from '../input/limits';
+import type { ProblemCode } from '../input/problems';
+import { currencyDigits, currencySymbol } from './currency';
+import { toMoney, type Money } from './money';
+import { NUMBER_MARKS, type Language } from './number-format';
+import { fromMicros, QUANTITY_PLACES, type Quantity } from './quantity';
+
+export type Parsed<T> = { ok: true; value: T } | { ok: false; problem: ProblemCode };
+
+const refuse = (problem: ProblemCode): Parsed<never> => ({ ok: false, problem });
+
+/** Reads digits with dots and commas as a whole number of `10^-places`. */
+function readScaled(typed: string, places: number, language: Language): Parsed<number> {
+  const text = typed.normalize('NFKC').replace(/\s/g, '');
+  if (text === '') return refuse('required');
+  if (/^[-−][\d.,]/.test(text)) return refuse('negative');
+
+  const plain = /^(\d*)(?:[.,](\d*))?$/.exec(text);
+  const grouped = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/.exec(text);
+
+  // `12.000` reads both ways. The language decides, unless there can be no decimals at all.
+  let isGrouped = grouped !== null;
+  if (plain && grouped && places > 0 && grouped[2] === NUMBER_MARKS[language].decimal) {
+    if (places < 3) return refuse('ambiguous_number');
+    isGrouped = false;
+  }
+  const [whole = '', decimals = ''] = isGrouped
+    ? [grouped?.[1]?.replace(/[.,]/g, ''), grouped?.[3]]
+    : [plain?.[1], plain?.[2]];
+  if (whole + decimals === '') return refuse('not_a_number');
+  // Spare zeros are harmless in `12.000,00`, but `12.00` is more likely a mistyped 12.000.
+  const spare = isGrouped || places > 0 ? /[1-9]/ : /\d/;
+  if (spare.test(decimals.slice(places))) return refuse('too_many_decimals');
+  return { ok: true, value: Number(whole + decimals.slice(0, places).padEnd(places, '0')) };
+}
+
+/** Reads an amount as people type it: `12.000`, `Rp 12.000,-`, `12,000`. */
+export function parseMoney(typed: string, currency: string, language: Language): Parsed<Money> {
+  let text = typed
+    .trim()
+    .toLowerCase()
+    .replace(/[.,]-$/, '');
+  for (const label of [currency, currencySymbol(currency)]) {
+    // "Rp." is an abbreviation, but the dot of "$.50" is a decimal point.
+    if (currencyDigits(currency) === 0) text = text.replace(`${label.toLowerCase()}.`, '');
+    text = text.replace(label.toLowerCase(), '');
+  }
+  const read = readScaled(text, currencyDigits(currency), language);
+  if (!read.ok) return read;
+  if (read.value > LIMITS.amount) return refuse('amount_too_large');
+  return { ok: true, value: toMoney(read.value) };
+}
+
+/**
+ * Reads a quantity: `2,5`, `2.5`, `1.000`. With `inThousandths` it was typed in g or ml, and
+ * comes back in kg or litres.
+ */
+export function parseQuantity(
+  typed: string,
+  language: Language,
+  inThousandths = false,
+): Parsed<Quantity> {
+  const read = readScaled(typed, QUANTITY_PLACES - (inThousandths ? 3 : 0), language);
+  if (!read.ok) return read;
+  if (read.value > LIMITS.quantity * 10 ** QUANTITY_PLACES) return refuse('quantity_too_large');
+  return { ok: true, value: fromMicros(read.value) };
+}
+
+/** Reads a percentage from 0 to 100: `11`, `2,5 %`. */
+export function parsePercent(typed: string, language: Language): Parsed<number> {
+  const read = readScaled(typed.replace('%', ''), 2, language);
+  if (!read.ok) return read;
+  return read.value > 10_000 ? refuse('invalid_percentage') : { ok: true, value: read.value / 100 };
+}

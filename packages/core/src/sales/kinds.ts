@@ -1,0 +1,19 @@
+import { itemKind, itsId, noRecord, noRecords, undoPayload } from '../changes/kind';
+import { salePayload } from './payloads';
+
+export const saleKinds = {
+  'sale.create': itemKind(salePayload, {
+    needs: 'sell',
+    changes: itsId,
+    refersTo: ({ lines }) => lines.map((line) => line.productId ?? line.bundleId),
+    undoes: noRecord,
+    posts: ['sale', 'stockMove'],
+  }),
+  'sale.void': itemKind(undoPayload, {
+    needs: 'voidSale',
+    changes: itsId,
+    refersTo: noRecords,
+    undoes: itsId,
+    posts: ['sale', 'stockMove'],
+  }),
+};

@@ -1,0 +1,28 @@
+import { localDateAt } from '../time/periods';
+import type { SalesQuery } from './queries';
+import type { Sale } from './records';
+import { matchesSaleNumber } from './sale-number-search';
+
+export function isLineOf(itemId: string | undefined, line: Sale['lines'][number]): boolean {
+  return !itemId || (line.productId ?? line.bundleId) === itemId;
+}
+
+/** What `GET /sales` does with a query, for the sales that a device holds itself. */
+export function matchesSalesQuery(
+  sale: Sale,
+  query: SalesQuery,
+  utcOffsetMinutes: number,
+): boolean {
+  const { from, to, memberId, itemId, paymentMethod, status, number, having } = query;
+  const day = from || to ? localDateAt(sale.createdAt, utcOffsetMinutes) : '';
+  return (
+    (!from || day >= from) &&
+    (!to || day <= to) &&
+    (!memberId || sale.memberId === memberId) &&
+    (!paymentMethod || sale.paymentMethod === paymentMethod) &&
+    (!status || sale.status === status) &&
+    (!having || sale[having] > 0) &&
+    (!number || matchesSaleNumber(sale.number, number)) &&
+    sale.lines.some((line) => isLineOf(itemId, line))
+  );
+}
