@@ -16,7 +16,6 @@ import {
 const COST_FIELDS = /purchaseCost|avgCost|extraCostPerUnit|cogs|lineCost|unitCost/;
 const lastReport = {
   name: 'report',
-  version: 1,
   schema: z.object({ cogs: z.number() }),
   scope: 'member',
   holdsCosts: true,

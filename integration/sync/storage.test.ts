@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { cartOf, phoneOf } from './support/phone';
 import { addProduct, DAY, idsOf, salesInBooks, shopWithPhone } from './support/shop';
 
-const cart = { name: 'cart', version: 2, schema: z.array(z.string()), scope: 'device' } as const;
+const cart = { name: 'cart', schema: z.array(z.string()), scope: 'device' } as const;
 
 test('a full disk refuses the sale visibly, and the same cart sells once there is room', async () => {
   const { owner, phone, tea } = await shopWithPhone('cashier');
@@ -61,7 +61,7 @@ test('whichever stored value is damaged, the other sales arrive and no number re
 
 test.each([
   ['damaged', (text: string) => text.slice(0, -9)],
-  ['of a later version', (text: string) => text.replace('"version":1', '"version":2')],
+  ['of a later version', (text: string) => text.replace(/"version":\d+/, '"version":99')],
   ['of an unknown kind', (text: string) => text.replace('sale.create', 'sale.refund')],
 ])('an outbox item that is %s is kept and counted, and holds up nothing', async (_, alter) => {
   const { owner, phone, tea } = await shopWithPhone('cashier');
@@ -74,9 +74,9 @@ test.each([
   expect([phone.status.unreadable, phone.disk.text('outbox/')]).toEqual([1, text]);
 });
 
-test('a value of another version reads as absent, and is kept when its key is used again', async () => {
+test('a value of a later version reads as absent, and is kept when its key is used again', async () => {
   const { phone } = await shopWithPhone();
-  await phone.app.values.write({ ...cart, version: 1 }, undefined, ['old']);
+  await phone.app.values.write({ ...cart, steps: [(old) => old] }, undefined, ['old']);
   await phone.restart();
   expect(phone.app.values.read(cart, undefined)).toBeUndefined();
 

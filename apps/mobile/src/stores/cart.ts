@@ -1,6 +1,5 @@
 import {
   billOf,
-  cartSchema,
   EMPTY_CART,
   quantityIn,
   RuleError,
@@ -15,7 +14,7 @@ import {
   type Sale,
 } from '@cashier/core';
 import memoizeOne from 'memoize-one';
-import { z } from 'zod';
+import { STORED_TILLS, type Till } from '@/services/sales/tills';
 import { device } from './device';
 import { newId, recordSale, wasSold } from './outbox';
 import { createPersistedStore } from './persisted';
@@ -23,25 +22,11 @@ import { stockTakenBy } from './records';
 import { now, useBusiness } from './session';
 import { currentShelf, useShelf } from './shelf';
 
-// One value, so that holding a cart or taking one up is a single write.
-const tillSchema = z.object({
-  cart: cartSchema,
-  held: z.array(cartSchema.extend({ heldAt: z.number() })),
-});
-
-type Till = z.infer<typeof tillSchema>;
 export type HeldCart = Till['held'][number];
 
 const EMPTY_TILL: Till = { cart: EMPTY_CART, held: [] };
 
-/** By business and not by member, so that the next shift finds the tables still open. */
-const useTills = createPersistedStore<Record<string, Till>>({
-  name: 'carts',
-  version: 1,
-  scope: 'device',
-  schema: z.record(z.string(), tillSchema),
-  initial: {},
-});
+const useTills = createPersistedStore<Record<string, Till>>({ ...STORED_TILLS, initial: {} });
 
 const businessId = (): string => device.session.getState().member?.businessId ?? '';
 const tillIn = (tills: Record<string, Till>): Till => tills[businessId()] ?? EMPTY_TILL;

@@ -5,7 +5,6 @@ import { createPersistedStore } from './persisted';
 /** The language that the user chose on this device, or null to follow the device's own. */
 export const useLanguageChoice = createPersistedStore({
   name: 'language',
-  version: 1,
   schema: z.object({ chosen: z.enum(LANGUAGES).nullable() }),
   initial: { chosen: null },
   scope: 'device',

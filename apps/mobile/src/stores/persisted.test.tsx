@@ -8,7 +8,6 @@ const counter = (name: string, scope: 'device' | 'member', holdsCosts = false) =
     name,
     scope,
     holdsCosts,
-    version: 1,
     schema: z.object({ count: z.number() }),
     initial: { count: 0 },
   });

@@ -10,7 +10,6 @@ const schema = z.object({
 
 export const usePrinter = createPersistedStore<z.infer<typeof schema>>({
   name: 'printer',
-  version: 1,
   scope: 'device',
   schema,
   initial: { paperWidthMm: 58, printer: null },

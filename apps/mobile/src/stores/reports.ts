@@ -13,7 +13,6 @@ export interface FetchedReport {
 /** The reports last read, newest first, for when the server cannot be reached. */
 export const useKeptReports = createPersistedStore<{ readings: FetchedReport[] }>({
   name: 'reports',
-  version: 1,
   schema: z.object({ readings: z.array(z.object({ report: reportSchema, readAt: z.number() })) }),
   initial: { readings: [] },
   scope: 'member',

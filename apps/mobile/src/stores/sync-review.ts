@@ -24,7 +24,6 @@ export function useReviewEntries(): readonly ReviewEntry[] {
 /** How many unreadable items the user has been told of. They stay stored, but nag no more. */
 export const useNotedUnreadable = createPersistedStore({
   name: 'noted-unreadable',
-  version: 1,
   schema: z.object({ count: z.int() }),
   initial: { count: 0 },
   scope: 'member',

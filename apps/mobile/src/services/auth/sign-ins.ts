@@ -7,6 +7,7 @@ import { refusalOf } from '../failure';
 import { createListeners } from '../listeners';
 import type { Ports } from '../ports';
 import { createSharedRecord } from '../storage/shared-record';
+import { SIGN_IN_STEPS } from '../storage/steps';
 import { createCredentials, type Credentials } from './tokens';
 
 const signInSchema = z.object({
@@ -36,12 +37,18 @@ const withCurrentLeaving = ({ current, leaving }: Stored): SignIn[] =>
 
 /** Who is signed in on this device, and an `Api` for each of them. */
 export function createSignIns(ports: Ports, deviceId: () => string) {
-  const record = createSharedRecord<Stored>(ports.storage, 'accounts', signInsSchema, {
-    serverAddress: null,
-    current: null,
-    expired: false,
-    leaving: [],
-  });
+  const record = createSharedRecord<Stored>(
+    ports.storage,
+    'accounts',
+    signInsSchema,
+    {
+      serverAddress: null,
+      current: null,
+      expired: false,
+      leaving: [],
+    },
+    SIGN_IN_STEPS,
+  );
   const changes = createListeners<{ outside: boolean }>();
   const credentials = new Map<string, Credentials>();
   record.onOutsideChange(() => changes.emit({ outside: true }));

@@ -1,6 +1,7 @@
 import { ignoreExpected } from '../failure';
 import { createListeners } from '../listeners';
 import { decode, encode } from '../storage/format';
+import { OUTBOX_ITEM_STEPS } from '../storage/steps';
 import { refuseAsFull, type Storage, type Write } from '../storage/storage';
 import { takeTurns } from '../turns';
 import { inQueueOrder, outboxItemSchema, type OutboxItem } from './item';
@@ -35,7 +36,7 @@ export interface Outbox {
   onChange(listener: (event: OutboxEvent) => void): () => void;
 }
 
-const writeOf = (item: OutboxItem): Write => [PREFIX + item.id, encode(item)];
+const writeOf = (item: OutboxItem): Write => [PREFIX + item.id, encode(item, OUTBOX_ITEM_STEPS)];
 
 /** Every member's unsent changes, each under a key of its own. */
 export function createOutbox(storage: Storage): Outbox {
@@ -62,7 +63,7 @@ export function createOutbox(storage: Storage): Outbox {
     const items: OutboxItem[] = [];
     for (const [key, text] of entries) {
       const id = key.slice(PREFIX.length);
-      const item = decode(text, outboxItemSchema);
+      const item = decode(text, outboxItemSchema, OUTBOX_ITEM_STEPS);
       if (item) items.push(item);
       else if (text !== null) unreadable.add(id);
       else if (queue.has(id)) for (const set of [accepted, removedElsewhere]) set.add(id);

@@ -2,6 +2,7 @@ import { changesSchema, ROLES, TABLE_NAMES, type Row, type TableName } from '@ca
 import { z } from 'zod';
 import type { Ports } from '../ports';
 import { decode, encode } from '../storage/format';
+import { CACHE_HEAD_STEPS, rowStepsOf } from '../storage/steps';
 import { refuseAsFull, type Write } from '../storage/storage';
 import { takeTurns } from '../turns';
 import { CHUNK_PREFIX, chunkPrefix, createChunks } from './chunks';
@@ -47,7 +48,7 @@ export function createCache({ storage, newId }: Ports): Cache {
   let ownHead: string | null = null;
 
   function readChunk(table: TableName, key: string, text: string | null): void {
-    const stored = decode<Row[]>(text, changesSchema.shape[table]);
+    const stored = decode<Row[]>(text, changesSchema.shape[table], rowStepsOf(table));
     if (!text || !stored) {
       head = { ...head, cursor: null };
       return;
@@ -75,7 +76,10 @@ export function createCache({ storage, newId }: Ports): Cache {
 
   /** The stored head has no cursor until the last write, so a crash leads to a full pull. */
   function between(writes: Iterable<Write>): Write[] {
-    const headWith = (fields: object): Write => [HEAD_KEY, encode({ ...head, ...fields })];
+    const headWith = (fields: object): Write => [
+      HEAD_KEY,
+      encode({ ...head, ...fields }, CACHE_HEAD_STEPS),
+    ];
     return [headWith({ cursor: null }), ...writes, headWith({ writeId: newId() })];
   }
 
@@ -96,7 +100,7 @@ export function createCache({ storage, newId }: Ports): Cache {
   return {
     async loadCatalog() {
       ownHead = await storage.get(HEAD_KEY);
-      head = decode(ownHead, headSchema) ?? head;
+      head = decode(ownHead, headSchema, CACHE_HEAD_STEPS) ?? head;
       for (const table of TABLE_NAMES.filter((name) => !HISTORY_TABLES.includes(name))) {
         const entries = await storage.entries(chunkPrefix(table));
         for (const [key, text] of entries) readChunk(table, key, text);

@@ -1,5 +1,6 @@
 import { byTable, type Row, type TableName } from '@cashier/core';
 import { encode } from '../storage/format';
+import { rowStepsOf } from '../storage/steps';
 import type { Write } from '../storage/storage';
 import { keyOf, type Rows } from './tables';
 
@@ -76,7 +77,10 @@ export function createChunks(): Chunks {
       const writes = [...(which === 'all' ? all : changed)].map(
         ({ table, number, keys }): Write => {
           const held = [...keys].map((key) => rows[table].get(key));
-          return [chunkPrefix(table) + number, held.length > 0 ? encode(held) : null];
+          return [
+            chunkPrefix(table) + number,
+            held.length > 0 ? encode(held, rowStepsOf(table)) : null,
+          ];
         },
       );
       changed.clear();

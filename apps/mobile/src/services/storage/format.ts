@@ -1,23 +1,31 @@
 import { z } from 'zod';
 import type { Write } from './storage';
 
-const FORMAT_VERSION = 1;
+/** Turns a value as one version stored it into what the next version stores. */
+export type Step = (stored: never) => unknown;
 
-const envelope = z.object({ version: z.number(), data: z.unknown() });
+/** The steps of one kind of value, from version 1 on. Their number gives today's version. */
+export type Steps = readonly Step[];
 
-export function encode(data: unknown, version: number = FORMAT_VERSION): string {
-  return JSON.stringify({ version, data });
+const envelope = z.object({ version: z.int().min(1), data: z.unknown() });
+
+export function encode(data: unknown, steps: Steps = []): string {
+  return JSON.stringify({ version: steps.length + 1, data });
 }
 
-/** Undefined for a value that is missing, damaged or of another version. */
+/**
+ * Undefined for a value that is missing, damaged or of a later version. An earlier one is brought
+ * up in memory alone, so an update writes nothing that a kill or another tab could leave half done.
+ */
 export function decode<Data>(
   text: string | null | undefined,
   schema: z.ZodType<Data>,
-  version: number = FORMAT_VERSION,
+  steps: Steps = [],
 ): Data | undefined {
   try {
-    const stored = envelope.parse(JSON.parse(text ?? ''));
-    return stored.version === version ? schema.parse(stored.data) : undefined;
+    const { version, data } = envelope.parse(JSON.parse(text ?? ''));
+    if (version > steps.length + 1) return undefined;
+    return schema.parse(steps.slice(version - 1).reduce((old, step) => step(old as never), data));
   } catch {
     return undefined;
   }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createListeners } from '../listeners';
 import { takeTurns } from '../turns';
-import { decode, encode, keepUnreadable } from './format';
+import { decode, encode, keepUnreadable, type Steps } from './format';
 import { refuseAsFull, type Storage, type Write } from './storage';
 
 export interface SharedRecord<Data> {
@@ -18,6 +18,7 @@ export function createSharedRecord<Data>(
   key: string,
   schema: z.ZodType<Data>,
   initial: Data,
+  steps: Steps = [],
 ): SharedRecord<Data> {
   const inTurn = takeTurns();
   const outsideChanges = createListeners();
@@ -25,15 +26,15 @@ export function createSharedRecord<Data>(
 
   const load = (): Promise<void> =>
     inTurn(async () => {
-      current = decode(await storage.get(key), schema) ?? current;
+      current = decode(await storage.get(key), schema, steps) ?? current;
     });
 
   async function update(change: (data: Data) => Data): Promise<Data> {
     for (;;) {
       const text = await storage.get(key);
-      const stored = decode(text, schema);
+      const stored = decode(text, schema, steps);
       const next = change(stored ?? current);
-      const writes: Write[] = [[key, encode(next)]];
+      const writes: Write[] = [[key, encode(next, steps)]];
       if (text !== null && stored === undefined) writes.unshift(keepUnreadable(key, text));
       if (await storage.write(writes, [key, text]).catch(refuseAsFull)) return (current = next);
     }

@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 import { createListeners } from '../listeners';
-import { decode, encode, keepUnreadable } from './format';
+import { decode, encode, keepUnreadable, type Steps } from './format';
 import { refuseAsFull, type Storage, type Write } from './storage';
 
 export interface ValueSpec<Data> {
   name: string;
-  version: number;
+  /** Left out while the value has its first shape. */
+  steps?: Steps;
   schema: z.ZodType<Data>;
   scope: 'device' | 'member';
   /** It is dropped with the cached records, on a change of user or role. */
@@ -50,14 +51,14 @@ export function createValues(storage: Storage): Values {
     read(spec, memberId) {
       const key = keyOf(spec, memberId);
       const text = texts.get(key);
-      const data = decode(text, spec.schema, spec.version);
+      const data = decode(text, spec.schema, spec.steps);
       if (text && data === undefined && !spec.holdsCosts) unreadable.set(key, text);
       return data;
     },
 
     async write(spec, memberId, data) {
       const key = keyOf(spec, memberId);
-      const text = encode(data, spec.version);
+      const text = encode(data, spec.steps);
       const damaged = unreadable.get(key);
       const kept: Write[] = damaged ? [keepUnreadable(key, damaged)] : [];
       texts.set(key, text);
