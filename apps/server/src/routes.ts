@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/routes';
 import { attendanceRoutes } from './attendance/routes';
 import { businessRoutes } from './business/routes';
+import { checkRoutes } from './checks/routes';
 import { deletionRoutes } from './deletion/routes';
 import { deviceRoutes } from './devices/routes';
 import { expenseRoutes } from './expenses/routes';
@@ -28,5 +29,6 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   stockRoutes,
   expenseRoutes,
   reportRoutes,
+  checkRoutes,
   exportRoutes,
 ];

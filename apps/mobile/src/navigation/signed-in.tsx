@@ -7,6 +7,7 @@ import { SyncBadge } from '@/components/sync/sync-badge';
 import { attendanceRoutes } from '@/screens/attendance/routes';
 import { businessRoutes } from '@/screens/business/routes';
 import { catalogRoutes } from '@/screens/catalog/routes';
+import { checksRoutes } from '@/screens/checks/routes';
 import { expensesRoutes } from '@/screens/expenses/routes';
 import { reportsRoutes } from '@/screens/reports/routes';
 import { salesRoutes } from '@/screens/sales/routes';
@@ -23,6 +24,7 @@ const DETAIL_ROUTES = Object.entries({
   ...attendanceRoutes,
   ...businessRoutes,
   ...catalogRoutes,
+  ...checksRoutes,
   ...expensesRoutes,
   ...reportsRoutes,
   ...salesRoutes,

@@ -7,6 +7,7 @@ import type { ProductFilter } from '@/components/catalog/product-filters';
 import type { AttendanceParams } from '@/screens/attendance/params';
 import type { BusinessParams } from '@/screens/business/params';
 import type { CatalogParams } from '@/screens/catalog/params';
+import type { ChecksParams } from '@/screens/checks/params';
 import type { ExpensesParams } from '@/screens/expenses/params';
 import type { ReportsParams } from '@/screens/reports/params';
 import type { SalesParams } from '@/screens/sales/params';
@@ -25,6 +26,7 @@ export type TabParams = {
 export type DetailParams = AttendanceParams &
   BusinessParams &
   CatalogParams &
+  ChecksParams &
   ExpensesParams &
   ReportsParams &
   SalesParams &

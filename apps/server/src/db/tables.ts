@@ -2,6 +2,7 @@ import type { AuthTables } from '../auth/tables';
 import type { AttendanceTables } from '../attendance/tables';
 import type { BookTables } from '../books/tables';
 import type { BusinessTables } from '../business/tables';
+import type { CheckTables } from '../checks/tables';
 import type { DeviceTables } from '../devices/tables';
 import type { MediaTables } from '../media/tables';
 import type { ChangeTables } from '../changes/tables';
@@ -9,6 +10,7 @@ import type { ChangeTables } from '../changes/tables';
 type PlatformTables = AuthTables &
   AttendanceTables &
   BusinessTables &
+  CheckTables &
   DeviceTables &
   MediaTables &
   ChangeTables & {

@@ -12,6 +12,7 @@ import {
   type Payload,
 } from '@cashier/core';
 import { checkAmount, workLedgers, type LedgerPass } from '../books/ledger-pass';
+import { checkCashierSales } from '../checks/cashier-sales';
 import { bulkInsert, preparedIn } from '../db/prepared';
 import { toFlag } from '../db/values';
 import { issueStock } from '../stock/movements';
@@ -141,5 +142,6 @@ export async function recordSales(push: Push, items: SaleItem[]): Promise<void> 
         costed.flatMap(({ lines }) => lines),
       );
     });
+    await checkCashierSales(push, run);
   }
 }

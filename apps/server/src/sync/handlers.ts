@@ -1,6 +1,7 @@
 import { attendanceHandlers } from '../attendance/handlers';
 import { businessHandlers } from '../business/handlers';
 import { catalogHandlers } from '../catalog/handlers';
+import { checkHandlers } from '../checks/handlers';
 import { expenseHandlers } from '../expenses/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { stockHandlers } from '../stock/handlers';
@@ -10,6 +11,7 @@ export const HANDLERS: Required<Handlers> = {
   ...attendanceHandlers,
   ...businessHandlers,
   ...catalogHandlers,
+  ...checkHandlers,
   ...stockHandlers,
   ...saleHandlers,
   ...expenseHandlers,

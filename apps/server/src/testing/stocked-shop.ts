@@ -91,6 +91,7 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
     'sale.void': async () => ({ id: await books.sell([[flour, 1]]), reason: 'Mistake' }),
     'expense.save': () => ({ ...id(), date: today, category: 'Sewa', amount: 1000, note: 'Rent' }),
     'expense.delete': async () => ({ id: await books.spend(1000) }),
+    'check.mark': () => ({ ids: [`saleLate/${saleId}`], mark: 'seen' }),
     'attendance.clock_in': () => ({ offline: true }),
     'attendance.clock_out': async (sender) => (await clockIn(sender), { offline: false }),
     'attendance.photo': async (sender) => {

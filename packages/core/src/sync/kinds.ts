@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { attendanceKinds } from '../attendance/kinds';
 import { businessKinds } from '../business/kinds';
 import { catalogKinds } from '../catalog/kinds';
+import { checkItemKinds } from '../checks/kinds';
 import { expenseKinds } from '../expenses/kinds';
 import { saleKinds } from '../sales/kinds';
 import { stockKinds } from '../stock/kinds';
@@ -13,6 +14,7 @@ export const ITEM_KINDS = {
   ...stockKinds,
   ...saleKinds,
   ...expenseKinds,
+  ...checkItemKinds,
   ...attendanceKinds,
 };
 

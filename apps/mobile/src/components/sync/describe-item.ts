@@ -57,6 +57,7 @@ const WORDINGS: Wordings = {
     figure: ({ amount }, format) => format.money(amount),
   },
   'expense.delete': { icon: 'wallet-outline', name: expenseName, figure: null },
+  'check.mark': { icon: 'checkmark-done-outline', name: null, figure: null },
   'attendance.clock_in': { icon: 'log-in-outline', name: null, figure: null },
   'attendance.clock_out': { icon: 'log-out-outline', name: null, figure: null },
   'attendance.photo': { icon: 'camera-outline', name: null, figure: null },

@@ -3,6 +3,7 @@ import attendance from './attendance.json';
 import auth from './auth.json';
 import business from './business.json';
 import catalog from './catalog.json';
+import checks from './checks.json';
 import common from './common.json';
 import deletion from './deletion.json';
 import expenses from './expenses.json';
@@ -27,6 +28,7 @@ export const english = {
   auth,
   business,
   catalog,
+  checks,
   deletion,
   expenses,
   home,

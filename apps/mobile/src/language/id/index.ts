@@ -2,6 +2,7 @@ import attendance from './attendance.json';
 import auth from './auth.json';
 import business from './business.json';
 import catalog from './catalog.json';
+import checks from './checks.json';
 import common from './common.json';
 import deletion from './deletion.json';
 import expenses from './expenses.json';
@@ -21,6 +22,7 @@ export const indonesian = {
   auth,
   business,
   catalog,
+  checks,
   deletion,
   expenses,
   home,

@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClockCard } from '@/components/attendance/clock-card';
+import { ChecksCard } from '@/components/checks/checks-card';
 import { FirstProductCard } from '@/components/dashboard/first-product-card';
 import { RestockCard } from '@/components/dashboard/restock-card';
 import { Shortcuts } from '@/components/dashboard/shortcuts';
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactElement {
             <TodayCard />
           </View>
           <View className="gap-4 md:flex-1">
+            <ChecksCard />
             <ClockCard />
             {hasProducts && <RestockCard />}
           </View>

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChecksCard } from '@/components/checks/checks-card';
 import { ScrollScreen } from '@/components/layout';
 import { ExportSheet } from '@/components/reports/export-sheet';
 import { UnsyncedBanners } from '@/components/reports/unsynced-banners';
@@ -67,6 +68,7 @@ export function ReportsScreen(): ReactElement {
         />
       )}
       <UnsyncedBanners fetched={fetched} />
+      <ChecksCard />
       {fetched && (
         <>
           <ReportBody report={fetched.report} />

@@ -1,6 +1,9 @@
 import type {
   Attendance,
   Business,
+  Check,
+  ChecksQuery,
+  CheckSummary,
   createBusinessBody,
   deleteAccountBody,
   Expense,
@@ -70,5 +73,7 @@ export interface Api {
   report(period: Period): Promise<Report>;
   itemSales(query: PeriodListQuery): Promise<Page<ItemSales>>;
   stockReport(query: StockReportQuery): Promise<Page<ItemStock>>;
+  checks(query: ChecksQuery): Promise<Page<Check>>;
+  checkSummary(): Promise<CheckSummary>;
   exportFile(file: ExportFile, period: Period): Promise<Uint8Array<ArrayBuffer>>;
 }

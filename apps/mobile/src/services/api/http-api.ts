@@ -1,6 +1,8 @@
 import {
   attendanceSchema,
   businessSchema,
+  checkSchema,
+  checkSummarySchema,
   expenseSchema,
   itemSalesSchema,
   itemStockSchema,
@@ -73,6 +75,8 @@ export function createHttpApi(send: Send): Api {
     report: ({ from, to }) => get('/reports', { from, to }, reportSchema),
     itemSales: (query) => get('/reports/items', query, pageOf(itemSalesSchema)),
     stockReport: (query) => get('/reports/stock', query, pageOf(itemStockSchema)),
+    checks: (query) => get('/checks', query, pageOf(checkSchema)),
+    checkSummary: () => get('/checks/summary', {}, checkSummarySchema),
     exportFile: (file, { from, to }) =>
       download(`/exports/${file}`, { from, to }, EXPORT_TIMEOUT_MS),
   };

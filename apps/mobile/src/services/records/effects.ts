@@ -3,6 +3,7 @@ import type { ChangeItem } from '../outbox/item';
 import { attendanceEffects } from '../attendance/effects';
 import { businessEffects } from '../business/effects';
 import { catalogEffects } from '../catalog/effects';
+import { checkEffects } from '../checks/effects';
 import { expenseEffects } from '../expenses/effects';
 import type { EffectContext, Effects } from './effect';
 import { saleEffects } from '../sales/effects';
@@ -14,6 +15,7 @@ const EFFECTS: Effects<ItemKind> = {
   ...stockEffects,
   ...saleEffects,
   ...expenseEffects,
+  ...checkEffects,
   ...attendanceEffects,
 };
 

@@ -1,0 +1,9 @@
+import type { RouteTable } from '@/navigation/types';
+import { ChecksOfKindScreen } from './checks-of-kind-screen';
+import { ChecksScreen } from './checks-screen';
+import type { ChecksParams } from './params';
+
+export const checksRoutes: RouteTable<ChecksParams> = {
+  Checks: { screen: ChecksScreen, permission: 'seeBooks' },
+  ChecksOfKind: { screen: ChecksOfKindScreen, permission: 'seeBooks' },
+};

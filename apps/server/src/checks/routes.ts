@@ -1,0 +1,43 @@
+import { checkSchema, checksQuery, checkSummarySchema, groupChecks, pageOf } from '@cashier/core';
+import { rankedPage } from '../books/paging';
+import { membershipOf } from '../http/access';
+import type { App, Services } from '../http/services';
+import { loadOpenChecks } from './open-checks';
+
+const config = { access: 'seeBooks' } as const;
+
+export function checkRoutes(app: App, { database }: Services): void {
+  app.get(
+    '/checks',
+    {
+      config,
+      schema: {
+        summary: 'List the things to check, the most money in doubt first',
+        querystring: checksQuery,
+        response: { 200: pageOf(checkSchema) },
+      },
+    },
+    async (request) => {
+      const { business } = membershipOf(request);
+      const { kind, cursor } = request.query;
+      const checks = await database.read((db) => loadOpenChecks(db, business));
+      const wanted = checks.filter((check) => !kind || check.kind === kind);
+      return rankedPage(wanted, ({ inDoubt }) => inDoubt, cursor);
+    },
+  );
+
+  app.get(
+    '/checks/summary',
+    {
+      config,
+      schema: {
+        summary: 'Count the things to check of each kind',
+        response: { 200: checkSummarySchema },
+      },
+    },
+    async (request) => {
+      const { business } = membershipOf(request);
+      return { groups: groupChecks(await database.read((db) => loadOpenChecks(db, business))) };
+    },
+  );
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { moneyFigure } from '../input/fields';
+import type { Money } from '../numbers/money';
+
+export const CHECK_MARKS = ['seen', 'free'] as const;
+export type CheckMark = (typeof CHECK_MARKS)[number];
+
+interface CheckRules<Facts> {
+  /** How much money may be wrong or missing because of it. */
+  inDoubt(facts: Facts): number;
+  /** How the owner takes it off the list without changing a record. */
+  mark: CheckMark;
+}
+
+function checkKind<Shape extends z.ZodRawShape>(
+  shape: Shape,
+  rules: CheckRules<z.output<z.ZodObject<Shape>>>,
+): CheckRules<z.output<z.ZodObject<Shape>>> & { facts: z.ZodObject<Shape> } {
+  return { facts: z.object(shape), ...rules };
+}
+
+const text = z.string();
+const saleFacts = { saleId: text, number: text, memberId: text, total: moneyFigure };
+
+/** Every kind of entry in the owner's things to check. The app has a table that names them all. */
+export const CHECK_KINDS = {
+  saleLate: checkKind(
+    { ...saleFacts, receivedAt: text },
+    { inDoubt: ({ total }) => total, mark: 'seen' },
+  ),
+};
+
+export type CheckKind = keyof typeof CHECK_KINDS;
+export type CheckFacts<Kind extends CheckKind> = z.output<(typeof CHECK_KINDS)[Kind]['facts']>;
+
+export const CHECK_KIND_NAMES = Object.keys(CHECK_KINDS) as CheckKind[];
+
+/** Something found. `key` tells it from the others of its kind, and `at` is when it happened. */
+export type Finding<Kind extends CheckKind = CheckKind> = {
+  [Each in Kind]: { kind: Each; key: string; at: number; facts: CheckFacts<Each> };
+}[Kind];
+
+export type Check<Kind extends CheckKind = CheckKind> = {
+  [Each in Kind]: { id: string; kind: Each; at: string; inDoubt: Money; facts: CheckFacts<Each> };
+}[Kind];
+
+export const checkSchema = z.union(
+  CHECK_KIND_NAMES.map((kind) =>
+    z.object({
+      id: text,
+      kind: z.literal(kind),
+      at: text,
+      inDoubt: moneyFigure,
+      facts: CHECK_KINDS[kind].facts,
+    }),
+  ),
+) as z.ZodType<Check>;
+
+export const checkIdOf = (kind: CheckKind, key: string): string => `${kind}/${key}`;
+
+export function toCheck({ kind, key, at, facts }: Finding): Check {
+  const inDoubt = Math.abs((CHECK_KINDS[kind] as CheckRules<typeof facts>).inDoubt(facts));
+  const id = checkIdOf(kind, key);
+  return { id, kind, at: new Date(at).toISOString(), inDoubt, facts } as Check;
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { itemKind, noRecord, noRecords } from '../changes/kind';
+import { listOf, nameField } from '../input/fields';
+import { CHECK_MARKS } from './entries';
+
+export const MOST_CHECKS_MARKED = 500;
+
+const markPayload = z.object({
+  ids: listOf(nameField, MOST_CHECKS_MARKED, 'invalid'),
+  mark: z.enum(CHECK_MARKS),
+});
+
+export const checkItemKinds = {
+  // The list tells the owner what the staff did, so the staff cannot clear it.
+  'check.mark': itemKind(markPayload, {
+    needs: 'manageBusiness',
+    changes: noRecord,
+    refersTo: noRecords,
+    undoes: noRecord,
+    posts: [],
+  }),
+};
