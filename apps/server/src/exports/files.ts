@@ -1,9 +1,15 @@
 import {
   compareText,
+  EXPENSE_COLUMNS,
+  ITEM_COLUMNS,
   journalEntries,
   rankItems,
-  subtractMoney,
+  STOCK_COLUMNS,
   type Business,
+  type Column,
+  type Expense,
+  type ItemSales,
+  type ItemStock,
   type ExportFile,
   type JournalEntry,
   type Period,
@@ -13,38 +19,32 @@ import { listExpenses } from '../expenses/list-expenses';
 import { loadItemSales } from '../reports/item-sales';
 import { loadPeriodTotals } from '../reports/period-totals';
 import { loadStockOnHand } from '../reports/stock-on-hand';
-import { amounts, csvFile, type CsvRow } from './csv';
+import { csvFile, csvRowOf, type CsvRow } from './csv';
 import { JOURNAL_HEADER, journalPages, journalText } from './journal-export';
 import { SALES_HEADER, salesPages } from './sales-export';
 
 type Reader<Result> = (database: Database, business: Business, period: Period) => Result;
-type Pages = Reader<AsyncGenerator<CsvRow[]>>;
+type Pages<Row = CsvRow> = Reader<AsyncGenerator<Row[]>>;
 
-const itemPages: Pages = async function* (database, business, period) {
+const itemPages: Pages<ItemSales> = async function* (database, business, period) {
   const items = await database.read((db) => loadItemSales(db, business.id, period));
-  yield rankItems(items, ({ sales }) => sales).map(({ name, qty, sales, cogs }) => [
-    ...[name, qty],
-    ...amounts(sales, cogs, subtractMoney(sales, cogs)),
-  ]);
+  yield rankItems(items, ({ sales }) => sales);
 };
 
-const stockPages: Pages = async function* (database, business, { to }) {
+const stockPages: Pages<ItemStock & { date: string }> = async function* (
+  database,
+  business,
+  { to },
+) {
   const stock = await database.read((db) => loadStockOnHand(db, business, to));
-  yield stock
-    .sort((a, b) => compareText(a.name, b.name))
-    .map(({ name, qty, avgCost, value }) => [to, name, qty, ...amounts(avgCost, value)]);
+  yield stock.sort((a, b) => compareText(a.name, b.name)).map((held) => ({ ...held, date: to }));
 };
 
-const expensePages: Pages = async function* (database, business, period) {
+const expensePages: Pages<Expense> = async function* (database, business, period) {
   let cursor: string | undefined;
   do {
     const page = await database.read((db) => listExpenses(db, business.id, { ...period, cursor }));
-    yield page.items.map(({ date, category, amount, note }) => [
-      date,
-      category,
-      ...amounts(amount),
-      note,
-    ]);
+    yield page.items;
     cursor = page.next ?? undefined;
   } while (cursor);
 };
@@ -57,12 +57,25 @@ function csv(header: readonly string[], pages: Pages): Reader<AsyncGenerator<str
     csvFile(business.currency, header, pages(database, business, period));
 }
 
+function table<Row>(
+  described: Record<string, Column<Row>>,
+  pages: Pages<Row>,
+): Reader<AsyncGenerator<string>> {
+  const columns = Object.values(described);
+  return csv(
+    columns.map(({ heading }) => heading),
+    async function* (...scope) {
+      for await (const rows of pages(...scope)) yield rows.map((row) => csvRowOf(columns, row));
+    },
+  );
+}
+
 /** Each export as a stream of text. */
 export const EXPORTS: Record<ExportFile, Reader<AsyncGenerator<string>>> = {
   'sales.csv': csv(SALES_HEADER, salesPages),
-  'items.csv': csv(['item', 'qty', 'sales', 'cogs', 'gross profit'], itemPages),
-  'expenses.csv': csv(['date', 'category', 'amount', 'note'], expensePages),
-  'stock.csv': csv(['date', 'item', 'qty', 'average cost', 'value'], stockPages),
+  'items.csv': table(ITEM_COLUMNS, itemPages),
+  'expenses.csv': table(EXPENSE_COLUMNS, expensePages),
+  'stock.csv': table(STOCK_COLUMNS, stockPages),
   'journal.csv': csv(JOURNAL_HEADER, async function* (...scope) {
     yield* journalPages(await loadJournal(...scope));
   }),

@@ -1,4 +1,4 @@
-import type { Report, SaleFigure } from '@cashier/core';
+import { CASHIER_COLUMNS, type Report } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { Card, Divider, FigureRow, Text, Thumbnail } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useOpenFigure } from './use-open-figure';
+import { writeCell } from './write-cell';
 
 export function CashiersCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
@@ -14,9 +15,8 @@ export function CashiersCard({ report }: { report: Report }): ReactElement {
   const openFigure = useOpenFigure(report);
   return (
     <Card testID="cashiers" title={t('reports.cashiers.title')} icon="people-outline">
-      {report.cashiers.map(({ memberId, count, sales, cash, discounts, voidedCount }) => {
-        const open = (figure: Pick<SaleFigure, 'term' | 'paymentMethod'>) => (): void =>
-          openFigure({ of: 'sales', memberId, ...figure });
+      {report.cashiers.map((seller) => {
+        const { memberId, count, voidedCount } = seller;
         return (
           <View key={memberId}>
             <Divider />
@@ -29,27 +29,15 @@ export function CashiersCard({ report }: { report: Report }): ReactElement {
                 {t('reports.saleCount', { count, number: format.count(count) })}
               </Text>
             </View>
-            <FigureRow
-              label={t('reports.terms.sales.name')}
-              value={format.money(sales)}
-              onPress={open({ term: 'sales' })}
-            />
-            <FigureRow
-              label={t('reports.cashiers.cash')}
-              value={format.money(cash)}
-              onPress={open({ term: 'collected', paymentMethod: 'cash' })}
-            />
-            <FigureRow
-              label={t('reports.terms.discounts.name')}
-              value={format.money(discounts)}
-              onPress={open({ term: 'discounts' })}
-            />
-            <FigureRow
-              label={t('reports.terms.voided.name')}
-              value={format.count(voidedCount)}
-              tone={voidedCount > 0 ? 'warn' : 'main'}
-              onPress={open({ term: 'voided' })}
-            />
+            {CASHIER_COLUMNS.map(({ name, cellOf, term, paymentMethod }) => (
+              <FigureRow
+                key={name}
+                label={t(`reports.names.${name}`)}
+                value={writeCell(cellOf(seller), format)}
+                tone={term === 'voided' && voidedCount > 0 ? 'warn' : 'main'}
+                onPress={() => openFigure({ of: 'sales', memberId, term, paymentMethod })}
+              />
+            ))}
           </View>
         );
       })}

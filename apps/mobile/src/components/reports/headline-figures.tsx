@@ -1,4 +1,4 @@
-import { figureFor, trendPercent, type Report } from '@cashier/core';
+import { figureFor, HEADLINE_TERMS, trendPercent, type Report } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,7 +8,6 @@ import { TONES, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
 import { useToday } from '@/stores/session';
 import { periodName } from './period-name';
-import { HEADLINE_TERMS } from './statement';
 import { useOpenFigure } from './use-open-figure';
 
 type Headline = (typeof HEADLINE_TERMS)[number];
@@ -86,7 +85,7 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
               <View className="flex-row items-center gap-2 pb-1">
                 <TintedIcon round size={32} name={LOOKS[term].icon} tone={LOOKS[term].tone} />
                 <Text variant="small" weight="medium" tone="second" className="flex-1">
-                  {t(`reports.terms.${term}.name`)}
+                  {t(`reports.names.${term}`)}
                 </Text>
               </View>
               <Text

@@ -1,4 +1,4 @@
-import { ITEM_TERMS, itemAmount, sharePercent, type ItemSales } from '@cashier/core';
+import { ITEM_COLUMNS, ITEM_TERMS, itemAmount, sharePercent, type ItemSales } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ export function ItemColumns({
         return (
           <View key={term} className="min-w-[30%] grow">
             <Text variant="caption" tone="faint">
-              {t(`reports.items.columns.${term}`)}
+              {t(`reports.names.${ITEM_COLUMNS[term].name}`)}
             </Text>
             <Text
               tabular

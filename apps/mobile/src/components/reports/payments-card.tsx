@@ -19,7 +19,7 @@ export function PaymentsCard({ report }: { report: Report }): ReactElement {
     <Card
       testID="payments"
       title={t('reports.payments.title')}
-      subtitle={t('reports.payments.hint')}
+      subtitle={t('reports.names.withTax')}
       icon="card-outline"
       iconTone="good"
     >
@@ -48,7 +48,7 @@ export function PaymentsCard({ report }: { report: Report }): ReactElement {
         <Divider />
         <FigureRow
           strong
-          label={t('reports.terms.collected.name')}
+          label={t('reports.names.collected')}
           value={format.money(report.collected)}
           onPress={() => openFigure({ of: 'sales', term: 'collected' })}
         />

@@ -1,36 +1,43 @@
-import { figureFor, type Report, type Term } from '@cashier/core';
+import {
+  apartStatement,
+  isProfit,
+  profitStatement,
+  stockStatement,
+  type Period,
+  type Report,
+  type Statement,
+} from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, FigureRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { APART_TERMS, BRIDGE_LINES, isProfit, PROFIT_TERMS, statementLines } from './statement';
 import { useOpenFigure } from './use-open-figure';
 
 function StatementRows({
-  report,
-  terms,
+  period,
+  statement,
 }: {
-  report: Report;
-  terms: readonly Term[];
+  period: Period;
+  statement: Statement;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const openFigure = useOpenFigure(report);
+  const openFigure = useOpenFigure(period);
   return (
     <View>
-      {statementLines(report, terms).map(({ term, amount, isTotal, margin }) => (
+      {statement.lines.map(({ term, amount, isTotal, margin, figure }) => (
         <View key={term} className={isTotal ? '-mx-2 rounded-sm bg-sunken px-2 py-1' : undefined}>
           <FigureRow
             testID={`line-${term}`}
-            label={t(`reports.terms.${term}.name`)}
+            label={t(`reports.names.${term}`)}
             note={
               margin === null ? undefined : t('reports.margin', { percent: format.percent(margin) })
             }
             value={format.money(amount)}
             strong={isTotal}
             tone={isProfit(term) && amount !== 0 ? (amount < 0 ? 'bad' : 'good') : 'main'}
-            onPress={() => openFigure(figureFor(term))}
+            onPress={() => openFigure(figure)}
           />
         </View>
       ))}
@@ -47,12 +54,12 @@ export function ProfitCard({ report }: { report: Report }): ReactElement {
       subtitle={t('reports.profit.hint')}
       icon="document-text-outline"
     >
-      <StatementRows report={report} terms={PROFIT_TERMS} />
+      <StatementRows period={report} statement={profitStatement(report)} />
       <View className="pt-1">
         <Text variant="caption" tone="faint">
-          {t('reports.profit.apart')}
+          {t('reports.names.apart')}
         </Text>
-        <StatementRows report={report} terms={APART_TERMS} />
+        <StatementRows period={report} statement={apartStatement(report)} />
       </View>
     </Card>
   );
@@ -63,12 +70,12 @@ export function StockCard({ report }: { report: Report }): ReactElement {
   return (
     <Card
       testID="stock-bridge"
-      title={t('reports.stock.title')}
+      title={t('reports.names.stockBridge')}
       subtitle={t('reports.stock.hint')}
       icon="cube-outline"
       iconTone="accent"
     >
-      <StatementRows report={report} terms={BRIDGE_LINES} />
+      <StatementRows period={report} statement={stockStatement(report)} />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ function BucketFigures({ bucket }: { bucket: Bucket }): ReactElement[] {
     <LegendRow
       key={term}
       color={SERIES_COLORS[term]}
-      label={t(`reports.terms.${term}.name`)}
+      label={t(`reports.names.${term}`)}
       value={format.money(itemAmount(bucket, term))}
       onPress={() => openFigure({ of: 'sales', term })}
     />

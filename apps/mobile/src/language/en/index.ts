@@ -1,4 +1,4 @@
-import { PROBLEMS, REFUSALS } from '@cashier/core';
+import { PROBLEMS, REFUSALS, reportNamesIn } from '@cashier/core';
 import attendance from './attendance.json';
 import auth from './auth.json';
 import business from './business.json';
@@ -32,7 +32,7 @@ export const english = {
   deletion,
   expenses,
   home,
-  reports,
+  reports: { ...reports, names: reportNamesIn('en') },
   sales,
   scanner,
   settings,

@@ -1,3 +1,4 @@
+import { reportNamesIn } from '@cashier/core';
 import attendance from './attendance.json';
 import auth from './auth.json';
 import business from './business.json';
@@ -26,7 +27,7 @@ export const indonesian = {
   deletion,
   expenses,
   home,
-  reports,
+  reports: { ...reports, names: reportNamesIn('id') },
   sales,
   scanner,
   settings,

@@ -53,7 +53,7 @@ export function TracedList<Item extends { id: string }>({
     <Card>
       <View>
         <Text variant="small" weight="medium" tone="second">
-          {scope ?? t(`reports.terms.${term}.name`)}
+          {scope ?? t(`reports.names.${term}`)}
         </Text>
         {shown !== undefined && (
           <Text
@@ -67,7 +67,7 @@ export function TracedList<Item extends { id: string }>({
         )}
       </View>
       <Text variant="small" tone="second">
-        {t(`reports.terms.${term}.meaning`)}
+        {t(`reports.meanings.${term}`)}
       </Text>
       {children}
     </Card>
@@ -107,7 +107,7 @@ export function TracedList<Item extends { id: string }>({
 
   return (
     <Screen
-      title={t(`reports.terms.${term}.name`)}
+      title={t(`reports.names.${term}`)}
       subtitle={periodName(period, format)}
       footer={footer}
     >

@@ -1,5 +1,6 @@
 import {
   isLineOf,
+  ITEM_COLUMNS,
   ITEM_TERMS,
   itemAmount,
   partOfSale,
@@ -75,7 +76,7 @@ export function TracedSales({ figure, period, amount }: TracedProps<SaleFigure>)
           label={t('reports.figure.shown')}
           options={ITEM_TERMS.map((value) => ({
             value,
-            label: t(`reports.items.columns.${value}`),
+            label: t(`reports.names.${ITEM_COLUMNS[value].name}`),
           }))}
           value={term}
           onChange={(next) => navigation.setParams({ figure: { ...figure, term: next } })}

@@ -28,7 +28,7 @@ export function TracedSum({
       renderRow={({ id }, part) => (
         <ListRow
           chevron
-          title={t(`reports.terms.${id}.name`)}
+          title={t(`reports.names.${id}`)}
           value={part}
           onPress={() => openFigure(figureFor(id))}
         />

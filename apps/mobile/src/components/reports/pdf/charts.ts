@@ -1,6 +1,7 @@
 import {
+  ITEM_COLUMNS,
+  ITEM_MARGIN,
   ITEM_TERMS,
-  itemAmount,
   sharePercent,
   subtractMoney,
   totalOf,
@@ -16,6 +17,7 @@ import {
   timelineOf,
 } from '@/components/charts/report-charts';
 import { html, type Html } from '@/services/printing/html';
+import { writeCell } from '../write-cell';
 import { chartHtml, keyHtml, sectionHtml, tableHtml, type PageFacts, type Row } from './blocks';
 
 const SIZES = { timeline: { width: 680, height: 170 }, bar: 90, ring: 120 };
@@ -25,7 +27,7 @@ export function timelineSection(facts: PageFacts): Html | null {
   const timeline = timelineOf(report, format.dayOf(readAt));
   if (timeline.buckets.length < 2) return null;
   const keys = (['sales', 'grossProfit'] as const).map(
-    (term) => html`<span>${keyHtml(SERIES_COLORS[term], t(`reports.terms.${term}.name`))}</span>`,
+    (term) => html`<span>${keyHtml(SERIES_COLORS[term], t(`reports.names.${term}`))}</span>`,
   );
   return sectionHtml(t('reports.timeline.title'), [
     html`<p class="legend note">${keys}<span>${t(`reports.timeline.${timeline.grain}`)}</span></p>`,
@@ -36,14 +38,9 @@ export function timelineSection(facts: PageFacts): Html | null {
 export function itemsSection({ report, t, format }: PageFacts): Html {
   const best = report.bestBySales;
   const scores = best.map(({ sales }) => sales);
-  const figures = (item: Pick<ItemSales, 'sales' | 'cogs'>): string[] => {
-    const profit = itemAmount(item, 'grossProfit');
-    const margin = sharePercent(profit, item.sales);
-    return [
-      ...[item.sales, item.cogs, profit].map(format.money),
-      margin === null ? '' : format.percent(margin),
-    ];
-  };
+  const columns = [...ITEM_TERMS.map((term) => ITEM_COLUMNS[term]), ITEM_MARGIN];
+  const figures = (item: Pick<ItemSales, 'sales' | 'cogs'>): string[] =>
+    columns.map(({ cellOf }) => writeCell(cellOf(item), format));
   const rest = {
     sales: subtractMoney(report.sales, totalOf(best, 'sales')),
     cogs: subtractMoney(report.cogs, totalOf(best, 'cogs')),
@@ -58,17 +55,14 @@ export function itemsSection({ report, t, format }: PageFacts): Html {
       ],
     })),
     ...(rest.sales || rest.cogs
-      ? [{ cells: [t('reports.pdf.otherItems'), '', '', ...figures(rest)] }]
+      ? [{ cells: [t('reports.names.otherItems'), '', '', ...figures(rest)] }]
       : []),
-    { look: 'total', cells: [t('reports.pdf.total'), '', '', ...figures(report)] },
+    { look: 'total', cells: [t('reports.names.total'), '', '', ...figures(report)] },
   ];
-  const amounts = ITEM_TERMS.map((term) => t(`reports.items.columns.${term}`));
+  const amounts = columns.map(({ name }) => t(`reports.names.${name}`));
   return sectionHtml(
     t('reports.items.best'),
-    tableHtml(
-      [t('reports.pdf.item'), '', t('reports.items.by.qty'), ...amounts, t('reports.pdf.margin')],
-      rows,
-    ),
+    tableHtml([t('reports.names.item'), '', t('reports.names.qty'), ...amounts], rows),
   );
 }
 
@@ -85,7 +79,7 @@ export function paymentsSection({ report, t, format }: PageFacts): Html {
     {
       look: 'total',
       cells: [
-        t('reports.terms.collected.name'),
+        t('reports.names.collected'),
         format.count(report.count),
         '',
         format.money(report.collected),
@@ -93,10 +87,10 @@ export function paymentsSection({ report, t, format }: PageFacts): Html {
     },
   ];
   const headings = [
-    t('reports.pdf.method'),
-    t('reports.pdf.transactions'),
-    t('reports.pdf.share'),
-    t('reports.payments.hint'),
+    t('reports.names.method'),
+    t('reports.names.transactions'),
+    t('reports.names.share'),
+    t('reports.names.withTax'),
   ];
   return sectionHtml(
     t('reports.payments.title'),

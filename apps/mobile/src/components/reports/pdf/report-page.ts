@@ -1,7 +1,6 @@
-import { silentDevices, type Term } from '@cashier/core';
+import { HEADLINE_TERMS, silentDevices, type Term } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
 import { periodName } from '../period-name';
-import { HEADLINE_TERMS } from '../statement';
 import { itemsSection, paymentsSection, timelineSection } from './charts';
 import { PAGE_STYLE } from './page-style';
 import { sectionHtml, type PageFacts } from './blocks';
@@ -38,7 +37,7 @@ function notesSection(facts: PageFacts): Html {
     EXPLAINED.map(
       (term) =>
         html`<p class="note">
-          <b>${t(`reports.terms.${term}.name`)}.</b> ${t(`reports.terms.${term}.meaning`)}
+          <b>${t(`reports.names.${term}`)}.</b> ${t(`reports.meanings.${term}`)}
         </p>`,
     ),
   ]);
@@ -49,9 +48,7 @@ export function reportPage(facts: PageFacts): Html {
   const { report, readAt, business, t, format } = facts;
   const headlines = HEADLINE_TERMS.map(
     (term) =>
-      html`<div>
-        ${t(`reports.terms.${term}.name`)}<strong>${format.money(report[term])}</strong>
-      </div>`,
+      html`<div>${t(`reports.names.${term}`)}<strong>${format.money(report[term])}</strong></div>`,
   );
   const sold =
     report.count > 0

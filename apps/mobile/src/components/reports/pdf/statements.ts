@@ -1,94 +1,64 @@
-import {
-  expenseCategoryName,
-  negateMoney,
-  type Money,
-  type Report,
-  type Term,
-} from '@cashier/core';
+import { apartStatement, CASHIER_COLUMNS, profitStatement, stockStatement } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
 import { periodName } from '../period-name';
-import { APART_TERMS, BRIDGE_LINES, PROFIT_TERMS, statementLines } from '../statement';
+import { writeCell } from '../write-cell';
 import { sectionHtml, tableHtml, type PageFacts, type Row } from './blocks';
 
-/** The period before, signed as the statement is. It has only the main lines. */
-function earlierAmounts({ previous }: Report): Partial<Record<Term, Money>> {
-  return {
-    ...previous,
-    cogs: negateMoney(previous.cogs),
-    expenses: negateMoney(previous.expenses),
-  };
-}
-
 export function profitSection({ report, t, format }: PageFacts): Html {
-  const earlier = earlierAmounts(report);
-  const categories = report.expenseBreakdown.map(({ category, amount }): Row => ({
-    look: 'detail',
-    cells: [
-      expenseCategoryName(category, format.language),
-      format.money(negateMoney(amount)),
-      '',
-      '',
-    ],
-  }));
-  const rows = statementLines(report, PROFIT_TERMS).flatMap(({ term, amount, margin, isTotal }) => {
-    const before = earlier[term];
-    const row: Row = {
+  const { name, lines } = profitStatement(report);
+  const rows = lines.flatMap(({ term, amount, before, margin, isTotal, parts }): Row[] => [
+    {
       look: isTotal ? 'total' : undefined,
       cells: [
-        t(`reports.terms.${term}.name`),
+        t(`reports.names.${term}`),
         format.money(amount),
         margin !== null && format.percent(margin),
-        before !== undefined && format.money(before),
+        before !== null && format.money(before),
       ],
-    };
-    return term === 'expenses' ? [row, ...categories] : [row];
-  });
-  const apart = statementLines(report, APART_TERMS).map(
-    ({ term, amount }) => `${t(`reports.terms.${term}.name`)} ${format.money(amount)}`,
+    },
+    ...parts.map((part): Row => ({
+      look: 'detail',
+      cells: [part.names[format.language], format.money(part.amount), '', ''],
+    })),
+  ]);
+  const apart = apartStatement(report).lines.map(
+    ({ term, amount }) => `${t(`reports.names.${term}`)} ${format.money(amount)}`,
   );
-  return sectionHtml(t('reports.pdf.profit'), [
+  return sectionHtml(t(`reports.names.${name}`), [
     tableHtml(
       [
-        t('reports.pdf.line'),
+        t('reports.names.line'),
         periodName(report, format),
-        t('reports.pdf.margin'),
+        t('reports.names.margin'),
         periodName(report.previous, format),
       ],
       rows,
     ),
-    html`<p class="note">${t('reports.profit.apart')}: ${apart.join(' · ')}</p>`,
+    html`<p class="note">${t('reports.names.apart')}: ${apart.join(' · ')}</p>`,
   ]);
 }
 
 export function stockSection({ report, t, format }: PageFacts): Html {
-  const rows = statementLines(report, BRIDGE_LINES).map(({ term, amount, isTotal }): Row => ({
+  const { name, lines } = stockStatement(report);
+  const rows = lines.map(({ term, amount, isTotal }): Row => ({
     look: isTotal ? 'total' : undefined,
-    cells: [t(`reports.terms.${term}.name`), format.money(amount)],
+    cells: [t(`reports.names.${term}`), format.money(amount)],
   }));
   return sectionHtml(
-    t('reports.stock.title'),
-    tableHtml([t('reports.pdf.line'), t('reports.pdf.value')], rows),
+    t(`reports.names.${name}`),
+    tableHtml([t('reports.names.line'), t('reports.names.stockValue')], rows),
   );
 }
 
 export function cashiersSection({ report, t, format, nameOf }: PageFacts): Html {
-  const rows = report.cashiers.map(({ memberId, count, sales, cash, discounts, voidedCount }) => ({
+  const rows = report.cashiers.map((seller) => ({
     cells: [
-      nameOf(memberId),
-      format.count(count),
-      format.money(sales),
-      format.money(cash),
-      format.money(discounts),
-      format.count(voidedCount),
+      nameOf(seller.memberId),
+      format.count(seller.count),
+      ...CASHIER_COLUMNS.map(({ cellOf }) => writeCell(cellOf(seller), format)),
     ],
   }));
-  const headings = [
-    t('common.roles.cashier'),
-    t('reports.pdf.transactions'),
-    t('reports.terms.sales.name'),
-    t('reports.cashiers.cash'),
-    t('reports.terms.discounts.name'),
-    t('reports.pdf.voided'),
-  ];
+  const names = ['cashier', 'transactions', ...CASHIER_COLUMNS.map(({ name }) => name)] as const;
+  const headings = names.map((name) => t(`reports.names.${name}`));
   return sectionHtml(t('reports.cashiers.title'), tableHtml(headings, rows));
 }
