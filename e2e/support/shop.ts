@@ -89,11 +89,20 @@ export async function openShop(url: string, profile: Record<string, unknown> = {
       const lines: any[] = items.map(([{ id, name, price }, qty]) => {
         return { id: randomUUID(), productId: id, name, qty, unitPrice: price, tierApplied: false };
       });
-      const { taxRatePct } = business;
-      const totals = saleTotals(lines, { kind: 'amount', amount: discount as any }, taxRatePct);
+      const { taxRatePct, taxIncluded, servicePct } = business;
+      const totals = saleTotals(lines, { kind: 'amount', amount: discount as any }, business);
       const paid = { tendered: totals.total, change: 0 };
       const number = `T-${++salesMade}`;
-      const sale = { number, lines, ...totals, taxRatePct, paymentMethod, ...paid };
+      const sale = {
+        number,
+        lines,
+        ...totals,
+        taxRatePct,
+        taxIncluded,
+        servicePct,
+        paymentMethod,
+        ...paid,
+      };
       return by.push('sale.create', sale, at);
     },
 

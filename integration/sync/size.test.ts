@@ -24,7 +24,7 @@ const times = <Made>(length: number, make: (index: number) => Made) =>
 
 function cartOfMany(products: { id: string; name: string; price: number }[]) {
   const lines = products.flatMap((product) => cartOf(product).lines);
-  const totals = saleTotals(lines as never, null, 0);
+  const totals = saleTotals(lines as never, null, { taxRatePct: 0 });
   return { ...cartOf(products[0]!), lines, ...totals, tendered: totals.total };
 }
 

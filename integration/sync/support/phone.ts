@@ -23,7 +23,7 @@ export function cartOf(item: Sellable, qty = 1): PaidCart {
     unitPrice: item.price as never,
     tierApplied: false,
   };
-  const totals = saleTotals([line], null, 0);
+  const totals = saleTotals([line], null, { taxRatePct: 0 });
   const payment = { paymentMethod: 'cash', tendered: totals.total, change: 0 } as const;
   return { id: randomUUID(), lines: [line], taxRatePct: 0, ...totals, ...payment };
 }

@@ -1,6 +1,7 @@
 import {
   billOf,
   EMPTY_CART,
+  NO_TERMS,
   quantityIn,
   RuleError,
   saleOfBill,
@@ -9,9 +10,9 @@ import {
   type Bill,
   type Cart,
   type Discount,
-  type Payment,
   type Quantity,
   type Sale,
+  type Tender,
 } from '@cashier/core';
 import memoizeOne from 'memoize-one';
 import { STORED_TILLS, type Till } from '@/services/sales/tills';
@@ -53,14 +54,13 @@ export const useQuantityInCart = (itemId: string): Quantity =>
 const latestBillOf = memoizeOne(billOf);
 
 export function useBill(cart: Cart): Bill {
-  return latestBillOf(cart, useShelf().byId, useBusiness().taxRatePct);
+  return latestBillOf(cart, useShelf().byId, useBusiness());
 }
 
 export const useOpenBill = (): Bill => useBill(useTill(({ cart }) => cart));
 
 function currentBillOf(cart: Cart): Bill {
-  const taxRatePct = device.session.getState().business?.taxRatePct ?? 0;
-  return latestBillOf(cart, currentShelf().byId, taxRatePct);
+  return latestBillOf(cart, currentShelf().byId, device.session.getState().business ?? NO_TERMS);
 }
 
 export const currentBill = (): Bill => currentBillOf(till().cart);
@@ -70,7 +70,7 @@ function changeCart(changed: Cart, hasGrown: boolean): void {
   const cart = { ...changed, saleId: newId() };
   if (hasGrown) {
     const bill = currentBillOf(cart);
-    if (bill.isTooLarge) throw new RuleError('amount_too_large', 'qty');
+    if (bill.isTooLarge) throw new RuleError('sale_too_large', 'qty');
     stockTakenBy(bill.lines);
   }
   save({ cart });
@@ -123,8 +123,8 @@ function forgetSold(saleId: string): void {
 }
 
 /** The cart is emptied only once the sale is stored. */
-export async function payBill(bill: Bill, payment: Payment): Promise<Sale> {
-  const sale = await recordSale(saleOfBill(bill, payment, newId));
+export async function payBill(bill: Bill, tender: Tender): Promise<Sale> {
+  const sale = await recordSale(saleOfBill(bill, tender, newId));
   forgetSold(bill.saleId);
   return sale;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  NO_MONEY,
   TABLE_NAMES,
   type Business,
   type Changes,
@@ -18,6 +19,10 @@ const BUSINESS: Business = {
   type: 'restaurant',
   currency: 'IDR',
   taxRatePct: 0,
+  taxIncluded: false,
+  servicePct: 0,
+  cashStep: NO_MONEY,
+  scaleLabel: '',
   timeZone: 'Asia/Jakarta',
   receiptFooter: '',
   createdAt: '2026-01-01T00:00:00.000Z',
@@ -50,6 +55,10 @@ export function aProduct(fields: Partial<Record<keyof Product, unknown>> = {}): 
     updatedAt: BUSINESS.createdAt,
     tiers: [],
     recipe: [],
+    openPrice: false,
+    favourite: false,
+    packs: [],
+    choices: [],
     purchaseCost: 6000,
     avgCost: 6000,
     extraCostPerUnit: 0,

@@ -56,7 +56,7 @@ async function checkSales(db: Db, businessId: string): Promise<string[]> {
     .select('number')
     .where('businessId', '=', businessId)
     .where(
-      sql<boolean>`("lineCount", "cogs", "subtotal" - "discount") <> (
+      sql<boolean>`("lineCount", "cogs", "total" - "tax" - "service" - "rounding") <> (
         select count(*), ${sumOf('"lineCost"')}, ${sumOf('"line"."sales"')} from "saleLines" as "line"
         where "line"."businessId" = "sales"."businessId" and "line"."arrival" = "sales"."arrival")`,
     )

@@ -38,7 +38,7 @@ const countTakings = prepared((db, scope: Scope) =>
       'memberId',
       'paymentMethod as method',
       sumCompleted('1').as('count'),
-      sumCompleted('"subtotal" - "discount"').as('sales'),
+      sumCompleted('"total" - "tax"').as('sales'),
       sumCompleted('"discount"').as('discounts'),
       sumCompleted('"tax"').as('tax'),
       sumCompleted('"cogs"').as('cogs'),
@@ -64,7 +64,7 @@ const countItems = prepared((db, scope: Scope) =>
     .whereRef('line.arrival', '=', 'sales.arrival')
     .select([
       'itemId',
-      sumCompleted('"qty"').as('qty'),
+      sumCompleted('coalesce("stockQty", "qty")').as('qty'),
       sumCompleted('"line"."sales"').as('sales'),
       sumCompleted('"lineCost"').as('cogs'),
     ])
@@ -116,7 +116,7 @@ export async function recountVolumes(
   };
   return {
     volume:
-      (await total('sales', sumCompleted('"subtotal" + "tax" + "cogs"'))) +
+      (await total('sales', sumCompleted('"subtotal" + "service" + "tax" + "cogs"'))) +
       (await total('stockMoves', sumOf('abs("bookedValue") + abs("difference")'))) +
       (await total('expenses', sumWhen('"deleted" = 0', '"amount"'))),
     voidedVolume: await total('sales', sumVoided('"total"')),

@@ -57,17 +57,23 @@ export class Rollups {
   ) {}
 
   addSale(sale: SaleRow, lines: readonly SaleLineRow[], sign: 1 | -1 = 1): void {
-    addVolume(this.counters, 'volume', sign * (sale.subtotal + sale.tax + sale.cogs));
+    addVolume(
+      this.counters,
+      'volume',
+      sign * (sale.subtotal + sale.service + sale.tax + sale.cogs),
+    );
     const takings = this.takingsOf(sale);
     takings.count += sign;
-    takings.sales += sign * (sale.subtotal - sale.discount);
+    takings.sales += sign * (sale.total - sale.tax);
     takings.discounts += sign * sale.discount;
     takings.tax += sign * sale.tax;
     takings.cogs += sign * sale.cogs;
     takings.extraCosts += sign * sale.extraCost;
 
     const items = entryOf(this.itemsByDay, takings.day, () => new Map());
-    for (const { itemId, qty, sales, lineCost: cogs } of lines) {
+    for (const line of lines) {
+      const { itemId, sales, lineCost: cogs } = line;
+      const qty = line.stockQty ?? line.qty;
       const sold = addAmounts(items.get(itemId) ?? NOTHING_SOLD, { qty, sales, cogs }, sign);
       fromMicros(sold.qty); // refuses a quantity that a report could not show
       items.set(itemId, sold);

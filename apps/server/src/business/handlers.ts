@@ -19,9 +19,10 @@ async function updateBusiness(push: Push, { payload }: Item<'business.update'>):
   const { db, business, changeSeq } = push;
   if (payload.timeZone) requireTimeZone(payload.timeZone);
   if (payload.currency && payload.currency !== business.currency) await requireNoAmounts(push);
+  const taxIncluded = toFlag(payload.taxIncluded ?? business.taxIncluded);
   const row = await db
     .updateTable('businesses')
-    .set({ ...payload, profileChangeSeq: changeSeq })
+    .set({ ...payload, taxIncluded, profileChangeSeq: changeSeq })
     .where('id', '=', business.id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   INVITATION_DAYS,
   memberTable,
+  NO_MONEY,
   RuleError,
   type createBusinessBody,
   type invitationBody,
@@ -64,6 +65,10 @@ export async function createBusiness(
     .values({
       ...profile,
       id: businessId,
+      taxIncluded: 0,
+      servicePct: 0,
+      cashStep: NO_MONEY,
+      scaleLabel: '',
       receiptFooter: '',
       createdAt: now,
       changeSeq: 0,

@@ -1,4 +1,4 @@
-import type { BusinessType, Role } from '@cashier/core';
+import type { BusinessType, Money, Role } from '@cashier/core';
 import type { Flag } from '../db/values';
 
 export interface BusinessRow {
@@ -7,6 +7,10 @@ export interface BusinessRow {
   type: BusinessType;
   currency: string;
   taxRatePct: number;
+  taxIncluded: Flag;
+  servicePct: number;
+  cashStep: Money;
+  scaleLabel: string;
   timeZone: string;
   receiptFooter: string;
   createdAt: number;

@@ -59,6 +59,13 @@ export async function saveProduct(push: Push, item: Item<'product.save'>): Promi
   await workLedgers(push, END_OF_TIME, async (pass) => {
     const at = await storeItem(pass, { id, kind: 'product', at: item.createdAt, fields }, row);
     if (!level) await writeLevels(db, [emptyLevel(push, id)]);
+    for (const [choice, { productIds }] of (patch.choices ?? []).entries()) {
+      await checkProductsExist(
+        pass,
+        productIds,
+        (index) => `choices.${choice}.productIds.${index}`,
+      );
+    }
     if (patch.recipe) await storeRecipe(pass, id, fields);
     await pass.catalog.load([id]);
     pass.edited.add(id);

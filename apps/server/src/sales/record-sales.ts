@@ -5,6 +5,7 @@ import {
   ONE_UNIT,
   RuleError,
   saleNumberKey,
+  stockQtyOf,
   stockTakes,
   sumMoney,
   toMicros,
@@ -39,12 +40,19 @@ function checkItemsExist({ catalog }: LedgerPass, lines: readonly Line[]): void 
   });
 }
 
+/** The books have no place for these yet, and must not take them in silence. */
+function refuseUnstored(sale: Payload<'sale.create'>): void {
+  const field = (['payments', 'customerId', 'dueDate'] as const).find((name) => sale[name]);
+  if (field) throw new RuleError('invalid', field);
+}
+
 /** Costs a sale as things stood at its own time, and takes its stock. */
 async function costSale(
   pass: LedgerPass,
   { payload, createdAt }: SaleItem,
 ): Promise<{ sale: SaleRow; lines: SaleLineRow[] }> {
   const { catalog, push } = pass;
+  refuseUnstored(payload);
   checkItemsExist(pass, payload.lines);
   const itemIds = payload.lines.map(itemIdOf);
   const costing = await pass.costingAt(createdAt, itemIds);
@@ -52,12 +60,12 @@ async function costSale(
     const items = line.bundleId
       ? catalog.bundleItemsAt(line.bundleId, createdAt)
       : [{ productId: itemIdOf(line), qty: ONE_UNIT }];
-    return { line, items, qty: line.qty };
+    return { line, items, qty: stockQtyOf(line) };
   });
 
   const businessId = push.business.id;
   const arrival = pass.nextArrival();
-  const soldFor = lineSales(payload.lines, payload.discount);
+  const soldFor = lineSales(payload);
   const lines = usages.map(({ line, items, qty }, position): SaleLineRow => ({
     businessId,
     arrival,
@@ -68,9 +76,14 @@ async function costSale(
     name: line.name,
     isBundle: toFlag(Boolean(line.bundleId)),
     isRepeat: toFlag(itemIds.indexOf(itemIdOf(line)) < position),
-    qty: toMicros(qty),
+    qty: toMicros(line.qty),
     unitPrice: line.unitPrice,
     tierApplied: toFlag(line.tierApplied),
+    unit: line.unit || null,
+    unitSize: line.unitSize ? toMicros(line.unitSize) : null,
+    stockQty: line.unitSize ? toMicros(qty) : null,
+    parentId: line.parentId ?? null,
+    note: line.note || null,
     sales: soldFor[position] ?? NO_MONEY,
     lineCost: multiplyMoney(costing.bundleCost(items), qty),
   }));
@@ -86,10 +99,14 @@ async function costSale(
     numberSerial: serial,
     memberId: push.member.id,
     paymentMethod: payload.paymentMethod,
+    servicePct: payload.servicePct ?? 0,
     taxRatePct: payload.taxRatePct,
+    taxIncluded: toFlag(payload.taxIncluded ?? false),
     subtotal: payload.subtotal,
     discount: payload.discount,
+    service: payload.service ?? NO_MONEY,
     tax: payload.tax,
+    rounding: payload.rounding ?? NO_MONEY,
     total: payload.total,
     tendered: payload.tendered,
     lineCount: lines.length,

@@ -1,4 +1,11 @@
-import { fromMicros, groupBy, subtractMoney, type Sale, type SaleLine } from '@cashier/core';
+import {
+  fromMicros,
+  groupBy,
+  paymentsOf,
+  subtractMoney,
+  type Sale,
+  type SaleLine,
+} from '@cashier/core';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
 import { toIso, toIsoOrNull } from '../db/values';
@@ -28,6 +35,10 @@ function toSaleLine(line: SaleLineRow, saleId: string): SaleLine {
     qty: fromMicros(line.qty),
     unitPrice: line.unitPrice,
     tierApplied: line.tierApplied === 1,
+    unit: line.unit,
+    unitSize: line.unitSize === null ? null : fromMicros(line.unitSize),
+    parentId: line.parentId,
+    note: line.note,
     lineCost: line.lineCost,
   };
 }
@@ -43,10 +54,17 @@ function toSale(sale: SaleRow, lines: readonly SaleLineRow[]): Sale {
     lines: lines.map((line) => toSaleLine(line, sale.id)),
     subtotal: sale.subtotal,
     discount: sale.discount,
+    servicePct: sale.servicePct,
+    service: sale.service,
     taxRatePct: sale.taxRatePct,
+    taxIncluded: sale.taxIncluded === 1,
     tax: sale.tax,
+    rounding: sale.rounding,
     total: sale.total,
     paymentMethod: sale.paymentMethod,
+    payments: paymentsOf(sale),
+    customerId: null,
+    dueDate: null,
     tendered: sale.tendered,
     change: subtractMoney(sale.tendered, sale.total),
     status: sale.voidedAt === null ? 'completed' : 'voided',

@@ -11,10 +11,14 @@ export interface SaleRow {
   numberSerial: string;
   memberId: string;
   paymentMethod: PaymentMethod;
+  servicePct: number;
   taxRatePct: number;
+  taxIncluded: Flag;
   subtotal: Money;
   discount: Money;
+  service: Money;
   tax: Money;
+  rounding: Money;
   total: Money;
   tendered: Money;
   lineCount: number;
@@ -44,7 +48,14 @@ export interface SaleLineRow {
   qty: number;
   unitPrice: Money;
   tierApplied: Flag;
-  /** Its amount less its share of the discount. */
+  unit: string | null;
+  /** In millionths. */
+  unitSize: number | null;
+  /** `qty × unitSize` in millionths, for a line sold by the pack. */
+  stockQty: number | null;
+  parentId: string | null;
+  note: string | null;
+  /** Its amount less its share of the discount and of any included tax. */
   sales: Money;
   lineCost: Money;
 }

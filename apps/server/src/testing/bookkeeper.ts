@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   LIMITS,
+  mainMethod,
   saleTotals,
   type ItemKind,
   type Product,
@@ -20,27 +21,39 @@ export interface Sellable {
 }
 
 type When = string | number | undefined;
-export type Line = [item: Sellable, qty: number, unitPrice?: number];
+/** `fields` are the line's own, such as `unitSize`. */
+export type Line = [item: Sellable, qty: number, unitPrice?: number, fields?: object];
 
 export interface SaleTerms {
   number?: string;
   discount?: number;
   taxRatePct?: number;
+  taxIncluded?: boolean;
+  servicePct?: number;
+  rounding?: number;
   paymentMethod?: string;
+  payments?: { method: string; amount: number; accountId?: string; fee?: number }[];
+  customerId?: string;
+  dueDate?: string;
   tendered?: number;
 }
 
 /** The payload of a `sale.create` whose arithmetic is right. */
 export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
-  const { number = 'A-0001', discount = 0, taxRatePct = 0, paymentMethod = 'cash' } = terms;
-  const lines = sold.map(([{ id, name, price, isBundle }, qty, unitPrice = price]) => {
+  const { number = 'A-0001', discount = 0, taxRatePct = 0, taxIncluded, servicePct } = terms;
+  const { rounding, payments, customerId, dueDate } = terms;
+  const lines = sold.map(([{ id, name, price, isBundle }, qty, unitPrice = price, fields]) => {
     const item = isBundle ? { bundleId: id } : { productId: id };
-    return { id: randomUUID(), ...item, name, qty, unitPrice, tierApplied: unitPrice < price };
+    const tierApplied = unitPrice < price;
+    return { id: randomUUID(), ...item, name, qty, unitPrice, tierApplied, ...fields };
   });
-  const totals = saleTotals(lines as any, { kind: 'amount', amount: discount as any }, taxRatePct);
-  const { tendered = totals.total } = terms;
-  const paid = { paymentMethod, tendered, change: tendered - totals.total };
-  return { id: randomUUID(), number, lines, ...totals, taxRatePct, ...paid };
+  const charges = { taxRatePct, taxIncluded, servicePct };
+  const totals = saleTotals(lines as any, { kind: 'amount', amount: discount as any }, charges);
+  const total = totals.total + (rounding ?? 0);
+  const { tendered = total, paymentMethod = payments ? mainMethod(payments as any) : 'cash' } =
+    terms;
+  const paid = { paymentMethod, payments, tendered, change: tendered - total, customerId, dueDate };
+  return { id: randomUUID(), number, lines, ...totals, ...charges, rounding, total, ...paid };
 }
 
 export const recipeOf = (...lines: [Sellable, number][]) =>

@@ -3,12 +3,16 @@ import { itemKind, itsId, noRecord, noRecords } from '../changes/kind';
 import {
   currencyField,
   idField,
+  moneyField,
   nameField,
   noteField,
   percentField,
+  refusedAs,
   timeOfDayField,
   timeZoneField,
 } from '../input/fields';
+import { LIMITS } from '../input/limits';
+import { scaleLabelField } from '../sales/scale-label';
 import { BUSINESS_TYPES } from './records';
 import { ROLES } from './roles';
 
@@ -17,6 +21,10 @@ export const businessFields = z.object({
   type: z.enum(BUSINESS_TYPES),
   currency: currencyField,
   taxRatePct: percentField,
+  taxIncluded: z.boolean(),
+  servicePct: percentField,
+  cashStep: moneyField.refine((step) => step <= LIMITS.cashStep, refusedAs('cash_step_too_large')),
+  scaleLabel: scaleLabelField,
   timeZone: timeZoneField,
   receiptFooter: noteField,
 });

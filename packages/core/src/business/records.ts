@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { everyRow, syncedTable } from '../changes/synced-table';
+import { moneyFigure } from '../input/fields';
 import { ROLES } from './roles';
 
 export const BUSINESS_TYPES = [
@@ -21,6 +22,11 @@ export const businessSchema = z.object({
   type: z.enum(BUSINESS_TYPES),
   currency: text,
   taxRatePct: z.number(),
+  taxIncluded: z.boolean(),
+  servicePct: z.number(),
+  /** Cash is rounded to a multiple of this, unless it is 0. */
+  cashStep: moneyFigure,
+  scaleLabel: text,
   timeZone: text,
   receiptFooter: text,
   createdAt: text,
@@ -53,6 +59,10 @@ export const businessTable = syncedTable(businessSchema, {
     type: 'seeShop',
     currency: 'seeShop',
     taxRatePct: 'seeShop',
+    taxIncluded: 'seeShop',
+    servicePct: 'seeShop',
+    cashStep: 'seeShop',
+    scaleLabel: 'seeShop',
     timeZone: 'seeShop',
     receiptFooter: 'seeShop',
     createdAt: 'seeShop',

@@ -12,9 +12,10 @@ export const catalogKinds = {
   'product.save': itemKind(productPayload, {
     needs: 'editCatalog',
     changes: itsId,
-    refersTo: ({ categoryId, recipe = [] }) => [
+    refersTo: ({ categoryId, recipe = [], choices = [] }) => [
       categoryId,
       ...recipe.map((line) => line.ingredientId),
+      ...choices.flatMap(({ productIds }) => productIds),
     ],
     undoes: noRecord,
     posts: [],

@@ -19,6 +19,28 @@ const tier = z.object({
 const recipeLine = z.object({ ingredientId: idField, qty: positiveQuantityField });
 const bundleItem = z.object({ productId: idField, qty: positiveQuantityField });
 
+const pack = z.object({
+  name: nameField,
+  unitSize: positiveQuantityField,
+  price: moneyField.nullable().default(null),
+  barcode: shortTextField.nullable().default(null),
+});
+
+const optionCount = z.int().min(0, refusedAs('negative')).max(LIMITS.componentLines);
+const choice = z
+  .object({
+    name: nameField,
+    min: optionCount,
+    max: optionCount.min(1, refusedAs('not_positive')),
+    productIds: listOf(idField, LIMITS.componentLines, 'too_many_choices')
+      .refine((ids) => ids.length > 0, refusedAs('empty_choice'))
+      .refine((ids) => new Set(ids).size === ids.length, refusedAs('component_repeated')),
+  })
+  .refine(({ min, max, productIds }) => min <= max && min <= productIds.length, {
+    ...refusedAs('impossible_choice'),
+    path: ['min'],
+  });
+
 export const categoryPayload = z.object({
   id: idField,
   name: nameField,
@@ -28,6 +50,8 @@ export const categoryPayload = z.object({
 export const productFields = z.object({
   name: nameField,
   price: moneyField,
+  openPrice: z.boolean(),
+  favourite: z.boolean(),
   unit: nameField,
   categoryId: idField.nullable(),
   sku: shortTextField.nullable(),
@@ -46,6 +70,10 @@ export const productFields = z.object({
   recipe: listOf(recipeLine, LIMITS.componentLines, 'too_many_components').superRefine(
     distinctBy('ingredientId', 'component_repeated'),
   ),
+  packs: listOf(pack, LIMITS.packs, 'too_many_packs').superRefine(
+    distinctBy('name', 'name_repeated'),
+  ),
+  choices: listOf(choice, LIMITS.choices, 'too_many_choices'),
 });
 export const productPayload = productFields.partial().extend({ id: idField });
 

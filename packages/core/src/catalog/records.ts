@@ -11,6 +11,23 @@ export const categorySchema = z.object({
   sortOrder: z.number(),
 });
 
+const packSchema = z.object({
+  name: text,
+  /** The stock units in one. */
+  unitSize: quantityFigure,
+  /** Without one the till does not offer the pack, and a scan of it sells at its contents' price. */
+  price: moneyFigure.nullable(),
+  barcode: text.nullable(),
+});
+
+/** From `min` to `max` of these products are added to each one sold, as sizes or add-ons. */
+const choiceSchema = z.object({
+  name: text,
+  min: z.number(),
+  max: z.number(),
+  productIds: z.array(text),
+});
+
 export const productSchema = z.object({
   id: text,
   businessId: text,
@@ -20,6 +37,9 @@ export const productSchema = z.object({
   barcode: text.nullable(),
   unit: text,
   price: moneyFigure,
+  /** The till asks for the price, and proposes `price`. */
+  openPrice: z.boolean(),
+  favourite: z.boolean(),
   trackStock: z.boolean(),
   stockQty: quantityFigure,
   lowStockAt: quantityFigure,
@@ -34,6 +54,8 @@ export const productSchema = z.object({
   updatedAt: text,
   tiers: z.array(z.object({ minQty: quantityFigure, unitPrice: moneyFigure })),
   recipe: z.array(z.object({ ingredientId: text, qty: quantityFigure })),
+  packs: z.array(packSchema),
+  choices: z.array(choiceSchema),
   purchaseCost: moneyFigure.optional(),
   avgCost: moneyFigure.optional(),
   extraCostPerUnit: moneyFigure.optional(),
@@ -50,6 +72,8 @@ export const bundleSchema = z.object({
 });
 
 export type Category = z.infer<typeof categorySchema>;
+export type Pack = z.infer<typeof packSchema>;
+export type Choice = z.infer<typeof choiceSchema>;
 export type Product = z.infer<typeof productSchema>;
 export type Bundle = z.infer<typeof bundleSchema>;
 
@@ -78,6 +102,8 @@ export const productTable = syncedTable(productSchema, {
     barcode: 'seeShop',
     unit: 'seeShop',
     price: 'seeShop',
+    openPrice: 'seeShop',
+    favourite: 'seeShop',
     trackStock: 'seeShop',
     stockQty: 'seeShop',
     lowStockAt: 'seeShop',
@@ -90,6 +116,8 @@ export const productTable = syncedTable(productSchema, {
     updatedAt: 'seeShop',
     tiers: { minQty: 'seeShop', unitPrice: 'seeShop' },
     recipe: { ingredientId: 'seeShop', qty: 'seeShop' },
+    packs: { name: 'seeShop', unitSize: 'seeShop', price: 'seeShop', barcode: 'seeShop' },
+    choices: { name: 'seeShop', min: 'seeShop', max: 'seeShop', productIds: 'seeShop' },
     purchaseCost: 'seeBooks',
     avgCost: 'seeBooks',
     extraCostPerUnit: 'seeBooks',

@@ -6,6 +6,8 @@ import type { BundleFields, ProductFields } from './payloads';
 import type { RecipeLine } from './product-kind';
 
 const NEW_PRODUCT: Omit<ProductFields, 'name' | 'price'> = {
+  openPrice: false,
+  favourite: false,
   unit: 'pcs',
   categoryId: null,
   sku: null,
@@ -20,6 +22,8 @@ const NEW_PRODUCT: Omit<ProductFields, 'name' | 'price'> = {
   extraCostPerUnit: NO_MONEY,
   tiers: [],
   recipe: [],
+  packs: [],
+  choices: [],
 };
 
 /** The fields that a save carries; one set to `undefined` is not carried. */
@@ -56,6 +60,7 @@ export function savedProductFields(
     ...saved,
     sku: saved.sku || null,
     barcode: saved.barcode || null,
+    packs: saved.packs.map((pack) => ({ ...pack, barcode: pack.barcode || null })),
     trackStock: saved.trackStock && !stopsTracking,
     tiers: [...saved.tiers].sort((a, b) => a.minQty - b.minQty),
   };

@@ -70,6 +70,20 @@ export const PROBLEMS = {
   wrong_figure: 'This figure does not follow from the lines of the sale.',
   sales_unsent:
     'Some of your sales have not been sent, and would be lost. Ask a manager to check Sync on this device.',
+  sale_too_large: 'A sale’s total is at most 10^11 minor units.',
+  unknown_parent: 'An add-on belongs to another line of its sale, which is not itself an add-on.',
+  too_many_payments: `A sale has at most ${LIMITS.salePayments} payments.`,
+  payments_differ: 'The payments do not add up to the total.',
+  customer_needed: 'Choose the customer who owes this.',
+  no_account_or_fee: 'A payment in cash or on credit has no account and no fee.',
+  fee_above_payment: 'The fee is more than the payment.',
+  cash_step_too_large: `Cash is rounded to at most ${LIMITS.cashStep} minor units.`,
+  invalid_scale_label: 'A scale label has 13 digits, such as 20IIIIIWWWWWC.',
+  too_many_packs: `A product has at most ${LIMITS.packs} packs.`,
+  too_many_choices: `A product has at most ${LIMITS.choices} choices, of ${LIMITS.componentLines} options each.`,
+  name_repeated: 'Another one has this name.',
+  empty_choice: 'Add at least one option.',
+  impossible_choice: 'More options are required than can be chosen.',
   cash_short: 'The cash is less than the total.',
 
   // These arise on the device alone.

@@ -1,4 +1,5 @@
 import { RuleError } from '../input/problems';
+import { divideRounded } from './rounding';
 
 /**
  * An exact decimal of up to 6 places. It is a number so that it travels as JSON, but all
@@ -45,4 +46,10 @@ export function subtractQuantity(left: Quantity, right: Quantity): Quantity {
 
 export function negateQuantity(qty: Quantity): Quantity {
   return subtractQuantity(NO_QUANTITY, qty);
+}
+
+/** `round(left × right)`, to 6 places. */
+export function multiplyQuantity(left: Quantity, right: Quantity): Quantity {
+  const exact = BigInt(toMicros(left)) * BigInt(toMicros(right));
+  return fromMicros(divideRounded(exact, MICROS_PER_UNIT));
 }

@@ -147,7 +147,7 @@ export function partOfSale(sale: Sale, { term, itemId }: SaleFigure): Money {
   if (term === 'tax') return sale.tax;
   if (term === 'collected' || term === 'voided') return sale.total;
   if (term === 'discounts') return sale.discount;
-  const sold = lineSales(sale.lines, sale.discount);
+  const sold = lineSales(sale);
   const parts = sale.lines.map((line, index) => {
     if (!isLineOf(itemId, line)) return NO_MONEY;
     if (term === 'grossSales') return lineAmount(line);

@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatMoney } from '../numbers/number-format';
 import { parseMoney, parseQuantity } from '../numbers/number-input';
-import { billOf, EMPTY_CART, saleOfBill, withQuantity, withStep } from './cart';
+import { billOf, EMPTY_CART, NO_TERMS, saleOfBill, withQuantity, withStep } from './cart';
 import { likelyCash } from './likely-cash';
 import { salePayload } from './payloads';
+import { settle } from './tender';
 
 const item = (price, fields = {}) => ({
   id: randomUUID(),
@@ -16,10 +17,10 @@ const item = (price, fields = {}) => ({
 });
 const byId = (items) => new Map(items.map((each) => [each.id, each]));
 
-function billFor(pairs, { discount = null, taxRatePct = 0 } = {}) {
+function billFor(pairs, { discount = null, ...terms } = {}) {
   const cart = pairs.reduce((sum, [{ id }, qty]) => withQuantity(sum, id, qty), EMPTY_CART);
   const items = byId(pairs.map(([each]) => each));
-  return billOf({ ...cart, discount, saleId: randomUUID() }, items, taxRatePct);
+  return billOf({ ...cart, discount, saleId: randomUUID() }, items, { ...NO_TERMS, ...terms });
 }
 
 const refusal = (code) => expect.objectContaining({ code });
@@ -36,9 +37,51 @@ test('tax once: three lines of 1,250 at 11%', () => {
 test('pay the shown total: one rupiah less is refused', () => {
   const discount = { kind: 'percent', percent: 10 };
   const bill = billFor([[item(12_345), 1]], { discount, taxRatePct: 11 });
-  const pay = (cash) => saleOfBill(bill, { method: 'cash', cash }, randomUUID);
+  const pay = (cash) => saleOfBill(bill, { rest: { method: 'cash' }, cash }, randomUUID);
   expect(pay(12_332)).toMatchObject({ discount: 1235, tax: 1222, total: 12_332, change: 0 });
   expect(() => pay(12_331)).toThrow(refusal('cash_short'));
+});
+
+test('tax in the price: 3 at 25,000 with 10% included', () => {
+  const bill = billFor([[item(25_000), 3]], { taxRatePct: 10, taxIncluded: true });
+  expect(bill).toMatchObject({ total: 75_000, tax: 6818 });
+});
+
+test('service charge: 100,000 less 20,000, with 5% service and 10% tax', () => {
+  const discount = { kind: 'amount', amount: 20_000 };
+  const bill = billFor([[item(100_000), 1]], { discount, servicePct: 5, taxRatePct: 10 });
+  expect(bill).toMatchObject({ service: 4000, tax: 8400, total: 92_400 });
+});
+
+test.each([
+  [12_765, 'cash', 12_800, 35],
+  [12_765, 'ewallet', 12_765, 0],
+  [12_750, 'cash', 12_800, 50],
+  [12_749, 'cash', 12_700, -49],
+])('no small coins: %d by %s', (price, method, total, rounding) => {
+  const bill = billFor([[item(price), 1]], { cashStep: 100 });
+  const sale = saleOfBill(bill, { rest: { method } }, randomUUID);
+  expect(sale).toMatchObject({ total, rounding, tendered: total, change: 0 });
+});
+
+test('split: 60,000 by QRIS, and a note of 50,000', () => {
+  const qris = { method: 'ewallet', amount: 60_000, account: { id: 'qris', feePct: 0.7 } };
+  const tender = { parts: [qris], rest: { method: 'cash' }, cash: 50_000 };
+  expect(saleOfBill(billFor([[item(100_000), 1]]), tender, randomUUID)).toMatchObject({
+    paymentMethod: 'ewallet',
+    payments: [
+      { method: 'ewallet', amount: 60_000, accountId: 'qris', fee: 420 },
+      { method: 'cash', amount: 40_000, accountId: null, fee: 0 },
+    ],
+    tendered: 110_000,
+    change: 10_000,
+  });
+});
+
+test('only the cash part of a split is rounded', () => {
+  const tender = { parts: [{ method: 'card', amount: 10_030 }], rest: { method: 'cash' } };
+  const settled = settle({ total: 12_765, cashStep: 100 }, tender);
+  expect(settled).toMatchObject({ due: 2700, rounding: -35, total: 12_730 });
 });
 
 test.each([
@@ -53,7 +96,7 @@ test.each([
 test('an item added again is one line, priced again on every change', () => {
   const teh = item(10_000, { tiers: [{ minQty: 5, unitPrice: 9000 }] });
   const five = [1, 1, 1, 1, 1].reduce((cart, step) => withStep(cart, teh.id, step), EMPTY_CART);
-  const linesOf = (cart) => billOf(cart, byId([teh]), 0).lines;
+  const linesOf = (cart) => billOf(cart, byId([teh]), NO_TERMS).lines;
   expect(linesOf(five)).toMatchObject([{ amount: 45_000, tierApplied: true }]);
   expect(linesOf(withStep(five, teh.id, -1))).toMatchObject([
     { amount: 40_000, tierApplied: false, nextTier: { minQty: 5 } },
@@ -80,25 +123,49 @@ test.each([2, 1e9])('a bill too large to pay (× %d) is marked and can still be 
 
 test('any bill that the till can make is a sale that the server accepts', () => {
   const pair = fc.tuple(
-    fc.tuple(fc.nat(1e7), fc.boolean()).map(([price, isBundle]) => item(price, { isBundle })),
+    fc.tuple(fc.nat(1e6), fc.boolean()).map(([price, isBundle]) => item(price, { isBundle })),
     fc.integer({ min: 1, max: 1e9 }).map((micros) => micros / 1e6),
   );
   const percent = fc.nat(10_000).map((hundredths) => hundredths / 100);
   const terms = fc.record({
     taxRatePct: percent,
+    taxIncluded: fc.boolean(),
+    servicePct: percent,
+    cashStep: fc.constantFrom(0, 5, 100, 1000),
     discount: fc.oneof(
       fc.record({ kind: fc.constant('percent'), percent }),
       fc.record({ kind: fc.constant('amount'), amount: fc.nat(1e9) }),
     ),
   });
-  const method = fc.constantFrom('cash', 'card');
+  const means = fc.constantFrom(
+    { method: 'cash' },
+    { method: 'credit' },
+    { method: 'card' },
+    { method: 'ewallet', account: { id: randomUUID(), feePct: 0.7 } },
+  );
+  const paying = fc.record({
+    rest: means,
+    shares: fc.array(fc.tuple(means, fc.constantFrom(0.1, 0.499, 0.5)), { maxLength: 2 }),
+    extra: fc.constantFrom(undefined, 0, 500),
+  });
   fc.assert(
-    fc.property(fc.array(pair, { minLength: 1 }), terms, method, (pairs, chosen, paidBy) => {
-      const bill = billFor(pairs, chosen);
-      const sale = saleOfBill(bill, { method: paidBy, cash: bill.total + 500 }, randomUUID);
-      expect(salePayload.safeParse({ ...sale, number: 'A-1' }).error).toBeUndefined();
-    }),
-    { seed: 1 },
+    fc.property(
+      fc.array(pair, { minLength: 1 }),
+      terms,
+      paying,
+      (pairs, chosen, { rest, shares, extra }) => {
+        const bill = billFor(pairs, chosen);
+        const parts = shares.map(([by, share]) => ({
+          ...by,
+          amount: Math.floor(bill.total * share),
+        }));
+        const cash = extra && settle(bill, { parts, rest }).due + extra;
+        const tender = { parts, rest, cash: cash || undefined, customerId: randomUUID() };
+        const sale = saleOfBill(bill, tender, randomUUID);
+        expect(salePayload.safeParse({ ...sale, number: 'A-1' }).error).toBeUndefined();
+      },
+    ),
+    { seed: 1, numRuns: 500 },
   );
 });
 

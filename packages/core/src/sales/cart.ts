@@ -4,18 +4,19 @@ import { LIMITS } from '../input/limits';
 import { RuleError } from '../input/problems';
 import { NO_MONEY, type Money } from '../numbers/money';
 import { addQuantity, NO_QUANTITY, type Quantity } from '../numbers/quantity';
-import { salePayload } from './payloads';
+import type { SalePayload } from './payloads';
+import { mainMethod } from './payments';
 import {
-  changeDue,
   lineAmount,
   nextTier,
   priceForQuantity,
   saleTotals,
+  type Charges,
   type SaleTotals,
   type Tier,
 } from './pricing';
-import type { PaymentMethod } from './records';
 import type { ShelfItem } from './shelf';
+import { settle, type Tender } from './tender';
 
 /** A cart holds no prices: they come from the catalogue each time it is shown. */
 export const cartSchema = z.object({
@@ -71,21 +72,32 @@ export interface BillLine {
   amount: Money;
 }
 
+/** A `Business` has these. */
+export interface BillTerms extends Required<Charges> {
+  cashStep: Money;
+}
+
+export const NO_TERMS: BillTerms = {
+  taxRatePct: 0,
+  taxIncluded: false,
+  servicePct: 0,
+  cashStep: NO_MONEY,
+};
+
 /** A cart at today's prices. */
-export interface Bill extends SaleTotals {
+export interface Bill extends SaleTotals, BillTerms {
   saleId: string;
   lines: BillLine[];
-  taxRatePct: number;
   /** Pieces; a line sold by weight or volume counts as one. */
   itemCount: number;
   /** Past the limit on an amount. It cannot be paid, and its amounts are all zero. */
   isTooLarge: boolean;
 }
 
-function totalsWithinLimit(lines: BillLine[], cart: Cart, taxRatePct: number): SaleTotals | null {
+function totalsWithinLimit(lines: BillLine[], cart: Cart, terms: BillTerms): SaleTotals | null {
   try {
-    const totals = saleTotals(lines, cart.discount, taxRatePct);
-    return Math.max(totals.subtotal, totals.total) > LIMITS.amount ? null : totals;
+    const totals = saleTotals(lines, cart.discount, terms);
+    return totals.subtotal > LIMITS.amount || totals.total > LIMITS.saleTotal ? null : totals;
   } catch (error) {
     if (error instanceof RuleError) return null;
     throw error;
@@ -96,8 +108,9 @@ function totalsWithinLimit(lines: BillLine[], cart: Cart, taxRatePct: number): S
 export function billOf(
   cart: Cart,
   itemsById: ReadonlyMap<string, ShelfItem>,
-  taxRatePct: number,
+  { taxRatePct, taxIncluded, servicePct, cashStep }: BillTerms,
 ): Bill {
+  const terms = { taxRatePct, taxIncluded, servicePct, cashStep };
   const lines = cart.lines.flatMap(({ itemId, qty }): BillLine[] => {
     const item = itemsById.get(itemId);
     if (!item) return [];
@@ -105,44 +118,39 @@ export function billOf(
     const price = { ...priceForQuantity(item, qty), nextTier: nextTier(item.tiers, qty) };
     return [{ item, productId, bundleId, qty, ...price, amount: NO_MONEY }];
   });
-  const totals = totalsWithinLimit(lines, cart, taxRatePct);
+  const totals = totalsWithinLimit(lines, cart, terms);
   return {
-    ...(totals ?? saleTotals([], null, taxRatePct)),
+    ...(totals ?? saleTotals([], null, terms)),
     saleId: cart.saleId,
     lines: totals ? lines.map((line) => ({ ...line, amount: lineAmount(line) })) : lines,
-    taxRatePct,
+    ...terms,
     itemCount: lines.reduce((count, { qty }) => count + (Number.isInteger(qty) ? qty : 1), 0),
     isTooLarge: totals === null,
   };
 }
 
-export interface Payment {
-  method: PaymentMethod;
-  /** The cash handed over; any other method pays the total. */
-  cash: Money;
-}
-
 /** The sale that a bill becomes, but for its number. */
 export function saleOfBill(
   bill: Bill,
-  { method, cash }: Payment,
+  tender: Tender,
   newLineId: () => string,
-): Omit<z.input<typeof salePayload>, 'number'> {
-  const { subtotal, discount, taxRatePct, tax, total } = bill;
-  const tendered = method === 'cash' ? cash : total;
-  if (tendered < total) throw new RuleError('cash_short', 'tendered');
+): Omit<SalePayload, 'number'> {
+  const { subtotal, discount, servicePct, service, taxRatePct, taxIncluded, tax } = bill;
+  const { rounding, total, payments, tendered, change } = settle(bill, tender);
+  if (change < 0) throw new RuleError('cash_short', 'tendered');
+  const isPaidPlainly = payments.length === 1 && !payments[0]?.accountId;
   return {
     id: bill.saleId,
     lines: bill.lines.map(({ item, productId, bundleId, qty, unitPrice, tierApplied }) => {
-      return { id: newLineId(), productId, bundleId, name: item.name, qty, unitPrice, tierApplied };
+      const { name, unit } = item;
+      return { id: newLineId(), productId, bundleId, name, qty, unitPrice, tierApplied, unit };
     }),
-    subtotal,
-    discount,
-    taxRatePct,
-    tax,
-    total,
-    paymentMethod: method,
+    ...{ subtotal, discount, servicePct, service, taxRatePct, taxIncluded, tax, rounding, total },
+    paymentMethod: mainMethod(payments),
+    payments: isPaidPlainly ? undefined : payments,
     tendered,
-    change: changeDue(total, tendered),
+    change,
+    customerId: tender.customerId,
+    dueDate: tender.dueDate,
   };
 }

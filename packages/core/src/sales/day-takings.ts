@@ -1,4 +1,5 @@
 import { NO_MONEY, subtractMoney, sumMoney, totalOf, type Money } from '../numbers/money';
+import { paidBy } from './payments';
 import type { Sale } from './records';
 
 export interface DayTakings {
@@ -15,13 +16,12 @@ export interface DayTakings {
 export function dayTakings(sales: readonly Sale[]): DayTakings {
   const standing = sales.filter(({ status }) => status !== 'voided');
   const costed = standing.filter(({ status }) => status === 'completed');
-  const inCash = standing.filter(({ paymentMethod }) => paymentMethod === 'cash');
   const costedSales = subtractMoney(totalOf(costed, 'total'), totalOf(costed, 'tax'));
   return {
     count: standing.length,
     collected: totalOf(standing, 'total'),
     tax: totalOf(standing, 'tax'),
-    cash: totalOf(inCash, 'total'),
+    cash: sumMoney(standing.map(({ payments }) => paidBy('cash', payments))),
     grossProfit: subtractMoney(costedSales, sumMoney(costed.map(({ cogs }) => cogs ?? NO_MONEY))),
     unsentCount: standing.length - costed.length,
   };

@@ -5,7 +5,11 @@ export const saleKinds = {
   'sale.create': itemKind(salePayload, {
     needs: 'sell',
     changes: itsId,
-    refersTo: ({ lines }) => lines.map((line) => line.productId ?? line.bundleId),
+    refersTo: ({ lines, customerId, payments }) => [
+      ...lines.map((line) => line.productId ?? line.bundleId),
+      customerId,
+      ...(payments ?? []).map(({ accountId }) => accountId),
+    ],
     undoes: noRecord,
     posts: ['sale', 'stockMove'],
   }),

@@ -6,9 +6,11 @@ import {
   percentOf,
   subtractMoney,
   sumMoney,
+  toMoney,
   type Money,
 } from '../numbers/money';
-import type { Quantity } from '../numbers/quantity';
+import { multiplyQuantity, type Quantity } from '../numbers/quantity';
+import { divideRounded } from '../numbers/rounding';
 
 export interface Tier {
   minQty: Quantity;
@@ -22,9 +24,18 @@ export interface PricedLine {
 
 export type Discount = { kind: 'amount'; amount: Money } | { kind: 'percent'; percent: number };
 
+/** What a shop adds to its prices, or finds in them. A `Business` and a `Sale` each have these. */
+export interface Charges {
+  taxRatePct: number;
+  taxIncluded?: boolean;
+  servicePct?: number;
+}
+
+/** Before any rounding of cash. */
 export interface SaleTotals {
   subtotal: Money;
   discount: Money;
+  service: Money;
   tax: Money;
   total: Money;
 }
@@ -50,18 +61,37 @@ export function lineAmount({ unitPrice, qty }: PricedLine): Money {
   return multiplyMoney(unitPrice, qty);
 }
 
-/** An amount off is capped at the subtotal, which may have shrunk since it was typed. */
+/** A line sold by the pack takes `qty × unitSize` of its item. */
+export function stockQtyOf(line: { qty: Quantity; unitSize?: Quantity | null }): Quantity {
+  return line.unitSize ? multiplyQuantity(line.qty, line.unitSize) : line.qty;
+}
+
+function taxWithin(amount: Money, ratePct: number): Money {
+  const rate = BigInt(Math.round(ratePct * 100));
+  return toMoney(divideRounded(BigInt(amount) * rate, 10_000n + rate));
+}
+
+/** An amount off is capped at the subtotal. */
 export function saleTotals(
   lines: readonly PricedLine[],
   off: Discount | null,
-  taxRatePct: number,
+  { taxRatePct, taxIncluded = false, servicePct = 0 }: Charges,
 ): SaleTotals {
   const subtotal = sumMoney(lines.map(lineAmount));
   const asked = off?.kind === 'percent' ? percentOf(subtotal, off.percent) : off?.amount;
   const discount = asked !== undefined && asked > subtotal ? subtotal : (asked ?? NO_MONEY);
-  const taxable = subtractMoney(subtotal, discount);
-  const tax = percentOf(taxable, taxRatePct);
-  return { subtotal, discount, tax, total: addMoney(taxable, tax) };
+  const discounted = subtractMoney(subtotal, discount);
+  const service = percentOf(discounted, servicePct);
+  const base = addMoney(discounted, service);
+  const tax = (taxIncluded ? taxWithin : percentOf)(base, taxRatePct);
+  return { subtotal, discount, service, tax, total: taxIncluded ? base : addMoney(base, tax) };
+}
+
+/** What brings an amount in cash to the nearest multiple of `cashStep`. A step of 0 is none. */
+export function cashRounding(amount: Money, cashStep: Money): Money {
+  if (cashStep === 0) return NO_MONEY;
+  const step = BigInt(cashStep);
+  return toMoney(divideRounded(BigInt(amount), step) * step - BigInt(amount));
 }
 
 /** Negative when the cash is short, by that much. */
@@ -69,9 +99,20 @@ export function changeDue(total: Money, tendered: Money): Money {
   return subtractMoney(tendered, total);
 }
 
-/** What each line sold for after its share of the discount. They add up to the sale's `sales`. */
-export function lineSales(lines: readonly PricedLine[], discount: Money): Money[] {
-  const amounts = lines.map(lineAmount);
-  const shares = apportion(discount, amounts);
+/**
+ * What each line sold for, after its share of the discount and of any included tax. With the
+ * service and the rounding, they add up to the sale's total less its tax.
+ */
+export function lineSales(sale: {
+  lines: readonly PricedLine[];
+  discount: Money;
+  tax: Money;
+  taxIncluded?: boolean;
+}): Money[] {
+  const amounts = sale.lines.map(lineAmount);
+  const shares = apportion(
+    addMoney(sale.discount, sale.taxIncluded ? sale.tax : NO_MONEY),
+    amounts,
+  );
   return amounts.map((amount, index) => subtractMoney(amount, shares[index] ?? NO_MONEY));
 }

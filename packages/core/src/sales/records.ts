@@ -3,7 +3,7 @@ import { everyRow, syncedTable } from '../changes/synced-table';
 import { moneyFigure, quantityFigure } from '../input/fields';
 import { localDateAt } from '../time/periods';
 
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'ewallet'] as const;
+export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'ewallet', 'credit'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 const text = z.string();
@@ -17,7 +17,21 @@ export const saleLineSchema = z.object({
   qty: quantityFigure,
   unitPrice: moneyFigure,
   tierApplied: z.boolean(),
+  /** The name of its unit or pack. */
+  unit: text.nullable(),
+  /** The stock units in one, for a line sold by the pack. */
+  unitSize: quantityFigure.nullable(),
+  /** The line that this one is an add-on to. */
+  parentId: text.nullable(),
+  note: text.nullable(),
   lineCost: moneyFigure.optional(),
+});
+
+const paymentSchema = z.object({
+  method: z.enum(PAYMENT_METHODS),
+  amount: moneyFigure,
+  accountId: text.nullable(),
+  fee: moneyFigure,
 });
 
 export const saleSchema = z.object({
@@ -30,12 +44,19 @@ export const saleSchema = z.object({
   lines: z.array(saleLineSchema),
   subtotal: moneyFigure,
   discount: moneyFigure,
+  servicePct: z.number(),
+  service: moneyFigure,
   taxRatePct: z.number(),
+  taxIncluded: z.boolean(),
   tax: moneyFigure,
+  rounding: moneyFigure,
   total: moneyFigure,
   paymentMethod: z.enum(PAYMENT_METHODS),
+  payments: z.array(paymentSchema),
   tendered: moneyFigure,
   change: moneyFigure,
+  customerId: text.nullable(),
+  dueDate: text.nullable(),
   /** `pending_sync` exists only on the device that has not sent the sale yet. */
   status: z.enum(['pending_sync', 'completed', 'voided']),
   voidReason: text.nullable(),
@@ -44,6 +65,7 @@ export const saleSchema = z.object({
   cogs: moneyFigure.optional(),
 });
 
+export type Payment = z.infer<typeof paymentSchema>;
 export type SaleLine = z.infer<typeof saleLineSchema>;
 export type Sale = z.infer<typeof saleSchema>;
 
@@ -60,12 +82,19 @@ export const saleTable = syncedTable(saleSchema, {
     receivedAt: 'seeShop',
     subtotal: 'seeShop',
     discount: 'seeShop',
+    servicePct: 'seeShop',
+    service: 'seeShop',
     taxRatePct: 'seeShop',
+    taxIncluded: 'seeShop',
     tax: 'seeShop',
+    rounding: 'seeShop',
     total: 'seeShop',
     paymentMethod: 'seeShop',
+    payments: { method: 'seeShop', amount: 'seeShop', accountId: 'seeShop', fee: 'seeShop' },
     tendered: 'seeShop',
     change: 'seeShop',
+    customerId: 'seeShop',
+    dueDate: 'seeShop',
     status: 'seeShop',
     voidReason: 'seeShop',
     voidedAt: 'seeShop',
@@ -79,6 +108,10 @@ export const saleTable = syncedTable(saleSchema, {
       qty: 'seeShop',
       unitPrice: 'seeShop',
       tierApplied: 'seeShop',
+      unit: 'seeShop',
+      unitSize: 'seeShop',
+      parentId: 'seeShop',
+      note: 'seeShop',
       lineCost: 'seeBooks',
     },
     cogs: 'seeBooks',

@@ -39,9 +39,15 @@ function itemOfProduct(product: Listing): ShelfItem {
   return { id, isBundle, isForSale, name, price, tiers, unit, categoryId, sku, barcode, photoKey };
 }
 
-function itemOfBundle({ id, name, price, photoKey, archived }: Bundle): ShelfItem {
+/** An item with only a name and a price. */
+export function plainItem(item: Pick<ShelfItem, 'id' | 'name' | 'price' | 'photoKey'>): ShelfItem {
+  const { id, name, price, photoKey } = item;
   const lacking = { tiers: [], unit: '', categoryId: null, sku: null, barcode: null };
-  return { id, isBundle: true, isForSale: !archived, name, price, photoKey, ...lacking };
+  return { id, isBundle: false, isForSale: true, name, price, photoKey, ...lacking };
+}
+
+function itemOfBundle(bundle: Bundle): ShelfItem {
+  return { ...plainItem(bundle), isBundle: true, isForSale: !bundle.archived };
 }
 
 export function shelfOf(products: readonly Listing[], bundles: readonly Bundle[]): Shelf {

@@ -27,6 +27,7 @@ export const METHOD_COLORS = {
   card: 'primary',
   transfer: 'accent',
   ewallet: 'warn',
+  credit: 'bad',
 } as const satisfies Record<PaymentMethod, ColorName>;
 
 export const RANKINGS = {

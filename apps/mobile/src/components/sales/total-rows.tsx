@@ -1,27 +1,24 @@
-import { negateMoney, type SaleTotals } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { totalRowsOf, type ShownTotals } from '@/services/sales/total-rows';
 
-type TotalRowsProps = { totals: SaleTotals & { taxRatePct: number }; testID?: string };
-
-export function TotalRows({ totals, testID }: TotalRowsProps): ReactElement {
+export function TotalRows({
+  totals,
+  testID,
+}: {
+  totals: ShownTotals;
+  testID?: string;
+}): ReactElement[] {
   const { t } = useTranslation();
-  const { money, percent } = useFormat();
-  const { subtotal, discount, taxRatePct, tax, total } = totals;
-  return (
-    <>
-      {(discount > 0 || taxRatePct > 0) && (
-        <FigureRow label={t('sales.subtotal')} value={money(subtotal)} />
-      )}
-      {discount > 0 && (
-        <FigureRow label={t('sales.discount.title')} value={money(negateMoney(discount))} />
-      )}
-      {taxRatePct > 0 && (
-        <FigureRow label={t('sales.tax', { rate: percent(taxRatePct) })} value={money(tax)} />
-      )}
-      <FigureRow strong testID={testID} label={t('sales.total')} value={money(total)} />
-    </>
-  );
+  return totalRowsOf(totals, useFormat(), t).map(({ label, value, isTotal }) => (
+    <FigureRow
+      key={label}
+      label={label}
+      value={value}
+      strong={isTotal}
+      testID={isTotal ? testID : undefined}
+    />
+  ));
 }

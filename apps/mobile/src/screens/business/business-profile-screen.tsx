@@ -12,7 +12,9 @@ import { submit } from '@/stores/outbox';
 import { useProductListings } from '@/stores/records';
 import { useBusiness, useReadOnly } from '@/stores/session';
 
-const profileForm = businessFields.extend({ timeZone: typedTimeZoneField });
+const profileForm = businessFields
+  .omit({ taxIncluded: true, servicePct: true, cashStep: true, scaleLabel: true })
+  .extend({ timeZone: typedTimeZoneField });
 
 export function BusinessProfileScreen({
   navigation,

@@ -1,4 +1,4 @@
-import type { PaymentMethod, Sale } from '@cashier/core';
+import { settle, type PaymentMethod, type Sale } from '@cashier/core';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
@@ -21,7 +21,7 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   // The customer pays the total they were told, even if a new price arrives meanwhile.
   const [bill] = useState(currentBill);
   const [method, setMethod] = useState<PaymentMethod>('cash');
-  const cash = useCash(bill.total);
+  const cash = useCash(settle(bill, { rest: { method } }).due);
   const [asPaid, setPaid] = useState<Sale>();
   const sale = useSale(asPaid?.id) ?? asPaid;
   // The receipt covers the form at once, and need not wait for it to be taken down.

@@ -77,7 +77,7 @@ test('a cart that was paid just before the app closed is not offered again', asy
   await openTestShop({ products: [teh] });
   stepQuantity(teh.id, 1);
   const bill = currentBill();
-  await recordSale(saleOfBill(bill, { method: 'card', cash: bill.total }, newId));
+  await recordSale(saleOfBill(bill, { rest: { method: 'card' } }, newId));
   await renderScreen('Cashier');
   await waitFor(() => expect(total()).toHaveTextContent('Rp0'));
 });

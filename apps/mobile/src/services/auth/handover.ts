@@ -1,5 +1,4 @@
-import { saleTable, type Member } from '@cashier/core';
-import { unsentSaleOf } from '../sales/effects';
+import { saleRecordOf, saleTable, type Member } from '@cashier/core';
 import { ignoreExpected } from '../failure';
 import { businessOf, saveCacheThenClearSettled, type DeviceData } from '../device-data';
 import { tidyPhotoCache } from '../media/photo-cache';
@@ -57,7 +56,7 @@ export async function endEmptiedSignIns(device: DeviceData): Promise<void> {
     // No pull of theirs will follow, so their sales join those that the next sign-in checks.
     for (const item of items) {
       if (item.kind === 'sale.create' && !cache.head().holder)
-        cache.put('sales', unsentSaleOf(item));
+        cache.put('sales', saleRecordOf(item.payload, item));
     }
     outbox.settle(items.map(({ id }) => id));
     view.refresh();

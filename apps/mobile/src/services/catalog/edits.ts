@@ -24,6 +24,7 @@ export const KEPT_PHOTO = '';
 // A field that the form can hide is nullable, so that what was left in it blocks no save.
 export const productForm = productFields
   .omit({ photoKey: true, archived: true, recipe: true })
+  .omit({ openPrice: true, favourite: true, packs: true, choices: true })
   .extend({
     photo,
     items: bundleFields.shape.items,

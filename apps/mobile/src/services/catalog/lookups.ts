@@ -3,6 +3,7 @@ import {
   ingredientsOf,
   NO_MONEY,
   ONE_UNIT,
+  stockQtyOf,
   stockTakes,
   type Bundle,
   type Costing,
@@ -15,6 +16,7 @@ export interface SoldLine {
   productId?: string | null;
   bundleId?: string | null;
   qty: Quantity;
+  unitSize?: Quantity | null;
 }
 
 export interface Catalog<Item = Product> {
@@ -26,8 +28,8 @@ const UNKNOWN: Makeup = { trackStock: false, recipe: [] };
 
 /** An item that this device does not know takes nothing. */
 export function takesOfLines(catalog: Catalog, lines: readonly SoldLine[]): Map<string, Quantity> {
-  const usages = lines.map(({ productId, bundleId, qty }) => ({
-    qty,
+  const usages = lines.map(({ productId, bundleId, qty, unitSize }) => ({
+    qty: stockQtyOf({ qty, unitSize }),
     items: productId
       ? [{ productId, qty: ONE_UNIT }]
       : (catalog.bundle(bundleId ?? '')?.items ?? []),

@@ -4,6 +4,7 @@ import {
   parseOrRefuse,
   RuleError,
   salePayload,
+  saleRecordOf,
   type ItemKind,
   type Payload,
   type PayloadInput,
@@ -12,7 +13,6 @@ import {
 } from '@cashier/core';
 import isEqual from 'fast-deep-equal';
 import { latestClockIn } from '../attendance/effects';
-import { unsentSaleOf } from '../sales/effects';
 import { refusalOf } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
 import { dropUnsentPhotos, photoOwnerOf, unsentPhotoName } from '../media/photo-names';
@@ -81,7 +81,7 @@ export function createWriter(device: DeviceData): Writer {
         kind: 'sale.create',
         payload: { ...checked, number },
       };
-      if (await outbox.append(item)) return unsentSaleOf(item);
+      if (await outbox.append(item)) return saleRecordOf(item.payload, item);
     }
     const earlier = view.records.sales.get(checked.id);
     if (earlier && isEqual(contentsOf(earlier), contentsOf(checked))) return earlier;

@@ -52,6 +52,7 @@ function listingOf(product: Product): ProductListing {
   // Named one by one: a rest pattern compiles to a loop that slows the start with 5,000 products.
   const { id, businessId, categoryId, name, sku, barcode, unit, price, photoKey } = product;
   const { trackStock, lowStockAt, isIngredient, sellable, archived, tiers, recipe } = product;
+  const { openPrice, favourite, packs, choices } = product;
   return {
     id,
     businessId,
@@ -69,6 +70,10 @@ function listingOf(product: Product): ProductListing {
     archived,
     tiers,
     recipe,
+    openPrice,
+    favourite,
+    packs,
+    choices,
   };
 }
 

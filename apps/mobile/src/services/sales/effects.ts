@@ -1,30 +1,8 @@
-import type { Quantity, Sale } from '@cashier/core';
-import type { ChangeItem } from '../outbox/item';
+import { saleRecordOf, type Quantity, type Sale } from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { shiftStock } from '../stock/effects';
-
-export function unsentSaleOf(item: ChangeItem<'sale.create'>): Sale {
-  const { payload, businessId, memberId, createdAt } = item;
-  return {
-    ...payload,
-    lines: payload.lines.map((line) => ({
-      ...line,
-      saleId: payload.id,
-      productId: line.productId ?? null,
-      bundleId: line.bundleId ?? null,
-    })),
-    businessId,
-    memberId,
-    createdAt,
-    receivedAt: null,
-    status: 'pending_sync',
-    voidReason: null,
-    voidedAt: null,
-    voidedBy: null,
-  };
-}
 
 function takesOf(draft: Draft, sale: Sale): Map<string, Quantity> {
   return takesOfLines(
@@ -37,7 +15,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.void'> = {
   'sale.create'(item, { draft, isUndone }) {
     // After a lost reply the server's records already hold the sale and its stock.
     if (draft.get('sales', item.payload.id)) return;
-    const sale = unsentSaleOf(item);
+    const sale = saleRecordOf(item.payload, item);
     draft.put('sales', sale);
     if (!isUndone(sale.id)) shiftStock(draft, takesOf(draft, sale), 'out');
   },

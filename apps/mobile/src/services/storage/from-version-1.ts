@@ -8,17 +8,29 @@ const unchanged: Upgrade = (stored) => stored;
 
 /** Enough to show a cached row until the next pull brings the server's own. */
 const ROWS = {
-  businesses: unchanged,
+  businesses: (row) => ({ ...row, taxIncluded: false, servicePct: 0, cashStep: 0, scaleLabel: '' }),
 
   members: unchanged,
 
   categories: unchanged,
 
-  products: unchanged,
+  products: (row) => ({ ...row, openPrice: false, favourite: false, packs: [], choices: [] }),
 
   bundles: unchanged,
 
-  sales: unchanged,
+  sales: (row) => ({
+    ...row,
+    lines: (row.lines as Fields[]).map((line) => {
+      return { ...line, unit: null, unitSize: null, parentId: null, note: null };
+    }),
+    servicePct: 0,
+    service: 0,
+    taxIncluded: false,
+    rounding: 0,
+    payments: [{ method: row.paymentMethod, amount: row.total, accountId: null, fee: 0 }],
+    customerId: null,
+    dueDate: null,
+  }),
 
   expenses: unchanged,
 

@@ -3,10 +3,12 @@ import type { Engine } from '../database';
 import { up as platform } from './001-platform';
 import { up as books } from './002-books';
 import { up as checks } from './007-checks';
+import { up as selling } from './010-selling';
 
 /** In order of name. A released migration never changes. */
 export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '001-platform': platform,
   '002-books': books,
   '007-checks': checks,
+  '010-selling': selling,
 };

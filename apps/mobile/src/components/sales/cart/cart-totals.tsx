@@ -33,7 +33,7 @@ export function CartTotals({ onDiscount, onHold, onPay }: CartTotalsProps): Reac
         </Box>
       )}
       {bill.isTooLarge ? (
-        <Banner tone="bad" message={describeFailure({ code: 'amount_too_large' }, t)} />
+        <Banner tone="bad" message={describeFailure({ code: 'sale_too_large' }, t)} />
       ) : (
         <Box className="gap-0.5 rounded bg-primary-tint px-3 py-2">
           <TotalRows totals={bill} testID="cart-summary-total" />

@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/language/use-format';
 export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cogs, lines, discount } = sale;
+  const { cogs, lines } = sale;
   const heading = {
     icon: 'trending-up',
     iconTone: 'good',
@@ -32,8 +32,8 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
     );
   }
 
-  const sold = lineSales(lines, discount);
-  const sales = subtractMoney(sale.subtotal, discount);
+  const sold = lineSales(sale);
+  const sales = subtractMoney(sale.total, sale.tax);
   const profit = subtractMoney(sales, cogs);
   const margin = sharePercent(profit, sales);
   return (

@@ -1,6 +1,6 @@
 import {
-  changeDue,
   negateMoney,
+  settle,
   type Bill,
   type Money,
   type PaymentMethod,
@@ -28,13 +28,13 @@ export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): Rea
   const isSettled = useIsSettled();
   const isUnderWay = useRef(false);
   const [failure, setFailure] = useState<string>();
-  const tendered = method === 'cash' ? cash : bill.total;
-  const change = tendered === undefined ? undefined : changeDue(bill.total, tendered);
+  const tender = { rest: { method }, cash };
+  const change = method === 'cash' && cash === undefined ? undefined : settle(bill, tender).change;
 
   function confirm(): void {
-    if (isUnderWay.current || tendered === undefined) return;
+    if (isUnderWay.current || change === undefined) return;
     isUnderWay.current = true;
-    payBill(bill, { method, cash: tendered }).then(
+    payBill(bill, tender).then(
       (sale) => {
         haptics.success();
         onPaid(sale);

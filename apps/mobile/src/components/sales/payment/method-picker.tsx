@@ -11,6 +11,7 @@ export const METHOD_ICONS: Readonly<Record<PaymentMethod, IconName>> = {
   card: 'card-outline',
   transfer: 'swap-horizontal-outline',
   ewallet: 'qr-code-outline',
+  credit: 'book-outline',
 };
 
 interface MethodPickerProps {
@@ -26,7 +27,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps): ReactEleme
       aria-label={t('sales.payment.method')}
       className="flex-row flex-wrap gap-2"
     >
-      {PAYMENT_METHODS.map((method) => {
+      {PAYMENT_METHODS.filter((method) => method !== 'credit').map((method) => {
         const isChosen = method === value;
         return (
           <Pressable

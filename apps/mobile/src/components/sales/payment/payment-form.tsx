@@ -1,4 +1,4 @@
-import type { Bill, PaymentMethod } from '@cashier/core';
+import { settle, type Bill, type PaymentMethod } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -21,6 +21,7 @@ interface PaymentFormProps {
 export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { due } = settle(bill, { rest: { method } });
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -33,16 +34,18 @@ export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps):
         </Box>
       )}
       <Box className={isWide ? 'max-h-[620px] w-[420px] gap-3' : 'flex-1 gap-3'}>
-        <LargeAmount testID="total-due" label={t('sales.total')} amount={bill.total} />
+        <LargeAmount testID="total-due" label={t('sales.total')} amount={due} />
         <MethodPicker value={method} onChange={onMethod} />
         {method === 'cash' ? (
-          <CashEntry total={bill.total} cash={cash} />
+          <CashEntry total={due} cash={cash} />
         ) : (
-          <EmptyState
-            icon={METHOD_ICONS[method]}
-            title={t(`sales.payment.check.${method}`)}
-            message={t('sales.payment.byHand')}
-          />
+          method !== 'credit' && (
+            <EmptyState
+              icon={METHOD_ICONS[method]}
+              title={t(`sales.payment.check.${method}`)}
+              message={t('sales.payment.byHand')}
+            />
+          )
         )}
       </Box>
     </ScrollView>

@@ -4,14 +4,14 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, Card, Text, TintedIcon } from '@/components/ui';
-import { likelySaleOf, type ReceiptSale } from '@/services/sales/receipt/receipt';
+import { unpaidSaleOf } from '@/services/sales/receipt/receipt';
 import { now, useMe } from '@/stores/session';
 import { VoidButton } from '../history/void-button';
 import { LargeAmount } from '../large-amount';
 import { SaleStatus } from '../sale-status';
 import { ReceiptPaper } from './receipt-paper';
 
-function Outcome({ status, change }: Pick<ReceiptSale, 'status' | 'change'>): ReactElement {
+function Outcome({ status, change }: Pick<Sale, 'status' | 'change'>): ReactElement {
   const { t } = useTranslation();
   const isVoided = status === 'voided';
   return (
@@ -40,7 +40,7 @@ function Outcome({ status, change }: Pick<ReceiptSale, 'status' | 'change'>): Re
  */
 export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElement | null {
   const me = useMe();
-  const [likelySale] = useState(() => likelySaleOf(bill, me.id, now()));
+  const [likelySale] = useState(() => unpaidSaleOf(bill, me.id, now()));
   const isKeypadDrawn = useDeferredValue(true, false);
   if (!sale && !isKeypadDrawn) return null;
 

@@ -1,9 +1,9 @@
+import type { Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { Box, Card, Divider, FigureRow, Text } from '@/components/ui';
-import type { MemberSale } from '@/services/sales/receipt/receipt';
 import { useReceiptOf } from './use-receipt-of';
 
-export function ReceiptPaper({ sale }: { sale: MemberSale }): ReactElement {
+export function ReceiptPaper({ sale }: { sale: Sale }): ReactElement {
   const receipt = useReceiptOf(sale.memberId)(sale);
   return (
     <Card testID="receipt">

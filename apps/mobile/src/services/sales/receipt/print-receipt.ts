@@ -1,16 +1,9 @@
-import {
-  currencyDigits,
-  saleTotals,
-  toMoney,
-  toQuantity,
-  NO_MONEY,
-  type Business,
-} from '@cashier/core';
+import { sampleBill, type Business } from '@cashier/core';
 import { printHtml, shareHtmlAsPdf, type Html } from '@/services/printing';
 import type { Paper } from '@/services/printing/printing';
 import { usePrinter } from '@/stores/printer';
 import { now } from '@/stores/session';
-import { receiptOf, type Receipt, type ReceiptContext, type ReceiptSale } from './receipt';
+import { receiptOf, unpaidSaleOf, type Receipt, type ReceiptContext } from './receipt';
 import { receiptHeightMm, receiptPage } from './receipt-page';
 
 function onRoll(receipt: Receipt): { page: Html; paper: Paper } {
@@ -34,28 +27,7 @@ export function shareReceipt(receipt: Receipt): Promise<void> {
 export function printSampleReceipt(
   context: Omit<ReceiptContext, 'mark'> & { business: Business },
 ): Promise<'printed' | 'shared'> {
-  const { currency, taxRatePct } = context.business;
-  const unitPrice = toMoney(currencyDigits(currency) === 0 ? 10_000 : 500);
-  const lines = [
-    {
-      name: context.t('sales.receipt.sampleItem'),
-      qty: toQuantity(2),
-      unitPrice,
-      tierApplied: false,
-    },
-  ];
-  const totals = saleTotals(lines, null, taxRatePct);
-  const sale: ReceiptSale = {
-    ...totals,
-    lines,
-    taxRatePct,
-    number: '0000',
-    createdAt: new Date(now()).toISOString(),
-    paymentMethod: 'cash',
-    tendered: totals.total,
-    change: NO_MONEY,
-    status: 'completed',
-    voidReason: null,
-  };
+  const bill = sampleBill(context.t('sales.receipt.sampleItem'), context.business);
+  const sale = unpaidSaleOf(bill, '', now());
   return printReceipt(receiptOf(sale, { ...context, mark: 'sample' }));
 }

@@ -1,5 +1,6 @@
 import { html, type Html } from '../../printing/html';
-import type { Receipt, ReceiptRow } from './receipt';
+import type { AmountRow } from '../total-rows';
+import type { Receipt } from './receipt';
 
 // A thermal head prints 48 mm of a 58 mm roll and 72 mm of an 80 mm one.
 const ROLLS = {
@@ -11,7 +12,7 @@ const LINE_HEIGHT = 1.35;
 
 type RollWidth = keyof typeof ROLLS;
 
-function amountRow({ label, value, isTotal }: ReceiptRow): Html {
+function amountRow({ label, value, isTotal }: AmountRow): Html {
   return html`<div class="row ${isTotal && 'total'}">
     <span>${label}</span><span class="amount">${value}</span>
   </div>`;

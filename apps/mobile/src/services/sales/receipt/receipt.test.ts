@@ -1,4 +1,4 @@
-import { saleTotals } from '@cashier/core';
+import { saleRecordOf, saleTotals } from '@cashier/core';
 import { expect, test } from 'vitest';
 import { createFormat } from '../../../language/format';
 import { i18n } from '../../../language/i18n';
@@ -6,12 +6,13 @@ import { receiptOf } from './receipt';
 import { receiptPage } from './receipt-page';
 
 function receiptFor(lines, { taxRatePct = 0, off = null, ...fields } = {}, context = {}) {
-  const totals = saleTotals(lines, off, taxRatePct);
-  const sale = {
-    ...{ number: 'A-0001', createdAt: '2026-01-31T17:30:00Z', status: 'completed', lines },
+  const totals = saleTotals(lines, off, { taxRatePct });
+  const payload = {
+    ...{ number: 'A-0001', lines },
     ...{ ...totals, taxRatePct, paymentMethod: 'cash', tendered: totals.total, change: 0 },
     ...fields,
   };
+  const sale = { ...saleRecordOf(payload, { createdAt: '2026-01-31T17:30:00Z' }), ...fields };
   return receiptOf(sale, {
     business: { name: 'Toko', receiptFooter: '' },
     cashier: 'Kasir Pagi',

@@ -1,7 +1,8 @@
 import {
-  changeDue,
+  addMoney,
   lineAmount,
-  negateMoney,
+  saleOfBill,
+  saleRecordOf,
   type Bill,
   type Business,
   type Money,
@@ -10,12 +11,7 @@ import {
 } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
-
-export interface ReceiptRow {
-  label: string;
-  value: string;
-  isTotal?: boolean;
-}
+import { present, totalRowsOf, type AmountRow } from '../total-rows';
 
 /** A receipt in words, which the screen and the paper each lay out in their own way. */
 export interface Receipt {
@@ -24,20 +20,11 @@ export interface Receipt {
   shop: string;
   /** Voided, reprint or sample. */
   marks: string[];
-  facts: ReceiptRow[];
-  lines: (ReceiptRow & { name: string })[];
-  totals: ReceiptRow[];
+  facts: AmountRow[];
+  lines: (AmountRow & { name: string })[];
+  totals: AmountRow[];
   footer: string;
 }
-
-export type ReceiptSale = Omit<
-  Sale,
-  'id' | 'businessId' | 'memberId' | 'receivedAt' | 'voidedAt' | 'voidedBy' | 'lines'
-> & {
-  lines: Pick<SaleLine, 'name' | 'qty' | 'unitPrice' | 'tierApplied'>[];
-};
-
-export type MemberSale = ReceiptSale & Pick<Sale, 'memberId'>;
 
 export interface ReceiptContext {
   business: Pick<Business, 'name' | 'receiptFooter'>;
@@ -57,32 +44,22 @@ export function describeLine(
   return line.tierApplied ? t('sales.receipt.atWholesale', { priced }) : priced;
 }
 
-/** The bill as if paid exactly in cash, and with no number yet. */
-export function likelySaleOf(bill: Bill, memberId: string, now: number): MemberSale {
-  return {
-    ...bill,
-    memberId,
-    number: '-',
-    createdAt: new Date(now).toISOString(),
-    lines: bill.lines.map((line) => ({ ...line, name: line.item.name })),
-    paymentMethod: 'cash',
-    tendered: bill.total,
-    change: changeDue(bill.total, bill.total),
-    status: 'pending_sync',
-    voidReason: null,
-  };
+/** A sale that is shown but never stored: the bill paid exactly in cash, with no number. */
+export function unpaidSaleOf(bill: Bill, memberId: string, now: number): Sale {
+  let serial = 0;
+  const payload = saleOfBill(bill, { rest: { method: 'cash' } }, () => String(serial++));
+  const stamp = { businessId: '', memberId, createdAt: new Date(now).toISOString() };
+  return saleRecordOf({ ...payload, number: '-' }, stamp);
 }
 
-export function receiptOf(sale: ReceiptSale, context: ReceiptContext): Receipt {
+export function receiptOf(sale: Sale, context: ReceiptContext): Receipt {
   const { business, cashier, mark, format, t } = context;
-  const row = (label: string, amount: Money): ReceiptRow => ({
+  const row = (label: string, amount: Money): AmountRow => ({
     label,
     value: format.money(amount),
   });
   const isVoided = sale.status === 'voided';
-  const isTaxed = sale.taxRatePct > 0;
-  const present = <Part>(parts: (Part | false | undefined)[]): Part[] =>
-    parts.filter((part): part is Part => Boolean(part));
+  const hasCash = sale.payments.some(({ method }) => method === 'cash');
 
   return {
     title: t('sales.receipt.named', { number: sale.number }),
@@ -92,7 +69,7 @@ export function receiptOf(sale: ReceiptSale, context: ReceiptContext): Receipt {
       isVoided && t('sales.receipt.voided'),
       mark && t(`sales.receipt.${mark}`),
     ]),
-    facts: present<ReceiptRow>([
+    facts: present<AmountRow>([
       { label: t('sales.receipt.number'), value: sale.number },
       { label: t('sales.receipt.time'), value: format.dateTime(sale.createdAt) },
       cashier !== '' && { label: t('sales.receipt.cashier'), value: cashier },
@@ -102,13 +79,14 @@ export function receiptOf(sale: ReceiptSale, context: ReceiptContext): Receipt {
       name: line.name,
       ...row(describeLine(line, format, t), lineAmount(line)),
     })),
-    totals: present<ReceiptRow>([
-      (sale.discount > 0 || isTaxed) && row(t('sales.subtotal'), sale.subtotal),
-      sale.discount > 0 && row(t('sales.discount.title'), negateMoney(sale.discount)),
-      isTaxed && row(t('sales.tax', { rate: format.percent(sale.taxRatePct) }), sale.tax),
-      { ...row(t('sales.total'), sale.total), isTotal: true },
-      row(t(`common.paymentMethods.${sale.paymentMethod}`), sale.tendered),
-      sale.paymentMethod === 'cash' && row(t('sales.change'), sale.change),
+    totals: present<AmountRow>([
+      ...totalRowsOf(sale, format, t),
+      ...sale.payments.map(({ method, amount }, index) => {
+        const isHandedOver = index === sale.payments.findIndex((each) => each.method === 'cash');
+        const label = t(`common.paymentMethods.${method}`);
+        return row(label, isHandedOver ? addMoney(amount, sale.change) : amount);
+      }),
+      hasCash && row(t('sales.change'), sale.change),
     ]),
     footer: business.receiptFooter,
   };
