@@ -48,7 +48,11 @@ test("today's server accepts each of its unsent items", async () => {
   phone.tokens.set(`tokens.${store.accounts.data.current.id}`, tokens);
 
   phone.network.heal();
-  phone.network.on('/sync/pull', async () => new Response(null, { status: 500 }));
+  phone.network.meddle = async ({ path, headers }, deliver) => {
+    // The owner stands in for the stored member, whom this server does not know.
+    headers.delete('x-member-id');
+    return path === '/sync/pull' ? new Response(null, { status: 500 }) : deliver();
+  };
   await phone.sync();
 
   expect(phone.unsent).toEqual([]);

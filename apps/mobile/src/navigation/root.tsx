@@ -15,7 +15,12 @@ import { BrowserBack } from './browser-back';
 import { SignedIn } from './signed-in';
 import { NoBusiness, SignedOut } from './signed-out';
 
-const NAVIGATORS = { signed_out: SignedOut, no_business: NoBusiness, ready: SignedIn };
+const NAVIGATORS = {
+  signed_out: SignedOut,
+  no_business: NoBusiness,
+  deactivated: NoBusiness,
+  ready: SignedIn,
+};
 
 // Each weight is a family of its own, which a second weight would thicken again.
 const NAVIGATION_FONTS: Theme['fonts'] = {

@@ -56,6 +56,7 @@ export type SignedOutParams = {
 };
 
 export type NoBusinessParams = {
+  Deactivated: undefined;
   CreateBusiness: undefined;
   Join: undefined;
 };

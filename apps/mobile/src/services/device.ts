@@ -3,6 +3,7 @@ import { createDeviceData, type DeviceData } from './device-data';
 import type { Ports } from './ports';
 import { createActions, type SessionActions } from './auth/actions';
 import { keepSession, type SessionKeeper } from './auth/session';
+import { createUpkeep } from './auth/upkeep';
 import { createSync, type Sync } from './sync/sync';
 
 export interface Device extends DeviceData, Writer, SessionActions {
@@ -17,7 +18,7 @@ export function createDevice(ports: Ports): Device {
   const data = createDeviceData(ports);
   const { signIns, cache, installation, outbox, values, view } = data;
   const session = keepSession(data);
-  const sync = createSync(data);
+  const sync = createSync(data, createUpkeep(data, session.settled));
 
   return {
     ...data,

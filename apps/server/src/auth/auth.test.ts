@@ -1,3 +1,4 @@
+import { tillTokenOf } from '@cashier/core';
 import { milliseconds } from 'date-fns';
 import { expect, test } from 'vitest';
 import { testServer } from '../testing/server';
@@ -57,6 +58,27 @@ test('a refresh token works until its successor is used, and signing out ends bo
   expect(await pullStatus(owner)).toBe(200);
   expect((await post(server, 'sign-out', latest.body)).status).toBe(204);
   expect([await pullStatus(owner), (await refresh(latest.body)).status]).toEqual([401, 401]);
+});
+
+test('a till token is renewed only as a till token, and cannot be made up', async () => {
+  const server = await testServer();
+  const [owner, other] = [await openShop(server), await openShop(server)];
+  const refresh = (refreshToken) => post(server, 'refresh', { refreshToken });
+  const tillToken = tillTokenOf(owner.session.refreshToken);
+  const othersClaims = other.session.refreshToken.replace(/[^.]+$/, '');
+  for (const madeUp of [
+    tillToken.slice(0, -1),
+    othersClaims + tillToken.split('.')[2],
+    othersClaims,
+  ]) {
+    expect((await refresh(madeUp)).status).toBe(401);
+  }
+
+  const { body } = await refresh(tillToken);
+  expect(body.member).not.toHaveProperty('payNote');
+  for (const token of [body.accessToken, body.refreshToken]) expect(tillTokenOf(token)).toBe(token);
+  expect((await post(server, 'sign-out', body)).status).toBe(204);
+  expect(await pullStatus(owner)).toBe(401);
 });
 
 test('a recovery code sets a new password once, and ends the other sign-ins', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { memberTable, type Session, type User } from '@cashier/core';
+import { memberTable, TILL_ROLE, tillTokensOf, type Session, type User } from '@cashier/core';
 import type { JWT } from '@fastify/jwt';
 import { findMemberOfUser, toMember } from '../business/records';
 import type { Db } from '../db/database';
@@ -29,6 +29,11 @@ async function issue(
     user: { id: user.id, identity: user.identity, displayName: user.displayName },
     member: member ? memberTable.fieldsFor(member.role, toMember(member)) : null,
   };
+}
+
+function forTill({ user, member, ...tokens }: Session): Session {
+  const seen = member && memberTable.fieldsFor(TILL_ROLE, member);
+  return { ...tillTokensOf(tokens), user, member: seen };
 }
 
 export async function startSession(db: Db, signer: JWT, user: User, now: number): Promise<Session> {
@@ -63,7 +68,8 @@ export async function refreshSession(
     session &&
     (await db.selectFrom('users').selectAll().where('id', '=', session.userId).executeTakeFirst());
   if (!user) throw new Refusal('unauthorized');
-  return issue(db, signer, user, { sid: claims.sid, gen: claims.gen + 1 }, now);
+  const renewed = await issue(db, signer, user, { sid: claims.sid, gen: claims.gen + 1 }, now);
+  return claims.isTill ? forTill(renewed) : renewed;
 }
 
 export async function endSession(db: Db, signer: JWT, token: string, now: number): Promise<void> {

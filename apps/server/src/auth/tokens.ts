@@ -1,4 +1,5 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { tillTokenOf } from '@cashier/core';
 import jwt, { type JWT } from '@fastify/jwt';
 import { milliseconds } from 'date-fns';
 import type { Db } from '../db/database';
@@ -43,15 +44,25 @@ export function signToken(signer: JWT, claims: SessionClaims, use: TokenUse, now
   return signer.sign({ ...claims, use, exp: Math.floor((now + TOKEN_LIFE_MS[use]) / 1000) });
 }
 
+/** What the server would have signed, in place of the till token that was cut from it. */
+function wholeTokenFor(signer: JWT, tillToken: string): string | undefined {
+  const whole = signer.sign(signer.decode<object>(tillToken) ?? {});
+  const [expected, given] = [Buffer.from(tillTokenOf(whole)), Buffer.from(tillToken)];
+  return expected.length === given.length && timingSafeEqual(expected, given) ? whole : undefined;
+}
+
 export function readToken(
   signer: JWT,
   token: string,
   use: TokenUse,
   now: number,
-): SessionClaims | undefined {
+): (SessionClaims & { isTill: boolean }) | undefined {
   try {
-    const claims = signer.verify<SessionClaims & { use: TokenUse; exp: number }>(token);
-    return claims.use === use && now < claims.exp * 1000 ? claims : undefined;
+    const isTill = tillTokenOf(token) === token;
+    const whole = isTill ? wholeTokenFor(signer, token) : token;
+    if (!whole) return undefined;
+    const claims = signer.verify<SessionClaims & { use: TokenUse; exp: number }>(whole);
+    return claims.use === use && now < claims.exp * 1000 ? { ...claims, isTill } : undefined;
   } catch {
     return undefined;
   }

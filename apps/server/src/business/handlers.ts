@@ -36,7 +36,7 @@ async function updateMember(
   { payload }: Item<'member.update'>,
 ): Promise<void> {
   const before = await findMember(db, business.id, payload.id);
-  // One who deleted their account stays nameless.
+  // One who has moved on, or deleted their account, stays as they left.
   if (!before?.userId) throw new RuleError('unknown_member', 'id');
   const active = payload.active === undefined ? before.active : toFlag(payload.active);
   const after = { ...before, ...payload, active, changeSeq };

@@ -1,3 +1,4 @@
+import { beginChange } from '../changes/change-counter';
 import type { Db } from '../db/database';
 import { toFlag } from '../db/values';
 import type { MemberRow } from './tables';
@@ -19,4 +20,11 @@ export async function saveMember(db: Db, member: MemberRow, since: number): Prom
       conflict.columns(['businessId', 'memberId', 'since']).doUpdateSet(terms),
     )
     .execute();
+}
+
+/** Parts the member from their account, which is then free to belong to another business. */
+export async function releaseMember(db: Db, member: MemberRow, now: number): Promise<void> {
+  const { changeSeq } = await beginChange(db, member.businessId);
+  const parted = { userId: null, identity: null, formerUserId: member.userId };
+  await saveMember(db, { ...member, ...parted, active: 0, changeSeq }, now);
 }

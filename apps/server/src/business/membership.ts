@@ -16,7 +16,7 @@ import { lockUser } from '../auth/users';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { beginChange } from '../changes/change-counter';
-import { saveMember } from './members';
+import { releaseMember, saveMember } from './members';
 import { findMemberOfUser, toMember } from './records';
 import type { MemberRow } from './tables';
 import { requireTimeZone } from './time-zone';
@@ -26,9 +26,12 @@ const INVITATION_CODE_GROUPS = 2;
 
 type Position = Pick<MemberRow, 'businessId' | 'displayName' | 'role' | 'shiftStart' | 'payNote'>;
 
-async function requireNoBusiness(db: Db, user: UserRow): Promise<void> {
+/** A user belongs to one business, and may move on from one that has deactivated them. */
+async function freeToJoin(db: Db, user: UserRow, now: number): Promise<void> {
   await lockUser(db, user);
-  if (await findMemberOfUser(db, user.id)) throw new Refusal('already_member');
+  const member = await findMemberOfUser(db, user.id);
+  if (member?.active) throw new Refusal('already_member');
+  if (member) await releaseMember(db, member, now);
 }
 
 async function addMember(
@@ -39,10 +42,17 @@ async function addMember(
 ): Promise<Membership> {
   const { business, changeSeq } = await beginChange(db, position.businessId);
   if (business.deletionRequestedAt) throw new Refusal('read_only');
+  // One who comes back is the member that they were, so their unsent sales can go.
+  const former = await db
+    .selectFrom('members')
+    .select('id')
+    .where((row) => row.and({ businessId: business.id, formerUserId: user.id }))
+    .executeTakeFirst();
   const member: MemberRow = {
     ...position,
-    id: randomUUID(),
+    id: former?.id ?? randomUUID(),
     userId: user.id,
+    formerUserId: null,
     identity: user.identity,
     active: 1,
     changeSeq,
@@ -58,7 +68,7 @@ export async function createBusiness(
   now: number,
 ): Promise<Membership> {
   requireTimeZone(profile.timeZone);
-  await requireNoBusiness(db, user);
+  await freeToJoin(db, user, now);
   const businessId = randomUUID();
   await db
     .insertInto('businesses')
@@ -114,7 +124,7 @@ export async function joinBusiness(
   code: string,
   now: number,
 ): Promise<Membership> {
-  await requireNoBusiness(db, user);
+  await freeToJoin(db, user, now);
   const position = await db
     .deleteFrom('invitations')
     .where('identity', '=', user.identity)

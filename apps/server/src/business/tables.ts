@@ -25,6 +25,8 @@ export interface MemberRow {
   businessId: string;
   id: string;
   userId: string | null;
+  /** The account of one who has moved to another business, so that its deletion reaches here. */
+  formerUserId: string | null;
   identity: string | null;
   displayName: string;
   role: Role;
@@ -37,6 +39,8 @@ export interface MemberRow {
 export interface BusinessTables {
   businesses: BusinessRow;
   members: MemberRow;
+  /** Hashed, so that it answers a device that knows the id, and is no trace of the business. */
+  purgedBusinesses: { idHash: string };
   invitations: {
     businessId: string;
     identity: string;

@@ -115,6 +115,7 @@ test('every table that the purge does not find by its business id is accounted f
   expect(rest.map(({ name }) => name).sort()).toEqual([
     'attempts',
     'businesses',
+    'purgedBusinesses',
     'sessions',
     'settings',
     'users',
@@ -170,4 +171,29 @@ test("an employee's deletion takes their name and selfies, and leaves their sale
   expect(
     (await owner.send('member.update', { id: manager.member.id, displayName: 'Manajer' })).status,
   ).toBe(422);
+});
+
+test('one who moved on keeps their name in the old business, until they delete their account', async () => {
+  const server = await testServer();
+  const { owner, manager } = await stockedShop(server);
+  const { id, displayName } = manager.member;
+  const asSeen = async () => (await owner.pull()).members.find((member) => member.id === id);
+  async function moveOn(from, to) {
+    await from.apply('member.update', { id: manager.member.id, active: false });
+    const invitation = { identity: manager.session.user.identity, displayName, role: 'cashier' };
+    const code = await to.post('/business/invitations', invitation);
+    Object.assign(manager, await manager.post('/business/join', code));
+  }
+  const other = await openShop(server);
+
+  await moveOn(owner, other);
+  expect(await asSeen()).toMatchObject({ displayName, userId: null, identity: null });
+  await moveOn(other, owner);
+  expect(manager.member).toMatchObject({ id, active: true, role: 'cashier' });
+  await moveOn(owner, other);
+
+  await manager.request('DELETE', '/account', { password: PASSWORD });
+  expect(await asSeen()).toMatchObject({ displayName: '', payNote: '' });
+  const { photos } = await rowsOf(server.database.db, owner.business.id);
+  expect(photos.filter(({ memberId }) => memberId === id)).toEqual([]);
 });

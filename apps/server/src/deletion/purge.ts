@@ -3,6 +3,7 @@ import { DELETION_DAYS } from '@cashier/core';
 import { milliseconds } from 'date-fns';
 import { sql } from 'kysely';
 import type { Database, Db } from '../db/database';
+import { notePurge } from './purged';
 import { removeUser } from './users';
 
 const GRACE_MS = milliseconds({ days: DELETION_DAYS });
@@ -32,6 +33,7 @@ async function purgeBusiness(db: Db, businessId: string, requestedBy: number): P
     .where('role', '=', 'owner')
     .executeTakeFirstOrThrow();
   await removeUser(db, owner);
+  await notePurge(db, businessId);
   for (const table of await businessTables(db)) {
     await sql`delete from ${sql.table(table)} where "businessId" = ${businessId}`.execute(db);
   }

@@ -1,4 +1,4 @@
-import { businessSchema, deleteAccountBody, type Business } from '@cashier/core';
+import { businessSchema, deleteAccountBody, idField, type Business } from '@cashier/core';
 import { z } from 'zod';
 import { limitGuesses } from '../auth/attempts';
 import { requirePassword, signedInUser } from '../auth/users';
@@ -7,6 +7,7 @@ import type { Db } from '../db/database';
 import { membershipOf, userIdOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { beginChange } from '../changes/change-counter';
+import { wasPurged } from './purged';
 import { deleteAccount } from './users';
 
 async function setDeletion(
@@ -45,6 +46,20 @@ export function deletionRoutes(app: App, services: Services): void {
     '/business/deletion',
     { config, schema: { summary: 'Cancel the deletion', response } },
     (request) => database.write((db) => setDeletion(db, membershipOf(request).business.id, null)),
+  );
+
+  app.get(
+    '/purges/:businessId',
+    {
+      // Its owner's account is gone, and a device may have nobody signed in.
+      config: { access: 'public' },
+      schema: {
+        summary: 'Whether a business has been purged, so that a device can drop it',
+        params: z.object({ businessId: idField }),
+        response: { 200: z.object({ purged: z.boolean() }) },
+      },
+    },
+    async ({ params }) => ({ purged: await wasPurged(database.db, params.businessId) }),
   );
 
   app.delete(

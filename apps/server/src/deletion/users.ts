@@ -1,27 +1,20 @@
 import type { UserRow } from '../auth/tables';
 import { lockUser } from '../auth/users';
-import { saveMember } from '../business/members';
+import { releaseMember } from '../business/members';
 import { findMemberOfUser } from '../business/records';
 import type { MemberRow } from '../business/tables';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { beginChange } from '../changes/change-counter';
 
-export async function removeUser(
-  db: Db,
-  { id, identity }: Pick<UserRow, 'id' | 'identity'>,
-): Promise<void> {
-  await db.deleteFrom('invitations').where('identity', '=', identity).execute();
-  await db.deleteFrom('sessions').where('userId', '=', id).execute();
-  await db.deleteFrom('users').where('id', '=', id).execute();
-}
-
 /** The member stays, nameless, since the books' records point to them. */
-async function anonymise(db: Db, member: MemberRow, now: number): Promise<void> {
-  const { businessId, id } = member;
+async function anonymise(db: Db, { businessId, id }: MemberRow): Promise<void> {
   const { changeSeq } = await beginChange(db, businessId);
-  const nameless = { userId: null, identity: null, displayName: '', payNote: '' };
-  await saveMember(db, { ...member, ...nameless, active: 0, changeSeq }, now);
+  await db
+    .updateTable('members')
+    .set({ formerUserId: null, displayName: '', payNote: '', changeSeq })
+    .where((row) => row.and({ businessId, id }))
+    .execute();
   await db
     .deleteFrom('photos')
     .where((row) => row.and({ businessId, memberId: id, purpose: 'selfie' }))
@@ -34,10 +27,26 @@ async function anonymise(db: Db, member: MemberRow, now: number): Promise<void> 
     .execute();
 }
 
+/** Also takes their name and selfies out of each business that they have left. */
+export async function removeUser(
+  db: Db,
+  { id, identity }: Pick<UserRow, 'id' | 'identity'>,
+): Promise<void> {
+  const former = await db
+    .selectFrom('members')
+    .selectAll()
+    .where('formerUserId', '=', id)
+    .execute();
+  for (const member of former) await anonymise(db, member);
+  await db.deleteFrom('invitations').where('identity', '=', identity).execute();
+  await db.deleteFrom('sessions').where('userId', '=', id).execute();
+  await db.deleteFrom('users').where('id', '=', id).execute();
+}
+
 export async function deleteAccount(db: Db, user: UserRow, now: number): Promise<void> {
   await lockUser(db, user);
   const member = await findMemberOfUser(db, user.id);
   if (member?.role === 'owner') throw new Refusal('owner_cannot_leave');
-  if (member) await anonymise(db, member, now);
+  if (member) await releaseMember(db, member, now);
   await removeUser(db, user);
 }

@@ -1,13 +1,23 @@
-import { can, type Member, type Membership, type Permission } from '@cashier/core';
+import { can, TILL_ROLE, type Member, type Membership, type Permission } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
 import { userIdOfSession } from '../auth/sessions';
 import { readToken } from '../auth/tokens';
-import { findBusiness, findMemberOfUser, toBusiness, toMember } from '../business/records';
+import {
+  findBusiness,
+  findMember,
+  findMemberOfUser,
+  toBusiness,
+  toMember,
+} from '../business/records';
 import type { MemberRow } from '../business/tables';
+import type { Db } from '../db/database';
 import { Refusal } from './refusal';
 import type { App, Services } from './services';
 
-/** Who may call a route: anyone, anyone signed in, any active member, or a role's permission. */
+/**
+ * Who may call a route: anyone, anyone signed in with a password, any active member, or a role's
+ * permission. With a till token, every member is a cashier.
+ */
 export type Access = 'public' | 'user' | 'member' | Permission;
 
 interface Caller {
@@ -26,9 +36,18 @@ declare module 'fastify' {
   }
 }
 
-export function activeMember(row: MemberRow | undefined): Member {
+function activeMember(row: MemberRow | undefined): Member {
   if (!row?.active) throw new Refusal('forbidden');
   return toMember(row);
+}
+
+/**
+ * The caller as they stand now, for a transaction that must agree with its records. One who was
+ * admitted with a till's rights gains no more by it.
+ */
+export async function rereadMember(db: Db, admitted: Member): Promise<Member> {
+  const member = activeMember(await findMember(db, admitted.businessId, admitted.id));
+  return admitted.role === TILL_ROLE ? { ...member, role: TILL_ROLE } : member;
 }
 
 async function admit(
@@ -41,11 +60,15 @@ async function admit(
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const claims = bearer && readToken(request.server.jwt, bearer, 'access', clock());
   const userId = claims && (await userIdOfSession(db, claims.sid));
-  if (!userId) throw new Refusal('unauthorized');
+  if (!claims || !userId) throw new Refusal('unauthorized');
   request.caller = { userId };
-  if (access === 'user') return;
+  if (access === 'user' && !claims.isTill) return;
+  if (access === 'user') throw new Refusal('forbidden');
 
   const member = activeMember(await findMemberOfUser(db, userId));
+  if (claims.isTill) member.role = TILL_ROLE;
+  // A token outlives a move to another business, which must not get the old one's outbox.
+  if ((request.headers['x-member-id'] ?? member.id) !== member.id) throw new Refusal('forbidden');
   const business = await findBusiness(db, member.businessId);
   if (!business || !access || (access !== 'member' && !can(member.role, access))) {
     throw new Refusal('forbidden');

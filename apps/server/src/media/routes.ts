@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { can, idField } from '@cashier/core';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { findMember } from '../business/records';
-import { activeMember, membershipOf } from '../http/access';
+import { membershipOf, rereadMember } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
 import { beginChange } from '../changes/change-counter';
@@ -23,13 +22,14 @@ async function uploadRoute(app: App, { database }: Services): Promise<void> {
       },
     },
     async (request, reply) => {
-      const { businessId, id: memberId } = membershipOf(request).member;
+      const caller = membershipOf(request).member;
+      const { businessId, id: memberId } = caller;
       const upload = await readUpload(request);
       const key = randomUUID();
       await database.write(async (db) => {
         // An upload can take minutes, in which the caller's standing may have changed.
         const { business } = await beginChange(db, businessId);
-        const { role } = activeMember(await findMember(db, businessId, memberId));
+        const { role } = await rereadMember(db, caller);
         if (upload.purpose === 'product' && !can(role, 'editCatalog'))
           throw new Refusal('forbidden');
         if (business.deletionRequestedAt) throw new Refusal('read_only');

@@ -12,11 +12,11 @@ import {
   type PullReply,
 } from '@cashier/core';
 import { z } from 'zod';
-import { findBusiness, findMember, toBusiness } from '../business/records';
+import { findBusiness, toBusiness } from '../business/records';
 import { dayAt, dayStart, utcOffsetAt } from '../business/time-zone';
 import type { Db } from '../db/database';
 import { toIso } from '../db/values';
-import { activeMember } from '../http/access';
+import { rereadMember } from '../http/access';
 import { encodeCursor, readCursor } from '../http/cursor';
 import { Refusal } from '../http/refusal';
 import { markOf } from '../changes/change-counter';
@@ -87,7 +87,7 @@ export async function pull(
   sentCursor: string | undefined,
   now: number,
 ): Promise<PullReply> {
-  const member = activeMember(await findMember(db, caller.businessId, caller.id));
+  const member = await rereadMember(db, caller);
   const row = await findBusiness(db, member.businessId);
   if (!row) throw new Refusal('forbidden');
 

@@ -1,5 +1,6 @@
 import {
   can,
+  isAllowedWhileReadOnly,
   isItemKind,
   ITEM_KINDS,
   parseOrRefuse,
@@ -20,7 +21,9 @@ export function checkItem({ business, member, now }: Push, sent: unknown): Check
   const { id, kind, createdAt, payload } = parseOrRefuse(pushItemSchema, sent);
   if (!isItemKind(kind)) throw new RuleError('unknown_kind', 'kind');
   if (!can(member.role, ITEM_KINDS[kind].needs)) throw new Refusal('forbidden');
-  if (business.deletionRequestedAt) throw new Refusal('read_only');
+  if (business.deletionRequestedAt && !isAllowedWhileReadOnly(kind, payload)) {
+    throw new Refusal('read_only');
+  }
   return {
     id,
     kind,

@@ -1,10 +1,10 @@
-import { idField, type ItemKind, type PushResult } from '@cashier/core';
+import { idField, type ItemKind, type Member, type PushResult } from '@cashier/core';
 import type { FastifyBaseLogger } from 'fastify';
-import { findBusiness, findMember, toBusiness } from '../business/records';
+import { findBusiness, toBusiness } from '../business/records';
 import { execute, type Db } from '../db/database';
 import { isOutage } from '../db/outage';
 import { bulkInsert, preparedIn } from '../db/prepared';
-import { activeMember } from '../http/access';
+import { rereadMember } from '../http/access';
 import { explain } from '../http/errors';
 import type { Clock } from '../http/services';
 import { beginChange } from '../changes/change-counter';
@@ -32,8 +32,7 @@ export interface PushOutcome {
 }
 
 interface Sender {
-  businessId: string;
-  memberId: string;
+  caller: Member;
   clock: Clock;
   log: FastifyBaseLogger;
 }
@@ -41,11 +40,12 @@ interface Sender {
 /** Applies the items in order, each whole or not at all, in the caller's transaction. */
 export async function applyPush(
   db: Db,
-  { businessId, memberId, clock, log }: Sender,
+  { caller, clock, log }: Sender,
   sentItems: { id: string }[],
 ): Promise<PushOutcome> {
+  const { businessId } = caller;
   const change = await beginChange(db, businessId);
-  const member = activeMember(await findMember(db, businessId, memberId));
+  const member = await rereadMember(db, caller);
   let push: Push = { db, member, now: clock(), ...change };
 
   const ids = sentItems.map(({ id }) => idField.safeParse(id).data);

@@ -26,11 +26,12 @@ export function syncRoutes(app: App, { database, clock }: Services): void {
       },
     },
     (request) => {
-      const { businessId, id: memberId } = membershipOf(request).member;
+      const caller = membershipOf(request).member;
+      const { businessId } = caller;
       const deviceId = deviceIdOf(request);
       const isOnlySales = request.body.items.every(({ kind }) => kind === 'sale.create');
       return database.write(async (db) => {
-        const sender = { businessId, memberId, clock, log: request.log };
+        const sender = { caller, clock, log: request.log };
         const { results, appliedKinds } = await applyPush(db, sender, request.body.items);
         const sold = appliedKinds.has('sale.create');
         if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);

@@ -28,14 +28,14 @@ export const userSchema = z.object({
   identity: z.string(),
   displayName: z.string(),
 });
-export const sessionSchema = z.object({
-  accessToken: z.string(),
-  refreshToken: z.string(),
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const sessionSchema = tokensSchema.extend({
   user: userSchema,
   member: memberSchema.nullable(),
 });
 export const recoverableSessionSchema = sessionSchema.extend({ recoveryCode: z.string() });
 
 export type User = z.infer<typeof userSchema>;
+export type Tokens = z.infer<typeof tokensSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type RecoverableSession = z.infer<typeof recoverableSessionSchema>;

@@ -36,7 +36,7 @@ export const businessSchema = z.object({
 export const memberSchema = z.object({
   id: text,
   businessId: text,
-  /** Null, with an empty name, once the employee has deleted their account. */
+  /** Null once the employee has joined another business or, with an empty name, deleted their account. */
   userId: text.nullable(),
   displayName: text,
   role: z.enum(ROLES),

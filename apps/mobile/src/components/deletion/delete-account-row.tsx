@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Dialog, ListRow, toast } from '@/components/ui';
+import { useOwnUnsent } from '@/stores/own-unsent';
 import { deleteAccount } from '@/stores/session';
-import { useUnsentCount } from '@/stores/sync';
 
 export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation();
@@ -23,9 +23,9 @@ export function DeleteAccountRow(): ReactElement {
   );
 }
 
-function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const count = useUnsentCount();
+  const count = useOwnUnsent('all');
   const form = useZodForm(deleteAccountBody, { password: '' });
   const { submit, busy, error } = useSubmit(form, async (body) => {
     await deleteAccount(body);

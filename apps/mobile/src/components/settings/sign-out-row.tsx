@@ -2,16 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Dialog, ListRow } from '@/components/ui';
 import { useAction } from '@/hooks/ui/use-action';
+import { useOwnUnsent } from '@/stores/own-unsent';
 import { signOut, useSession } from '@/stores/session';
-import { useSync, useUnsentCount } from '@/stores/sync';
+import { syncNow, useSync, useUnsentCount } from '@/stores/sync';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const identity = useSession(({ user }) => user?.identity);
   const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
-  const count = useUnsentCount();
+  const held = useOwnUnsent('needingPassword');
+  const count = useUnsentCount() - held;
   const [isAsking, setAsking] = useState(false);
   const { run, busy } = useAction();
+
+  function ask(): void {
+    setAsking(true);
+    void syncNow();
+  }
+
   return (
     <>
       <ListRow
@@ -19,18 +27,19 @@ export function SignOutRow(): ReactElement {
         tone="neutral"
         title={t('auth.signOut')}
         subtitle={identity}
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <Dialog
         visible={isAsking}
         icon="log-out-outline"
-        tone={isCutOff || count > 0 ? 'warn' : 'primary'}
+        tone={isCutOff || count + held > 0 ? 'warn' : 'primary'}
         title={t('settings.signOut.title')}
         message={t('settings.signOut.plain')}
         action={{ label: t('auth.signOut'), busy, onPress: () => run(signOut) }}
         onClose={() => setAsking(false)}
       >
         {isCutOff && <Banner tone="warn" message={t('settings.signOut.offline')} />}
+        {held > 0 && <Banner tone="warn" message={t('settings.signOut.held', { count: held })} />}
         {count > 0 && <Banner tone="warn" message={t('settings.signOut.unsent', { count })} />}
       </Dialog>
     </>

@@ -1,5 +1,6 @@
 import { memberFields, type Member } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { JobFields, typedShiftField } from '@/components/business/job-fields';
@@ -41,6 +42,7 @@ function EmployeeForm({ member, onSaved }: { member: Member; onSaved: () => void
     payNote,
   });
   const { control } = form;
+  const isDeactivating = !useWatch({ control, name: 'active' }) && active;
 
   const confirmDeactivating = (): Promise<boolean> =>
     confirm({
@@ -64,7 +66,7 @@ function EmployeeForm({ member, onSaved }: { member: Member; onSaved: () => void
       title={t('business.employees.edit')}
       subtitle={member.identity ?? undefined}
       form={form}
-      submitDisabled={isReadOnly}
+      submitDisabled={isReadOnly && !isDeactivating}
       onSubmit={save}
     >
       <Card title={t('business.employees.person')} icon="person-outline">

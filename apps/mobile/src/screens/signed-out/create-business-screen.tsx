@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountLinks } from '@/components/auth/account-links';
 import { AuthPage } from '@/components/auth/auth-page';
 import { ChoiceField, PercentField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { NoBusinessParams } from '@/navigation/types';
-import { createBusiness, signOut } from '@/stores/session';
+import { createBusiness } from '@/stores/session';
 
 export function CreateBusinessScreen({
   navigation,
@@ -31,15 +32,8 @@ export function CreateBusinessScreen({
     <AuthPage
       title={t('auth.business.title')}
       message={t('auth.business.message')}
-      links={
-        <Button
-          variant="quiet"
-          size="small"
-          icon="log-out-outline"
-          label={t('auth.signOut')}
-          onPress={signOut}
-        />
-      }
+      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+      links={<AccountLinks />}
     >
       <Button
         variant="tinted"

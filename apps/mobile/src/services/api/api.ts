@@ -57,6 +57,7 @@ export interface Api {
   join(body: JoinBody): Promise<Membership>;
   requestDeletion(): Promise<{ business: Business }>;
   cancelDeletion(): Promise<{ business: Business }>;
+  wasPurged(businessId: string): Promise<boolean>;
   registerDevice(id: string): Promise<{ prefix: string }>;
 
   uploadPhoto(purpose: PhotoPurpose, file: Blob): Promise<{ photoKey: string }>;

@@ -53,6 +53,11 @@ export function createHttpApi(send: Send): Api {
     join: (body) => post('/business/join', body, membershipSchema),
     requestDeletion: () => deletion('POST'),
     cancelDeletion: () => deletion('DELETE'),
+    async wasPurged(businessId) {
+      const read = jsonOf(z.object({ purged: z.boolean() }));
+      const path = `/purges/${businessId}`;
+      return (await send({ method: 'GET', path, anonymous: true, read })).purged;
+    },
     registerDevice: (id) => post('/devices', { id }, z.object({ prefix: z.string() })),
 
     uploadPhoto(purpose, file) {

@@ -56,7 +56,7 @@ export function createActions(
   async function enter(given: Session & { recoveryCode?: string }): Promise<void> {
     session.state.setState({ recoveryCode: given.recoveryCode ?? null });
     await signIns.enter(given);
-    await (given.member ? download() : session.settled());
+    await (given.member?.active ? download() : session.settled());
   }
 
   async function becomeMember(request: Promise<Membership>): Promise<void> {
@@ -65,7 +65,7 @@ export function createActions(
       // An earlier try may have worked, with its reply lost.
       const isRefusal = error instanceof ApiError && error.reason === 'refused';
       const found = isRefusal && signIn ? (await signIns.refresh(signIn)).member : null;
-      if (!found) throw error;
+      if (!found?.active) throw error;
       return { member: found, business: undefined };
     });
     if (!signIn) return;
@@ -100,7 +100,7 @@ export function createActions(
       const signIn = signIns.current();
       // Nobody else could ever send this member's items.
       await sync.runNow();
-      const memberId = session.state.getState().member?.id;
+      const memberId = signIn?.member?.id;
       const unsent = device.outbox.unsent().filter((item) => item.memberId === memberId);
       if (unsent.some(({ kind }) => kind === 'sale.create')) throw new RuleError('sales_unsent');
       await api.deleteAccount(body);

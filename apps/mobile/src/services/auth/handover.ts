@@ -18,7 +18,14 @@ export function cacheFitsSignIn(device: DeviceData): boolean {
   // that was being deleted has most likely been purged.
   if (!signIn && signIns.isExpired()) return !businessOf(device)?.deletionRequestedAt;
   if (!holder) return cache.rows().products.size === 0;
-  return holder.id === signIn?.member?.id && holder.role === signIn.member.role;
+  const member = signIn?.member;
+  return holder.id === member?.id && holder.role === member.role && member.active;
+}
+
+export function dropCache({ cache, view }: DeviceData): void {
+  cache.replace(emptyRows());
+  cache.setHead({ holder: null, cursor: null });
+  view.refresh();
 }
 
 /**
@@ -26,6 +33,7 @@ export function cacheFitsSignIn(device: DeviceData): boolean {
  * shown that the server still has them.
  */
 export function emptyCache(device: DeviceData, next: Member | null | undefined): void {
+  if (next?.active === false) return dropCache(device);
   const { cache, view } = device;
   const business = businessOf(device);
   const kept = emptyRows();

@@ -4,8 +4,9 @@ import { ignoreExpected } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
 import { takeTurns } from '../turns';
 import { cacheFitsSignIn, dropPrivateData, emptyCache } from './handover';
+import type { SignIn } from './sign-ins';
 
-export type Phase = 'loading' | 'signed_out' | 'no_business' | 'ready';
+export type Phase = 'loading' | 'signed_out' | 'no_business' | 'deactivated' | 'ready';
 
 export interface SessionState {
   phase: Phase;
@@ -30,16 +31,22 @@ export interface SessionKeeper {
   settled(): Promise<void>;
 }
 
+function phaseOf(signIn: SignIn | null, business: Business | undefined): Phase {
+  if (!signIn) return 'signed_out';
+  if (!signIn.member) return 'no_business';
+  if (!signIn.member.active) return 'deactivated';
+  // Until their shop is downloaded, a member is still signing in.
+  return business ? 'ready' : 'signed_out';
+}
+
 function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
   const { signIns, cache, view } = device;
   const signIn = signIns.current();
   const { holder, utcOffsetMinutes } = cache.head();
   const account = signIn?.member;
   const business = account && holder?.id === account.id ? businessOf(device) : undefined;
-  // Until their shop is downloaded, a member is still signing in.
-  const phase = business ? 'ready' : signIn && !account ? 'no_business' : 'signed_out';
   return {
-    phase,
+    phase: phaseOf(signIn, business),
     user: signIn?.user ?? null,
     member: account && business ? (view.records.members.get(account.id) ?? account) : null,
     business: business ?? null,

@@ -3,11 +3,13 @@ import { z } from 'zod';
 import type { Api } from '../api/api';
 import { sendTo, type Send } from '../api/http';
 import { createHttpApi } from '../api/http-api';
-import { refusalOf } from '../failure';
+import { ignoreExpected, refusalOf } from '../failure';
 import { createListeners } from '../listeners';
+import type { OutboxItem } from '../outbox/item';
 import type { Ports } from '../ports';
 import { createSharedRecord } from '../storage/shared-record';
 import { SIGN_IN_STEPS } from '../storage/steps';
+import { isTillItem } from './till';
 import { createCredentials, type Credentials } from './tokens';
 
 const signInSchema = z.object({
@@ -23,7 +25,7 @@ const signInsSchema = z.object({
   current: signInSchema.nullable(),
   /** The last sign-in ran out, and nobody has signed in since. */
   expired: z.boolean(),
-  /** Signed out, and kept only to empty their outboxes. */
+  /** Signed out, and kept with only a till token, to empty their outboxes. */
   leaving: z.array(signInSchema),
 });
 
@@ -74,7 +76,10 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
     const send = sendTo(signIn.server, ports);
     const found =
       credentials.get(signIn.id) ??
-      createCredentials(ports.secrets, signIn.id, send, () => forget(signIn, true));
+      createCredentials(ports.secrets, signIn.id, send, {
+        isAway: () => record.get().leaving.some(({ id }) => id === signIn.id),
+        onExpired: () => forget(signIn, true),
+      });
     credentials.set(signIn.id, found);
     return found;
   }
@@ -84,12 +89,40 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
       if (request.anonymous) return sendTo(serverAddress(), ports)(request);
       const signIn = signInOf();
       if (!signIn) throw refusalOf('unauthorized');
-      return credentialsOf(signIn).send({ ...request, headers: { 'X-Device-Id': deviceId() } });
+      const member = signIn.member && { 'X-Member-Id': signIn.member.id };
+      const headers = { 'X-Device-Id': deviceId(), ...member };
+      return credentialsOf(signIn).send({ ...request, headers });
     };
   }
 
+  async function keepOnlyTillTokens(): Promise<void> {
+    for (const signIn of record.get().leaving) {
+      await credentialsOf(signIn).keepOnlyTillToken().catch(ignoreExpected);
+    }
+  }
+
+  async function replaceCurrent(next: SignIn | null): Promise<void> {
+    await change((stored) => ({
+      current: next,
+      expired: false,
+      leaving: withCurrentLeaving(stored),
+    }));
+    await keepOnlyTillTokens();
+  }
+
+  const signInOf = (memberId: string): SignIn | undefined =>
+    withCurrentLeaving(record.get()).findLast(({ member }) => member?.id === memberId);
+
+  function signInFor(item: OutboxItem): SignIn | undefined {
+    const signIn = signInOf(item.memberId);
+    const maySend = signIn?.id === current()?.id ? signIn?.member?.active : isTillItem(item);
+    return maySend ? signIn : undefined;
+  }
+
   return {
-    load: record.load,
+    // A sign-out may have been cut short, or made by a release that kept the full token.
+    load: (): Promise<void> => record.load().then(keepOnlyTillTokens),
+    keepOnlyTillTokens,
     onChange: changes.add,
     current,
     leaving: (): readonly SignIn[] => record.get().leaving,
@@ -101,26 +134,22 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
     /** Acts as whoever is signed in at the time of each request. */
     api: createHttpApi(sendAs(current)),
     apiOf: (signIn: SignIn): Api => createHttpApi(sendAs(() => signIn)),
-    signInOf: (memberId: string): SignIn | undefined =>
-      withCurrentLeaving(record.get()).findLast(({ member }) => member?.id === memberId),
+    signInOf,
+    /** The sign-in that may send the item now. */
+    signInFor,
     refresh: (signIn: SignIn): Promise<Session> => credentialsOf(signIn).refresh(),
 
     async enter(session: Session): Promise<void> {
       const { user, member } = session;
       const signIn = { id: ports.newId(), server: serverAddress(), user, member };
       await credentialsOf(signIn).save(session);
-      await change((stored) => ({
-        current: signIn,
-        expired: false,
-        leaving: withCurrentLeaving(stored),
-      }));
+      await replaceCurrent(signIn);
     },
-    setMember: (signIn: SignIn, member: Member): Promise<void> =>
+    setMember: (signIn: SignIn, member: Member | null): Promise<void> =>
       change(({ current }) =>
         current?.id === signIn.id ? { current: { ...current, member } } : {},
       ),
-    leave: (): Promise<void> =>
-      change((stored) => ({ current: null, expired: false, leaving: withCurrentLeaving(stored) })),
+    leave: (): Promise<void> => replaceCurrent(null),
     async end(signIn: SignIn): Promise<void> {
       await credentialsOf(signIn).revoke();
       await forget(signIn, false);

@@ -1,16 +1,22 @@
-import { sessionSchema, type Session } from '@cashier/core';
+import { tillTokensOf, tokensSchema, type Session, type Tokens } from '@cashier/core';
 import type { Send } from '../api/http';
 import { createHttpApi } from '../api/http-api';
 import { ApiError, refusalOf } from '../failure';
 import type { Secrets } from '../ports';
 import { decode, encode } from '../storage/format';
 import { refuseAsFull } from '../storage/storage';
+import { takeTurns } from '../turns';
 
-const tokensSchema = sessionSchema.pick({ accessToken: true, refreshToken: true });
-type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
+interface Holder {
+  /** Signed out, so that only a till token may be stored. */
+  isAway(): boolean;
+  onExpired(): Promise<void>;
+}
 
 export interface Credentials {
   save(tokens: Tokens): Promise<void>;
+  /** Replaces a full token by its till token. Works offline. */
+  keepOnlyTillToken(): Promise<void>;
   /** Adds the access token, and on a 401 refreshes it once. */
   send: Send;
   refresh(): Promise<Session>;
@@ -30,10 +36,11 @@ export function createCredentials(
   secrets: Secrets,
   signInId: string,
   send: Send,
-  onExpired: () => Promise<void>,
+  { isAway, onExpired }: Holder,
 ): Credentials {
   const key = `tokens.${signInId}`;
   const api = createHttpApi(send);
+  const inTurn = takeTurns();
   let refreshing: Promise<Session> | undefined;
 
   async function expire(): Promise<never> {
@@ -43,8 +50,10 @@ export function createCredentials(
 
   const stored = async (): Promise<Tokens | undefined> =>
     decode(await secrets.get(key), tokensSchema);
-  const save = (tokens: Tokens): Promise<void> =>
+  const write = (tokens: Tokens): Promise<void> =>
     secrets.set(key, encode(tokensSchema.parse(tokens))).catch(refuseAsFull);
+  const save = (tokens: Tokens): Promise<void> =>
+    inTurn(() => write(isAway() ? tillTokensOf(tokens) : tokens));
 
   async function renew(): Promise<Session> {
     const { refreshToken } = (await stored()) ?? (await expire());
@@ -65,6 +74,13 @@ export function createCredentials(
   return {
     save,
     refresh,
+
+    keepOnlyTillToken: () =>
+      inTurn(async () => {
+        const tokens = await stored();
+        const cut = tokens && tillTokensOf(tokens);
+        if (cut && cut.refreshToken !== tokens.refreshToken) await write(cut);
+      }),
 
     async send(request) {
       const sendWith = ({ accessToken }: Tokens) =>

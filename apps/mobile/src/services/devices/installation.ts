@@ -27,6 +27,9 @@ export interface Installation {
   load(): Promise<void>;
   id(): string;
   hasPrefix(businessId: string): boolean;
+  /** Those that have given it a prefix. */
+  businessIds(): string[];
+  forgetBusiness(businessId: string): Promise<void>;
   /** Whether this installation gave the sale its number. */
   numbered(sale: { businessId: string; number: string }): boolean;
   register(
@@ -57,6 +60,13 @@ export function createInstallation({ storage, clock, newId }: Ports): Installati
     load: record.load,
     id: () => record.get().id,
     hasPrefix: (businessId) => businessId in record.get().prefixes,
+    businessIds: () => Object.keys(record.get().prefixes),
+    async forgetBusiness(businessId) {
+      await record.update((stored) => {
+        const { [businessId]: _, ...prefixes } = stored.prefixes;
+        return { ...stored, prefixes };
+      });
+    },
     numbered: ({ businessId, number }) =>
       number.startsWith(`${prefixFor(record.get(), businessId)}-`),
 

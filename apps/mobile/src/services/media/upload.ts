@@ -13,7 +13,7 @@ function changeSaving({ payload }: PhotoItem, photoKey: string): Change {
 
 async function upload(device: DeviceData, attempts: Attempts, item: PhotoItem): Promise<boolean> {
   const { signIns, outbox, ports } = device;
-  const signIn = signIns.signInOf(item.memberId);
+  const signIn = signIns.signInFor(item);
   if (!signIn || !attempts.isDue(item)) return false;
   const name = unsentPhotoName(item.id);
   try {

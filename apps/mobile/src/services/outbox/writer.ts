@@ -1,5 +1,6 @@
 import {
   can,
+  isAllowedWhileReadOnly,
   ITEM_KINDS,
   parseOrRefuse,
   RuleError,
@@ -44,11 +45,12 @@ export function createWriter(device: DeviceData): Writer {
   const { ports, signIns, cache, installation, outbox, view } = device;
   const inTurn = takeTurns();
 
-  function authorWho(needs: Permission): Author {
+  function authorWho(needs: Permission, whileReadOnly = false): Author {
     const { holder } = cache.head();
     if (!holder || holder.id !== signIns.current()?.member?.id) throw refusalOf('unauthorized');
-    if (!can(holder.role, needs)) throw refusalOf('forbidden');
-    if (businessOf(device)?.deletionRequestedAt) throw refusalOf('read_only');
+    if (!signIns.current()?.member?.active || !can(holder.role, needs))
+      throw refusalOf('forbidden');
+    if (businessOf(device)?.deletionRequestedAt && !whileReadOnly) throw refusalOf('read_only');
     return { memberId: holder.id, businessId: holder.businessId };
   }
 
@@ -57,7 +59,7 @@ export function createWriter(device: DeviceData): Writer {
   }
 
   async function submit(kind: ItemKind, input: unknown): Promise<void> {
-    const author = authorWho(ITEM_KINDS[kind].needs);
+    const author = authorWho(ITEM_KINDS[kind].needs, isAllowedWhileReadOnly(kind, input));
     const payload = parseOrRefuse(ITEM_KINDS[kind].payload, input);
     // Stored as it must be sent after a restart; only a first attempt goes as online.
     if ('offline' in payload) payload.offline = true;

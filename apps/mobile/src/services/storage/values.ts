@@ -18,6 +18,8 @@ export interface Values {
   read<Data>(spec: ValueSpec<Data>, memberId: string | undefined): Data | undefined;
   write<Data>(spec: ValueSpec<Data>, memberId: string | undefined, data: Data): Promise<void>;
   dropCosts(): Promise<void>;
+  /** Drops the values of every member but these. */
+  dropMembersBut(memberIds: readonly string[]): Promise<void>;
   /** Values were loaded, dropped, or changed by another tab. */
   onChange(listener: () => void): void;
 }
@@ -41,6 +43,14 @@ export function createValues(storage: Storage): Values {
     for (const key of changed) texts.set(key, await storage.get(key));
     if (changed.length > 0) changes.emit();
   });
+
+  async function drop(isUnwanted: (key: string) => boolean): Promise<void> {
+    const keys = [...texts.keys()].filter(isUnwanted);
+    if (keys.length === 0) return;
+    for (const key of keys) texts.delete(key);
+    changes.emit();
+    await storage.write(keys.map((key) => [key, null])).catch(refuseAsFull);
+  }
 
   return {
     async load() {
@@ -66,13 +76,9 @@ export function createValues(storage: Storage): Values {
       unreadable.delete(key);
     },
 
-    async dropCosts() {
-      const keys = [...texts.keys()].filter((key) => key.startsWith(COSTS_PREFIX));
-      if (keys.length === 0) return;
-      for (const key of keys) texts.delete(key);
-      changes.emit();
-      await storage.write(keys.map((key) => [key, null])).catch(refuseAsFull);
-    },
+    dropCosts: () => drop((key) => key.startsWith(COSTS_PREFIX)),
+    dropMembersBut: (memberIds) =>
+      drop((key) => !['device', ...memberIds].some((owner) => key.includes(`/${owner}/`))),
 
     onChange: changes.add,
   };

@@ -106,7 +106,7 @@ export function createPuller(device: DeviceData): Pull {
 
     await saveCacheThenClearSettled(device).catch(ignoreExpected);
     if (roleChanged) await dropPrivateData(device);
-    if (me.role !== member.role) await signIns.setMember(signIn, me);
+    if (me.role !== member.role || !member.active) await signIns.setMember(signIn, me);
     return { changed, isReset };
   };
 }

@@ -41,7 +41,7 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
       if (item.kind === 'photo.upload') continue;
       const { id, memberId } = item;
       const isDue = !tried.has(id) && attempts.isDue(item);
-      const isBlocked = !signIns.signInOf(memberId) || held.blockerOf(item) !== undefined;
+      const isBlocked = !signIns.signInFor(item) || held.blockerOf(item) !== undefined;
       if (!isDue && !isBlocked && !isSetAside(item)) stopped.add(memberId);
       if (!isDue || isBlocked || stopped.has(memberId)) {
         held.hold(item);
@@ -83,7 +83,7 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
     const stopped = new Set<string>();
     while (ports.isOnline()) {
       const batch = nextBatch(tried, stopped);
-      const signIn = batch[0] && signIns.signInOf(batch[0].memberId);
+      const signIn = batch[0] && signIns.signInFor(batch[0]);
       if (!batch[0] || !signIn) return;
       try {
         const results = await signIns.apiOf(signIn).push(batch.map(toPushItem));

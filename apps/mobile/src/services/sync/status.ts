@@ -59,7 +59,7 @@ export function reviewEntries(device: DeviceData): ReviewEntry[] {
   const shown = new Set(reviewableItems(device));
   const entries = device.outbox.unsent().map((item) => {
     const waitsFor = held.blockerOf(item);
-    const needsSignIn = !device.signIns.signInOf(item.memberId);
+    const needsSignIn = !device.signIns.signInFor(item);
     if (item.refused || waitsFor || needsSignIn) held.hold(item);
     return { item, waitsFor, needsSignIn };
   });

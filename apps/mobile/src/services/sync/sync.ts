@@ -6,7 +6,7 @@ import type { DeviceData } from '../device-data';
 import { tidyPhotoCache } from '../media/photo-cache';
 import { unsentPhotoName } from '../media/photo-names';
 import { uploadPhotos } from '../media/upload';
-import { endEmptiedSignIns } from '../auth/handover';
+import type { Upkeep } from '../auth/upkeep';
 import { coalesce } from '../turns';
 import { createAttempts, type Attempts } from './attempts';
 import { createPuller } from './pull';
@@ -35,7 +35,7 @@ function isMoveInDoubt({ kind, attempts, lastError }: OutboxItem): boolean {
   return kind.startsWith('stock.') && gotNoAnswer && attempts < 3;
 }
 
-export function createSync(device: DeviceData): Sync {
+export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
   const { signIns, cache, installation, outbox, ports, view } = device;
   const attempts = createAttempts(device);
   const push = createPusher(device, attempts);
@@ -100,9 +100,10 @@ export function createSync(device: DeviceData): Sync {
       await pushAndPull();
     } catch (error) {
       if (error instanceof ApiError) noteFailure(error);
+      await upkeep(error);
       throw error;
     }
-    await endEmptiedSignIns(device).catch(ignoreExpected);
+    await upkeep();
   });
 
   // A lane of its own, so that no exchange waits behind an upload.

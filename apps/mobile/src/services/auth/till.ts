@@ -1,0 +1,20 @@
+import { can, TILL_ROLE } from '@cashier/core';
+import { createHeldItems } from '../outbox/dependencies';
+import { OUTBOX_KINDS, type OutboxItem } from '../outbox/item';
+import type { Rows } from '../records/tables';
+
+/** Whether a till token can send the item. Any other waits for its member's password. */
+export function isTillItem(item: OutboxItem): boolean {
+  if (item.kind === 'photo.upload') return item.payload.of === 'selfie';
+  return can(TILL_ROLE, OUTBOX_KINDS[item.kind].needs);
+}
+
+/** The items that a till token cannot send, with those that depend on them. */
+export function needingPassword(items: readonly OutboxItem[], server: Rows): OutboxItem[] {
+  const held = createHeldItems(server);
+  return items.filter((item) => {
+    const waits = !isTillItem(item) || held.blockerOf(item) !== undefined;
+    if (waits) held.hold(item);
+    return waits;
+  });
+}
