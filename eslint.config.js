@@ -69,6 +69,12 @@ export default defineConfig(
           message:
             'On the web NativeWind pushes classes into this array, which React Compiler keeps between renders. Flatten it.',
         },
+        {
+          selector:
+            "JSXOpeningElement[name.name=/(ScrollView|FlatList)$/]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+          message:
+            'Set keyboardShouldPersistTaps="handled", or on a phone the first tap only closes the keyboard.',
+        },
       ],
       ...forbidImports({
         regex: '@cashier/server|/server/src|/packages/core|/integration/',

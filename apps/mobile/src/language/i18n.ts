@@ -1,3 +1,5 @@
+// Hermes has no `Intl.PluralRules`, and without it i18next gives every language English's rules.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { english } from './en';

@@ -2,6 +2,7 @@ import { shiftDate } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OpenSettingsButton } from '@/components/scanner/open-settings-button';
 import { Button, Card, confirm, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/ui/use-action';
 import { useFormat } from '@/hooks/language/use-format';
@@ -24,12 +25,14 @@ export function ClockCard(): ReactElement {
   const latest = latestClockIn(useAttendance(), memberId);
   const { run, busy } = useAction();
   const [isPosing, setPosing] = useState(false);
+  const [lacksCamera, setLacksCamera] = useState(false);
   // Last night's shift may run past midnight; an older open one was simply forgotten.
   const openSince =
     latest && !latest.clockOut && latest.date >= shiftDate(today, -1) && latest.clockIn;
 
   async function clockIn(selfie: Selfie): Promise<void> {
     setPosing(false);
+    setLacksCamera(selfie === 'no_camera');
     await submit('attendance.clock_in', { offline: false });
     haptics.success();
     if (selfie === 'no_camera') return toast(t('attendance.clock.selfie.noCamera'), 'warn');
@@ -93,6 +96,7 @@ export function ClockCard(): ReactElement {
           />
         </View>
       )}
+      {lacksCamera && <OpenSettingsButton />}
       {isPosing && (
         <SelfieSheet
           onDone={(selfie) => run(() => clockIn(selfie))}

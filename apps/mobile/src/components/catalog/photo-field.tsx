@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoundField } from '@/components/form';
 import { Button, FieldFrame, IconButton, Thumbnail } from '@/components/ui';
+import { OpenSettingsButton } from '@/components/scanner/open-settings-button';
+import { usePhotoPicker } from '@/hooks/media/use-photo-picker';
 import { usePhoto } from '@/hooks/media/use-photo';
 import { KEPT_PHOTO } from '@/services/catalog/edits';
-import { pickPhoto, type PhotoOrigin } from '@/services/media/pick-photo';
 
 interface PhotoFieldProps {
   /** The product or bundle as it is saved. */
@@ -18,22 +19,19 @@ export function PhotoField({ saved }: PhotoFieldProps): ReactElement {
   const { control } = useFormContext<{ name: string; photo: string | null }>();
   const name = useWatch({ control, name: 'name' });
   const { value, onChange } = useBoundField({ control, name: 'photo' });
-  const [error, setError] = useState<string>();
+  const { pick, problem } = usePhotoPicker(saved?.id, onChange);
   const kept = usePhoto(saved);
   const source = value === KEPT_PHOTO ? kept : value ? { uri: value } : undefined;
   // A photo that this device has not downloaded can still be removed.
   const hasSavedPhoto = Boolean(kept ?? saved?.photoKey);
   const hasPhoto = value === KEPT_PHOTO ? hasSavedPhoto : value !== null;
 
-  async function pick(origin: PhotoOrigin): Promise<void> {
-    const picked = await pickPhoto(origin);
-    if (!picked) return;
-    setError('problem' in picked ? t(`catalog.photo.${picked.problem}`) : undefined);
-    if ('uri' in picked) onChange(picked.uri);
-  }
-
   return (
-    <FieldFrame hideLabel label={t('catalog.photo.label')} error={error}>
+    <FieldFrame
+      hideLabel
+      label={t('catalog.photo.label')}
+      error={problem && t(`catalog.photo.${problem}`)}
+    >
       <View className="flex-row items-center gap-3">
         <Thumbnail name={name} icon="image-outline" source={source} size={72} />
         <View className="flex-1 flex-row flex-wrap gap-2">
@@ -59,6 +57,7 @@ export function PhotoField({ saved }: PhotoFieldProps): ReactElement {
           )}
         </View>
       </View>
+      {problem === 'noCamera' && <OpenSettingsButton />}
     </FieldFrame>
   );
 }

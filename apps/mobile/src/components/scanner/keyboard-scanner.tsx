@@ -13,6 +13,8 @@ const REFOCUS_MS = 500;
  */
 export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactElement | null {
   const field = useRef<TextInput>(null);
+  // The field is never cleared: a phone ignores that once the next code has begun.
+  const takenLength = useRef(0);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -30,9 +32,13 @@ export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactElement 
       autoCapitalize="none"
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent }) => {
-        field.current?.clear();
-        if (nativeEvent.text.trim()) onCode(nativeEvent.text.trim());
+      onChangeText={(text) => {
+        takenLength.current = Math.min(takenLength.current, text.length);
+      }}
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        const code = text.slice(takenLength.current).trim();
+        takenLength.current = text.length;
+        if (code) onCode(code);
       }}
       className="absolute h-px w-px opacity-0"
     />

@@ -1,10 +1,11 @@
 import { Camera, CameraView, type BarcodeType } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { trackPresentations } from '@/services/scanner/presentations';
 import { prepareBarcodeReader } from '@/services/scanner/reader';
+import { OpenSettingsButton } from './open-settings-button';
 
 // No QR: packets often carry one beside the barcode, and it is a web address.
 const BARCODE_TYPES: BarcodeType[] = [
@@ -20,8 +21,8 @@ const BARCODE_TYPES: BarcodeType[] = [
 
 type CameraState = 'starting' | 'ready' | 'refused' | 'failed';
 
-async function startCamera(): Promise<CameraState> {
-  const { granted } = await Camera.requestCameraPermissionsAsync();
+async function startCamera(permission: Promise<{ granted: boolean }>): Promise<CameraState> {
+  const { granted } = await permission;
   if (!granted) return 'refused';
   await prepareBarcodeReader();
   return 'ready';
@@ -43,8 +44,17 @@ export function ScannerCamera({ torch, onCode }: ScannerCameraProps): ReactEleme
     latestOnCode.current = onCode;
   });
   useEffect(() => {
-    startCamera().then(setState, () => setState('failed'));
+    startCamera(Camera.requestCameraPermissionsAsync()).then(setState, () => setState('failed'));
   }, []);
+  useEffect(() => {
+    if (state !== 'refused') return;
+    // Back from the settings. Asking again would open a prompt, whose closing would ask again.
+    const returns = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      startCamera(Camera.getCameraPermissionsAsync()).then(setState, () => setState('failed'));
+    });
+    return () => returns.remove();
+  }, [state]);
 
   return (
     <View className="flex-1 items-center justify-center gap-4 overflow-hidden px-6">
@@ -70,6 +80,7 @@ export function ScannerCamera({ torch, onCode }: ScannerCameraProps): ReactEleme
           {t(`scanner.${state}`)}
         </Text>
       </View>
+      {state === 'refused' && <OpenSettingsButton />}
     </View>
   );
 }

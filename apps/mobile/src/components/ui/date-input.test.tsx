@@ -16,3 +16,12 @@ test("the phone's picker opens on the date, and answers with a calendar day", as
   picker.onValueChange({}, new Date(2026, 1, 28, 23, 30));
   expect(onChange.mock.calls).toEqual([['2026-02-28']]);
 });
+
+test('an empty date looks empty, and a tap starts from the nearest day allowed', async () => {
+  const onChange = jest.fn();
+  await renderPart(<DateInput label="Date" value="" max="2026-03-01" onChange={onChange} />);
+  await fireEventAsync.press(screen.getByText('Choose a date'));
+
+  if (Platform.OS === 'ios') expect(onChange.mock.calls).toEqual([['2026-03-01']]);
+  else expect(DateTimePickerAndroid.open.mock.lastCall[0].value).toEqual(new Date(2026, 2, 1));
+});

@@ -2,6 +2,7 @@ import { toLocalDate, type LocalDate } from '@cashier/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useFormat } from '@/hooks/language/use-format';
 import { today } from '@/stores/session';
@@ -18,17 +19,28 @@ export interface DateInputProps extends FieldFrameProps {
   max?: LocalDate;
 }
 
+function nearestToToday(min?: LocalDate, max?: LocalDate): LocalDate {
+  const day = today();
+  if (min && day < min) return min;
+  return max && day > max ? max : day;
+}
+
 export function DateInput({ value, onChange, min, max, ...frame }: DateInputProps): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
+  const shown = value || nearestToToday(min, max);
   const picker = {
-    value: parseISO(value || today()),
+    value: parseISO(shown),
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(max) : undefined,
     onValueChange: (_: unknown, date: Date) => onChange(toLocalDate(date)),
   };
+  // iOS's picker cannot be empty, and reports nothing when the day that it shows is chosen.
+  const start = (): void =>
+    Platform.OS === 'ios' ? onChange(shown) : DateTimePickerAndroid.open(picker);
   return (
     <FieldFrame {...frame}>
-      {Platform.OS === 'ios' ? (
+      {Platform.OS === 'ios' && value ? (
         <View className="min-h-12 flex-row items-center">
           <DateTimePicker
             {...picker}
@@ -41,10 +53,12 @@ export function DateInput({ value, onChange, min, max, ...frame }: DateInputProp
         <Pressable
           aria-label={frame.label}
           aria-valuetext={value && format.date(value)}
-          onPress={() => DateTimePickerAndroid.open(picker)}
+          onPress={start}
           className={`${fieldBoxClass(frame)} active:opacity-70`}
         >
-          <Text className="flex-1">{value && format.date(value)}</Text>
+          <Text className="flex-1" tone={value ? 'main' : 'faint'}>
+            {value ? format.date(value) : t('common.chooseDate')}
+          </Text>
           <Icon name="calendar-outline" />
         </Pressable>
       )}

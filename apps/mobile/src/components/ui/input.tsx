@@ -7,6 +7,10 @@ import { fieldBoxClass, FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
+const TEXT = { fontFamily: FONTS.regular };
+// Not `transparent`, which Android takes for "no colour" and draws in its default one.
+const UNSEEN_TEXT = { ...TEXT, color: '#ffffff00' };
+
 export interface InputProps extends FieldFrameProps, TextInputProps {
   icon?: IconName;
   prefix?: string;
@@ -61,9 +65,9 @@ export function Input({
             className={clsx(
               'w-full px-0 text-[16px] web:outline-none',
               props.multiline ? 'min-h-20 py-3' : 'min-h-[46px] py-0',
-              isResting ? 'text-transparent' : 'text-ink',
+              !isResting && 'text-ink',
             )}
-            style={{ fontFamily: FONTS.regular }}
+            style={isResting ? UNSEEN_TEXT : TEXT}
             {...props}
           />
           {isResting && (

@@ -1,12 +1,20 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 import { shrinkPhoto } from './shrink-photo';
 
 export type PhotoOrigin = 'library' | 'camera';
-export type PickedPhoto = { uri: string } | { problem: 'noCamera' | 'notAnImage' };
+export type PhotoProblem = 'noCamera' | 'notAnImage';
+export type PickedPhoto = { uri: string } | { problem: PhotoProblem };
+
+async function shrunk({ assets }: ImagePickerResult): Promise<PickedPhoto | undefined> {
+  const [asset] = assets ?? [];
+  return asset && { uri: await shrinkPhoto(asset.uri) };
+}
 
 /** A shrunk photo from the gallery or the camera; undefined if the user backs out. */
 export async function pickPhoto(origin: PhotoOrigin): Promise<PickedPhoto | undefined> {
@@ -15,9 +23,18 @@ export async function pickPhoto(origin: PhotoOrigin): Promise<PickedPhoto | unde
   }
   const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   try {
-    const [asset] = (await launch({ mediaTypes: 'images' })).assets ?? [];
-    return asset && { uri: await shrinkPhoto(asset.uri) };
+    return await shrunk(await launch({ mediaTypes: 'images' }));
   } catch {
     return { problem: origin === 'camera' ? 'noCamera' : 'notAnImage' };
+  }
+}
+
+/** The photo that was being picked when Android restarted the app. It is given only once. */
+export async function recoverPhoto(): Promise<PickedPhoto | undefined> {
+  try {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? await shrunk(result) : undefined;
+  } catch {
+    return { problem: 'notAnImage' };
   }
 }

@@ -51,7 +51,7 @@ export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackPro
       return (
         <View className="gap-1">
           <Text weight="semibold">{t('sales.scan.several')}</Text>
-          <ScrollView className="-mx-4 max-h-56">
+          <ScrollView keyboardShouldPersistTaps="handled" className="-mx-4 max-h-56">
             {result.items.map((item) => (
               <ListRow
                 key={item.id}

@@ -25,7 +25,7 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
   if (shelf.forSale.length === 0) {
     const add = { label: t('sales.addProduct'), onPress: () => navigation.navigate('ProductForm') };
     return (
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <EmptyState
           icon="storefront-outline"
           title={t('sales.noProducts.title')}

@@ -13,7 +13,12 @@ export function BillCard({ bill }: { bill: Bill }): ReactElement {
   const format = useFormat();
   return (
     <Card icon="cart-outline" title={t('sales.cart.title')}>
-      <ScrollView tabIndex={0} className="max-h-72" contentContainerClassName="gap-2">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        className="max-h-72"
+        contentContainerClassName="gap-2"
+      >
         {bill.lines.map((line) => (
           <FigureRow
             key={line.item.id}

@@ -54,6 +54,7 @@ export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElem
       )}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerClassName="w-full max-w-narrow gap-4 self-center p-4"
       >
