@@ -5,6 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerTokens } from './auth/tokens';
 import { scheduleHousekeeping } from './deletion/housekeeping';
 import { guardRoutes } from './http/access';
+import { checkApiVersions } from './http/api-version';
 import { sendError } from './http/errors';
 import { loggerOptions, logRequests, type LogOptions } from './http/logging';
 import { describeApi } from './http/openapi';
@@ -51,6 +52,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
     globalDecompression: false,
   });
   await registerTokens(app, services.database.db);
+  checkApiVersions(app);
   guardRoutes(app, services);
   await serveWebApp(app, options.webDir);
   await describeApi(app);

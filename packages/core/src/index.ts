@@ -71,6 +71,7 @@ export * from './stock/ledger';
 export * from './stock/queries';
 export * from './stock/records';
 export * from './stock/takes';
+export * from './sync/api-version';
 export * from './sync/kinds';
 export * from './sync/protocol';
 export * from './sync/tables';

@@ -1,5 +1,6 @@
 import type { AuthTables } from '../auth/tables';
 import type { AttendanceTables } from '../attendance/tables';
+import type { BackupTables } from '../backup/tables';
 import type { BookTables } from '../books/tables';
 import type { BusinessTables } from '../business/tables';
 import type { CheckTables } from '../checks/tables';
@@ -9,6 +10,7 @@ import type { ChangeTables } from '../changes/tables';
 
 type PlatformTables = AuthTables &
   AttendanceTables &
+  BackupTables &
   BusinessTables &
   CheckTables &
   DeviceTables &

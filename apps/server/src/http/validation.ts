@@ -1,4 +1,4 @@
-import { toRuleError } from '@cashier/core';
+import { toRuleError, VERSIONED_JSON } from '@cashier/core';
 import type { z } from 'zod';
 import type { App } from './services';
 
@@ -18,7 +18,7 @@ export function validateWithZod(app: App): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
-    'application/json',
+    ['application/json', VERSIONED_JSON],
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );

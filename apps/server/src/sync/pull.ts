@@ -1,4 +1,5 @@
 import {
+  API_VERSION,
   byTable,
   can,
   changesSchema,
@@ -104,6 +105,7 @@ export async function pull(
     cursor: encodeCursor({ viewer, upTo, mark, round }),
     hasMore: round !== undefined || upTo < row.changeSeq,
     reset: sentCursor !== undefined && !cursor,
+    apiVersion: API_VERSION,
     serverTime: toIso(now),
     utcOffsetMinutes: utcOffsetAt(now, row.timeZone),
     changes,

@@ -8,7 +8,10 @@ import type { App } from '../http/services';
 import type { Reply, Request, Target } from './client';
 import { tempStorage, type TempStorage } from './storage';
 
-type Options = Partial<Omit<AppOptions, 'database' | 'clock'>> & { storage?: TempStorage };
+type Options = Partial<Omit<AppOptions, 'database' | 'clock'>> & {
+  storage?: TempStorage;
+  now?: number;
+};
 
 /** Turns a reply that its route's schema does not describe exactly into a 500. */
 function checkReplies(app: App): void {
@@ -100,6 +103,7 @@ export class TestServer implements Target {
 /** A server that the caller closes. */
 export async function startServer(options: Options = {}): Promise<TestServer> {
   const server = new TestServer(options.storage ?? (await tempStorage()), options);
+  server.setTime(options.now ?? server.now);
   await server.start();
   return server;
 }

@@ -12,6 +12,8 @@ export const REFUSALS = {
   identity_taken: [409, 'An account with this identity exists already.'],
   already_member: [409, 'This account belongs to a business already.'],
   owner_cannot_leave: [409, "An owner's account is deleted with the business."],
+  app_too_old: [409, 'This app is too old for its server. Update the app.'],
+  server_too_old: [409, 'The server is too old for this app. Update the server.'],
   body_too_large: [413, 'This request is too large. A push is at most 8 MB, other JSON 64 KB.'],
   photo_too_large: [413, `A photo is at most ${LIMITS.photoBytes / MEGABYTE} MB.`],
   not_an_image: [415, 'A photo must be a JPEG, PNG or WebP image.'],

@@ -40,6 +40,7 @@ export const pullReplySchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
   reset: z.boolean(),
+  apiVersion: z.int(),
   serverTime: z.string(),
   /** The business's offset now, since a phone cannot be trusted to know its time zone. */
   utcOffsetMinutes: z.number(),

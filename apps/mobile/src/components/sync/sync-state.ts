@@ -4,6 +4,8 @@ import type { SyncStatus } from '@/services/sync/status';
 
 export const STATE_LOOKS = {
   inactive: { icon: 'person-remove-outline', tone: 'bad' },
+  app_too_old: { icon: 'arrow-up-circle-outline', tone: 'bad' },
+  server_too_old: { icon: 'arrow-up-circle-outline', tone: 'bad' },
   offline: { icon: 'cloud-offline-outline', tone: 'warn' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'warn' },
   flagged: { icon: 'alert-circle-outline', tone: 'bad' },
@@ -19,6 +21,7 @@ export type SyncState = keyof typeof STATE_LOOKS;
 export function syncStateOf(status: SyncStatus, notedUnreadable: number): SyncState {
   if (!status.online) return 'offline';
   if (status.progress) return 'waiting';
+  if (status.outdated) return status.outdated;
   if (!status.reachable) return 'unreachable';
   if (status.inactive) return 'inactive';
   if (status.flagged > 0) return 'flagged';

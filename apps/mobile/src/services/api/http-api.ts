@@ -19,11 +19,15 @@ import {
 import { z } from 'zod';
 import type { Api } from './api';
 import { jsonOf, type HttpRequest, type Send } from './http';
+import { serverTooOld } from './versions';
 
 const PHOTO_TIMEOUT_MS = 90_000;
 const EXPORT_TIMEOUT_MS = 600_000;
 
 const businessReply = z.object({ business: businessSchema });
+const pullOfAnyVersion = pullReplySchema.or(
+  z.object({ cursor: z.string(), apiVersion: z.undefined().optional() }),
+);
 const readNothing = async (): Promise<void> => undefined;
 const readBytes = async (response: Response): Promise<Uint8Array<ArrayBuffer>> =>
   new Uint8Array(await response.arrayBuffer());
@@ -70,7 +74,11 @@ export function createHttpApi(send: Send): Api {
     photo: (photoKey) => download(`/media/${encodeURIComponent(photoKey)}`, {}, PHOTO_TIMEOUT_MS),
 
     push: async (items) => (await post('/sync/push', { items }, pushReplySchema)).results,
-    pull: (since) => get('/sync/pull', { since: since ?? undefined }, pullReplySchema),
+    async pull(since) {
+      const reply = await get('/sync/pull', { since: since ?? undefined }, pullOfAnyVersion);
+      if (reply.apiVersion === undefined) throw serverTooOld();
+      return reply;
+    },
 
     sales: (query) => get('/sales', query, pageOf(saleSchema)),
     sale: (id) => get(`/sales/${encodeURIComponent(id)}`, {}, saleSchema),

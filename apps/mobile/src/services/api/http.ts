@@ -1,7 +1,8 @@
-import { failureSchema } from '@cashier/core';
+import { API_VERSION, API_VERSION_HEADER, failureSchema, VERSIONED_JSON } from '@cashier/core';
 import { z } from 'zod';
 import { ApiError, failureOf } from '../failure';
 import type { Ports } from '../ports';
+import { outdatedOf, serverTooOld } from './versions';
 
 export interface HttpRequest<Result> {
   method: 'GET' | 'POST' | 'DELETE';
@@ -37,7 +38,8 @@ async function refusal(response: Response): Promise<ApiError> {
   const { status } = response;
   if (status === 500) return new ApiError('server', failureOf('unexpected'), status);
   const { error } = await readFailure(response);
-  return new ApiError(status > 500 ? 'server' : 'refused', error, status);
+  if (error.code === 'unsupported_type') return serverTooOld();
+  return new ApiError(status > 500 || outdatedOf(error) ? 'server' : 'refused', error, status);
 }
 
 function urlOf(server: string, path: string, query: object = {}): string {
@@ -45,11 +47,12 @@ function urlOf(server: string, path: string, query: object = {}): string {
   return given.length > 0 ? `${server}${path}?${new URLSearchParams(given)}` : server + path;
 }
 
-function contentOf(body: object | undefined, headers: Record<string, string> = {}): RequestInit {
+function contentOf(body: object | undefined, given: Record<string, string> = {}): RequestInit {
+  const headers = { ...given, [API_VERSION_HEADER]: String(API_VERSION) };
   if (body === undefined || body instanceof FormData) return { body, headers };
   return {
     body: JSON.stringify(body),
-    headers: { ...headers, 'Content-Type': 'application/json' },
+    headers: { ...headers, 'Content-Type': VERSIONED_JSON },
   };
 }
 

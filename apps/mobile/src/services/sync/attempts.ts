@@ -1,3 +1,4 @@
+import { outdatedOf } from '../api/versions';
 import type { ApiError } from '../failure';
 import { createListeners } from '../listeners';
 import {
@@ -44,7 +45,7 @@ export function createAttempts({ ports, outbox }: DeviceData): Attempts {
   function afterFailure({ item, error, judged }: FailedItem): OutboxItem[] {
     const { reason, failure, status = 0 } = error;
     if (reason === 'signed_out' || (reason === 'offline' && !ports.isOnline())) return [];
-    const counts = failure.code !== 'read_only';
+    const counts = failure.code !== 'read_only' && !outdatedOf(failure);
     const attempts = item.attempts + (counts ? 1 : 0);
     pauses.set(item.id, { from: ports.clock(), ms: pauseAfter(attempts) });
     if (!counts) return [];

@@ -1,4 +1,5 @@
 import { can } from '@cashier/core';
+import type { Outdated } from '../api/versions';
 import { createHeldItems } from '../outbox/dependencies';
 import { isFlagged, type OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
@@ -7,6 +8,7 @@ export interface SyncStatus {
   online: boolean;
   /** The last sync got an answer from the server. */
   reachable: boolean;
+  outdated: Outdated | null;
   /** The owner has deactivated this member. */
   inactive: boolean;
   /** Unsent items; those of them that have failed; and those that have failed five times. */

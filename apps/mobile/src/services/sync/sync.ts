@@ -1,5 +1,6 @@
 import { can } from '@cashier/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { outdatedOf } from '../api/versions';
 import { ApiError, ignoreExpected, isUnreachable, refusalOf } from '../failure';
 import type { OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
@@ -43,6 +44,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
   const status = createStore<SyncStatus>(() => ({
     online: true,
     reachable: true,
+    outdated: null,
     inactive: false,
     ...countsOf(device),
     progress: null,
@@ -77,6 +79,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     const { reachable, inactive, serverRevision } = status.getState();
     status.setState({
       reachable: true,
+      outdated: null,
       inactive: false,
       lastSyncAt: installation.now(),
       serverRevision: serverRevision + (changed ? 1 : 0),
@@ -89,6 +92,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
   function noteFailure(error: ApiError): void {
     const reachable = !isUnreachable(error) && error.reason !== 'server';
     status.setState(reachable ? { reachable, inactive: error.status === 403 } : { reachable });
+    status.setState({ outdated: outdatedOf(error.failure) });
   }
 
   const exchange = coalesce(async () => {

@@ -4,6 +4,7 @@ import { up as platform } from './001-platform';
 import { up as books } from './002-books';
 import { up as people } from './006-people';
 import { up as checks } from './007-checks';
+import { up as hosting } from './009-hosting';
 import { up as selling } from './010-selling';
 
 /** In order of name. A released migration never changes. */
@@ -12,5 +13,6 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) =>
   '002-books': books,
   '006-people': people,
   '007-checks': checks,
+  '009-hosting': hosting,
   '010-selling': selling,
 };

@@ -1,0 +1,43 @@
+import { Migrator, sql } from 'kysely';
+import type { Database, Db } from './database';
+import { MIGRATIONS } from './migrations';
+
+const MIGRATION_LOCK = 0x63617368;
+
+export const TOO_NEW =
+  'was written by a newer version of Small Business Cashier. Install that version or a later one.';
+
+/** None in a new database. */
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export function isTooNew(applied: readonly string[]): boolean {
+  return applied.some((name) => !(name in MIGRATIONS));
+}
+
+/** In one transaction of ours, since Kysely gives SQLite none. */
+export function migrate(database: Database): Promise<void> {
+  const { engine } = database;
+  return database.write(async (db) => {
+    if (engine === 'postgres') {
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
+    }
+    if (isTooNew(await appliedMigrations(db))) {
+      throw new Error(`The database ${TOO_NEW} Nothing was changed.`);
+    }
+    const migrations = Object.fromEntries(
+      Object.entries(MIGRATIONS).map(([name, up]) => [
+        name,
+        { up: (held: Parameters<typeof up>[0]) => up(held, engine) },
+      ]),
+    );
+    const provider = { getMigrations: async () => migrations };
+    const migrator = new Migrator({ db, provider, disableTransactions: true });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+  });
+}

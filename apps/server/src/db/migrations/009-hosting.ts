@@ -1,0 +1,14 @@
+import { sql, type Kysely } from 'kysely';
+import type { Engine } from '../database';
+import { businessTable, plainTable } from './business-table';
+
+export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
+  await businessTable(db, engine, 'restores', ['restoredAt'], {
+    restoredAt: 'bigint',
+    changeSeq: 'bigint',
+    backupSyncedAt: 'bigint?',
+    accountsKept: 'bigint',
+  });
+  await plainTable(db, engine, 'removedUsers', ['idHash'], { idHash: 'text' });
+  await sql`create index "photosBySize" on "photos" ("businessId", length("bytes"))`.execute(db);
+}
