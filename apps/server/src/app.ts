@@ -3,6 +3,7 @@ import { milliseconds } from 'date-fns';
 import fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerTokens } from './auth/tokens';
+import { refileStaleBooks } from './books/refile';
 import { scheduleHousekeeping } from './deletion/housekeeping';
 import { guardRoutes } from './http/access';
 import { checkApiVersions } from './http/api-version';
@@ -56,6 +57,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   guardRoutes(app, services);
   await serveWebApp(app, options.webDir);
   await describeApi(app);
+  await refileStaleBooks(services.database);
   scheduleHousekeeping(app, services);
   app.register(async (api: App) => {
     for (const addRoutes of ROUTES) addRoutes(api, services);

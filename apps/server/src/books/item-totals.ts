@@ -1,4 +1,4 @@
-import { fromMicros, type LocalDate } from '@cashier/core';
+import { fromMicros, shiftDate, type LocalDate } from '@cashier/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
@@ -56,11 +56,7 @@ const addToLaterDays = prepared((db, p: ItemTotalRow) =>
     .where('day', '>', p.day),
 );
 
-export const writeItemTotals = insertOrReplace(
-  'itemTotals',
-  ['itemId', 'day'],
-  ['qty', 'sales', 'cogs'],
-);
+const writeItemTotals = insertOrReplace('itemTotals', ['itemId', 'day'], ['qty', 'sales', 'cogs']);
 
 /** Adds one day's sales to the items' running totals, on that day and on every later one. */
 export async function addToItemTotals(
@@ -78,5 +74,20 @@ export async function addToItemTotals(
     if (laterQty !== null) await addToLaterDays(db, { businessId, itemId, day, ...added });
     rows.push({ businessId, itemId, day, ...addAmounts(before, added) });
   }
+  await writeItemTotals(db, rows);
+}
+
+/** Makes `sold` the whole of a day's sales in the items' running totals. Later days stay as they are. */
+export async function setItemTotals(
+  db: Db,
+  businessId: string,
+  day: LocalDate,
+  sold: ReadonlyMap<string, ItemAmounts>,
+): Promise<void> {
+  const before = await findTotals(db, [...sold.keys()], { businessId, day: shiftDate(day, -1) });
+  const rows = before.map(({ id: itemId, total }) => {
+    const amounts = addAmounts(amountsOf(total), sold.get(itemId) ?? NOTHING_SOLD);
+    return { businessId, itemId, day, ...amounts };
+  });
   await writeItemTotals(db, rows);
 }

@@ -1,64 +1,62 @@
-import { BRIDGE_TERMS, type Business, type LocalDate } from '@cashier/core';
+import { shiftDate, type Business, type LocalDate } from '@cashier/core';
 import { sql } from 'kysely';
 import { dayAt } from '../business/time-zone';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
-import { DAWN_OF_TIME, END_OF_TIME } from './counters';
-import { addAmounts, NOTHING_SOLD } from './item-totals';
-import { dayEnd, type Span } from './paging';
 import { sumOf } from '../db/sums';
-import type { BooksRow, ItemAmounts, ItemTotalRow, StockFlowRow, TakingsRow } from './tables';
+import { DAWN_OF_TIME, END_OF_TIME } from './counters';
+import { dayEnd, spanOf, type Span } from './paging';
+import { postedExpense, postedSale } from './posted-records';
+import type { BooksRow, ItemAmounts } from './tables';
+import { Tally } from './tally';
 
-// The rollups as they follow from the records alone, summed by the database.
+// The totals as they follow from the records alone. The postings of a sum of like records are the
+// sum of their postings, so the database adds the many sales and moves up first.
 
 type Scope = Span & { businessId: string };
 
-export interface DayRollups {
-  day: LocalDate;
-  takings: TakingsRow[];
-  stockFlows: StockFlowRow[];
-  itemTotals: ItemTotalRow[];
-}
+const isWithin = (table: string, scope: Scope) =>
+  sql<boolean>`${sql.id(table, 'businessId')} = ${scope.businessId}
+    and ${sql.id(table, 'createdAt')} >= ${scope.start}
+    and ${sql.id(table, 'createdAt')} < ${scope.end}`;
 
-const within = <Table extends 'sales' | 'stockMoves'>(db: Db, table: Table, scope: Scope) =>
-  db.selectFrom(table as 'sales').where(
-    sql<boolean>`${sql.id(table, 'businessId')} = ${scope.businessId}
-      and ${sql.id(table, 'createdAt')} >= ${scope.start}
-      and ${sql.id(table, 'createdAt')} < ${scope.end}`,
-  );
-
+const sums = <Column extends string>(...columns: Column[]) =>
+  columns.map((column) => sumOf(`"${column}"`).as(column));
 const sumWhen = (condition: string, amount: string) =>
   sumOf(`case when ${condition} then ${amount} else 0 end`);
 const sumCompleted = (amount: string) => sumWhen('"voidedAt" is null', amount);
 const sumVoided = (amount: string) => sumWhen('"voidedAt" is not null', amount);
 
-const countTakings = prepared((db, scope: Scope) =>
-  within(db, 'sales', scope)
-    .select([
-      'memberId',
-      'paymentMethod as method',
-      sumCompleted('1').as('count'),
-      sumCompleted('"total" - "tax"').as('sales'),
-      sumCompleted('"discount"').as('discounts'),
-      sumCompleted('"tax"').as('tax'),
-      sumCompleted('"cogs"').as('cogs'),
-      sumCompleted('"extraCost"').as('extraCosts'),
-      sumVoided('1').as('voidedCount'),
-      sumVoided('"total"').as('voidedAmount'),
-    ])
-    .groupBy(['memberId', 'paymentMethod']),
+const sumSales = prepared((db, scope: Scope) =>
+  db
+    .selectFrom('sales')
+    .where(isWithin('sales', scope))
+    .select(['memberId', 'paymentMethod', 'voidedAt', sumOf('1').as('count')])
+    .select(sums('discount', 'tax', 'total', 'cogs', 'extraCost'))
+    .groupBy(['memberId', 'paymentMethod', 'voidedAt']),
 );
 
-const countFlows = prepared((db, scope: Scope) =>
-  within(db, 'stockMoves', scope)
-    .select(BRIDGE_TERMS.map((term) => sumWhen(`"term" = '${term}'`, '"bookedValue"').as(term)))
-    .select(sumOf('"difference"').as('differences'))
-    .select(sumWhen('"term" is not null', '"extraCost"').as('extraCosts'))
-    .groupBy('businessId'),
+const sumMoves = prepared((db, scope: Scope) =>
+  db
+    .selectFrom('stockMoves')
+    .where(isWithin('stockMoves', scope))
+    .select('term')
+    .select(sums('bookedValue', 'difference', 'extraCost'))
+    .groupBy('term'),
 );
 
-const countItems = prepared((db, scope: Scope) =>
-  within(db, 'sales', scope)
+const findExpenses = prepared((db, p: { businessId: string; day: LocalDate }) =>
+  db
+    .selectFrom('expenses')
+    .selectAll()
+    .where('businessId', '=', p.businessId)
+    .where('date', '=', p.day),
+);
+
+const sumItems = prepared((db, scope: Scope) =>
+  db
+    .selectFrom('sales')
+    .where(isWithin('sales', scope))
     .crossJoin('saleLines as line')
     .whereRef('line.businessId', '=', 'sales.businessId')
     .whereRef('line.arrival', '=', 'sales.arrival')
@@ -71,36 +69,63 @@ const countItems = prepared((db, scope: Scope) =>
     .groupBy('itemId'),
 );
 
-const findFirstRecord = prepared((db, scope: Scope) => {
-  const first = (table: 'sales' | 'stockMoves') =>
-    within(db, table, scope)
+const findNext = prepared((db, p: Scope & { day: LocalDate }) => {
+  const firstTime = (table: 'sales' | 'stockMoves') =>
+    db
+      .selectFrom(table)
+      .where(isWithin(table, p))
       .select(sql<number | null>`min("createdAt")`.as('at'))
       .as(table);
-  return db.selectNoFrom([first('sales'), first('stockMoves')]);
+  const firstDay = <Table extends string>(table: Table, column: string) =>
+    sql<LocalDate | null>`(select min(${sql.id(column)}) from ${sql.id(table)}
+      where "businessId" = ${p.businessId} and ${sql.id(column)} > ${p.day})`.as(table);
+  return db
+    .selectNoFrom([firstTime('sales'), firstTime('stockMoves'), firstDay('expenses', 'date')])
+    .select([firstDay('dayTotals', 'day'), firstDay('takings', 'day')]);
 });
 
-/** Each day that has a sale or a move, oldest first. */
-export async function* recountDays(db: Db, business: Business): AsyncGenerator<DayRollups> {
-  const { id: businessId, timeZone } = business;
-  const soldSoFar = new Map<string, ItemAmounts>();
-  let start = DAWN_OF_TIME;
-  for (;;) {
-    const [first] = await findFirstRecord(db, { businessId, start, end: END_OF_TIME });
-    const at = Math.min(first?.sales ?? Infinity, first?.stockMoves ?? Infinity);
-    if (at === Infinity) return;
+const scopeOf = ({ id, timeZone }: Business, day: LocalDate): Scope => ({
+  businessId: id,
+  ...spanOf({ from: day, to: day }, timeZone),
+});
 
-    const day = dayAt(at, timeZone);
-    const scope = { businessId, start, end: Math.max(dayEnd(day, timeZone), at + 1) };
-    const itemTotals = (await countItems(db, scope)).map(({ itemId, ...sold }) => {
-      const total = addAmounts(soldSoFar.get(itemId) ?? NOTHING_SOLD, sold);
-      soldSoFar.set(itemId, total);
-      return { businessId, itemId, day, ...total };
-    });
-    const takings = (await countTakings(db, scope)).map((row) => ({ businessId, day, ...row }));
-    const stockFlows = (await countFlows(db, scope)).map((row) => ({ businessId, day, ...row }));
-    yield { day, takings, stockFlows, itemTotals };
-    start = scope.end;
+/** The next day that has a record or a stored total; after null, the first. */
+export async function nextBookedDay(
+  db: Db,
+  { id: businessId, timeZone }: Business,
+  after: LocalDate | null,
+): Promise<LocalDate | null> {
+  const start = after ? dayEnd(after, timeZone) : DAWN_OF_TIME;
+  const [next] = await findNext(db, { businessId, start, end: END_OF_TIME, day: after ?? '' });
+  const days = Object.values(next ?? {})
+    .filter((found) => found !== null)
+    .map((found) => (typeof found === 'number' ? dayAt(found, timeZone) : found));
+  const [first = null] = days.sort();
+  // Where the clocks go back across midnight, a time after a day's end can show that day again.
+  return first && after && first <= after ? shiftDate(after, 1) : first;
+}
+
+export async function recountDay(db: Db, business: Business, day: LocalDate): Promise<Tally> {
+  const scope = scopeOf(business, day);
+  const tally = new Tally(business.id);
+  for (const sales of await sumSales(db, scope)) {
+    tally.postSale(day, sales.memberId, postedSale(sales), 1, sales.count);
   }
+  for (const moves of await sumMoves(db, scope)) tally.post(day, 'stockMove', moves);
+  for (const expense of await findExpenses(db, { businessId: business.id, day })) {
+    tally.post(day, 'expense', postedExpense(expense));
+  }
+  return tally;
+}
+
+/** What each item that was rung up on a day sold on it. */
+export async function recountItems(
+  db: Db,
+  business: Business,
+  day: LocalDate,
+): Promise<Map<string, ItemAmounts>> {
+  const rows = await sumItems(db, scopeOf(business, day));
+  return new Map(rows.map(({ itemId, ...sold }) => [itemId, sold]));
 }
 
 export async function recountVolumes(
@@ -122,5 +147,3 @@ export async function recountVolumes(
     voidedVolume: await total('sales', sumVoided('"total"')),
   };
 }
-
-export const ROLLUP_TABLES = ['takings', 'stockFlows', 'itemTotals'] as const;

@@ -1,4 +1,4 @@
-import type { LocalDate, StockFlow, Takings } from '@cashier/core';
+import type { Account, DayTotal, LocalDate, Money, Takings } from '@cashier/core';
 import type { CatalogTables } from '../catalog/tables';
 import type { ExpenseTables } from '../expenses/tables';
 import type { SaleTables } from '../sales/tables';
@@ -28,12 +28,22 @@ export interface ItemTotalRow extends ItemAmounts {
   day: LocalDate;
 }
 
-export type TakingsRow = Takings & { businessId: string };
-export type StockFlowRow = StockFlow & { businessId: string };
+export type DayTotalRow = DayTotal & { businessId: string };
+export type TakingsRow = Takings & { businessId: string; day: LocalDate; memberId: string };
+
+/** The sum of an account's day totals. Its balance on a date is this, less the days since. */
+export interface BalanceRow {
+  businessId: string;
+  account: Account;
+  amount: Money;
+}
 
 export interface BookTables extends CatalogTables, StockTables, SaleTables, ExpenseTables {
   books: BooksRow;
   takings: TakingsRow;
-  stockFlows: StockFlowRow;
+  dayTotals: DayTotalRow;
+  balances: BalanceRow;
   itemTotals: ItemTotalRow;
+  /** Marks the books whose derived figures must be worked again from the records. */
+  staleBooks: { businessId: string };
 }

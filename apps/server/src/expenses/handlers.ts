@@ -1,5 +1,6 @@
 import { expenseCategoryKey, NO_MONEY, RuleError } from '@cashier/core';
-import { addVolume, loadCounters, saveCounters } from '../books/counters';
+import { loadCounters, saveCounters } from '../books/counters';
+import { Rollups } from '../books/rollups';
 import { insertOrReplace } from '../db/upsert';
 import { prepared } from '../db/prepared';
 import type { Handlers, Item, Push } from '../changes/push-context';
@@ -31,18 +32,18 @@ const writeExpenses = insertOrReplace(
   ['date', 'category', 'categoryKey', 'amount', 'leftOut', 'note', 'deleted', 'changeSeq'],
 );
 
-const countedAmount = (expense?: Pick<ExpenseRow, 'amount' | 'deleted'>): number =>
-  expense?.deleted === 0 ? expense.amount : 0;
-
 async function storeExpense(
   { db, business, changeSeq }: Push,
   current: ExpenseRow | undefined,
   saved: Omit<ExpenseRow, 'arrival' | 'changeSeq'>,
 ): Promise<void> {
   const counters = await loadCounters(db, business.id);
-  addVolume(counters, 'volume', countedAmount(saved) - countedAmount(current));
-  const arrival = current?.arrival ?? ++counters.arrivals;
-  await writeExpenses(db, [{ ...saved, arrival, changeSeq }]);
+  const row = { ...saved, arrival: current?.arrival ?? ++counters.arrivals, changeSeq };
+  const rollups = new Rollups(counters, business.timeZone);
+  if (current) rollups.addExpense(current, -1);
+  rollups.addExpense(row);
+  await writeExpenses(db, [row]);
+  await rollups.write(db);
   await saveCounters(db, counters);
 }
 

@@ -1,22 +1,11 @@
-import {
-  addMoney,
-  apportion,
-  fromMicros,
-  groupBy,
-  multiplyMoney,
-  NO_MONEY,
-  subtractMoney,
-  wallClockAt,
-  type Business,
-  type Period,
-} from '@cashier/core';
+import { lineFigures, type Business, type Period, type Sale } from '@cashier/core';
 import { sql } from 'kysely';
 import { spanOf } from '../books/paging';
-import { utcOffsetAt } from '../business/time-zone';
+import { wallClockIn } from '../business/time-zone';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
-import { findLines, fitPage } from '../sales/sale-store';
-import type { SaleLineRow, SaleRow } from '../sales/tables';
+import { fitPage, withLines } from '../sales/sale-store';
+import type { SaleRow } from '../sales/tables';
 import { amounts, type CsvRow } from './csv';
 
 // Few enough that a sale which arrives meanwhile hardly waits.
@@ -41,29 +30,15 @@ const findSalesAfter = prepared(
 );
 
 /** A row for each line. A voided sale shows only under `voided`, so that every column adds up. */
-function rowsOf(sale: SaleRow, lines: SaleLineRow[], cashier: string, timeZone: string): CsvRow[] {
-  const when = wallClockAt(sale.createdAt, utcOffsetAt(sale.createdAt, timeZone)).split('T');
-  const isVoided = sale.voidedAt !== null;
-  const about = [
-    ...when,
-    sale.number,
-    cashier,
-    sale.paymentMethod,
-    isVoided ? 'voided' : 'completed',
-  ];
-  const taxShares = apportion(
-    sale.tax,
-    lines.map(({ sales }) => sales),
-  );
-  return lines.map(({ name, qty: micros, unitPrice, sales, lineCost }, index) => {
-    const qty = fromMicros(micros);
-    const amount = multiplyMoney(unitPrice, qty);
-    const tax = taxShares[index] ?? NO_MONEY;
-    const collected = addMoney(sales, tax);
-    const counted = [amount, subtractMoney(amount, sales), sales, tax, collected, lineCost];
-    const figures = isVoided ? [...counted.fill(NO_MONEY), collected] : [...counted, NO_MONEY];
-    return [...about, name, qty, ...amounts(unitPrice, ...figures), sale.voidReason ?? ''];
-  });
+function rowsOf(sale: Sale, cashier: string, timeZone: string): CsvRow[] {
+  const when = wallClockIn(Date.parse(sale.createdAt), timeZone).split('T');
+  const about = [...when, sale.number, cashier, sale.paymentMethod, sale.status];
+  return lineFigures(sale).map(({ line, grossSales, discounts, sales, tax, ...rest }) => [
+    ...[...about, line.name, line.qty],
+    ...amounts(line.unitPrice, grossSales, discounts, sales, tax),
+    ...amounts(rest.collected, rest.cogs, rest.voided),
+    sale.voidReason ?? '',
+  ]);
 }
 
 /** Oldest first. Each page is its own short read, so a slow download holds nothing open. */
@@ -80,17 +55,11 @@ export async function* salesPages(
   let after: Pick<SaleRow, 'createdAt' | 'arrival'> | undefined = { createdAt: start, arrival: 0 };
   while (after) {
     const place = { businessId, createdAt: after.createdAt, arrival: after.arrival, end };
-    const { sales, lines }: { sales: SaleRow[]; lines: SaleLineRow[] } = await database.read(
-      async (db) => {
-        const { sales } = fitPage(await findSalesAfter(db, place), SALES_AT_A_TIME);
-        const arrivals = sales.map(({ arrival }) => arrival);
-        return { sales, lines: await findLines(db, arrivals, { businessId }) };
-      },
-    );
-    const linesBySale = groupBy(lines, 'arrival');
-    yield sales.flatMap((sale) =>
-      rowsOf(sale, linesBySale.get(sale.arrival) ?? [], names.get(sale.memberId) ?? '', timeZone),
-    );
-    after = sales.at(-1);
+    const { rows, sales }: { rows: SaleRow[]; sales: Sale[] } = await database.read(async (db) => {
+      const { sales: rows } = fitPage(await findSalesAfter(db, place), SALES_AT_A_TIME);
+      return { rows, sales: await withLines(db, rows) };
+    });
+    yield sales.flatMap((sale) => rowsOf(sale, names.get(sale.memberId) ?? '', timeZone));
+    after = rows.at(-1);
   }
 }

@@ -1,66 +1,64 @@
 import {
   NO_MONEY,
+  postedFigures,
   previousPeriod,
   profitFigures,
-  totalOf,
+  subtractMoney,
   type Period,
   type PeriodTotals,
   type Report,
 } from '@cashier/core';
-import { TAKINGS_AMOUNTS } from '../books/rollups';
-import { sumOf } from '../db/sums';
+import { sql } from 'kysely';
+import { TAKINGS_AMOUNTS } from '../books/tally';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
+import { sumOf } from '../db/sums';
 
 type Scope = Period & { businessId: string };
 
-const takingsIn = (db: Db, { businessId, from, to }: Scope) =>
-  db
-    .selectFrom('takings')
-    .where('businessId', '=', businessId)
-    .where('day', '>=', from)
-    .where('day', '<=', to);
-
-const findTakings = prepared((db, scope: Scope) =>
-  takingsIn(db, scope)
-    .select(['day', 'memberId', 'method', ...TAKINGS_AMOUNTS])
-    .orderBy('day')
-    .orderBy('memberId')
-    .orderBy('method'),
-);
+const isWithin = ({ businessId, from, to }: Scope) =>
+  sql<boolean>`"businessId" = ${businessId} and "day" between ${from} and ${to}`;
 
 const sumTakings = prepared((db, scope: Scope) =>
-  takingsIn(db, scope).select([sumOf('"sales"').as('sales'), sumOf('"cogs"').as('cogs')]),
+  db
+    .selectFrom('takings')
+    .where(isWithin(scope))
+    .select(['memberId', 'method'])
+    .select(TAKINGS_AMOUNTS.map((name) => sumOf(`"${name}"`).as(name)))
+    .groupBy(['memberId', 'method']),
 );
 
-const findStockFlows = prepared((db, p: Scope) =>
+const findDayTotals = prepared((db, scope: Scope) =>
   db
-    .selectFrom('stockFlows')
-    .selectAll()
-    .where('businessId', '=', p.businessId)
-    .where('day', '>=', p.from)
-    .where('day', '<=', p.to),
+    .selectFrom('dayTotals')
+    .where(isWithin(scope))
+    .select(['day', 'account', 'topic', 'amount'])
+    .orderBy('day'),
 );
 
-const sumEarlierFlows = prepared((db, p: Scope) =>
+const sumDayTotals = prepared((db, scope: Scope) =>
   db
-    .selectFrom('stockFlows')
-    .select(sumOf('"purchases" + "production" + "sold" + "counts" + "differences"').as('worth'))
-    .where('businessId', '=', p.businessId)
-    .where('day', '<', p.from),
+    .selectFrom('dayTotals')
+    .where(isWithin(scope))
+    .select(['account', 'topic', sumOf('"amount"').as('amount')])
+    .groupBy(['account', 'topic']),
 );
 
-const findSpending = prepared((db, p: Scope) =>
+const findStockSince = prepared((db, p: Scope) =>
   db
-    .selectFrom('expenses')
-    .select(['date as day', 'category', sumOf('"amount"').as('amount')])
+    .selectFrom('balances')
+    .select((eb) => [
+      'amount',
+      eb
+        .selectFrom('dayTotals')
+        .select(sumOf('"amount"').as('sum'))
+        .where('businessId', '=', p.businessId)
+        .where('day', '>=', p.from)
+        .where('account', '=', 'stock')
+        .as('since'),
+    ])
     .where('businessId', '=', p.businessId)
-    .where('date', '>=', p.from)
-    .where('date', '<=', p.to)
-    .where('deleted', '=', 0)
-    .groupBy(['date', 'category'])
-    .orderBy('date')
-    .orderBy('category'),
+    .where('account', '=', 'stock'),
 );
 
 export async function loadPeriodTotals(
@@ -69,14 +67,13 @@ export async function loadPeriodTotals(
   { from, to }: Period,
 ): Promise<PeriodTotals> {
   const scope = { businessId, from, to };
-  const [opening] = await sumEarlierFlows(db, scope);
+  const [stock] = await findStockSince(db, scope);
   return {
     from,
     to,
-    openingStock: opening?.worth ?? NO_MONEY,
-    takings: await findTakings(db, scope),
-    stockFlows: await findStockFlows(db, scope),
-    spending: await findSpending(db, scope),
+    openingStock: subtractMoney(stock?.amount ?? NO_MONEY, stock?.since ?? NO_MONEY),
+    totals: await findDayTotals(db, scope),
+    takings: await sumTakings(db, scope),
   };
 }
 
@@ -86,10 +83,5 @@ export async function loadPreviousProfit(
   period: Period,
 ): Promise<Report['previous']> {
   const scope = { businessId, ...previousPeriod(period) };
-  const takings = await sumTakings(db, scope);
-  return profitFigures(scope, {
-    sales: totalOf(takings, 'sales'),
-    cogs: totalOf(takings, 'cogs'),
-    expenses: totalOf(await findSpending(db, scope), 'amount'),
-  });
+  return profitFigures(scope, postedFigures(await sumDayTotals(db, scope)));
 }

@@ -91,7 +91,8 @@ it('finds damage to any derived figure, and rebuilds it from the records', async
     db.updateTable('takings').set({ count: 99 }),
     db.updateTable('itemTotals').set({ cogs: 1 }),
     db.updateTable('books').set({ volume: 1 }),
-    db.deleteFrom('stockFlows'),
+    db.deleteFrom('dayTotals').where('account', '=', 'stock'),
+    db.deleteFrom('balances').where('account', '=', 'stock'),
     db
       .insertInto('itemTotals')
       .values({ businessId, itemId: 'x', day: '2020-01-01', qty: 1, sales: 1, cogs: 1 }),

@@ -68,10 +68,17 @@ export function sharePercent(part: Money, whole: Money): number | null {
 /**
  * Splits `amount` in proportion to `weights`, so that the shares add up to it exactly: each is
  * rounded down, and the units left over go to the largest remainders, the earlier one first.
+ * Weights that are all 0 count as equal.
  */
 export function apportion(amount: Money, weights: readonly Money[]): Money[] {
   if (amount === 0) return weights.map(() => NO_MONEY);
+  if (amount < 0) return apportion(negateMoney(amount), weights).map(negateMoney);
   const whole = BigInt(sumMoney(weights));
+  if (whole === 0n && weights.length > 0)
+    return apportion(
+      amount,
+      weights.map(() => toMoney(1)),
+    );
   const parts = weights.map((weight, index) => {
     const scaled = BigInt(amount) * BigInt(weight);
     return { index, share: Number(scaled / whole), remainder: Number(scaled % whole) };

@@ -1,61 +1,28 @@
+import { familyOf, memberOfFamily } from '../books/accounts';
+import type { Posting } from '../books/postings';
+import type { Takings } from '../books/takings';
+import { postedFigures, stockChange, sumsBy, type DayTotal } from '../books/totals';
 import { compareText } from '../collections/compare-text';
 import { groupBy } from '../collections/group-by';
-import { addMoney, NO_MONEY, subtractMoney, sumMoney, totalOf, type Money } from '../numbers/money';
-import { PAYMENT_METHODS, type PaymentMethod } from '../sales/records';
-import { datesIn, type LocalDate, type Period } from '../time/periods';
+import { NO_MONEY, subtractMoney, sumMoney, totalOf, type Money } from '../numbers/money';
+import { PAYMENT_METHODS } from '../sales/records';
+import { datesIn, type Period } from '../time/periods';
 import type { ItemSales, Report } from './schemas';
-
-/** What one member took by one payment method on one day. Only `voided…` counts voided sales. */
-export interface Takings {
-  day: LocalDate;
-  memberId: string;
-  method: PaymentMethod;
-  count: number;
-  sales: Money;
-  discounts: Money;
-  tax: Money;
-  cogs: Money;
-  extraCosts: Money;
-  voidedCount: number;
-  voidedAmount: Money;
-}
-
-/** The booked values and cost differences of one day's stock moves. */
-export interface StockFlow {
-  day: LocalDate;
-  purchases: Money;
-  production: Money;
-  sold: Money;
-  counts: Money;
-  differences: Money;
-  /** What the day's batches cost beyond their ingredients. */
-  extraCosts: Money;
-}
-
-/** One day's expenses in one category. */
-export interface Spending {
-  day: LocalDate;
-  category: string;
-  amount: Money;
-}
 
 /** Everything that a period's report and its journal are derived from. */
 export interface PeriodTotals extends Period {
   openingStock: Money;
-  takings: readonly Takings[];
-  stockFlows: readonly StockFlow[];
-  spending: readonly Spending[];
+  /** In order of day. */
+  totals: readonly DayTotal[];
+  takings: readonly MemberTakings[];
 }
+
+type MemberTakings = Takings & { memberId: string };
 
 const BEST_ITEMS = 10;
 
 function countOf<Key extends string>(rows: readonly Record<Key, number>[], key: Key): number {
   return rows.reduce((count, row) => count + row[key], 0);
-}
-
-/** What customers paid: sales with their tax. */
-export function collectedIn(takings: readonly Takings[]): Money {
-  return addMoney(totalOf(takings, 'sales'), totalOf(takings, 'tax'));
 }
 
 export function profitFigures(
@@ -71,76 +38,71 @@ function paymentBreakdown(takings: readonly Takings[]): Report['paymentBreakdown
   const byMethod = groupBy(takings, 'method');
   return PAYMENT_METHODS.map((method) => {
     const rows = byMethod.get(method) ?? [];
-    return { method, count: countOf(rows, 'count'), amount: collectedIn(rows) };
+    return { method, count: countOf(rows, 'count'), amount: totalOf(rows, 'collected') };
   }).filter(({ count }) => count > 0);
 }
 
-function expenseBreakdown(spending: readonly Spending[]): Report['expenseBreakdown'] {
-  return [...groupBy(spending, 'category')]
-    .map(([category, rows]) => ({ category, amount: totalOf(rows, 'amount') }))
+function expenseBreakdown(totals: readonly Posting[]): Report['expenseBreakdown'] {
+  return [...sumsBy(totals, ({ account }) => account)]
+    .filter(([account, amount]) => familyOf(account) === 'expense' && amount !== 0)
+    .map(([account, amount]) => ({ category: memberOfFamily(account), amount }))
     .sort((a, b) => b.amount - a.amount || compareText(a.category, b.category));
 }
 
-function cashiers(takings: readonly Takings[]): Report['cashiers'] {
+function cashiers(takings: readonly MemberTakings[]): Report['cashiers'] {
   return [...groupBy(takings, 'memberId')]
     .map(([memberId, rows]) => ({
       memberId,
       count: countOf(rows, 'count'),
       sales: totalOf(rows, 'sales'),
       discounts: totalOf(rows, 'discounts'),
-      cash: collectedIn(rows.filter(({ method }) => method === 'cash')),
+      cash: totalOf(
+        rows.filter(({ method }) => method === 'cash'),
+        'collected',
+      ),
       voidedCount: countOf(rows, 'voidedCount'),
     }))
     .sort((a, b) => b.sales - a.sales || compareText(a.memberId, b.memberId));
 }
 
-function days(totals: PeriodTotals): Report['days'] {
-  const takings = groupBy(totals.takings, 'day');
-  const spending = groupBy(totals.spending, 'day');
-  return datesIn(totals).map((date) => ({
-    date,
-    sales: totalOf(takings.get(date) ?? [], 'sales'),
-    cogs: totalOf(takings.get(date) ?? [], 'cogs'),
-    expenses: totalOf(spending.get(date) ?? [], 'amount'),
-  }));
+function days(period: PeriodTotals): Report['days'] {
+  const byDay = groupBy(period.totals, 'day');
+  return datesIn(period).map((date) => {
+    const { sales, cogs, expenses } = postedFigures(byDay.get(date) ?? []);
+    return { date, sales, cogs, expenses };
+  });
 }
 
 type ItemLists = 'bestSellers' | 'bestBySales' | 'bestByProfit' | 'belowCost' | 'withoutCost';
 
 /** `stockValuation` comes from the ledger itself, so the bridge is a check and not a plug. */
 export function periodFigures(
-  totals: PeriodTotals,
+  period: PeriodTotals,
   stockValuation: Money,
 ): Omit<Report, ItemLists | 'currency' | 'belowZero' | 'devices' | 'previous'> {
-  const { takings, stockFlows, spending } = totals;
-  const profit = profitFigures(totals, {
-    sales: totalOf(takings, 'sales'),
-    cogs: totalOf(takings, 'cogs'),
-    expenses: totalOf(spending, 'amount'),
-  });
+  const { takings, totals } = period;
+  const posted = postedFigures(totals);
+  const profit = profitFigures(period, posted);
   const stockBridge = {
-    opening: totals.openingStock,
-    purchases: totalOf(stockFlows, 'purchases'),
-    production: totalOf(stockFlows, 'production'),
-    sold: totalOf(stockFlows, 'sold'),
-    counts: totalOf(stockFlows, 'counts'),
-    differences: totalOf(stockFlows, 'differences'),
+    opening: period.openingStock,
+    purchases: stockChange(totals, 'purchases'),
+    production: stockChange(totals, 'production'),
+    sold: stockChange(totals, 'sold'),
+    counts: stockChange(totals, 'counts'),
+    differences: stockChange(totals, 'differences'),
     closing: stockValuation,
   };
   return {
+    ...posted,
     ...profit,
     count: countOf(takings, 'count'),
-    discounts: totalOf(takings, 'discounts'),
-    tax: totalOf(takings, 'tax'),
-    collected: collectedIn(takings),
-    extraCosts: addMoney(totalOf(takings, 'extraCosts'), totalOf(stockFlows, 'extraCosts')),
     profitAfterStock: sumMoney([profit.netProfit, stockBridge.counts, stockBridge.differences]),
     stockValuation,
     stockBridge,
     paymentBreakdown: paymentBreakdown(takings),
-    expenseBreakdown: expenseBreakdown(spending),
+    expenseBreakdown: expenseBreakdown(totals),
     cashiers: cashiers(takings),
-    days: days(totals),
+    days: days(period),
     voided: { count: countOf(takings, 'voidedCount'), amount: totalOf(takings, 'voidedAmount') },
   };
 }

@@ -1,14 +1,15 @@
+import { lineFigures } from '../books/line-figures';
+import { postingsOf } from '../books/postings';
+import { stockChange } from '../books/totals';
 import { expenseCategoryKey } from '../expenses/categories';
 import {
   addMoney,
   negateMoney,
   NO_MONEY,
   subtractMoney,
-  sumMoney,
   totalOf,
   type Money,
 } from '../numbers/money';
-import { lineAmount, lineSales } from '../sales/pricing';
 import type { SalesQuery } from '../sales/queries';
 import type { PaymentMethod, Sale } from '../sales/records';
 import { isLineOf } from '../sales/sale-filter';
@@ -144,16 +145,10 @@ export function salesBehind(figure: SaleFigure, { from, to }: Period): SalesQuer
 }
 
 export function partOfSale(sale: Sale, { term, itemId }: SaleFigure): Money {
-  if (term === 'tax') return sale.tax;
-  if (term === 'collected' || term === 'voided') return sale.total;
-  if (term === 'discounts') return sale.discount;
-  const sold = lineSales(sale);
-  const parts = sale.lines.map((line, index) => {
-    if (!isLineOf(itemId, line)) return NO_MONEY;
-    if (term === 'grossSales') return lineAmount(line);
-    return itemAmount({ sales: sold[index] ?? NO_MONEY, cogs: line.lineCost ?? NO_MONEY }, term);
-  });
-  return sumMoney(parts);
+  const own = lineFigures(sale).filter(({ line }) => isLineOf(itemId, line));
+  const sales = totalOf(own, itemId ? 'itemSales' : 'sales');
+  if (term === 'grossProfit') return subtractMoney(sales, totalOf(own, 'cogs'));
+  return term === 'sales' ? sales : totalOf(own, term);
 }
 
 /** The day at whose end the stock is valued. */
@@ -167,7 +162,11 @@ export function movesBehind(figure: MoveFigure, period: Period): StockMovesQuery
     : { productId: figure.productId, to: valuationDay(figure.term, period) };
 }
 
-export function partOfMove(move: StockMove, { term, productId }: MoveFigure): Money {
-  if (productId) return addMoney(move.bookedValue, move.difference);
-  return term === 'differences' ? move.difference : move.bookedValue;
+export function partOfMove(move: StockMove, figure: MoveFigure): Money {
+  const postings = postingsOf('stockMove', { ...move, extraCost: NO_MONEY });
+  if (figure.productId === undefined) return stockChange(postings, figure.term);
+  return totalOf(
+    postings.filter(({ account }) => account === 'stock'),
+    'amount',
+  );
 }

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { Engine } from '../database';
 import { up as platform } from './001-platform';
 import { up as books } from './002-books';
+import { up as postings } from './003-postings';
 import { up as people } from './006-people';
 import { up as checks } from './007-checks';
 import { up as hosting } from './009-hosting';
@@ -11,6 +12,7 @@ import { up as selling } from './010-selling';
 export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '001-platform': platform,
   '002-books': books,
+  '003-postings': postings,
   '006-people': people,
   '007-checks': checks,
   '009-hosting': hosting,

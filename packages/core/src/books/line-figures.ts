@@ -1,0 +1,57 @@
+import {
+  addMoney,
+  apportion,
+  NO_MONEY,
+  subtractMoney,
+  sumMoney,
+  type Money,
+} from '../numbers/money';
+import { lineAmount, lineSales } from '../sales/pricing';
+import type { Sale, SaleLine } from '../sales/records';
+import type { PostedSale } from './posted-records';
+import { postingsOf } from './postings';
+import { postedFigures } from './totals';
+
+type Shared = 'discounts' | 'service' | 'rounding' | 'tax' | 'cogs';
+/** `itemSales` is the item's own part of `sales`, without the service and the rounding. */
+type Summed = 'grossSales' | 'itemSales' | 'sales' | 'collected' | 'voided';
+export type LineFigures = Record<Shared | Summed, Money> & { line: SaleLine };
+
+/** A sale as devices hold it, which does not tell its extra cost from the rest. */
+function asCompleted(sale: Sale): PostedSale {
+  return { ...sale, isVoided: false, cogs: sale.cogs ?? NO_MONEY, extraCost: NO_MONEY };
+}
+
+/** What a sale posts, shared over its lines to the exact unit. A voided one has only `voided`. */
+export function lineFigures(sale: Sale): LineFigures[] {
+  const posted = postedFigures(postingsOf('sale', asCompleted(sale)));
+  const sold = lineSales(sale);
+  const shares = {
+    discounts: apportion(posted.discounts, sale.lines.map(lineAmount)),
+    service: apportion(sale.service, sold),
+    rounding: apportion(sale.rounding, sold),
+    tax: apportion(posted.tax, sold),
+  };
+  const counted = (amount = NO_MONEY): Money => (sale.status === 'voided' ? NO_MONEY : amount);
+  return sale.lines.map((line, index) => {
+    const share = (name: keyof typeof shares): Money => shares[name][index] ?? NO_MONEY;
+    const itemSales = sold[index] ?? NO_MONEY;
+    const tax = sale.taxIncluded
+      ? subtractMoney(lineAmount(line), addMoney(share('discounts'), itemSales))
+      : share('tax');
+    const sales = sumMoney([itemSales, share('service'), share('rounding')]);
+    return {
+      line,
+      grossSales: counted(addMoney(sales, share('discounts'))),
+      discounts: counted(share('discounts')),
+      itemSales: counted(itemSales),
+      service: counted(share('service')),
+      rounding: counted(share('rounding')),
+      sales: counted(sales),
+      tax: counted(tax),
+      collected: counted(addMoney(sales, tax)),
+      cogs: counted(line.lineCost),
+      voided: sale.status === 'voided' ? addMoney(sales, tax) : NO_MONEY,
+    };
+  });
+}
