@@ -37,6 +37,7 @@ export * from './expenses/categories';
 export * from './expenses/kinds';
 export * from './expenses/queries';
 export * from './expenses/records';
+export * from './expenses/saves';
 export * from './exports/files';
 export * from './input/fields';
 export * from './input/limits';

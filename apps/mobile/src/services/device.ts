@@ -29,7 +29,7 @@ export function createDevice(ports: Ports): Device {
     async open() {
       await Promise.all([installation.load(), signIns.load(), values.load(), cache.loadCatalog()]);
       view.refresh();
-      await outbox.load();
+      await outbox.load(cache.head().settled);
       await session.begin();
     },
   };

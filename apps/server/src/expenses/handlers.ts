@@ -1,4 +1,4 @@
-import { expenseCategoryKey, NO_MONEY, RuleError } from '@cashier/core';
+import { expenseCategoryKey, RuleError, savedExpenseFields } from '@cashier/core';
 import { loadCounters, saveCounters } from '../books/counters';
 import { Rollups } from '../books/rollups';
 import { insertOrReplace } from '../db/upsert';
@@ -49,18 +49,16 @@ async function storeExpense(
 
 async function saveExpense(push: Push, { payload }: Item<'expense.save'>): Promise<void> {
   const key = { businessId: push.business.id, id: payload.id };
-  const categoryKey = expenseCategoryKey(payload.category);
   const [current] = await findExpense(push.db, key);
+  const fields = savedExpenseFields(current, payload);
+  const categoryKey = expenseCategoryKey(fields.category);
   // "Sewa" and "sewa" are one category, spelt as it is already in use.
   const [inUse] = await findSpelling(push.db, { ...key, categoryKey });
   await storeExpense(push, current, {
     ...key,
-    date: payload.date,
-    category: inUse?.category ?? payload.category,
+    ...fields,
+    category: inUse?.category ?? fields.category,
     categoryKey,
-    amount: payload.amount,
-    leftOut: payload.leftOut ?? current?.leftOut ?? NO_MONEY,
-    note: payload.note ?? current?.note ?? '',
     memberId: current?.memberId ?? push.member.id,
     deleted: current?.deleted ?? 0,
   });

@@ -38,6 +38,7 @@ const ROUTES = {
   'GET /media/:photoKey': [OUR_RECORD, { url: () => `/media/${shop.photoKey}` }],
   'POST /sync/push': [MEMBERS(), { body: () => ({ items: [] }) }],
   'GET /sync/pull': [MEMBERS()],
+  'POST /sync/pull': [MEMBERS(), { body: () => ({ outbox: [shop.saleId] }) }],
   'GET /attendance': [MEMBERS(), { query: PERIOD }],
   'GET /sales': [MEMBERS()],
   'GET /sales/:id': [OUR_RECORD, { url: () => `/sales/${shop.saleId}` }],

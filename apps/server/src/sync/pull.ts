@@ -10,6 +10,7 @@ import {
   visibleRow,
   type Changes,
   type Member,
+  type pullBody,
   type PullReply,
 } from '@cashier/core';
 import { z } from 'zod';
@@ -22,6 +23,7 @@ import { encodeCursor, readCursor } from '../http/cursor';
 import { Refusal } from '../http/refusal';
 import { markOf } from '../changes/change-counter';
 import type { Position, PullWindow } from '../changes/pull-source';
+import { acceptedAmong } from './accepted-items';
 import { SOURCES } from './sources';
 
 const sourceName = changesSchema.keyof();
@@ -85,7 +87,7 @@ async function readPage(
 export async function pull(
   db: Db,
   caller: Member,
-  sentCursor: string | undefined,
+  { since: sentCursor, outbox }: z.output<typeof pullBody>,
   now: number,
 ): Promise<PullReply> {
   const member = await rereadMember(db, caller);
@@ -101,13 +103,15 @@ export async function pull(
 
   const round = Object.keys(after).length > 0 ? { since, after } : undefined;
   const mark = upTo === cursor?.upTo ? cursor.mark : await markOf(db, row.id, upTo);
+  const hasMore = round !== undefined || upTo < row.changeSeq;
   return {
     cursor: encodeCursor({ viewer, upTo, mark, round }),
-    hasMore: round !== undefined || upTo < row.changeSeq,
+    hasMore,
     reset: sentCursor !== undefined && !cursor,
     apiVersion: API_VERSION,
     serverTime: toIso(now),
     utcOffsetMinutes: utcOffsetAt(now, row.timeZone),
     changes,
+    accepted: hasMore ? [] : await acceptedAmong(db, row.id, outbox),
   };
 }

@@ -3,22 +3,13 @@ import type { FastifyBaseLogger } from 'fastify';
 import { findBusiness, toBusiness } from '../business/records';
 import { execute, type Db } from '../db/database';
 import { isOutage } from '../db/outage';
-import { bulkInsert, preparedIn } from '../db/prepared';
 import { rereadMember } from '../http/access';
 import { explain } from '../http/errors';
 import type { Clock } from '../http/services';
 import { beginChange } from '../changes/change-counter';
 import type { Push } from '../changes/push-context';
+import { acceptedAmong, insertAccepted } from './accepted-items';
 import { applyItems, checkItem, type CheckedItem } from './push-items';
-
-const selectAccepted = preparedIn((db, ids: string[], { businessId }: { businessId: string }) =>
-  db
-    .selectFrom('acceptedItems')
-    .select('id')
-    .where('businessId', '=', businessId)
-    .where('id', 'in', ids),
-);
-const insertAccepted = bulkInsert('acceptedItems');
 
 /** An item that passed its checks, and the answer that it gets unless its handler refuses. */
 interface Waiting {
@@ -49,12 +40,8 @@ export async function applyPush(
   let push: Push = { db, member, now: clock(), ...change };
 
   const ids = sentItems.map(({ id }) => idField.safeParse(id).data);
-  const known = await selectAccepted(
-    db,
-    ids.filter((id) => id !== undefined),
-    { businessId },
-  );
-  const accepted = new Set<string | undefined>(known.map(({ id }) => id));
+  const validIds = ids.filter((id) => id !== undefined);
+  const accepted = new Set<string | undefined>(await acceptedAmong(db, businessId, validIds));
   const appliedKinds = new Set<ItemKind>();
 
   async function apply(run: Waiting[]): Promise<void> {

@@ -1,4 +1,12 @@
-import { idField, LIMITS, pullReplySchema, pushBody, pushReplySchema } from '@cashier/core';
+import {
+  idField,
+  LIMITS,
+  pullBody,
+  pullReplySchema,
+  type PullReply,
+  pushBody,
+  pushReplySchema,
+} from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { noteSync } from '../devices/devices';
@@ -13,6 +21,22 @@ function deviceIdOf(request: FastifyRequest): string | undefined {
 }
 
 export function syncRoutes(app: App, { database, clock }: Services): void {
+  async function answerPull(
+    request: FastifyRequest,
+    asked: z.output<typeof pullBody>,
+  ): Promise<PullReply> {
+    const { member } = membershipOf(request);
+    const deviceId = deviceIdOf(request);
+    if (deviceId) {
+      const visit = { businessId: member.businessId, id: deviceId, now: clock() };
+      // A full disk must not stop a device from reading.
+      await noteSync(database.db, visit, false).catch((err: unknown) =>
+        request.log.warn({ err }, "A device's sync time was not stored."),
+      );
+    }
+    return database.read((db) => pull(db, member, asked, clock()));
+  }
+
   app.post(
     '/sync/push',
     {
@@ -50,17 +74,20 @@ export function syncRoutes(app: App, { database, clock }: Services): void {
         response: { 200: pullReplySchema },
       },
     },
-    async (request) => {
-      const { member } = membershipOf(request);
-      const deviceId = deviceIdOf(request);
-      if (deviceId) {
-        const visit = { businessId: member.businessId, id: deviceId, now: clock() };
-        // A full disk must not stop a device from reading.
-        await noteSync(database.db, visit, false).catch((err: unknown) =>
-          request.log.warn({ err }, "A device's sync time was not stored."),
-        );
-      }
-      return database.read((db) => pull(db, member, request.query.since, clock()));
+    (request) => answerPull(request, { ...request.query, outbox: [] }),
+  );
+
+  app.post(
+    '/sync/pull',
+    {
+      config: { access: 'member', whileReadOnly: true },
+      bodyLimit: LIMITS.pushBytes,
+      schema: {
+        summary: 'The same, and which outbox items those records include',
+        body: pullBody,
+        response: { 200: pullReplySchema },
+      },
     },
+    (request) => answerPull(request, request.body),
   );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { earlierItemKey, itemKind, noRecord, noRecords } from '../changes/kind';
+import { earlierItemKey, itemKind, keepsMeaning, noRecord, noRecords } from '../changes/kind';
 import { dateField, idField, nameField, noteField } from '../input/fields';
 import { attendanceKey } from './records';
 
@@ -22,6 +22,8 @@ export const attendanceKinds = {
       changes: noRecord,
       refersTo: noRecords,
       undoes: noRecord,
+      redefines: keepsMeaning,
+      paid: false,
       posts: [],
     },
   ),
@@ -30,6 +32,8 @@ export const attendanceKinds = {
     changes: noRecord,
     refersTo: itsClockIn,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
   'attendance.photo': itemKind(z.object({ date: dateField, photoKey: nameField }), {
@@ -37,6 +41,8 @@ export const attendanceKinds = {
     changes: noRecord,
     refersTo: itsClockIn,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
   'attendance.mark': itemKind(markPayload, {
@@ -44,6 +50,8 @@ export const attendanceKinds = {
     changes: ({ memberId, date }) => attendanceKey(memberId, date),
     refersTo: noRecords,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemKind, itsId, noRecord, noRecords } from '../changes/kind';
+import { itemKind, itsId, keepsMeaning, noRecord, noRecords } from '../changes/kind';
 import {
   currencyField,
   idField,
@@ -43,6 +43,8 @@ export const businessKinds = {
     changes: () => 'business',
     refersTo: noRecords,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
   'member.update': itemKind(memberFields.partial().extend({ id: idField }), {
@@ -50,6 +52,8 @@ export const businessKinds = {
     changes: itsId,
     refersTo: noRecords,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
 };

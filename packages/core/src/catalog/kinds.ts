@@ -1,4 +1,4 @@
-import { itemKind, itsId, noRecord, noRecords } from '../changes/kind';
+import { itemKind, itsId, keepsMeaning, noRecord, noRecords } from '../changes/kind';
 import { bundlePayload, categoryPayload, productPayload } from './payloads';
 
 export const catalogKinds = {
@@ -7,6 +7,8 @@ export const catalogKinds = {
     changes: itsId,
     refersTo: noRecords,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
   'product.save': itemKind(productPayload, {
@@ -18,6 +20,8 @@ export const catalogKinds = {
       ...choices.flatMap(({ productIds }) => productIds),
     ],
     undoes: noRecord,
+    redefines: ({ unit, trackStock, recipe }) => (unit ?? trackStock ?? recipe) !== undefined,
+    paid: false,
     posts: [],
   }),
   'bundle.save': itemKind(bundlePayload, {
@@ -25,6 +29,8 @@ export const catalogKinds = {
     changes: itsId,
     refersTo: ({ items = [] }) => items.map(({ productId }) => productId),
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
 };

@@ -16,6 +16,10 @@ export interface KindRules<Payload> {
   refersTo(payload: Payload, memberId: string): RecordKey[];
   /** The record that the books are then worked without. */
   undoes(payload: Payload): RecordKey;
+  /** Whether it changes what later items that refer to its record mean, as a new unit does. */
+  redefines(payload: Payload): boolean;
+  /** A customer has paid for it: it shows even when refused, and can be rescued. */
+  paid: boolean;
   /** The records whose postings it adds or changes. With none, no figure waits for it. */
   posts: readonly PostedRecordType[];
 }
@@ -30,6 +34,7 @@ export function itemKind<Schema extends z.ZodType>(
 export const itsId = ({ id }: { id: string }): string => id;
 export const itsProduct = ({ productId }: { productId: string }): string[] => [productId];
 export const noRecord = (): null => null;
+export const keepsMeaning = (): boolean => false;
 export const noRecords = (): never[] => [];
 
 /** Refers to a member's earlier item of a kind, where that item has no record id to name. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemKind, noRecord, noRecords } from '../changes/kind';
+import { itemKind, keepsMeaning, noRecord, noRecords } from '../changes/kind';
 import { listOf, nameField } from '../input/fields';
 import { CHECK_MARKS } from './entries';
 
@@ -17,6 +17,8 @@ export const checkItemKinds = {
     changes: noRecord,
     refersTo: noRecords,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: [],
   }),
 };

@@ -1,29 +1,16 @@
 import { z } from 'zod';
-import { itemKind, itsId, noRecord, noRecords } from '../changes/kind';
-import {
-  dateField,
-  idField,
-  moneyField,
-  nameField,
-  noteField,
-  positiveMoneyField,
-} from '../input/fields';
-
-const expensePayload = z.object({
-  id: idField,
-  date: dateField,
-  category: nameField,
-  amount: positiveMoneyField,
-  leftOut: moneyField.optional(),
-  note: noteField.optional(),
-});
+import { itemKind, itsId, keepsMeaning, noRecord, noRecords } from '../changes/kind';
+import { idField } from '../input/fields';
+import { expenseFields } from './saves';
 
 export const expenseKinds = {
-  'expense.save': itemKind(expensePayload, {
+  'expense.save': itemKind(expenseFields.partial().extend({ id: idField }), {
     needs: 'recordExpenses',
     changes: itsId,
     refersTo: noRecords,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['expense'],
   }),
   'expense.delete': itemKind(z.object({ id: idField }), {
@@ -31,6 +18,8 @@ export const expenseKinds = {
     changes: itsId,
     refersTo: noRecords,
     undoes: itsId,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['expense'],
   }),
 };

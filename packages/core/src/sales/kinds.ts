@@ -1,4 +1,4 @@
-import { itemKind, itsId, noRecord, noRecords, undoPayload } from '../changes/kind';
+import { itemKind, itsId, keepsMeaning, noRecord, noRecords, undoPayload } from '../changes/kind';
 import { salePayload } from './payloads';
 
 export const saleKinds = {
@@ -11,6 +11,8 @@ export const saleKinds = {
       ...(payments ?? []).map(({ accountId }) => accountId),
     ],
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: true,
     posts: ['sale', 'stockMove'],
   }),
   'sale.void': itemKind(undoPayload, {
@@ -18,6 +20,8 @@ export const saleKinds = {
     changes: itsId,
     refersTo: noRecords,
     undoes: itsId,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['sale', 'stockMove'],
   }),
 };

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { itemKind, itsId, itsProduct, noRecord, noRecords, undoPayload } from '../changes/kind';
+import {
+  itemKind,
+  itsId,
+  itsProduct,
+  keepsMeaning,
+  noRecord,
+  noRecords,
+  undoPayload,
+} from '../changes/kind';
 import {
   idField,
   instantField,
@@ -45,6 +53,8 @@ export const stockKinds = {
     changes: itsId,
     refersTo: itsProduct,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['stockMove'],
   }),
   'stock.adjust': itemKind(countPayload, {
@@ -52,6 +62,8 @@ export const stockKinds = {
     changes: itsId,
     refersTo: itsProduct,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['stockMove'],
   }),
   'stock.produce': itemKind(batchPayload, {
@@ -59,6 +71,8 @@ export const stockKinds = {
     changes: itsId,
     refersTo: itsProduct,
     undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['stockMove'],
   }),
   'stock.cancel': itemKind(undoPayload, {
@@ -66,6 +80,8 @@ export const stockKinds = {
     changes: itsId,
     refersTo: noRecords,
     undoes: itsId,
+    redefines: keepsMeaning,
+    paid: false,
     posts: ['stockMove'],
   }),
 };

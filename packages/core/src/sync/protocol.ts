@@ -8,6 +8,8 @@ export const ITEM_VERSION = 1;
 /** How far back a device keeps sales, expenses and attendance, and a cashier may see sales. */
 export const RECENT_DAYS = 7;
 
+export const MOST_ITEMS_ASKED_ABOUT = 20_000;
+
 export const failureSchema = z.object({
   code: z.string(),
   message: z.string(),
@@ -36,6 +38,12 @@ export const pushResultSchema = z.object({
 });
 export const pushReplySchema = z.object({ results: z.array(pushResultSchema) });
 
+export const pullBody = z.object({
+  since: z.string().optional(),
+  /** The ids of the device's outbox items, which it must not lay over records that have them. */
+  outbox: z.array(idField).max(MOST_ITEMS_ASKED_ABOUT),
+});
+
 export const pullReplySchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
@@ -45,6 +53,8 @@ export const pullReplySchema = z.object({
   /** The business's offset now, since a phone cannot be trusted to know its time zone. */
   utcOffsetMinutes: z.number(),
   changes: changesSchema,
+  /** On the last page: those of the items asked about whose effects the records now have. */
+  accepted: z.array(z.string()),
 });
 
 export type Failure = z.infer<typeof failureSchema>;

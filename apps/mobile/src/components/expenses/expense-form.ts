@@ -1,10 +1,8 @@
-import { ITEM_KINDS, moneyField, noteField, refusedAs } from '@cashier/core';
+import { expenseFields, moneyField, refusedAs } from '@cashier/core';
 import type { ZodForm } from '@/components/form';
 
-export const expenseFormSchema = ITEM_KINDS['expense.save'].payload
-  .omit({ id: true })
+export const expenseFormSchema = expenseFields
   .extend({
-    note: noteField,
     /** The part of the amount that the products' extra costs have counted already. */
     leftOut: moneyField.nullable(),
     /** How much of the month's extra costs is still there to leave out. */

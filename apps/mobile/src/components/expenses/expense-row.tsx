@@ -1,18 +1,13 @@
 import { addMoney, expenseCategoryName, type Expense } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, Text } from '@/components/ui';
+import { SendBadge } from '@/components/sync/send-badge';
+import { ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { categoryIcon } from './category-icon';
 
-export function ExpenseRow({
-  expense,
-  isUnsent,
-}: {
-  expense: Expense;
-  isUnsent?: boolean;
-}): ReactElement {
+export function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -22,7 +17,7 @@ export function ExpenseRow({
       tone="warn"
       title={expenseCategoryName(expense.category, format.language)}
       value={format.money(expense.amount)}
-      trailing={isUnsent && <Badge tone="warn" label={t('expenses.unsent')} />}
+      trailing={<SendBadge of={expense.id} />}
       onPress={() => navigation.navigate('ExpenseForm', { expense })}
     >
       <Text variant="small" tone="faint" numberOfLines={2}>

@@ -1,7 +1,9 @@
 import type { Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SEND_LOOKS } from '@/components/sync/send-badge';
 import { Badge } from '@/components/ui';
+import { useSendState } from '@/stores/overlay';
 
 export const STATUS_LOOKS = {
   pending_sync: { tone: 'warn', icon: 'cloud-upload-outline' },
@@ -9,7 +11,10 @@ export const STATUS_LOOKS = {
   voided: { tone: 'bad', icon: 'ban-outline' },
 } as const;
 
-export function SaleStatus({ status }: Pick<Sale, 'status'>): ReactElement {
+/** A sale that the server has refused says so, in place of waiting. */
+export function SaleStatus({ id, status }: Pick<Sale, 'status'> & { id?: string }): ReactElement {
   const { t } = useTranslation();
+  const isRefused = useSendState(id) === 'refused' && status === 'pending_sync';
+  if (isRefused) return <Badge label={t('sync.record.refused')} {...SEND_LOOKS.refused} />;
   return <Badge label={t(`sales.status.${status}`)} {...STATUS_LOOKS[status]} />;
 }

@@ -2,9 +2,11 @@ import type { Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SendBadge } from '@/components/sync/send-badge';
 import { Badge, ListRow, Text, type TextTone } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { ShownMove } from '@/services/stock/history';
+import { useSendState } from '@/stores/overlay';
 import { useMember, useProduct } from '@/stores/records';
 import { MOVE_LOOKS, moveKind, moveLabel, signedQuantity } from './move-label';
 
@@ -22,7 +24,8 @@ export function MoveRow({ move, namesProduct, amount, onPress }: MoveRowProps): 
   const format = useFormat();
   const { name, unit } = useProduct(move.productId) ?? {};
   const who = useMember(move.memberId)?.displayName;
-  const { qty, countedQty, qtyAfter, avgCostAfter, cancelled, state } = move;
+  const { qty, countedQty, qtyAfter, avgCostAfter, cancelled } = move;
+  const state = useSendState(move.refId);
   const label = moveLabel(move, t);
   const change =
     qty === undefined
@@ -72,13 +75,7 @@ export function MoveRow({ move, namesProduct, amount, onPress }: MoveRowProps): 
               label={t(move.type === 'sale' ? 'stock.history.voided' : 'stock.history.cancelled')}
             />
           )}
-          {state && (
-            <Badge
-              icon="cloud-upload-outline"
-              tone={state === 'refused' ? 'bad' : 'warn'}
-              label={t(state === 'refused' ? 'stock.history.refused' : 'stock.history.unsent')}
-            />
-          )}
+          <SendBadge of={move.refId} />
         </View>
       )}
     </ListRow>

@@ -54,7 +54,7 @@ const WORDINGS: Wordings = {
   'expense.save': {
     icon: 'wallet-outline',
     name: expenseName,
-    figure: ({ amount }, format) => format.money(amount),
+    figure: ({ amount }, format) => (amount === undefined ? undefined : format.money(amount)),
   },
   'expense.delete': { icon: 'wallet-outline', name: expenseName, figure: null },
   'check.mark': { icon: 'checkmark-done-outline', name: null, figure: null },

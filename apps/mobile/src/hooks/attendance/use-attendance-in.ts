@@ -1,6 +1,6 @@
 import type { Attendance, Period } from '@cashier/core';
-import { mergeDays, readAttendance } from '@/services/attendance/days';
-import { useAttendance } from '@/stores/records';
+import { readAttendance } from '@/services/attendance/days';
+import { useOverlay } from '@/stores/overlay';
 import { useToday } from '@/stores/session';
 import { useServerRead } from '@/hooks/sync/use-server';
 
@@ -19,6 +19,9 @@ export function useAttendanceIn(period: Period): AttendanceIn {
     ['attendance', period, today],
     (api) => readAttendance(api, period),
   );
-  const days = mergeDays(data ?? [], useAttendance(), period);
+  const days = useOverlay()
+    .over('attendance', data ?? [])
+    .filter(({ date }) => date >= period.from && date <= period.to)
+    .sort((a, b) => b.date.localeCompare(a.date));
   return { days, isPending, isPartial: isError, refetch };
 }

@@ -8,31 +8,20 @@ import {
   type Expense,
   type Period,
 } from '@cashier/core';
-import { useShallow } from 'zustand/react/shallow';
-import { device } from '@/stores/device';
+import { useOverlay } from '@/stores/overlay';
 import { useExpenses } from '@/stores/records';
 import { readAllPages } from '@/stores/reports';
 import { useToday } from '@/stores/session';
-import { useSync } from '@/stores/sync';
 import { useLanguage } from '@/hooks/language/use-language';
 import { useReport } from '@/hooks/reports/use-report';
 import { useServerRead } from '@/hooks/sync/use-server';
 
 interface MonthExpenses {
   expenses: Expense[];
-  unsentIds: string[];
   isPending: boolean;
   /** The server's list could not be read, so there is only what this device holds. */
   isPartial: boolean;
   refetch: () => Promise<unknown>;
-}
-
-function useQueuedIds(kind: 'expense.save' | 'expense.delete'): string[] {
-  return useSync(
-    useShallow(() =>
-      device.outbox.items().flatMap((item) => (item.kind === kind ? [item.payload.id] : [])),
-    ),
-  );
 }
 
 /** The server's list for a month with this device's own changes on top, newest first. */
@@ -40,18 +29,11 @@ export function useMonthExpenses({ from, to }: Period): MonthExpenses {
   const { data, isPending, refetch } = useServerRead(['month-expenses', from], (api) =>
     readAllPages((cursor) => api.expenses({ from, to, cursor })),
   );
-  const held = useExpenses();
-  const unsentIds = useQueuedIds('expense.save');
-  const deletedIds = useQueuedIds('expense.delete');
-  const listed = new Set(data?.map(({ id }) => id));
-  const newlyHeld = held.filter(({ id }) => !listed.has(id)).reverse();
-  const latest = new Map(
-    [...newlyHeld, ...(data ?? []), ...held].map((expense) => [expense.id, expense]),
-  );
-  const expenses = [...latest.values()]
-    .filter(({ id, date }) => date >= from && date <= to && !deletedIds.includes(id))
+  const expenses = useOverlay()
+    .over('expenses', data ?? [])
+    .filter(({ date }) => date >= from && date <= to)
     .sort((a, b) => compareText(b.date, a.date));
-  return { expenses, unsentIds, isPending, isPartial: !data && !isPending, refetch };
+  return { expenses, isPending, isPartial: !data && !isPending, refetch };
 }
 
 /** The month's extra costs that no other expense has left out yet; 0 until both are known. */

@@ -1,7 +1,8 @@
-import type { Sale } from '@cashier/core';
+import type { Sale, StockMove } from '@cashier/core';
 import { useState } from 'react';
 import type { Api } from '@/services/api/api';
-import { device } from '@/stores/device';
+import { countedSince } from '@/services/stock/unsent-moves';
+import { useOverlay } from '@/stores/overlay';
 import { records, stockTakenBy } from '@/stores/records';
 import { useFormat } from '@/hooks/language/use-format';
 import { useServerRead } from '@/hooks/sync/use-server';
@@ -13,41 +14,27 @@ export interface CountedSince {
   couldNotCheck: boolean;
 }
 
-const isAfter = (record: { createdAt: string }, sale: Sale): boolean =>
-  Date.parse(record.createdAt) >= Date.parse(sale.createdAt);
-
-function unsentCounts(sale: Sale): string[] {
-  const items = device.outbox.items();
-  const cancelled = items.flatMap((item) =>
-    item.kind === 'stock.cancel' ? [item.payload.id] : [],
-  );
-  return items.flatMap((item) =>
-    item.kind === 'stock.adjust' && isAfter(item, sale) && !cancelled.includes(item.payload.id)
-      ? [item.payload.productId]
-      : [],
-  );
-}
-
 /** The products of a sale that have been counted since: a void leaves their stock as counted. */
 export function useCountedSince(sale: Sale): CountedSince {
   const from = useFormat().dayOf(sale.createdAt);
   const [productIds] = useState(() => [...stockTakenBy(sale.lines).keys()]);
-  const [unsent] = useState(() => unsentCounts(sale));
+  const { listed, stateOf } = useOverlay();
 
-  async function readCounted(api: Api): Promise<string[]> {
+  async function readCounts(api: Api): Promise<StockMove[]> {
     const pages = await Promise.all(
       productIds.map((productId) => api.stockMoves({ productId, type: 'adjust', from })),
     );
-    return pages
-      .flatMap(({ items }) => items)
-      .filter((move) => !move.cancelled && isAfter(move, sale))
-      .map(({ productId }) => productId);
+    return pages.flatMap(({ items }) => items);
   }
 
-  const { data = [], isPending, isError } = useServerRead(['counted since', sale.id], readCounted);
+  const { data = [], isPending, isError } = useServerRead(['counted since', sale.id], readCounts);
+  const moves = listed('stockMoves', data).filter(
+    (move) => move.qtyAfter !== undefined || stateOf(move.refId) !== 'refused',
+  );
+  const counted = countedSince(moves, sale.createdAt);
   return {
     names: productIds
-      .filter((id) => unsent.includes(id) || data.includes(id))
+      .filter((id) => counted.includes(id))
       .map((id) => records.products.get(id)?.name ?? ''),
     isChecking: isPending && productIds.length > 0,
     couldNotCheck: isError,

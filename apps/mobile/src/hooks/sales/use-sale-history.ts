@@ -5,9 +5,8 @@ import {
   type Sale,
   type SalesQuery,
 } from '@cashier/core';
-import { useSyncExternalStore } from 'react';
-import { device } from '@/stores/device';
-import { useSale, useSales } from '@/stores/records';
+import { useOverlay } from '@/stores/overlay';
+import { useSale } from '@/stores/records';
 import { useCan, useToday, useUtcOffset } from '@/stores/session';
 import { useServerList, useServerRead } from '@/hooks/sync/use-server';
 
@@ -43,11 +42,9 @@ export function useSaleHistory(query: SalesQuery): SaleHistory {
     { enabled },
   );
 
-  const held = useSales();
-  const heldIds = new Set(held.map(({ id }) => id));
-  const sales = held
+  const sales = useOverlay()
+    .over('sales', enabled ? older.items : [])
     .filter((sale) => matchesSalesQuery(sale, query, utcOffsetMinutes))
-    .concat(enabled ? older.items.filter(({ id }) => !heldIds.has(id)) : [])
     .sort(newestFirst);
   const error = enabled ? older.error : null;
   const isLoading = enabled && (older.isPending || older.isLoadingMore);
@@ -67,14 +64,7 @@ export function useAnySale(saleId: string): { sale?: Sale; error: Error | null; 
   const { data, error, refetch } = useServerRead(['sale', saleId], (api) => api.sale(saleId), {
     enabled: held === undefined,
   });
-  // The outbox is laid only over the sales that the device holds.
-  const unsentVoid = useSyncExternalStore(device.outbox.onChange, () =>
-    device.outbox.items().find((item) => item.kind === 'sale.void' && item.payload.id === saleId),
-  );
-  const retry = (): void => void refetch();
-  if (held || !data || unsentVoid?.kind !== 'sale.void')
-    return { sale: held ?? data, error, retry };
-  const { payload, createdAt, memberId } = unsentVoid;
-  const voided = { voidReason: payload.reason, voidedAt: createdAt, voidedBy: memberId };
-  return { sale: { ...data, ...voided, status: 'voided' }, error, retry };
+  const { over } = useOverlay();
+  const sale = held ?? (data && over('sales', [data]).find(({ id }) => id === saleId));
+  return { sale, error, retry: () => void refetch() };
 }

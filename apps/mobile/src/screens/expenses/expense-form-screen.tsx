@@ -1,4 +1,10 @@
-import { addMoney, NO_MONEY, subtractMoney, type LocalDate } from '@cashier/core';
+import {
+  addMoney,
+  NO_MONEY,
+  subtractMoney,
+  type ExpenseFields,
+  type LocalDate,
+} from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -11,6 +17,7 @@ import { Button, Card, confirm, toast } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { describeError } from '@/language/describe-error';
 import type { DetailProps } from '@/navigation/types';
+import { changedFields } from '@/services/records/changed-fields';
 import { newId, submit } from '@/stores/outbox';
 import { today, useReadOnly } from '@/stores/session';
 
@@ -19,6 +26,7 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
   const nameOf = useMemberName();
   const isReadOnly = useReadOnly();
   const expense = route.params?.expense;
+  const seen = expense && { expenses: [expense] };
   const [id] = useState(() => expense?.id ?? newId());
   const form = useZodForm(expenseFormSchema, {
     date: expense?.date ?? today(),
@@ -47,7 +55,8 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
     const { date, category, note } = fields;
     const leftOut = fields.leftOut ?? NO_MONEY;
     const amount = subtractMoney(fields.amount, leftOut);
-    await submit('expense.save', { id, date, category, amount, leftOut, note });
+    const patch = changedFields<ExpenseFields>(expense, { date, category, amount, leftOut, note });
+    await submit('expense.save', { id, ...patch }, seen);
     toast(t('expenses.saved'));
     leave(date);
   }
@@ -62,7 +71,7 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
     });
     if (!isSure) return;
     try {
-      await submit('expense.delete', { id });
+      await submit('expense.delete', { id }, seen);
     } catch (error) {
       return toast(describeError(error, t), 'bad');
     }

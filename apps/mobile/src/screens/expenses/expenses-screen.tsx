@@ -15,7 +15,7 @@ export function ExpensesScreen({ route, navigation }: DetailProps<'Expenses'>): 
   const today = useToday();
   const isReadOnly = useReadOnly();
   const month = monthOf(route.params?.month ?? today);
-  const { expenses, unsentIds, isPending, isPartial, refetch } = useMonthExpenses(month);
+  const { expenses, isPending, isPartial, refetch } = useMonthExpenses(month);
 
   const header = (
     <>
@@ -52,7 +52,7 @@ export function ExpensesScreen({ route, navigation }: DetailProps<'Expenses'>): 
         header={header}
         renderItem={(expense) => (
           <Card flush>
-            <ExpenseRow expense={expense} isUnsent={unsentIds.includes(expense.id)} />
+            <ExpenseRow expense={expense} />
           </Card>
         )}
         empty={

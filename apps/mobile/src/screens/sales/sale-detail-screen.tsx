@@ -13,6 +13,7 @@ import { useFormat } from '@/hooks/language/use-format';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useAnySale } from '@/hooks/sales/use-sale-history';
 import type { DetailProps } from '@/navigation/types';
+import { useSendState } from '@/stores/overlay';
 import { useCan } from '@/stores/session';
 
 function SaleDetail({ sale }: { sale: Sale }): ReactElement {
@@ -21,10 +22,12 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
   const nameOf = useMemberName();
   const seesBooks = useCan('seeBooks');
   const { status, voidedAt, voidedBy } = sale;
+  const isRefused = useSendState(sale.id) === 'refused';
+  const isUnsent = status === 'pending_sync';
   const note =
     voidedAt && voidedBy
       ? t('sales.detail.voidedBy', { name: nameOf(voidedBy), time: format.dateTime(voidedAt) })
-      : status === 'pending_sync' && t('sales.detail.pending');
+      : isUnsent && !isRefused && t('sales.detail.pending');
 
   return (
     <>
@@ -33,13 +36,18 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
           <Text tabular variant="figure">
             {format.money(sale.total)}
           </Text>
-          <SaleStatus status={status} />
+          <SaleStatus id={sale.id} status={status} />
         </View>
         {note ? (
           <Text variant="small" tone="second">
             {note}
           </Text>
         ) : null}
+        {isRefused && (
+          <Text variant="small" tone="bad">
+            {t(isUnsent ? 'sales.detail.refused' : 'sales.detail.changeRefused')}
+          </Text>
+        )}
       </Card>
       <ReceiptPaper sale={sale} />
       {seesBooks && <SaleProfitCard sale={sale} />}

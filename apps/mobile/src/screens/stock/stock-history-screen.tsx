@@ -10,9 +10,7 @@ import { Banner, Card, Chip, ChipRow, EmptyState, List } from '@/components/ui';
 import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { useServerList } from '@/hooks/sync/use-server';
 import type { DetailProps } from '@/navigation/types';
-import { stockHistory } from '@/services/stock/history';
-import { records } from '@/stores/records';
-import { useReviewEntries } from '@/stores/sync-review';
+import { useOverlay } from '@/stores/overlay';
 
 // Sales soon bury the moves that someone may need to correct.
 const TYPES = [undefined, 'stock_in', 'adjust', 'production', 'sale'] as const;
@@ -27,19 +25,18 @@ export function StockHistoryScreen({ route }: DetailProps<'StockHistory'>): Reac
   const sent = useServerList(['stock-moves', productId, type], (api, cursor) =>
     api.stockMoves({ productId, type, cursor }),
   );
-  const outbox = useReviewEntries().map(({ item }) => item);
+  const { listed } = useOverlay();
   if (!product) return <MissingProduct />;
 
-  const catalog = { product: productOf, bundle: records.bundles.get };
-  const moves = stockHistory(productId, sent.items, outbox, catalog).filter(
-    (move) => !type || move.type === type,
+  const moves = listed('stockMoves', sent.items).filter(
+    (move) => move.productId === productId && (!type || move.type === type),
   );
   const opened = moves.find((move) => keyOf(move) === openId);
 
   const header = (
     <>
       <StockFacts product={product} />
-      {moves.some(({ state }) => state === 'cancelling') && (
+      {moves.some(({ isCancelling }) => isCancelling) && (
         <Banner tone="warn" message={t('stock.history.cancelling')} />
       )}
       <StockActions product={product} />

@@ -64,7 +64,7 @@ export interface Api {
   photo(photoKey: string): Promise<Uint8Array<ArrayBuffer>>;
 
   push(items: readonly PushItem[]): Promise<PushResult[]>;
-  pull(since: string | null): Promise<PullReply>;
+  pull(since: string | null, outbox?: readonly string[]): Promise<PullReply>;
 
   sales(query: SalesQuery): Promise<Page<Sale>>;
   sale(id: string): Promise<Sale>;

@@ -74,8 +74,11 @@ export function createHttpApi(send: Send): Api {
     photo: (photoKey) => download(`/media/${encodeURIComponent(photoKey)}`, {}, PHOTO_TIMEOUT_MS),
 
     push: async (items) => (await post('/sync/push', { items }, pushReplySchema)).results,
-    async pull(since) {
-      const reply = await get('/sync/pull', { since: since ?? undefined }, pullOfAnyVersion);
+    async pull(cursor, outbox = []) {
+      const since = cursor ?? undefined;
+      const reply = await (outbox.length > 0
+        ? post('/sync/pull', { since, outbox }, pullOfAnyVersion)
+        : get('/sync/pull', { since }, pullOfAnyVersion));
       if (reply.apiVersion === undefined) throw serverTooOld();
       return reply;
     },

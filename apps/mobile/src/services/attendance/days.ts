@@ -1,4 +1,4 @@
-import { attendanceKey, type Attendance, type Member, type Period } from '@cashier/core';
+import type { Attendance, Member, Period } from '@cashier/core';
 import type { Api } from '../api/api';
 
 export interface MemberDay {
@@ -15,17 +15,6 @@ export async function readAttendance(api: Api, period: Period): Promise<Attendan
     cursor = page.next ?? undefined;
   } while (cursor);
   return days;
-}
-
-/** Newest first. Only the server knows absences, and only the device its unsent clock-ins. */
-export function mergeDays(
-  fromServer: readonly Attendance[],
-  onDevice: readonly Attendance[],
-  { from, to }: Period,
-): Attendance[] {
-  const days = [...fromServer, ...onDevice].filter(({ date }) => date >= from && date <= to);
-  const byKey = new Map(days.map((day) => [attendanceKey(day.memberId, day.date), day]));
-  return [...byKey.values()].sort((a, b) => b.date.localeCompare(a.date));
 }
 
 function isExpected({ active, role, shiftStart }: Member): boolean {

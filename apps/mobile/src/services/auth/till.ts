@@ -1,5 +1,5 @@
 import { can, TILL_ROLE } from '@cashier/core';
-import { createHeldItems } from '../outbox/dependencies';
+import { heldItemsOver } from '../outbox/dependencies';
 import { OUTBOX_KINDS, type OutboxItem } from '../outbox/item';
 import type { Rows } from '../records/tables';
 
@@ -11,7 +11,7 @@ export function isTillItem(item: OutboxItem): boolean {
 
 /** The items that a till token cannot send, with those that depend on them. */
 export function needingPassword(items: readonly OutboxItem[], server: Rows): OutboxItem[] {
-  const held = createHeldItems(server);
+  const held = heldItemsOver(server);
   return items.filter((item) => {
     const waits = !isTillItem(item) || held.blockerOf(item) !== undefined;
     if (waits) held.hold(item);

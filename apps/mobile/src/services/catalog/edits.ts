@@ -14,8 +14,8 @@ import {
   type ProductFields,
   type RecipeLine,
 } from '@cashier/core';
-import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
+import { changedFields } from '../records/changed-fields';
 
 /** The local file of a newly chosen photo; `KEPT_PHOTO`; or null once it is removed. */
 const photo = z.string().nullable();
@@ -68,17 +68,6 @@ export function bundleValuesOf(bundle: Partial<Bundle>): BundleValues {
 
 export function recipeOf(items: readonly BundleItem[]): RecipeLine[] {
   return items.map(({ productId, qty }) => ({ ingredientId: productId, qty }));
-}
-
-/** Two devices that edit different fields both win only if each sends what it changed. */
-function changedFields<Fields extends object>(
-  before: Fields | undefined,
-  after: Fields,
-): Partial<Fields> {
-  const changed = Object.entries(after).filter(
-    ([name, value]) => !isEqual(value, before?.[name as keyof Fields]),
-  );
-  return Object.fromEntries(changed) as Partial<Fields>;
 }
 
 const photoRemoval = (photo: string | null): { photoKey?: null } =>

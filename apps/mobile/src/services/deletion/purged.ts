@@ -1,7 +1,8 @@
 import { milliseconds } from 'date-fns';
 import { dropCache, dropPrivateData } from '../auth/handover';
 import type { DeviceData } from '../device-data';
-import { isPhoto, unsentPhotoName } from '../media/photo-names';
+import { unsentPhotoName } from '../media/photo-names';
+import { isPhoto } from '../outbox/item';
 
 const ASK_AGAIN_MS = milliseconds({ hours: 1 });
 

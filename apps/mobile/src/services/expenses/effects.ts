@@ -1,13 +1,11 @@
-import { NO_MONEY } from '@cashier/core';
+import { savedExpenseFields } from '@cashier/core';
 import type { Effects } from '../records/effect';
 
 export const expenseEffects: Effects<'expense.save' | 'expense.delete'> = {
   'expense.save'({ payload, businessId, memberId }, { draft }) {
     const current = draft.get('expenses', payload.id);
-    const note = payload.note ?? current?.note ?? '';
-    const leftOut = payload.leftOut ?? current?.leftOut ?? NO_MONEY;
-    const saved = { ...current, ...payload, note, leftOut };
-    draft.put('expenses', { businessId, memberId, deleted: false, ...saved });
+    const first = { id: payload.id, businessId, memberId, deleted: false };
+    draft.put('expenses', { ...first, ...current, ...savedExpenseFields(current, payload) });
   },
 
   'expense.delete'({ payload }, { draft }) {

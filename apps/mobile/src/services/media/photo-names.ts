@@ -1,5 +1,4 @@
-import { attendanceKey } from '@cashier/core';
-import type { OutboxItem, PhotoItem } from '../outbox/item';
+import { isPhoto, photoOwnerOf } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 
 export const SENT_PREFIX = 'sent-';
@@ -7,13 +6,6 @@ export const SENT_PREFIX = 'sent-';
 export const unsentPhotoName = (itemId: string): string => `unsent-${itemId}`;
 export const sentPhotoName = (photoKey: string): string =>
   SENT_PREFIX + photoKey.replace(/[^\w-]/g, '_');
-
-export const isPhoto = (item: OutboxItem): item is PhotoItem => item.kind === 'photo.upload';
-
-/** The key of the record that the photo is for. */
-export function photoOwnerOf({ payload, memberId }: PhotoItem): string {
-  return payload.of === 'selfie' ? attendanceKey(memberId, payload.date) : payload.id;
-}
 
 /** A slow upload must not land on top of a newer photo, or of its removal. */
 export async function dropUnsentPhotos(

@@ -1,8 +1,8 @@
 import { ApiError, failureOf, ignoreExpected } from '../failure';
-import { UNTRIED, type Change, type PhotoItem } from '../outbox/item';
+import { isPhoto, UNTRIED, type Change, type PhotoItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 import type { Attempts } from '../sync/attempts';
-import { isPhoto, sentPhotoName, unsentPhotoName } from './photo-names';
+import { sentPhotoName, unsentPhotoName } from './photo-names';
 
 function changeSaving({ payload }: PhotoItem, photoKey: string): Change {
   if (payload.of === 'selfie') {

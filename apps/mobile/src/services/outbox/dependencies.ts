@@ -1,10 +1,21 @@
 import { earlierItemKey, TABLE_NAMES } from '@cashier/core';
 import type { Rows } from '../records/tables';
-import { OUTBOX_KINDS, type OutboxItem } from './item';
+import { isPaid, OUTBOX_KINDS, type OutboxItem } from './item';
 
 export function recordChangedBy({ kind, payload }: OutboxItem): string | undefined {
   return OUTBOX_KINDS[kind].changes(payload) ?? undefined;
 }
+
+export function recordUndoneBy({ kind, payload }: OutboxItem): string | undefined {
+  return OUTBOX_KINDS[kind].undoes(payload) ?? undefined;
+}
+
+export function recordsReferredToBy({ kind, payload, memberId }: OutboxItem): string[] {
+  return OUTBOX_KINDS[kind].refersTo(payload, memberId).flatMap((key) => key ?? []);
+}
+
+export const hasRecord = (rows: Rows, key: string): boolean =>
+  TABLE_NAMES.some((table) => rows[table].has(key));
 
 export interface HeldItems {
   hold(item: OutboxItem): void;
@@ -13,23 +24,31 @@ export interface HeldItems {
 }
 
 /**
- * Tracks the items that are set aside while walking the queue. A sale waits for its product only
- * if the server has none yet: a refused edit of it holds up no sale.
+ * Tracks the items that are set aside while walking the queue. An item waits for an earlier change
+ * of its own record, and for one that makes or redefines a record that it refers to. What is paid
+ * waits only for a record that the server lacks.
  */
-export function createHeldItems(server: Rows): HeldItems {
-  const held = new Map<string, OutboxItem>();
-  const serverHas = (id: string): boolean => TABLE_NAMES.some((table) => server[table].has(id));
+export function createHeldItems(serverHas: (key: string) => boolean): HeldItems {
+  const held = new Map<string | undefined, OutboxItem>();
+  const redefining = new Map<string, OutboxItem>();
 
   return {
     hold(item) {
       const key = recordChangedBy(item) ?? earlierItemKey(item.kind, item.memberId);
       if (!held.has(key)) held.set(key, item);
+      if (OUTBOX_KINDS[item.kind].redefines(item.payload)) redefining.set(key, item);
     },
     blockerOf(item) {
       if (held.size === 0) return undefined;
-      const references = OUTBOX_KINDS[item.kind].refersTo(item.payload, item.memberId);
-      const needs = [recordChangedBy(item), ...references.filter((id) => id && !serverHas(id))];
-      return needs.map((id) => (id ? held.get(id) : undefined)).find(Boolean);
+      const needed = recordsReferredToBy(item).map((key) => {
+        if (!serverHas(key)) return held.get(key);
+        return isPaid(item) ? undefined : redefining.get(key);
+      });
+      const own = held.get(recordChangedBy(item)) ?? held.get(recordUndoneBy(item));
+      return own ?? needed.find(Boolean);
     },
   };
 }
+
+export const heldItemsOver = (server: Rows): HeldItems =>
+  createHeldItems((key) => hasRecord(server, key));

@@ -1,9 +1,12 @@
 import {
+  attendanceKey,
+  changesSchema,
   dateField,
   failureSchema,
   idField,
   ITEM_KINDS,
   itemKind,
+  keepsMeaning,
   noRecord,
   noRecords,
   type ItemKind,
@@ -43,6 +46,8 @@ const stampSchema = z.object({
   lastError: failureSchema.nullable(),
   /** The server judged it and said no, which trying again is unlikely to change. */
   refused: z.boolean(),
+  /** The records that it changes, where they are older than the device keeps. */
+  seen: changesSchema.partial().optional().catch(undefined),
 });
 
 export type Stamp = z.infer<typeof stampSchema>;
@@ -58,6 +63,8 @@ const photoUpload = itemKind(photoPayload, {
   changes: noRecord,
   refersTo: noRecords,
   undoes: noRecord,
+  redefines: keepsMeaning,
+  paid: false,
   posts: [],
 });
 
@@ -87,4 +94,12 @@ export function waitsForRetry(item: OutboxItem): boolean {
 
 export function inQueueOrder(a: OutboxItem, b: OutboxItem): number {
   return a.order - b.order || Date.parse(a.createdAt) - Date.parse(b.createdAt);
+}
+
+export const isPhoto = (item: OutboxItem): item is PhotoItem => item.kind === 'photo.upload';
+export const isPaid = ({ kind }: OutboxItem): boolean => OUTBOX_KINDS[kind].paid;
+
+/** The key of the record that the photo is for. */
+export function photoOwnerOf({ payload, memberId }: PhotoItem): string {
+  return payload.of === 'selfie' ? attendanceKey(memberId, payload.date) : payload.id;
 }

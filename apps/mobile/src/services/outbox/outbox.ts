@@ -12,8 +12,8 @@ const PREFIX = 'outbox/';
 export type OutboxEvent = { type: 'appended'; item: OutboxItem } | { type: 'changed' | 'tried' };
 
 export interface Outbox {
-  /** Takes in what is stored and not yet known, from an earlier run or another tab. */
-  load(): Promise<void>;
+  /** Takes in what is stored and not yet known, but for the items that the cache includes. */
+  load(inCache?: readonly string[]): Promise<void>;
   /** Accepted items included: they stay until a pull has brought their effects. */
   items(): OutboxItem[];
   unsent(): OutboxItem[];
@@ -26,6 +26,7 @@ export interface Outbox {
   noteAttempts(items: readonly OutboxItem[]): Promise<void>;
   /** Takes items out of the queue. They stay stored until the cache that replaces them is. */
   settle(ids: readonly string[]): void;
+  settledIds(): string[];
   removeSettled(): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
   isAccepted(id: string): boolean;
@@ -94,8 +95,9 @@ export function createOutbox(storage: Storage): Outbox {
   });
 
   return {
-    load: () =>
+    load: (inCache = []) =>
       inTurn(async () => {
+        for (const id of inCache) settled.add(id);
         const isNew = (key: string): boolean =>
           ![queue, settled, unreadable].some((known) => known.has(key.slice(PREFIX.length)));
         if (!(await storage.keys(PREFIX)).some(isNew)) return;
@@ -131,8 +133,9 @@ export function createOutbox(storage: Storage): Outbox {
       inTurn(async () => {
         const waiting = items.filter(({ id }) => queue.has(id) && !accepted.has(id));
         if (waiting.length === 0) return;
+        const hasNewVerdict = waiting.some(({ id, refused }) => queue.get(id)?.refused !== refused);
         for (const item of waiting) queue.set(item.id, item);
-        events.emit({ type: 'tried' });
+        events.emit({ type: hasNewVerdict ? 'changed' : 'tried' });
         await storage.write(waiting.map(writeOf)).catch(refuseAsFull).catch(ignoreExpected);
       }),
 
@@ -140,6 +143,8 @@ export function createOutbox(storage: Storage): Outbox {
       drop(ids);
       for (const id of ids) settled.add(id);
     },
+
+    settledIds: () => [...settled],
 
     removeSettled: () =>
       inTurn(async () => {

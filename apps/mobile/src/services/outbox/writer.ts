@@ -6,6 +6,8 @@ import {
   RuleError,
   salePayload,
   saleRecordOf,
+  TABLE_NAMES,
+  type Changes,
   type ItemKind,
   type Payload,
   type PayloadInput,
@@ -16,18 +18,28 @@ import isEqual from 'fast-deep-equal';
 import { latestClockIn } from '../attendance/effects';
 import { refusalOf } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
-import { dropUnsentPhotos, photoOwnerOf, unsentPhotoName } from '../media/photo-names';
+import { dropUnsentPhotos, unsentPhotoName } from '../media/photo-names';
+import { keyOf } from '../records/tables';
 import { refuseAsFull } from '../storage/storage';
 import { takeTurns } from '../turns';
-import { UNTRIED, type ChangeItem, type PhotoItem, type PhotoPayload, type Stamp } from './item';
+import {
+  photoOwnerOf,
+  UNTRIED,
+  type ChangeItem,
+  type PhotoItem,
+  type PhotoPayload,
+  type Stamp,
+} from './item';
 
 export type PaidCart = Omit<PayloadInput<'sale.create'>, 'number'>;
 export type PhotoTarget = { type: 'product' | 'bundle'; id: string } | { type: 'selfie' };
 
 export interface Writer {
+  /** `seen` is the record being changed, where it may be older than the device keeps. */
   submit<Kind extends Exclude<ItemKind, 'sale.create'>>(
     kind: Kind,
     payload: PayloadInput<Kind>,
+    seen?: Partial<Changes>,
   ): Promise<void>;
   recordSale(cart: PaidCart): Promise<Sale>;
   wasSold(saleId: string): Promise<boolean>;
@@ -58,13 +70,23 @@ export function createWriter(device: DeviceData): Writer {
     return { id, order: outbox.nextOrder(), createdAt, ...author, ...UNTRIED };
   }
 
-  async function submit(kind: ItemKind, input: unknown): Promise<void> {
+  const isAllHeld = (seen: Partial<Changes>): boolean =>
+    TABLE_NAMES.every((table) =>
+      (seen[table] ?? []).every((row) => view.records[table].get(keyOf(row))),
+    );
+
+  async function submit(
+    kind: ItemKind,
+    input: unknown,
+    seen: Partial<Changes> = {},
+  ): Promise<void> {
     const author = authorWho(ITEM_KINDS[kind].needs, isAllowedWhileReadOnly(kind, input));
     const payload = parseOrRefuse(ITEM_KINDS[kind].payload, input);
     // Stored as it must be sent after a restart; only a first attempt goes as online.
     if ('offline' in payload) payload.offline = true;
     await device.historyLoaded();
     const item = { ...stamp(author, await installation.takeStamp()), kind, payload } as ChangeItem;
+    if (!isAllHeld(seen)) item.seen = seen;
     view.check(item);
     await outbox.append(item);
     if ('id' in payload && 'photoKey' in payload && payload.photoKey !== undefined) {
@@ -110,7 +132,7 @@ export function createWriter(device: DeviceData): Writer {
   }
 
   return {
-    submit: (kind, payload) => inTurn(() => submit(kind, payload)),
+    submit: (kind, payload, seen) => inTurn(() => submit(kind, payload, seen)),
     recordSale: (cart) => inTurn(() => recordSale(cart)),
     attachPhoto: (target, localUri) => inTurn(() => attachPhoto(target, localUri)),
     async wasSold(saleId) {

@@ -16,6 +16,8 @@ const headSchema = z.object({
   /** Null when the next pull must start from nothing. */
   cursor: z.string().nullable(),
   utcOffsetMinutes: z.number(),
+  /** The outbox items that these rows include, in case a crash has left them stored. */
+  settled: z.array(z.string()).optional(),
 });
 
 export type Head = z.infer<typeof headSchema>;
@@ -80,7 +82,7 @@ export function createCache({ storage, newId }: Ports): Cache {
       HEAD_KEY,
       encode({ ...head, ...fields }, CACHE_HEAD_STEPS),
     ];
-    return [headWith({ cursor: null }), ...writes, headWith({ writeId: newId() })];
+    return [headWith({ cursor: null, settled: [] }), ...writes, headWith({ writeId: newId() })];
   }
 
   async function write(): Promise<void> {

@@ -10,6 +10,7 @@ export interface RowSource {
 export interface Draft extends RowSource {
   put<Name extends TableName>(table: Name, row: Row<Name>): void;
   readonly changed: Rows;
+  putCount(table: TableName): number;
   /** The rows put since the last call. */
   takeTouched(): RowRef[];
 }
@@ -21,6 +22,7 @@ export function sourceOf(rows: Rows): RowSource {
 export function createDraft(source: RowSource): Draft {
   const changed = emptyRows();
   const touched: RowRef[] = [];
+  const puts: Partial<Record<TableName, number>> = {};
   return {
     changed,
     get: (table, key) => changed[table].get(key) ?? source.get(table, key),
@@ -31,7 +33,9 @@ export function createDraft(source: RowSource): Draft {
     put(table, row) {
       putRow(changed, table, row);
       touched.push([table, keyOf(row)]);
+      puts[table] = (puts[table] ?? 0) + 1;
     },
+    putCount: (table) => puts[table] ?? 0,
     takeTouched: () => touched.splice(0),
   };
 }

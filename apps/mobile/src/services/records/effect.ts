@@ -1,14 +1,17 @@
 import type { ItemKind } from '@cashier/core';
 import type { ChangeItem } from '../outbox/item';
 import type { Draft } from './draft';
+import type { ListedRow, ListName } from './lists';
 
 export interface EffectContext {
   draft: Draft;
   utcOffsetMinutes: number;
   /** Whether a later unsent item voids or cancels this sale or move. */
   isUndone(id: string): boolean;
-  /** The products that an unsent count has settled since this time. */
-  countedSince(time: string): string[];
+  /** Adds a row to a list that only the server keeps. */
+  list<Name extends ListName>(name: Name, row: ListedRow<Name>): void;
+  /** The rows that earlier unsent items have added. */
+  listedSoFar<Name extends ListName>(name: Name): ListedRow<Name>[];
 }
 
 /**

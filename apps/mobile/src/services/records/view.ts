@@ -1,20 +1,13 @@
-import {
-  byTable,
-  can,
-  RuleError,
-  visibleRow,
-  type Product,
-  type Row,
-  type TableName,
-} from '@cashier/core';
-import { applyChange } from './effects';
+import { byTable, can, visibleRow, type Product, type Row, type TableName } from '@cashier/core';
 import { deriveAverageCosts } from '../catalog/effects';
-import type { EffectContext } from './effect';
 import { createListeners } from '../listeners';
-import { OUTBOX_KINDS, type ChangeItem, type OutboxItem } from '../outbox/item';
+import { recordUndoneBy } from '../outbox/dependencies';
+import type { ChangeItem, OutboxItem } from '../outbox/item';
 import type { Outbox } from '../outbox/outbox';
 import type { Cache } from './cache';
-import { createDraft, sourceOf } from './draft';
+import { createDraft } from './draft';
+import { createLayers, unlessRefused } from './layers';
+import { isDeleted, overlayOf, type Overlay } from './overlay';
 import { createShownTable, type ShownTable, type WritableTable } from './shown-table';
 import { refsOf, type RowRef } from './tables';
 
@@ -41,6 +34,7 @@ interface ViewChange {
 
 export interface View {
   records: Records;
+  overlay(): Overlay;
   /** Works the whole outbox again, after the cache has changed. */
   refresh(): void;
   /** Throws the `RuleError` that this change would be refused with. */
@@ -77,50 +71,19 @@ function listingOf(product: Product): ProductListing {
   };
 }
 
-const changesCosts = ({ kind }: OutboxItem): boolean =>
-  kind === 'product.save' || kind.startsWith('stock.');
-
-function undoneBy({ kind, payload }: OutboxItem): string[] {
-  const id = OUTBOX_KINDS[kind].undoes(payload);
-  return id ? [id] : [];
-}
-
-function unlessRefused(work: () => void): void {
-  try {
-    work();
-  } catch (error) {
-    if (!(error instanceof RuleError)) throw error;
-  }
-}
-
 /** What the screens show: the server's records with the outbox applied on top. */
 export function createView(cache: Cache, outbox: Outbox): View {
   const changes = createListeners<ViewChange>();
   const tables = byTable<Record<TableName, WritableTable<Row>>>(createShownTable);
   const productListings = createShownTable<ProductListing>();
-  let draft = createDraft(sourceOf(cache.rows()));
-  let undone = new Set<string>();
-
-  const context = (): EffectContext => ({
-    draft,
-    utcOffsetMinutes: cache.head().utcOffsetMinutes,
-    isUndone: (id) => undone.has(id),
-    countedSince: (time) =>
-      outbox
-        .items()
-        .flatMap(({ kind, payload, createdAt }) =>
-          kind === 'stock.adjust' && createdAt >= time && !undone.has(payload.id)
-            ? [payload.productId]
-            : [],
-        ),
-  });
+  let layers = createLayers(cache);
+  let overlay = overlayOf(layers, tables);
 
   function show(table: TableName, key: string): void {
     const { holder } = cache.head();
-    const found = draft.get(table, key);
-    const isDeleted = found && 'deleted' in found && found.deleted;
+    const found = layers.draft.get(table, key);
     // The server filters its own records, but an owner's unsent changes may lie under a cashier.
-    const row = found && holder && !isDeleted ? visibleRow(table, found, holder) : undefined;
+    const row = found && holder && !isDeleted(found) ? visibleRow(table, found, holder) : undefined;
     tables[table].set(key, row);
     if (table === 'products') productListings.set(key, row && listingOf(row as Product));
   }
@@ -128,11 +91,9 @@ export function createView(cache: Cache, outbox: Outbox): View {
   function apply(items: readonly OutboxItem[], alsoChanged: readonly RowRef[]): void {
     const { holder } = cache.head();
     const ours = items.filter(({ businessId }) => businessId === holder?.businessId);
-    const shared = context();
-    for (const item of ours) {
-      if (item.kind !== 'photo.upload') unlessRefused(() => applyChange(item, shared));
-    }
-    if (holder && can(holder.role, 'seeBooks') && ours.some(changesCosts)) {
+    const { draft } = layers;
+    const { mayChangeCosts } = layers.add(ours);
+    if (holder && can(holder.role, 'seeBooks') && mayChangeCosts) {
       unlessRefused(() => deriveAverageCosts(draft));
     }
     const shown = byTable<Record<TableName, Set<string>>>(() => new Set());
@@ -140,20 +101,19 @@ export function createView(cache: Cache, outbox: Outbox): View {
       if (!shown[table].has(key)) show(table, key);
       shown[table].add(key);
     }
+    overlay = overlayOf(layers, tables);
   }
 
   function refresh(): void {
-    const items = outbox.items();
-    const overlaid = refsOf(draft.changed);
-    draft = createDraft(sourceOf(cache.rows()));
-    undone = new Set(items.flatMap(undoneBy));
-    apply(items, [...cache.takeTouched(), ...overlaid]);
+    const overlaid = refsOf(layers.draft.changed);
+    layers = createLayers(cache);
+    apply(outbox.items(), [...cache.takeTouched(), ...overlaid]);
     changes.emit({});
   }
 
   outbox.onChange((event) => {
     if (event.type === 'tried') return;
-    if (event.type !== 'appended' || undoneBy(event.item).length > 0) return refresh();
+    if (event.type !== 'appended' || recordUndoneBy(event.item)) return refresh();
     apply([event.item], []);
     changes.emit({ added: event.item });
   });
@@ -161,7 +121,8 @@ export function createView(cache: Cache, outbox: Outbox): View {
   return {
     records: { ...tables, productListings } as unknown as Records,
     refresh,
-    check: (item) => applyChange(item, { ...context(), draft: createDraft(draft) }),
+    overlay: () => overlay,
+    check: (item) => layers.tryOn(createDraft(layers.draft), item),
     onChange: changes.add,
   };
 }

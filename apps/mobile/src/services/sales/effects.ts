@@ -3,6 +3,7 @@ import { takesOfLines } from '../catalog/lookups';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { shiftStock } from '../stock/effects';
+import { countedSince, listTakes } from '../stock/unsent-moves';
 
 function takesOf(draft: Draft, sale: Sale): Map<string, Quantity> {
   return takesOfLines(
@@ -12,22 +13,25 @@ function takesOf(draft: Draft, sale: Sale): Map<string, Quantity> {
 }
 
 export const saleEffects: Effects<'sale.create' | 'sale.void'> = {
-  'sale.create'(item, { draft, isUndone }) {
-    // After a lost reply the server's records already hold the sale and its stock.
+  'sale.create'(item, context) {
+    const { draft, isUndone } = context;
+    // A pull may have brought the sale that another tab has just sent.
     if (draft.get('sales', item.payload.id)) return;
     const sale = saleRecordOf(item.payload, item);
     draft.put('sales', sale);
-    if (!isUndone(sale.id)) shiftStock(draft, takesOf(draft, sale), 'out');
+    const takes = takesOf(draft, sale);
+    listTakes(item, context, takes, { type: 'sale' });
+    if (!isUndone(sale.id)) shiftStock(draft, takes, 'out');
   },
 
-  'sale.void'({ payload: { id, reason }, memberId, createdAt }, { draft, countedSince }) {
+  'sale.void'({ payload: { id, reason }, memberId, createdAt }, { draft, listedSoFar }) {
     const sale = draft.get('sales', id);
     if (!sale || sale.status === 'voided') return;
     const voided = { voidReason: reason, voidedAt: createdAt, voidedBy: memberId };
     draft.put('sales', { ...sale, ...voided, status: 'voided' });
     if (sale.status !== 'completed') return;
     const takes = takesOf(draft, sale);
-    for (const productId of countedSince(sale.createdAt)) takes.delete(productId);
+    for (const id of countedSince(listedSoFar('stockMoves'), sale.createdAt)) takes.delete(id);
     shiftStock(draft, takes, 'back');
   },
 };

@@ -1,6 +1,7 @@
 import {
   addQuantity,
   applyLedgerEntry,
+  deliveryUnitCost,
   ingredientsOf,
   negateQuantity,
   NO_MONEY,
@@ -14,6 +15,7 @@ import {
 import { costingOver } from '../catalog/lookups';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
+import { listMove, listTakes } from './unsent-moves';
 
 export function shiftStock(draft: Draft, takes: Map<string, Quantity>, way: 'out' | 'back'): void {
   for (const [productId, qty] of takes) {
@@ -47,27 +49,38 @@ const costingOf = (draft: Draft) => costingOver((id) => draft.get('products', id
 // in its place in time.
 export const stockEffects: Effects<'stock.in' | 'stock.adjust' | 'stock.produce' | 'stock.cancel'> =
   {
-    'stock.in'({ payload: { id, productId, qty, unitCost, totalCost } }, { draft, isUndone }) {
-      if (isUndone(id)) return;
+    'stock.in'(item, context) {
+      const { draft, isUndone } = context;
+      const { id, productId, qty, unitCost, totalCost, deliveredAt: createdAt } = item.payload;
       const cost = totalCost === undefined ? { unitCost: unitCost ?? NO_MONEY } : { totalCost };
+      const costs = { unitCost: deliveryUnitCost(qty, cost), bookedValue: totalCost };
+      listMove(item, context, { type: 'stock_in', productId, qty, createdAt, ...costs });
+      if (isUndone(id)) return;
       move(draft, trackedProductOf(draft, productId), { effect: 'receive', qty, cost });
     },
 
-    'stock.adjust'({ payload: { id, productId, countedQty } }, { draft, isUndone }) {
+    'stock.adjust'(item, context) {
+      const { draft, isUndone } = context;
+      const { id, productId, countedQty, reason, countedAt: createdAt } = item.payload;
+      listMove(item, context, { type: 'adjust', productId, countedQty, reason, createdAt });
       if (isUndone(id)) return;
       const product = trackedProductOf(draft, productId);
       const startingCost = costingOf(draft).startingCost(productId);
       move(draft, product, { effect: 'count', countedQty, startingCost });
     },
 
-    'stock.produce'({ payload: { id, productId, qty } }, { draft, isUndone }) {
-      if (isUndone(id)) return;
+    'stock.produce'(item, context) {
+      const { draft, isUndone } = context;
+      const { id, productId, qty, madeAt: createdAt } = item.payload;
       const product = productOf(draft, productId);
-      if (productKind(product) !== 'made_ahead') throw new RuleError('not_made_ahead', 'productId');
-      const cost = { unitCost: costingOf(draft).productionCost(productId) };
       const takes = stockTakes([{ items: ingredientsOf(product), qty }], (ingredientId) =>
         productOf(draft, ingredientId),
       );
+      listMove(item, context, { type: 'production', productId, qty, createdAt });
+      listTakes(item, context, takes, { type: 'production', createdAt });
+      if (isUndone(id)) return;
+      if (productKind(product) !== 'made_ahead') throw new RuleError('not_made_ahead', 'productId');
+      const cost = { unitCost: costingOf(draft).productionCost(productId) };
       move(draft, product, { effect: 'receive', qty, cost });
       shiftStock(draft, takes, 'out');
     },

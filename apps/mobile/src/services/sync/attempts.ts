@@ -50,7 +50,7 @@ export function createAttempts({ ports, outbox }: DeviceData): Attempts {
     pauses.set(item.id, { from: ports.clock(), ms: pauseAfter(attempts) });
     if (!counts) return [];
     if (attempts === FLAG_AFTER_ATTEMPTS) flagged.emit({ kind: item.kind, code: failure.code });
-    const refused = judged ?? VERDICTS.includes(status);
+    const refused = judged ?? (item.refused || VERDICTS.includes(status));
     return [{ ...item, attempts, lastError: failure, refused }];
   }
 

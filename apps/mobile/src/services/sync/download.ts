@@ -17,24 +17,28 @@ export interface Download extends Pages {
   utcOffsetMinutes: number;
   /** By the server's clock, since records are dropped by it. */
   today: LocalDate;
+  /** Those of the items asked about that the rows include. */
+  accepted: ReadonlySet<string>;
 }
 
 /**
  * Gathers every page of a pull, so that no screen sees a recipe without its ingredients. The
  * pages so far outlast a failure, so a weak signal still gets to the last.
  */
-export function createDownloader(device: DeviceData): (signIn: SignIn) => Promise<Download> {
+export function createDownloader(
+  device: DeviceData,
+): (signIn: SignIn, itemIds: readonly string[]) => Promise<Download> {
   const { signIns, cache, installation } = device;
   let kept: Pages | undefined;
 
-  return async (signIn) => {
+  return async (signIn, itemIds) => {
     const since = cache.head().cursor;
     let pages =
       kept?.signInId === signIn.id && kept.since === since
         ? kept
         : { signInId: signIn.id, since, cursor: since, isReset: since === null, rows: emptyRows() };
     for (;;) {
-      const page = await signIns.apiOf(signIn).pull(pages.cursor);
+      const page = await signIns.apiOf(signIn).pull(pages.cursor, itemIds);
       const { changes, cursor, serverTime, utcOffsetMinutes } = page;
       if (page.reset) pages = { ...pages, isReset: true, rows: emptyRows() };
       for (const table of TABLE_NAMES) {
@@ -44,7 +48,8 @@ export function createDownloader(device: DeviceData): (signIn: SignIn) => Promis
       kept = page.hasMore ? pages : undefined;
       await installation.correctClock(serverTime);
       if (page.hasMore) continue;
-      return { ...pages, utcOffsetMinutes, today: localDateAt(serverTime, utcOffsetMinutes) };
+      const today = localDateAt(serverTime, utcOffsetMinutes);
+      return { ...pages, utcOffsetMinutes, today, accepted: new Set(page.accepted) };
     }
   };
 }

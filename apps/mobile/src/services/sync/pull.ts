@@ -1,5 +1,5 @@
 import {
-  localDateAt,
+  MOST_ITEMS_ASKED_ABOUT,
   SYNCED_TABLES,
   TABLE_NAMES,
   weekEnding,
@@ -8,7 +8,6 @@ import {
   type TableName,
 } from '@cashier/core';
 import { ignoreExpected } from '../failure';
-import type { OutboxItem } from '../outbox/item';
 import { saveCacheThenClearSettled, type DeviceData } from '../device-data';
 import type { Cache } from '../records/cache';
 import type { SignIn } from '../auth/sign-ins';
@@ -34,37 +33,15 @@ function dropOldHistory(cache: Cache, today: LocalDate): void {
   TABLE_NAMES.forEach(dropFrom);
 }
 
-/** Whether the pull shows that the server has lost an item since accepting it. */
-function isMissing(
-  cache: Cache,
-  { kind, payload, createdAt }: OutboxItem,
-  today: LocalDate,
-): boolean {
-  const { sales } = cache.rows();
-  if (kind === 'sale.void') return sales.get(payload.id)?.status === 'completed';
-  if (kind !== 'sale.create' || sales.has(payload.id)) return false;
-  return localDateAt(createdAt, cache.head().utcOffsetMinutes) > weekEnding(today).from;
-}
-
-/** Takes out of the queue the items whose effects the cache now has, and answers how many. */
-function settleItems(
-  { cache, outbox }: DeviceData,
-  accepted: OutboxItem[],
-  download: Download,
-): number {
-  // A restore goes unreported if the backup is newer than this device's cursor.
-  const wasRestored =
-    download.isReset ||
-    accepted.some(
-      (item) => !outbox.wasRemovedElsewhere(item.id) && isMissing(cache, item, download.today),
-    );
-  if (wasRestored)
-    outbox.setAccepted(
-      accepted.map(({ id }) => id),
-      false,
-    );
-  const arrived = outbox.items().filter(({ id }) => download.rows.sales.has(id));
-  const settled = [...(wasRestored ? [] : accepted), ...arrived].map(({ id }) => id);
+/**
+ * Takes out of the queue the items whose effects the cache now has, and answers how many. An item
+ * that was `sent` and is not among them has been lost in a restore, and goes again.
+ */
+function settleItems({ outbox }: DeviceData, sent: string[], { accepted }: Download): number {
+  const missing = sent.filter((id) => !accepted.has(id));
+  const lost = missing.filter((id) => !outbox.wasRemovedElsewhere(id));
+  if (lost.length > 0) outbox.setAccepted(lost, false);
+  const settled = [...accepted, ...missing.filter(outbox.wasRemovedElsewhere)];
   outbox.settle(settled);
   return settled.length;
 }
@@ -76,8 +53,10 @@ export function createPuller(device: DeviceData): Pull {
 
   return async (signIn, member) => {
     const { businessId } = member;
-    const accepted = outbox.items().filter(({ id }) => outbox.isAccepted(id));
-    const download = await downloadFor(signIn);
+    const ours = outbox.items().filter((item) => item.businessId === businessId);
+    const asked = ours.slice(0, MOST_ITEMS_ASKED_ABOUT).map(({ id }) => id);
+    const sent = asked.filter(outbox.isAccepted);
+    const download = await downloadFor(signIn, asked);
     const { since, cursor, isReset, rows, utcOffsetMinutes, today } = download;
     const me = rows.members.get(member.id) ?? cache.rows().members.get(member.id) ?? member;
     const holder = { id: me.id, businessId, role: me.role };
@@ -97,12 +76,15 @@ export function createPuller(device: DeviceData): Pull {
     if (isReset) cache.replace(rows);
     else for (const table of TABLE_NAMES) rows[table].forEach((row) => cache.put(table, row));
     cache.setHead({ holder, cursor, utcOffsetMinutes });
-    const settled = settleItems(device, accepted, download);
+    const settled = settleItems(device, sent, download);
     const isNewDay = lastDay !== today;
     if (isNewDay || rows.expenses.size > 0) dropOldHistory(cache, today);
     lastDay = today;
     const changed = settled > 0 || TABLE_NAMES.some((table) => rows[table].size > 0);
-    if (changed || isNewDay) view.refresh();
+    if (changed || isNewDay) {
+      cache.setHead({ settled: outbox.settledIds() });
+      view.refresh();
+    }
 
     await saveCacheThenClearSettled(device).catch(ignoreExpected);
     if (roleChanged) await dropPrivateData(device);

@@ -1,6 +1,6 @@
 import { ITEM_VERSION, type PushItem, type PushResult } from '@cashier/core';
 import { ApiError, refusalOf } from '../failure';
-import { createHeldItems, recordChangedBy } from '../outbox/dependencies';
+import { createHeldItems, heldItemsOver } from '../outbox/dependencies';
 import type { ChangeItem, OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 import type { Attempts, FailedItem } from './attempts';
@@ -34,8 +34,9 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
   }
 
   function nextBatch(tried: ReadonlySet<string>, stopped: Set<string>): ChangeItem[] {
-    const held = createHeldItems(cache.rows());
-    const subjects = new Set<string | undefined>();
+    const held = heldItemsOver(cache.rows());
+    // The server itself refuses an item whose record it lacks.
+    const batched = createHeldItems(() => true);
     const batch: ChangeItem[] = [];
     for (const item of outbox.unsent()) {
       if (item.kind === 'photo.upload') continue;
@@ -47,11 +48,10 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
         held.hold(item);
         continue;
       }
-      // A second change to a record goes only once the first is accepted.
-      const subject = recordChangedBy(item);
-      const fits = memberId === (batch[0] ?? item).memberId && !(subject && subjects.has(subject));
+      // An item that needs an earlier one goes only once that is accepted.
+      const fits = memberId === (batch[0] ?? item).memberId && !batched.blockerOf(item);
       if (!fits || batch.length === batchSize) break;
-      subjects.add(subject);
+      batched.hold(item);
       batch.push(item);
     }
     return batch;
@@ -59,7 +59,7 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
 
   async function takeResults(batch: ChangeItem[], results: PushResult[]): Promise<number> {
     const byId = new Map(results.map((result) => [result.id, result]));
-    const held = createHeldItems(cache.rows());
+    const held = heldItemsOver(cache.rows());
     const accepted: string[] = [];
     const failures: FailedItem[] = [];
     for (const item of batch) {

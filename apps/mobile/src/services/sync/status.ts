@@ -1,6 +1,6 @@
 import { can } from '@cashier/core';
 import type { Outdated } from '../api/versions';
-import { createHeldItems } from '../outbox/dependencies';
+import { heldItemsOver } from '../outbox/dependencies';
 import { isFlagged, type OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 
@@ -57,7 +57,7 @@ export function countsOf(
 }
 
 export function reviewEntries(device: DeviceData): ReviewEntry[] {
-  const held = createHeldItems(device.cache.rows());
+  const held = heldItemsOver(device.cache.rows());
   const shown = new Set(reviewableItems(device));
   const entries = device.outbox.unsent().map((item) => {
     const waitsFor = held.blockerOf(item);

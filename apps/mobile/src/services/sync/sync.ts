@@ -2,7 +2,6 @@ import { can } from '@cashier/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { outdatedOf } from '../api/versions';
 import { ApiError, ignoreExpected, isUnreachable, refusalOf } from '../failure';
-import type { OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 import { tidyPhotoCache } from '../media/photo-cache';
 import { unsentPhotoName } from '../media/photo-names';
@@ -25,15 +24,6 @@ export interface Sync {
   retry(itemId: string): Promise<void>;
   discard(itemId: string): Promise<void>;
   onFlagged: Attempts['onFlagged'];
-}
-
-/**
- * The reply to a stock move may have been lost, and a pull would then show the move twice. So
- * the pull waits for a few seconds' worth of attempts.
- */
-function isMoveInDoubt({ kind, attempts, lastError }: OutboxItem): boolean {
-  const gotNoAnswer = lastError?.code === 'offline' || lastError?.code === 'timeout';
-  return kind.startsWith('stock.') && gotNoAnswer && attempts < 3;
 }
 
 export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
@@ -74,7 +64,6 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     await pushWithProgress();
     const signIn = signIns.current();
     if (!signIn?.member) return;
-    if (cache.head().cursor !== null && outbox.unsent().some(isMoveInDoubt)) return;
     const { changed, isReset } = await pull(signIn, signIn.member);
     const { reachable, inactive, serverRevision } = status.getState();
     status.setState({

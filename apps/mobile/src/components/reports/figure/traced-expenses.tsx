@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ExpenseRow } from '@/components/expenses/expense-row';
 import { useLanguage } from '@/hooks/language/use-language';
 import { useServerList } from '@/hooks/sync/use-server';
+import { useOverlay } from '@/stores/overlay';
 import { TracedList } from './traced-list';
 import type { TracedProps } from './traced-props';
 
@@ -16,6 +17,12 @@ export function TracedExpenses({
   const records = useServerList(['expenses', query], (api, cursor) =>
     api.expenses({ ...query, cursor }),
   );
+  // The rows stay those of the server's figure, and each opens with this device's edits.
+  const edited = new Map(
+    useOverlay()
+      .over('expenses', records.items)
+      .map((row) => [row.id, row]),
+  );
   return (
     <TracedList
       term={term}
@@ -24,7 +31,7 @@ export function TracedExpenses({
       amount={amount}
       records={records}
       partOf={(expense) => expense.amount}
-      renderRow={(expense) => <ExpenseRow expense={expense} />}
+      renderRow={(expense) => <ExpenseRow expense={edited.get(expense.id) ?? expense} />}
     />
   );
 }

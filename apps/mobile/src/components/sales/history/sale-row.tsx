@@ -38,7 +38,7 @@ export function SaleRow({ sale, above }: { sale: Sale; above: Sale | undefined }
           title={sale.number}
           value={format.money(sale.total)}
           valueTone={isVoided ? 'faint' : 'main'}
-          trailing={<SaleStatus status={sale.status} />}
+          trailing={<SaleStatus id={sale.id} status={sale.status} />}
           onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
         >
           <Text variant="caption" weight="regular" tone="second" numberOfLines={1}>

@@ -39,7 +39,7 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement | null {
   if (!mayVoid || sale.status === 'voided') return null;
 
   async function voidSale(reason: string): Promise<void> {
-    await submit('sale.void', { id: sale.id, reason });
+    await submit('sale.void', { id: sale.id, reason }, { sales: [sale] });
     haptics.success();
     toast(t('sales.void.done', { number: sale.number }));
   }

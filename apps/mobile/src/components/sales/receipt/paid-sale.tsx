@@ -11,7 +11,11 @@ import { LargeAmount } from '../large-amount';
 import { SaleStatus } from '../sale-status';
 import { ReceiptPaper } from './receipt-paper';
 
-function Outcome({ status, change }: Pick<Sale, 'status' | 'change'>): ReactElement {
+function Outcome({
+  id,
+  status,
+  change,
+}: Pick<Sale, 'status' | 'change'> & { id?: string }): ReactElement {
   const { t } = useTranslation();
   const isVoided = status === 'voided';
   return (
@@ -25,7 +29,7 @@ function Outcome({ status, change }: Pick<Sale, 'status' | 'change'>): ReactElem
         <Text variant="heading" className="flex-1">
           {t(isVoided ? 'sales.receipt.wasVoided' : 'sales.receipt.paid')}
         </Text>
-        <SaleStatus status={status} />
+        <SaleStatus id={id} status={status} />
       </Box>
       {!isVoided && change > 0 && (
         <LargeAmount testID="change-given" label={t('sales.change')} amount={change} tone="good" />
@@ -58,7 +62,7 @@ export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElem
         tabIndex={0}
         contentContainerClassName="w-full max-w-narrow gap-4 self-center p-4"
       >
-        <Outcome status={shown.status} change={shown.change} />
+        <Outcome id={sale?.id} status={shown.status} change={shown.change} />
         <ReceiptPaper sale={shown} />
         {sale && <VoidButton sale={sale} />}
       </ScrollView>
