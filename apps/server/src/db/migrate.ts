@@ -1,6 +1,7 @@
-import { Migrator, sql } from 'kysely';
+import { Migrator, sql, type Kysely } from 'kysely';
 import type { Database, Db } from './database';
 import { MIGRATIONS } from './migrations';
+import { fixPlannerStatistics } from './migrations/planner-statistics';
 
 const MIGRATION_LOCK = 0x63617368;
 
@@ -17,6 +18,13 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
 
 export function isTooNew(applied: readonly string[]): boolean {
   return applied.some((name) => !(name in MIGRATIONS));
+}
+
+/** For every table as it now stands, so that no migration has to remember its own. */
+async function fixAllStatistics(db: Db): Promise<void> {
+  const tables = (await db.introspection.getTables()).map(({ name }) => name);
+  await sql`delete from sqlite_stat1`.execute(db);
+  await fixPlannerStatistics(db as Kysely<unknown>, tables);
 }
 
 /** In one transaction of ours, since Kysely gives SQLite none. */
@@ -37,7 +45,8 @@ export function migrate(database: Database): Promise<void> {
     );
     const provider = { getMigrations: async () => migrations };
     const migrator = new Migrator({ db, provider, disableTransactions: true });
-    const { error } = await migrator.migrateToLatest();
+    const { error, results } = await migrator.migrateToLatest();
     if (error) throw error;
+    if (engine === 'sqlite' && results?.length) await fixAllStatistics(db);
   });
 }
