@@ -1,8 +1,10 @@
 import {
   itemFigures,
   periodFigures,
+  postingsOf,
   previousPeriod,
   profitFigures,
+  takingsOf,
   type Period,
   type Report,
 } from '@cashier/core';
@@ -13,14 +15,16 @@ export function aReport(
   fields: Partial<Record<keyof Report, unknown>> = {},
 ): Report {
   const day = period.from;
-  const nothing = { discounts: 0, tax: 0, extraCosts: 0, voidedCount: 0, voidedAmount: 0 };
   const sold = { sales: 100_000, cogs: 60_000 };
+  const sale: any = { paymentMethod: 'cash', total: sold.sales, cogs: sold.cogs };
+  Object.assign(sale, { discount: 0, tax: 0, extraCost: 0 });
+  const rent: any = { category: 'Sewa', amount: 15_000 };
+  const postings = [...postingsOf('sale', sale), ...postingsOf('expense', rent)];
   const totals: any = {
     ...period,
     openingStock: 0,
-    takings: [{ day, memberId: 'cashier', method: 'cash', count: 2, ...sold, ...nothing }],
-    stockFlows: [],
-    spending: [{ day, category: 'Sewa', amount: 15_000 }],
+    takings: takingsOf(sale, 2).map((takings) => ({ ...takings, memberId: 'cashier' })),
+    totals: postings.map((posting) => ({ ...posting, day })),
   };
   const before: any = { sales: 80_000, cogs: 30_000, expenses: 0 };
   return {
