@@ -56,7 +56,7 @@ test('acceptance 6: tax and change', async ({ server, openDevice }) => {
   expect(await shop.report()).toMatchObject({ sales: 20_000, tax: 2000, collected: 22_000 });
 });
 
-test('an exact sale is three taps, and double taps make one sale', async ({ shop, openDevice }) => {
+test('an exact sale is three taps, and a double tap presses nothing that appears under it', async ({ shop, openDevice }) => {
   await shop.addProduct(TEH);
   const page = await atTill(openDevice(shop.owner));
   await tile(page, 'Teh').click();
@@ -65,18 +65,23 @@ test('an exact sale is three taps, and double taps make one sale', async ({ shop
   await expect(shown(page, 'Completed')).toBeVisible();
   await tap(page, 'New sale');
 
-  // The sheet's Pay button is where Confirm appears.
-  await tile(page, 'Teh').click();
-  await (await openCart(page)).getByRole('button', { name: 'Pay', exact: true }).dblclick();
-  const confirm = page.getByRole('button', { name: 'Confirm' });
-  await expect(confirm).toBeEnabled();
-  await confirm.evaluate((button: HTMLElement) => [button.click(), button.click()]);
+  // Each of these lies where a button of the next screen appears.
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
+  await tile(page, 'Teh').dblclick();
+  await button(/^Cart:/).dblclick();
+  await button('Pay').dblclick();
+  await button('Confirm').hover();
+  await expect(page.getByTestId('receipt')).toBeHidden();
+  await button('Confirm').dblclick({ delay: 90 });
   await expect(shown(page, 'Completed')).toBeVisible();
-  await tap(page, 'New sale');
+  await button('New sale').dblclick();
+  await tap(page, 'Transactions');
+  await button('Back').dblclick();
+  await expect(page.getByRole('heading', { name: 'Cashier' })).toBeVisible();
 
   await expect(page.getByTestId('cart-total')).toHaveText('Rp0');
-  await expect(tile(page, 'Teh')).toContainText('18 pcs');
-  expect(await shop.report()).toMatchObject({ count: 2, collected: 20_000 });
+  await expect(tile(page, 'Teh')).toContainText('17 pcs');
+  expect(await shop.report()).toMatchObject({ count: 2, collected: 30_000 });
 });
 
 test('a weighed, discounted cart and a held one survive a reload', async ({ shop, openDevice }) => {

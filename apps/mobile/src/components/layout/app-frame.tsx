@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { guardDoubleTaps } from '@/components/ui/double-tap/guard';
 import { ToastHost } from '@/components/ui/toast';
 import { useIsTopLayer } from '@/components/ui/use-top-layer';
 import '@/language/i18n';
@@ -12,6 +13,7 @@ import '@/language/i18n';
 /** What every screen needs around it. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const isOnTop = useIsTopLayer();
+  useEffect(() => guardDoubleTaps(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useBrowserBack } from '@/hooks/ui/use-browser-back';
+import { isStrayTap } from './double-tap/guard';
 import { ToastHost } from './toast';
 import { useIsTopLayer } from './use-top-layer';
 
@@ -37,7 +38,7 @@ export function Overlay({
           accessible={false}
           tabIndex={-1}
           disabled={ignoresTapOutside}
-          onPress={onClose}
+          onPress={(event) => isStrayTap(event) || onClose()}
           className="absolute inset-0 bg-scrim/60"
         />
         {children}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable as NativePressable, type AccessibilityState } from 'react-native';
+import { isStrayTap } from './double-tap/guard';
 
 export interface PressableProps {
   role?: 'button' | 'radio' | 'switch' | 'tab';
@@ -30,7 +31,7 @@ export function Pressable({
     <NativePressable
       role={role}
       accessibilityState={state}
-      onPress={() => onPress?.()}
+      onPress={(event) => isStrayTap(event) || onPress?.()}
       {...props}
     />
   );

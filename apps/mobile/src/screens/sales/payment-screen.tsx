@@ -6,9 +6,9 @@ import { Screen } from '@/components/layout';
 import { ConfirmBar } from '@/components/sales/payment/confirm-bar';
 import { PaymentForm } from '@/components/sales/payment/payment-form';
 import { useCash } from '@/components/sales/payment/use-cash';
-import { NewSaleButton } from '@/components/sales/receipt/new-sale-button';
 import { PaidSale } from '@/components/sales/receipt/paid-sale';
 import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
+import { Button } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { DetailProps } from '@/navigation/types';
 import { currentBill } from '@/stores/cart';
@@ -41,7 +41,7 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
         sale ? (
           <>
             <ReceiptButtons isNew sale={sale} />
-            <NewSaleButton onPress={navigation.goBack} />
+            <Button size="large" icon="add" label={t('sales.receipt.newSale')} onPress={navigation.goBack} />
           </>
         ) : (
           <View className="gap-2 md:w-[420px] md:self-end">

@@ -9,7 +9,6 @@ import {
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
-import { useIsSettled } from '@/hooks/ui/use-is-settled';
 import { describeError } from '@/language/describe-error';
 import { haptics } from '@/services/haptics';
 import { payBill } from '@/stores/cart';
@@ -25,7 +24,6 @@ interface ConfirmBarProps {
 
 export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation();
-  const isSettled = useIsSettled();
   const isUnderWay = useRef(false);
   const [failure, setFailure] = useState<string>();
   const tender = { rest: { method }, cash };
@@ -63,7 +61,7 @@ export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): Rea
         variant="good"
         icon="checkmark-circle"
         label={t('sales.payment.confirm')}
-        disabled={!isSettled || change === undefined || change < 0}
+        disabled={change === undefined || change < 0}
         onPress={confirm}
       />
     </>
