@@ -56,7 +56,10 @@ test('acceptance 6: tax and change', async ({ server, openDevice }) => {
   expect(await shop.report()).toMatchObject({ sales: 20_000, tax: 2000, collected: 22_000 });
 });
 
-test('an exact sale is three taps, and a double tap presses nothing that appears under it', async ({ shop, openDevice }) => {
+test('an exact sale is three taps, and a double tap presses nothing that appears under it', async ({
+  shop,
+  openDevice,
+}) => {
   await shop.addProduct(TEH);
   const page = await atTill(openDevice(shop.owner));
   await tile(page, 'Teh').click();

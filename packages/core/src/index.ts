@@ -19,6 +19,7 @@ export * from './catalog/kinds';
 export * from './catalog/payloads';
 export * from './catalog/previews';
 export * from './catalog/product-kind';
+export * from './catalog/quantity-doubts';
 export * from './catalog/records';
 export * from './catalog/saves';
 export * from './catalog/search';

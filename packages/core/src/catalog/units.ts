@@ -9,3 +9,18 @@ const THOUSANDTHS = new Map([
 export function thousandthOf(unit: string): string | undefined {
   return THOUSANDTHS.get(unit.trim().toLowerCase());
 }
+
+/** Units whose quantities often have decimals, and seldom thousands. */
+const LARGE_MEASURES = new Set([
+  ...['kg', 'kilo', 'kilogram', 'ons', 'kuintal', 'ton', 'lb', 'oz'],
+  ...['l', 'lt', 'ltr', 'liter', 'litre', 'm', 'meter', 'metre', 'yard', 'm2', 'm3'],
+  ...['jam', 'hour'],
+]);
+const SMALL_MEASURES = new Set(['g', 'gr', 'gram', 'mg', 'ml', 'cc', 'cm', 'mm']);
+
+/** A unit is the owner's own word. One that is not known as a measure is counted in pieces. */
+export function unitKind(unit: string): 'largeMeasure' | 'smallMeasure' | 'piece' {
+  const word = unit.trim().toLowerCase().normalize('NFKC');
+  if (LARGE_MEASURES.has(word)) return 'largeMeasure';
+  return SMALL_MEASURES.has(word) ? 'smallMeasure' : 'piece';
+}

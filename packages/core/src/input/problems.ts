@@ -84,6 +84,7 @@ export const PROBLEMS = {
   name_repeated: 'Another one has this name.',
   empty_choice: 'Add at least one option.',
   impossible_choice: 'More options are required than can be chosen.',
+  quantity_in_doubt: 'Answer the question about this quantity.',
   cash_short: 'The cash is less than the total.',
 
   // These arise on the device alone.

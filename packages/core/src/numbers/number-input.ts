@@ -4,6 +4,7 @@ import { currencyDigits, currencySymbol } from './currency';
 import { toMoney, type Money } from './money';
 import { NUMBER_MARKS, type Language } from './number-format';
 import { fromMicros, QUANTITY_PLACES, type Quantity } from './quantity';
+import { divideRounded } from './rounding';
 
 export type Parsed<T> = { ok: true; value: T } | { ok: false; problem: ProblemCode };
 
@@ -34,7 +35,20 @@ function readScaled(typed: string, places: number, language: Language): Parsed<n
   return { ok: true, value: Number(whole + decimals.slice(0, places).padEnd(places, '0')) };
 }
 
-/** Reads an amount as people type it: `12.000`, `Rp 12.000,-`, `12,000`. */
+const SHORTHAND = /^(.*\d)\s*(?:(k|rb|ribu)|jt|juta)\.?$/;
+
+/** One dot or comma before three digits, which may mark thousands or decimals. */
+export const readsTwoWays = (typed: string): boolean =>
+  /^[1-9]\d{0,2}[.,]\d{3}$/.test(typed.replace(/\s/g, ''));
+
+function readAmount(text: string, digits: number, language: Language): Parsed<number> {
+  const [, figure, thousands] = SHORTHAND.exec(text.trim()) ?? [];
+  if (figure === undefined) return readScaled(text, digits, language);
+  if (readsTwoWays(figure)) return refuse('ambiguous_number');
+  return readScaled(figure, digits + (thousands ? 3 : 6), language);
+}
+
+/** Reads an amount as people type it: `12.000`, `Rp 12.000,-`, `12,000`, `12rb`, `1,5jt`. */
 export function parseMoney(typed: string, currency: string, language: Language): Parsed<Money> {
   let text = typed
     .trim()
@@ -45,14 +59,25 @@ export function parseMoney(typed: string, currency: string, language: Language):
     if (currencyDigits(currency) === 0) text = text.replace(`${label.toLowerCase()}.`, '');
     text = text.replace(label.toLowerCase(), '');
   }
-  const read = readScaled(text, currencyDigits(currency), language);
+  const read = readAmount(text, currencyDigits(currency), language);
   if (!read.ok) return read;
   if (read.value > LIMITS.amount) return refuse('amount_too_large');
   return { ok: true, value: toMoney(read.value) };
 }
 
+const FRACTION = /^(?:(\d{1,10})\s+)?(\d{1,6})\s*[/⁄]\s*([1-9]\d{0,5})$/;
+
+/** `1/4`, `1 1/2` or `1½`, as a whole number of `10^-places`. */
+function readFraction(typed: string, places: number): Parsed<number> | undefined {
+  const text = typed.replace(/[¼-¾⅐-⅞]/, ' $&').normalize('NFKC');
+  const [, whole = '0', above, below] = FRACTION.exec(text.trim()) ?? [];
+  if (!above || !below) return undefined;
+  const parts = BigInt(whole) * BigInt(below) + BigInt(above);
+  return { ok: true, value: Number(divideRounded(parts * 10n ** BigInt(places), BigInt(below))) };
+}
+
 /**
- * Reads a quantity: `2,5`, `2.5`, `1.000`. With `inThousandths` it was typed in g or ml, and
+ * Reads a quantity: `2,5`, `2.5`, `1.000`, `1/4`. With `inThousandths` it was typed in g or ml, and
  * comes back in kg or litres.
  */
 export function parseQuantity(
@@ -60,7 +85,8 @@ export function parseQuantity(
   language: Language,
   inThousandths = false,
 ): Parsed<Quantity> {
-  const read = readScaled(typed, QUANTITY_PLACES - (inThousandths ? 3 : 0), language);
+  const places = QUANTITY_PLACES - (inThousandths ? 3 : 0);
+  const read = readFraction(typed, places) ?? readScaled(typed, places, language);
   if (!read.ok) return read;
   if (read.value > LIMITS.quantity * 10 ** QUANTITY_PLACES) return refuse('quantity_too_large');
   return { ok: true, value: fromMicros(read.value) };

@@ -57,6 +57,17 @@ test('numbers are read as people type them, and grams are saved as kilograms', a
   expect(save.mock.calls).toEqual([[{ name: 'Kopi', price: 15_500, qty: 0.25 }]]);
 });
 
+test('a weight that reads two ways is saved only once the user has said which', async () => {
+  const save = await openForm();
+  await type('Quantity', '1,250');
+  await press('Save');
+  expect(save).not.toHaveBeenCalled();
+  expect(screen.getByRole('button', { name: '1250 kg' })).toBeOnTheScreen();
+  await press('1.25 kg');
+  await press('Save');
+  expect(save.mock.calls).toMatchObject([[{ qty: 1.25 }]]);
+});
+
 test('an amount is edited without its thousands mark', async () => {
   await openForm();
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('12000');

@@ -1,5 +1,6 @@
 export { ChoiceField, DateField, SwitchField } from './choice-fields';
-export { MoneyField, PercentField, QuantityField } from './number-fields';
+export { MoneyField, PercentField } from './number-fields';
+export { QuantityField } from './quantity-field';
 export { ReasonDialog } from './reason-dialog';
 export { PasswordField, TextField } from './text-fields';
 export { useSubmit } from './use-submit';

@@ -15,6 +15,8 @@ interface TypedNumber {
     InputProps,
     'ref' | 'error' | 'value' | 'onChangeText' | 'restingText' | 'placeholder'
   >;
+  /** Why the text cannot be taken as it stands. */
+  problem: ProblemCode | undefined;
   /** Reads the same text again in another way, as when its unit changes. */
   reread: (read: Notation['read']) => void;
 }
@@ -63,6 +65,7 @@ export function useTypedNumber<Values extends FieldValues, Output>(
       placeholder: emptyIsZero ? '0' : undefined,
       onChangeText: (next) => enter(next),
     },
+    problem: typed?.problem,
     reread: (read) => enter(text, read),
   };
 }

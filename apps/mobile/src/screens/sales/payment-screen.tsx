@@ -41,7 +41,12 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
         sale ? (
           <>
             <ReceiptButtons isNew sale={sale} />
-            <Button size="large" icon="add" label={t('sales.receipt.newSale')} onPress={navigation.goBack} />
+            <Button
+              size="large"
+              icon="add"
+              label={t('sales.receipt.newSale')}
+              onPress={navigation.goBack}
+            />
           </>
         ) : (
           <View className="gap-2 md:w-[420px] md:self-end">

@@ -82,7 +82,13 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
     <MoveForm title={t('stock.in.title')} {...{ form, corrected, mayRecord, record }}>
       <ProductField control={control} isFixed={given !== ''} />
       <Card>
-        <QuantityField control={control} name="qty" unit={unit} label={t('stock.in.qty')} />
+        <QuantityField
+          comesWhole
+          control={control}
+          name="qty"
+          unit={unit}
+          label={t('stock.in.qty')}
+        />
         <SegmentedControl<Delivery['costIs']>
           label={t('stock.in.costIs')}
           value={costIs}

@@ -35,6 +35,7 @@ export function QuantityDialog({
     >
       <QuantityField
         selectTextOnFocus
+        comesWhole
         control={form.control}
         name="qty"
         label={t('sales.cart.quantity')}
