@@ -9,7 +9,7 @@ const field = (page: Page, label: string) =>
 const IDENTITY = 'Email or phone number';
 const WRONG_CREDENTIALS = 'The email, phone number, password or code is wrong.';
 
-test('a new owner signs up, is shown a recovery code once, and creates a business', async ({
+test('a new owner signs up, keeps their recovery code across a reload, and creates a business', async ({
   openDevice,
   server,
   shop,
@@ -26,7 +26,9 @@ test('a new owner signs up, is shown a recovery code once, and creates a busines
   const identity = newIdentity('owner');
   await field(page, IDENTITY).fill(` ${identity.toUpperCase()} `);
   await tap(page, 'Create account');
-  await expect(page.getByTestId('recovery-code')).toHaveText(/\w{4}/);
+  const recoveryCode = await page.getByTestId('recovery-code').innerText();
+  await page.reload();
+  await expect(page.getByTestId('recovery-code')).toHaveText(recoveryCode);
   await expectAccessible(page);
   await tap(page, 'I have saved it');
 

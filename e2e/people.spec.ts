@@ -65,6 +65,7 @@ test('acceptance 12: a deletion request makes the business read-only until it is
   await openFromMore(page, 'Settings');
   await expectAccessible(page);
   await row(page, 'Delete my data').click();
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await expectAccessible(page);
   await answer(page, 'Delete the business');
 
@@ -111,10 +112,15 @@ test('an invited employee joins with the code, and is promoted and deactivated',
   await expect(field(page, /Shift/)).toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);
   await field(page, /Shift/).fill('8.00');
-  await tap(page, 'Create the invitation code');
-  const code = await page.getByTestId('invitation-code').innerText();
+  await page.getByRole('button', { name: 'Create the invitation code' }).dblclick({ delay: 250 });
+  const lostCode = await page.getByTestId('invitation-code').innerText();
   await expectAccessible(page);
   await tap(page, 'Done');
+  await row(page, 'Kasir Pagi').click();
+  await tap(page, 'Make a new code');
+  const code = await page.getByTestId('invitation-code').innerText();
+  expect(code).not.toBe(lostCode);
+  await page.keyboard.press('Escape');
 
   const employee = await signUp(server.url, 'Kasir', identity);
   const till = await openDevice();
@@ -126,6 +132,7 @@ test('an invited employee joins with the code, and is promoted and deactivated',
   await tap(till, 'Join');
   await expect(till.getByRole('tab')).toHaveCount(3);
 
+  await expect(shown(page, 'Invited, not yet joined')).toHaveCount(0);
   await expect(row(page, 'Kasir Pagi')).toContainText('Shift at 08:00');
   await expectAccessible(page);
   await row(page, 'Kasir Pagi').click();
@@ -141,6 +148,8 @@ test('an invited employee joins with the code, and is promoted and deactivated',
   await answer(page, 'Deactivate');
   await expect(row(page, 'Kasir Pagi')).toContainText('Deactivated');
   await expect.poll(async () => (await employee.request('GET', '/sync/pull')).status).toBe(403);
+  await expect(shown(till, 'You have been deactivated')).toBeVisible();
+  await expectAccessible(till);
 });
 
 test('an employee deletes their account, and their sales stay without a name', async ({

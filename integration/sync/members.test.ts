@@ -197,9 +197,9 @@ test("a cashier sees no cost in the owner's unsent changes", async () => {
 });
 
 test('when a business that awaits deletion ends the sign-in, its records leave the device', async () => {
-  const { server, phone, tea } = await shopWithPhone();
+  const { server, owner, phone, tea } = await shopWithPhone();
   await phone.sell(tea);
-  await phone.app.requestDeletion();
+  await phone.app.requestDeletion({ password: owner.password });
   server.advance(91 * DAY);
   await phone.sync();
 

@@ -111,7 +111,7 @@ test('the owner deactivates a member from their device while deletion is pending
   const { owner, phone } = await shopWithPhone();
   const cashier = await addStaff(owner, 'cashier');
   const { id } = cashier.member;
-  await phone.app.requestDeletion();
+  await phone.app.requestDeletion({ password: owner.password });
   await expect(phone.app.submit('member.update', { id, role: 'manager' })).rejects.toThrow(
     'read_only',
   );

@@ -1,5 +1,7 @@
+import { accountRoutes } from './auth/account-routes';
 import { authRoutes } from './auth/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { invitationRoutes } from './business/invitation-routes';
 import { businessRoutes } from './business/routes';
 import { checkRoutes } from './checks/routes';
 import { deletionRoutes } from './deletion/routes';
@@ -19,7 +21,9 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   healthRoutes,
   openApiRoutes,
   authRoutes,
+  accountRoutes,
   businessRoutes,
+  invitationRoutes,
   deletionRoutes,
   deviceRoutes,
   mediaRoutes,

@@ -9,13 +9,14 @@ import { device } from './device';
 export type { Phase, SessionState } from '@/services/auth/session';
 
 export const { api } = device.signIns;
-export const { invite } = api;
+export const { invite, withdrawInvitation, changePassword } = api;
 export const { canSetServerAddress } = host;
 export const { now } = device.installation;
 export const {
   signUp,
   signIn,
   recover,
+  renewRecoveryCode,
   dismissRecoveryCode,
   createBusiness,
   join,

@@ -4,6 +4,7 @@ import { milliseconds } from 'date-fns';
 import { sql } from 'kysely';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../http/services';
+import { standardIdentity } from './identities';
 import { sha256 } from './secrets';
 
 interface Limit {
@@ -27,6 +28,16 @@ const SIGN_UPS: Limit = {
 function keyOf(address: string, subject: string): string {
   return sha256(`${normalizeIP(address)} ${subject}`);
 }
+
+/** Each secret has a count of its own, so a forgotten password leaves the recovery code usable. */
+interface Guess {
+  of: 'password' | 'recovery code' | 'invitation code';
+  identity: string;
+  address: string;
+}
+
+const guessKey = ({ of, identity, address }: Guess): string =>
+  keyOf(address, `${of} ${standardIdentity(identity)}`);
 
 /** One statement, so that requests at the same moment, in any process, are each counted. */
 async function count({ database, clock }: Services, key: string, limit: Limit): Promise<void> {
@@ -65,11 +76,10 @@ export function countSignUp(services: Services, address: string): Promise<void> 
  */
 export async function limitGuesses<T>(
   services: Services,
-  address: string,
-  identity: string,
+  guess: Guess,
   check: () => Promise<T>,
 ): Promise<T> {
-  const key = keyOf(address, identity);
+  const key = guessKey(guess);
   await count(services, key, GUESSES);
   const result = await check();
   await services.database.db
@@ -79,4 +89,8 @@ export async function limitGuesses<T>(
     .where('count', '>', 0)
     .execute();
   return result;
+}
+
+export async function forgetGuesses({ database }: Services, guess: Guess): Promise<void> {
+  await database.db.deleteFrom('attempts').where('key', '=', guessKey(guess)).execute();
 }

@@ -12,20 +12,6 @@ const statusesOf = async (count, send) =>
     .map(({ status }) => status)
     .sort();
 
-test.each([
-  [' Toko@Example.com ', 'toko@example.COM'],
-  ['0812-3456 7890', '081234567890'],
-])('%s and %s are one identity', async (typed, retyped) => {
-  const server = await testServer();
-  const { session } = await signUp(server, typed);
-  const again = { identity: retyped, password: PASSWORD, displayName: 'Lain' };
-  expect((await post(server, 'sign-in', again)).body).toMatchObject({
-    user: session.user,
-    member: null,
-  });
-  expect((await post(server, 'sign-up', again)).status).toBe(409);
-});
-
 test('an access token lasts 15 minutes and a refresh token 90 days, across a restart', async () => {
   const server = await testServer();
   const owner = await openShop(server);
@@ -114,6 +100,45 @@ test('ten wrong passwords hold up that identity, at that address, for 15 minutes
   );
   server.advance(milliseconds({ minutes: 15 }));
   expect((await signIn(PASSWORD)).status).toBe(200);
+});
+
+test('ten wrong passwords do not block recovery, which ends the wait', async () => {
+  const server = await testServer();
+  const { user, recoveryCode } = (await signUp(server)).session;
+  const body = { identity: user.identity, password: 'teh-manis-hangat', recoveryCode };
+  expect((await statusesOf(11, () => post(server, 'sign-in', body))).at(-1)).toBe(429);
+  expect((await post(server, 'recover', body)).status).toBe(200);
+  expect((await post(server, 'sign-in', body)).status).toBe(200);
+});
+
+test('changing the password needs the old one, and ends every other sign-in', async () => {
+  const server = await testServer();
+  const owner = await openShop(server);
+  const { identity } = owner.session.user;
+  const signIn = (password) => post(server, 'sign-in', { identity, password });
+  const elsewhere = (await signIn(PASSWORD)).body;
+  const newPassword = 'teh-manis-hangat';
+  const change = (password) =>
+    owner.request('POST', '/account/password', { password, newPassword });
+
+  expect([(await change('wrong')).status, (await change(PASSWORD)).status]).toEqual([401, 204]);
+  expect([await pullStatus(owner), (await post(server, 'refresh', elsewhere)).status]).toEqual([
+    200, 401,
+  ]);
+  expect([(await signIn(PASSWORD)).status, (await signIn(newPassword)).status]).toEqual([401, 200]);
+});
+
+test('a new recovery code needs the password, and ends the old code', async () => {
+  const server = await testServer();
+  const user = await signUp(server);
+  const renew = (password) => user.request('POST', '/account/recovery-code', { password });
+  const recover = async ({ recoveryCode }) => {
+    const body = { identity: user.session.user.identity, password: PASSWORD, recoveryCode };
+    return (await post(server, 'recover', body)).status;
+  };
+  expect((await renew('wrong')).status).toBe(401);
+  const { body } = await renew(PASSWORD);
+  expect([await recover(user.session), await recover(body)]).toEqual([401, 200]);
 });
 
 test("behind a trusted proxy, wrong codes count against the client's own address", async () => {

@@ -9,12 +9,12 @@ import {
 import { z } from 'zod';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
-import { countSignUp, limitGuesses } from './attempts';
+import { countSignUp, forgetGuesses, limitGuesses } from './attempts';
 import { hashCode } from './secrets';
 import { endSession, refreshSession, startSession } from './sessions';
 import {
   createUser,
-  findUser,
+  findUsers,
   lockUser,
   newCredentials,
   replaceCredentials,
@@ -51,8 +51,9 @@ export function authRoutes(app: App, services: Services): void {
     '/auth/sign-in',
     { config, schema: { summary: 'Sign in', body: signInBody, response: { 200: sessionSchema } } },
     async ({ body: { identity, password }, ip }) => {
-      const user = await limitGuesses(services, ip, identity, async () =>
-        requirePassword(await findUser(database.db, identity), password),
+      const guess = { of: 'password', identity, address: ip } as const;
+      const user = await limitGuesses(services, guess, async () =>
+        requirePassword(await findUsers(database.db, identity), password),
       );
       return database.write(async (db) => {
         await lockUser(db, user);
@@ -93,9 +94,11 @@ export function authRoutes(app: App, services: Services): void {
       },
     },
     async ({ body: { identity, recoveryCode, password }, ip }) => {
-      const user = await limitGuesses(services, ip, identity, async () => {
-        const found = await findUser(database.db, identity);
-        if (found?.recoveryHash !== hashCode(recoveryCode)) throw new Refusal('wrong_credentials');
+      const guess = { of: 'recovery code', identity, address: ip } as const;
+      const user = await limitGuesses(services, guess, async () => {
+        const users = await findUsers(database.db, identity);
+        const found = users.find(({ recoveryHash }) => recoveryHash === hashCode(recoveryCode));
+        if (!found) throw new Refusal('wrong_credentials');
         return found;
       });
       const credentials = await newCredentials(password);
@@ -103,6 +106,7 @@ export function authRoutes(app: App, services: Services): void {
         await replaceCredentials(db, user, credentials);
         return startSession(db, app.jwt, user, clock());
       });
+      await forgetGuesses(services, { ...guess, of: 'password' });
       return { ...session, recoveryCode: credentials.recoveryCode };
     },
   );

@@ -76,3 +76,7 @@ export async function endSession(db: Db, signer: JWT, token: string, now: number
   const claims = readToken(signer, token, 'refresh', now);
   if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sid).execute();
 }
+
+export async function endOtherSessions(db: Db, userId: string, keptId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptId).execute();
+}

@@ -38,6 +38,28 @@ test('an invitation needs its identity and its code, and works for 7 days', asyn
   expect((await join(slow, second)).error.code).toBe('too_many_attempts');
 });
 
+test('the owner lists the open invitations, and withdraws one', async () => {
+  const server = await testServer();
+  const owner = await openShop(server);
+  const invite = (identity, by = owner) =>
+    by.post('/business/invitations', { identity, displayName: 'Kasir', role: 'cashier' });
+  const listed = async (by = owner) => (await by.get('/business/invitations')).items;
+  await invite(newIdentity());
+  server.advance(milliseconds({ days: 7 }));
+  await addStaff(owner, 'manager');
+  const invitee = await signUp(server, '0812 3456 7890');
+  const code = await invite('081234567890');
+  const other = await openShop(server);
+  await invite('081234567890', other);
+  expect(await listed()).toMatchObject([
+    { identity: '+6281234567890', role: 'cashier', expiresAt: '2026-01-29T03:00:00.000Z' },
+  ]);
+
+  await owner.request('DELETE', '/business/invitations', { identity: '0812-3456-7890' });
+  expect([await listed(), (await listed(other)).length]).toEqual([[], 1]);
+  expect((await invitee.request('POST', '/business/join', code)).status).toBe(422);
+});
+
 test('a double tap creates one business, and an unknown time zone none', async () => {
   const user = await signUp(await testServer(), newIdentity());
   const create = (timeZone) =>

@@ -1,30 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import {
-  INVITATION_DAYS,
-  memberTable,
-  NO_MONEY,
-  RuleError,
-  type createBusinessBody,
-  type invitationBody,
-  type Membership,
-} from '@cashier/core';
-import { milliseconds } from 'date-fns';
+import { memberTable, NO_MONEY, type createBusinessBody, type Membership } from '@cashier/core';
 import type { z } from 'zod';
-import { hashCode, newCode } from '../auth/secrets';
 import type { UserRow } from '../auth/tables';
 import { lockUser } from '../auth/users';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { beginChange } from '../changes/change-counter';
+import { takeInvitation } from './invitations';
 import { releaseMember, saveMember } from './members';
 import { findMemberOfUser, toMember } from './records';
-import type { MemberRow } from './tables';
+import type { MemberRow, Position } from './tables';
 import { requireTimeZone } from './time-zone';
-
-const INVITATION_LIFE_MS = milliseconds({ days: INVITATION_DAYS });
-const INVITATION_CODE_GROUPS = 2;
-
-type Position = Pick<MemberRow, 'businessId' | 'displayName' | 'role' | 'shiftStart' | 'payNote'>;
 
 /** A user belongs to one business, and may move on from one that has deactivated them. */
 async function freeToJoin(db: Db, user: UserRow, now: number): Promise<void> {
@@ -94,30 +80,6 @@ export async function createBusiness(
   );
 }
 
-/** Gives the code to hand over. Inviting the same identity again ends the earlier code. */
-export async function invite(
-  db: Db,
-  businessId: string,
-  { shiftStart = null, payNote = '', ...invitee }: z.output<typeof invitationBody>,
-  now: number,
-): Promise<string> {
-  const code = newCode(INVITATION_CODE_GROUPS);
-  const invitation = {
-    ...invitee,
-    businessId,
-    shiftStart,
-    payNote,
-    codeHash: hashCode(code),
-    expiresAt: now + INVITATION_LIFE_MS,
-  };
-  await db
-    .insertInto('invitations')
-    .values(invitation)
-    .onConflict((conflict) => conflict.columns(['businessId', 'identity']).doUpdateSet(invitation))
-    .execute();
-  return code;
-}
-
 export async function joinBusiness(
   db: Db,
   user: UserRow,
@@ -125,13 +87,6 @@ export async function joinBusiness(
   now: number,
 ): Promise<Membership> {
   await freeToJoin(db, user, now);
-  const position = await db
-    .deleteFrom('invitations')
-    .where('identity', '=', user.identity)
-    .where('codeHash', '=', hashCode(code))
-    .where('expiresAt', '>', now)
-    .returning(['businessId', 'displayName', 'role', 'shiftStart', 'payNote'])
-    .executeTakeFirst();
-  if (!position) throw new RuleError('wrong_code', 'code');
+  const position = await takeInvitation(db, user.identity, code, now);
   return addMember(db, user, position, now);
 }

@@ -1,10 +1,9 @@
-import { createBusinessBody, invitationBody, joinBody, membershipSchema } from '@cashier/core';
-import { z } from 'zod';
+import { createBusinessBody, joinBody, membershipSchema } from '@cashier/core';
 import { limitGuesses } from '../auth/attempts';
 import { signedInUser } from '../auth/users';
-import { membershipOf, userIdOf } from '../http/access';
+import { callerOf } from '../http/access';
 import type { App, Services } from '../http/services';
-import { createBusiness, invite, joinBusiness } from './membership';
+import { createBusiness, joinBusiness } from './membership';
 
 export function businessRoutes(app: App, services: Services): void {
   const { database, clock } = services;
@@ -20,28 +19,11 @@ export function businessRoutes(app: App, services: Services): void {
       },
     },
     async (request, reply) => {
-      const user = await signedInUser(database.db, userIdOf(request));
+      const user = await signedInUser(database.db, callerOf(request).userId);
       const membership = await database.write((db) =>
         createBusiness(db, user, request.body, clock()),
       );
       return reply.status(201).send(membership);
-    },
-  );
-
-  app.post(
-    '/business/invitations',
-    {
-      config: { access: 'manageBusiness' },
-      schema: {
-        summary: 'Invite an employee',
-        body: invitationBody,
-        response: { 201: z.object({ code: z.string() }) },
-      },
-    },
-    async (request, reply) => {
-      const { business } = membershipOf(request);
-      const code = await invite(database.db, business.id, request.body, clock());
-      return reply.status(201).send({ code });
     },
   );
 
@@ -56,8 +38,13 @@ export function businessRoutes(app: App, services: Services): void {
       },
     },
     async (request) => {
-      const user = await signedInUser(database.db, userIdOf(request));
-      return limitGuesses(services, request.ip, user.identity, () =>
+      const user = await signedInUser(database.db, callerOf(request).userId);
+      const guess = {
+        of: 'invitation code',
+        identity: user.identity,
+        address: request.ip,
+      } as const;
+      return limitGuesses(services, guess, () =>
         database.write((db) => joinBusiness(db, user, request.body.code, clock())),
       );
     },

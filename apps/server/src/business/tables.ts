@@ -1,4 +1,4 @@
-import type { BusinessType, Money, Role } from '@cashier/core';
+import type { BusinessType, Invitation, Money, Role } from '@cashier/core';
 import type { Flag } from '../db/values';
 
 export interface BusinessRow {
@@ -36,6 +36,11 @@ export interface MemberRow {
   changeSeq: number;
 }
 
+export type Position = Pick<
+  MemberRow,
+  'businessId' | 'displayName' | 'role' | 'shiftStart' | 'payNote'
+>;
+
 export interface BusinessTables {
   businesses: BusinessRow;
   members: MemberRow;
@@ -46,7 +51,7 @@ export interface BusinessTables {
     identity: string;
     codeHash: string;
     displayName: string;
-    role: Role;
+    role: Invitation['role'];
     shiftStart: string | null;
     payNote: string;
     expiresAt: number;

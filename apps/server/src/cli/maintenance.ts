@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { identityField, parseOrRefuse } from '@cashier/core';
 import { newCode } from '../auth/secrets';
-import { findUser, newCredentials, replaceCredentials } from '../auth/users';
+import { findUsers, newCredentials, replaceCredentials } from '../auth/users';
 import { checkBooks, rebuildBooks } from '../books/check';
 import { refileStaleBooks } from '../books/refile';
 import type { Database } from '../db/database';
@@ -24,8 +24,13 @@ async function withExistingDatabase<T>(
 export function resetPassword(storage: Storage, typedIdentity: string): Promise<void> {
   return withExistingDatabase(storage, async (database) => {
     const identity = parseOrRefuse(identityField, typedIdentity);
-    const user = await findUser(database.db, identity);
+    const users = await findUsers(database.db, identity);
+    const [user] = users;
     if (!user) throw new Error(`No account has the identity ${identity}.`);
+    if (users.length > 1 && user.identity !== identity) {
+      const forms = users.map((each) => each.identity).join(' and ');
+      throw new Error(`The accounts ${forms} share this number. Name one of them.`);
+    }
     const password = newCode(PASSWORD_GROUPS);
     const credentials = await newCredentials(password);
     await database.write((db) => replaceCredentials(db, user, credentials));

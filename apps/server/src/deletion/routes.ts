@@ -1,10 +1,9 @@
-import { businessSchema, deleteAccountBody, idField, type Business } from '@cashier/core';
+import { businessSchema, idField, passwordBody, type Business } from '@cashier/core';
 import { z } from 'zod';
-import { limitGuesses } from '../auth/attempts';
-import { requirePassword, signedInUser } from '../auth/users';
+import { confirmedUser } from '../auth/confirmed-user';
 import { toBusiness } from '../business/records';
 import type { Db } from '../db/database';
-import { membershipOf, userIdOf } from '../http/access';
+import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { beginChange } from '../changes/change-counter';
 import { wasPurged } from './purged';
@@ -68,15 +67,12 @@ export function deletionRoutes(app: App, services: Services): void {
       config: { access: 'user' },
       schema: {
         summary: "Delete one's own account",
-        body: deleteAccountBody,
+        body: passwordBody,
         response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
-      const user = await signedInUser(database.db, userIdOf(request));
-      await limitGuesses(services, request.ip, user.identity, () =>
-        requirePassword(user, request.body.password),
-      );
+      const user = await confirmedUser(services, request);
       await database.write((db) => deleteAccount(db, user, clock()));
       return reply.status(204).send();
     },

@@ -1,3 +1,4 @@
+import { formsOf } from '../auth/identities';
 import type { UserRow } from '../auth/tables';
 import { lockUser } from '../auth/users';
 import { releaseMember } from '../business/members';
@@ -38,7 +39,7 @@ export async function removeUser(
     .where('formerUserId', '=', id)
     .execute();
   for (const member of former) await anonymise(db, member);
-  await db.deleteFrom('invitations').where('identity', '=', identity).execute();
+  await db.deleteFrom('invitations').where('identity', 'in', formsOf(identity)).execute();
   await db.deleteFrom('sessions').where('userId', '=', id).execute();
   await db.deleteFrom('users').where('id', '=', id).execute();
 }

@@ -9,6 +9,7 @@ import { rowsOf, stockedShop } from '../testing/stocked-shop';
 
 // Each row answers: nobody, a cashier, a manager, the owner, a deactivated manager, another owner.
 const ANYONE = (status) => Array(6).fill(status);
+const USERS = (ok) => [401, ...Array(5).fill(ok)];
 const MEMBERS = (ok = 200) => [401, ok, ok, ok, 403, ok];
 const MANAGERS = (other = 200) => [401, 403, 200, 200, 403, other];
 const OWNER = (ok = 200, other = ok) => [401, 403, 403, ok, 403, other];
@@ -32,6 +33,14 @@ const ROUTES = {
   'POST /business/invitations': [
     OWNER(201),
     { body: () => ({ identity: newIdentity(), displayName: 'Kasir', role: 'cashier' }) },
+  ],
+  'GET /business/invitations': [OWNER()],
+  'DELETE /business/invitations': [OWNER(204), { body: unknown }],
+  'POST /account/password-check': [USERS(204), { body: unknown }],
+  'POST /account/recovery-code': [USERS(200), { body: unknown }],
+  'POST /account/password': [
+    USERS(204),
+    { body: () => ({ password: PASSWORD, newPassword: PASSWORD }) },
   ],
   'POST /devices': [MEMBERS(), { body: () => ({ id: randomUUID() }) }],
   'POST /media': [MEMBERS(201), { body: () => photoForm('selfie') }],

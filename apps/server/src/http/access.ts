@@ -22,6 +22,7 @@ export type Access = 'public' | 'user' | 'member' | Permission;
 
 interface Caller {
   userId: string;
+  sessionId: string;
   membership?: Membership;
 }
 
@@ -61,7 +62,7 @@ async function admit(
   const claims = bearer && readToken(request.server.jwt, bearer, 'access', clock());
   const userId = claims && (await userIdOfSession(db, claims.sid));
   if (!claims || !userId) throw new Refusal('unauthorized');
-  request.caller = { userId };
+  request.caller = { userId, sessionId: claims.sid };
   if (access === 'user' && !claims.isTill) return;
   if (access === 'user') throw new Refusal('forbidden');
 
@@ -86,9 +87,9 @@ export function guardRoutes(app: App, services: Services): void {
   app.addHook('onRequest', (request) => admit(request, services));
 }
 
-export function userIdOf(request: FastifyRequest): string {
+export function callerOf(request: FastifyRequest): Caller {
   if (!request.caller) throw new Refusal('unauthorized');
-  return request.caller.userId;
+  return request.caller;
 }
 
 export function membershipOf(request: FastifyRequest): Membership {

@@ -21,7 +21,9 @@ export const recoverBody = z.object({
   recoveryCode: codeField,
   password: passwordField,
 });
-export const deleteAccountBody = z.object({ password: givenPassword });
+/** For what a token alone must not do, since the phone may be in other hands. */
+export const passwordBody = z.object({ password: givenPassword });
+export const changePasswordBody = passwordBody.extend({ newPassword: passwordField });
 
 export const userSchema = z.object({
   id: z.string(),
@@ -33,7 +35,8 @@ export const sessionSchema = tokensSchema.extend({
   user: userSchema,
   member: memberSchema.nullable(),
 });
-export const recoverableSessionSchema = sessionSchema.extend({ recoveryCode: z.string() });
+export const recoveryCodeSchema = z.object({ recoveryCode: z.string() });
+export const recoverableSessionSchema = sessionSchema.extend(recoveryCodeSchema.shape);
 
 export type User = z.infer<typeof userSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;

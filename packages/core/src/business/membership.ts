@@ -30,8 +30,19 @@ export const invitationBody = z.object({
   shiftStart: timeOfDayField.nullish(),
   payNote: noteField.optional(),
 });
+export const withdrawalBody = invitationBody.pick({ identity: true });
 export const joinBody = z.object({ code: codeField });
 
+/** An open invitation. The server keeps no code that it could show again. */
+export const invitationSchema = z.object({
+  identity: z.string(),
+  displayName: z.string(),
+  role: employeeRoleField,
+  shiftStart: z.string().nullable(),
+  payNote: z.string(),
+  expiresAt: z.string(),
+});
 export const membershipSchema = z.object({ business: businessSchema, member: memberSchema });
 
+export type Invitation = z.infer<typeof invitationSchema>;
 export type Membership = z.infer<typeof membershipSchema>;

@@ -95,10 +95,12 @@ export const currencyField = textField
 /** Only its shape: the server checks that the zone exists, since Hermes rejects real ones. */
 export const timeZoneField = nameField.regex(/^[a-z][\w+/-]*$/i, refusedAs('invalid_time_zone'));
 
-/** An email address in lower case, or a phone number without its spaces and dashes. */
+/** An email address in lower case, or a phone number without its punctuation. */
 export const identityField = nameField
   .toLowerCase()
-  .overwrite((identity) => (identity.includes('@') ? identity : identity.replace(/[\s\-‐-―]/g, '')))
+  .overwrite((identity) =>
+    identity.includes('@') ? identity : identity.replace(/[\s().\-‐-―]/g, ''),
+  )
   .regex(/^([^\s@]+@[^\s@.]+(\.[^\s@.]+)+|\+?\d{6,15})$/, refusedAs('invalid_identity'));
 
 /** An invitation or recovery code, whatever its letter case, spaces and dashes. */

@@ -1,8 +1,7 @@
-import { deleteAccountBody } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PasswordField, useSubmit, useZodForm } from '@/components/form';
-import { Banner, Dialog, ListRow, toast } from '@/components/ui';
+import { PasswordDialog } from '@/components/auth/password-dialog';
+import { Banner, ListRow, toast } from '@/components/ui';
 import { useOwnUnsent } from '@/stores/own-unsent';
 import { deleteAccount } from '@/stores/session';
 
@@ -26,24 +25,17 @@ export function DeleteAccountRow(): ReactElement {
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const count = useOwnUnsent('all');
-  const form = useZodForm(deleteAccountBody, { password: '' });
-  const { submit, busy, error } = useSubmit(form, async (body) => {
-    await deleteAccount(body);
-    toast(t('deletion.account.done'));
-  });
   return (
-    <Dialog
-      visible
+    <PasswordDialog
       tone="bad"
       icon="trash-outline"
       title={t('deletion.account.title')}
       message={t('deletion.account.message')}
-      action={{ label: t('deletion.account.confirm'), busy, onPress: submit }}
+      confirmLabel={t('deletion.account.confirm')}
+      onConfirm={(body) => deleteAccount(body).then(() => toast(t('deletion.account.done')))}
       onClose={onClose}
     >
       {count > 0 && <Banner tone="warn" message={t('deletion.account.unsent', { count })} />}
-      <PasswordField control={form.control} name="password" label={t('auth.password')} />
-      {error && <Banner tone="bad" message={error} />}
-    </Dialog>
+    </PasswordDialog>
   );
 }

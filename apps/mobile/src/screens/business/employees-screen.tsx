@@ -1,8 +1,10 @@
 import { ROLES, type Member } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenInvitations } from '@/components/business/open-invitations';
 import { Screen } from '@/components/layout';
 import { Badge, Button, Card, EmptyState, List, ListRow, Text, Thumbnail } from '@/components/ui';
+import { useInvitations } from '@/hooks/business/use-invitations';
 import type { DetailProps } from '@/navigation/types';
 import { useMembers } from '@/stores/records';
 import { useReadOnly } from '@/stores/session';
@@ -19,6 +21,7 @@ function byStanding(a: Member, b: Member): number {
 export function EmployeesScreen({ navigation }: DetailProps<'Employees'>): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useReadOnly();
+  const invitations = useInvitations();
   const members = useMembers()
     .filter(({ userId }) => userId !== null)
     .sort(byStanding);
@@ -37,7 +40,7 @@ export function EmployeesScreen({ navigation }: DetailProps<'Employees'>): React
       <List
         items={members}
         keyOf={({ id }) => id}
-        onRefresh={syncNow}
+        onRefresh={() => Promise.all([syncNow(), invitations.refetch()])}
         renderItem={(member) => (
           <EmployeeRow
             member={member}
@@ -45,13 +48,16 @@ export function EmployeesScreen({ navigation }: DetailProps<'Employees'>): React
           />
         )}
         footer={
-          members.length === 1 && (
-            <EmptyState
-              icon="people-outline"
-              title={t('business.employees.alone.title')}
-              message={t('business.employees.alone.message')}
-            />
-          )
+          <>
+            <OpenInvitations list={invitations} />
+            {members.length === 1 && invitations.items.length === 0 && (
+              <EmptyState
+                icon="people-outline"
+                title={t('business.employees.alone.title')}
+                message={t('business.employees.alone.message')}
+              />
+            )}
+          </>
         }
       />
     </Screen>

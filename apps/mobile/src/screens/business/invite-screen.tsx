@@ -1,50 +1,47 @@
-import { INVITATION_DAYS, invitationBody } from '@cashier/core';
+import { invitationBody } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodeBox } from '@/components/auth/code-box';
 import { IdentityField } from '@/components/auth/identity-field';
+import { InvitationCode } from '@/components/business/invitation-code';
 import { JobFields, typedShiftField } from '@/components/business/job-fields';
 import { TextField, useZodForm } from '@/components/form';
 import { FormScreen, ScrollScreen } from '@/components/layout';
-import { Banner, Button, Card, Text } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
+import { useInvitations } from '@/hooks/business/use-invitations';
 import type { DetailProps } from '@/navigation/types';
+import type { InvitationBody } from '@/services/api/api';
 import { invite, useReadOnly } from '@/stores/session';
 
 const inviteForm = invitationBody.extend({ shiftStart: typedShiftField });
 
-interface Invitation {
+interface Made {
   displayName: string;
   identity: string;
   code: string;
 }
 
 export function InviteScreen({ navigation }: DetailProps<'Invite'>): ReactElement {
+  const [made, setMade] = useState<Made>();
+  return made ? <CodePage {...made} onDone={navigation.goBack} /> : <InviteForm onMade={setMade} />;
+}
+
+/** Done is in the card, away from the button that made the code, which may be tapped twice. */
+function CodePage({ displayName, onDone, ...made }: Made & { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [made, setMade] = useState<Invitation>();
-  if (!made) return <InviteForm onMade={setMade} />;
   return (
-    <ScrollScreen
-      title={t('business.employees.code.title')}
-      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
-    >
+    <ScrollScreen title={t('business.employees.code.title')}>
       <Card
         icon="ticket-outline"
-        title={t('business.employees.code.handOver', { name: made.displayName })}
+        title={t('business.employees.code.handOver', { name: displayName })}
       >
-        <CodeBox code={made.code} testID="invitation-code" />
-        <Text variant="small" tone="second">
-          {t('business.employees.code.steps', { identity: made.identity })}
-        </Text>
-        <Banner
-          tone="warn"
-          message={t('business.employees.code.once', { days: INVITATION_DAYS })}
-        />
+        <InvitationCode code={made.code} identity={made.identity} />
+        <Button label={t('common.done')} onPress={onDone} />
       </Card>
     </ScrollScreen>
   );
 }
 
-function InviteForm({ onMade }: { onMade: (invitation: Invitation) => void }): ReactElement {
+function InviteForm({ onMade }: { onMade: (made: Made) => void }): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useReadOnly();
   const form = useZodForm(inviteForm, {
@@ -55,13 +52,20 @@ function InviteForm({ onMade }: { onMade: (invitation: Invitation) => void }): R
     payNote: '',
   });
   const { control } = form;
+  const { refetch } = useInvitations();
+
+  async function make(terms: InvitationBody): Promise<void> {
+    onMade({ ...terms, ...(await invite(terms)) });
+    void refetch();
+  }
+
   return (
     <FormScreen
       title={t('business.employees.invite')}
       form={form}
       submitLabel={t('business.employees.createCode')}
       submitDisabled={isReadOnly}
-      onSubmit={async (terms) => onMade({ ...terms, ...(await invite(terms)) })}
+      onSubmit={make}
     >
       <Card title={t('business.employees.person')} icon="person-outline">
         <TextField

@@ -1,3 +1,4 @@
 export type SettingsParams = {
   Settings: undefined;
+  ChangePassword: undefined;
 };

@@ -5,6 +5,7 @@ import { DeleteAccountRow } from '@/components/deletion/delete-account-row';
 import { DeleteBusinessRow } from '@/components/deletion/delete-business-row';
 import { ScrollScreen } from '@/components/layout';
 import { PrinterCard } from '@/components/settings/printer-card';
+import { RecoveryCodeRow } from '@/components/settings/recovery-code-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { Card, ListRow, RowGroup } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
@@ -30,6 +31,12 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
         <LanguageSwitch />
       </Card>
       <RowGroup title={t('settings.account')}>
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('settings.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <RecoveryCodeRow />
         <SignOutRow />
         {isOwner ? <DeleteBusinessRow /> : <DeleteAccountRow />}
       </RowGroup>

@@ -4,17 +4,19 @@ import type {
   Check,
   ChecksQuery,
   CheckSummary,
+  changePasswordBody,
   createBusinessBody,
-  deleteAccountBody,
   Expense,
   ExpensesQuery,
   ExportFile,
+  Invitation,
   invitationBody,
   ItemSales,
   ItemStock,
   joinBody,
   Membership,
   Page,
+  passwordBody,
   Period,
   PeriodListQuery,
   PullReply,
@@ -37,7 +39,8 @@ import type { z } from 'zod';
 export type SignUpBody = z.input<typeof signUpBody>;
 export type SignInBody = z.input<typeof signInBody>;
 export type RecoverBody = z.input<typeof recoverBody>;
-export type DeleteAccountBody = z.input<typeof deleteAccountBody>;
+export type PasswordBody = z.input<typeof passwordBody>;
+export type ChangePasswordBody = z.input<typeof changePasswordBody>;
 export type CreateBusinessBody = z.input<typeof createBusinessBody>;
 export type InvitationBody = z.input<typeof invitationBody>;
 export type JoinBody = z.input<typeof joinBody>;
@@ -50,10 +53,15 @@ export interface Api {
   refresh(refreshToken: string): Promise<Session>;
   signOut(refreshToken: string): Promise<void>;
   recover(body: RecoverBody): Promise<RecoverableSession>;
-  deleteAccount(body: DeleteAccountBody): Promise<void>;
+  checkPassword(body: PasswordBody): Promise<void>;
+  changePassword(body: ChangePasswordBody): Promise<void>;
+  renewRecoveryCode(body: PasswordBody): Promise<{ recoveryCode: string }>;
+  deleteAccount(body: PasswordBody): Promise<void>;
 
   createBusiness(body: CreateBusinessBody): Promise<Membership>;
   invite(body: InvitationBody): Promise<{ code: string }>;
+  invitations(): Promise<Page<Invitation>>;
+  withdrawInvitation(identity: string): Promise<void>;
   join(body: JoinBody): Promise<Membership>;
   requestDeletion(): Promise<{ business: Business }>;
   cancelDeletion(): Promise<{ business: Business }>;

@@ -4,6 +4,7 @@ import {
   checkSchema,
   checkSummarySchema,
   expenseSchema,
+  invitationSchema,
   itemSalesSchema,
   itemStockSchema,
   membershipSchema,
@@ -11,6 +12,7 @@ import {
   pullReplySchema,
   pushReplySchema,
   recoverableSessionSchema,
+  recoveryCodeSchema,
   reportSchema,
   saleSchema,
   sessionSchema,
@@ -39,6 +41,8 @@ export function createHttpApi(send: Send): Api {
     send({ method: 'POST', path, body, read: jsonOf(schema) });
   const auth = <Result>(path: string, body: object, read: HttpRequest<Result>['read']) =>
     send({ method: 'POST', path: `/auth/${path}`, body, anonymous: true, read });
+  const command = (method: 'POST' | 'DELETE', path: string, body?: object) =>
+    send({ method, path, body, read: readNothing });
   const deletion = (method: 'POST' | 'DELETE') =>
     send({ method, path: '/business/deletion', read: jsonOf(businessReply) });
   const download = (path: string, query: object, timeoutMs: number) =>
@@ -50,10 +54,15 @@ export function createHttpApi(send: Send): Api {
     refresh: (refreshToken) => auth('refresh', { refreshToken }, jsonOf(sessionSchema)),
     signOut: (refreshToken) => auth('sign-out', { refreshToken }, readNothing),
     recover: (body) => auth('recover', body, jsonOf(recoverableSessionSchema)),
-    deleteAccount: (body) => send({ method: 'DELETE', path: '/account', body, read: readNothing }),
+    checkPassword: (body) => command('POST', '/account/password-check', body),
+    changePassword: (body) => command('POST', '/account/password', body),
+    renewRecoveryCode: (body) => post('/account/recovery-code', body, recoveryCodeSchema),
+    deleteAccount: (body) => command('DELETE', '/account', body),
 
     createBusiness: (body) => post('/business', body, membershipSchema),
     invite: (body) => post('/business/invitations', body, z.object({ code: z.string() })),
+    invitations: () => get('/business/invitations', {}, pageOf(invitationSchema)),
+    withdrawInvitation: (identity) => command('DELETE', '/business/invitations', { identity }),
     join: (body) => post('/business/join', body, membershipSchema),
     requestDeletion: () => deletion('POST'),
     cancelDeletion: () => deletion('DELETE'),

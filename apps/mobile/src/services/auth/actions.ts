@@ -1,8 +1,8 @@
 import { RuleError, type Business, type Membership, type Session } from '@cashier/core';
 import type {
   CreateBusinessBody,
-  DeleteAccountBody,
   JoinBody,
+  PasswordBody,
   RecoverBody,
   SignInBody,
   SignUpBody,
@@ -18,13 +18,14 @@ export interface SessionActions {
   /** Resolves once the member's shop is on the device. */
   signIn(body: SignInBody): Promise<void>;
   recover(body: RecoverBody): Promise<void>;
-  dismissRecoveryCode(): void;
+  renewRecoveryCode(body: PasswordBody): Promise<void>;
+  dismissRecoveryCode(): Promise<void>;
   createBusiness(body: CreateBusinessBody): Promise<void>;
   join(body: JoinBody): Promise<void>;
   /** Works offline. Unsent items still go later, as their own member. */
   signOut(): Promise<void>;
-  deleteAccount(body: DeleteAccountBody): Promise<void>;
-  requestDeletion(): Promise<void>;
+  deleteAccount(body: PasswordBody): Promise<void>;
+  requestDeletion(body: PasswordBody): Promise<void>;
   cancelDeletion(): Promise<void>;
   setServerAddress(typed: string): Promise<void>;
 }
@@ -54,7 +55,7 @@ export function createActions(
   }
 
   async function enter(given: Session & { recoveryCode?: string }): Promise<void> {
-    session.state.setState({ recoveryCode: given.recoveryCode ?? null });
+    if (given.recoveryCode) await session.holdRecoveryCode(given.recoveryCode);
     await signIns.enter(given);
     await (given.member?.active ? download() : session.settled());
   }
@@ -92,7 +93,9 @@ export function createActions(
     signUp: async (body) => enter(await api.signUp(body)),
     signIn: async (body) => enter(await api.signIn(body)),
     recover: async (body) => enter(await api.recover(body)),
-    dismissRecoveryCode: () => session.state.setState({ recoveryCode: null }),
+    renewRecoveryCode: async (body) =>
+      session.holdRecoveryCode((await api.renewRecoveryCode(body)).recoveryCode),
+    dismissRecoveryCode: () => session.holdRecoveryCode(null),
     createBusiness: (body) => becomeMember(api.createBusiness(body)),
     join: (body) => becomeMember(api.join(body)),
     signOut,
@@ -107,7 +110,10 @@ export function createActions(
       if (signIn) await signIns.forget(signIn);
       await session.settled();
     },
-    requestDeletion: () => setDeletion(api.requestDeletion),
+    async requestDeletion(body) {
+      await api.checkPassword(body);
+      await setDeletion(api.requestDeletion);
+    },
     cancelDeletion: () => setDeletion(api.cancelDeletion),
     setServerAddress: async (typed) => signIns.setServerAddress(parseServerAddress(typed)),
   };

@@ -6,6 +6,8 @@ import { takeTurns } from '../turns';
 import { cacheFitsSignIn, dropPrivateData, emptyCache } from './handover';
 import type { SignIn } from './sign-ins';
 
+const RECOVERY_CODE_KEY = 'recovery-code';
+
 export type Phase = 'loading' | 'signed_out' | 'no_business' | 'deactivated' | 'ready';
 
 export interface SessionState {
@@ -27,6 +29,8 @@ export interface SessionKeeper {
   state: StoreApi<SessionState>;
   /** Leaves the loading phase, once the stored values are read. */
   begin(): Promise<void>;
+  /** Shows the code, across restarts too, until it is replaced by null. */
+  holdRecoveryCode(code: string | null): Promise<void>;
   /** Resolves once the cache matches whoever is signed in. */
   settled(): Promise<void>;
 }
@@ -59,6 +63,7 @@ function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
 
 export function keepSession(device: DeviceData): SessionKeeper {
   const { signIns, cache, view } = device;
+  const { secrets } = device.ports;
   const inTurn = takeTurns();
   const state = createStore<SessionState>(() => ({
     ...derive(device),
@@ -82,9 +87,18 @@ export function keepSession(device: DeviceData): SessionKeeper {
   return {
     state,
     async begin() {
+      state.setState({ recoveryCode: await secrets.get(RECOVERY_CODE_KEY).catch(() => null) });
       await followSignIn({ outside: false });
       view.onChange(publish);
       signIns.onChange((change) => void followSignIn(change));
+    },
+    async holdRecoveryCode(code) {
+      const storing = code
+        ? secrets.set(RECOVERY_CODE_KEY, code)
+        : secrets.remove(RECOVERY_CODE_KEY);
+      // On a full disk it is still shown, since the server cannot give it again.
+      await storing.catch(() => undefined);
+      state.setState({ recoveryCode: code });
     },
     settled: () => inTurn(async () => undefined),
   };
