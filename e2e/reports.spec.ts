@@ -132,9 +132,9 @@ test('every figure opens records that add up to it', async ({ server, openDevice
   await expect(shown(page, 'Rp29,700').first()).toBeVisible();
   for (let screens = 3; screens > 0; screens--) await tap(page, 'Back');
 
-  await tap(page, /^1 item below zero/);
+  await front(page, 'things-to-check').click();
   await expectAccessible(page);
-  await row(page.getByRole('dialog'), /Record stock in/).click();
+  await tap(page, 'Record stock in: Roti');
   await expect(page.getByRole('heading', { name: 'Stock in', level: 1 })).toBeVisible();
 });
 

@@ -39,3 +39,6 @@ export const TONES = {
   neutral: { bright: 'line-strong', ink: 'ink-second', tint: 'bg-sunken' },
 } as const satisfies Record<string, { bright: ColorName; ink: ColorName; tint: string }>;
 export type Tone = keyof typeof TONES;
+
+// The action bar rides on the keyboard, so a focused field and its error must clear that too.
+export const ABOVE_ACTION_BAR = 140;

@@ -4,6 +4,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ProductFilter } from '@/components/catalog/product-filters';
+import type { PeriodChoice } from '@/components/reports/period-control';
 import type { AttendanceParams } from '@/screens/attendance/params';
 import type { BusinessParams } from '@/screens/business/params';
 import type { CatalogParams } from '@/screens/catalog/params';
@@ -19,7 +20,7 @@ export type TabParams = {
   Home: undefined;
   Cashier: undefined;
   Products: { filter?: ProductFilter } | undefined;
-  Reports: undefined;
+  Reports: { period?: PeriodChoice } | undefined;
   More: undefined;
 };
 

@@ -1,5 +1,6 @@
 import { RuleError } from '@cashier/core';
 import { sql } from 'kysely';
+import { keepPastCharges } from '../checks/past-prices';
 import { toFlag } from '../db/values';
 import type { Handlers, Item, Push } from '../changes/push-context';
 import { REFILERS, TABLES_WITH_MONEY } from './dependents';
@@ -15,7 +16,10 @@ async function requireNoAmounts({ db, business }: Push): Promise<void> {
   }
 }
 
-async function updateBusiness(push: Push, { payload }: Item<'business.update'>): Promise<void> {
+async function updateBusiness(
+  push: Push,
+  { payload, createdAt }: Item<'business.update'>,
+): Promise<void> {
   const { db, business, changeSeq } = push;
   if (payload.timeZone) requireTimeZone(payload.timeZone);
   if (payload.currency && payload.currency !== business.currency) await requireNoAmounts(push);
@@ -26,6 +30,7 @@ async function updateBusiness(push: Push, { payload }: Item<'business.update'>):
     .where('id', '=', business.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await keepPastCharges(push, createdAt, toBusiness(row));
   if (row.timeZone === business.timeZone) return;
   const moved = { ...push, business: toBusiness(row) };
   for (const refile of REFILERS) await refile(moved);

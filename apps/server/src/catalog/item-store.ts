@@ -1,6 +1,7 @@
 import { RuleError } from '@cashier/core';
 import { DAWN_OF_TIME } from '../books/counters';
 import type { LedgerPass } from '../books/ledger-pass';
+import { keepPastPrices } from '../checks/past-prices';
 import { insertOrReplace } from '../db/upsert';
 import { bulkInsert, prepared } from '../db/prepared';
 import type { Push } from '../changes/push-context';
@@ -60,6 +61,8 @@ export async function storeItem(
     ]);
   }
   const saved = { name: fields.name, fields: JSON.stringify(fields), costedFrom, updatedAt };
+  if (current)
+    await keepPastPrices(pass.push, id, updatedAt, { before: current.fields, after: saved.fields });
   await writeItems(db, [{ businessId, id, kind, ...saved, changeSeq }]);
   return updatedAt;
 }

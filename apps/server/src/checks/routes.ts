@@ -2,11 +2,12 @@ import { checkSchema, checksQuery, checkSummarySchema, groupChecks, pageOf } fro
 import { rankedPage } from '../books/paging';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
+import { loadFreeItemIds } from './marks';
 import { loadOpenChecks } from './open-checks';
 
 const config = { access: 'seeBooks' } as const;
 
-export function checkRoutes(app: App, { database }: Services): void {
+export function checkRoutes(app: App, { database, clock }: Services): void {
   app.get(
     '/checks',
     {
@@ -20,7 +21,7 @@ export function checkRoutes(app: App, { database }: Services): void {
     async (request) => {
       const { business } = membershipOf(request);
       const { kind, cursor } = request.query;
-      const checks = await database.read((db) => loadOpenChecks(db, business));
+      const checks = await database.read((db) => loadOpenChecks(db, business, clock()));
       const wanted = checks.filter((check) => !kind || check.kind === kind);
       return rankedPage(wanted, ({ inDoubt }) => inDoubt, cursor);
     },
@@ -37,7 +38,10 @@ export function checkRoutes(app: App, { database }: Services): void {
     },
     async (request) => {
       const { business } = membershipOf(request);
-      return { groups: groupChecks(await database.read((db) => loadOpenChecks(db, business))) };
+      return database.read(async (db) => ({
+        groups: groupChecks(await loadOpenChecks(db, business, clock())),
+        freeItemIds: await loadFreeItemIds(db, business.id),
+      }));
     },
   );
 }

@@ -18,7 +18,16 @@ export interface CheckMarkRow {
   markedAt: number;
 }
 
+/** What an item sold for until an edit, or under the business's id, its tax and service. As JSON. */
+export interface PastPriceRow {
+  businessId: string;
+  ofId: string;
+  until: number;
+  prices: string;
+}
+
 export interface CheckTables {
+  pastPrices: PastPriceRow;
   checks: CheckRow;
   checkMarks: CheckMarkRow;
 }

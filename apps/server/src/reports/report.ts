@@ -9,6 +9,7 @@ import {
   type Report,
 } from '@cashier/core';
 import { millisecondsInDay } from 'date-fns/constants';
+import { loadFreeItemIds } from '../checks/marks';
 import type { Db } from '../db/database';
 import { sellingDevices } from '../devices/devices';
 import { loadItemSales } from './item-sales';
@@ -27,10 +28,13 @@ export async function loadReport(
     business.id,
     stock.filter(({ qty }) => qty < 0),
   );
+  const items = itemFigures(await loadItemSales(db, business.id, period));
+  const free = new Set(await loadFreeItemIds(db, business.id));
   return {
     currency: business.currency,
     ...periodFigures(await loadPeriodTotals(db, business.id, period), totalOf(stock, 'value')),
-    ...itemFigures(await loadItemSales(db, business.id, period)),
+    ...items,
+    withoutCost: items.withoutCost.filter(({ id }) => !free.has(id)),
     belowZero: belowZero
       .map(({ id, name, qty }) => ({ id, name, qty }))
       .sort((a, b) => a.qty - b.qty || compareText(a.name, b.name)),

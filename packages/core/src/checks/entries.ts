@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { moneyFigure } from '../input/fields';
+import { moneyFigure, quantityFigure } from '../input/fields';
+import { LIMITS } from '../input/limits';
 import type { Money } from '../numbers/money';
 
 export const CHECK_MARKS = ['seen', 'free'] as const;
@@ -21,9 +22,36 @@ function checkKind<Shape extends z.ZodRawShape>(
 
 const text = z.string();
 const saleFacts = { saleId: text, number: text, memberId: text, total: moneyFigure };
+const charges = z.object({
+  taxRatePct: z.number(),
+  taxIncluded: z.boolean(),
+  servicePct: z.number(),
+});
+const itemFacts = { itemId: text, name: text, sales: moneyFigure };
 
 /** Every kind of entry in the owner's things to check. The app has a table that names them all. */
 export const CHECK_KINDS = {
+  noCost: checkKind(itemFacts, { inDoubt: ({ sales }) => sales, mark: 'free' }),
+  belowCost: checkKind(
+    { ...itemFacts, qty: quantityFigure, cogs: moneyFigure, from: text, to: text },
+    { inDoubt: ({ sales, cogs }) => cogs - sales, mark: 'seen' },
+  ),
+  belowZero: checkKind(
+    { productId: text, name: text, qty: quantityFigure, value: moneyFigure },
+    { inDoubt: ({ value }) => value, mark: 'seen' },
+  ),
+  salePrice: checkKind(
+    {
+      ...saleFacts,
+      difference: moneyFigure,
+      lines: z.array(z.object({ name: text, unitPrice: moneyFigure, listed: moneyFigure })),
+    },
+    { inDoubt: ({ difference }) => difference, mark: 'seen' },
+  ),
+  saleTax: checkKind(
+    { ...saleFacts, difference: moneyFigure, charged: charges, listed: charges },
+    { inDoubt: ({ difference }) => difference, mark: 'seen' },
+  ),
   saleLate: checkKind(
     { ...saleFacts, receivedAt: text },
     { inDoubt: ({ total }) => total, mark: 'seen' },
@@ -59,7 +87,8 @@ export const checkSchema = z.union(
 export const checkIdOf = (kind: CheckKind, key: string): string => `${kind}/${key}`;
 
 export function toCheck({ kind, key, at, facts }: Finding): Check {
-  const inDoubt = Math.abs((CHECK_KINDS[kind] as CheckRules<typeof facts>).inDoubt(facts));
+  const amount = (CHECK_KINDS[kind] as CheckRules<typeof facts>).inDoubt(facts);
+  const inDoubt = Math.min(Math.abs(amount), LIMITS.amount);
   const id = checkIdOf(kind, key);
   return { id, kind, at: new Date(at).toISOString(), inDoubt, facts } as Check;
 }

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { groupBy } from '../collections/group-by';
 import { moneyFigure } from '../input/fields';
 import { cursorField } from '../input/queries';
-import { totalOf } from '../numbers/money';
-import { CHECK_KIND_NAMES, checkSchema, type Check } from './entries';
+import type { Money } from '../numbers/money';
+import { CHECK_KIND_NAMES, checkIdOf, checkSchema, type Check } from './entries';
 
 const SHOWN_IN_A_GROUP = 3;
 
@@ -22,7 +22,10 @@ const checkGroupSchema = z.object({
   first: z.array(checkSchema),
 });
 
-export const checkSummarySchema = z.object({ groups: z.array(checkGroupSchema) });
+export const checkSummarySchema = z.object({
+  groups: z.array(checkGroupSchema),
+  freeItemIds: z.array(z.string()),
+});
 
 export type CheckGroup = z.infer<typeof checkGroupSchema>;
 export type CheckSummary = z.infer<typeof checkSummarySchema>;
@@ -30,30 +33,37 @@ export type CheckSummary = z.infer<typeof checkSummarySchema>;
 const mostInDoubtFirst = (a: { inDoubt: number }, b: { inDoubt: number }): number =>
   b.inDoubt - a.inDoubt;
 
+/** Stops at the largest exact number, since a shop full of typos must still get its list. */
+const inDoubtOf = (checks: readonly Check[]): Money =>
+  Math.min(
+    checks.reduce((sum, { inDoubt }) => sum + inDoubt, 0),
+    Number.MAX_SAFE_INTEGER,
+  ) as Money;
+
 export function groupChecks(checks: readonly Check[]): CheckGroup[] {
   return [...groupBy([...checks].sort(mostInDoubtFirst), 'kind')]
     .map(([kind, ofKind]) => ({
       kind,
       count: ofKind.length,
-      inDoubt: totalOf(ofKind, 'inDoubt'),
+      inDoubt: inDoubtOf(ofKind),
       first: ofKind.slice(0, SHOWN_IN_A_GROUP),
     }))
     .sort(mostInDoubtFirst);
 }
 
 /** The groups less the entries that a device has marked and not yet sent. */
-export function withoutMarked(
-  groups: readonly CheckGroup[],
-  markedIds: readonly string[],
-): CheckGroup[] {
-  return groups.flatMap((group) => {
-    const marked = group.first.filter(({ id }) => markedIds.includes(id));
-    if (marked.length === group.count) return [];
-    return {
-      ...group,
-      count: group.count - marked.length,
-      inDoubt: (group.inDoubt - totalOf(marked, 'inDoubt')) as CheckGroup['inDoubt'],
-      first: group.first.filter((check) => !marked.includes(check)),
-    };
-  });
+export function withoutMarked(groups: readonly CheckGroup[], ids: readonly string[]): CheckGroup[] {
+  const marked = new Set(ids);
+  return groups
+    .map(({ kind, count, inDoubt, first }) => {
+      const left = first.filter(({ id }) => !marked.has(id));
+      const gone = ids.filter((id) => id.startsWith(checkIdOf(kind, ''))).length;
+      return {
+        kind,
+        count: Math.max(left.length, count - gone),
+        inDoubt: (inDoubt - inDoubtOf(first) + inDoubtOf(left)) as Money,
+        first: left,
+      };
+    })
+    .filter(({ count }) => count > 0);
 }

@@ -7,14 +7,15 @@ export const MOST_CHECKS_MARKED = 500;
 
 const markPayload = z.object({
   ids: listOf(nameField, MOST_CHECKS_MARKED, 'invalid'),
-  mark: z.enum(CHECK_MARKS),
+  /** Null puts them back on the list. */
+  mark: z.enum(CHECK_MARKS).nullable(),
 });
 
 export const checkItemKinds = {
   // The list tells the owner what the staff did, so the staff cannot clear it.
   'check.mark': itemKind(markPayload, {
     needs: 'manageBusiness',
-    changes: noRecord,
+    changes: () => 'checks',
     refersTo: noRecords,
     undoes: noRecord,
     redefines: keepsMeaning,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useMemberName } from '@/hooks/business/use-member-name';
-import { markChecks } from '@/hooks/checks/use-checks';
+import { markChecks } from '@/stores/checks';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -50,10 +50,13 @@ export function CheckRow({ check }: { check: Check }): ReactElement {
           <Button
             variant="quiet"
             size="small"
-            icon="checkmark"
             label={mark}
             aria-label={`${mark}: ${name}`}
-            onPress={() => marking.run(() => markChecks(check.kind, [check.id]))}
+            onPress={() =>
+              marking.run(() =>
+                markChecks({ ids: [check.id], mark: CHECK_KINDS[check.kind].mark, name }),
+              )
+            }
           />
         )}
       </View>

@@ -36,7 +36,11 @@ export function GroupCard({ group }: { group: CheckGroup }): ReactElement {
           <Button
             variant="plain"
             label={t('checks.seeAll', { number })}
-            onPress={() => navigation.navigate('ChecksOfKind', { kind })}
+            onPress={() =>
+              kind === 'noCost'
+                ? navigation.navigate('FillCosts')
+                : navigation.navigate('ChecksOfKind', { kind })
+            }
           />
         </>
       )}

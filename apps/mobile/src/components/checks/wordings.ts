@@ -1,8 +1,9 @@
-import type { Check, CheckKind } from '@cashier/core';
+import type { Charges, Check, CheckKind } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import type { Format } from '@/language/format';
 import type { useAppNavigation } from '@/navigation/hooks';
+import { records } from '@/stores/records';
 
 export interface Words {
   t: TFunction;
@@ -28,7 +29,71 @@ const ofSale = {
     navigation.navigate('SaleDetail', { saleId: facts.saleId }),
 };
 
+const itsName = ({ facts }: { facts: { name: string } }): string => facts.name;
+
+function chargesText(
+  { taxRatePct, taxIncluded, servicePct }: Charges,
+  { t, format }: Words,
+): string {
+  const rate = format.percent(taxRatePct);
+  const tax = t(`checks.kinds.saleTax.${taxIncluded ? 'included' : 'added'}`, { rate });
+  if (!servicePct) return tax;
+  return t('checks.kinds.saleTax.withService', { tax, rate: format.percent(servicePct) });
+}
+
 const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
+  noCost: {
+    icon: 'help-circle-outline',
+    name: itsName,
+    detail: (_, { t }) => t('checks.kinds.noCost.detail'),
+    fix: ({ facts: { itemId } }, navigation) => navigation.navigate('FillCosts', { itemId }),
+  },
+  belowCost: {
+    icon: 'trending-down',
+    name: itsName,
+    detail: ({ facts }, { t, format }) =>
+      t('checks.kinds.belowCost.detail', {
+        month: format.date(facts.from, 'month'),
+        sales: format.money(facts.sales),
+        cost: format.money(facts.cogs),
+      }),
+    fix({ facts: { itemId } }, navigation) {
+      if (records.bundles.get(itemId)) navigation.navigate('Bundles');
+      else navigation.navigate('ProductDetail', { productId: itemId });
+    },
+  },
+  belowZero: {
+    icon: 'remove-circle-outline',
+    name: itsName,
+    detail: ({ facts }, { t, format }) =>
+      t('checks.kinds.belowZero.detail', {
+        qty: format.quantity(facts.qty, records.products.get(facts.productId)?.unit),
+      }),
+    fix: ({ facts: { productId } }, navigation) => navigation.navigate('StockIn', { productId }),
+  },
+  salePrice: {
+    ...ofSale,
+    icon: 'pricetag-outline',
+    detail: ({ facts }, { t, format }) =>
+      facts.lines
+        .map(({ name, unitPrice, listed }) =>
+          t('checks.kinds.salePrice.detail', {
+            name,
+            price: format.money(unitPrice),
+            listed: format.money(listed),
+          }),
+        )
+        .join('\n'),
+  },
+  saleTax: {
+    ...ofSale,
+    icon: 'calculator-outline',
+    detail: ({ facts }, words) =>
+      words.t('checks.kinds.saleTax.detail', {
+        charged: chargesText(facts.charged, words),
+        listed: chargesText(facts.listed, words),
+      }),
+  },
   saleLate: {
     ...ofSale,
     icon: 'time-outline',

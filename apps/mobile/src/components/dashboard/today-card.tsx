@@ -1,12 +1,19 @@
-import { dayTakings } from '@cashier/core';
+import { dayTakings, type LocalDate } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProfitDoubt } from '@/components/checks/profit-doubt';
 import { Banner, Card, Divider, FigureRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useReport } from '@/hooks/reports/use-report';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { useSales } from '@/stores/records';
 import { useCan, useToday } from '@/stores/session';
+
+function DoubtOfDay({ day }: { day: LocalDate }): ReactElement | undefined {
+  const { fetched } = useReport({ from: day, to: day });
+  return fetched && <ProfitDoubt report={fetched.report} />;
+}
 
 export function TodayCard(): ReactElement {
   const { t } = useTranslation();
@@ -44,10 +51,11 @@ export function TodayCard(): ReactElement {
             label={t('home.today.grossProfit')}
             value={format.money(takings.grossProfit)}
             tone={takings.grossProfit < 0 ? 'bad' : 'good'}
-            onPress={() => openTab('Reports')}
+            onPress={() => openTab('Reports', { period: { kind: 'today' } })}
           />
         )}
       </View>
+      {seesBooks && takings.count > 0 && <DoubtOfDay day={today} />}
       {takings.unsentCount > 0 && (
         <Banner
           tone="warn"

@@ -6,12 +6,9 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSubmit } from '@/components/form';
 import { Banner, Button, Text, type IconName } from '@/components/ui';
-import { MAX_WIDTHS } from '@/constants/theme';
+import { ABOVE_ACTION_BAR, MAX_WIDTHS } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard';
 import { Screen, type ScreenProps } from './screen';
-
-// The action bar rides on the keyboard, so a focused field and its error must clear that too.
-const ABOVE_ACTION_BAR = 140;
 
 interface FormScreenProps<Values extends FieldValues, Output> extends ScreenProps {
   form: UseFormReturn<Values, unknown, Output>;

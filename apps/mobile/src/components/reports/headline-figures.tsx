@@ -1,9 +1,16 @@
-import { figureFor, HEADLINE_TERMS, trendPercent, type Report } from '@cashier/core';
+import {
+  figureFor,
+  HEADLINE_TERMS,
+  isProfit,
+  profitDoubt,
+  trendPercent,
+  type Report,
+} from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useMeasuredWidth } from '@/components/charts/chart';
-import { Card, Icon, Text, TintedIcon, type IconName } from '@/components/ui';
+import { Badge, Card, Icon, Text, TintedIcon, type IconName } from '@/components/ui';
 import { TONES, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
 import { useToday } from '@/stores/session';
@@ -96,7 +103,11 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
               >
                 {format.money(report[term])}
               </Text>
-              <Trend report={report} term={term} />
+              {isProfit(term) && profitDoubt(report) ? (
+                <Badge tone="warn" icon="warning" label={t('checks.doubt.mark')} />
+              ) : (
+                <Trend report={report} term={term} />
+              )}
             </Card>
           </View>
         ))}

@@ -2,6 +2,8 @@ import type { Report } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChecksCard } from '@/components/checks/checks-card';
+import { ProfitDoubt } from '@/components/checks/profit-doubt';
 import { Card, EmptyState } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { useOpenTab } from '@/navigation/hooks';
@@ -12,7 +14,6 @@ import { PaymentsCard } from './payments-card';
 import { SpendingCard } from './spending-card';
 import { ProfitCard, StockCard } from './statement-cards';
 import { TimelineCard } from './timeline-card';
-import { Warnings } from './warnings';
 
 function NoSalesCard(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ function NoSalesCard(): ReactElement {
 export function ReportBody({ report }: { report: Report }): ReactElement {
   const hasSales = report.count > 0;
   const cards = {
-    warnings: <Warnings report={report} />,
+    warnings: <ChecksCard />,
     timeline: hasSales ? (
       <TimelineCard key={report.from + report.to} report={report} />
     ) : (
@@ -53,6 +54,7 @@ export function ReportBody({ report }: { report: Report }): ReactElement {
   return (
     <>
       <HeadlineFigures report={report} />
+      <ProfitDoubt report={report} />
       {useIsWide() ? (
         <View className="flex-row items-start gap-4">
           <View className="flex-1 gap-4">

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
+import { FlatList, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ABOVE_ACTION_BAR, MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { LoadingState, RetryState } from './states';
 
@@ -22,7 +23,17 @@ interface ListProps<Item> {
   onEndReached?: () => void;
   onRefresh?: () => Promise<unknown>;
   width?: MaxWidth;
+  /** Keeps the row that is being typed in above the keyboard. */
+  hasInputs?: boolean;
 }
+
+const aboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <KeyboardAwareScrollView
+    {...props}
+    keyboardShouldPersistTaps="handled"
+    bottomOffset={ABOVE_ACTION_BAR}
+  />
+);
 
 /** A virtualised column of cards, with its loading, empty and retry states. */
 export function List<Item>({
@@ -38,6 +49,7 @@ export function List<Item>({
   onEndReached,
   onRefresh,
   width = 'form',
+  hasInputs,
 }: ListProps<Item>): ReactElement {
   const refresh = usePullToRefresh(onRefresh);
   const isSettled = !loading && !error;
@@ -63,6 +75,7 @@ export function List<Item>({
       initialNumToRender={14}
       windowSize={9}
       refreshControl={refresh}
+      renderScrollComponent={hasInputs ? aboveKeyboard : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={clsx('w-full self-center p-4', MAX_WIDTHS[width])}
     />

@@ -1,19 +1,15 @@
 import {
-  CHECK_KINDS,
-  MOST_CHECKS_MARKED,
+  checkIdOf,
   withoutMarked,
   type Check,
   type CheckGroup,
   type CheckKind,
 } from '@cashier/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useShallow } from 'zustand/react/shallow';
 import { useServerRead } from '@/hooks/sync/use-server';
-import { device } from '@/stores/device';
-import { submit } from '@/stores/outbox';
+import { useOverlay } from '@/stores/overlay';
 import { readAllPages } from '@/stores/reports';
 import { useCan } from '@/stores/session';
-import { useSync } from '@/stores/sync';
 
 export interface Asked<Item> {
   items: Item[];
@@ -22,25 +18,29 @@ export interface Asked<Item> {
   refetch: () => Promise<unknown>;
 }
 
-function useMarkedIds(): string[] {
-  return useSync(
-    useShallow(() =>
-      device.outbox
-        .items()
-        .flatMap((item) => (item.kind === 'check.mark' && !item.refused ? item.payload.ids : [])),
-    ),
-  );
+/** For each entry that a waiting item names, whether it ends up marked. */
+function useWaitingMarks(): Map<string, boolean> {
+  const newestFirst = useOverlay().listed('checkMarks', []);
+  return new Map(newestFirst.reverse().map(({ checkId, isMarked }) => [checkId, isMarked]));
+}
+
+function useSummary() {
+  const isInFront = useIsFocused();
+  const enabled = useCan('seeBooks') && isInFront;
+  return useServerRead(['check-summary'], (api) => api.checkSummary(), { enabled });
 }
 
 export function useCheckGroups(): Asked<CheckGroup> {
-  const isInFront = useIsFocused();
-  const enabled = useCan('seeBooks') && isInFront;
-  const { data, isPending, error, refetch } = useServerRead(
-    ['check-summary'],
-    (api) => api.checkSummary(),
-    { enabled },
-  );
-  return { items: withoutMarked(data?.groups ?? [], useMarkedIds()), isPending, error, refetch };
+  const { data, isPending, error, refetch } = useSummary();
+  const marked = [...useWaitingMarks()].flatMap(([id, isMarked]) => (isMarked ? [id] : []));
+  return { items: withoutMarked(data?.groups ?? [], marked), isPending, error, refetch };
+}
+
+/** Whether the owner has said that an item costs the shop nothing. */
+export function useIsFree(): (itemId: string) => boolean {
+  const free = new Set(useSummary().data?.freeItemIds);
+  const waiting = useWaitingMarks();
+  return (itemId) => waiting.get(checkIdOf('noCost', itemId)) ?? free.has(itemId);
 }
 
 export function useChecksOf<Kind extends CheckKind>(kind: Kind): Asked<Check<Kind>> {
@@ -49,14 +49,7 @@ export function useChecksOf<Kind extends CheckKind>(kind: Kind): Asked<Check<Kin
     (api) => readAllPages((cursor) => api.checks({ kind, cursor })),
     { enabled: useIsFocused() },
   );
-  const marked = new Set(useMarkedIds());
-  const items = (data ?? []).filter(({ id }) => !marked.has(id)) as Check<Kind>[];
+  const waiting = useWaitingMarks();
+  const items = (data ?? []).filter(({ id }) => !waiting.get(id)) as Check<Kind>[];
   return { items, isPending, error, refetch };
-}
-
-export async function markChecks(kind: CheckKind, ids: readonly string[]): Promise<void> {
-  for (let start = 0; start < ids.length; start += MOST_CHECKS_MARKED) {
-    const some = ids.slice(start, start + MOST_CHECKS_MARKED);
-    await submit('check.mark', { ids: some, mark: CHECK_KINDS[kind].mark });
-  }
 }

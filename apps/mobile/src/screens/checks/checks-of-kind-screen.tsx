@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AllClear } from '@/components/checks/all-clear';
 import { CheckRow } from '@/components/checks/check-row';
+import { useUndoBar } from '@/components/checks/use-undo-bar';
 import { Screen } from '@/components/layout';
 import { Button, Card, confirm, List, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
-import { markChecks, useChecksOf } from '@/hooks/checks/use-checks';
+import { useChecksOf } from '@/hooks/checks/use-checks';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import type { DetailProps } from '@/navigation/types';
+import { markChecks } from '@/stores/checks';
 
 export function ChecksOfKindScreen({ route }: DetailProps<'ChecksOfKind'>): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +20,7 @@ export function ChecksOfKindScreen({ route }: DetailProps<'ChecksOfKind'>): Reac
   const { items, isPending, error, refetch } = useChecksOf(kind);
   const mayMark = useMayWrite('manageBusiness');
   const marking = useAction();
+  const undoBar = useUndoBar();
   const count = items.length;
   const heading = t(`checks.kinds.${kind}.title`, { count, number: format.count(count) });
 
@@ -25,10 +28,7 @@ export function ChecksOfKindScreen({ route }: DetailProps<'ChecksOfKind'>): Reac
     const label = t('checks.markAll.action');
     const message = t('checks.markAll.message');
     if (!(await confirm({ title: heading, message, confirmLabel: label }))) return;
-    await markChecks(
-      kind,
-      items.map(({ id }) => id),
-    );
+    await markChecks({ ids: items.map(({ id }) => id), mark: 'seen', name: heading });
   }
 
   const markAllButton = mayMark && count > 1 && CHECK_KINDS[kind].mark === 'seen' && (
@@ -44,7 +44,14 @@ export function ChecksOfKindScreen({ route }: DetailProps<'ChecksOfKind'>): Reac
     <Screen
       title={t('checks.title')}
       subtitle={count > 0 ? heading : undefined}
-      footer={markAllButton}
+      footer={
+        (undoBar || markAllButton) && (
+          <>
+            {undoBar}
+            {markAllButton}
+          </>
+        )
+      }
     >
       <List
         items={items}

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChecksCard } from '@/components/checks/checks-card';
 import { ScrollScreen } from '@/components/layout';
 import { ExportSheet } from '@/components/reports/export-sheet';
 import { UnsyncedBanners } from '@/components/reports/unsynced-banners';
@@ -11,14 +10,20 @@ import { Banner, IconButton, LoadingState, RetryState, Text } from '@/components
 import { useFormat } from '@/hooks/language/use-format';
 import { useReport } from '@/hooks/reports/use-report';
 import { describeError } from '@/language/describe-error';
+import type { TabProps } from '@/navigation/types';
 import { keepReport, useKeptReports } from '@/stores/reports';
 import { useToday } from '@/stores/session';
 import { syncNow, useSync } from '@/stores/sync';
 
-export function ReportsScreen(): ReactElement {
+export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [choice, setChoice] = useState<PeriodChoice>({ kind: 'today' });
+  const [choice, setChoice] = useState<PeriodChoice>(route.params?.period ?? { kind: 'today' });
+  const [followed, setFollowed] = useState(route.params);
+  if (route.params !== followed) {
+    setFollowed(route.params);
+    if (route.params?.period) setChoice(route.params.period);
+  }
   const [isExporting, setExporting] = useState(false);
   const period = periodOf(choice, useToday());
   const { fetched: asked, error, refetch } = useReport(period);
@@ -68,7 +73,6 @@ export function ReportsScreen(): ReactElement {
         />
       )}
       <UnsyncedBanners fetched={fetched} />
-      <ChecksCard />
       {fetched && (
         <>
           <ReportBody report={fetched.report} />

@@ -1,6 +1,7 @@
 import type { Effects } from '../records/effect';
 
 export const checkEffects: Effects<'check.mark'> = {
-  // A device holds no entries: the list reads the waiting marks from the outbox.
-  'check.mark': () => undefined,
+  'check.mark'({ payload: { ids, mark } }, context) {
+    for (const checkId of ids) context.list('checkMarks', { checkId, isMarked: mark !== null });
+  },
 };

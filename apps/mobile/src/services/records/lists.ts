@@ -1,3 +1,4 @@
+import { checkMarkList } from '../checks/marks';
 import { stockMoveList } from '../stock/history';
 
 interface ServerList<Row> {
@@ -7,7 +8,7 @@ interface ServerList<Row> {
   undone(row: Row): Row;
 }
 
-const LISTS = { stockMoves: stockMoveList };
+const LISTS = { checkMarks: checkMarkList, stockMoves: stockMoveList };
 
 export type ListName = keyof typeof LISTS;
 export type ListedRow<Name extends ListName> = ReturnType<(typeof LISTS)[Name]['undone']>;

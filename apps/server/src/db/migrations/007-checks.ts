@@ -9,6 +9,11 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     at: 'bigint',
     facts: 'text',
   });
+  await businessTable(db, engine, 'pastPrices', ['ofId', 'until'], {
+    ofId: 'text',
+    until: 'bigint',
+    prices: 'text',
+  });
   await businessTable(db, engine, 'checkMarks', ['checkId'], {
     checkId: 'text',
     mark: 'text',

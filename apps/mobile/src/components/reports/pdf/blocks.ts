@@ -1,4 +1,4 @@
-import type { Business } from '@cashier/core';
+import { profitDoubt, type Business } from '@cashier/core';
 import { LABEL_SIZE, type Drawing, type Shape } from '@/components/charts/geometry';
 import type { Wording } from '@/components/charts/report-charts';
 import { PALETTES, type ColorName } from '@/constants/theme';
@@ -51,6 +51,17 @@ export function chartHtml({ width, height, shapes }: Drawing): Html {
 
 export function keyHtml(color: ColorName, label: string): Html {
   return html`<span class="key" style="background: ${PAPER[color]}"></span>${label}`;
+}
+
+/** The warning that a profit is too high, which no reader of the page should miss. */
+export function doubtHtml({ report, t, format }: PageFacts): Html | undefined {
+  const doubt = profitDoubt(report);
+  if (!doubt) return undefined;
+  const figures = { amount: format.money(doubt.amount), percent: format.percent(doubt.percent) };
+  return html`<p class="doubt">
+    <b>${t('checks.doubt.title')}.</b> ${t('checks.doubt.message', figures)}
+    ${t('checks.doubt.onPaper')}
+  </p>`;
 }
 
 export interface Row {

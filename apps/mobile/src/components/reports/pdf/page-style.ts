@@ -83,6 +83,17 @@ export const PAGE_STYLE = html`<style>
     font-size: 13pt;
     white-space: nowrap;
   }
+  .headlines em {
+    font-style: normal;
+    font-weight: 600;
+    color: ${PAPER['warn-ink']};
+  }
+  .doubt {
+    margin-top: 4mm;
+    padding: 2.5mm 3mm;
+    border-left: 3pt solid ${PAPER.warn};
+    background: ${PAPER['warn-tint']};
+  }
   table {
     width: 100%;
     border-collapse: collapse;

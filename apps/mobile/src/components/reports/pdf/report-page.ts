@@ -1,9 +1,9 @@
-import { HEADLINE_TERMS, silentDevices, type Term } from '@cashier/core';
+import { HEADLINE_TERMS, isProfit, profitDoubt, silentDevices, type Term } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
 import { periodName } from '../period-name';
 import { itemsSection, paymentsSection, timelineSection } from './charts';
 import { PAGE_STYLE } from './page-style';
-import { sectionHtml, type PageFacts } from './blocks';
+import { doubtHtml, sectionHtml, type PageFacts } from './blocks';
 import { cashiersSection, profitSection, stockSection } from './statements';
 
 const EXPLAINED: readonly Term[] = ['sales', 'cogs', 'counts', 'differences'];
@@ -16,7 +16,9 @@ function cautions({ report, readAt, unsentCount, t, format }: PageFacts): string
     .map((kind) => {
       const names = report[kind].slice(0, ITEMS_NAMED).map(({ name }) => name);
       const more = report[kind].length > ITEMS_NAMED ? ', …' : '.';
-      return `${t(`reports.warnings.${kind}.title`, { count: report[kind].length })}: ${names.join(', ')}${more}`;
+      const count = report[kind].length;
+      const key = kind === 'withoutCost' ? 'noCost' : kind;
+      return `${t(`checks.kinds.${key}.title`, { count, number: format.count(count) })}: ${names.join(', ')}${more}`;
     });
   return [
     ...(unsentCount > 0 ? [t('reports.unsynced.unsent', { count: unsentCount })] : []),
@@ -46,9 +48,13 @@ function notesSection(facts: PageFacts): Html {
 /** A period's report as an A4 page, to print or to share as a PDF. */
 export function reportPage(facts: PageFacts): Html {
   const { report, readAt, business, t, format } = facts;
+  const doubt = profitDoubt(report);
   const headlines = HEADLINE_TERMS.map(
     (term) =>
-      html`<div>${t(`reports.names.${term}`)}<strong>${format.money(report[term])}</strong></div>`,
+      html`<div>
+        ${t(`reports.names.${term}`)}<strong>${format.money(report[term])}</strong>
+        ${doubt && isProfit(term) && html`<em>${t('checks.doubt.mark')}</em>`}
+      </div>`,
   );
   const sold =
     report.count > 0
@@ -78,7 +84,7 @@ export function reportPage(facts: PageFacts): Html {
           </div>
         </header>
         <div class="headlines">${headlines}</div>
-        ${profitSection(facts)} ${sold}
+        ${doubtHtml(facts)} ${profitSection(facts)} ${sold}
         <div class="halves">${stockSection(facts)} ${notesSection(facts)}</div>
       </body>
     </html>`;

@@ -1,0 +1,126 @@
+import {
+  currencyDigits,
+  currencySymbol,
+  marginOf,
+  type MissingCost,
+  type Money,
+  type Parsed,
+} from '@cashier/core';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Badge, Button, Card, FieldError, Input, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/language/use-format';
+import { describeFailure } from '@/language/describe-error';
+import { useAppNavigation } from '@/navigation/hooks';
+
+interface CostRowProps extends MissingCost {
+  text: string;
+  /** What the text reads as, unless it is empty. */
+  cost: Parsed<Money> | undefined;
+  isFree: boolean;
+  mayEdit: boolean;
+  inputRef: Ref<TextInput>;
+  onChange: (text: string) => void;
+  onNext: () => void;
+  onFree: (isFree: boolean) => void;
+}
+
+function MarginBadge({ price, cost }: { price: Money; cost: Money }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { percent } = marginOf(price, cost);
+  if (percent === null) return null;
+  return (
+    <Badge
+      tone={percent > 0 ? 'good' : 'bad'}
+      label={t('reports.margin', { percent: format.percent(percent) })}
+    />
+  );
+}
+
+export function CostRow({
+  product,
+  sales,
+  text,
+  cost,
+  isFree,
+  mayEdit,
+  inputRef,
+  onChange,
+  onNext,
+  onFree,
+}: CostRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { id, name, price, unit, sellable } = product;
+  // Once stock has come in, its deliveries say what it costs.
+  const costsByDelivery = product.trackStock && product.hasReceived;
+  const typed = cost?.ok ? cost.value : undefined;
+  const freeLabel = t(isFree ? 'checks.undo' : 'checks.marks.free');
+
+  return (
+    <Card flush testID="cost-row" className="px-4 pb-1 pt-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text weight="medium">{name}</Text>
+          <Text variant="small" tone="faint">
+            {sellable ? `${format.money(price)} / ${unit}` : t('checks.costs.ingredient')}
+          </Text>
+        </View>
+        {isFree && <Badge icon="checkmark" label={t('checks.marked.free')} />}
+        {!isFree && costsByDelivery && (
+          <Button
+            variant="tinted"
+            size="small"
+            className="w-36"
+            label={t('checks.costs.correctDelivery')}
+            onPress={() => navigation.navigate('StockHistory', { productId: id })}
+          />
+        )}
+        {!isFree && !costsByDelivery && mayEdit && (
+          <Input
+            hideLabel
+            ref={inputRef}
+            className="w-36"
+            label={t('checks.costs.costOf', { name })}
+            prefix={currencySymbol(format.currency)}
+            placeholder={t('checks.costs.per', { unit })}
+            inputMode={currencyDigits(format.currency) === 0 ? 'numeric' : 'decimal'}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            aria-invalid={cost?.ok === false}
+            value={text}
+            restingText={typed === undefined ? undefined : format.amount(typed)}
+            onChangeText={onChange}
+            onSubmitEditing={onNext}
+          />
+        )}
+      </View>
+      <View className="min-h-11 flex-row items-center gap-3">
+        <View className="flex-1">
+          {cost?.ok === false ? (
+            <FieldError>{describeFailure({ code: cost.problem, message: '' }, t)}</FieldError>
+          ) : (
+            <Text variant="small" tone={sales > 0 ? 'warn' : 'faint'}>
+              {sales > 0 && t('checks.costs.sold', { amount: format.money(sales) })}
+            </Text>
+          )}
+        </View>
+        {typed !== undefined && sellable && <MarginBadge price={price} cost={typed} />}
+        {mayEdit && !cost && (
+          <Button
+            variant="quiet"
+            size="small"
+            className="-mr-3"
+            label={freeLabel}
+            aria-label={`${freeLabel}: ${name}`}
+            onPress={() => onFree(!isFree)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

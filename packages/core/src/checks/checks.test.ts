@@ -1,0 +1,44 @@
+import { expect, it } from 'vitest';
+import { missingCosts, profitDoubt } from './missing-costs';
+
+const doubtOf = (sales: number, uncosted: number) =>
+  profitDoubt({ sales, withoutCost: [{ sales: uncosted }] } as any);
+
+it('doubts a profit only while over 5% of the sales have no cost', () => {
+  expect(doubtOf(100_000, 5000)).toBeUndefined();
+  expect(doubtOf(100_000, 5001)).toEqual({ amount: 5001, percent: 5 });
+  expect(doubtOf(0, 0)).toBeUndefined();
+  expect(doubtOf(-2000, 3000)).toEqual({ amount: 3000, percent: 100 });
+});
+
+it('asks for the costs of best sellers first, and of a dish through its ingredients', () => {
+  const product = (id: string, fields = {}) => ({
+    id,
+    name: id,
+    recipe: [],
+    avgCost: 0,
+    ...fields,
+  });
+  const products: any = [
+    product('unsold'),
+    product('costed', { avgCost: 500, purchaseCost: 500 }),
+    product('gone', { archived: true }),
+    product('soap'),
+    product('rice'),
+    product('dish', { recipe: [{ ingredientId: 'rice', qty: 1 }] }),
+  ];
+  const bundles: any = [{ id: 'set', items: [{ productId: 'dish', qty: 2 }] }];
+  const sold: any = [
+    { itemId: 'soap', sales: 9000 },
+    { itemId: 'dish', sales: 6000 },
+    { itemId: 'set', sales: 4000 },
+  ];
+  const listed = (first?: string) =>
+    missingCosts({ products, bundles }, sold, first).map((row) => [row.product.id, row.sales]);
+  expect(listed()).toEqual([
+    ['rice', 10_000],
+    ['soap', 9000],
+    ['unsold', 0],
+  ]);
+  expect(listed('soap')[0]).toEqual(['soap', 9000]);
+});

@@ -1,0 +1,58 @@
+import { ingredientsOf } from '../catalog/product-kind';
+import type { Bundle, Product } from '../catalog/records';
+import { compareText } from '../collections/compare-text';
+import { addMoney, NO_MONEY, sharePercent, totalOf, type Money } from '../numbers/money';
+import type { Report } from '../reports/schemas';
+
+const HONEST_UP_TO_PERCENT = 5;
+
+/** The sales that count as all profit for want of a cost, once they are over 5% of the period's. */
+export function profitDoubt(
+  report: Pick<Report, 'sales' | 'withoutCost'>,
+): { amount: Money; percent: number } | undefined {
+  const amount = totalOf(report.withoutCost, 'sales');
+  if (amount <= 0 || amount * 100 <= report.sales * HONEST_UP_TO_PERCENT) return undefined;
+  const whole = report.sales > amount ? report.sales : amount;
+  return { amount, percent: sharePercent(amount, whole) ?? 0 };
+}
+
+export interface MissingCost {
+  product: Product;
+  /** What was sold without a cost: of it, or of what is made from it. */
+  sales: Money;
+}
+
+const hasNoCost = ({ avgCost, purchaseCost, hasReceived, trackStock }: Product): boolean =>
+  !avgCost && (!purchaseCost || (hasReceived && trackStock));
+
+/** The products whose cost is still to be typed, best sellers first, but for those of `firstItemId`. */
+export function missingCosts(
+  catalog: { products: readonly Product[]; bundles: readonly Bundle[] },
+  soldWithoutCost: readonly { itemId: string; sales: Money }[],
+  firstItemId?: string,
+): MissingCost[] {
+  const partsOf = new Map([
+    ...catalog.products.map((product) => [product.id, ingredientsOf(product)] as const),
+    ...catalog.bundles.map(({ id, items }) => [id, items] as const),
+  ]);
+  const madeOf = (itemId: string): Set<string> => {
+    const reached = new Set([itemId]);
+    for (const id of reached)
+      for (const { productId } of partsOf.get(id) ?? []) reached.add(productId);
+    return reached;
+  };
+  const salesOf = new Map<string, Money>();
+  for (const { itemId, sales } of soldWithoutCost) {
+    for (const id of madeOf(itemId)) salesOf.set(id, addMoney(salesOf.get(id) ?? NO_MONEY, sales));
+  }
+  const first = madeOf(firstItemId ?? '');
+  const isFirst = ({ product }: MissingCost): number => Number(first.has(product.id));
+  return catalog.products
+    .filter(({ recipe }) => recipe.length === 0)
+    .filter((product) => salesOf.has(product.id) || (!product.archived && hasNoCost(product)))
+    .map((product) => ({ product, sales: salesOf.get(product.id) ?? NO_MONEY }))
+    .sort(
+      (a, b) =>
+        isFirst(b) - isFirst(a) || b.sales - a.sales || compareText(a.product.name, b.product.name),
+    );
+}
