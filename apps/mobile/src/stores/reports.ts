@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { createPersistedStore } from './persisted';
 
 const KEPT_REPORTS = 4;
+/** They are read at every start. The newest is kept whatever its length. */
+const KEPT_LENGTH = 400_000;
 
 /** A report, and when the server gave it. */
 export interface FetchedReport {
@@ -29,7 +31,9 @@ export function keepReport(fetched: FetchedReport): void {
   if (readings.some((kept) => covers(kept, fetched.report) && kept.readAt === fetched.readAt))
     return;
   const others = readings.filter((kept) => !covers(kept, fetched.report));
-  useKeptReports.setState({ readings: [fetched, ...others].slice(0, KEPT_REPORTS) });
+  const newest = [fetched, ...others].slice(0, KEPT_REPORTS);
+  while (newest.length > 1 && JSON.stringify(newest).length > KEPT_LENGTH) newest.pop();
+  useKeptReports.setState({ readings: newest });
 }
 
 export async function readAllPages<Item>(

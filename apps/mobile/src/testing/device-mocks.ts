@@ -2,6 +2,7 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@/services/platform/secrets', () => ({
   secrets: jest.requireActual('./memory-ports').memorySecrets(),
