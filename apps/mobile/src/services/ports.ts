@@ -34,8 +34,6 @@ export interface Ports {
 /** The small differences between a phone and a browser. */
 export interface Host extends Pick<Ports, 'newId' | 'defaultServerAddress'> {
   canSetServerAddress: boolean;
-  /** Whether the server runs on this same computer, which needs no network. */
-  hasLocalServer(): Promise<boolean>;
   /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
   offerFile(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { checkConnection, onConnectionChange } from '@/services/platform/connection';
+import { checkConnection, lookForServer, onConnectionChange } from '@/services/platform/connection';
 import { device } from './device';
 
 const POLL_MS = 4000;
@@ -8,8 +8,11 @@ const AFTER_WRITE_MS = 100;
 
 let started: Promise<void> | undefined;
 
+const findServer = (): Promise<void> => lookForServer(device.signIns.serverAddress());
+
 async function poll(): Promise<void> {
   await checkConnection();
+  await findServer();
   await device.sync.run();
 }
 
@@ -17,7 +20,7 @@ function keepSyncing(): void {
   const syncSoon = (): void => void setTimeout(device.sync.run, AFTER_WRITE_MS);
   device.outbox.onChange(({ type }) => type === 'appended' && syncSoon());
   device.signIns.onChange(syncSoon);
-  onConnectionChange(device.sync.runNow);
+  onConnectionChange(() => void findServer().then(device.sync.runNow));
   AppState.addEventListener('change', (state) => state === 'active' && void poll());
   setInterval(() => {
     if (AppState.currentState !== 'background' || device.outbox.unsent().length > 0) void poll();

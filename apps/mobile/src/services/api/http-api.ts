@@ -20,8 +20,9 @@ import {
 } from '@cashier/core';
 import { z } from 'zod';
 import type { Api } from './api';
-import { jsonOf, type HttpRequest, type Send } from './http';
 import { serverTooOld } from './versions';
+import { jsonOf, readAttachment, readImage, readNothing } from './answers';
+import type { HttpRequest, Send } from './http';
 
 const PHOTO_TIMEOUT_MS = 90_000;
 const EXPORT_TIMEOUT_MS = 600_000;
@@ -30,9 +31,6 @@ const businessReply = z.object({ business: businessSchema });
 const pullOfAnyVersion = pullReplySchema.or(
   z.object({ cursor: z.string(), apiVersion: z.undefined().optional() }),
 );
-const readNothing = async (): Promise<void> => undefined;
-const readBytes = async (response: Response): Promise<Uint8Array<ArrayBuffer>> =>
-  new Uint8Array(await response.arrayBuffer());
 
 export function createHttpApi(send: Send): Api {
   const get = <Result>(path: string, query: object, schema: z.ZodType<Result>): Promise<Result> =>
@@ -45,8 +43,6 @@ export function createHttpApi(send: Send): Api {
     send({ method, path, body, read: readNothing });
   const deletion = (method: 'POST' | 'DELETE') =>
     send({ method, path: '/business/deletion', read: jsonOf(businessReply) });
-  const download = (path: string, query: object, timeoutMs: number) =>
-    send({ method: 'GET', path, query, timeoutMs, read: readBytes });
 
   return {
     signUp: (body) => auth('sign-up', body, jsonOf(recoverableSessionSchema)),
@@ -80,7 +76,7 @@ export function createHttpApi(send: Send): Api {
       const read = jsonOf(z.object({ photoKey: z.string() }));
       return send({ method: 'POST', path: '/media', body, timeoutMs: PHOTO_TIMEOUT_MS, read });
     },
-    photo: (photoKey) => download(`/media/${encodeURIComponent(photoKey)}`, {}, PHOTO_TIMEOUT_MS),
+    photo: (photoKey) => send({ method: 'GET', path: `/media/${encodeURIComponent(photoKey)}`, timeoutMs: PHOTO_TIMEOUT_MS, read: readImage }),
 
     push: async (items) => (await post('/sync/push', { items }, pushReplySchema)).results,
     async pull(cursor, outbox = []) {
@@ -103,6 +99,6 @@ export function createHttpApi(send: Send): Api {
     checks: (query) => get('/checks', query, pageOf(checkSchema)),
     checkSummary: () => get('/checks/summary', {}, checkSummarySchema),
     exportFile: (file, { from, to }) =>
-      download(`/exports/${file}`, { from, to }, EXPORT_TIMEOUT_MS),
+      send({ method: 'GET', path: `/exports/${file}`, query: { from, to }, timeoutMs: EXPORT_TIMEOUT_MS, read: readAttachment }),
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ApiError, failureOf } from '../failure';
 import type { Ports } from '../ports';
 import { outdatedOf, serverTooOld } from './versions';
+import { jsonOf } from './answers';
 
 export interface HttpRequest<Result> {
   method: 'GET' | 'POST' | 'DELETE';
@@ -19,18 +20,6 @@ export interface HttpRequest<Result> {
 export type Send = <Result>(request: HttpRequest<Result>) => Promise<Result>;
 
 const TIMEOUT_MS = 20_000;
-
-/** An answer that does not fit, such as a Wi-Fi portal's page, is a fault and never a refusal. */
-export function jsonOf<Result>(schema: z.ZodType<Result>): HttpRequest<Result>['read'] {
-  return async (response) => {
-    const text = await response.text();
-    try {
-      return schema.parse(JSON.parse(text));
-    } catch {
-      throw new ApiError('server', failureOf('unexpected'));
-    }
-  };
-}
 
 const readFailure = jsonOf(z.object({ error: failureSchema }));
 
@@ -61,11 +50,16 @@ export function sendTo(server: string, ports: Pick<Ports, 'fetch' | 'isOnline'>)
     if (!ports.isOnline()) throw new ApiError('offline', failureOf('offline'));
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), timeoutMs);
-    try {
+    // A phone's `fetch` does not fail a body that is being read when its request is aborted.
+    const timedOut = new Promise<never>((_, reject) => abort.signal.addEventListener('abort', reject));
+    const exchange = async () => {
       const init = { method, signal: abort.signal, ...contentOf(body, headers) };
       const response = await ports.fetch(urlOf(server, path, query), init);
       if (!response.ok) throw await refusal(response);
-      return await read(response);
+      return read(response);
+    };
+    try {
+      return await Promise.race([timedOut, exchange()]);
     } catch (error) {
       if (error instanceof ApiError) throw error;
       const reason = abort.signal.aborted ? 'timeout' : 'offline';

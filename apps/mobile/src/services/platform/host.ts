@@ -7,7 +7,6 @@ export const host: Host = {
   newId: () => randomUUID(),
   defaultServerAddress: (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, ''),
   canSetServerAddress: true,
-  hasLocalServer: async () => false,
   async offerFile(name, mimeType, bytes) {
     const file = new File(Paths.cache, name);
     file.write(bytes);

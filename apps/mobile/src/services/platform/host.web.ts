@@ -1,7 +1,6 @@
 import { v4 } from 'uuid';
 import type { Host } from '../ports';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const DOWNLOAD_START_MS = 60_000;
 
 export const host: Host = {
@@ -9,13 +8,6 @@ export const host: Host = {
   newId: () => v4(),
   defaultServerAddress: window.location.origin,
   canSetServerAddress: false,
-  async hasLocalServer() {
-    if (!LOOPBACK_HOSTS.includes(window.location.hostname)) return false;
-    return fetch('/health').then(
-      () => true,
-      () => false,
-    );
-  },
   async offerFile(name, mimeType, bytes) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
