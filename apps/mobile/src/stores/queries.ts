@@ -1,5 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
-import { isUnreachable } from '@/services/failure';
+import { QueryClient, type QueryState } from '@tanstack/react-query';
+import { ApiError } from '@/services/failure';
 import { device } from './device';
 
 /** The sync decides when the server is worth asking again, so react-query does not. */
@@ -11,13 +11,23 @@ export const queryClient = new QueryClient({
 
 export const SERVER_READS = 'server';
 
+const AFTER_FAULT_MS = 30_000;
+
+/** A sync has just worked, so whatever stood between the device and the server may be gone. */
+function isWorthRepeating({ error, errorUpdatedAt }: QueryState<unknown, Error>): boolean {
+  if (!(error instanceof ApiError)) return false;
+  // These are the server's own answers, which a read every few seconds would only repeat.
+  if (error.status === 500 || error.status === 429) return Date.now() - errorUpdatedAt >= AFTER_FAULT_MS;
+  return error.reason !== 'refused' && error.reason !== 'signed_out';
+}
+
 device.sync.status.subscribe((status, before) => {
   if (status.serverRevision !== before.serverRevision) {
     void queryClient.invalidateQueries({ queryKey: [SERVER_READS] });
   }
   if (status.lastSyncAt !== before.lastSyncAt) {
     void queryClient.refetchQueries(
-      { type: 'active', predicate: ({ state }) => isUnreachable(state.error) },
+      { type: 'active', predicate: ({ state }) => isWorthRepeating(state) },
       { cancelRefetch: false },
     );
   }

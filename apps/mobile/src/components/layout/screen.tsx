@@ -9,6 +9,7 @@ import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { isTab } from '@/navigation/hooks';
 import { ActionBar } from './action-bar';
 import { Header, type HeaderProps } from './header';
+import { OutOfDateBanner } from './out-of-date-banner';
 import { ShellContext } from './shell';
 
 export interface ScreenProps extends HeaderProps {
@@ -33,7 +34,7 @@ export function Screen({ width = 'form', footer, children, ...header }: ScreenPr
     >
       <Header {...header} width={width} isInFront={isInFront} />
       {isInFront && (
-        <Box className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>{banners}</Box>
+        <Box className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>{banners}<OutOfDateBanner /></Box>
       )}
       <Box
         className="relative flex-1"

@@ -9,6 +9,7 @@ import { useMemo } from 'react';
 import type { Api } from '@/services/api/api';
 import { queryClient, SERVER_READS } from '@/stores/queries';
 import { api } from '@/stores/session';
+import { useIsOutOfDate, useOutOfDateNotice } from './use-out-of-date';
 
 export interface ServerList<Item> {
   items: Item[];
@@ -20,13 +21,20 @@ export interface ServerList<Item> {
   refetch(): Promise<unknown>;
 }
 
+export interface ReadOptions {
+  enabled?: boolean;
+  keepPrevious?: boolean;
+  /** The screen does not say that the answer may be out of date: it says so itself, or need not. */
+  quiet?: boolean;
+}
+
 /** One read from the server, made again after any sync that changed something. */
 export function useServerRead<Data>(
   key: readonly unknown[],
   read: (api: Api) => Promise<Data>,
-  { enabled = true, keepPrevious = false }: { enabled?: boolean; keepPrevious?: boolean } = {},
+  { enabled = true, keepPrevious = false, quiet = false }: ReadOptions = {},
 ): UseQueryResult<Data> {
-  return useQuery(
+  const result = useQuery(
     {
       queryKey: [SERVER_READS, 'read', ...key],
       queryFn: () => read(api),
@@ -35,6 +43,8 @@ export function useServerRead<Data>(
     },
     queryClient,
   );
+  useOutOfDateNotice(useIsOutOfDate(enabled && !quiet && result.data !== undefined, result));
+  return result;
 }
 
 export function useServerList<Item>(
@@ -42,8 +52,7 @@ export function useServerList<Item>(
   readPage: (api: Api, cursor: string | undefined) => Promise<Page<Item>>,
   { enabled = true }: { enabled?: boolean } = {},
 ): ServerList<Item> {
-  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
-    useInfiniteQuery(
+  const result = useInfiniteQuery(
       {
         queryKey: [SERVER_READS, 'list', ...key],
         queryFn: ({ pageParam }) => readPage(api, pageParam),
@@ -53,6 +62,9 @@ export function useServerList<Item>(
       },
       queryClient,
     );
+  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = result;
+  const renewal = { isFetching: result.isRefetching, isError: result.isRefetchError };
+  useOutOfDateNotice(useIsOutOfDate(enabled && data !== undefined, renewal));
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   return {
     items,

@@ -26,7 +26,7 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
   }
   const [isExporting, setExporting] = useState(false);
   const period = periodOf(choice, useToday());
-  const { fetched: asked, error, refetch } = useReport(period);
+  const { fetched: asked, isOutOfDate, error, refetch } = useReport(period, { quiet: true });
   const lastKept = useKeptReports(({ readings }) => readings[0]);
   const fetched = asked ?? (error ? lastKept : undefined);
   const isOnline = useSync(({ online }) => online);
@@ -53,7 +53,7 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
       }
     >
       <PeriodControl choice={choice} onChange={setChoice} />
-      {fetched && (error || !isOnline) && (
+      {fetched && (isOutOfDate || error) && (
         <Banner
           testID="kept-report"
           tone={asked ? 'primary' : 'warn'}
@@ -63,7 +63,7 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
             asked
               ? error
                 ? describeError(error, t)
-                : t('reports.kept.offline')
+                : t(isOnline ? 'common.outOfDate' : 'reports.kept.offline')
               : t('reports.kept.otherPeriod', {
                   asked: periodName(period, format),
                   shown: periodName(fetched.report, format),

@@ -1,0 +1,39 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
+import { countOutOfDate } from '@/stores/out-of-date';
+import { useSync } from '@/stores/sync';
+
+/** An answer that is renewed sooner than this needs no word. */
+const PATIENCE_MS = 1000;
+
+function useHasLasted(isTrue: boolean): boolean {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    if (!isTrue) return;
+    const timer = setTimeout(() => setHasLasted(true), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setHasLasted(false);
+    };
+  }, [isTrue]);
+  return isTrue && hasLasted;
+}
+
+/** Whether an answer on show is slow to be renewed, failed to be, or would not hear of a change. */
+export function useIsOutOfDate(
+  isShown: boolean,
+  { isFetching, isError }: { isFetching: boolean; isError: boolean },
+): boolean {
+  const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
+  const isSlow = useHasLasted(isShown && isFetching);
+  return isShown && (isSlow || isError || isCutOff);
+}
+
+/** Has the screen around the caller say so, under its header. */
+export function useOutOfDateNotice(isOutOfDate: boolean): void {
+  const routeKey = use(NavigationRouteContext)?.key;
+  useEffect(
+    () => (isOutOfDate && routeKey ? countOutOfDate(routeKey) : undefined),
+    [isOutOfDate, routeKey],
+  );
+}
