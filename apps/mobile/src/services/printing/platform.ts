@@ -3,7 +3,8 @@ import { printAsync, printToFileAsync, selectPrinterAsync, type PrintOptions } f
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { usePrinter } from '@/stores/printer';
-import { A4_MARGIN_MM, type Paper, type Printing } from './printing';
+import type { Html } from './html';
+import { A4_MARGIN_MM, type Paper, type Printing, type PrintOutcome } from './printing';
 
 const POINTS_PER_MM = 72 / 25.4;
 const A4_MM = { width: 210, height: 297 };
@@ -26,8 +27,25 @@ function pageSize({
   };
 }
 
+async function pdfOf(page: Html, paper: Paper): Promise<string> {
+  // Left out, Android's zoom follows the system's font size, and the receipt outgrows its paper.
+  const { uri } = await printToFileAsync({ html: page.source, textZoom: 100, ...pageSize(paper) });
+  return uri;
+}
+
+async function print(page: Html, paper: Paper): Promise<PrintOutcome> {
+  if (Platform.OS === 'android') {
+    // Given HTML, Android lays it out again for the dialog's paper. A PDF keeps the roll's width.
+    await printAsync({ uri: await pdfOf(page, paper) });
+    return 'unknown';
+  }
+  const printerUrl = paper.paperWidthMm ? usePrinter.getState().printer?.url : undefined;
+  await printAsync({ html: page.source, printerUrl, ...pageSize(paper) });
+  return 'printed';
+}
+
 const shareHtmlAsPdf: Printing['shareHtmlAsPdf'] = async (page, fileName, paper = {}) => {
-  const { uri } = await printToFileAsync({ html: page.source, ...pageSize(paper) });
+  const uri = await pdfOf(page, paper);
   const name = fileName.replace(/\.pdf$/, '').replace(/[^\w-]+/g, '-');
   const named = new File(Paths.cache, `${name}.pdf`);
   await new File(uri).move(named, { overwrite: true });
@@ -38,15 +56,13 @@ export const printing: Printing = {
   shareHtmlAsPdf,
 
   async printHtml(page, paper = {}) {
-    const printerUrl = paper.paperWidthMm ? usePrinter.getState().printer?.url : undefined;
     try {
-      await printAsync({ html: page.source, printerUrl, ...pageSize(paper) });
+      return await print(page, paper);
     } catch (error) {
-      if (wasCancelled(error)) return 'printed';
+      if (wasCancelled(error)) return 'cancelled';
       await shareHtmlAsPdf(page, paper.fileName ?? 'print', paper);
       return 'shared';
     }
-    return 'printed';
   },
 
   canChoosePrinter: Platform.OS === 'ios',

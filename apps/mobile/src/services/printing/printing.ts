@@ -9,9 +9,14 @@ export interface Paper {
   paperHeightMm?: number;
 }
 
+/**
+ * `shared`: no printer took the page, and it was offered as a PDF instead. `unknown`: the system's
+ * dialog has the page, and does not say what becomes of it.
+ */
+export type PrintOutcome = 'printed' | 'cancelled' | 'shared' | 'unknown';
+
 export interface Printing {
-  /** Answers `shared` when no printer took the page, and it was offered as a PDF instead. */
-  printHtml(page: Html, paper?: Paper & { fileName?: string }): Promise<'printed' | 'shared'>;
+  printHtml(page: Html, paper?: Paper & { fileName?: string }): Promise<PrintOutcome>;
   shareHtmlAsPdf(page: Html, fileName: string, paper?: Paper): Promise<void>;
   /** Only iOS lets an app remember a printer; elsewhere the print dialog asks each time. */
   canChoosePrinter: boolean;

@@ -1,6 +1,6 @@
 import { sampleBill, type Business } from '@cashier/core';
 import { printHtml, shareHtmlAsPdf, type Html } from '@/services/printing';
-import type { Paper } from '@/services/printing/printing';
+import type { Paper, PrintOutcome } from '@/services/printing/printing';
 import { usePrinter } from '@/stores/printer';
 import { now } from '@/stores/session';
 import { receiptOf, unpaidSaleOf, type Receipt, type ReceiptContext } from './receipt';
@@ -12,8 +12,7 @@ function onRoll(receipt: Receipt): { page: Html; paper: Paper } {
   return { page: receiptPage(receipt, paperWidthMm), paper };
 }
 
-/** Answers `shared` when no printer took it, and it was offered as a PDF. */
-export function printReceipt(receipt: Receipt): Promise<'printed' | 'shared'> {
+export function printReceipt(receipt: Receipt): Promise<PrintOutcome> {
   const { page, paper } = onRoll(receipt);
   return printHtml(page, { ...paper, fileName: receipt.title });
 }
@@ -26,7 +25,7 @@ export function shareReceipt(receipt: Receipt): Promise<void> {
 /** Shows how the shop's name, tax and footer come out on the chosen paper. */
 export function printSampleReceipt(
   context: Omit<ReceiptContext, 'mark'> & { business: Business },
-): Promise<'printed' | 'shared'> {
+): Promise<PrintOutcome> {
   const bill = sampleBill(context.t('sales.receipt.sampleItem'), context.business);
   const sale = unpaidSaleOf(bill, '', now());
   return printReceipt(receiptOf(sale, { ...context, mark: 'sample' }));
