@@ -31,13 +31,23 @@ test("a Wi-Fi portal's page is no export, no photo and no confirmation", async (
     api.deleteAccount({ password: 'secret' }),
   ];
 
-  expect(await Promise.allSettled(calls)).toMatchObject(calls.map(() => ({ reason: { reason: 'server' } })));
+  expect(await Promise.allSettled(calls)).toMatchObject(
+    calls.map(() => ({ reason: { reason: 'server' } })),
+  );
 });
 
 // As in Expo's `NativeResponse.kt`, which marks a body as completed after its connection has failed.
 test.each([
-  ['while it is read', (stream: ReadableStreamDefaultController) => stream.error(new Error('EOF')), {}],
-  ['before it is read', (stream: ReadableStreamDefaultController) => stream.close(), { 'content-length': '900' }],
+  [
+    'while it is read',
+    (stream: ReadableStreamDefaultController) => stream.error(new Error('EOF')),
+    {},
+  ],
+  [
+    'before it is read',
+    (stream: ReadableStreamDefaultController) => stream.close(),
+    { 'content-length': '900' },
+  ],
 ])('a download that is cut off %s is not taken for the whole', async (_, pull, length) => {
   const api = apiAnswering(() => ({
     ok: true,

@@ -6,8 +6,11 @@ export const useOutOfDateCounts = create<Record<string, number>>(() => ({}));
 /** Counts one, until the function that it returns is called. */
 export function countOutOfDate(routeKey: string): () => void {
   const add = (step: number): void =>
-    useOutOfDateCounts.setState(({ [routeKey]: count = 0, ...others }) =>
-      count + step > 0 ? { ...others, [routeKey]: count + step } : others, true);
+    useOutOfDateCounts.setState(
+      ({ [routeKey]: count = 0, ...others }) =>
+        count + step > 0 ? { ...others, [routeKey]: count + step } : others,
+      true,
+    );
   add(1);
   return () => add(-1);
 }

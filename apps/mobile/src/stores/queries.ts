@@ -17,7 +17,8 @@ const AFTER_FAULT_MS = 30_000;
 function isWorthRepeating({ error, errorUpdatedAt }: QueryState<unknown, Error>): boolean {
   if (!(error instanceof ApiError)) return false;
   // These are the server's own answers, which a read every few seconds would only repeat.
-  if (error.status === 500 || error.status === 429) return Date.now() - errorUpdatedAt >= AFTER_FAULT_MS;
+  if (error.status === 500 || error.status === 429)
+    return Date.now() - errorUpdatedAt >= AFTER_FAULT_MS;
   return error.reason !== 'refused' && error.reason !== 'signed_out';
 }
 

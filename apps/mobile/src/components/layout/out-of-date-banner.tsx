@@ -9,5 +9,12 @@ export function OutOfDateBanner(): ReactElement | null {
   const { key } = useRoute();
   const isOutOfDate = useOutOfDateCounts((counts) => key in counts);
   if (!isOutOfDate) return null;
-  return <Banner testID="out-of-date" icon="cloud-offline-outline" message={t('common.outOfDate')} className="mt-3" />;
+  return (
+    <Banner
+      testID="out-of-date"
+      icon="cloud-offline-outline"
+      message={t('common.outOfDate')}
+      className="mt-3"
+    />
+  );
 }

@@ -34,7 +34,10 @@ export function Screen({ width = 'form', footer, children, ...header }: ScreenPr
     >
       <Header {...header} width={width} isInFront={isInFront} />
       {isInFront && (
-        <Box className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>{banners}<OutOfDateBanner /></Box>
+        <Box className={clsx('w-full self-center px-4', MAX_WIDTHS[width])}>
+          {banners}
+          <OutOfDateBanner />
+        </Box>
       )}
       <Box
         className="relative flex-1"

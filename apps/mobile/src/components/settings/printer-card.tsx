@@ -24,7 +24,8 @@ export function PrinterCard(): ReactElement {
     const outcome = await printSampleReceipt({ business, cashier, format, t }).catch(
       () => 'failed' as const,
     );
-    if (outcome === 'shared' || outcome === 'failed') toast(t(`settings.printer.${outcome}`), 'warn');
+    if (outcome === 'shared' || outcome === 'failed')
+      toast(t(`settings.printer.${outcome}`), 'warn');
   }
 
   return (

@@ -55,7 +55,10 @@ export function useExtraCostsLeft(
 export function useExpenseCategories(alsoOffered: string): string[] {
   const language = useLanguage();
   const today = useToday();
-  const { fetched } = useReport({ from: monthOf(today, -12).from, to: monthOf(today).to }, { quiet: true });
+  const { fetched } = useReport(
+    { from: monthOf(today, -12).from, to: monthOf(today).to },
+    { quiet: true },
+  );
   const used = [...useExpenses(), ...(fetched?.report.expenseBreakdown ?? [])].map(
     ({ category }) => category,
   );

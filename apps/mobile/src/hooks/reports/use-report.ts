@@ -16,7 +16,10 @@ export interface ReportState {
 }
 
 /** Asked for only by the screen in front, so that a sale at the till costs no report. */
-export function useReport({ from, to }: Period, { quiet }: Pick<ReadOptions, 'quiet'> = {}): ReportState {
+export function useReport(
+  { from, to }: Period,
+  { quiet }: Pick<ReadOptions, 'quiet'> = {},
+): ReportState {
   const kept = useKeptReports(({ readings }) =>
     readings.find((fetched) => covers(fetched, { from, to })),
   );

@@ -53,16 +53,17 @@ export function useServerList<Item>(
   { enabled = true }: { enabled?: boolean } = {},
 ): ServerList<Item> {
   const result = useInfiniteQuery(
-      {
-        queryKey: [SERVER_READS, 'list', ...key],
-        queryFn: ({ pageParam }) => readPage(api, pageParam),
-        initialPageParam: undefined as string | undefined,
-        getNextPageParam: ({ next }) => next,
-        enabled,
-      },
-      queryClient,
-    );
-  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = result;
+    {
+      queryKey: [SERVER_READS, 'list', ...key],
+      queryFn: ({ pageParam }) => readPage(api, pageParam),
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: ({ next }) => next,
+      enabled,
+    },
+    queryClient,
+  );
+  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
+    result;
   const renewal = { isFetching: result.isRefetching, isError: result.isRefetchError };
   useOutOfDateNotice(useIsOutOfDate(enabled && data !== undefined, renewal));
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);

@@ -76,7 +76,13 @@ export function createHttpApi(send: Send): Api {
       const read = jsonOf(z.object({ photoKey: z.string() }));
       return send({ method: 'POST', path: '/media', body, timeoutMs: PHOTO_TIMEOUT_MS, read });
     },
-    photo: (photoKey) => send({ method: 'GET', path: `/media/${encodeURIComponent(photoKey)}`, timeoutMs: PHOTO_TIMEOUT_MS, read: readImage }),
+    photo: (photoKey) =>
+      send({
+        method: 'GET',
+        path: `/media/${encodeURIComponent(photoKey)}`,
+        timeoutMs: PHOTO_TIMEOUT_MS,
+        read: readImage,
+      }),
 
     push: async (items) => (await post('/sync/push', { items }, pushReplySchema)).results,
     async pull(cursor, outbox = []) {
@@ -99,6 +105,12 @@ export function createHttpApi(send: Send): Api {
     checks: (query) => get('/checks', query, pageOf(checkSchema)),
     checkSummary: () => get('/checks/summary', {}, checkSummarySchema),
     exportFile: (file, { from, to }) =>
-      send({ method: 'GET', path: `/exports/${file}`, query: { from, to }, timeoutMs: EXPORT_TIMEOUT_MS, read: readAttachment }),
+      send({
+        method: 'GET',
+        path: `/exports/${file}`,
+        query: { from, to },
+        timeoutMs: EXPORT_TIMEOUT_MS,
+        read: readAttachment,
+      }),
   };
 }

@@ -51,7 +51,9 @@ export function sendTo(server: string, ports: Pick<Ports, 'fetch' | 'isOnline'>)
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), timeoutMs);
     // A phone's `fetch` does not fail a body that is being read when its request is aborted.
-    const timedOut = new Promise<never>((_, reject) => abort.signal.addEventListener('abort', reject));
+    const timedOut = new Promise<never>((_, reject) =>
+      abort.signal.addEventListener('abort', reject),
+    );
     const exchange = async () => {
       const init = { method, signal: abort.signal, ...contentOf(body, headers) };
       const response = await ports.fetch(urlOf(server, path, query), init);

@@ -45,13 +45,13 @@ function allowedException({ type = '', value = '', mechanism, stacktrace }: Exce
 
 /** A new event of the allowed fields, so that what the SDK adds in future stays out too. */
 export function allowedEvent(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, environment } = event;
+  const { type, event_id, timestamp, level, platform, release, dist, environment } = event;
   const tags = Object.fromEntries(
     Object.entries(event.tags ?? {}).filter(([name, value]) =>
       TAG_VALUES[name]?.includes(String(value)),
     ),
   );
-  const common = { type, event_id, timestamp, level, platform, release, environment, tags };
+  const common = { type, event_id, timestamp, level, platform, release, dist, environment, tags };
   if (event.message === SYNC_FAILED) {
     const fingerprint = ['sync', String(tags.kind), String(tags.code)];
     return { ...common, message: SYNC_FAILED, fingerprint };

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { runInThisContext } from 'node:vm';
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { CrashBoundary } from '@/components/layout/crash-boundary';
 import { startCrashReports } from '@/stores/crash-reports';
@@ -15,11 +16,15 @@ import { aProduct, openTestShop } from '@/testing/test-shop';
 
 let mockOnline = false;
 jest.mock('@/services/platform/connection', () => ({ isOnline: () => mockOnline }));
+jest.mock('expo-constants', () => ({
+  expoConfig: jest.requireActual('../../../app.config').default,
+}));
 // The preset's fetch has no native part to call.
 globalThis.fetch = runInThisContext('fetch');
 
 const PRIVATE = /Kopi|Warung|Kasir|example\.com|73519/i;
 const EVENT_FIELDS = [
+  'dist',
   'environment',
   'event_id',
   'level',
@@ -99,6 +104,12 @@ test('an unhandled error is sent with its class and stack, and nothing that it q
   expect(Object.keys(event).sort()).toEqual([...EVENT_FIELDS, 'exception'].sort());
   expect(event).toMatchObject({ level: 'fatal', sdk: { settings: { infer_ip: 'never' } } });
   expect(event.tags).toEqual({ os: Platform.OS });
+  // What `sentry.gradle` files the source maps under.
+  const { version, android } = Constants.expoConfig!;
+  expect([event.release, event.dist]).toEqual([
+    `${android!.package}@${version}+${android!.versionCode}`,
+    String(android!.versionCode),
+  ]);
   expect(event.exception.values).toContainEqual({
     type: 'TypeError',
     mechanism: { type: 'onerror', handled: false },

@@ -1,6 +1,6 @@
 import { captureException, captureMessage, init } from '@sentry/react-native';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { version } from '../../../package.json';
 import type { FlaggedItem } from '../sync/attempts';
 import { allowedEvent, SYNC_FAILED } from './allowed-event';
 
@@ -10,9 +10,11 @@ export interface CrashReporter {
 }
 
 export function startSentry(dsn: string): CrashReporter {
+  const { release, dist } = Constants.expoConfig?.extra?.crashReports ?? {};
   init({
     dsn,
-    release: `small-business-cashier@${version}`,
+    release,
+    dist,
     initialScope: { tags: { os: Platform.OS } },
     beforeSend: allowedEvent,
     // What the native SDKs gather and send does not pass through `beforeSend`.

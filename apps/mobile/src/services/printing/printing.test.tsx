@@ -78,7 +78,9 @@ test('a cancelled print leaves the original to print, and only then is the next 
   await press(/^(Print|Reprint)/);
   if (isAsked) await press('Yes, print a copy');
   expect(lastPrinted().html).toMatch(COPY);
-  expect([printAsync, shareAsync].map((call) => jest.mocked(call).mock.calls.length)).toEqual([3, 0]);
+  expect([printAsync, shareAsync].map((call) => jest.mocked(call).mock.calls.length)).toEqual([
+    3, 0,
+  ]);
 });
 
 test('with no printer, the receipt is shared as a PDF named after the sale', async () => {

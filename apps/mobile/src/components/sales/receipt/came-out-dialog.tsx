@@ -20,8 +20,16 @@ export function CameOutDialog({ onAnswer, onClose }: CameOutDialogProps): ReactE
     >
       <Box className="gap-2">
         <Button label={t('sales.receipt.cameOut.no')} onPress={() => onAnswer('print', false)} />
-        <Button variant="tinted" label={t('sales.receipt.cameOut.yes')} onPress={() => onAnswer('print', true)} />
-        <Button variant="tinted" label={t('sales.receipt.cameOut.noPrinter')} onPress={() => onAnswer('share', false)} />
+        <Button
+          variant="tinted"
+          label={t('sales.receipt.cameOut.yes')}
+          onPress={() => onAnswer('print', true)}
+        />
+        <Button
+          variant="tinted"
+          label={t('sales.receipt.cameOut.noPrinter')}
+          onPress={() => onAnswer('share', false)}
+        />
       </Box>
     </Dialog>
   );
