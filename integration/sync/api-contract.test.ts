@@ -66,7 +66,7 @@ describe.each([
       item('product.save', { id: tea.id, price: -1 }),
     ];
     await api.push(items);
-    const results = await api.push(items);
+    const { results } = await api.push(items);
     expect(results.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200, 422]);
     expect(results[5]?.error).toMatchObject({ code: 'negative', field: 'price' });
 

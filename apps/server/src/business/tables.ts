@@ -19,6 +19,8 @@ export interface BusinessRow {
   changeSeq: number;
   /** The change that last touched this record itself. */
   profileChangeSeq: number;
+  /** The place of the latest outbox item in the order of all of them. */
+  lastOrder?: number | null;
 }
 
 export interface MemberRow {

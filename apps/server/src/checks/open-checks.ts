@@ -24,7 +24,8 @@ const findSales = preparedIn((db, ids: string[], p: { businessId: string }) =>
     .where('id', 'in', ids),
 );
 
-const saleIdOf = ({ facts }: Finding): string[] => ('saleId' in facts ? [facts.saleId] : []);
+const saleIdOf = ({ facts }: Finding): string[] =>
+  'saleId' in facts && facts.saleId ? [facts.saleId] : [];
 
 /** A void puts a sale right, whatever was odd about it. */
 async function raisedFindings(db: Db, businessId: string): Promise<Finding[]> {

@@ -37,6 +37,8 @@ const cursorSchema = z.object({
   viewer: z.string(),
   upTo: z.int(),
   mark: z.int(),
+  /** The day on which changes were last read. Their week was cut by it. */
+  day: z.string().optional(),
   /** Present in the middle of a round: where it began, and the sources that have more. */
   round: z
     .object({ since: z.int(), after: z.partialRecord(sourceName, z.tuple([z.int(), z.string()])) })
@@ -49,15 +51,15 @@ function viewerOf({ id, role }: Member, timeZone: string): string {
   return `${id} ${role} ${timeZone}`;
 }
 
-/** A cursor holds only for its viewer, in the history that it came from. */
+/** A cursor holds only for its viewer, in the history that it came from, and by a right clock. */
 async function validCursor(
   db: Db,
   businessId: string,
-  viewer: string,
+  { viewer, today }: { viewer: string; today: string },
   text: string,
 ): Promise<Cursor | undefined> {
   const cursor = readCursor(cursorSchema, text);
-  if (cursor?.viewer !== viewer) return undefined;
+  if (cursor?.viewer !== viewer || (cursor.day ?? today) > today) return undefined;
   return cursor.mark === (await markOf(db, businessId, cursor.upTo)) ? cursor : undefined;
 }
 
@@ -95,7 +97,10 @@ export async function pull(
   if (!row) throw new Refusal('forbidden');
 
   const viewer = viewerOf(member, row.timeZone);
-  const cursor = sentCursor ? await validCursor(db, row.id, viewer, sentCursor) : undefined;
+  const today = dayAt(now, row.timeZone);
+  const cursor = sentCursor
+    ? await validCursor(db, row.id, { viewer, today }, sentCursor)
+    : undefined;
   const since = cursor?.round?.since ?? cursor?.upTo ?? 0;
   const upTo = cursor?.round ? cursor.upTo : row.changeSeq;
   const window = { db, business: toBusiness(row), member, now, since, upTo };
@@ -105,7 +110,7 @@ export async function pull(
   const mark = upTo === cursor?.upTo ? cursor.mark : await markOf(db, row.id, upTo);
   const hasMore = round !== undefined || upTo < row.changeSeq;
   return {
-    cursor: encodeCursor({ viewer, upTo, mark, round }),
+    cursor: encodeCursor({ viewer, upTo, mark, round, day: since === upTo ? cursor?.day : today }),
     hasMore,
     reset: sentCursor !== undefined && !cursor,
     apiVersion: API_VERSION,

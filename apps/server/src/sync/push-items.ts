@@ -1,5 +1,6 @@
 import {
   can,
+  instantField,
   isAllowedWhileReadOnly,
   isItemKind,
   ITEM_KINDS,
@@ -14,11 +15,14 @@ import type { Handler, Item, Push } from '../changes/push-context';
 
 export interface CheckedItem extends Item<ItemKind> {
   kind: ItemKind;
+  /** The time that it was sent with, which may lie in the future. */
+  claimedAt: number;
+  dateInDoubt: boolean;
 }
 
 /** Everything that can be judged without the database. */
 export function checkItem({ business, member, now }: Push, sent: unknown): CheckedItem {
-  const { id, kind, createdAt, payload } = parseOrRefuse(pushItemSchema, sent);
+  const { id, kind, createdAt, dateInDoubt = false, payload } = parseOrRefuse(pushItemSchema, sent);
   if (!isItemKind(kind)) throw new RuleError('unknown_kind', 'kind');
   if (!can(member.role, ITEM_KINDS[kind].needs)) throw new Refusal('forbidden');
   if (business.deletionRequestedAt && !isAllowedWhileReadOnly(kind, payload)) {
@@ -28,6 +32,8 @@ export function checkItem({ business, member, now }: Push, sent: unknown): Check
     id,
     kind,
     createdAt: Math.min(Date.parse(createdAt), now),
+    claimedAt: Date.parse(createdAt),
+    dateInDoubt,
     payload: parseOrRefuse(ITEM_KINDS[kind].payload, payload),
   };
 }
@@ -36,4 +42,12 @@ export async function applyItems(push: Push, kind: ItemKind, items: CheckedItem[
   const handler = HANDLERS[kind] as Handler<ItemKind>;
   if ('applyRun' in handler) return handler.applyRun(push, items);
   for (const item of items) await handler.applyOne(push, item);
+}
+
+/** What stands in for a clock that cannot be believed: the latest time that the items give. */
+export function latestTimeOf(sentItems: readonly object[], floor: number): number {
+  const times = sentItems.map(
+    (sent) => 'createdAt' in sent && instantField.safeParse(sent.createdAt).data,
+  );
+  return Math.max(floor, ...times.map((time) => (time ? Date.parse(time) : floor)));
 }

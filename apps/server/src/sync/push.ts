@@ -1,4 +1,4 @@
-import { idField, type ItemKind, type Member, type PushResult } from '@cashier/core';
+import { idField, type Finding, type ItemKind, type Member, type PushResult } from '@cashier/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { findBusiness, toBusiness } from '../business/records';
 import { execute, type Db } from '../db/database';
@@ -9,7 +9,10 @@ import type { Clock } from '../http/services';
 import { beginChange } from '../changes/change-counter';
 import type { Push } from '../changes/push-context';
 import { acceptedAmong, insertAccepted } from './accepted-items';
-import { applyItems, checkItem, type CheckedItem } from './push-items';
+import { raiseChecks } from '../checks/raise';
+import { clockFindings, dateFindings } from './findings';
+import { openItemOrder } from './item-order';
+import { applyItems, checkItem, latestTimeOf, type CheckedItem } from './push-items';
 
 /** An item that passed its checks, and the answer that it gets unless its handler refuses. */
 interface Waiting {
@@ -37,7 +40,10 @@ export async function applyPush(
   const { businessId } = caller;
   const change = await beginChange(db, businessId);
   const member = await rereadMember(db, caller);
-  let push: Push = { db, member, now: clock(), ...change };
+  const order = await openItemOrder(db, change.business, clock());
+  const now = order.isClockBehind ? latestTimeOf(sentItems, clock()) : clock();
+  let push: Push = { db, member, now, ...change };
+  const findings: Finding[] = [];
 
   const ids = sentItems.map(({ id }) => idField.safeParse(id).data);
   const validIds = ids.filter((id) => id !== undefined);
@@ -65,7 +71,11 @@ export async function applyPush(
       return;
     }
     await execute(db, 'release items');
-    for (const { id } of items) accepted.add(id);
+    for (const item of items) {
+      accepted.add(item.id);
+      order.next(item.createdAt);
+      findings.push(...dateFindings(push, item));
+    }
     appliedKinds.add(kind);
     if (kind === 'business.update') push = await withCurrentBusiness(push);
   }
@@ -90,6 +100,9 @@ export async function applyPush(
     run.push({ item, result });
   }
   await apply(run);
+  if (appliedKinds.size > 0) findings.push(...clockFindings(order, clock()));
+  await raiseChecks(db, businessId, findings);
+  await order.save();
   return { results, appliedKinds };
 }
 

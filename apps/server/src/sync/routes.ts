@@ -1,4 +1,5 @@
 import {
+  CLOCK_SLACK_MS,
   idField,
   LIMITS,
   pullBody,
@@ -9,6 +10,7 @@ import {
 } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { toIso } from '../db/values';
 import { noteSync } from '../devices/devices';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
@@ -50,6 +52,10 @@ export function syncRoutes(app: App, { database, clock }: Services): void {
       },
     },
     (request) => {
+      const { deviceTime } = request.body;
+      if (deviceTime && Math.abs(Date.parse(deviceTime) - clock()) > CLOCK_SLACK_MS) {
+        return { results: [], serverTime: toIso(clock()) };
+      }
       const caller = membershipOf(request).member;
       const { businessId } = caller;
       const deviceId = deviceIdOf(request);

@@ -29,6 +29,15 @@ const charges = z.object({
 });
 const itemFacts = { itemId: text, name: text, sales: moneyFigure };
 
+/** An outbox item, with its sale's facts if it is a sale. */
+const sentFacts = {
+  itemKind: text,
+  memberId: text,
+  saleId: text.optional(),
+  number: text.optional(),
+  total: moneyFigure.optional(),
+};
+
 /** Every kind of entry in the owner's things to check. The app has a table that names them all. */
 export const CHECK_KINDS = {
   noCost: checkKind(itemFacts, { inDoubt: ({ sales }) => sales, mark: 'free' }),
@@ -52,6 +61,8 @@ export const CHECK_KINDS = {
     { ...saleFacts, difference: moneyFigure, charged: charges, listed: charges },
     { inDoubt: ({ difference }) => difference, mark: 'seen' },
   ),
+  dateUnknown: checkKind(sentFacts, { inDoubt: ({ total = 0 }) => total, mark: 'seen' }),
+  serverClock: checkKind({ serverTime: text }, { inDoubt: () => 0, mark: 'seen' }),
   saleLate: checkKind(
     { ...saleFacts, receivedAt: text },
     { inDoubt: ({ total }) => total, mark: 'seen' },

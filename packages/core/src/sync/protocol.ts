@@ -10,6 +10,9 @@ export const RECENT_DAYS = 7;
 
 export const MOST_ITEMS_ASKED_ABOUT = 20_000;
 
+/** Two clocks that differ by less than this tell the same time. */
+export const CLOCK_SLACK_MS = 2 * 60_000;
+
 export const failureSchema = z.object({
   code: z.string(),
   message: z.string(),
@@ -22,6 +25,8 @@ export const pushItemSchema = z.object({
   id: idField,
   kind: z.string(),
   createdAt: instantField,
+  /** The device could not tell the time when it made this item. */
+  dateInDoubt: z.boolean().optional(),
   payload: z.unknown(),
   version: z.literal(ITEM_VERSION).default(ITEM_VERSION),
 });
@@ -29,6 +34,8 @@ export const pushItemSchema = z.object({
 /** Items are checked one by one, so that a malformed one does not stop the others. */
 export const pushBody = z.object({
   items: listOf(z.looseObject({ id: z.string() }), LIMITS.pushItems, 'too_many_items'),
+  /** If the server's clock differs from this, it applies nothing and answers with its own time. */
+  deviceTime: instantField.optional(),
 });
 
 export const pushResultSchema = z.object({
@@ -36,7 +43,10 @@ export const pushResultSchema = z.object({
   status: z.literal([200, 403, 422, 500]),
   error: failureSchema.optional(),
 });
-export const pushReplySchema = z.object({ results: z.array(pushResultSchema) });
+export const pushReplySchema = z.object({
+  results: z.array(pushResultSchema),
+  serverTime: z.string().optional(),
+});
 
 export const pullBody = z.object({
   since: z.string().optional(),
@@ -60,4 +70,5 @@ export const pullReplySchema = z.object({
 export type Failure = z.infer<typeof failureSchema>;
 export type PushItem = z.input<typeof pushItemSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
+export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;

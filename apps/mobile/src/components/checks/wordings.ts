@@ -1,26 +1,7 @@
 import type { Charges, Check, CheckKind } from '@cashier/core';
-import type { TFunction } from 'i18next';
-import type { IconName } from '@/components/ui';
-import type { Format } from '@/language/format';
-import type { useAppNavigation } from '@/navigation/hooks';
+import { syncCheckWordings } from '@/components/sync/check-wordings';
 import { records } from '@/stores/records';
-
-export interface Words {
-  t: TFunction;
-  format: Format;
-  memberName(memberId: string): string;
-}
-
-type Navigation = ReturnType<typeof useAppNavigation>;
-
-/** How a kind of entry is shown. Its `title`, `advice` and `fix` are under `checks.kinds`. */
-interface Wording<Entry> {
-  icon: IconName;
-  name(check: Entry, words: Words): string;
-  detail(check: Entry, words: Words): string;
-  /** Opens the screen on which it is put right. */
-  fix(check: Entry, navigation: Navigation): void;
-}
+import type { Navigation, Wording, Words } from './wording';
 
 const ofSale = {
   name: ({ facts }: { facts: { number: string; memberId: string } }, { memberName }: Words) =>
@@ -103,6 +84,7 @@ const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
         arrived: format.date(format.dayOf(facts.receivedAt)),
       }),
   },
+  ...syncCheckWordings,
 };
 
 export const wordingOf = (kind: CheckKind): Wording<Check> => WORDINGS[kind] as Wording<Check>;

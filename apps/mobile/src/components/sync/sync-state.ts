@@ -10,6 +10,7 @@ export const STATE_LOOKS = {
   unreachable: { icon: 'cloud-offline-outline', tone: 'warn' },
   flagged: { icon: 'alert-circle-outline', tone: 'bad' },
   failing: { icon: 'refresh', tone: 'warn' },
+  clocks: { icon: 'time-outline', tone: 'warn' },
   waiting: { icon: 'cloud-upload-outline', tone: 'primary' },
   unreadable: { icon: 'alert-circle-outline', tone: 'bad' },
   synced: { icon: 'cloud-done-outline', tone: 'good' },
@@ -26,6 +27,7 @@ export function syncStateOf(status: SyncStatus, notedUnreadable: number): SyncSt
   if (status.inactive) return 'inactive';
   if (status.flagged > 0) return 'flagged';
   if (status.failing > 0) return 'failing';
+  if (status.clocksDiffer) return 'clocks';
   if (status.unreadable > notedUnreadable) return 'unreadable';
   return status.waiting > 0 ? 'waiting' : 'synced';
 }

@@ -21,7 +21,7 @@ import type {
   PeriodListQuery,
   PullReply,
   PushItem,
-  PushResult,
+  PushReply,
   RecoverableSession,
   recoverBody,
   Report,
@@ -71,7 +71,7 @@ export interface Api {
   uploadPhoto(purpose: PhotoPurpose, file: Blob): Promise<{ photoKey: string }>;
   photo(photoKey: string): Promise<Uint8Array<ArrayBuffer>>;
 
-  push(items: readonly PushItem[]): Promise<PushResult[]>;
+  push(items: readonly PushItem[], deviceTime?: string): Promise<PushReply>;
   pull(since: string | null, outbox?: readonly string[]): Promise<PullReply>;
 
   sales(query: SalesQuery): Promise<Page<Sale>>;

@@ -84,7 +84,7 @@ export function createHttpApi(send: Send): Api {
         read: readImage,
       }),
 
-    push: async (items) => (await post('/sync/push', { items }, pushReplySchema)).results,
+    push: (items, deviceTime) => post('/sync/push', { items, deviceTime }, pushReplySchema),
     async pull(cursor, outbox = []) {
       const since = cursor ?? undefined;
       const reply = await (outbox.length > 0

@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { ignoreExpected } from '../failure';
 import type { Ports } from '../ports';
 import { createSharedRecord } from '../storage/shared-record';
+import { clockSchema, countedOn, timeBy, type ClockState, type Dated } from './clock';
 
-const installationSchema = z.object({
+const LAST_SALES_NOTED = 10;
+
+const installationSchema = clockSchema.extend({
   id: z.guid(),
   /** What the server gave this installation, by business. */
   prefixes: z.record(z.string(), z.string()),
   lastSaleNumber: z.int().min(0),
-  /** The latest time that is known to have passed: no stamp is earlier. */
-  lastStamp: z.number(),
-  clockOffsetMs: z.number(),
+  /** Their ids. A cart that was paid and not yet emptied is among them. */
+  lastSales: z.array(z.string()).optional(),
 });
 
 type Stored = z.infer<typeof installationSchema>;
@@ -20,8 +21,10 @@ function prefixFor({ id, prefixes }: Stored, businessId: string): string {
   return prefixes[businessId] ?? id.slice(0, 8).toUpperCase();
 }
 
-const CLOCK_NOISE_MS = 1000;
-const MINUTES_AHEAD_MS = 2 * 60_000;
+const datedBy = ({ lastStamp, clockOffsetMs }: Stored): Dated => ({
+  createdAt: new Date(lastStamp).toISOString(),
+  clockOffsetMs,
+});
 
 export interface Installation {
   load(): Promise<void>;
@@ -38,23 +41,29 @@ export interface Installation {
   ): Promise<void>;
   /** The device's clock, corrected by the server's. */
   now(): number;
-  correctClock(serverTime: string): Promise<void>;
-  takeStamp(): Promise<string>;
+  clock(): ClockState;
+  setClock(state: ClockState): Promise<void>;
+  takeStamp(): Promise<Dated>;
   /** Stored before the sale is, so a crash between the two skips a number and repeats none. */
-  takeSaleNumber(businessId: string): Promise<{ number: string; createdAt: string }>;
+  takeSaleNumber(businessId: string, saleId: string): Promise<Dated & { number: string }>;
+  mayHaveSold(saleId: string): boolean;
 }
 
 /** The id and the counter are one value: if it is lost, a new id brings a new prefix. */
 export function createInstallation({ storage, clock, newId }: Ports): Installation {
-  const record = createSharedRecord(storage, 'installation', installationSchema, {
+  const record = createSharedRecord<Stored>(storage, 'installation', installationSchema, {
     id: newId(),
     prefixes: {},
     lastSaleNumber: 0,
     lastStamp: 0,
     clockOffsetMs: 0,
   });
-  const timeBy = (stored: Stored): number =>
-    Math.max(clock() + stored.clockOffsetMs, stored.lastStamp);
+
+  function stamped(stored: Stored): Stored {
+    const own = clock();
+    const state = countedOn(stored, own);
+    return { ...state, lastStamp: timeBy(state, own) };
+  }
 
   return {
     load: record.load,
@@ -79,37 +88,23 @@ export function createInstallation({ storage, clock, newId }: Ports): Installati
       }));
     },
 
-    now: () => timeBy(record.get()),
-
-    async correctClock(serverTime) {
-      const time = Date.parse(serverTime);
-      const clockOffsetMs = time - clock();
-      const known = record.get();
-      const drifted = Math.abs(clockOffsetMs - known.clockOffsetMs) > CLOCK_NOISE_MS;
-      if (!drifted && Math.abs(time - known.lastStamp) <= MINUTES_AHEAD_MS) return;
-      const floorAfter = (stamp: number): number =>
-        stamp - time > MINUTES_AHEAD_MS ? time : Math.max(stamp, time);
-      await record
-        .update((stored) => ({ ...stored, clockOffsetMs, lastStamp: floorAfter(stored.lastStamp) }))
-        .catch(ignoreExpected);
+    now: () => timeBy(record.get(), clock()),
+    clock: record.get,
+    async setClock(state) {
+      await record.update((stored) => ({ ...stored, ...state }));
     },
 
-    async takeStamp() {
-      const taken = await record.update((stored) => ({ ...stored, lastStamp: timeBy(stored) }));
-      return new Date(taken.lastStamp).toISOString();
-    },
+    takeStamp: async () => datedBy(await record.update(stamped)),
 
-    async takeSaleNumber(businessId) {
+    async takeSaleNumber(businessId, saleId) {
       const taken = await record.update((stored) => ({
-        ...stored,
-        lastStamp: timeBy(stored),
+        ...stamped(stored),
         lastSaleNumber: stored.lastSaleNumber + 1,
+        lastSales: [...(stored.lastSales ?? []), saleId].slice(-LAST_SALES_NOTED),
       }));
-      const prefix = prefixFor(taken, businessId);
-      return {
-        number: `${prefix}-${String(taken.lastSaleNumber).padStart(4, '0')}`,
-        createdAt: new Date(taken.lastStamp).toISOString(),
-      };
+      const serial = String(taken.lastSaleNumber).padStart(4, '0');
+      return { number: `${prefixFor(taken, businessId)}-${serial}`, ...datedBy(taken) };
     },
+    mayHaveSold: (saleId) => record.get().lastSales?.includes(saleId) ?? true,
   };
 }

@@ -40,6 +40,8 @@ const stampSchema = z.object({
   /** Its place in the queue. Time cannot give that, since a clock may be put back. */
   order: z.number(),
   createdAt: z.iso.datetime(),
+  /** What the device's clock was corrected by. Absent once the time is known to be right. */
+  clockOffsetMs: z.number().optional(),
   memberId: z.string(),
   businessId: z.string(),
   attempts: z.int(),

@@ -8,12 +8,17 @@ import { inQueueOrder, outboxItemSchema, type OutboxItem } from './item';
 
 const PREFIX = 'outbox/';
 
+/** After another tab's write, this many polls look for an item that it had no time to tell of. */
+const LOOKS_AFTER_OUTSIDE_WRITE = 3;
+
 /** `appended` leaves the earlier items as they were; `tried` changes only how sending has gone. */
 export type OutboxEvent = { type: 'appended'; item: OutboxItem } | { type: 'changed' | 'tried' };
 
 export interface Outbox {
   /** Takes in what is stored and not yet known, but for the items that the cache includes. */
   load(inCache?: readonly string[]): Promise<void>;
+  /** Loads again, if another tab has been writing. */
+  catchUp(): Promise<void>;
   /** Accepted items included: they stay until a pull has brought their effects. */
   items(): OutboxItem[];
   unsent(): OutboxItem[];
@@ -49,6 +54,7 @@ export function createOutbox(storage: Storage): Outbox {
   const unreadable = new Set<string>();
   let queue = new Map<string, OutboxItem>();
   let lastOrder = 0;
+  let looksLeft = 0;
 
   function merge(items: readonly OutboxItem[]): void {
     for (const item of items) {
@@ -90,19 +96,25 @@ export function createOutbox(storage: Storage): Outbox {
     );
   }
 
+  const load = (inCache: readonly string[] = []): Promise<void> =>
+    inTurn(async () => {
+      for (const id of inCache) settled.add(id);
+      const isNew = (key: string): boolean =>
+        ![queue, settled, unreadable].some((known) => known.has(key.slice(PREFIX.length)));
+      if (!(await storage.keys(PREFIX)).some(isNew)) return;
+      takeIn((await storage.entries(PREFIX)).filter(([key]) => isNew(key)));
+    });
+
   storage.onOutsideWrite((keys) => {
+    looksLeft = LOOKS_AFTER_OUTSIDE_WRITE;
     void inTurn(() => reread(keys.filter((key) => key.startsWith(PREFIX))));
   });
 
   return {
-    load: (inCache = []) =>
-      inTurn(async () => {
-        for (const id of inCache) settled.add(id);
-        const isNew = (key: string): boolean =>
-          ![queue, settled, unreadable].some((known) => known.has(key.slice(PREFIX.length)));
-        if (!(await storage.keys(PREFIX)).some(isNew)) return;
-        takeIn((await storage.entries(PREFIX)).filter(([key]) => isNew(key)));
-      }),
+    load,
+    async catchUp() {
+      if (looksLeft-- > 0) await load();
+    },
 
     items: () => [...queue.values()],
     unsent: () => [...queue.values()].filter(({ id }) => !accepted.has(id)),

@@ -16,6 +16,7 @@ import {
 } from '@cashier/core';
 import isEqual from 'fast-deep-equal';
 import { latestClockIn } from '../attendance/effects';
+import type { Dated } from '../devices/clock';
 import { refusalOf } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
 import { dropUnsentPhotos, unsentPhotoName } from '../media/photo-names';
@@ -66,8 +67,8 @@ export function createWriter(device: DeviceData): Writer {
     return { memberId: holder.id, businessId: holder.businessId };
   }
 
-  function stamp(author: Author, createdAt: string, id: string = ports.newId()): Stamp {
-    return { id, order: outbox.nextOrder(), createdAt, ...author, ...UNTRIED };
+  function stamp(author: Author, dated: Dated, id: string = ports.newId()): Stamp {
+    return { id, order: outbox.nextOrder(), ...dated, ...author, ...UNTRIED };
   }
 
   const isAllHeld = (seen: Partial<Changes>): boolean =>
@@ -94,14 +95,19 @@ export function createWriter(device: DeviceData): Writer {
     }
   }
 
+  /** The till opens before the history has loaded, and only a cart that was paid needs that. */
+  async function wasSold(saleId: string): Promise<boolean> {
+    if (installation.mayHaveSold(saleId)) await device.historyLoaded();
+    return view.records.sales.get(saleId) !== undefined;
+  }
+
   async function recordSale(cart: PaidCart): Promise<Sale> {
     const author = authorWho('sell');
     const checked = parseOrRefuse(salePayload, { ...cart, number: '-' });
-    await device.historyLoaded();
-    if (!view.records.sales.get(checked.id)) {
-      const { number, createdAt } = await installation.takeSaleNumber(author.businessId);
+    if (!(await wasSold(checked.id))) {
+      const { number, ...dated } = await installation.takeSaleNumber(author.businessId, checked.id);
       const item: ChangeItem<'sale.create'> = {
-        ...stamp(author, createdAt, checked.id),
+        ...stamp(author, dated, checked.id),
         kind: 'sale.create',
         payload: { ...checked, number },
       };
@@ -124,8 +130,8 @@ export function createWriter(device: DeviceData): Writer {
   async function attachPhoto(target: PhotoTarget, localUri: string): Promise<void> {
     const author = authorWho(target.type === 'selfie' ? 'clockIn' : 'editCatalog');
     const payload = photoPayloadOf(target, author);
-    const createdAt = await installation.takeStamp();
-    const item: PhotoItem = { ...stamp(author, createdAt), kind: 'photo.upload', payload };
+    const dated = await installation.takeStamp();
+    const item: PhotoItem = { ...stamp(author, dated), kind: 'photo.upload', payload };
     await ports.photoFiles.copyFrom(localUri, unsentPhotoName(item.id)).catch(refuseAsFull);
     await outbox.append(item);
     await dropUnsentPhotos(device, photoOwnerOf(item), item.id);
@@ -135,9 +141,6 @@ export function createWriter(device: DeviceData): Writer {
     submit: (kind, payload, seen) => inTurn(() => submit(kind, payload, seen)),
     recordSale: (cart) => inTurn(() => recordSale(cart)),
     attachPhoto: (target, localUri) => inTurn(() => attachPhoto(target, localUri)),
-    async wasSold(saleId) {
-      await device.historyLoaded();
-      return view.records.sales.get(saleId) !== undefined;
-    },
+    wasSold,
   };
 }

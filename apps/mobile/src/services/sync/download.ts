@@ -2,6 +2,7 @@ import { localDateAt, TABLE_NAMES, type LocalDate } from '@cashier/core';
 import type { DeviceData } from '../device-data';
 import { emptyRows, putRow, type Rows } from '../records/tables';
 import type { SignIn } from '../auth/sign-ins';
+import type { Timekeeper } from './timekeeper';
 
 interface Pages {
   signInId: string;
@@ -15,7 +16,7 @@ interface Pages {
 
 export interface Download extends Pages {
   utcOffsetMinutes: number;
-  /** By the server's clock, since records are dropped by it. */
+  /** By the earlier of the two clocks, since records are dropped by it. */
   today: LocalDate;
   /** Those of the items asked about that the rows include. */
   accepted: ReadonlySet<string>;
@@ -27,6 +28,7 @@ export interface Download extends Pages {
  */
 export function createDownloader(
   device: DeviceData,
+  time: Timekeeper,
 ): (signIn: SignIn, itemIds: readonly string[]) => Promise<Download> {
   const { signIns, cache, installation } = device;
   let kept: Pages | undefined;
@@ -46,9 +48,10 @@ export function createDownloader(
       }
       pages = { ...pages, cursor };
       kept = page.hasMore ? pages : undefined;
-      await installation.correctClock(serverTime);
+      await time.hear(serverTime);
       if (page.hasMore) continue;
-      const today = localDateAt(serverTime, utcOffsetMinutes);
+      const now = Math.min(Date.parse(serverTime), installation.now());
+      const today = localDateAt(now, utcOffsetMinutes);
       return { ...pages, utcOffsetMinutes, today, accepted: new Set(page.accepted) };
     }
   };

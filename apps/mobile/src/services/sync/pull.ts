@@ -14,6 +14,7 @@ import type { SignIn } from '../auth/sign-ins';
 import { dropPrivateData } from '../auth/handover';
 import { createDownloader, type Download } from './download';
 import { itemsLostByServer } from './requeue';
+import type { Timekeeper } from './timekeeper';
 
 export type Pull = (
   signIn: SignIn,
@@ -46,9 +47,9 @@ function settleItems({ outbox }: DeviceData, sent: string[], { accepted }: Downl
   return settled.length;
 }
 
-export function createPuller(device: DeviceData): Pull {
+export function createPuller(device: DeviceData, time: Timekeeper): Pull {
   const { signIns, cache, installation, outbox, view } = device;
-  const downloadFor = createDownloader(device);
+  const downloadFor = createDownloader(device, time);
   let lastDay: LocalDate | undefined;
 
   return async (signIn, member) => {

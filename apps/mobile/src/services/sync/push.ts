@@ -4,6 +4,7 @@ import { createHeldItems, heldItemsOver } from '../outbox/dependencies';
 import type { ChangeItem, OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 import type { Attempts, FailedItem } from './attempts';
+import type { Timekeeper } from './timekeeper';
 
 const LARGEST_BATCH = 200;
 /** How long after a clock-in the server's time still stands for it. */
@@ -16,7 +17,7 @@ export type Push = (onSent: (count: number) => void) => Promise<void>;
 const isSetAside = (item: OutboxItem): boolean =>
   item.refused || item.lastError?.code === 'internal';
 
-export function createPusher(device: DeviceData, attempts: Attempts): Push {
+export function createPusher(device: DeviceData, attempts: Attempts, time: Timekeeper): Push {
   const { signIns, cache, installation, outbox, ports } = device;
   const unattempted = new Set<string>();
   let batchSize = LARGEST_BATCH;
@@ -26,11 +27,12 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
     if (isClocking && ports.isOnline()) unattempted.add(event.item.id);
   });
 
-  function toPushItem({ id, kind, createdAt, payload }: ChangeItem): PushItem {
-    const isPrompt =
-      unattempted.delete(id) && installation.now() - Date.parse(createdAt) < PROMPT_MS;
-    const sent = isPrompt ? { ...payload, offline: false } : payload;
-    return { id, kind, createdAt, payload: sent, version: ITEM_VERSION };
+  function toPushItem(item: ChangeItem): PushItem {
+    const { id, kind, createdAt, payload } = item;
+    const isPrompt = unattempted.has(id) && installation.now() - Date.parse(createdAt) < PROMPT_MS;
+    const sent = isPrompt && !time.clocksDiffer() ? { ...payload, offline: false } : payload;
+    const doubt = time.isInDoubt(item) && { dateInDoubt: true };
+    return { id, kind, createdAt, ...doubt, payload: sent, version: ITEM_VERSION };
   }
 
   function nextBatch(tried: ReadonlySet<string>, stopped: Set<string>): ChangeItem[] {
@@ -81,12 +83,21 @@ export function createPusher(device: DeviceData, attempts: Attempts): Push {
   return async (onSent) => {
     const tried = new Set<string>();
     const stopped = new Set<string>();
+    let hasHeardTime = false;
     while (ports.isOnline()) {
       const batch = nextBatch(tried, stopped);
       const signIn = batch[0] && signIns.signInFor(batch[0]);
       if (!batch[0] || !signIn) return;
       try {
-        const results = await signIns.apiOf(signIn).push(batch.map(toPushItem));
+        const items = batch.map(toPushItem);
+        for (const { id } of batch) unattempted.delete(id);
+        const deviceTime = hasHeardTime ? undefined : new Date(installation.now()).toISOString();
+        const { results, serverTime } = await signIns.apiOf(signIn).push(items, deviceTime);
+        if (serverTime && deviceTime) {
+          await time.hear(serverTime);
+          hasHeardTime = true;
+          continue;
+        }
         onSent(await takeResults(batch, results));
         if (batch.length === batchSize) batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
         for (const { id } of batch) tried.add(id);

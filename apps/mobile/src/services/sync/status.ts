@@ -9,6 +9,8 @@ export interface SyncStatus {
   /** The last sync got an answer from the server. */
   reachable: boolean;
   outdated: Outdated | null;
+  /** The server's clock has jumped away from the device's. */
+  clocksDiffer: boolean;
   /** The owner has deactivated this member. */
   inactive: boolean;
   /** Unsent items; those of them that have failed; and those that have failed five times. */

@@ -12,6 +12,7 @@ import { createAttempts, type Attempts } from './attempts';
 import { createPuller } from './pull';
 import { createPusher } from './push';
 import { countsOf, reviewableItems, type SyncStatus } from './status';
+import { createTimekeeper } from './timekeeper';
 
 export interface Sync {
   status: StoreApi<SyncStatus>;
@@ -29,12 +30,14 @@ export interface Sync {
 export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
   const { signIns, cache, installation, outbox, ports, view } = device;
   const attempts = createAttempts(device);
-  const push = createPusher(device, attempts);
-  const pull = createPuller(device);
+  const time = createTimekeeper(device);
+  const push = createPusher(device, attempts, time);
+  const pull = createPuller(device, time);
   const status = createStore<SyncStatus>(() => ({
     online: true,
     reachable: true,
     outdated: null,
+    clocksDiffer: false,
     inactive: false,
     ...countsOf(device),
     progress: null,
@@ -70,6 +73,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
       reachable: true,
       outdated: null,
       inactive: false,
+      clocksDiffer: time.clocksDiffer(),
       lastSyncAt: installation.now(),
       serverRevision: serverRevision + (changed ? 1 : 0),
     });
@@ -88,7 +92,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     status.setState({ online: ports.isOnline() });
     await device.historyLoaded();
     // A tab that was closed in mid-sale has told no one of it.
-    if (ports.isOnline()) await outbox.load();
+    if (ports.isOnline()) await outbox.catchUp();
     try {
       await pushAndPull();
     } catch (error) {
