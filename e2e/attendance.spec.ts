@@ -47,6 +47,9 @@ test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent
     await expectAccessible(office);
     await tap(office, 'Save');
     await expect(tile(office, 'Kasir Sore')).toContainText(/Leave.*Sakit/);
+    await tile(office, 'Kasir Sore').click();
+    await tap(office, 'Remove the mark');
+    await expect(tile(office, 'Kasir Sore')).toContainText(/Absent.*Kasir Sore$/);
 
     await expect(clockCard(till)).toContainText('Still clocked in since Thu, 15 Jan, 08:20');
     await tap(till, 'Clock out');

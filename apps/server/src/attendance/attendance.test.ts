@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 import { bookkeeper } from '../testing/bookkeeper';
+import { addPhoto } from '../testing/photos';
 import { testServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
 
 /** A time of January 2026 in Jakarta, as `15T08:00`. */
 const at = (time) => new Date(`2026-01-${time}+07:00`).toISOString();
 
-async function shopWithShift() {
+async function shopWithShift(shiftStart = '08:00') {
   const server = await testServer();
   server.setTime(at('15T07:00'));
   const owner = await openShop(server);
-  const cashier = await addStaff(owner, 'cashier', { shiftStart: '08:00' });
+  const cashier = await addStaff(owner, 'cashier', { shiftStart });
   const days = (viewer = owner) =>
     bookkeeper(viewer).list('/attendance?from=2025-01-01&to=2027-01-01');
   const summary = async () =>
@@ -49,6 +50,65 @@ test('a clock-out needs an open record, and closes it past midnight', async () =
   await clockIn('15T20:00');
   expect([await clockOut(), await clockOut()]).toEqual([undefined, 'no_clock_in']);
   expect(await days()).toMatchObject([{ date: '2026-01-15', clockOut: at('16T01:00') }]);
+});
+
+test.each([
+  ['23:00', '16T00:30', '15 late'],
+  ['23:55', '16T00:10', '15 present'],
+  ['23:00', '16T03:00', '15 late'],
+  ['23:00', '16T03:01', '16 present'],
+  ['00:00', '15T23:50', '16 present'],
+  ['02:00', '15T22:00', '16 present'],
+  ['02:00', '15T21:59', '15 late'],
+])('with a shift at %s, a clock-in on the %s is the %s', async (shift, time, expected) => {
+  const { server, cashier, days, clockIn } = await shopWithShift(shift);
+  server.setTime(at('16T04:00'));
+  await clockIn(time);
+  // Release 0.1.0 names a selfie's day by the calendar.
+  const selfie = {
+    date: `2026-01-${time.slice(0, 2)}`,
+    photoKey: await addPhoto(cashier, 'selfie'),
+  };
+  await cashier.apply('attendance.photo', selfie);
+  const closedAt = Date.parse(at(time)) + 60_000;
+  await cashier.apply('attendance.clock_out', { offline: true }, closedAt);
+
+  const day = (await days()).find((each) => each.clockIn);
+  expect(`${day.date.slice(8)} ${day.status}`).toBe(expected);
+  expect([day.photoKey, Date.parse(day.clockOut)]).toEqual([selfie.photoKey, closedAt]);
+});
+
+test('a clock-out 18 hours after closes nothing, and the real one still can when it syncs', async () => {
+  const { server, cashier, days, clockIn } = await shopWithShift();
+  const clockOut = (time) => cashier.apply('attendance.clock_out', { offline: true }, at(time));
+  server.setTime(at('16T09:00'));
+  await clockIn('15T08:00');
+  await clockOut('16T02:00');
+  expect(await days()).toMatchObject([{ clockOut: null }]);
+  await clockIn('16T08:00');
+  await clockOut('15T17:00');
+  expect(await days()).toMatchObject([{ clockOut: null }, { clockOut: at('15T17:00') }]);
+});
+
+test('a clock-in that syncs late is judged by the shift start of its own time', async () => {
+  const { server, owner, cashier, summary, clockIn } = await shopWithShift();
+  server.setTime(at('15T20:00'));
+  await owner.apply('member.update', { id: cashier.member.id, shiftStart: '13:00' });
+  server.setTime(at('16T20:00'));
+  await owner.apply('member.update', { id: cashier.member.id, shiftStart: '07:00' });
+  for (const time of ['15T08:30', '16T12:55']) await clockIn(time);
+  expect(await summary()).toEqual(['16 present', '15 late']);
+});
+
+test('a wrong mark is taken back, which leaves the day as if it had none', async () => {
+  const { server, owner, cashier, summary, clockIn } = await shopWithShift();
+  const on = (day) => ({ memberId: cashier.member.id, date: `2026-01-${day}` });
+  server.setTime(at('17T12:00'));
+  await clockIn('15T08:00');
+  for (const day of [16, 17, 20])
+    await owner.apply('attendance.mark', { ...on(day), status: 'leave', note: 'Salah' });
+  for (const day of [15, 16, 17, 20, 21]) await owner.apply('attendance.unmark', on(day));
+  expect(await summary()).toEqual(['16 absent', '15 present']);
 });
 
 test('absence covers only active days, and gives way to leave', async () => {

@@ -1,10 +1,18 @@
-import { clockInStatus, RuleError } from '@cashier/core';
+import {
+  RuleError,
+  withClockIn,
+  withClockOut,
+  withMark,
+  withoutMark,
+  workdayOf,
+  type Attendance,
+  type Payload,
+} from '@cashier/core';
 import { findMember } from '../business/records';
 import { dayAt, wallClockIn } from '../business/time-zone';
-import { toFlag } from '../db/values';
 import { requireOwnSelfie } from '../media/photos';
 import type { Handlers, Item, Push } from '../changes/push-context';
-import { dayOf, saveDay } from './records';
+import { clockInsAround, dayOf, saveDay } from './records';
 
 type Clocking = Item<'attendance.clock_in' | 'attendance.clock_out'>;
 
@@ -12,71 +20,77 @@ function timeOf({ now }: Push, { payload, createdAt }: Clocking): number {
   return payload.offline ? createdAt : now;
 }
 
+/** For a time before the sender joined, the first shift start that they were given. */
+async function shiftStartAt({ db, business, member }: Push, at: number): Promise<string | null> {
+  const terms = await db
+    .selectFrom('memberTerms')
+    .select(['since', 'shiftStart'])
+    .where((row) => row.and({ businessId: business.id, memberId: member.id }))
+    .orderBy('since')
+    .execute();
+  const inForce = terms.findLast(({ since }) => since <= at);
+  return (inForce ?? terms.find(({ shiftStart }) => shiftStart))?.shiftStart ?? null;
+}
+
 async function clockIn(push: Push, item: Item<'attendance.clock_in'>): Promise<void> {
-  const { db, business, member, changeSeq } = push;
-  const { offline, photoKey } = item.payload;
-  if (photoKey) await requireOwnSelfie(db, member, photoKey);
+  const { db, business, member } = push;
+  const { payload } = item;
+  if (payload.photoKey) await requireOwnSelfie(db, member, payload.photoKey);
   const at = timeOf(push, item);
-  const day = await dayOf(db, business.id, member.id, dayAt(at, business.timeZone));
-  if (day.clockIn !== null && day.clockIn <= at) return;
-  await saveDay(db, {
-    ...day,
-    status: clockInStatus(wallClockIn(at, business.timeZone), member.shiftStart),
-    shiftStart: member.shiftStart,
-    clockIn: at,
-    offline: toFlag(offline),
-    photoKey: photoKey ?? day.photoKey,
-    changeSeq,
-  });
+  const shiftStart = await shiftStartAt(push, at);
+  const { date, status } = workdayOf(wallClockIn(at, business.timeZone), shiftStart);
+  const day = withClockIn(await dayOf(push, member.id, date), { ...payload, at, status });
+  if (day) await saveDay(push, { ...day, shiftStart });
 }
 
 async function clockOut(push: Push, item: Item<'attendance.clock_out'>): Promise<void> {
-  const { db, business, member, changeSeq } = push;
   const at = timeOf(push, item);
-  const day = await db
-    .selectFrom('attendance')
-    .selectAll()
-    .where('businessId', '=', business.id)
-    .where('memberId', '=', member.id)
-    .where('date', '<=', dayAt(at, business.timeZone))
-    .where('clockIn', 'is not', null)
-    .orderBy('date', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!day || day.clockIn === null || day.clockOut !== null) throw new RuleError('no_clock_in');
-  await saveDay(db, {
-    ...day,
-    // The two times may come from different clocks.
-    clockOut: Math.max(at, day.clockIn),
-    offline: item.payload.offline ? 1 : day.offline,
-    changeSeq,
-  });
+  const date = dayAt(at, push.business.timeZone);
+  const clocking = { ...item.payload, memberId: push.member.id, date, at };
+  const day = withClockOut(await clockInsAround(push, date), clocking);
+  if (day) await saveDay(push, day);
 }
 
 async function attachSelfie(
-  { db, business, member, changeSeq }: Push,
+  push: Push,
   { payload: { date, photoKey } }: Item<'attendance.photo'>,
 ): Promise<void> {
-  await requireOwnSelfie(db, member, photoKey);
-  const day = await dayOf(db, business.id, member.id, date);
-  if (day.clockIn === null) throw new RuleError('no_clock_in', 'date');
-  await saveDay(db, { ...day, photoKey, changeSeq });
+  await requireOwnSelfie(push.db, push.member, photoKey);
+  const days = await clockInsAround(push, date);
+  // A device that did not know the shift names the day by the calendar.
+  const day =
+    days.find((each) => each.date === date) ??
+    days.find(
+      ({ clockIn }) => clockIn && dayAt(Date.parse(clockIn), push.business.timeZone) === date,
+    );
+  if (!day) throw new RuleError('no_clock_in', 'date');
+  await saveDay(push, { ...day, photoKey });
 }
 
-async function markDay(
-  { db, business, changeSeq }: Push,
-  { payload: { memberId, date, status, note } }: Item<'attendance.mark'>,
-): Promise<void> {
-  if (!(await findMember(db, business.id, memberId)))
+async function dayToMark(
+  push: Push,
+  { memberId, date }: Payload<'attendance.unmark'>,
+): Promise<Attendance> {
+  if (!(await findMember(push.db, push.business.id, memberId))) {
     throw new RuleError('unknown_member', 'memberId');
-  const day = await dayOf(db, business.id, memberId, date);
-  if (day.clockIn !== null) throw new RuleError('already_clocked_in', 'date');
-  await saveDay(db, { ...day, status, note: note || null, changeSeq });
+  }
+  return dayOf(push, memberId, date);
+}
+
+async function mark(push: Push, { payload }: Item<'attendance.mark'>): Promise<void> {
+  await saveDay(push, withMark(await dayToMark(push, payload), payload));
+}
+
+/** The day stays as a blank record, by which devices learn that the mark is gone. */
+async function unmark(push: Push, { payload }: Item<'attendance.unmark'>): Promise<void> {
+  const day = await dayToMark(push, payload);
+  if (day.marked) await saveDay(push, withoutMark(day));
 }
 
 export const attendanceHandlers = {
   'attendance.clock_in': { applyOne: clockIn },
   'attendance.clock_out': { applyOne: clockOut },
   'attendance.photo': { applyOne: attachSelfie },
-  'attendance.mark': { applyOne: markDay },
+  'attendance.mark': { applyOne: mark },
+  'attendance.unmark': { applyOne: unmark },
 } satisfies Handlers;

@@ -1,4 +1,5 @@
 import {
+  blankDay,
   can,
   datesIn,
   groupBy,
@@ -11,7 +12,7 @@ import {
 } from '@cashier/core';
 import { dayAt } from '../business/time-zone';
 import type { Db } from '../db/database';
-import { absentDay, toAttendance } from './records';
+import { toAttendance } from './records';
 import type { MemberTermsRow } from './tables';
 
 const DAYS_PER_PAGE = 31;
@@ -49,7 +50,10 @@ export async function listAttendance(
 ): Promise<Page<Attendance>> {
   const whose = can(member.role, 'seeAllAttendance') ? {} : { memberId: member.id };
   const visible = { businessId: business.id, ...whose };
-  const records = db.selectFrom('attendance').where((row) => row.and(visible));
+  const records = db
+    .selectFrom('attendance')
+    .where((row) => row.and(visible))
+    .where((row) => row('clockIn', 'is not', null).or('marked', '=', 1));
   const terms = await db
     .selectFrom('memberTerms')
     .selectAll()
@@ -79,18 +83,18 @@ export async function listAttendance(
   const absences = datesIn({ from, to }).flatMap((date) =>
     duties
       .filter((duty) => duty.from <= date && date <= duty.to)
-      .map(({ memberId }) => absentDay(business.id, memberId, date)),
+      .map(({ memberId }) => blankDay(memberId, date)),
   );
   const stored = await records
     .selectAll()
     .where('date', '>=', from)
     .where('date', '<=', to)
     .execute();
-  const days = new Map([...absences, ...stored].map((day) => [day.id, day]));
+  const days = new Map([...absences, ...stored.map(toAttendance)].map((day) => [day.id, day]));
   return {
-    items: [...days.values()]
-      .sort((a, b) => b.date.localeCompare(a.date) || a.memberId.localeCompare(b.memberId))
-      .map(toAttendance),
+    items: [...days.values()].sort(
+      (a, b) => b.date.localeCompare(a.date) || a.memberId.localeCompare(b.memberId),
+    ),
     next: (await latestEntry(shiftDate(from, -1))) ?? null,
   };
 }

@@ -1,41 +1,39 @@
-import { clockInStatus } from '@cashier/core';
-import { dayAt, wallClockIn } from '../business/time-zone';
+import { workdayOf } from '@cashier/core';
+import { wallClockIn } from '../business/time-zone';
 import type { Push } from '../changes/push-context';
-import { dayOf, saveDay } from './records';
+import { dayOf, saveDay, toAttendance } from './records';
 
 /** Moves each clock-in to its day in the new time zone. One whose new day has another stays put. */
-export async function refileAttendance({ db, business, changeSeq }: Push): Promise<void> {
-  const { id: businessId, timeZone } = business;
-  const ofBusiness = db.selectFrom('attendance').selectAll().where('businessId', '=', businessId);
-  const rows = await ofBusiness
+export async function refileAttendance(push: Push): Promise<void> {
+  const { db, business } = push;
+  const rows = await db
+    .selectFrom('attendance')
+    .selectAll()
+    .where('businessId', '=', business.id)
     .where('clockIn', 'is not', null)
     .$narrowType<{ clockIn: number }>()
     .orderBy('date')
     .execute();
+  const moves = rows.map((row) => ({
+    row,
+    ...workdayOf(wallClockIn(row.clockIn, business.timeZone), row.shiftStart),
+  }));
   // Taken from the end that they move towards, so that each finds its new day vacated.
-  const movesLater = rows.some((row) => dayAt(row.clockIn, timeZone) > row.date);
+  const movesLater = moves.some(({ row, date }) => date > row.date);
 
-  for (const row of movesLater ? rows.toReversed() : rows) {
-    const status = clockInStatus(wallClockIn(row.clockIn, timeZone), row.shiftStart);
-    const date = dayAt(row.clockIn, timeZone);
-    const target = date === row.date ? row : await dayOf(db, businessId, row.memberId, date);
+  for (const { row, date, status } of movesLater ? moves.toReversed() : moves) {
+    const day = { ...toAttendance(row), shiftStart: row.shiftStart, status };
+    const target = date === row.date ? day : await dayOf(push, row.memberId, date);
     if (target.clockIn === null) {
       await db
         .deleteFrom('attendance')
-        .where('businessId', '=', businessId)
-        .where('memberId', '=', row.memberId)
-        .where('date', '=', row.date)
+        .where((each) =>
+          each.and({ businessId: business.id, memberId: row.memberId, date: row.date }),
+        )
         .execute();
-      await saveDay(db, {
-        ...row,
-        id: target.id,
-        date,
-        status,
-        note: row.note ?? target.note,
-        changeSeq,
-      });
+      await saveDay(push, { ...day, id: target.id, date, note: row.note ?? target.note });
     } else if (status !== row.status) {
-      await saveDay(db, { ...row, status, changeSeq });
+      await saveDay(push, day);
     }
   }
 }

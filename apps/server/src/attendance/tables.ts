@@ -12,17 +12,19 @@ export interface AttendanceRow {
   clockIn: number | null;
   clockOut: number | null;
   offline: Flag;
+  marked: Flag;
   photoKey: string | null;
   note: string | null;
   changeSeq: number;
 }
 
-/** Whether a member is expected at work from one moment on, so that an edit does not rejudge the past. */
+/** What is expected of a member from one moment on, so that an edit does not rejudge the past. */
 export interface MemberTermsRow {
   businessId: string;
   memberId: string;
   since: number;
   expected: Flag;
+  shiftStart: string | null;
 }
 
 export interface AttendanceTables {

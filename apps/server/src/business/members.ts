@@ -1,9 +1,10 @@
+import { isExpectedAtWork } from '@cashier/core';
 import { beginChange } from '../changes/change-counter';
 import type { Db } from '../db/database';
 import { toFlag } from '../db/values';
 import type { MemberRow } from './tables';
 
-/** Writes the member, and whether they are expected at work from `since` on. */
+/** Writes the member, and what is expected of them from `since` on. */
 export async function saveMember(db: Db, member: MemberRow, since: number): Promise<void> {
   await db
     .insertInto('members')
@@ -12,7 +13,10 @@ export async function saveMember(db: Db, member: MemberRow, since: number): Prom
     .execute();
 
   const { businessId, id: memberId, role, active, shiftStart } = member;
-  const terms = { expected: toFlag(active === 1 && (role !== 'owner' || shiftStart !== null)) };
+  const terms = {
+    shiftStart,
+    expected: toFlag(isExpectedAtWork({ role, shiftStart, active: active === 1 })),
+  };
   await db
     .insertInto('memberTerms')
     .values({ businessId, memberId, since, ...terms })

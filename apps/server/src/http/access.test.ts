@@ -91,6 +91,7 @@ const ITEMS = {
   'attendance.clock_out': MEMBERS(),
   'attendance.photo': [401, 200, 200, 200, 403, 422],
   'attendance.mark': MANAGERS(422),
+  'attendance.unmark': MANAGERS(422),
 };
 
 let server, shop, callers, outsider, till;

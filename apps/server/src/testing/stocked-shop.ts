@@ -101,6 +101,7 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
         photoKey: await addPhoto(isStaff(sender) ? sender : manager, 'selfie'),
       };
     },
+    'attendance.unmark': () => ({ memberId: cashier.member.id, date: '2026-01-02' }),
     'attendance.mark': () => ({
       memberId: cashier.member.id,
       date: '2026-01-02',

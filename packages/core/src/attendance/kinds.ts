@@ -1,11 +1,17 @@
 import { z } from 'zod';
-import { earlierItemKey, itemKind, keepsMeaning, noRecord, noRecords } from '../changes/kind';
+import {
+  earlierItemKey,
+  itemKind,
+  keepsMeaning,
+  noRecord,
+  noRecords,
+  type KindRules,
+} from '../changes/kind';
 import { dateField, idField, nameField, noteField } from '../input/fields';
 import { attendanceKey } from './records';
 
-const markPayload = z.object({
-  memberId: idField,
-  date: dateField,
+const dayPayload = z.object({ memberId: idField, date: dateField });
+const markPayload = dayPayload.extend({
   status: z.enum(['leave', 'absent']),
   note: noteField.optional(),
 });
@@ -13,6 +19,16 @@ const markPayload = z.object({
 const itsClockIn = (_: unknown, memberId: string): string[] => [
   earlierItemKey('attendance.clock_in', memberId),
 ];
+
+const markRules: KindRules<z.output<typeof dayPayload>> = {
+  needs: 'markAttendance',
+  changes: ({ memberId, date }) => attendanceKey(memberId, date),
+  refersTo: noRecords,
+  undoes: noRecord,
+  redefines: keepsMeaning,
+  paid: false,
+  posts: [],
+};
 
 export const attendanceKinds = {
   'attendance.clock_in': itemKind(
@@ -45,13 +61,6 @@ export const attendanceKinds = {
     paid: false,
     posts: [],
   }),
-  'attendance.mark': itemKind(markPayload, {
-    needs: 'markAttendance',
-    changes: ({ memberId, date }) => attendanceKey(memberId, date),
-    refersTo: noRecords,
-    undoes: noRecord,
-    redefines: keepsMeaning,
-    paid: false,
-    posts: [],
-  }),
+  'attendance.mark': itemKind(markPayload, markRules),
+  'attendance.unmark': itemKind(dayPayload, markRules),
 };

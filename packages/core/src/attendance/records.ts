@@ -18,6 +18,8 @@ export const attendanceSchema = z.object({
   clockIn: text.nullable(),
   clockOut: text.nullable(),
   offline: z.boolean(),
+  /** A manager has marked it as leave or absence. */
+  marked: z.boolean(),
   photoKey: text.nullable(),
   note: text.nullable(),
 });
@@ -40,6 +42,7 @@ export const attendanceTable = syncedTable(attendanceSchema, {
     clockIn: 'seeShop',
     clockOut: 'seeShop',
     offline: 'seeShop',
+    marked: 'seeShop',
     photoKey: 'seeShop',
     note: 'seeShop',
   },

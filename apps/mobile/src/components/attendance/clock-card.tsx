@@ -1,34 +1,34 @@
-import { shiftDate } from '@cashier/core';
+import { hasNoClockOut, isBlankDay, latestClockIn, wallClockAt, workdayOf } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OpenSettingsButton } from '@/components/scanner/open-settings-button';
 import { Button, Card, confirm, Text, toast } from '@/components/ui';
+import { useMinute } from '@/hooks/attendance/use-minute';
 import { useAction } from '@/hooks/ui/use-action';
 import { useFormat } from '@/hooks/language/use-format';
-import { latestClockIn } from '@/services/attendance/effects';
 import { haptics } from '@/services/haptics';
 import { shrinkPhoto } from '@/services/media/shrink-photo';
 import { attachPhoto, submit } from '@/stores/outbox';
 import { useAttendance, useAttendanceOn } from '@/stores/records';
-import { useMe, useReadOnly, useToday } from '@/stores/session';
+import { useMe, useReadOnly, useUtcOffset } from '@/stores/session';
 import { ClockTimes, StatusBadge } from './day-parts';
 import { SelfieSheet, type Selfie } from './selfie-sheet';
 
 export function ClockCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id: memberId } = useMe();
-  const today = useToday();
+  const { id: memberId, shiftStart } = useMe();
+  const minute = useMinute();
+  const { date } = workdayOf(wallClockAt(minute, useUtcOffset()), shiftStart);
   const isReadOnly = useReadOnly();
-  const day = useAttendanceOn(memberId, today);
+  const record = useAttendanceOn(memberId, date);
+  const day = record && !isBlankDay(record) ? record : undefined;
   const latest = latestClockIn(useAttendance(), memberId);
   const { run, busy } = useAction();
   const [isPosing, setPosing] = useState(false);
   const [lacksCamera, setLacksCamera] = useState(false);
-  // Last night's shift may run past midnight; an older open one was simply forgotten.
-  const openSince =
-    latest && !latest.clockOut && latest.date >= shiftDate(today, -1) && latest.clockIn;
+  const openSince = latest && !latest.clockOut && !hasNoClockOut(latest, minute) && latest.clockIn;
 
   async function clockIn(selfie: Selfie): Promise<void> {
     setPosing(false);

@@ -1,9 +1,10 @@
-import type { Attendance, AttendanceStatus } from '@cashier/core';
+import { hasNoClockOut, type Attendance, type AttendanceStatus } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { useMinute } from '@/hooks/attendance/use-minute';
 import { useFormat } from '@/hooks/language/use-format';
 
 export const STATUS_TONES: Readonly<Record<AttendanceStatus, Tone>> = {
@@ -27,6 +28,7 @@ export function StatusBadge({ day }: { day: Attendance | undefined }): ReactElem
 export function ClockTimes({ day }: { day: Attendance | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const minute = useMinute();
   if (!day?.clockIn) return null;
   const time = format.time(day.clockIn);
   return (
@@ -36,6 +38,7 @@ export function ClockTimes({ day }: { day: Attendance | undefined }): ReactEleme
           ? t('attendance.inAndOut', { time, out: format.time(day.clockOut) })
           : t('attendance.in', { time })}
       </Text>
+      {hasNoClockOut(day, minute) && <Badge tone="warn" label={t('attendance.noClockOut')} />}
       {day.offline && <Badge icon="cloud-offline-outline" label={t('attendance.offline')} />}
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button, toast } from '@/components/ui';
+import { useAction } from '@/hooks/ui/use-action';
 import { submit as submitChange } from '@/stores/outbox';
 
 const markPayload = ITEM_KINDS['attendance.mark'].payload;
@@ -27,6 +28,14 @@ export function MarkForm({ memberId, date, day, onSaved }: MarkFormProps): React
     onSaved();
     toast(t('common.saved'));
   });
+  const { run } = useAction();
+
+  async function unmark(): Promise<void> {
+    await submitChange('attendance.unmark', { memberId, date });
+    onSaved();
+    toast(t('attendance.unmarked'));
+  }
+
   const options = markPayload.shape.status.options.map((value) => ({
     value,
     label: t(`attendance.status.${value}`),
@@ -47,6 +56,9 @@ export function MarkForm({ memberId, date, day, onSaved }: MarkFormProps): React
       />
       {error && <Banner tone="bad" message={error} />}
       <Button label={t('common.save')} busy={busy} onPress={submit} />
+      {day?.marked && (
+        <Button variant="outline" label={t('attendance.unmark')} onPress={() => run(unmark)} />
+      )}
     </>
   );
 }

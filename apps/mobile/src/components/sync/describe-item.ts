@@ -61,6 +61,11 @@ const WORDINGS: Wordings = {
   'attendance.clock_in': { icon: 'log-in-outline', name: null, figure: null },
   'attendance.clock_out': { icon: 'log-out-outline', name: null, figure: null },
   'attendance.photo': { icon: 'camera-outline', name: null, figure: null },
+  'attendance.unmark': {
+    icon: 'calendar-outline',
+    name: ({ memberId }) => memberName(memberId),
+    figure: null,
+  },
   'attendance.mark': {
     icon: 'calendar-outline',
     name: ({ memberId }) => memberName(memberId),

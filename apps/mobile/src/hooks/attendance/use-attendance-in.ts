@@ -1,5 +1,5 @@
 import type { Attendance, Period } from '@cashier/core';
-import { readAttendance } from '@/services/attendance/days';
+import { readAttendance, shownDays } from '@/services/attendance/days';
 import { useOverlay } from '@/stores/overlay';
 import { useToday } from '@/stores/session';
 import { useServerRead } from '@/hooks/sync/use-server';
@@ -19,9 +19,6 @@ export function useAttendanceIn(period: Period): AttendanceIn {
     ['attendance', period, today],
     (api) => readAttendance(api, period),
   );
-  const days = useOverlay()
-    .over('attendance', data ?? [])
-    .filter(({ date }) => date >= period.from && date <= period.to)
-    .sort((a, b) => b.date.localeCompare(a.date));
+  const days = shownDays(useOverlay(), data ?? [], period);
   return { days, isPending, isPartial: isError, refetch };
 }

@@ -1,5 +1,12 @@
-import type { Attendance, Member, Period } from '@cashier/core';
+import {
+  isBlankDay,
+  isExpectedAtWork,
+  type Attendance,
+  type Member,
+  type Period,
+} from '@cashier/core';
 import type { Api } from '../api/api';
+import type { Overlay } from '../records/overlay';
 
 export interface MemberDay {
   member: Member;
@@ -17,14 +24,25 @@ export async function readAttendance(api: Api, period: Period): Promise<Attendan
   return days;
 }
 
-function isExpected({ active, role, shiftStart }: Member): boolean {
-  return active && (role !== 'owner' || shiftStart !== null);
+/** Newest first. A day whose mark was removed shows only if the server counts it as an absence. */
+export function shownDays(
+  overlay: Overlay,
+  fromServer: readonly Attendance[],
+  { from, to }: Period,
+): Attendance[] {
+  const absences = new Set(fromServer.filter(isBlankDay).map(({ id }) => id));
+  return overlay
+    .over('attendance', fromServer)
+    .filter(
+      (day) => day.date >= from && day.date <= to && (!isBlankDay(day) || absences.has(day.id)),
+    )
+    .sort((a, b) => b.date.localeCompare(a.date));
 }
 
 /** Everyone who is expected at work or has a record among one date's `days`, by name. */
 export function rollCall(members: readonly Member[], days: readonly Attendance[]): MemberDay[] {
   return members
     .map((member) => ({ member, day: days.find(({ memberId }) => memberId === member.id) }))
-    .filter(({ member, day }) => day !== undefined || isExpected(member))
+    .filter(({ member, day }) => day !== undefined || isExpectedAtWork(member))
     .sort((a, b) => a.member.displayName.localeCompare(b.member.displayName));
 }

@@ -1,51 +1,40 @@
 import {
   attendanceKey,
-  clockInStatus,
+  blankDay,
   localDateAt,
-  RuleError,
   wallClockAt,
+  withClockIn,
+  withClockOut,
+  withMark,
+  withoutMark,
+  workdayOf,
   type Attendance,
-  type LocalDate,
+  type ItemKind,
 } from '@cashier/core';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 
-function dayOf(draft: Draft, memberId: string, date: LocalDate): Attendance {
-  const id = attendanceKey(memberId, date);
-  const nothing = { clockIn: null, clockOut: null, offline: false, photoKey: null, note: null };
-  return draft.get('attendance', id) ?? { id, memberId, date, status: 'absent', ...nothing };
+function dayOf(
+  draft: Draft,
+  { memberId, date }: Pick<Attendance, 'memberId' | 'date'>,
+): Attendance {
+  return draft.get('attendance', attendanceKey(memberId, date)) ?? blankDay(memberId, date);
 }
 
-export function latestClockIn(
-  days: readonly Attendance[],
-  memberId: string,
-): Attendance | undefined {
-  return days
-    .filter((day) => day.memberId === memberId && day.clockIn !== null)
-    .sort((a, b) => a.date.localeCompare(b.date))
-    .pop();
-}
-
-export const attendanceEffects: Effects<
-  'attendance.clock_in' | 'attendance.clock_out' | 'attendance.photo' | 'attendance.mark'
-> = {
+export const attendanceEffects: Effects<Extract<ItemKind, `attendance.${string}`>> = {
   'attendance.clock_in'({ payload, memberId, createdAt }, { draft, utcOffsetMinutes }) {
-    const day = dayOf(draft, memberId, localDateAt(createdAt, utcOffsetMinutes));
-    if (day.clockIn !== null) return;
     const shiftStart = draft.get('members', memberId)?.shiftStart ?? null;
-    draft.put('attendance', {
-      ...day,
-      status: clockInStatus(wallClockAt(createdAt, utcOffsetMinutes), shiftStart),
-      clockIn: createdAt,
-      offline: payload.offline,
-      photoKey: payload.photoKey ?? null,
-    });
+    const { date, status } = workdayOf(wallClockAt(createdAt, utcOffsetMinutes), shiftStart);
+    const clocking = { ...payload, at: Date.parse(createdAt), status };
+    const day = withClockIn(dayOf(draft, { memberId, date }), clocking);
+    if (day) draft.put('attendance', day);
   },
 
-  'attendance.clock_out'({ memberId, createdAt }, { draft }) {
-    const day = latestClockIn(draft.all('attendance'), memberId);
-    if (!day || day.clockOut !== null) throw new RuleError('no_clock_in');
-    draft.put('attendance', { ...day, clockOut: createdAt });
+  'attendance.clock_out'({ payload, memberId, createdAt }, { draft, utcOffsetMinutes }) {
+    const date = localDateAt(createdAt, utcOffsetMinutes);
+    const clocking = { ...payload, memberId, date, at: Date.parse(createdAt) };
+    const day = withClockOut(draft.all('attendance'), clocking);
+    if (day) draft.put('attendance', day);
   },
 
   'attendance.photo'({ payload: { date, photoKey }, memberId }, { draft }) {
@@ -53,9 +42,9 @@ export const attendanceEffects: Effects<
     if (day) draft.put('attendance', { ...day, photoKey });
   },
 
-  'attendance.mark'({ payload: { memberId, date, status, note } }, { draft }) {
-    const day = dayOf(draft, memberId, date);
-    if (day.clockIn !== null) throw new RuleError('already_clocked_in', 'date');
-    draft.put('attendance', { ...day, status, note: note ?? null });
-  },
+  'attendance.mark': ({ payload }, { draft }) =>
+    draft.put('attendance', withMark(dayOf(draft, payload), payload)),
+
+  'attendance.unmark': ({ payload }, { draft }) =>
+    draft.put('attendance', withoutMark(dayOf(draft, payload))),
 };

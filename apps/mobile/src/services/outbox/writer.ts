@@ -2,6 +2,7 @@ import {
   can,
   isAllowedWhileReadOnly,
   ITEM_KINDS,
+  latestClockIn,
   parseOrRefuse,
   RuleError,
   salePayload,
@@ -15,7 +16,6 @@ import {
   type Sale,
 } from '@cashier/core';
 import isEqual from 'fast-deep-equal';
-import { latestClockIn } from '../attendance/effects';
 import type { Dated } from '../devices/clock';
 import { refusalOf } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';

@@ -34,7 +34,7 @@ const ROWS = {
 
   expenses: unchanged,
 
-  attendance: unchanged,
+  attendance: (row) => ({ ...row, marked: row.clockIn === null }),
 } satisfies Record<string, Upgrade>;
 
 /** By kind of item. A kind that is not here keeps its payload. */

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Engine } from '../database';
 import { plainTable } from './business-table';
 
@@ -10,4 +10,15 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     .column('formerUserId')
     .execute();
   await plainTable(db, engine, 'purgedBusinesses', ['idHash'], { idHash: 'text' });
+
+  // Earlier shift starts were not kept, so the present one stands for them.
+  await db.schema.alterTable('memberTerms').addColumn('shiftStart', 'text').execute();
+  await sql`update "memberTerms" set "shiftStart" = (select "shiftStart" from members
+    where "businessId" = "memberTerms"."businessId" and id = "memberTerms"."memberId")`.execute(db);
+
+  await db.schema
+    .alterTable('attendance')
+    .addColumn('marked', 'bigint', (column) => column.notNull().defaultTo(0))
+    .execute();
+  await sql`update attendance set marked = 1 where "clockIn" is null`.execute(db);
 }
