@@ -185,7 +185,7 @@ test('offline, the last report is shown with its time and says what it lacks', a
   await page.getByRole('textbox', { name: 'Amount' }).fill('4000');
   await choose(page, 'Transport');
   await tap(page, 'Save');
-  await expect(shown(page, 'Not synced')).toBeVisible();
+  await expect(shown(page, 'Pending sync')).toBeVisible();
   await expect(shown(page, 'This list may be incomplete')).toBeVisible();
   await tap(page, 'Back');
   await expect(shown(page, 'Not yet synced')).toBeVisible();
