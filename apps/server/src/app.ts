@@ -3,8 +3,9 @@ import { milliseconds } from 'date-fns';
 import fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerTokens } from './auth/tokens';
+import { finishRestore } from './backup/finish-restore';
 import { refileStaleBooks } from './books/refile';
-import { scheduleHousekeeping } from './deletion/housekeeping';
+import { scheduleHousekeeping, type HousekeepingOptions } from './deletion/housekeeping';
 import { guardRoutes } from './http/access';
 import { checkApiVersions } from './http/api-version';
 import { sendError } from './http/errors';
@@ -18,7 +19,7 @@ import { ROUTES } from './routes';
 
 const BODY_BYTES = 64 * 1024;
 
-export interface AppOptions extends Services {
+export interface AppOptions extends Services, HousekeepingOptions {
   /** The folder of the web build. Without it only the API is served. */
   webDir?: string | undefined;
   /** The addresses of the proxies whose `X-Forwarded-*` headers are believed, with commas. */
@@ -29,7 +30,9 @@ export interface AppOptions extends Services {
 
 /** The whole server, short of listening. */
 export async function buildApp(options: AppOptions): Promise<App> {
-  const services = { database: options.database, clock: options.clock };
+  const { database, clock, newBusinesses, photoQuotaMb } = options;
+  const services = { database, clock, newBusinesses, photoQuotaMb };
+  await finishRestore(database);
   const app = fastify({
     logger: options.log ? loggerOptions(options.log) : false,
     logController: new LogController({ disableRequestLogging: true }),
@@ -58,7 +61,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   await serveWebApp(app, options.webDir);
   await describeApi(app);
   await refileStaleBooks(services.database);
-  scheduleHousekeeping(app, services);
+  scheduleHousekeeping(app, services, options);
   app.register(async (api: App) => {
     for (const addRoutes of ROUTES) addRoutes(api, services);
   });

@@ -28,9 +28,17 @@ program
   .command('restore <file>')
   .description('replace all the data with a backup; stop the server first')
   .action(async (file: string) => {
-    const kept = await restore(readSettings(process.env), file, Date.now());
+    const { replaced, accountsKept } = await restore(readSettings(process.env), file, Date.now());
     console.log(`Restored from ${file}`);
-    if (kept) console.log(`The data that it replaced is in ${kept}. Delete that once all is well.`);
+    console.log(
+      accountsKept
+        ? 'Passwords, staff, sign-ins and deletions are as they were just before the restore.'
+        : "The replaced database could not say who may sign in. Passwords are the backup's, " +
+            'everyone must sign in again, and each owner must confirm their staff in the app.',
+    );
+    if (replaced) {
+      console.log(`The data that it replaced is in ${replaced}. Delete that once all is well.`);
+    }
   });
 
 program

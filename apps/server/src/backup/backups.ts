@@ -1,24 +1,18 @@
-import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { sqliteFile, type Storage } from '../db/open';
-import { dumpPostgres, restorePostgres } from './postgres';
-import { checkSqliteBackup, copySqlite, setSqliteAside } from './sqlite';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Database } from '../db/database';
+import { openDatabase, sqliteFile, type Storage } from '../db/open';
+import { NO_ACCESS, readAccess } from './access';
+import { finishRestore, PENDING_RESTORE, type PendingRestore } from './finish-restore';
+import { replacedDatabaseFile } from './kept-copies';
+import { checkPostgresBackup, dumpPostgres, restorePostgres } from './postgres';
+import { checkSqliteBackup, copySqlite, requireUnused, setSqliteAside, withFile } from './sqlite';
+import { DRAFT_SUFFIX, writeWhole } from './write-whole';
 
-/** The file appears only once it is whole and on disk, and only its owner can read it. */
-async function writeWhole(file: string, fill: (draft: string) => unknown): Promise<void> {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const draft = `${file}.partial`;
-  const descriptor = openSync(draft, 'w', 0o600);
-  try {
-    await fill(draft);
-    fsyncSync(descriptor);
-  } catch (error) {
-    rmSync(draft);
-    throw error;
-  } finally {
-    closeSync(descriptor);
-  }
-  renameSync(draft, file);
+export interface Restored {
+  /** Where the data that it replaced is kept, if there was any. */
+  replaced: string | undefined;
+  accountsKept: boolean;
 }
 
 /** One snapshot of everything, photos included. The server may keep running. */
@@ -29,24 +23,53 @@ export async function backUp({ dataDir, databaseUrl }: Storage, file: string): P
   );
 }
 
-/** Answers where the data that it replaced is kept, if there was any. */
-export async function restore(
+async function withDatabase<T>(
   storage: Storage,
-  file: string,
-  now: number,
-): Promise<string | undefined> {
+  work: (database: Database) => Promise<T>,
+): Promise<T> {
+  const database = await openDatabase(storage, { backsUpFirst: false });
+  return work(database).finally(() => database.close());
+}
+
+/** What the restored data must learn from the database that it replaces, if that can be read. */
+async function pendingRestoreOf(storage: Storage, restoredAt: number): Promise<string> {
+  const exists = storage.databaseUrl || existsSync(sqliteFile(storage.dataDir));
+  const read = async (database: Database): Promise<PendingRestore['kept']> => {
+    await finishRestore(database);
+    return database.read(readAccess);
+  };
+  const kept = exists ? await withDatabase(storage, read).catch(() => NO_ACCESS) : NO_ACCESS;
+  return JSON.stringify({ restoredAt, kept } satisfies PendingRestore);
+}
+
+/** The first half of a restore. The data that it leaves is served only after `finishRestore`. */
+export async function replaceData(storage: Storage, file: string, now: number): Promise<string> {
   if (!existsSync(file)) throw new Error(`${file} does not exist.`);
-  const kept = join(storage.dataDir, `before-restore-${now}`);
-  if (storage.databaseUrl) {
-    await backUp(storage, kept);
-    await restorePostgres(storage.databaseUrl, file);
-    return kept;
+  const { dataDir, databaseUrl } = storage;
+  const replaced = replacedDatabaseFile(dataDir, now);
+  if (databaseUrl) {
+    await checkPostgresBackup(file);
+    await backUp(storage, replaced);
+    const pending = { name: PENDING_RESTORE, value: await pendingRestoreOf(storage, now) };
+    await restorePostgres(databaseUrl, file, pending, join(dataDir, `restore${DRAFT_SUFFIX}`));
+    return replaced;
   }
+  const database = sqliteFile(dataDir);
   checkSqliteBackup(file);
-  const database = sqliteFile(storage.dataDir);
-  await writeWhole(database, (draft) => {
-    copySqlite(file, draft);
-    setSqliteAside(database, kept);
+  requireUnused(database);
+  const pending = await pendingRestoreOf(storage, now);
+  await writeWhole(database, async (draft) => {
+    await copySqlite(file, draft);
+    withFile(draft, (copy) =>
+      copy.prepare('insert or replace into settings values (?, ?)').run(PENDING_RESTORE, pending),
+    );
+    setSqliteAside(database, replaced);
   });
-  return existsSync(kept) ? kept : undefined;
+  return replaced;
+}
+
+export async function restore(storage: Storage, file: string, now: number): Promise<Restored> {
+  const replaced = await replaceData(storage, file, now);
+  const accountsKept = await withDatabase(storage, finishRestore);
+  return { replaced: existsSync(replaced) ? replaced : undefined, accountsKept };
 }

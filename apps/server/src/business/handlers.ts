@@ -44,7 +44,8 @@ async function updateMember(
   // One who has moved on, or deleted their account, stays as they left.
   if (!before?.userId) throw new RuleError('unknown_member', 'id');
   const active = payload.active === undefined ? before.active : toFlag(payload.active);
-  const after = { ...before, ...payload, active, changeSeq };
+  const unconfirmed = payload.active === undefined ? before.unconfirmed : 0;
+  const after = { ...before, ...payload, active, unconfirmed, changeSeq };
   if ((before.role === 'owner') !== (after.role === 'owner'))
     throw new RuleError('owner_fixed', 'role');
   if (after.role === 'owner' && !after.active) throw new RuleError('owner_fixed', 'active');

@@ -41,6 +41,7 @@ async function addMember(
     formerUserId: null,
     identity: user.identity,
     active: 1,
+    unconfirmed: 0,
     changeSeq,
   };
   await saveMember(db, member, now);

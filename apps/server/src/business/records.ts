@@ -30,6 +30,7 @@ export function toMember(row: MemberRow): Member {
     displayName: row.displayName,
     role: row.role,
     active: row.active === 1,
+    unconfirmed: row.unconfirmed === 1,
     shiftStart: row.shiftStart,
     identity: row.identity,
     payNote: row.payNote,

@@ -3,6 +3,7 @@ import { limitGuesses } from '../auth/attempts';
 import { signedInUser } from '../auth/users';
 import { callerOf } from '../http/access';
 import type { App, Services } from '../http/services';
+import { requireFirstBusiness } from './closed-server';
 import { createBusiness, joinBusiness } from './membership';
 
 export function businessRoutes(app: App, services: Services): void {
@@ -20,9 +21,10 @@ export function businessRoutes(app: App, services: Services): void {
     },
     async (request, reply) => {
       const user = await signedInUser(database.db, callerOf(request).userId);
-      const membership = await database.write((db) =>
-        createBusiness(db, user, request.body, clock()),
-      );
+      const membership = await database.write(async (db) => {
+        if (services.newBusinesses === 'closed') await requireFirstBusiness(db);
+        return createBusiness(db, user, request.body, clock());
+      });
       return reply.status(201).send(membership);
     },
   );

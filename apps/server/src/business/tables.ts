@@ -33,6 +33,8 @@ export interface MemberRow {
   displayName: string;
   role: Role;
   active: Flag;
+  /** Shut out by a restore that could not tell whether they still work here. */
+  unconfirmed: Flag;
   shiftStart: string | null;
   payNote: string;
   changeSeq: number;

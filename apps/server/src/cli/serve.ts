@@ -20,7 +20,7 @@ export async function serve(settings: Settings): Promise<void> {
   const database = await openDatabase(settings);
   try {
     const log = { level: logLevel, stream: process.stderr };
-    const app = await buildApp({ ...settings, database, clock: Date.now, log });
+    const app = await buildApp({ ...settings, storage: settings, database, clock: Date.now, log });
     const stopped = stopSignal();
     await app.listen({ host, port });
     const address = app.server.address() as AddressInfo;

@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import type { Storage } from '../db/open';
+import { DEFAULT_PHOTO_QUOTA_MB } from '../media/quota';
 
 const environment = z.object({
   PORT: z.coerce
@@ -19,6 +20,21 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'It must start with postgres://')
     .optional()
     .describe('A PostgreSQL database to use instead'),
+  DAILY_BACKUPS: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(7)
+    .describe('How many daily backups of SQLite to keep'),
+  NEW_BUSINESSES: z
+    .enum(['open', 'closed'])
+    .default('open')
+    .describe('closed takes no business after the first'),
+  PHOTO_QUOTA_MB: z.coerce
+    .number()
+    .min(0)
+    .default(DEFAULT_PHOTO_QUOTA_MB)
+    .describe("The space for each business's photos"),
   WEB_DIR: z.string().optional().describe('The folder of the web app, in place of the bundled one'),
   TRUST_PROXY: z
     .string()
@@ -37,6 +53,9 @@ const environment = z.object({
 export interface Settings extends Storage {
   port: number;
   host: string;
+  dailyBackups: number;
+  newBusinesses: 'open' | 'closed';
+  photoQuotaMb: number;
   webDir: string | undefined;
   trustProxy: string | undefined;
   sentryDsn: string | undefined;
@@ -59,6 +78,9 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    dailyBackups: data.DAILY_BACKUPS,
+    newBusinesses: data.NEW_BUSINESSES,
+    photoQuotaMb: data.PHOTO_QUOTA_MB,
     webDir: data.WEB_DIR ? resolve(data.WEB_DIR) : builtWebApp(),
     trustProxy: data.TRUST_PROXY,
     sentryDsn: data.EXPO_PUBLIC_SENTRY_DSN,

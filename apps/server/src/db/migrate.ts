@@ -9,7 +9,7 @@ export const TOO_NEW =
   'was written by a newer version of Small Business Cashier. Install that version or a later one.';
 
 /** None in a new database. */
-export async function appliedMigrations(db: Db): Promise<string[]> {
+async function appliedMigrations(db: Db): Promise<string[]> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
   const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
@@ -18,6 +18,12 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
 
 export function isTooNew(applied: readonly string[]): boolean {
   return applied.some((name) => !(name in MIGRATIONS));
+}
+
+export async function needsUpgrade(db: Db): Promise<boolean> {
+  const applied = await appliedMigrations(db);
+  const isBehind = applied.length > 0 && applied.length < Object.keys(MIGRATIONS).length;
+  return isBehind && !isTooNew(applied);
 }
 
 /** For every table as it now stands, so that no migration has to remember its own. */

@@ -17,7 +17,7 @@ type PlatformTables = AuthTables &
   MediaTables &
   ChangeTables & {
     /** What the server keeps about itself. */
-    settings: { name: 'signingSecret' | 'scrubDue'; value: string };
+    settings: { name: 'signingSecret' | 'scrubDue' | 'pendingRestore'; value: string };
   };
 
 export type Tables = PlatformTables & BookTables;

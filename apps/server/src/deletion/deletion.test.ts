@@ -9,7 +9,8 @@ import { testServer } from '../testing/server';
 import { openShop, PASSWORD, signUp } from '../testing/shop';
 import { rowsOf, stockedShop } from '../testing/stocked-shop';
 import { POSTGRES_URL } from '../testing/storage';
-import { businessTables, purgeDue } from './purge';
+import { businessTables } from './erase';
+import { purgeDue } from './purge';
 
 const GRACE = milliseconds({ days: 30 });
 
@@ -116,6 +117,7 @@ test('every table that the purge does not find by its business id is accounted f
     'attempts',
     'businesses',
     'purgedBusinesses',
+    'removedUsers',
     'sessions',
     'settings',
     'users',

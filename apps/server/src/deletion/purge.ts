@@ -1,20 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { DELETION_DAYS } from '@cashier/core';
 import { milliseconds } from 'date-fns';
-import { sql } from 'kysely';
 import type { Database, Db } from '../db/database';
-import { notePurge } from './purged';
+import { eraseBusiness } from './erase';
 import { removeUser } from './users';
 
 const GRACE_MS = milliseconds({ days: DELETION_DAYS });
-
-/** Found by their column, so that a table added later cannot be forgotten. */
-export async function businessTables(db: Db): Promise<string[]> {
-  const tables = await db.introspection.getTables();
-  return tables
-    .filter(({ isView, columns }) => !isView && columns.some(({ name }) => name === 'businessId'))
-    .map(({ name }) => name);
-}
 
 async function purgeBusiness(db: Db, businessId: string, requestedBy: number): Promise<boolean> {
   // This waits for the business's lock, and finds nothing if a cancel or another process had it.
@@ -33,17 +23,7 @@ async function purgeBusiness(db: Db, businessId: string, requestedBy: number): P
     .where('role', '=', 'owner')
     .executeTakeFirstOrThrow();
   await removeUser(db, owner);
-  await notePurge(db, businessId);
-  for (const table of await businessTables(db)) {
-    await sql`delete from ${sql.table(table)} where "businessId" = ${businessId}`.execute(db);
-  }
-
-  const value = randomUUID();
-  await db
-    .insertInto('settings')
-    .values({ name: 'scrubDue', value })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
-    .execute();
+  await eraseBusiness(db, businessId);
   return true;
 }
 

@@ -7,6 +7,7 @@ import type { MemberRow } from '../business/tables';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { beginChange } from '../changes/change-counter';
+import { noteRemoval } from './purged';
 
 /** The member stays, nameless, since the books' records point to them. */
 async function anonymise(db: Db, { businessId, id }: MemberRow): Promise<void> {
@@ -42,6 +43,7 @@ export async function removeUser(
   await db.deleteFrom('invitations').where('identity', 'in', formsOf(identity)).execute();
   await db.deleteFrom('sessions').where('userId', '=', id).execute();
   await db.deleteFrom('users').where('id', '=', id).execute();
+  await noteRemoval(db, id);
 }
 
 export async function deleteAccount(db: Db, user: UserRow, now: number): Promise<void> {

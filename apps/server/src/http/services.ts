@@ -14,6 +14,9 @@ export type Clock = () => number;
 export interface Services {
   database: Database;
   clock: Clock;
+  newBusinesses?: 'open' | 'closed' | undefined;
+  /** For each business. */
+  photoQuotaMb?: number | undefined;
 }
 
 export type App = FastifyInstance<

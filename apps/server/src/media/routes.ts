@@ -7,9 +7,10 @@ import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
 import { beginChange } from '../changes/change-counter';
 import { findPhoto } from './photos';
+import { requireRoomForPhoto } from './quota';
 import { readUpload } from './upload';
 
-async function uploadRoute(app: App, { database }: Services): Promise<void> {
+async function uploadRoute(app: App, { database, photoQuotaMb }: Services): Promise<void> {
   await app.register(multipart);
   app.post(
     '/media',
@@ -33,6 +34,7 @@ async function uploadRoute(app: App, { database }: Services): Promise<void> {
         if (upload.purpose === 'product' && !can(role, 'editCatalog'))
           throw new Refusal('forbidden');
         if (business.deletionRequestedAt) throw new Refusal('read_only');
+        await requireRoomForPhoto(db, businessId, upload.bytes, photoQuotaMb);
         await db
           .insertInto('photos')
           .values({ businessId, key, memberId, ...upload })

@@ -57,8 +57,14 @@ export class TestServer implements Target {
 
   async start(): Promise<void> {
     this.database = await openDatabase(this.storage);
-    const { database, clock } = this;
-    this.app = await buildApp({ log: { level: 'error' }, ...this.options, database, clock });
+    const { storage, database, clock } = this;
+    this.app = await buildApp({
+      log: { level: 'error' },
+      ...this.options,
+      storage,
+      database,
+      clock,
+    });
     checkReplies(this.app);
     await this.app.ready();
   }

@@ -3,7 +3,7 @@ import type { ItemKind } from '@cashier/core';
 import { sql } from 'kysely';
 import { dayAt } from '../business/time-zone';
 import type { Db } from '../db/database';
-import { businessTables } from '../deletion/purge';
+import { businessTables } from '../deletion/erase';
 import { bookkeeper, recipeOf, salePayloadOf } from './bookkeeper';
 import type { Client, Target } from './client';
 import { addPhoto } from './photos';

@@ -41,6 +41,8 @@ export const memberSchema = z.object({
   displayName: text,
   role: z.enum(ROLES),
   active: z.boolean(),
+  /** Shut out by a restore, until the owner sets `active` either way. */
+  unconfirmed: z.boolean().optional(),
   shiftStart: text.nullable(),
   identity: text.nullable().optional(),
   payNote: text.optional(),
@@ -81,6 +83,7 @@ export const memberTable = syncedTable(memberSchema, {
     displayName: 'seeShop',
     role: 'seeShop',
     active: 'seeShop',
+    unconfirmed: 'seeShop',
     shiftStart: 'seeShop',
     identity: 'manageBusiness',
     payNote: 'manageBusiness',

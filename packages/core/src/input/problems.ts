@@ -92,6 +92,7 @@ export const PROBLEMS = {
   timeout: 'The server took too long to answer.',
   unexpected: 'Something went wrong. Try again.',
   storage_full: 'This could not be saved on the device. Free some space and try again.',
+  server_closed: 'This server takes no new businesses.',
   invalid_server_address: 'Enter an address such as https://shop.example.com.',
   insecure_server_address: "Use https://, unless the server is on the shop's own network.",
   photo_missing: 'This photo is no longer on the device.',

@@ -16,6 +16,7 @@ export const REFUSALS = {
   server_too_old: [409, 'The server is too old for this app. Update the server.'],
   body_too_large: [413, 'This request is too large. A push is at most 8 MB, other JSON 64 KB.'],
   photo_too_large: [413, `A photo is at most ${LIMITS.photoBytes / MEGABYTE} MB.`],
+  photo_quota: [413, "This business's space for photos is full. The server's host can raise it."],
   not_an_image: [415, 'A photo must be a JPEG, PNG or WebP image.'],
   unsupported_type: [415, 'Send JSON, or a multipart form for a photo.'],
   too_many_attempts: [429, 'At most 10 wrong passwords or codes in 15 minutes. Try again later.'],

@@ -1,6 +1,7 @@
 export type BusinessParams = {
   Employees: undefined;
   EmployeeForm: { memberId: string };
+  ConfirmStaff: undefined;
   Invite: undefined;
   BusinessProfile: undefined;
 };

@@ -6,16 +6,18 @@ import { AuthPage } from '@/components/auth/auth-page';
 import { Banner, Button } from '@/components/ui';
 import type { NoBusinessParams } from '@/navigation/types';
 import { useOwnUnsent } from '@/stores/own-unsent';
+import { useSession } from '@/stores/session';
 
 export function DeactivatedScreen({
   navigation,
 }: NativeStackScreenProps<NoBusinessParams, 'Deactivated'>): ReactElement {
   const { t } = useTranslation();
   const count = useOwnUnsent('all');
+  const state = useSession(({ unconfirmed }) => (unconfirmed ? 'unconfirmed' : 'deactivated'));
   return (
     <AuthPage
-      title={t('auth.deactivated.title')}
-      message={t('auth.deactivated.message')}
+      title={t(`auth.${state}.title`)}
+      message={t(`auth.${state}.message`)}
       links={<AccountLinks />}
     >
       {count > 0 && <Banner tone="warn" message={t('auth.deactivated.unsent', { count })} />}

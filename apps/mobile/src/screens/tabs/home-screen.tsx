@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClockCard } from '@/components/attendance/clock-card';
+import { ConfirmStaffBanner } from '@/components/business/confirm-staff-banner';
 import { ChecksCard } from '@/components/checks/checks-card';
 import { FirstProductCard } from '@/components/dashboard/first-product-card';
 import { RestockCard } from '@/components/dashboard/restock-card';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={syncNow}
     >
       <Text variant="heading">{t('home.greeting', { name: me.displayName })}</Text>
+      <ConfirmStaffBanner />
       {hasProducts ? <Shortcuts /> : <FirstProductCard />}
       {isOpenTab && (
         <View className="gap-4 md:flex-row md:items-start">

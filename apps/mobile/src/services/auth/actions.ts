@@ -8,7 +8,7 @@ import type {
   SignUpBody,
 } from '../api/api';
 import { parseServerAddress } from '../api/server-address';
-import { ApiError, ignoreExpected } from '../failure';
+import { ApiError, ignoreExpected, toFailure } from '../failure';
 import type { DeviceData } from '../device-data';
 import type { Sync } from '../sync/sync';
 import type { SessionKeeper } from './session';
@@ -28,6 +28,11 @@ export interface SessionActions {
   requestDeletion(body: PasswordBody): Promise<void>;
   cancelDeletion(): Promise<void>;
   setServerAddress(typed: string): Promise<void>;
+}
+
+/** Nothing else forbids a new business. */
+function explainClosedServer(error: unknown): never {
+  throw toFailure(error).code === 'forbidden' ? new RuleError('server_closed') : error;
 }
 
 export function createActions(
@@ -96,7 +101,7 @@ export function createActions(
     renewRecoveryCode: async (body) =>
       session.holdRecoveryCode((await api.renewRecoveryCode(body)).recoveryCode),
     dismissRecoveryCode: () => session.holdRecoveryCode(null),
-    createBusiness: (body) => becomeMember(api.createBusiness(body)),
+    createBusiness: (body) => becomeMember(api.createBusiness(body)).catch(explainClosedServer),
     join: (body) => becomeMember(api.join(body)),
     signOut,
     async deleteAccount(body) {

@@ -18,6 +18,8 @@ export interface SessionState {
   utcOffsetMinutes: number;
   /** The business is waiting to be deleted. */
   readOnly: boolean;
+  /** A restore has shut the member out until the owner confirms them. */
+  unconfirmed: boolean;
   /** The last sign-in ran out. */
   expired: boolean;
   /** Given once by the server, and held until the user has noted it. */
@@ -55,6 +57,7 @@ function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
     member: account && business ? (view.records.members.get(account.id) ?? account) : null,
     business: business ?? null,
     utcOffsetMinutes,
+    unconfirmed: Boolean(account?.unconfirmed),
     readOnly: Boolean(business?.deletionRequestedAt),
     expired: signIns.isExpired(),
     serverAddress: signIns.serverAddress(),

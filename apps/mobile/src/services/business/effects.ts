@@ -15,7 +15,8 @@ export const businessEffects: Effects<'business.update' | 'member.update'> = {
   'member.update'({ payload }, { draft }) {
     const member = draft.get('members', payload.id);
     if (!member?.userId) throw new RuleError('unknown_member', 'id');
-    const saved = { ...member, ...carriedFields(payload) };
+    const unconfirmed = member.unconfirmed && payload.active === undefined;
+    const saved = { ...member, ...carriedFields(payload), unconfirmed };
     const isOwner = member.role === 'owner';
     if (isOwner !== (saved.role === 'owner')) throw new RuleError('owner_fixed', 'role');
     if (isOwner && !saved.active) throw new RuleError('owner_fixed', 'active');

@@ -9,6 +9,10 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     backupSyncedAt: 'bigint?',
     accountsKept: 'bigint',
   });
+  await db.schema
+    .alterTable('members')
+    .addColumn('unconfirmed', 'bigint', (column) => column.notNull().defaultTo(0))
+    .execute();
   await plainTable(db, engine, 'removedUsers', ['idHash'], { idHash: 'text' });
   await sql`create index "photosBySize" on "photos" ("businessId", length("bytes"))`.execute(db);
 }
