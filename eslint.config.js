@@ -35,7 +35,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       ...forbidImports({
-        regex: '^(?!\\.|zod$|date-fns$|currency-codes$)|/apps/',
+        regex: '^(?!\\.|zod$|date-fns$|currency-codes$|@leeoniya/ufuzzy$)|/apps/',
         message: 'Core is pure: no app, React, database, network or Node.',
       }),
       'no-restricted-syntax': [

@@ -111,7 +111,7 @@ test('a weighed, discounted cart and a held one survive a reload', async ({ shop
   await page.reload();
   await openTab(page, 'Cashier');
   await expect(page.getByTestId('cart-total')).toHaveText('Rp1,838');
-  await expect(await pay(page, { method: 'Card' })).toContainText('0.175 × Rp10,500Rp1,838');
+  await expect(await pay(page, { method: 'Card' })).toContainText('0.175 kg × Rp10,500Rp1,838');
   await tap(page, 'New sale');
 
   await tap(page, '1 held cart');

@@ -2,16 +2,22 @@ import {
   billOf,
   EMPTY_CART,
   NO_TERMS,
+  outlivesItsLines,
   quantityIn,
+  repricedLines,
   RuleError,
   saleOfBill,
-  withQuantity,
-  withStep,
+  withAdded,
+  withPricesKept,
+  withPricesSeen,
+  withReplaced,
   type Bill,
   type Cart,
   type Discount,
+  type Order,
   type Quantity,
   type Sale,
+  type ShelfItem,
   type Tender,
 } from '@cashier/core';
 import memoizeOne from 'memoize-one';
@@ -47,8 +53,8 @@ export function useOpenCart<Slice>(select: (cart: Cart) => Slice): Slice {
 
 export const useHasCartInHand = (): boolean => useOpenCart(({ lines }) => lines.length > 0);
 export const useHeldCarts = (): readonly HeldCart[] => useTill(({ held }) => held);
-export const useQuantityInCart = (itemId: string): Quantity =>
-  useOpenCart((cart) => quantityIn(cart, itemId));
+export const useQuantityInCart = (item: ShelfItem): Quantity =>
+  useOpenCart((cart) => quantityIn(cart, item));
 
 // A change is priced once, for its check and for every part of the till that shows it.
 const latestBillOf = memoizeOne(billOf);
@@ -65,28 +71,46 @@ function currentBillOf(cart: Cart): Bill {
 
 export const currentBill = (): Bill => currentBillOf(till().cart);
 
+function saveCart(cart: Cart): void {
+  save({ cart: { ...cart, saleId: newId() } });
+}
+
+export interface CartChange {
+  endedDiscount: boolean;
+}
+
 /** Throws a `RuleError`, and changes nothing, if the cart would grow past what a sale can hold. */
-function changeCart(changed: Cart, hasGrown: boolean): void {
-  const cart = { ...changed, saleId: newId() };
-  if (hasGrown) {
-    const bill = currentBillOf(cart);
-    if (bill.isTooLarge) throw new RuleError('sale_too_large', 'qty');
-    stockTakenBy(bill.lines);
+function changeLines(itemId: string, change: (cart: Cart) => Cart, mayGrow: boolean): CartChange {
+  const before = currentBill();
+  const changed = change(till().cart);
+  const after = currentBillOf(changed);
+  if (mayGrow) {
+    if (after.isTooLarge) throw new RuleError('sale_too_large', 'qty');
+    stockTakenBy(after.sold);
   }
-  save({ cart });
+  const awaitsAnswer = repricedLines(before).some(({ item }) => item.id === itemId);
+  const cart = awaitsAnswer ? changed : withPricesSeen(changed, after, itemId);
+  const endedDiscount = outlivesItsLines(cart, before, after);
+  saveCart(endedDiscount ? { ...cart, discount: null } : cart);
+  return { endedDiscount };
 }
 
-export function stepQuantity(itemId: string, step: 1 | -1): void {
-  changeCart(withStep(till().cart, itemId, step), step > 0);
+/** A negative quantity takes from the order's line. */
+export function addToCart(order: Order, qty: Quantity): CartChange {
+  return changeLines(order.itemId, (cart) => withAdded(cart, order, qty), qty > 0);
 }
 
-export function setQuantity(itemId: string, qty: Quantity): void {
-  const { cart } = till();
-  changeCart(withQuantity(cart, itemId, qty), qty > quantityIn(cart, itemId));
+export function replaceLine(line: Order, next: Order & { qty: Quantity }): CartChange {
+  return changeLines(line.itemId, (cart) => withReplaced(cart, line, next), next.qty > 0);
+}
+
+/** The answer to a change of prices since the lines were rung up. */
+export function answerRepricing(prices: 'new' | 'earlier'): void {
+  saveCart((prices === 'new' ? withPricesSeen : withPricesKept)(till().cart, currentBill()));
 }
 
 export function setDiscount(discount: Discount | null): void {
-  changeCart({ ...till().cart, discount }, false);
+  saveCart({ ...till().cart, discount });
 }
 
 export function clearCart(): void {

@@ -14,6 +14,7 @@ const GRANTS = {
   /** Costs, stock history, expenses, reports and exports. */
   seeBooks: MANAGERS,
   voidSale: MANAGERS,
+  changePrice: MANAGERS,
   moveStock: MANAGERS,
   recordExpenses: MANAGERS,
   markAttendance: MANAGERS,

@@ -1,16 +1,32 @@
 import { expect, test } from 'vitest';
-import { matchesBarcode, searchKey } from './search';
+import { indexByName, searchIndex, searchKey } from './search';
 
 test('a search ignores case, accents and spare spaces', () => {
   expect(searchKey('  Café   CRÈME ')).toBe('cafe creme');
 });
 
+const NAMES = [
+  ...['Dad’s Kopi', 'Teh-Manis 350 ML', 'Air 1,5 L', 'Air 15 L', 'Mi Lezaat', 'Mie Lezat Pedas'],
+  ...['Es Teh', 'Teh', 'Telur', 'Indomie Goreng', '=1+1', '珍珠奶茶'],
+];
+const index = indexByName(NAMES.map((name) => ({ name })));
+
 test.each([
-  ['041234567891', '0041234567891', true],
-  ['0041234567891', ' 041234 567891', true],
-  ['abc-1', 'ABC-1', true],
-  ['0123', '123', false],
-  [null, '', false],
-])('the barcode %s scanned as "%s" matches: %s', (saved, scanned, matches) => {
-  expect(matchesBarcode(saved, scanned)).toBe(matches);
+  ['dads', ['Dad’s Kopi']],
+  ["dad's", ['Dad’s Kopi']],
+  ['tehmanis', ['Teh-Manis 350 ML']],
+  ['350ml', ['Teh-Manis 350 ML']],
+  ['360ml', []],
+  ['1.5', ['Air 1,5 L']],
+  ['air 15', ['Air 15 L']],
+  ['mie lezat', ['Mie Lezat Pedas', 'Mi Lezaat']],
+  ['teh', ['Teh', 'Teh-Manis 350 ML', 'Es Teh']],
+  ['goreng indomei', ['Indomie Goreng']],
+  ['indo mie', ['Indomie Goreng']],
+  ['telor', ['Telur']],
+  ['+', ['=1+1']],
+  ['奶茶', ['珍珠奶茶']],
+  ['(kopi"', ['Dad’s Kopi']],
+])('searching for %s', (typed, found) => {
+  expect(searchIndex(index, typed).map(({ name }) => name)).toEqual(found);
 });

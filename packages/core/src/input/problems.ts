@@ -85,6 +85,7 @@ export const PROBLEMS = {
   empty_choice: 'Add at least one option.',
   impossible_choice: 'More options are required than can be chosen.',
   quantity_in_doubt: 'Answer the question about this quantity.',
+  looks_scanned: 'This looks like a barcode. If it is an amount, type it with thousands marks.',
   cash_short: 'The cash is less than the total.',
 
   // These arise on the device alone.

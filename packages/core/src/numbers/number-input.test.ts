@@ -26,6 +26,7 @@ test.each([
   ['2.5k', 'USD', 'en', 250_000],
   ['1.250jt', 'IDR', 'id', 'ambiguous_number'],
   ['1,2345rb', 'IDR', 'id', 'too_many_decimals'],
+  ['4006381333931', 'IDR', 'id', 'looks_scanned'],
   ['rb', 'IDR', 'id', 'not_a_number'],
   ['12.000', 'USD', 'en', 'ambiguous_number'],
   ['12,5', 'IDR', 'id', 'too_many_decimals'],

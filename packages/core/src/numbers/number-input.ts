@@ -1,6 +1,7 @@
 import { LIMITS } from '../input/limits';
 import type { ProblemCode } from '../input/problems';
 import { currencyDigits, currencySymbol } from './currency';
+import { isGtin } from './gtin';
 import { toMoney, type Money } from './money';
 import { NUMBER_MARKS, type Language } from './number-format';
 import { fromMicros, QUANTITY_PLACES, type Quantity } from './quantity';
@@ -62,6 +63,7 @@ export function parseMoney(typed: string, currency: string, language: Language):
   const read = readAmount(text, currencyDigits(currency), language);
   if (!read.ok) return read;
   if (read.value > LIMITS.amount) return refuse('amount_too_large');
+  if (text.length >= 12 && isGtin(text)) return refuse('looks_scanned');
   return { ok: true, value: toMoney(read.value) };
 }
 

@@ -3,9 +3,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatMoney } from '../numbers/number-format';
 import { parseMoney, parseQuantity } from '../numbers/number-input';
-import { billOf, EMPTY_CART, NO_TERMS, saleOfBill, withQuantity, withStep } from './cart';
+import { billOf, NO_TERMS } from './bill';
+import { EMPTY_CART, withAdded } from './cart';
 import { likelyCash } from './likely-cash';
 import { salePayload } from './payloads';
+import { saleOfBill } from './sale-of-bill';
 import { settle } from './tender';
 
 const item = (price, fields = {}) => ({
@@ -15,10 +17,14 @@ const item = (price, fields = {}) => ({
   tiers: [],
   ...fields,
 });
+const withStep = (cart, itemId, step) => withAdded(cart, { itemId }, step);
 const byId = (items) => new Map(items.map((each) => [each.id, each]));
 
 function billFor(pairs, { discount = null, ...terms } = {}) {
-  const cart = pairs.reduce((sum, [{ id }, qty]) => withQuantity(sum, id, qty), EMPTY_CART);
+  const cart = pairs.reduce(
+    (sum, [{ id }, qty]) => withAdded(sum, { itemId: id }, qty),
+    EMPTY_CART,
+  );
   const items = byId(pairs.map(([each]) => each));
   return billOf({ ...cart, discount, saleId: randomUUID() }, items, { ...NO_TERMS, ...terms });
 }
@@ -104,7 +110,7 @@ test('an item added again is one line, priced again on every change', () => {
 });
 
 test('steps are exact, and the last line takes the discount with it', () => {
-  const cart = { ...withQuantity(EMPTY_CART, 'a', 1.1), discount: { kind: 'amount', amount: 5 } };
+  const cart = { ...withStep(EMPTY_CART, 'a', 1.1), discount: { kind: 'amount', amount: 5 } };
   const less = withStep(cart, 'a', -1);
   expect(less).toMatchObject({ lines: [{ qty: 0.1 }], discount: { amount: 5 } });
   expect(withStep(less, 'a', -1)).toEqual(EMPTY_CART);

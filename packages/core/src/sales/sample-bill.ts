@@ -1,7 +1,8 @@
 import { currencyDigits } from '../numbers/currency';
 import { toMoney } from '../numbers/money';
 import { toQuantity } from '../numbers/quantity';
-import { billOf, EMPTY_CART, type Bill, type BillTerms } from './cart';
+import { billOf, type Bill, type BillTerms } from './bill';
+import { EMPTY_CART } from './cart';
 import { plainItem } from './shelf';
 
 /** Two of one item, to show what a shop's settings do to a sale. */

@@ -1,11 +1,15 @@
 import { expect, test } from 'vitest';
-import { BUNDLES, itemsWithCode, searchShelf, shelfOf } from './shelf';
+import { scaleFormatOf, scaleLayoutOf } from './scale-label';
+import { lookUpCode } from './scan';
+import { BUNDLES, searchShelf, shelfOf } from './shelf';
 
 const product = (name, fields = {}) => ({
   id: name,
   name,
   sellable: true,
   categoryId: null,
+  packs: [],
+  tiers: [],
   ...fields,
 });
 const shelf = shelfOf(
@@ -44,5 +48,58 @@ test.each([
   ['899', ['Teh Lama']],
   ['', []],
 ])('the code %j', (code, found) => {
-  expect(names(itemsWithCode(shelf, code))).toEqual(found);
+  expect(names(lookUpCode(shelf, code).map(({ item }) => item))).toEqual(found);
+});
+
+const grocery = shelfOf(
+  [
+    product('Ayam', { unit: 'kg', price: 38_500, sku: '123' }),
+    product('Keju', { unit: 'g', price: 150, barcode: '00124' }),
+    product('Kue', { unit: 'pcs', price: 0, openPrice: true, sku: '125' }),
+    product('Mi', {
+      ...{ unit: 'pcs', price: 3500, favourite: true, tiers: [{ minQty: 2, unitPrice: 3000 }] },
+      packs: [
+        { name: 'dus', unitSize: 40, price: 120_000, barcode: '14006381333938' },
+        { name: 'ikat', unitSize: 5, price: null, barcode: 'IKAT' },
+      ],
+    }),
+  ],
+  [],
+);
+
+test('favourites come first, and a pack with a price is offered beside its product', () => {
+  const offered = (typed) => searchShelf(grocery, typed).map(({ name, unit }) => `${name} ${unit}`);
+  expect(offered('')).toEqual(['Mi pcs', 'Mi dus', 'Ayam kg', 'Keju g', 'Kue pcs']);
+  expect(offered('dus')).toEqual(['Mi dus']);
+});
+
+test.each([
+  ['14006381333938', { unit: 'dus', price: 120_000, tiers: [] }],
+  ['ikat', { unit: 'ikat', price: 17_500, tiers: [] }],
+])('the barcode %s is a pack’s', (code, item) => {
+  expect(lookUpCode(grocery, code)).toMatchObject([{ item, qty: 1 }]);
+});
+
+function labelled(digits) {
+  const sum = [...digits].reduce((total, digit, at) => total + digit * (at % 2 ? 3 : 1), 0);
+  return digits + ((10 - (sum % 10)) % 10);
+}
+
+test.each([
+  ['20IIIIIWWWWWC', '200012301250', [{ item: { name: 'Ayam' }, qty: 1.25 }]],
+  ['20IIIIIWWWWWC', '200012400250', [{ item: { name: 'Keju' }, qty: 250 }]],
+  ['2IIIIXPPPPPPC', '201239048125', [{ item: { name: 'Ayam' }, qty: 1.25 }]],
+  ['2IIIIXPPPPPPC', '201239048100', [{ qty: 1.249351 }]],
+  ['2IIIIXPPPPPPC', '201250012000', [{ item: { name: 'Kue' }, qty: 1, price: 12_000 }]],
+  ['20IIIIIWWWWWC', '210012301250', []],
+  ['20IIIIIWWWWWC', '200012300000', []],
+  ['', '200012301250', []],
+])('with a scale set to %j, the label %s', (layout, digits, found) => {
+  expect(lookUpCode(grocery, labelled(digits), layout)).toMatchObject(found);
+  if (layout) expect(scaleLayoutOf(scaleFormatOf(layout))).toBe(layout);
+});
+
+test('a misread label is nobody’s', () => {
+  const misread = labelled('200012301250').replace('125', '725');
+  expect(lookUpCode(grocery, misread, '20IIIIIWWWWWC')).toEqual([]);
 });

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ScanHost } from '@/components/scanner/scan-host';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { guardDoubleTaps } from '@/components/ui/double-tap/guard';
-import { ToastHost } from '@/components/ui/toast';
+import { PageToasts } from '@/components/ui/toast';
 import { useIsTopLayer } from '@/components/ui/use-top-layer';
 import '@/language/i18n';
 
@@ -20,7 +21,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <KeyboardProvider>
           <StatusBar style="auto" />
           <View className="flex-1 bg-page">{children}</View>
-          {isOnTop && <ToastHost />}
+          <PageToasts />
+          <ScanHost isPage isOnTop={isOnTop} />
           <ConfirmHost />
         </KeyboardProvider>
       </SafeAreaProvider>

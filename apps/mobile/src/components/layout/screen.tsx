@@ -4,6 +4,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/ui';
+import { ScreenToasts } from '@/components/ui/toast';
 import { MAX_WIDTHS, type MaxWidth } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { isTab } from '@/navigation/hooks';
@@ -44,6 +45,7 @@ export function Screen({ width = 'form', footer, children, ...header }: ScreenPr
         style={{ paddingBottom: isOverTabBar || footer ? 0 : bottom }}
       >
         {children}
+        {isInFront && <ScreenToasts />}
       </Box>
       {footer && isOverTabBar && (
         <Box className={clsx('w-full gap-2 self-center px-3 py-2', MAX_WIDTHS[width])}>

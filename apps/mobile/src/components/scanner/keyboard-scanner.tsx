@@ -1,9 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, TextInput } from 'react-native';
-
-export interface KeyboardScannerProps {
-  onCode: (code: string) => void;
-}
+import type { ScanListener } from '@/services/scanner/scans';
 
 const REFOCUS_MS = 500;
 
@@ -11,15 +8,17 @@ const REFOCUS_MS = 500;
  * Listens for a USB or Bluetooth scanner while it is mounted. A phone gives keys only to a field,
  * so this is an unseen one that holds the focus whenever no other field does.
  */
-export function KeyboardScanner({ onCode }: KeyboardScannerProps): ReactElement | null {
+export function KeyboardScanner({ onCode }: ScanListener): ReactElement | null {
   const field = useRef<TextInput>(null);
   // The field is never cleared: a phone ignores that once the next code has begun.
   const takenLength = useRef(0);
 
   useEffect(() => {
-    const timer = setInterval(() => {
+    function takeFreeFocus(): void {
       if (!TextInput.State.currentlyFocusedInput() && !Keyboard.isVisible()) field.current?.focus();
-    }, REFOCUS_MS);
+    }
+    takeFreeFocus();
+    const timer = setInterval(takeFreeFocus, REFOCUS_MS);
     return () => clearInterval(timer);
   }, []);
 

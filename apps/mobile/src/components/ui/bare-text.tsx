@@ -8,7 +8,9 @@ export interface BareTextProps {
   color?: string;
   /** Digits of equal width, for amounts and quantities. */
   tabular?: boolean;
-  numberOfLines?: 1 | 2 | 3;
+  /** Never broken over lines, and never cut. */
+  whole?: boolean;
+  numberOfLines?: 1 | 2 | 3 | 4;
   selectable?: boolean;
   /** The most that the user's text size may enlarge it. */
   maxFontSizeMultiplier?: number;
@@ -28,6 +30,7 @@ export function BareText({
   fontSize,
   color,
   tabular,
+  whole,
   headingLevel,
   ...props
 }: BareTextProps): ReactElement {
@@ -42,6 +45,7 @@ export function BareText({
         ...(tabular && { fontVariant: ['tabular-nums'] }),
       }}
       {...props}
+      {...(whole && { numberOfLines: 1, adjustsFontSizeToFit: true })}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { BareTextProps } from './bare-text';
 import './primitives.web.css';
 
-const CLAMPS = { 1: 'truncate', 2: 'line-clamp-2', 3: 'line-clamp-3' };
+const CLAMPS = { 1: 'truncate', 2: 'line-clamp-2', 3: 'line-clamp-3', 4: 'line-clamp-4' };
 
 /** One element. Through NativeWind and react-native-web, each text is five components. */
 export function BareText(props: BareTextProps): ReactElement {
@@ -19,6 +19,7 @@ export function BareText(props: BareTextProps): ReactElement {
       className={clsx(
         'bare-text',
         tabular && 'tabular-nums',
+        props.whole && 'whitespace-nowrap',
         numberOfLines && CLAMPS[numberOfLines],
         selectable && 'select-text',
         className,

@@ -9,6 +9,8 @@ import { Text } from './text';
 
 interface ChipProps {
   label: string;
+  /** After the label, and never cut: a price, say. */
+  note?: string;
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
@@ -19,6 +21,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  note,
   onPress,
   selected,
   icon,
@@ -56,6 +59,11 @@ export function Chip({
         >
           {label}
         </Text>
+        {note ? (
+          <Text tabular variant="caption" tone={selected ? 'onFill' : 'faint'}>
+            {note}
+          </Text>
+        ) : null}
       </View>
     </Pressable>
   );

@@ -21,4 +21,4 @@ export { EmptyState, LoadingState, RetryState } from './states';
 export { SwitchRow } from './switch-row';
 export { Text, type TextProps, type TextTone } from './text';
 export { Thumbnail, type ThumbnailProps } from './thumbnail';
-export { toast } from './toast';
+export { dismissToast, toast } from './toast';

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
+import { tookScanFrom } from '@/services/scanner/scans';
 import { fieldBoxClass, FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -37,6 +38,7 @@ export function Input({
   disabled,
   onFocus,
   onBlur,
+  onSubmitEditing,
   ...props
 }: InputProps): ReactElement {
   const { colors } = useTheme();
@@ -60,6 +62,10 @@ export function Input({
             onBlur={(event) => {
               setFocused(false);
               onBlur?.(event);
+            }}
+            onSubmitEditing={(event) => {
+              const text = event?.nativeEvent.text ?? '';
+              if (!tookScanFrom(text, props.onChangeText)) onSubmitEditing?.(event);
             }}
             textAlignVertical={props.multiline ? 'top' : 'center'}
             className={clsx(

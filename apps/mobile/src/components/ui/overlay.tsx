@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { ScanHost } from '@/components/scanner/scan-host';
 import { useBrowserBack } from '@/hooks/ui/use-browser-back';
 import { isStrayTap } from './double-tap/guard';
 import { ToastHost } from './toast';
@@ -16,7 +17,8 @@ interface OverlayProps {
   overSheets?: boolean;
   /** For content with fields, whose text a stray tap would lose. */
   ignoresTapOutside?: boolean;
-  children: ReactNode;
+  /** As a function, it is given the toasts and finds them a place clear of its buttons. */
+  children: ReactNode | ((toasts: ReactNode) => ReactNode);
 }
 
 /** The dimmed layer under a sheet or a dialog. It keeps its content above the keyboard. */
@@ -41,9 +43,12 @@ export function Overlay({
           onPress={(event) => isStrayTap(event) || onClose()}
           className="absolute inset-0 bg-scrim/60"
         />
-        {children}
+        {typeof children === 'function'
+          ? children(isOnTop && <ToastHost place="foot" />)
+          : children}
       </KeyboardAvoidingView>
-      {isOnTop && <ToastHost />}
+      {isOnTop && typeof children !== 'function' && <ToastHost place="top" />}
+      <ScanHost isOnTop={isOnTop} />
     </GestureHandlerRootView>
   );
   if (overSheets && Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;

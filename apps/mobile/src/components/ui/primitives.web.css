@@ -27,6 +27,6 @@
   overflow-wrap: break-word;
 }
 
-:where(.truncate, .line-clamp-2, .line-clamp-3) {
+:where(.truncate, .line-clamp-2, .line-clamp-3, .line-clamp-4) {
   max-width: 100%;
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Overlay } from './overlay';
 import { Text } from './text';
+import { dismissToast } from './toast';
 
 const RISE = { distance: 120, duration: 160 };
 const CLOSING_DRAG = { distance: 100, velocity: 900 };
@@ -21,6 +22,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls itself. */
   scroll?: boolean;
+  /** May open while another sheet is open. */
+  overSheets?: boolean;
   children: ReactNode;
 }
 
@@ -35,6 +38,7 @@ function OpenSheet({
   action,
   footer,
   scroll = true,
+  overSheets,
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +46,8 @@ function OpenSheet({
   const offset = useSharedValue(RISE.distance);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: RISE.duration })), [offset]);
+  // It was about the screen beneath, and would cover the sheet's fields.
+  useEffect(() => dismissToast(), []);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -53,49 +59,52 @@ function OpenSheet({
     });
 
   return (
-    <Overlay label={title} onClose={onClose}>
-      <Animated.View
-        style={[
-          {
-            marginTop: 'auto',
-            alignSelf: 'center',
-            width: '100%',
-            maxWidth: 600,
-            maxHeight: '92%',
-          },
-          slide,
-        ]}
-      >
-        <View
-          className="shrink rounded-t-xl border border-b-0 border-line bg-card"
-          style={{ paddingBottom: bottom }}
+    <Overlay label={title} onClose={onClose} overSheets={overSheets}>
+      {(toasts) => (
+        <Animated.View
+          style={[
+            {
+              marginTop: 'auto',
+              alignSelf: 'center',
+              width: '100%',
+              maxWidth: 600,
+              maxHeight: '92%',
+            },
+            slide,
+          ]}
         >
-          <GestureDetector gesture={drag}>
-            <View collapsable={false} className="pb-1 pt-2">
-              <View className="h-1 w-10 self-center rounded-full bg-line-strong" />
-              <View className="flex-row items-center gap-1 pl-4 pr-2">
-                <Text headingLevel={2} variant="heading" numberOfLines={2} className="flex-1">
-                  {title}
-                </Text>
-                {action}
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <View
+            className="shrink rounded-t-xl border border-b-0 border-line bg-card"
+            style={{ paddingBottom: bottom }}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} className="pb-1 pt-2">
+                <View className="h-1 w-10 self-center rounded-full bg-line-strong" />
+                <View className="flex-row items-center gap-1 pl-4 pr-2">
+                  <Text headingLevel={2} variant="heading" numberOfLines={2} className="flex-1">
+                    {title}
+                  </Text>
+                  {action}
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
               </View>
-            </View>
-          </GestureDetector>
-          {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pb-4"
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View className="gap-3 border-t border-line/70 p-4">{footer}</View>}
-        </View>
-      </Animated.View>
+            </GestureDetector>
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            <View>{toasts}</View>
+            {footer && <View className="gap-3 border-t border-line/70 p-4">{footer}</View>}
+          </View>
+        </Animated.View>
+      )}
     </Overlay>
   );
 }

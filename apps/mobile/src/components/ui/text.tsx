@@ -29,11 +29,14 @@ const COLORS = {
 
 export type TextTone = keyof typeof COLORS;
 
-export interface TextProps extends Omit<BareTextProps, 'fontFamily' | 'color'> {
+export interface TextProps extends Omit<BareTextProps, 'fontFamily' | 'color' | 'whole'> {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
   weight?: FontWeight;
 }
+
+/** `Rp1.500.000`, `-£2.50`, `KWD 0.005` */
+const AMOUNT = /^[-+−]?\D{0,4}\d[\d.,]*$/;
 
 export function Text({
   variant = 'body',
@@ -42,8 +45,12 @@ export function Text({
   className,
   ...props
 }: TextProps): ReactElement {
+  const { tabular, numberOfLines, children } = props;
+  const isAmount =
+    tabular && !numberOfLines && typeof children === 'string' && AMOUNT.test(children);
   return (
     <BareText
+      whole={isAmount}
       fontFamily={FONTS[weight ?? VARIANTS[variant].weight]}
       className={clsx(VARIANTS[variant].size, COLORS[tone], className)}
       {...props}

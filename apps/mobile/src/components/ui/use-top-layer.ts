@@ -12,3 +12,6 @@ export function useIsTopLayer(): boolean {
   }, [id]);
   return useLayers((ids) => !ids.includes(id) || ids.at(-1) === id);
 }
+
+/** A sheet or a dialog lies over the app. */
+export const useIsCovered = (): boolean => useLayers((ids) => ids.length > 1);

@@ -1,4 +1,4 @@
-import { RuleError, type BillLine, type Quantity } from '@cashier/core';
+import { RuleError, type SoldItem, type Quantity } from '@cashier/core';
 import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
 import { device } from '@/stores/device';
@@ -9,7 +9,7 @@ export interface Shortage {
   needed: Quantity;
 }
 
-const needsOf = memoizeOne((lines: readonly BillLine[]): Shortage[] => {
+const needsOf = memoizeOne((lines: readonly SoldItem[]): Shortage[] => {
   try {
     return [...stockTakenBy(lines)].map(([productId, needed]) => ({ productId, needed }));
   } catch (error) {
@@ -23,7 +23,7 @@ const isShort = ({ productId, needed }: Shortage): boolean =>
   needed > (records.products.get(productId)?.stockQty ?? needed);
 
 /** The products that these lines would take below zero, ingredients and bundle items included. */
-export function useShortages(lines: readonly BillLine[]): Shortage[] {
+export function useShortages(lines: readonly SoldItem[]): Shortage[] {
   const needs = needsOf(lines);
   // As text, so that a change of stock redraws nothing unless the answer changes.
   const marks = useSyncExternalStore(device.view.onChange, () =>

@@ -1,8 +1,10 @@
 import { settle, type PaymentMethod, type Sale } from '@cashier/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Screen } from '@/components/layout';
+import { isKnownCode, ringUpCode } from '@/components/sales/cashier/ring-up';
 import { ConfirmBar } from '@/components/sales/payment/confirm-bar';
 import { PaymentForm } from '@/components/sales/payment/payment-form';
 import { useCash } from '@/components/sales/payment/use-cash';
@@ -11,6 +13,7 @@ import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
 import { Button } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { DetailProps } from '@/navigation/types';
+import { useScans } from '@/services/scanner/scans';
 import { currentBill } from '@/stores/cart';
 import { useSale } from '@/stores/records';
 
@@ -26,6 +29,13 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   const sale = useSale(asPaid?.id) ?? asPaid;
   // The receipt covers the form at once, and need not wait for it to be taken down.
   const hasForm = useDeferredValue(!sale);
+
+  // One more item for this customer, or the first of the next one's.
+  function onCode(code: string): void {
+    navigation.goBack();
+    ringUpCode(code);
+  }
+  useScans({ onCode, isKnown: isKnownCode }, useIsFocused());
 
   function showReceipt(paid: Sale): void {
     setPaid(paid);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { saleOfBill } from '@cashier/core';
-import { clearCart, currentBill, stepQuantity } from '@/stores/cart';
+import { addToCart, clearCart, currentBill, holdCart, setDiscount } from '@/stores/cart';
 import { newId, recordSale, submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
 import { renderScreen } from '@/testing/render';
@@ -75,7 +75,7 @@ test('a new price that arrives during payment does not change what is paid', asy
 
 test('a cart that was paid just before the app closed is not offered again', async () => {
   await openTestShop({ products: [teh] });
-  stepQuantity(teh.id, 1);
+  addToCart({ itemId: teh.id }, 1);
   const bill = currentBill();
   await recordSale(saleOfBill(bill, { rest: { method: 'card' } }, newId));
   await renderScreen('Cashier');
@@ -141,4 +141,53 @@ test('taking up a held cart holds the one in hand', async () => {
   await press('1 held cart');
   await press(/^No name/);
   expect(total()).toHaveTextContent('Rp20,000');
+});
+
+test('codes that a phone runs together in the search field are each added once', async () => {
+  const kopi = aProduct({ name: 'Kopi', price: 15_000, sku: 'K1' });
+  await openTill({ products: [teh, kopi] });
+  for (const text of ['K1', 'K1041234567891', 'K1041234567891K1', 'K1']) await enterCode(text);
+  expect(total()).toHaveTextContent('Rp55,000');
+});
+
+test('a scan into a phone’s field is one more item, and not a quantity or cash', async () => {
+  async function scanInto(label: string) {
+    const nativeEvent = { text: '1041234567891' };
+    await fireEventAsync(await screen.findByLabelText(label), 'submitEditing', { nativeEvent });
+  }
+  await openTill();
+  await press(/^Teh/);
+  await press('Pay');
+  await scanInto('Cash received');
+  expect(screen.queryByLabelText('Cash received')).toBeNull();
+  await press(/^Cart:/);
+  await press(/^Quantity of Teh/);
+  await scanInto('Quantity');
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+  expect(currentBill().total).toBe(30_000);
+});
+
+test('a held cart whose price has changed says so, and can keep the earlier one', async () => {
+  await openTill();
+  await press(/^Teh/);
+  await act(() => holdCart('Table 9'));
+  await act(() => submit('product.save', { id: teh.id, price: 12_000 }));
+  await press(/held cart/);
+  await press(/^Table 9/);
+  expect(screen.getByText('was Rp10,000')).toBeOnTheScreen();
+  await press('Close');
+  await press('Pay');
+  await press('Keep the earlier prices');
+  expect(await screen.findByTestId('total-due')).toHaveTextContent(/Rp10,000/);
+});
+
+test('a discount goes with the line that it was given on, and the till says so', async () => {
+  await openTill({ products: [teh, aProduct({ name: 'Kue', price: 2000 })] });
+  await press(/^Teh/);
+  await press(/^Kue/);
+  await act(() => setDiscount({ kind: 'amount', amount: 10_000 }));
+  await press(/^Cart:/);
+  await press('Remove Teh');
+  expect(screen.getByText(/The discount was taken off/)).toBeOnTheScreen();
+  expect(currentBill().total).toBe(2000);
 });

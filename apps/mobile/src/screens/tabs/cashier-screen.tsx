@@ -1,3 +1,4 @@
+import { repricedLines } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,25 +9,28 @@ import { CartBar } from '@/components/sales/cart/cart-bar';
 import type { CartEdit } from '@/components/sales/cart/cart-dialog';
 import { CartView } from '@/components/sales/cart/cart-view';
 import { HeldCartsButton, HeldCartsSheet } from '@/components/sales/cart/held-carts';
+import { RepricingDialog } from '@/components/sales/cart/repricing-dialog';
+import { dropQuestions } from '@/components/sales/cashier/ring-up';
 import { Scanners } from '@/components/sales/cashier/scanners';
 import { ShelfView } from '@/components/sales/cashier/shelf-view';
 import { TillSearch } from '@/components/sales/cashier/till-search';
-import { useScanning } from '@/components/sales/cashier/use-scanning';
-import { IconButton } from '@/components/ui';
+import { dismissToast, IconButton } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
-import { dropCartIfSold } from '@/stores/cart';
+import { currentBill, dropCartIfSold } from '@/stores/cart';
 
 const PANEL_WIDTH = 376;
+
+const isRepriced = (): boolean => repricedLines(currentBill()).length > 0;
 
 export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const isWide = useIsWide();
-  const scanning = useScanning();
   const [search] = useState(() => createStore<string>(() => ''));
   const [open, setOpen] = useState<'cart' | 'held' | 'camera'>();
   const [editing, setEditing] = useState<CartEdit>();
+  const [repricedAt, setRepricedAt] = useState<'resuming' | 'paying'>();
   const isCartOpen = open === 'cart' && !isWide;
 
   useEffect(() => void dropCartIfSold().catch(showFailure), []);
@@ -34,13 +38,15 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
   const close = (): void => setOpen(undefined);
 
   function pay(): void {
+    if (isRepriced()) return setRepricedAt('paying');
     close();
+    dismissToast();
     search.setState('');
     navigation.navigate('Payment');
   }
 
   function openCamera(): void {
-    scanning.dismiss();
+    dropQuestions();
     setOpen('camera');
   }
 
@@ -63,7 +69,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
           />
         </>
       }
-      search={<TillSearch search={search} onCode={scanning.scan} onOpenCamera={openCamera} />}
+      search={<TillSearch search={search} onOpenCamera={openCamera} />}
       footer={!isWide && <CartBar onOpen={() => setOpen('cart')} onPay={pay} />}
     >
       <View className="flex-1 flex-row">
@@ -75,13 +81,25 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
         )}
       </View>
       {isCartOpen && cart}
-      {open === 'held' && <HeldCartsSheet onClose={close} />}
-      <Scanners
-        scanning={scanning}
-        isCameraOpen={open === 'camera'}
-        isCovered={isCartOpen || open === 'held' || open === 'camera' || editing !== undefined}
-        onCloseCamera={close}
-      />
+      {open === 'held' && (
+        <HeldCartsSheet
+          onResumed={() => {
+            close();
+            if (isRepriced()) setRepricedAt('resuming');
+          }}
+          onClose={close}
+        />
+      )}
+      {repricedAt && (
+        <RepricingDialog
+          onAnswered={() => {
+            setRepricedAt(undefined);
+            if (repricedAt === 'paying') pay();
+          }}
+          onClose={() => setRepricedAt(undefined)}
+        />
+      )}
+      <Scanners isCameraOpen={open === 'camera'} onCloseCamera={close} />
     </Screen>
   );
 }

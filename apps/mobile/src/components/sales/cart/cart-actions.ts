@@ -1,8 +1,9 @@
+import type { Order, Quantity } from '@cashier/core';
 import { toast } from '@/components/ui';
 import { describeError } from '@/language/describe-error';
 import { i18n } from '@/language/i18n';
 import { haptics } from '@/services/haptics';
-import { cartSaved, stepQuantity } from '@/stores/cart';
+import { addToCart, cartSaved, type CartChange } from '@/stores/cart';
 
 export function showFailure(error: unknown): void {
   haptics.error();
@@ -14,15 +15,19 @@ export function warnIfUnsaved(): void {
   cartSaved().catch(showFailure);
 }
 
-/** One more or one less, with a buzz. Answers false, having said why, if the cart refuses it. */
-export function stepItem(itemId: string, step: 1 | -1 = 1): boolean {
+export function tellOf({ endedDiscount }: CartChange): void {
+  if (endedDiscount) toast(i18n.t('sales.discount.ended'), 'warn');
+  haptics.tap();
+  warnIfUnsaved();
+}
+
+/** Adds or takes away, with a buzz. Answers false, having said why, if the cart refuses it. */
+export function addOrder(order: Order, qty: number): boolean {
   try {
-    stepQuantity(itemId, step);
+    tellOf(addToCart(order, qty as Quantity));
+    return true;
   } catch (error) {
     showFailure(error);
     return false;
   }
-  haptics.tap();
-  warnIfUnsaved();
-  return true;
 }

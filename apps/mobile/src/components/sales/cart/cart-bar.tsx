@@ -20,10 +20,17 @@ export function CartBar({
   const format = useFormat();
   const name = useOpenCart((cart) => cart.name);
   const bill = useOpenBill();
-  const isShort = useShortages(bill.lines).length > 0;
+  const isShort = useShortages(bill.sold).length > 0;
   const total = format.money(bill.total);
   const count = t('sales.items', { count: bill.itemCount });
-  const notes = [count, isShort && t('sales.cart.short'), name].filter(Boolean).join(' · ');
+  const notes = [
+    count,
+    bill.discount > 0 && t('sales.cart.discounted'),
+    isShort && t('sales.cart.short'),
+    name,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const summary = bill.lines.length > 0 ? notes : t('sales.cart.empty');
 
   return (

@@ -1,23 +1,27 @@
+import { keyOfLine } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/ui';
 import { useShownHeight } from '@/hooks/ui/use-shown-height';
 import { useOpenBill } from '@/stores/cart';
+import type { CartEdit } from './cart-dialog';
 import { CartRow } from './cart-row';
 import { ShortageWarning } from './shortage-warning';
 
 const LEAST_ROW_HEIGHT = 80;
+const WIDTH_FOR_PICTURES = 360;
 /** Drawn past the place scrolled to, so that a flick does not run out of rows. */
 const SCREENS_AHEAD = 3;
 
 interface CartLinesProps {
-  onTypeQuantity: (itemId: string) => void;
+  onEdit: (edit: CartEdit) => void;
 }
 
-function NewestLines({ count, onTypeQuantity }: CartLinesProps & { count: number }): ReactElement {
+function NewestLines({ count, onEdit }: CartLinesProps & { count: number }): ReactElement {
   const { t } = useTranslation();
-  const { lines } = useOpenBill();
+  const { lines, sold } = useOpenBill();
+  const hasPictures = useWindowDimensions().width >= WIDTH_FOR_PICTURES;
   if (lines.length === 0) {
     return (
       <EmptyState
@@ -33,9 +37,9 @@ function NewestLines({ count, onTypeQuantity }: CartLinesProps & { count: number
         .slice(-count)
         .reverse()
         .map((line) => (
-          <CartRow key={line.item.id} {...line} onTypeQuantity={onTypeQuantity} />
+          <CartRow key={keyOfLine(line)} {...line} hasPicture={hasPictures} onEdit={onEdit} />
         ))}
-      {lines.length <= count && <ShortageWarning lines={lines} className="mx-4 my-3" />}
+      {lines.length <= count && <ShortageWarning lines={sold} className="mx-4 my-3" />}
     </>
   );
 }
@@ -44,7 +48,7 @@ function NewestLines({ count, onTypeQuantity }: CartLinesProps & { count: number
  * The newest line is at the top, where it is in view however long the cart is. Older ones are drawn
  * as far as it is scrolled. A `FlatList` would draw every row again for each line put before them.
  */
-export function CartLines({ onTypeQuantity }: CartLinesProps): ReactElement {
+export function CartLines({ onEdit }: CartLinesProps): ReactElement {
   const [height, onLayout] = useShownHeight();
   const [screens, setScreens] = useState(1);
   const count = Math.floor((screens * height) / LEAST_ROW_HEIGHT) + 1;
@@ -57,7 +61,7 @@ export function CartLines({ onTypeQuantity }: CartLinesProps): ReactElement {
         setScreens(contentOffset.y > 0 ? Math.ceil(contentOffset.y / height) + SCREENS_AHEAD : 1)
       }
     >
-      <NewestLines count={count} onTypeQuantity={onTypeQuantity} />
+      <NewestLines count={count} onEdit={onEdit} />
     </ScrollView>
   );
 }

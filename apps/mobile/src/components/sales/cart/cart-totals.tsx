@@ -20,7 +20,7 @@ export function CartTotals({ onDiscount, onHold, onPay }: CartTotalsProps): Reac
   const bill = useOpenBill();
   const discount = useOpenCart((cart) => cart.discount);
   const isEmpty = bill.lines.length === 0;
-  const isShort = useShortages(bill.lines).length > 0;
+  const isShort = useShortages(bill.sold).length > 0;
   const rate = discount?.kind === 'percent' ? ` ${format.percent(discount.percent)}` : '';
   return (
     <Box className="gap-2">

@@ -44,7 +44,7 @@ export function CartView({
   );
   const content = (
     <>
-      <CartLines onTypeQuantity={(itemId) => onEdit({ itemId })} />
+      <CartLines onEdit={onEdit} />
       {editing && (
         <CartDialog
           edit={editing}

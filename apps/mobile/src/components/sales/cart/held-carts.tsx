@@ -63,14 +63,19 @@ function HeldRow({ cart, onResume }: { cart: HeldCart; onResume: () => void }): 
   );
 }
 
-export function HeldCartsSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface HeldCartsSheetProps {
+  onResumed: () => void;
+  onClose: () => void;
+}
+
+export function HeldCartsSheet({ onResumed, onClose }: HeldCartsSheetProps): ReactElement {
   const { t } = useTranslation();
   const held = useHeldCarts();
   const hasCartInHand = useHasCartInHand();
 
   function resume({ saleId }: HeldCart): void {
     resumeCart(saleId);
-    onClose();
+    onResumed();
     if (hasCartInHand) toast(t('sales.held.swapped'), 'primary');
     warnIfUnsaved();
   }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { QuantityField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button, Dialog } from '@/components/ui';
-import { setQuantity } from '@/stores/cart';
-import { warnIfUnsaved } from './cart-actions';
+import { replaceLine } from '@/stores/cart';
+import { tellOf } from './cart-actions';
 import { useFocusOnOpen } from './use-focus-on-open';
 
 const schema = z.object({ qty: quantityField });
@@ -21,8 +21,7 @@ export function QuantityDialog({
   const form = useZodForm(schema, { qty: line.qty });
   useFocusOnOpen(form.setFocus, 'qty');
   const { submit, error } = useSubmit(form, ({ qty }) => {
-    setQuantity(line.item.id, qty);
-    warnIfUnsaved();
+    tellOf(replaceLine(line.cartLine, { ...line.cartLine, qty }));
     onClose();
   });
   return (

@@ -1,4 +1,4 @@
-import type { BillLine } from '@cashier/core';
+import type { SoldItem } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Text } from '@/components/ui';
@@ -25,7 +25,7 @@ function ShortProduct({ productId, needed }: Shortage): ReactElement | null {
 }
 
 interface ShortageWarningProps {
-  lines: readonly BillLine[];
+  lines: readonly SoldItem[];
   className?: string;
 }
 

@@ -12,9 +12,12 @@ import {
 import { useWindowDimensions, VirtualizedList } from 'react-native';
 import { Box } from '@/components/ui';
 import { useShownHeight } from '@/hooks/ui/use-shown-height';
+import { useTillHabits } from '@/stores/till-habits';
+import { ItemRow, rowHeight } from './item-row';
 import { ItemTile, tileHeight } from './item-tile';
 
-const TILE_WIDTH = 170;
+const GRID = { Cell: ItemTile, cellWidth: 170, fewestColumns: 2, heightAt: tileHeight };
+const LIST = { Cell: ItemRow, cellWidth: 340, fewestColumns: 1, heightAt: rowHeight };
 const TYPING_PAUSE_MS = 400;
 
 type Items = readonly ShelfItem[];
@@ -40,16 +43,17 @@ interface TileRowProps {
   columns: number;
   height: number;
   isFirst: boolean;
+  Cell: typeof ItemTile;
 }
 
-function TileRow({ row, columns, height, isFirst }: TileRowProps): ReactElement | null {
+function TileRow({ row, columns, height, isFirst, Cell }: TileRowProps): ReactElement | null {
   const items = use(isFirst ? FirstItems : LaterItems).slice(row * columns, (row + 1) * columns);
   if (items.length === 0) return null;
   return (
     <Box className="flex-row px-2.5" style={{ height }}>
       {items.map((item, column) => (
         <Box key={column} style={{ width: `${100 / columns}%` }}>
-          <ItemTile item={item} />
+          <Cell item={item} />
         </Box>
       ))}
     </Box>
@@ -69,8 +73,10 @@ interface ItemGridProps {
  */
 export function ItemGrid({ items, width, selection }: ItemGridProps): ReactElement {
   const list = useRef<VirtualizedList<number>>(null);
-  const height = tileHeight(useWindowDimensions().fontScale);
-  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
+  const isDense = useTillHabits((habits) => habits.isDense);
+  const { Cell, cellWidth, fewestColumns, heightAt } = isDense ? LIST : GRID;
+  const height = heightAt(useWindowDimensions().fontScale);
+  const columns = Math.max(fewestColumns, Math.floor(width / cellWidth));
   const [gridHeight, onLayout] = useShownHeight();
   const firstRows = Math.ceil(gridHeight / height);
   const [isScrolled, setScrolled] = useState(false);
@@ -82,7 +88,7 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
   const returnToTop = useEffectEvent(() => {
     if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
   });
-  useEffect(() => returnToTop(), [selection]);
+  useEffect(() => returnToTop(), [selection, isDense]);
 
   return (
     <FirstItems value={items}>
@@ -95,7 +101,13 @@ export function ItemGrid({ items, width, selection }: ItemGridProps): ReactEleme
           getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
           keyExtractor={String}
           renderItem={({ item: row }) => (
-            <TileRow row={row} columns={columns} height={height} isFirst={row < firstRows} />
+            <TileRow
+              row={row}
+              columns={columns}
+              height={height}
+              isFirst={row < firstRows}
+              Cell={Cell}
+            />
           )}
           initialNumToRender={firstRows}
           windowSize={3}

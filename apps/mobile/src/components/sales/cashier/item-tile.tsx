@@ -1,14 +1,10 @@
-import { stockLevel, type ShelfItem } from '@cashier/core';
+import type { ShelfItem } from '@cashier/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Pressable, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/language/use-format';
-import { useRowTranslation } from '@/hooks/language/use-language';
 import { useTheme } from '@/hooks/ui/use-theme';
-import { useQuantityInCart } from '@/stores/cart';
-import { useProduct } from '@/stores/records';
-import { stepItem } from '../cart/cart-actions';
+import { useItemFacts } from './item-facts';
 
 // Longer than this, a price needs smaller type to stay whole in half a phone's width.
 const LONG_PRICE = 13;
@@ -22,41 +18,33 @@ export function tileHeight(fontScale: number): number {
   return HEIGHTS.picture + HEIGHTS.spacing + Math.ceil(text);
 }
 
-/** It follows its own stock and its own line of the cart, so a tap redraws no other tile. */
+/** A long name takes room from the picture, since its end is often what tells two items apart. */
+function roomFor({ length }: string): { picture: number; lines: 2 | 3 | 4 } {
+  if (length <= 26) return { picture: HEIGHTS.picture, lines: 2 };
+  return length <= 40 ? { picture: 52, lines: 3 } : { picture: 48, lines: 4 };
+}
+
 export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
-  const format = useFormat();
-  const t = useRowTranslation();
   const { cardShadow } = useTheme();
-  const inCart = useQuantityInCart(item.id);
-  const product = useProduct(item.id);
-  const price = format.money(item.price);
-
-  const level = product?.trackStock ? stockLevel(product) : undefined;
-  const isOut = level === 'out' || level === 'below_zero';
-  const stock = product && level && format.quantity(product.stockQty, item.unit);
-  const corner = item.isBundle ? t('sales.bundle') : isOut ? t('sales.outOfStock') : stock;
-  const tone = item.isBundle ? 'accent' : isOut ? 'bad' : level === 'low' ? 'warn' : 'second';
-  const spoken = [
-    item.name,
-    price,
-    corner,
-    inCart > 0 && t('sales.inCart', { qty: format.quantity(inCart) }),
-  ];
-
+  const { name, price, status, statusTone, inCart, button } = useItemFacts(item);
+  const { picture, lines } = roomFor(name);
   return (
     <Pressable
-      testID="tile"
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => stepItem(item.id)}
+      {...button}
       className={clsx(
         'm-1.5 grow rounded-md border-2 bg-card p-1 active:border-primary active:bg-primary-tint web:[contain:size_layout]',
-        inCart > 0 ? 'border-primary' : 'border-card',
+        inCart ? 'border-primary' : 'border-card',
       )}
       style={{ boxShadow: cardShadow }}
     >
-      <ItemThumbnail wide item={item} size={HEIGHTS.picture} />
-      <Text variant="small" weight="medium" numberOfLines={2} className="mx-1.5 mb-0.5 mt-1.5">
-        {item.name}
+      <ItemThumbnail wide item={item} size={picture} />
+      <Text
+        variant={lines === 4 ? 'caption' : 'small'}
+        weight="medium"
+        numberOfLines={lines}
+        className="mx-1.5 mb-0.5 mt-1.5"
+      >
+        {name}
       </Text>
       <Text
         tabular
@@ -67,19 +55,19 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
       >
         {price}
       </Text>
-      {corner ? (
+      {status ? (
         <Text
           tabular
           variant="caption"
           weight="semibold"
-          tone={tone}
+          tone={statusTone}
           numberOfLines={1}
           className="absolute right-2 top-2 max-w-[64%] overflow-hidden rounded-full bg-card px-2 py-0.5"
         >
-          {corner}
+          {status}
         </Text>
       ) : null}
-      {inCart > 0 && (
+      {inCart !== undefined && (
         <Text
           tabular
           variant="small"
@@ -87,7 +75,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
           tone="onFill"
           className="absolute left-2 top-2 min-w-7 rounded-full native:overflow-hidden bg-primary-ink px-2 py-1 text-center"
         >
-          {format.quantity(inCart)}
+          {inCart}
         </Text>
       )}
     </Pressable>

@@ -1,4 +1,4 @@
-import type { ShelfItem } from '@cashier/core';
+import type { Scanned, ShelfItem } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -7,21 +7,22 @@ import { Banner, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useQuantityInCart } from '@/stores/cart';
 import { useCan } from '@/stores/session';
-import type { ScanOutcome } from './use-scanning';
+import { nameWithPack } from './item-facts';
+import type { ScanTrouble } from './ring-up';
 
 interface ScanFeedbackProps {
-  result: ScanOutcome;
-  onChoose: (item: ShelfItem) => void;
+  result: ScanTrouble;
+  onChoose: (match: Scanned) => void;
   onAddProduct: (barcode: string) => void;
 }
 
-function Added({ item }: { item: ShelfItem }): ReactElement {
+export function Added({ item }: { item: ShelfItem }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const qty = format.quantity(useQuantityInCart(item.id));
+  const qty = format.quantity(useQuantityInCart(item));
   return (
     <View aria-live="polite">
-      <Banner tone="good" title={item.name} message={t('sales.inCart', { qty })} />
+      <Banner tone="good" title={nameWithPack(item)} message={t('sales.inCart', { qty })} />
     </View>
   );
 }
@@ -32,8 +33,6 @@ export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackPro
   const editsCatalog = useCan('editCatalog');
 
   switch (result.kind) {
-    case 'added':
-      return <Added item={result.item} />;
     case 'notForSale':
       return <Banner tone="bad" title={result.item.name} message={t('sales.scan.notForSale')} />;
     case 'unknown': {
@@ -52,13 +51,13 @@ export function ScanFeedback({ result, onChoose, onAddProduct }: ScanFeedbackPro
         <View className="gap-1">
           <Text weight="semibold">{t('sales.scan.several')}</Text>
           <ScrollView keyboardShouldPersistTaps="handled" className="-mx-4 max-h-56">
-            {result.items.map((item) => (
+            {result.matches.map((match, index) => (
               <ListRow
-                key={item.id}
-                leading={<ItemThumbnail item={item} size={40} />}
-                title={item.name}
-                value={format.money(item.price)}
-                onPress={() => onChoose(item)}
+                key={index}
+                leading={<ItemThumbnail item={match.item} size={40} />}
+                title={nameWithPack(match.item)}
+                value={format.money(match.item.price)}
+                onPress={() => onChoose(match)}
               />
             ))}
           </ScrollView>

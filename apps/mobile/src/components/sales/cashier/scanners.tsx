@@ -1,62 +1,83 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardScanner } from '@/components/scanner/keyboard-scanner';
 import { ScannerModal } from '@/components/scanner/scanner-modal';
 import { Dialog } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
-import { ScanFeedback } from './scan-feedback';
-import type { Scanning } from './use-scanning';
+import { useScans } from '@/services/scanner/scans';
+import { LineSheet } from '../line/line-sheet';
+import { dropQuestions, isKnownCode, ringUpCode, ringUpScanned, useRingingUp } from './ring-up';
+import { Added, ScanFeedback } from './scan-feedback';
 
 interface ScannersProps {
-  scanning: Scanning;
   isCameraOpen: boolean;
-  /** A sheet covers the till. */
-  isCovered: boolean;
   onCloseCamera: () => void;
 }
 
-/** The camera, and the USB or Bluetooth scanner that listens while nothing covers the till. */
-export function Scanners({
-  scanning: { result, scan, choose, dismiss },
-  isCameraOpen,
-  isCovered,
-  onCloseCamera,
-}: ScannersProps): ReactElement {
+/** The camera shows only what came of its last code. */
+const dropNotices = (): void =>
+  dropQuestions(({ kind }) => kind === 'unknown' || kind === 'notForSale');
+
+function LastScanned(): ReactElement | undefined {
+  const item = useRingingUp(({ lastScanned }) => lastScanned);
+  return item && <Added item={item} />;
+}
+
+/** The camera, the USB or Bluetooth scanner, and the questions that an item raises. */
+export function Scanners({ isCameraOpen, onCloseCamera }: ScannersProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const needsAnswer = !isCameraOpen && result !== undefined && result.kind !== 'added';
+  const question = useRingingUp(({ questions }) => questions[0]);
+  const answered = (): void => dropQuestions((each) => each === question);
+  useEffect(() => () => dropQuestions(), []);
 
-  function close(): void {
-    dismiss();
+  function onCode(code: string): void {
+    if (isCameraOpen) dropNotices();
+    ringUpCode(code);
+  }
+  useScans({ onCode, isKnown: isKnownCode }, isFocused);
+
+  function closeCamera(): void {
+    dropQuestions();
     onCloseCamera();
   }
 
-  const feedback = result && (
+  const trouble = question && question.kind !== 'details' && (
     <ScanFeedback
-      result={result}
-      onChoose={choose}
+      result={question}
+      onChoose={(match) => {
+        answered();
+        ringUpScanned(match);
+      }}
       onAddProduct={(barcode) => {
-        close();
+        answered();
+        onCloseCamera();
         navigation.navigate('ProductForm', { barcode });
       }}
     />
   );
   return (
     <>
-      {isFocused && !isCovered && !needsAnswer && <KeyboardScanner onCode={scan} />}
-      <ScannerModal visible={isCameraOpen} onCode={scan} onClose={close}>
-        {feedback}
+      <ScannerModal visible={isCameraOpen} onCode={onCode} onClose={closeCamera}>
+        {trouble || <LastScanned />}
       </ScannerModal>
+      {isFocused && question?.kind === 'details' && (
+        <LineSheet
+          key={question.serial}
+          item={question.item}
+          line={question.line}
+          onClose={answered}
+        />
+      )}
       <Dialog
-        visible={needsAnswer}
+        visible={isFocused && !isCameraOpen && Boolean(trouble)}
         icon="barcode-outline"
         tone="warn"
         title={t('sales.scan.notAdded')}
-        onClose={dismiss}
+        onClose={answered}
       >
-        {feedback}
+        {trouble}
       </Dialog>
     </>
   );

@@ -1,5 +1,5 @@
-import { searchShelf } from '@cashier/core';
-import { useState, type ReactElement } from 'react';
+import { codeIndexOf, searchShelf } from '@cashier/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +11,9 @@ import { ItemGrid } from './item-grid';
 import { SectionChips } from './section-chips';
 import type { Search } from './till-search';
 
+/** The codes are indexed once the till has been drawn, and before the first scan. */
+const INDEX_AFTER_MS = 100;
+
 export function ShelfView({ search, width }: { search: Search; width: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -21,6 +24,10 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
   // A search looks through everything, so that a forgotten chip hides nothing.
   const section = typed.trim() === '' && chosen && shelf.sections.has(chosen) ? chosen : undefined;
   const items = searchShelf(shelf, typed, section);
+  useEffect(() => {
+    const timer = setTimeout(() => codeIndexOf(shelf), INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [shelf]);
 
   if (shelf.forSale.length === 0) {
     const add = { label: t('sales.addProduct'), onPress: () => navigation.navigate('ProductForm') };

@@ -1,18 +1,18 @@
-import { itemsWithCode, searchShelf } from '@cashier/core';
-import type { ReactElement } from 'react';
+import { barcodeEnding, searchShelf } from '@cashier/core';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import { IconButton, SearchField } from '@/components/ui';
+import { Box, IconButton, SearchField } from '@/components/ui';
 import { currentShelf } from '@/stores/shelf';
+import { useTillHabits } from '@/stores/till-habits';
+import { isKnownCode, ringUpCode } from './ring-up';
 
-/** A barcode alone, or a long one scanned after the words of the last search. */
-const BARCODE = /^\d{8,}$|\d{12,}$/;
-
+/** A code alone, or a barcode scanned after the words of the last search. */
 function codeIn(typed: string): string | undefined {
-  const shelf = currentShelf();
-  if (itemsWithCode(shelf, typed).length > 0) return typed;
-  return searchShelf(shelf, typed).length === 0 ? BARCODE.exec(typed)?.[0] : undefined;
+  if (isKnownCode(typed)) return typed;
+  const isUnknownCode = /^\d{8,14}$/.test(typed) && searchShelf(currentShelf(), typed).length === 0;
+  return barcodeEnding(typed, isKnownCode) ?? (isUnknownCode ? typed : undefined);
 }
 
 /** What is typed. In a store, so that a key draws only the field and the grid again. */
@@ -20,19 +20,23 @@ export type Search = StoreApi<string>;
 
 interface TillSearchProps {
   search: Search;
-  onCode: (code: string) => void;
   onOpenCamera: () => void;
 }
 
-export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): ReactElement {
+function Field({ search, onOpenCamera }: TillSearchProps): ReactElement {
   const { t } = useTranslation();
+  // A phone does not empty a field once the next code has begun, which then follows on the last.
+  const lastEntered = useRef('');
 
   /** A scanner types into the field when that has the focus, which must stay for its next code. */
   function enter(text: string): void {
-    const code = codeIn(text.trim());
+    const followsOn = text.startsWith(lastEntered.current) && !isKnownCode(text);
+    const rest = followsOn ? text.slice(lastEntered.current.length).trim() : '';
+    const code = (rest && codeIn(rest)) || codeIn(text.trim());
+    lastEntered.current = code ? text : '';
     if (!code) return Keyboard.dismiss();
     search.setState('');
-    onCode(code);
+    ringUpCode(code);
   }
 
   return (
@@ -50,5 +54,23 @@ export function TillSearch({ search, onCode, onOpenCamera }: TillSearchProps): R
         />
       }
     />
+  );
+}
+
+export function TillSearch(props: TillSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const isDense = useTillHabits((habits) => habits.isDense);
+  return (
+    <Box className="flex-row items-center gap-2">
+      <Box className="flex-1">
+        <Field {...props} />
+      </Box>
+      <IconButton
+        variant="onGradient"
+        icon={isDense ? 'grid-outline' : 'list-outline'}
+        label={t(isDense ? 'sales.view.grid' : 'sales.view.list')}
+        onPress={() => useTillHabits.setState({ isDense: !isDense })}
+      />
+    </Box>
   );
 }

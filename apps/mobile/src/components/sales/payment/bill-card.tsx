@@ -1,4 +1,4 @@
-import type { Bill } from '@cashier/core';
+import { lineAmount, type Bill } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -19,12 +19,12 @@ export function BillCard({ bill }: { bill: Bill }): ReactElement {
         className="max-h-72"
         contentContainerClassName="gap-2"
       >
-        {bill.lines.map((line) => (
+        {bill.sold.map((line, index) => (
           <FigureRow
-            key={line.item.id}
-            label={line.item.name}
-            note={describeLine(line, format, t)}
-            value={format.money(line.amount)}
+            key={index}
+            label={line.isAddOn ? `+ ${line.item.name}` : line.item.name}
+            note={describeLine({ ...line, unit: line.item.unit }, format, t)}
+            value={format.money(lineAmount(line))}
           />
         ))}
       </ScrollView>

@@ -8,6 +8,7 @@ import { FONTS } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { describeFailure } from '@/language/describe-error';
+import { tookScanFrom } from '@/services/scanner/scans';
 import { Keypad } from './keypad';
 import type { Cash } from './use-cash';
 
@@ -42,6 +43,7 @@ function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement 
           placeholder={format.amount(total)}
           placeholderTextColor={colors['ink-faint']}
           onChangeText={cash.type}
+          onSubmitEditing={({ nativeEvent }) => tookScanFrom(nativeEvent.text, cash.type)}
           onFocus={() => setTyping(true)}
           onBlur={() => setTyping(false)}
           className="min-h-11 min-w-0 flex-1 p-0 text-[24px] text-ink web:outline-none"

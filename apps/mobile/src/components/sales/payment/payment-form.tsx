@@ -30,7 +30,7 @@ export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps):
       {isWide && (
         <Box className="flex-1 gap-3 pt-1">
           <BillCard bill={bill} />
-          <ShortageWarning lines={bill.lines} />
+          <ShortageWarning lines={bill.sold} />
         </Box>
       )}
       <Box className={isWide ? 'max-h-[620px] w-[420px] gap-3' : 'flex-1 gap-3'}>

@@ -26,8 +26,8 @@ const textOf = (rows) => rows.map(({ label, value }) => `${label}: ${value}`);
 const teh = { name: 'Teh', qty: 1, unitPrice: 12_345 };
 
 test('a weighed line is rounded as in the cart', () => {
-  const { lines } = receiptFor([{ name: 'Gula', qty: 0.175, unitPrice: 10_500 }]);
-  expect(textOf(lines)).toEqual(['0,175 × Rp10.500: Rp1.838']);
+  const { lines } = receiptFor([{ name: 'Gula', qty: 0.175, unit: 'kg', unitPrice: 10_500 }]);
+  expect(textOf(lines)).toEqual(['0,175 kg × Rp10.500: Rp1.838']);
 });
 
 test('it names the sale by the clock of the shop, and every step to the change', () => {

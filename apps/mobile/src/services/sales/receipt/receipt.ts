@@ -34,13 +34,13 @@ export interface ReceiptContext {
   t: TFunction;
 }
 
-/** `5 × Rp9,000 (wholesale)` */
+/** `5 pcs × Rp9,000 (wholesale)` */
 export function describeLine(
-  line: Pick<SaleLine, 'qty' | 'unitPrice' | 'tierApplied'>,
+  line: Pick<SaleLine, 'qty' | 'unit' | 'unitPrice' | 'tierApplied'>,
   format: Format,
   t: TFunction,
 ): string {
-  const priced = `${format.quantity(line.qty)} × ${format.money(line.unitPrice)}`;
+  const priced = `${format.quantity(line.qty, line.unit ?? '')} × ${format.money(line.unitPrice)}`;
   return line.tierApplied ? t('sales.receipt.atWholesale', { priced }) : priced;
 }
 
