@@ -12,7 +12,9 @@ import { healthRoutes } from './http/health';
 import { openApiRoutes } from './http/openapi';
 import type { App, Services } from './http/services';
 import { mediaRoutes } from './media/routes';
+import { moneyRoutes } from './money/routes';
 import { reportRoutes } from './reports/routes';
+import { statementRoutes } from './reports/statement-routes';
 import { saleRoutes } from './sales/routes';
 import { stockRoutes } from './stock/routes';
 import { syncRoutes } from './sync/routes';
@@ -32,7 +34,9 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   saleRoutes,
   stockRoutes,
   expenseRoutes,
+  moneyRoutes,
   reportRoutes,
+  statementRoutes,
   checkRoutes,
   exportRoutes,
 ];

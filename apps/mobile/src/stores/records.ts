@@ -3,9 +3,12 @@ import {
   type Attendance,
   type Bundle,
   type Category,
+  type Contact,
+  type CoversAnswer,
   type Expense,
   type LocalDate,
   type Member,
+  type MoneyAccount,
   type Product,
   type Quantity,
   type Sale,
@@ -38,6 +41,9 @@ export const useCategories = (): readonly Category[] => useList(records.categori
 export const useMembers = (): readonly Member[] => useList(records.members);
 export const useSales = (): readonly Sale[] => useList(records.sales);
 export const useExpenses = (): readonly Expense[] => useList(records.expenses);
+export const useContacts = (): readonly Contact[] => useList(records.contacts);
+/** Only those that were saved: core's `allMoneyAccounts` adds the standard ones. */
+export const useSavedAccounts = (): readonly MoneyAccount[] => useList(records.accounts);
 export const useAttendance = (): readonly Attendance[] => useList(records.attendance);
 
 export const useProduct = (id: Id): Product | undefined => useRow(records.products, id);
@@ -45,6 +51,9 @@ export const useBundle = (id: Id): Bundle | undefined => useRow(records.bundles,
 export const useCategory = (id: Id): Category | undefined => useRow(records.categories, id);
 export const useMember = (id: Id): Member | undefined => useRow(records.members, id);
 export const useSale = (id: Id): Sale | undefined => useRow(records.sales, id);
+export const useContact = (id: Id): Contact | undefined => useRow(records.contacts, id);
+export const useCoversAnswer = (categoryKey: string): CoversAnswer | undefined =>
+  useRow(records.coversAnswers, categoryKey);
 export const useAttendanceOn = (memberId: string, date: LocalDate): Attendance | undefined =>
   useRow(records.attendance, attendanceKey(memberId, date));
 

@@ -25,6 +25,10 @@ const BUSINESS: Business = {
   scaleLabel: '',
   timeZone: 'Asia/Jakarta',
   receiptFooter: '',
+  address: '',
+  phone: '',
+  finalTaxPct: 0,
+  finalTaxThreshold: NO_MONEY,
   createdAt: '2026-01-01T00:00:00.000Z',
   deletionRequestedAt: null,
 };

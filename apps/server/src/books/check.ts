@@ -1,13 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { Business } from '@cashier/core';
 import { sql } from 'kysely';
 import { findBusiness, toBusiness } from '../business/records';
 import type { Database, Db } from '../db/database';
 import { checkLedgers } from '../stock/check-ledgers';
 import { beginChange } from '../changes/change-counter';
-import { checkTotals, repairBalances } from './check-totals';
-import { loadCounters, saveCounters } from './counters';
-import { recountVolumes } from './recount';
+import { checkTotals } from './check-totals';
 import { refileBooks } from './refile';
 import { sumOf } from '../db/sums';
 
@@ -26,15 +22,6 @@ async function checkSales(db: Db, businessId: string): Promise<string[]> {
   return sales.map(({ number }) => `The lines of sale ${number} do not add up to it.`);
 }
 
-async function checkRollups(db: Db, business: Business): Promise<string[]> {
-  const differences = await checkTotals(db, business);
-  const counters = await loadCounters(db, business.id);
-  if (!isDeepStrictEqual(counters, { ...counters, ...(await recountVolumes(db, business.id)) })) {
-    differences.push('The running total of all amounts differs from the records.');
-  }
-  return differences;
-}
-
 /** Works everything out again from the records, and says where the stored figures differ. */
 export function checkBooks(database: Database, businessId: string): Promise<string[]> {
   return database.read(async (db) => {
@@ -43,7 +30,7 @@ export function checkBooks(database: Database, businessId: string): Promise<stri
     return [
       ...(await checkSales(db, businessId)),
       ...(await checkLedgers(db, businessId)),
-      ...(await checkRollups(db, toBusiness(row))),
+      ...(await checkTotals(db, toBusiness(row))),
     ];
   });
 }
@@ -54,8 +41,5 @@ export function rebuildBooks(database: Database, businessId: string): Promise<vo
     const { business, changeSeq } = await beginChange(db, businessId);
     await checkLedgers(db, businessId, { changeSeq });
     await refileBooks({ db, business });
-    await repairBalances(db, businessId);
-    const counters = await loadCounters(db, businessId);
-    await saveCounters(db, { ...counters, ...(await recountVolumes(db, businessId)) });
   });
 }

@@ -227,6 +227,7 @@ describe('voids and cancellations', () => {
       voided: { count: 1, amount: 20_000 },
       stockBridge: { opening: 0, purchases: 60_000, sold: -18_000, ...unmoved, closing: 42_000 },
     });
+    server.setTime('2026-03-01T03:00:00Z');
     expect(await shop.report('2026-02-01', '2026-02-28')).toMatchObject({
       sales: 0,
       voided: { count: 0 },
@@ -252,6 +253,7 @@ describe('takings', () => {
     await shop.sell([[tea, 1]], { at: '2026-01-31T16:59:59Z' });
     await shop.sell([[tea, 2]], { at: '2026-01-31T17:00:00Z' });
     expect(await shop.report('2026-01-01', '2026-01-31')).toMatchObject({ sales: 10_000 });
+    server.setTime('2026-03-01T03:00:00Z');
     expect(await shop.report('2026-02-01', '2026-02-28')).toMatchObject({ sales: 20_000 });
   });
 

@@ -1,122 +1,130 @@
-import { shiftDate, type Business, type LocalDate } from '@cashier/core';
-import { sql } from 'kysely';
-import { dayAt } from '../business/time-zone';
+import type { Business, LocalDate } from '@cashier/core';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { sumOf } from '../db/sums';
-import { DAWN_OF_TIME, END_OF_TIME } from './counters';
-import { dayEnd, spanOf, type Span } from './paging';
-import { postedExpense, postedSale } from './posted-records';
-import type { BooksRow, ItemAmounts } from './tables';
+import type { Tables } from '../db/tables';
+import { addAmounts, NOTHING_SOLD } from './item-totals';
+import { spanOf, type Span } from './paging';
+import {
+  MOVE_AMOUNTS,
+  postExpense,
+  postMoneyCount,
+  postMoneyMove,
+  postMove,
+  postSale,
+  SALE_AMOUNTS,
+} from './post-rows';
+import type { ItemAmounts } from './tables';
 import { Tally } from './tally';
 
 // The totals as they follow from the records alone. The postings of a sum of like records are the
-// sum of their postings, so the database adds the many sales and moves up first.
+// sum of their postings, so the database adds up the ordinary sales and their moves first.
 
-type Scope = Span & { businessId: string };
+export type Scope = Span & { businessId: string };
 
-const isWithin = (table: string, scope: Scope) =>
-  sql<boolean>`${sql.id(table, 'businessId')} = ${scope.businessId}
+export const isWithin = (table: string, scope: Scope): RawBuilder<boolean> =>
+  sql`${sql.id(table, 'businessId')} = ${scope.businessId}
     and ${sql.id(table, 'createdAt')} >= ${scope.start}
     and ${sql.id(table, 'createdAt')} < ${scope.end}`;
 
-const sums = <Column extends string>(...columns: Column[]) =>
+export const scopeOf = (
+  { id, timeZone }: Pick<Business, 'id' | 'timeZone'>,
+  day: LocalDate,
+): Scope => ({
+  businessId: id,
+  ...spanOf({ from: day, to: day }, timeZone),
+});
+
+/** No day has so many of these that their sum is inexact. */
+const areSmall = (columns: readonly string[]): string =>
+  `${columns.map((column) => `abs("${column}")`).join(' + ')} < 1000000000`;
+
+const ORDINARY_SALE = sql.raw<boolean>(`("payments" is null and ${areSmall(SALE_AMOUNTS)})`);
+const ORDINARY_MOVE = sql.raw<boolean>(`("type" = 'sale' and ${areSmall(MOVE_AMOUNTS)})`);
+
+const sums = <Column extends string>(columns: readonly Column[]) =>
   columns.map((column) => sumOf(`"${column}"`).as(column));
-const sumWhen = (condition: string, amount: string) =>
-  sumOf(`case when ${condition} then ${amount} else 0 end`);
-const sumCompleted = (amount: string) => sumWhen('"voidedAt" is null', amount);
-const sumVoided = (amount: string) => sumWhen('"voidedAt" is not null', amount);
 
 const sumSales = prepared((db, scope: Scope) =>
   db
     .selectFrom('sales')
+    .select([
+      'memberId',
+      'paymentMethod',
+      'voidedAt',
+      sumOf('1').as('count'),
+      ...sums(SALE_AMOUNTS),
+    ])
     .where(isWithin('sales', scope))
-    .select(['memberId', 'paymentMethod', 'voidedAt', sumOf('1').as('count')])
-    .select(sums('discount', 'tax', 'total', 'cogs', 'extraCost'))
+    .where(ORDINARY_SALE)
     .groupBy(['memberId', 'paymentMethod', 'voidedAt']),
 );
 
 const sumMoves = prepared((db, scope: Scope) =>
   db
     .selectFrom('stockMoves')
+    .select(['term', ...sums(MOVE_AMOUNTS)])
     .where(isWithin('stockMoves', scope))
-    .select('term')
-    .select(sums('bookedValue', 'difference', 'extraCost'))
+    .where(ORDINARY_MOVE)
     .groupBy('term'),
 );
 
-const findExpenses = prepared((db, p: { businessId: string; day: LocalDate }) =>
-  db
-    .selectFrom('expenses')
-    .selectAll()
-    .where('businessId', '=', p.businessId)
-    .where('date', '=', p.day),
-);
-
-const sumItems = prepared((db, scope: Scope) =>
-  db
-    .selectFrom('sales')
-    .where(isWithin('sales', scope))
-    .crossJoin('saleLines as line')
-    .whereRef('line.businessId', '=', 'sales.businessId')
-    .whereRef('line.arrival', '=', 'sales.arrival')
-    .select([
-      'itemId',
-      sumCompleted('coalesce("stockQty", "qty")').as('qty'),
-      sumCompleted('"line"."sales"').as('sales'),
-      sumCompleted('"lineCost"').as('cogs'),
-    ])
-    .groupBy('itemId'),
-);
-
-const findNext = prepared((db, p: Scope & { day: LocalDate }) => {
-  const firstTime = (table: 'sales' | 'stockMoves') =>
+export const rowsOf = <Table extends keyof Tables>(table: Table, condition = sql<boolean>`true`) =>
+  prepared((db, scope: Scope) =>
     db
-      .selectFrom(table)
-      .where(isWithin(table, p))
-      .select(sql<number | null>`min("createdAt")`.as('at'))
-      .as(table);
-  const firstDay = <Table extends string>(table: Table, column: string) =>
-    sql<LocalDate | null>`(select min(${sql.id(column)}) from ${sql.id(table)}
-      where "businessId" = ${p.businessId} and ${sql.id(column)} > ${p.day})`.as(table);
-  return db
-    .selectNoFrom([firstTime('sales'), firstTime('stockMoves'), firstDay('expenses', 'date')])
-    .select([firstDay('dayTotals', 'day'), firstDay('takings', 'day')]);
+      .selectFrom(table as 'sales')
+      .selectAll()
+      .where(isWithin(table, scope))
+      .where(condition)
+      .$castTo<Tables[Table]>(),
+  );
+
+const findOtherSales = rowsOf('sales', sql`not ${ORDINARY_SALE}`);
+const findOtherMoves = rowsOf('stockMoves', sql`not ${ORDINARY_MOVE}`);
+const findMoneyMoves = rowsOf('moneyMoves');
+export const findMoneyCounts = rowsOf('moneyCounts');
+
+/** Those of that date, and the earlier ones that are still being spread. */
+const findExpenses = prepared((db, p: { businessId: string; day: LocalDate }) => {
+  const ours = db.selectFrom('expenses').selectAll().where('businessId', '=', p.businessId);
+  return ours
+    .where('date', '=', p.day)
+    .unionAll(ours.where('lastPartOn', '>=', p.day).where(sql`"date" || ''`, '<', p.day));
 });
 
-const scopeOf = ({ id, timeZone }: Business, day: LocalDate): Scope => ({
-  businessId: id,
-  ...spanOf({ from: day, to: day }, timeZone),
-});
-
-/** The next day that has a record or a stored total; after null, the first. */
-export async function nextBookedDay(
+/** A day's records, or those of them that stand before `end`. */
+export async function recountDay(
   db: Db,
-  { id: businessId, timeZone }: Business,
-  after: LocalDate | null,
-): Promise<LocalDate | null> {
-  const start = after ? dayEnd(after, timeZone) : DAWN_OF_TIME;
-  const [next] = await findNext(db, { businessId, start, end: END_OF_TIME, day: after ?? '' });
-  const days = Object.values(next ?? {})
-    .filter((found) => found !== null)
-    .map((found) => (typeof found === 'number' ? dayAt(found, timeZone) : found));
-  const [first = null] = days.sort();
-  // Where the clocks go back across midnight, a time after a day's end can show that day again.
-  return first && after && first <= after ? shiftDate(after, 1) : first;
-}
-
-export async function recountDay(db: Db, business: Business, day: LocalDate): Promise<Tally> {
-  const scope = scopeOf(business, day);
-  const tally = new Tally(business.id);
-  for (const sales of await sumSales(db, scope)) {
-    tally.postSale(day, sales.memberId, postedSale(sales), 1, sales.count);
-  }
-  for (const moves of await sumMoves(db, scope)) tally.post(day, 'stockMove', moves);
-  for (const expense of await findExpenses(db, { businessId: business.id, day })) {
-    tally.post(day, 'expense', postedExpense(expense));
-  }
+  business: Business,
+  day: LocalDate,
+  end = Infinity,
+): Promise<Tally> {
+  const whole = scopeOf(business, day);
+  const scope = { ...whole, end: Math.min(whole.end, end) };
+  const tally = new Tally(business, scope);
+  const standing = { createdAt: scope.start, arrival: 0 };
+  for (const sum of await sumSales(db, scope))
+    postSale(tally, { ...sum, ...standing }, 1, sum.count);
+  for (const sum of await sumMoves(db, scope)) postMove(tally, { ...sum, ...standing }, 1);
+  for (const row of await findOtherSales(db, scope)) postSale(tally, row, 1);
+  for (const row of await findOtherMoves(db, scope)) postMove(tally, row, 1);
+  for (const row of await findExpenses(db, { ...scope, day })) postExpense(tally, row, 1);
+  for (const row of await findMoneyMoves(db, scope)) postMoneyMove(tally, row, 1);
+  for (const row of await findMoneyCounts(db, scope)) postMoneyCount(tally, row, 1);
   return tally;
 }
+
+const findSold = prepared((db, scope: Scope) =>
+  db
+    .selectFrom('sales')
+    .crossJoin('saleLines as line')
+    .select(['itemId', 'voidedAt', 'line.sales', 'lineCost as cogs'])
+    .select(sql<number>`coalesce("stockQty", "qty")`.as('qty'))
+    .where(isWithin('sales', scope))
+    .whereRef('line.businessId', '=', 'sales.businessId')
+    .whereRef('line.arrival', '=', 'sales.arrival'),
+);
 
 /** What each item that was rung up on a day sold on it. */
 export async function recountItems(
@@ -124,26 +132,10 @@ export async function recountItems(
   business: Business,
   day: LocalDate,
 ): Promise<Map<string, ItemAmounts>> {
-  const rows = await sumItems(db, scopeOf(business, day));
-  return new Map(rows.map(({ itemId, ...sold }) => [itemId, sold]));
-}
-
-export async function recountVolumes(
-  db: Db,
-  businessId: string,
-): Promise<Pick<BooksRow, 'volume' | 'voidedVolume'>> {
-  const total = async (
-    table: 'sales' | 'stockMoves' | 'expenses',
-    sum: ReturnType<typeof sumOf>,
-  ) => {
-    const rows = db.selectFrom(table).where('businessId', '=', businessId);
-    return (await rows.select(sum.as('total')).executeTakeFirstOrThrow()).total;
-  };
-  return {
-    volume:
-      (await total('sales', sumCompleted('"subtotal" + "service" + "tax" + "cogs"'))) +
-      (await total('stockMoves', sumOf('abs("bookedValue") + abs("difference")'))) +
-      (await total('expenses', sumWhen('"deleted" = 0', '"amount"'))),
-    voidedVolume: await total('sales', sumVoided('"total"')),
-  };
+  const sold = new Map<string, ItemAmounts>();
+  for (const line of await findSold(db, scopeOf(business, day))) {
+    const before = sold.get(line.itemId) ?? NOTHING_SOLD;
+    sold.set(line.itemId, line.voidedAt === null ? addAmounts(before, line) : before);
+  }
+  return sold;
 }

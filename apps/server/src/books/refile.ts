@@ -1,13 +1,23 @@
 import type { Business, LocalDate } from '@cashier/core';
+import { sql } from 'kysely';
 import { toBusiness } from '../business/records';
 import type { Database, Db } from '../db/database';
+import { allDebtAccounts, reworkDues } from '../money/dues';
+import { settleCounts } from '../money/settle-counts';
+import { nextBookedDay } from './booked-days';
 import { setItemTotals } from './item-totals';
-import { nextBookedDay, recountDay, recountItems } from './recount';
-import { subtractStored } from './stored-totals';
+import { findMoneyCounts, recountItems, scopeOf } from './recount';
+import { lackingOn } from './stored-totals';
+import { writeTotals } from './write-totals';
 
-/** Comes before the first day of a refile: an item's running totals are written anew. */
+/** Comes before the first day of a refile, for what is summed over all days. */
 export async function startRefile(db: Db, businessId: string): Promise<void> {
   await db.deleteFrom('itemTotals').where('businessId', '=', businessId).execute();
+  await db.deleteFrom('balances').where('businessId', '=', businessId).execute();
+  await sql`insert into "balances" ("businessId", "account", "billions", "amount")
+    select "businessId", "account", sum("billions"), sum("amount") from "dayTotals"
+    where "businessId" = ${businessId} group by "businessId", "account"`.execute(db);
+  await reworkDues(db, businessId, await allDebtAccounts(db, businessId));
 }
 
 /**
@@ -21,9 +31,8 @@ export async function refileNextDay(
 ): Promise<LocalDate | null> {
   const day = await nextBookedDay(db, business, after);
   if (day === null) return null;
-  const lacking = await recountDay(db, business, day);
-  await subtractStored(db, lacking, { businessId: business.id, day });
-  await lacking.write(db);
+  await reworkDues(db, business.id, await writeTotals(db, await lackingOn(db, business, day)));
+  await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
   await setItemTotals(db, business.id, day, await recountItems(db, business, day));
   return day;
 }

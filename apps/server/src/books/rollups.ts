@@ -1,77 +1,68 @@
-import { fromMicros, type LocalDate } from '@cashier/core';
-import { dayAt } from '../business/time-zone';
+import type { LocalDate } from '@cashier/core';
 import type { Db } from '../db/database';
-import type { ExpenseRow } from '../expenses/tables';
 import type { SaleLineRow, SaleRow } from '../sales/tables';
 import type { StockMoveRow } from '../stock/tables';
-import { addVolume } from './counters';
 import { addAmounts, addToItemTotals, NOTHING_SOLD } from './item-totals';
-import { postedExpense, postedSale } from './posted-records';
-import type { BooksRow, ItemAmounts } from './tables';
-import { Tally, type Sign } from './tally';
+import { postMove, postRefund, postSale, type RefundSums } from './post-rows';
+import type { Sign } from './summed';
+import type { ItemAmounts } from './tables';
+import { Tally } from './tally';
+import { writeTally } from './write-tally';
 
-/** Gathers what a change does to the totals. A sign of -1 takes a record back out. */
+/** Gathers what sales and stock do to the totals. A sign of -1 takes a record back out. */
 export class Rollups {
   private readonly tally: Tally;
   private readonly itemsByDay = new Map<LocalDate, Map<string, ItemAmounts>>();
-  private latest = { at: NaN, day: '' };
 
-  constructor(
-    private readonly counters: BooksRow,
-    private readonly timeZone: string,
-  ) {
-    this.tally = new Tally(counters.businessId);
+  constructor({ businessId }: { businessId: string }, timeZone: string) {
+    this.tally = new Tally({ id: businessId, timeZone });
   }
 
   addSale(sale: SaleRow, lines: readonly SaleLineRow[], sign: Sign = 1): void {
-    addVolume(
-      this.counters,
-      'volume',
-      sign * (sale.subtotal + sale.service + sale.tax + sale.cogs),
-    );
-    const day = this.dayOf(sale.createdAt);
-    this.tally.postSale(day, sale.memberId, postedSale(sale), sign);
-
-    const items = this.itemsByDay.get(day) ?? new Map<string, ItemAmounts>();
-    this.itemsByDay.set(day, items);
-    for (const line of lines) {
-      const { itemId, sales, lineCost: cogs } = line;
-      const qty = line.stockQty ?? line.qty;
-      const sold = addAmounts(items.get(itemId) ?? NOTHING_SOLD, { qty, sales, cogs }, sign);
-      fromMicros(sold.qty); // refuses a quantity that a report could not show
-      items.set(itemId, sold);
+    postSale(this.tally, sale, sign);
+    for (const { itemId, qty, stockQty, sales, lineCost } of lines) {
+      this.addSold(sale.createdAt, itemId, { qty: stockQty ?? qty, sales, cogs: lineCost }, sign);
     }
   }
 
   /** `sale` is as it stood before the void. */
   voidSale(sale: SaleRow, lines: readonly SaleLineRow[]): void {
     this.addSale(sale, lines, -1);
-    addVolume(this.counters, 'voidedVolume', sale.total);
-    const voided = { ...postedSale(sale), isVoided: true };
-    this.tally.postSale(this.dayOf(sale.createdAt), sale.memberId, voided);
+    postSale(this.tally, { ...sale, voidedAt: sale.createdAt }, 1);
   }
 
-  addMove(move: StockMoveRow, sign: Sign = 1): void {
-    const { bookedValue, difference } = move;
-    addVolume(this.counters, 'volume', sign * (Math.abs(bookedValue) + Math.abs(difference)));
-    this.tally.post(this.dayOf(move.createdAt), 'stockMove', move, sign);
-  }
-
-  addExpense(expense: ExpenseRow, sign: Sign = 1): void {
-    if (expense.deleted === 0) addVolume(this.counters, 'volume', sign * expense.amount);
-    this.tally.post(expense.date, 'expense', postedExpense(expense), sign);
-  }
-
-  async write(db: Db): Promise<void> {
-    await this.tally.write(db);
-    for (const [day, sold] of this.itemsByDay) {
-      await addToItemTotals(db, this.counters.businessId, day, sold);
+  /** A line's `qty` is in stock units. */
+  addRefund(
+    refund: RefundSums,
+    lines: readonly { itemId: string; qty: number; sales: number; cost: number }[],
+    sign: Sign = 1,
+  ): void {
+    postRefund(this.tally, refund, sign);
+    for (const { itemId, qty, sales, cost } of refund.cancelled ? [] : lines) {
+      this.addSold(refund.createdAt, itemId, { qty, sales, cogs: cost }, -sign as Sign);
     }
   }
 
-  /** Asking the time zone is slow, and a sale and all its moves share one time. */
-  private dayOf(at: number): LocalDate {
-    if (at !== this.latest.at) this.latest = { at, day: dayAt(at, this.timeZone) };
-    return this.latest.day;
+  addMove(move: StockMoveRow, sign: Sign = 1): void {
+    postMove(this.tally, move, sign);
+  }
+
+  async write(db: Db): Promise<void> {
+    await writeTally(db, this.tally);
+    for (const [day, sold] of this.itemsByDay) {
+      await addToItemTotals(db, this.tally.business.id, day, sold);
+    }
+  }
+
+  private addSold(
+    at: number,
+    itemId: string,
+    sold: Record<keyof ItemAmounts, number>,
+    sign: Sign,
+  ): void {
+    const day = this.tally.dayOf(at);
+    const items = this.itemsByDay.get(day) ?? new Map<string, ItemAmounts>();
+    this.itemsByDay.set(day, items);
+    items.set(itemId, addAmounts(items.get(itemId) ?? NOTHING_SOLD, sold, sign));
   }
 }

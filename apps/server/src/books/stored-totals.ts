@@ -1,26 +1,43 @@
-import type { LocalDate } from '@cashier/core';
+import { TAKINGS_AMOUNTS, type Business, type LocalDate, type TakingsAmount } from '@cashier/core';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { joined } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
-import type { BookTables } from './tables';
+import { recountDay, rowsOf, scopeOf } from './recount';
 import type { Tally } from './tally';
 
 type Day = { businessId: string; day: LocalDate };
 
-const onDay = <Table extends 'dayTotals' | 'takings'>(table: Table) =>
-  prepared((db, p: Day) =>
-    db
-      .selectFrom(table as 'takings')
-      .where('businessId', '=', p.businessId)
-      .where('day', '=', p.day)
-      .selectAll()
-      .$castTo<BookTables[Table]>(),
-  );
+const findDayTotals = prepared((db, p: Day) =>
+  db
+    .selectFrom('dayTotals')
+    .selectAll()
+    .where('businessId', '=', p.businessId)
+    .where('day', '=', p.day),
+);
 
-const findDayTotals = onDay('dayTotals');
-const findTakings = onDay('takings');
+const findTakings = prepared((db, p: Day) =>
+  db
+    .selectFrom('takings')
+    .select(['memberId', 'method'])
+    .select(TAKINGS_AMOUNTS.map((name) => sql<string>`cast(${sql.id(name)} as text)`.as(name)))
+    .where('businessId', '=', p.businessId)
+    .where('day', '=', p.day),
+);
 
-/** Takes a day's stored totals off its recount, which leaves what they lack. */
-export async function subtractStored(db: Db, recount: Tally, day: Day): Promise<void> {
-  for (const row of await findDayTotals(db, day)) recount.addTotal(row, -1);
-  for (const row of await findTakings(db, day)) recount.addTakings(row, -1);
+const findPostings = rowsOf('postings');
+
+/** A day's recount less its stored totals: empty where the two agree. */
+export async function lackingOn(db: Db, business: Business, day: LocalDate): Promise<Tally> {
+  const tally = await recountDay(db, business, day);
+  const scope = { ...scopeOf(business, day), day };
+  for (const row of await findDayTotals(db, scope)) {
+    tally.addTotal({ day, account: row.account, topic: row.topic }, joined(row), -1);
+  }
+  for (const { memberId, method, ...texts } of await findTakings(db, scope)) {
+    const amounts = Object.fromEntries(TAKINGS_AMOUNTS.map((name) => [name, BigInt(texts[name])]));
+    tally.addTakings({ day, memberId, method }, amounts as Record<TakingsAmount, bigint>, -1);
+  }
+  for (const row of await findPostings(db, scope)) tally.addPosting(row, row.amount, -1);
+  return tally;
 }

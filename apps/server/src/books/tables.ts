@@ -1,6 +1,16 @@
-import type { Account, DayTotal, LocalDate, Money, Takings } from '@cashier/core';
+import type {
+  Account,
+  DayTotal,
+  LocalDate,
+  Money,
+  PostedRecordType,
+  Takings,
+  Topic,
+} from '@cashier/core';
 import type { CatalogTables } from '../catalog/tables';
+import type { SplitAmount } from '../db/exact-sums';
 import type { ExpenseTables } from '../expenses/tables';
+import type { MoneyTables } from '../money/tables';
 import type { SaleTables } from '../sales/tables';
 import type { StockTables } from '../stock/tables';
 
@@ -10,39 +20,56 @@ export interface BooksRow {
   arrivals: number;
   /** When the latest catalogue edit came into force. */
   lastEditAt: number;
-  /** The sum of every amount that counts, without its sign: no figure can be larger. */
-  volume: number;
-  voidedVolume: number;
 }
 
 /** `qty` is in millionths. */
-export type ItemAmounts = Record<'qty' | 'sales' | 'cogs', number>;
+export type ItemAmounts = Record<'qty' | 'sales' | 'cogs', bigint>;
 
 /**
  * All that an item had sold by the end of a day on which it was rung up. Any period is then one
  * row less another, however long it is.
  */
-export interface ItemTotalRow extends ItemAmounts {
+export interface ItemTotalRow {
   businessId: string;
   itemId: string;
   day: LocalDate;
+  /** Its `ItemAmounts`, with spaces between. */
+  total: string;
 }
 
-export type DayTotalRow = DayTotal & { businessId: string };
+export type DayTotalRow = Omit<DayTotal, 'amount'> & SplitAmount & { businessId: string };
 export type TakingsRow = Takings & { businessId: string; day: LocalDate; memberId: string };
 
 /** The sum of an account's day totals. Its balance on a date is this, less the days since. */
-export interface BalanceRow {
+export interface BalanceRow extends SplitAmount {
   businessId: string;
   account: Account;
+}
+
+/** One record's postings to a listed account. All but `type` and `amount` is the key. */
+export interface PostingRow {
+  businessId: string;
+  createdAt: number;
+  arrival: number;
+  recordId: string;
+  type: PostedRecordType;
+  account: Account;
+  topic: Topic;
+  other: Account;
+  /** Empty unless the account is a contact's. */
+  dueDate: LocalDate;
+  /** A refund's sale; else empty. */
+  settles: string;
   amount: Money;
 }
 
-export interface BookTables extends CatalogTables, StockTables, SaleTables, ExpenseTables {
+export interface BookTables
+  extends CatalogTables, StockTables, SaleTables, ExpenseTables, MoneyTables {
   books: BooksRow;
   takings: TakingsRow;
   dayTotals: DayTotalRow;
   balances: BalanceRow;
+  postings: PostingRow;
   itemTotals: ItemTotalRow;
   /** Marks the books whose derived figures must be worked again from the records. */
   staleBooks: { businessId: string };

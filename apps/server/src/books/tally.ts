@@ -1,105 +1,113 @@
 import {
+  familyOf,
+  isContactKind,
+  isListedAccount,
   postingsOf,
-  takingsOf,
+  TAKINGS_AMOUNTS,
+  type Account,
+  type DayTotal,
   type LocalDate,
   type PostedRecords,
   type PostedRecordType,
-  type PostedSale,
+  type Posting,
+  type Takings,
+  type TakingsAmount,
 } from '@cashier/core';
-import type { Db } from '../db/database';
-import { insertOrAdd } from '../db/upsert';
-import type { BalanceRow, DayTotalRow, TakingsRow } from './tables';
+import { dayAt, dayStart } from '../business/time-zone';
+import type { Span } from './paging';
+import { Summed, type Sign } from './summed';
+import type { PostingRow, TakingsRow } from './tables';
 
-export type Sign = 1 | -1;
-
-export const TAKINGS_AMOUNTS = [
-  'count',
-  'sales',
-  'discounts',
-  'collected',
-  'voidedCount',
-  'voidedAmount',
-] as const;
-
-const addDayTotals = insertOrAdd('dayTotals', ['day', 'account', 'topic'], ['amount']);
-const addBalances = insertOrAdd('balances', ['account'], ['amount']);
-const addTakings = insertOrAdd('takings', ['day', 'memberId', 'method'], TAKINGS_AMOUNTS);
-
-type Sums<Amount extends string> = Record<Amount, number>;
-
-/** Rows that are added up by a key. */
-class Summed<Row extends Sums<Amount>, Amount extends string> {
-  private readonly byKey = new Map<string, Row>();
-
-  constructor(private readonly amounts: readonly Amount[]) {}
-
-  /** Keeps `row`, and changes it. */
-  add(key: string, row: Row, sign: Sign): void {
-    const known: Sums<Amount> | undefined = this.byKey.get(key);
-    const sums: Sums<Amount> = known ?? row;
-    for (const name of this.amounts) sums[name] = (known?.[name] ?? 0) + sign * row[name];
-    if (!known) this.byKey.set(key, row);
-  }
-
-  /** Those that are not all zero. */
-  rows(): Row[] {
-    return [...this.byKey.values()].filter((row) => this.amounts.some((name) => row[name] !== 0));
-  }
+/** Records stand in order of time, then of arrival. */
+export interface Standing {
+  createdAt: number;
+  arrival: number;
 }
 
-/** Records' postings and takings, added up by day. A sign of -1 takes a record back out. */
+/** A record that gets posting rows of its own. */
+export interface Listing {
+  recordId: string;
+  dueDate?: LocalDate | null;
+  settles?: string;
+}
+
+export type MoneyChange = Standing & { account: Account; amount: number };
+
+type TotalKey = Omit<DayTotal, 'amount'>;
+type TakingsKey = Pick<TakingsRow, 'day' | 'memberId' | 'method'>;
+type PostingKey = Omit<PostingRow, 'businessId' | 'amount'>;
+
+/** What some records add to the stored totals. A sign of -1 takes a record back out. */
 export class Tally {
-  private readonly totals = new Summed<DayTotalRow, 'amount'>(['amount']);
-  private readonly taken = new Summed<TakingsRow, (typeof TAKINGS_AMOUNTS)[number]>(
-    TAKINGS_AMOUNTS,
-  );
+  readonly totals = new Summed<TotalKey, 'amount'>(['amount']);
+  readonly takings = new Summed<TakingsKey, TakingsAmount>(TAKINGS_AMOUNTS);
+  readonly postings = new Summed<PostingKey, 'amount'>(['amount']);
+  /** A count of the account that stands after one of these must be worked again. */
+  readonly moneyChanges: MoneyChange[] = [];
+  private latest = { at: NaN, day: '' };
 
-  constructor(private readonly businessId: string) {}
+  /** Postings outside `window` are left out. */
+  constructor(
+    readonly business: { id: string; timeZone: string },
+    private readonly window?: Span,
+  ) {}
 
-  get dayTotals(): DayTotalRow[] {
-    return this.totals.rows();
-  }
-
-  get takings(): TakingsRow[] {
-    return this.taken.rows();
-  }
-
+  /** Answers the record's postings. */
   post<Type extends PostedRecordType>(
-    day: LocalDate,
     type: Type,
     record: PostedRecords[Type],
-    sign: Sign = 1,
+    standing: Standing,
+    listing: Listing | null,
+    sign: Sign,
+  ): Posting[] {
+    const postings = postingsOf(type, record);
+    const { arrival } = standing;
+    for (const { topic, account, other, amount, day: partDay } of postings) {
+      const createdAt = partDay ? dayStart(partDay, this.business.timeZone) : standing.createdAt;
+      if (this.window && (createdAt < this.window.start || createdAt >= this.window.end)) continue;
+      this.addTotal({ day: partDay ?? this.dayOf(createdAt), account, topic }, amount, sign);
+      const family = familyOf(account);
+      if (family === 'money')
+        this.moneyChanges.push({ account, createdAt, arrival, amount: sign * amount });
+      if (!listing || !isListedAccount(account)) continue;
+      const { recordId, settles = '' } = listing;
+      const terms = { dueDate: (isContactKind(family) && listing.dueDate) || '', settles };
+      this.addPosting(
+        { createdAt, arrival, recordId, type, account, topic, other, ...terms },
+        amount,
+        sign,
+      );
+    }
+    return postings;
+  }
+
+  take(
+    { createdAt, memberId }: { createdAt: number; memberId: string },
+    all: Takings[],
+    sign: Sign,
   ): void {
-    const { businessId } = this;
-    for (const { topic, account, amount } of postingsOf(type, record)) {
-      this.addTotal({ businessId, day, account, topic, amount }, sign);
-    }
+    const day = this.dayOf(createdAt);
+    for (const takings of all)
+      this.addTakings({ day, memberId, method: takings.method }, takings, sign);
   }
 
-  postSale(day: LocalDate, memberId: string, sale: PostedSale, sign: Sign = 1, count = 1): void {
-    this.post(day, 'sale', sale, sign);
-    for (const takings of takingsOf(sale, count)) {
-      this.addTakings({ businessId: this.businessId, day, memberId, ...takings }, sign);
-    }
+  addTotal(key: TotalKey, amount: number | bigint, sign: Sign): void {
+    this.totals.add(`${key.day} ${key.topic} ${key.account}`, key, { amount }, sign);
   }
 
-  addTotal(row: DayTotalRow, sign: Sign): void {
-    this.totals.add(`${row.day} ${row.topic} ${row.account}`, row, sign);
+  addTakings(key: TakingsKey, amounts: Record<TakingsAmount, number | bigint>, sign: Sign): void {
+    this.takings.add(key.day + key.memberId + key.method, key, amounts, sign);
   }
 
-  addTakings(row: TakingsRow, sign: Sign): void {
-    this.taken.add(row.day + row.memberId + row.method, row, sign);
+  addPosting(key: PostingKey, amount: number, sign: Sign): void {
+    const { createdAt, arrival, recordId, account, topic, other, dueDate, settles } = key;
+    const text = [createdAt, arrival, recordId, topic, dueDate, settles, account, other].join('\0');
+    this.postings.add(text, key, { amount }, sign);
   }
 
-  /** Adds it all to the stored totals, and to each account's balance. */
-  async write(db: Db): Promise<void> {
-    const { businessId, dayTotals } = this;
-    const balances = new Summed<BalanceRow, 'amount'>(['amount']);
-    for (const { account, amount } of dayTotals) {
-      balances.add(account, { businessId, account, amount }, 1);
-    }
-    await addDayTotals(db, dayTotals);
-    await addBalances(db, balances.rows());
-    await addTakings(db, this.takings);
+  /** Asking the time zone is slow, and a sale and all its moves share one time. */
+  dayOf(at: number): LocalDate {
+    if (at !== this.latest.at) this.latest = { at, day: dayAt(at, this.business.timeZone) };
+    return this.latest.day;
   }
 }

@@ -7,4 +7,9 @@ import type { Push } from '../changes/push-context';
 export const REFILERS: ((push: Push) => Promise<void>)[] = [refileAttendance, refileBooks];
 
 /** A row in any of these holds an amount, and so fixes the business's currency. */
-export const TABLES_WITH_MONEY: (keyof Tables)[] = ['items', 'expenses'];
+export const TABLES_WITH_MONEY: (keyof Tables)[] = [
+  'items',
+  'expenses',
+  'moneyMoves',
+  'moneyCounts',
+];

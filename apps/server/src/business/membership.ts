@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { memberTable, NO_MONEY, type createBusinessBody, type Membership } from '@cashier/core';
+import {
+  memberTable,
+  NO_MONEY,
+  USUAL_FINAL_TAX,
+  type createBusinessBody,
+  type Membership,
+} from '@cashier/core';
 import type { z } from 'zod';
 import type { UserRow } from '../auth/tables';
 import { lockUser } from '../auth/users';
@@ -67,6 +73,10 @@ export async function createBusiness(
       cashStep: NO_MONEY,
       scaleLabel: '',
       receiptFooter: '',
+      address: '',
+      phone: '',
+      finalTaxPct: 0,
+      finalTaxThreshold: USUAL_FINAL_TAX.finalTaxThreshold,
       createdAt: now,
       changeSeq: 0,
       profileChangeSeq: 1,

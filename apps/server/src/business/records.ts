@@ -17,6 +17,10 @@ export function toBusiness(row: BusinessRow): Business {
     scaleLabel: row.scaleLabel,
     timeZone: row.timeZone,
     receiptFooter: row.receiptFooter,
+    address: row.address,
+    phone: row.phone,
+    finalTaxPct: row.finalTaxPct,
+    finalTaxThreshold: row.finalTaxThreshold,
     createdAt: toIso(row.createdAt),
     deletionRequestedAt: toIsoOrNull(row.deletionRequestedAt),
   };

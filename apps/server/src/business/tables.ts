@@ -13,6 +13,10 @@ export interface BusinessRow {
   scaleLabel: string;
   timeZone: string;
   receiptFooter: string;
+  address: string;
+  phone: string;
+  finalTaxPct: number;
+  finalTaxThreshold: Money;
   createdAt: number;
   deletionRequestedAt: number | null;
   /** Counts the changes to anything in the business. */

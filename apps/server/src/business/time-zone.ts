@@ -31,3 +31,13 @@ export function requireTimeZone(timeZone: string): void {
     throw new RuleError('invalid_time_zone', 'timeZone');
   }
 }
+
+/** The instant at which the shop's clock shows `time` (`HH:mm:ss.SSS`) on a date. */
+export function instantOn(date: LocalDate, time: string, timeZone: string): number {
+  const wallClock = Date.parse(`${date}T${time}Z`);
+  const guess = wallClock - utcOffsetAt(wallClock, timeZone) * MINUTE_MS;
+  return Math.round(wallClock - utcOffsetAt(guess, timeZone) * MINUTE_MS);
+}
+
+export const noonOf = (date: LocalDate, timeZone: string): number =>
+  instantOn(date, '12:00', timeZone);

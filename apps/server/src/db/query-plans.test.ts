@@ -31,6 +31,13 @@ const LISTS = {
   [`/stock-moves?${PERIOD}&term=differences`]: 'stockMovesWithDifference',
   [`/expenses?${PERIOD}`]: 'expensesByDate',
   [`/expenses?${PERIOD}&category=Sewa`]: 'expensesByCategory',
+  [`/postings?${PERIOD}&place=cash`]: 'salesByMethod',
+  [`/postings?${PERIOD}&place=owner`]: 'postingsByAccount',
+  [`/postings?${PERIOD}&place=tax`]: 'salesTaxed',
+  [`/postings?${PERIOD}&flow=financing`]: 'postingsByAccount',
+  [`/money-moves?${PERIOD}`]: 'moneyMovesByTime',
+  [`/money-counts?${PERIOD}`]: 'moneyCountsByTime',
+  [`/sales?${PERIOD}&paymentMethod=credit`]: 'salesWithPayments',
   [`/attendance?${PERIOD}`]: 'attendance_businessId_date',
 };
 
@@ -40,6 +47,10 @@ const READS = [
   `/reports?${PERIOD}`,
   `/reports/items?${PERIOD}`,
   '/reports/stock?on=2026-01-15',
+  '/reports/balance?on=2026-01-15',
+  `/reports/cash?${PERIOD}`,
+  '/reports/tax?year=2026',
+  '/debts?on=2026-01-14',
 ];
 
 /** These grow with every sale or day. */
@@ -50,6 +61,11 @@ const HISTORY = [
   'expenses',
   'attendance',
   'itemTotals',
+  'dayTotals',
+  'takings',
+  'postings',
+  'moneyMoves',
+  'moneyCounts',
   'acceptedItems',
   'changeMarks',
 ];

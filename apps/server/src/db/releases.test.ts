@@ -21,6 +21,8 @@ test.each(databases)('the database %s opens whole, and takes a sale', async (nam
 
   const session = bodyOf(await server.send({ method: 'POST', url: '/auth/sign-in', body: signIn }));
   const owner = new Client(server, session, signIn.password);
+  // A cursor is opaque.
+  delete answers['/sync/pull'].cursor;
   for (const [url, answer] of Object.entries(answers)) {
     expect(await owner.get(url), url).toMatchObject(answer);
   }

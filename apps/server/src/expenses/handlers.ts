@@ -1,18 +1,20 @@
-import { expenseCategoryKey, RuleError, savedExpenseFields } from '@cashier/core';
-import { loadCounters, saveCounters } from '../books/counters';
-import { Rollups } from '../books/rollups';
-import { insertOrReplace } from '../db/upsert';
-import { prepared } from '../db/prepared';
+import {
+  coversAnswerIn,
+  expenseCategoryKey,
+  expenseFields,
+  expenseParts,
+  RuleError,
+  savedExpenseFields,
+} from '@cashier/core';
+import { nextArrival, repost } from '../books/change-books';
+import { postExpense } from '../books/post-rows';
 import type { Handlers, Item, Push } from '../changes/push-context';
+import { prepared } from '../db/prepared';
+import { insertOrReplace } from '../db/upsert';
+import { toFlag } from '../db/values';
+import { checkPlace } from '../money/places';
+import { findExpenses, toExpense } from './records';
 import type { ExpenseRow } from './tables';
-
-const findExpense = prepared((db, p: { businessId: string; id: string }) =>
-  db
-    .selectFrom('expenses')
-    .selectAll()
-    .where('businessId', '=', p.businessId)
-    .where('id', '=', p.id),
-);
 
 const findSpelling = prepared((db, p: { businessId: string; id: string; categoryKey: string }) =>
   db
@@ -29,45 +31,56 @@ const findSpelling = prepared((db, p: { businessId: string; id: string; category
 const writeExpenses = insertOrReplace(
   'expenses',
   ['id'],
-  ['date', 'category', 'categoryKey', 'amount', 'leftOut', 'note', 'deleted', 'changeSeq'],
+  [...expenseFields.keyof().options, 'categoryKey', 'lastPartOn', 'deleted', 'changeSeq'],
 );
+const writeAnswers = insertOrReplace('coversAnswers', ['id'], ['covers', 'changeSeq']);
 
 async function storeExpense(
-  { db, business, changeSeq }: Push,
+  push: Push,
   current: ExpenseRow | undefined,
-  saved: Omit<ExpenseRow, 'arrival' | 'changeSeq'>,
+  saved: ExpenseRow,
 ): Promise<void> {
-  const counters = await loadCounters(db, business.id);
-  const row = { ...saved, arrival: current?.arrival ?? ++counters.arrivals, changeSeq };
-  const rollups = new Rollups(counters, business.timeZone);
-  if (current) rollups.addExpense(current, -1);
-  rollups.addExpense(row);
-  await writeExpenses(db, [row]);
-  await rollups.write(db);
-  await saveCounters(db, counters);
+  await writeExpenses(push.db, [saved]);
+  await repost(push, postExpense, current, saved);
 }
 
-async function saveExpense(push: Push, { payload }: Item<'expense.save'>): Promise<void> {
-  const key = { businessId: push.business.id, id: payload.id };
-  const [current] = await findExpense(push.db, key);
-  const fields = savedExpenseFields(current, payload);
+async function saveExpense(
+  push: Push,
+  { payload, createdAt }: Item<'expense.save'>,
+): Promise<void> {
+  const { db, business, member, changeSeq } = push;
+  const key = { businessId: business.id, id: payload.id };
+  const [current] = await findExpenses(db, business.id, [payload.id]);
+  const fields = savedExpenseFields(current && toExpense(current), payload);
+  await checkPlace(push, payload.paidFrom, 'paidFrom');
   const categoryKey = expenseCategoryKey(fields.category);
   // "Sewa" and "sewa" are one category, spelt as it is already in use.
-  const [inUse] = await findSpelling(push.db, { ...key, categoryKey });
+  const [inUse] = await findSpelling(db, { ...key, categoryKey });
+  const first = current ?? {
+    arrival: await nextArrival(push),
+    enteredAt: createdAt,
+    memberId: member.id,
+    deleted: 0,
+  };
   await storeExpense(push, current, {
+    ...first,
     ...key,
     ...fields,
     category: inUse?.category ?? fields.category,
     categoryKey,
-    memberId: current?.memberId ?? push.member.id,
-    deleted: current?.deleted ?? 0,
+    equipment: toFlag(fields.equipment),
+    lastPartOn: (fields.months && expenseParts(fields).at(-1)?.day) || null,
+    changeSeq,
   });
+  const covers = coversAnswerIn(payload);
+  if (covers !== undefined)
+    await writeAnswers(db, [{ ...key, id: categoryKey, covers, changeSeq }]);
 }
 
 async function deleteExpense(push: Push, { payload }: Item<'expense.delete'>): Promise<void> {
-  const [current] = await findExpense(push.db, { businessId: push.business.id, id: payload.id });
+  const [current] = await findExpenses(push.db, push.business.id, [payload.id]);
   if (!current) throw new RuleError('unknown_expense', 'id');
-  await storeExpense(push, current, { ...current, deleted: 1 });
+  await storeExpense(push, current, { ...current, deleted: 1, changeSeq: push.changeSeq });
 }
 
 export const expenseHandlers = {

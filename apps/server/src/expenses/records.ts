@@ -1,8 +1,13 @@
 import type { Expense } from '@cashier/core';
+import { findsById } from '../db/find-by-id';
 import type { ExpenseRow } from './tables';
 
+export const findExpenses = findsById('expenses');
+
 export function toExpense(row: ExpenseRow): Expense {
-  const { id, businessId, date, category, amount, leftOut, note, memberId } = row;
-  const deleted = row.deleted === 1;
-  return { id, businessId, date, category, amount, leftOut, note, memberId, deleted };
+  const { id, businessId, date, category, amount, note, memberId } = row;
+  const { paidFrom, dueDate, covers, months, endedOn } = row;
+  const flags = { equipment: row.equipment === 1, deleted: row.deleted === 1 };
+  const terms = { paidFrom, dueDate, covers, months, endedOn };
+  return { id, businessId, date, category, amount, note, memberId, ...terms, ...flags, leftOut: 0 };
 }

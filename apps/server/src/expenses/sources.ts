@@ -10,4 +10,9 @@ const expenses: PullSource<'expenses'> = async (window) => {
   return { records: rows.map(toExpense), next };
 };
 
-export const expenseSources = { expenses } satisfies PullSources;
+const coversAnswers: PullSource<'coversAnswers'> = async (window) => {
+  const { rows, next } = await changedRows(window, 'coversAnswers');
+  return { records: rows.map(({ id, businessId, covers }) => ({ id, businessId, covers })), next };
+};
+
+export const expenseSources = { expenses, coversAnswers } satisfies PullSources;

@@ -1,17 +1,17 @@
-import type { LocalDate, Money } from '@cashier/core';
+import type { Covers, ExpenseFields, LocalDate } from '@cashier/core';
 import type { Flag } from '../db/values';
 
-export interface ExpenseRow {
+export interface ExpenseRow extends Omit<ExpenseFields, 'equipment'> {
   businessId: string;
   id: string;
   arrival: number;
-  date: LocalDate;
-  category: string;
+  /** Its first `createdAt`. Release 0.1.0 did not keep that. */
+  enteredAt: number | null;
   /** The category whatever its letter case and spacing. */
   categoryKey: string;
-  amount: Money;
-  leftOut: Money;
-  note: string;
+  equipment: Flag;
+  /** Null unless it is spread. */
+  lastPartOn: LocalDate | null;
   memberId: string;
   deleted: Flag;
   changeSeq: number;
@@ -19,4 +19,5 @@ export interface ExpenseRow {
 
 export interface ExpenseTables {
   expenses: ExpenseRow;
+  coversAnswers: { businessId: string; id: string; covers: Covers | null; changeSeq: number };
 }

@@ -2,7 +2,6 @@ import {
   compareText,
   EXPENSE_COLUMNS,
   ITEM_COLUMNS,
-  journalEntries,
   rankItems,
   STOCK_COLUMNS,
   type Business,
@@ -17,10 +16,9 @@ import {
 import type { Database } from '../db/database';
 import { listExpenses } from '../expenses/list-expenses';
 import { loadItemSales } from '../reports/item-sales';
-import { loadPeriodTotals } from '../reports/period-totals';
 import { loadStockOnHand } from '../reports/stock-on-hand';
 import { csvFile, csvRowOf, type CsvRow } from './csv';
-import { JOURNAL_HEADER, journalPages, journalText } from './journal-export';
+import { JOURNAL_HEADER, journalPages, journalText, loadJournal } from './journal-export';
 import { SALES_HEADER, salesPages } from './sales-export';
 
 type Reader<Result> = (database: Database, business: Business, period: Period) => Result;
@@ -49,8 +47,8 @@ const expensePages: Pages<Expense> = async function* (database, business, period
   } while (cursor);
 };
 
-const loadJournal: Reader<Promise<Iterable<JournalEntry>>> = async (database, business, period) =>
-  journalEntries(await database.read((db) => loadPeriodTotals(db, business.id, period)));
+const readJournal: Reader<Promise<Iterable<JournalEntry>>> = (database, business, period) =>
+  database.read((db) => loadJournal(db, business.id, period));
 
 function csv(header: readonly string[], pages: Pages): Reader<AsyncGenerator<string>> {
   return (database, business, period) =>
@@ -77,9 +75,9 @@ export const EXPORTS: Record<ExportFile, Reader<AsyncGenerator<string>>> = {
   'expenses.csv': table(EXPENSE_COLUMNS, expensePages),
   'stock.csv': table(STOCK_COLUMNS, stockPages),
   'journal.csv': csv(JOURNAL_HEADER, async function* (...scope) {
-    yield* journalPages(await loadJournal(...scope));
+    yield* journalPages(await readJournal(...scope));
   }),
   async *'books.journal'(database, business, period) {
-    yield* journalText(await loadJournal(database, business, period), business.currency);
+    yield* journalText(await readJournal(database, business, period), business.currency);
   },
 };

@@ -1,12 +1,13 @@
 import {
-  fromMicros,
+  MICROS_PER_UNIT,
   shiftDate,
-  toMoney,
+  sumFigures,
   type ItemSales,
   type LocalDate,
   type Period,
+  type Quantity,
 } from '@cashier/core';
-import { addAmounts, amountsOf, totalUpTo } from '../books/item-totals';
+import { addAmounts, amountsOf, NOTHING_SOLD, totalText, totalUpTo } from '../books/item-totals';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 
@@ -25,10 +26,19 @@ export async function loadItemSales(
 ): Promise<ItemSales[]> {
   const rows = await findTotals(db, { businessId, dayBefore: shiftDate(from, -1), to });
   return rows
-    .filter(({ opening, closing }) => opening !== closing)
+    .filter(
+      ({ opening, closing }) =>
+        closing !== null && closing !== (opening ?? totalText(NOTHING_SOLD)),
+    )
     .map(({ id, name, opening, closing }) => {
       const { qty, sales, cogs } = addAmounts(amountsOf(closing), amountsOf(opening), -1);
-      return { id, name, qty: fromMicros(qty), sales: toMoney(sales), cogs: toMoney(cogs) };
-    })
-    .filter(({ qty }) => qty > 0);
+      const units = (Number(qty) / Number(MICROS_PER_UNIT)) as Quantity;
+      return {
+        id,
+        name,
+        qty: units,
+        sales: sumFigures(Number(sales)),
+        cogs: sumFigures(Number(cogs)),
+      };
+    });
 }

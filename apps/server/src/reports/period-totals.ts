@@ -1,64 +1,38 @@
 import {
-  NO_MONEY,
-  postedFigures,
+  matchingDayBefore,
   previousPeriod,
   profitFigures,
-  subtractMoney,
+  shiftDate,
+  sumFigures,
+  TAKINGS_AMOUNTS,
+  type Business,
+  type Money,
   type Period,
   type PeriodTotals,
   type Report,
 } from '@cashier/core';
 import { sql } from 'kysely';
-import { TAKINGS_AMOUNTS } from '../books/tally';
+import { balanceOf } from '../books/balances';
+import { loadTotals, postedTotals, withCovered } from '../books/read-totals';
+import { recountDay } from '../books/recount';
+import { instantOn, wallClockIn } from '../business/time-zone';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
-import { sumOf } from '../db/sums';
+import { toIso } from '../db/values';
 
-type Scope = Period & { businessId: string };
-
-const isWithin = ({ businessId, from, to }: Scope) =>
-  sql<boolean>`"businessId" = ${businessId} and "day" between ${from} and ${to}`;
-
-const sumTakings = prepared((db, scope: Scope) =>
+const sumTakings = prepared((db, p: Period & { businessId: string }) =>
   db
     .selectFrom('takings')
-    .where(isWithin(scope))
     .select(['memberId', 'method'])
-    .select(TAKINGS_AMOUNTS.map((name) => sumOf(`"${name}"`).as(name)))
-    .groupBy(['memberId', 'method']),
-);
-
-const findDayTotals = prepared((db, scope: Scope) =>
-  db
-    .selectFrom('dayTotals')
-    .where(isWithin(scope))
-    .select(['day', 'account', 'topic', 'amount'])
-    .orderBy('day'),
-);
-
-const sumDayTotals = prepared((db, scope: Scope) =>
-  db
-    .selectFrom('dayTotals')
-    .where(isWithin(scope))
-    .select(['account', 'topic', sumOf('"amount"').as('amount')])
-    .groupBy(['account', 'topic']),
-);
-
-const findStockSince = prepared((db, p: Scope) =>
-  db
-    .selectFrom('balances')
-    .select((eb) => [
-      'amount',
-      eb
-        .selectFrom('dayTotals')
-        .select(sumOf('"amount"').as('sum'))
-        .where('businessId', '=', p.businessId)
-        .where('day', '>=', p.from)
-        .where('account', '=', 'stock')
-        .as('since'),
-    ])
+    .select(
+      TAKINGS_AMOUNTS.map((name) =>
+        sql<Money>`sum(cast(${sql.id(name)} as double precision))`.as(name),
+      ),
+    )
     .where('businessId', '=', p.businessId)
-    .where('account', '=', 'stock'),
+    .where('day', '>=', p.from)
+    .where('day', '<=', p.to)
+    .groupBy(['memberId', 'method']),
 );
 
 export async function loadPeriodTotals(
@@ -66,22 +40,47 @@ export async function loadPeriodTotals(
   businessId: string,
   { from, to }: Period,
 ): Promise<PeriodTotals> {
-  const scope = { businessId, from, to };
-  const [stock] = await findStockSince(db, scope);
   return {
     from,
     to,
-    openingStock: subtractMoney(stock?.amount ?? NO_MONEY, stock?.since ?? NO_MONEY),
-    totals: await findDayTotals(db, scope),
-    takings: await sumTakings(db, scope),
+    openingStock: await balanceOf(db, businessId, ['stock'], shiftDate(from, -1)),
+    totals: await loadTotals(db, businessId, { from, to }, 'trade'),
+    takings: await sumTakings(db, { businessId, from, to }),
   };
 }
 
+/** Like with like: where the period is still running, the one before stops at the same point. */
 export async function loadPreviousProfit(
   db: Db,
-  businessId: string,
+  business: Business,
   period: Period,
+  now: number,
 ): Promise<Report['previous']> {
-  const scope = { businessId, ...previousPeriod(period) };
-  return profitFigures(scope, postedFigures(await sumDayTotals(db, scope)));
+  const whole = previousPeriod(period);
+  const [today = '', time = ''] = wallClockIn(now, business.timeZone).split('T');
+  const lastDay = matchingDayBefore(period, today);
+  if (lastDay === null) {
+    return {
+      ...profitFigures(whole, await loadTotals(db, business.id, whole, 'trade')),
+      until: null,
+    };
+  }
+  const until = instantOn(lastDay, time, business.timeZone) + (now % 1000);
+  const { from } = whole;
+  const earlier = await postedTotals(
+    db,
+    business.id,
+    { from, to: shiftDate(lastDay, -1) },
+    'trade',
+  );
+  const last = (await recountDay(db, business, lastDay, until + 1)).totals.rows();
+  const totals = [
+    ...earlier,
+    ...last.map((row) => ({ ...row, amount: sumFigures(Number(row.amount)) })),
+  ];
+  const profit = profitFigures(
+    { from, to: lastDay },
+    await withCovered(db, business.id, from, totals),
+  );
+  return { ...profit, until: toIso(until) };
 }

@@ -39,6 +39,6 @@ export async function loadReport(
       .map(({ id, name, qty }) => ({ id, name, qty }))
       .sort((a, b) => a.qty - b.qty || compareText(a.name, b.name)),
     devices: await sellingDevices(db, business.id, now - RECENT_DAYS * millisecondsInDay),
-    previous: await loadPreviousProfit(db, business.id, period),
+    previous: await loadPreviousProfit(db, business, period, now),
   };
 }

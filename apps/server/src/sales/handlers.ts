@@ -4,6 +4,7 @@ import { workLedgers } from '../books/ledger-pass';
 import { findMovesOfSale } from '../stock/move-store';
 import { reverseMoves } from '../stock/movements';
 import type { Handlers, Item, Push } from '../changes/push-context';
+import { correctPayments } from './correct-payments';
 import { recordSales } from './record-sales';
 import { findLines, findSale } from './sale-store';
 
@@ -30,5 +31,6 @@ async function voidSale(push: Push, { payload, createdAt }: Item<'sale.void'>): 
 
 export const saleHandlers = {
   'sale.create': { applyRun: recordSales },
+  'sale.payments': { applyOne: correctPayments },
   'sale.void': { applyOne: voidSale },
 } satisfies Handlers;

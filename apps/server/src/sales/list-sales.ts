@@ -38,7 +38,6 @@ function filtered(all: Sales, query: SalesQuery): Sales {
   const { prefix, serial } = saleNumberKey(query.number ?? '');
   let sales = all;
   if (query.memberId) sales = sales.where('memberId', '=', query.memberId);
-  if (query.paymentMethod) sales = sales.where('paymentMethod', '=', query.paymentMethod);
   if (query.status)
     sales = sales.where('voidedAt', query.status === 'voided' ? 'is not' : 'is', null);
   if (query.having) sales = sales.where(query.having, '<>', sql.lit(0 as never));
@@ -48,15 +47,29 @@ function filtered(all: Sales, query: SalesQuery): Sales {
   return sales;
 }
 
+/** A method finds the sales that are mainly its own, and apart from those the ones it has a part in. */
+function byMethod(sales: Sales, { paymentMethod: method }: SalesQuery): Sales[] {
+  if (!method) return [sales];
+  return [
+    sales.where('paymentMethod', '=', method),
+    sales
+      .where('payments', 'like', `%"method":"${method}"%`)
+      .where('payments', 'is not', null)
+      .where('paymentMethod', '<>', method),
+  ];
+}
+
 export async function listSales(
   db: Db,
   businessId: string,
   span: Span,
   query: SalesQuery,
 ): Promise<Page<Sale>> {
-  const rows = await filtered(salesInOrder(db, businessId, span, query), query)
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows: SaleRow[] = [];
+  for (const found of byMethod(filtered(salesInOrder(db, businessId, span, query), query), query)) {
+    rows.push(...(await found.limit(PAGE_SIZE + 1).execute()));
+  }
+  rows.sort((a, b) => b.createdAt - a.createdAt || b.arrival - a.arrival);
   const { sales, resumeAfter } = fitPage(rows, PAGE_SIZE);
   return { items: await withLines(db, sales), next: cursorAfter(resumeAfter) };
 }

@@ -3,6 +3,7 @@ import {
   multiplyMoney,
   NO_MONEY,
   ONE_UNIT,
+  paymentsOf,
   RuleError,
   saleNumberKey,
   stockQtyOf,
@@ -16,8 +17,10 @@ import { checkAmount, workLedgers, type LedgerPass } from '../books/ledger-pass'
 import { checkCashierSales } from '../checks/cashier-sales';
 import { bulkInsert, preparedIn } from '../db/prepared';
 import { toFlag } from '../db/values';
+import { checkPaymentPlaces } from '../money/places';
 import { issueStock } from '../stock/movements';
 import type { Item, Push } from '../changes/push-context';
+import { paymentsToStore } from './stored-payments';
 import type { SaleLineRow, SaleRow } from './tables';
 
 type SaleItem = Item<'sale.create'>;
@@ -40,19 +43,13 @@ function checkItemsExist({ catalog }: LedgerPass, lines: readonly Line[]): void 
   });
 }
 
-/** The books have no place for these yet, and must not take them in silence. */
-function refuseUnstored(sale: Payload<'sale.create'>): void {
-  const field = (['payments', 'customerId', 'dueDate'] as const).find((name) => sale[name]);
-  if (field) throw new RuleError('invalid', field);
-}
-
 /** Costs a sale as things stood at its own time, and takes its stock. */
 async function costSale(
   pass: LedgerPass,
   { payload, createdAt }: SaleItem,
 ): Promise<{ sale: SaleRow; lines: SaleLineRow[] }> {
   const { catalog, push } = pass;
-  refuseUnstored(payload);
+  await checkPaymentPlaces(push, payload);
   checkItemsExist(pass, payload.lines);
   const itemIds = payload.lines.map(itemIdOf);
   const costing = await pass.costingAt(createdAt, itemIds);
@@ -108,6 +105,9 @@ async function costSale(
     tax: payload.tax,
     rounding: payload.rounding ?? NO_MONEY,
     total: payload.total,
+    payments: paymentsToStore(paymentsOf(payload)),
+    customerId: payload.customerId ?? null,
+    dueDate: payload.dueDate ?? null,
     tendered: payload.tendered,
     lineCount: lines.length,
     cogs: checkAmount(totalOf(lines, 'lineCost'), 'lines'),

@@ -1,14 +1,8 @@
-import {
-  fromMicros,
-  groupBy,
-  paymentsOf,
-  subtractMoney,
-  type Sale,
-  type SaleLine,
-} from '@cashier/core';
+import { fromMicros, groupBy, subtractMoney, type Sale, type SaleLine } from '@cashier/core';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
 import { toIso, toIsoOrNull } from '../db/values';
+import { storedPayments } from './stored-payments';
 import type { SaleLineRow, SaleRow } from './tables';
 
 export const findSale = prepared((db, p: { businessId: string; id: string }) =>
@@ -62,9 +56,9 @@ function toSale(sale: SaleRow, lines: readonly SaleLineRow[]): Sale {
     rounding: sale.rounding,
     total: sale.total,
     paymentMethod: sale.paymentMethod,
-    payments: paymentsOf(sale),
-    customerId: null,
-    dueDate: null,
+    payments: storedPayments(sale),
+    customerId: sale.customerId,
+    dueDate: sale.dueDate,
     tendered: sale.tendered,
     change: subtractMoney(sale.tendered, sale.total),
     status: sale.voidedAt === null ? 'completed' : 'voided',

@@ -20,6 +20,10 @@ export interface SaleRow {
   tax: Money;
   rounding: Money;
   total: Money;
+  /** JSON, or null for one plain payment of the total. */
+  payments: string | null;
+  customerId: string | null;
+  dueDate: string | null;
   tendered: Money;
   lineCount: number;
   cogs: Money;

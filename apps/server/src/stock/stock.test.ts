@@ -89,13 +89,13 @@ it('finds damage to any derived figure, and rebuilds it from the records', async
     db.updateTable('stockLevels').set({ qty: 1 }),
     db.updateTable('stockLevels').set({ shownCost: 1 as any }),
     db.updateTable('takings').set({ count: 99 }),
-    db.updateTable('itemTotals').set({ cogs: 1 }),
-    db.updateTable('books').set({ volume: 1 }),
+    db.updateTable('itemTotals').set({ total: '1 1 1' }),
+    db.deleteFrom('postings'),
     db.deleteFrom('dayTotals').where('account', '=', 'stock'),
     db.deleteFrom('balances').where('account', '=', 'stock'),
     db
       .insertInto('itemTotals')
-      .values({ businessId, itemId: 'x', day: '2020-01-01', qty: 1, sales: 1, cogs: 1 }),
+      .values({ businessId, itemId: 'x', day: '2020-01-01', total: '1 1 1' }),
   ];
   for (const harm of damage) {
     await harm.execute();

@@ -3,6 +3,7 @@ import { businessHandlers } from '../business/handlers';
 import { catalogHandlers } from '../catalog/handlers';
 import { checkHandlers } from '../checks/handlers';
 import { expenseHandlers } from '../expenses/handlers';
+import { moneyHandlers } from '../money/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { stockHandlers } from '../stock/handlers';
 import type { Handlers } from '../changes/push-context';
@@ -15,4 +16,5 @@ export const HANDLERS: Required<Handlers> = {
   ...stockHandlers,
   ...saleHandlers,
   ...expenseHandlers,
+  ...moneyHandlers,
 };

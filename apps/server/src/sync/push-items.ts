@@ -5,6 +5,7 @@ import {
   isItemKind,
   ITEM_KINDS,
   parseOrRefuse,
+  permissionFor,
   pushItemSchema,
   RuleError,
   type ItemKind,
@@ -24,7 +25,8 @@ export interface CheckedItem extends Item<ItemKind> {
 export function checkItem({ business, member, now }: Push, sent: unknown): CheckedItem {
   const { id, kind, createdAt, dateInDoubt = false, payload } = parseOrRefuse(pushItemSchema, sent);
   if (!isItemKind(kind)) throw new RuleError('unknown_kind', 'kind');
-  if (!can(member.role, ITEM_KINDS[kind].needs)) throw new Refusal('forbidden');
+  if (!can(member.role, permissionFor({ kind, payload, createdAt })))
+    throw new Refusal('forbidden');
   if (business.deletionRequestedAt && !isAllowedWhileReadOnly(kind, payload)) {
     throw new Refusal('read_only');
   }

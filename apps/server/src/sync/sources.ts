@@ -2,6 +2,7 @@ import { attendanceSources } from '../attendance/sources';
 import { businessSources } from '../business/sources';
 import { catalogSources } from '../catalog/sources';
 import { expenseSources } from '../expenses/sources';
+import { moneySources } from '../money/sources';
 import { saleSources } from '../sales/sources';
 import type { PullSources } from '../changes/pull-source';
 
@@ -11,4 +12,5 @@ export const SOURCES: Required<PullSources> = {
   ...catalogSources,
   ...saleSources,
   ...expenseSources,
+  ...moneySources,
 };

@@ -3,6 +3,8 @@ import {
   LIMITS,
   mainMethod,
   saleTotals,
+  type BalanceSheet,
+  type CashFlow,
   type ItemKind,
   type Product,
   type PushItem,
@@ -110,7 +112,17 @@ export function bookkeeper(client: Client) {
     voidSale: (id: string, at?: When) => record('sale.void', { id, reason: 'Mistake' }, at),
     spend: (amount: number, category = 'Sewa', date = today()) =>
       record('expense.save', { date, category, amount }),
+    moveMoney: (from: string, to: string, amount: number, fields = {}, at?: When) =>
+      record('money.move', { from, to, amount, ...fields }, at),
+    countMoney: (accountId: string, counted: number, fields = {}, at?: When) =>
+      record('money.count', { accountId, counted, ...fields }, at),
+    /** Adds a contact, and answers their place. */
+    contact: async (kind: string, name = 'Bu Sari') =>
+      `${kind}:${await record('contact.save', { name, kind })}`,
 
+    balance: (on = today()): Promise<BalanceSheet> => client.get(`/reports/balance?on=${on}`),
+    cashFlow: (from = today(), to = from): Promise<CashFlow> =>
+      client.get(`/reports/cash?from=${from}&to=${to}`),
     report: (from = today(), to = from): Promise<Report> =>
       client.get(`/reports?from=${from}&to=${to}`),
     async stockOf({ id }: Sellable): Promise<Product> {

@@ -85,7 +85,10 @@ export async function randomTrade(staff: Client[], seed: number, steps: number, 
     const lines = sold.map(([id, qty]): Line => {
       return [{ id, name: 'Item', price: upTo(30_000), isBundle: id === combo }, qty / 1000];
     });
-    const terms = { taxRatePct: oneOf([0, 11]), paymentMethod: oneOf(PAYMENT_METHODS) };
+    const terms = {
+      taxRatePct: oneOf([0, 11]),
+      paymentMethod: oneOf(PAYMENT_METHODS.slice(0, -1)),
+    };
     const sale = salePayloadOf(lines, { ...terms, discount: oneOf([0, upTo(5_000)]) });
     paper.sell(sale.id, at, sold, sale.subtotal - sale.discount);
     undoable.push(['sale.void', sale.id]);

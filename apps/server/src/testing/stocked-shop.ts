@@ -36,7 +36,17 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
   await books.stockIn(flour, 10, 6000);
   await books.makeBatch(bread, 4);
   const saleId = await books.sell([[bundle, 1]]);
-  await books.spend(5000);
+  await books.record('expense.save', {
+    date: today,
+    category: 'Sewa',
+    amount: 5000,
+    covers: 'extra',
+  });
+  const customerId = await books.record('contact.save', { name: `${name} regular` });
+  const accountId = await books.record('account.save', { name: `${name} savings` });
+  const customer = `customer:${customerId}`;
+  await books.moveMoney('opening', customer, 7000, { dueDate: today });
+  await books.countMoney(accountId, 9000);
   await manager.apply('attendance.clock_in', {
     offline: false,
     photoKey: await addPhoto(manager, 'selfie'),
@@ -91,6 +101,19 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
     'sale.void': async () => ({ id: await books.sell([[flour, 1]]), reason: 'Mistake' }),
     'expense.save': () => ({ ...id(), date: today, category: 'Sewa', amount: 1000, note: 'Rent' }),
     'expense.delete': async () => ({ id: await books.spend(1000) }),
+    'sale.payments': async () => ({
+      id: await books.sell([[flour, 1]]),
+      payments: [{ method: 'credit', amount: flour.price }],
+      customerId,
+    }),
+    'contact.save': () => ({ ...id(), name: 'Bu Sari', phone: '0812', kind: 'customer' }),
+    'account.save': () => ({ ...id(), name: 'GoFood', method: 'ewallet', feePct: 20 }),
+    'money.move': () => ({ ...id(), from: customer, to: accountId, amount: 1000, note: 'Cicil' }),
+    'money.count': () => ({ ...id(), accountId, counted: 5000, asLoss: true }),
+    'money.cancel': async () => ({
+      id: await books.moveMoney('owner', 'cash', 1),
+      reason: 'Mistyped',
+    }),
     'check.mark': () => ({ ids: [`saleLate/${saleId}`], mark: 'seen' }),
     'attendance.clock_in': () => ({ offline: true }),
     'attendance.clock_out': async (sender) => (await clockIn(sender), { offline: false }),

@@ -17,9 +17,15 @@ type Shared = 'discounts' | 'service' | 'rounding' | 'tax' | 'cogs';
 type Summed = 'grossSales' | 'itemSales' | 'sales' | 'collected' | 'voided';
 export type LineFigures = Record<Shared | Summed, Money> & { line: SaleLine };
 
-/** A sale as devices hold it, which does not tell its extra cost from the rest. */
+/** Without its cost, since each line has its own. */
 function asCompleted(sale: Sale): PostedSale {
-  return { ...sale, isVoided: false, cogs: sale.cogs ?? NO_MONEY, extraCost: NO_MONEY };
+  return {
+    ...sale,
+    isVoided: false,
+    cogs: NO_MONEY,
+    costCorrection: NO_MONEY,
+    extraCost: NO_MONEY,
+  };
 }
 
 /** What a sale posts, shared over its lines to the exact unit. A voided one has only `voided`. */
@@ -28,8 +34,8 @@ export function lineFigures(sale: Sale): LineFigures[] {
   const sold = lineSales(sale);
   const shares = {
     discounts: apportion(posted.discounts, sale.lines.map(lineAmount)),
-    service: apportion(sale.service, sold),
-    rounding: apportion(sale.rounding, sold),
+    service: apportion(posted.service, sold),
+    rounding: apportion(posted.rounding, sold),
     tax: apportion(posted.tax, sold),
   };
   const counted = (amount = NO_MONEY): Money => (sale.status === 'voided' ? NO_MONEY : amount);
@@ -42,7 +48,7 @@ export function lineFigures(sale: Sale): LineFigures[] {
     const sales = sumMoney([itemSales, share('service'), share('rounding')]);
     return {
       line,
-      grossSales: counted(addMoney(sales, share('discounts'))),
+      grossSales: counted(addMoney(itemSales, share('discounts'))),
       discounts: counted(share('discounts')),
       itemSales: counted(itemSales),
       service: counted(share('service')),

@@ -1,38 +1,75 @@
 import type { PostedRecordType } from '../changes/kind';
+import type { Expense } from '../expenses/records';
+import type { Place } from '../money/places';
+import type { MoneyMove } from '../money/records';
 import type { Money } from '../numbers/money';
-import type { PaymentMethod } from '../sales/records';
+import type { Payment, PaymentMethod } from '../sales/records';
 import type { BridgeTerm } from '../stock/records';
+import type { LocalDate } from '../time/periods';
 
 // What the books need to know of each record.
 
-export interface PostedSale {
+/** What of an amount is not the items' own price. */
+type Charged = Record<'tax' | 'service' | 'rounding', Money>;
+
+export interface PostedSale extends Charged {
   isVoided: boolean;
-  paymentMethod: PaymentMethod;
+  payments: readonly Payment[];
+  customerId: string | null;
   discount: Money;
-  tax: Money;
-  total: Money;
   cogs: Money;
-  /** The part of the cost that is labour or packaging. */
+  costCorrection: Money;
+  /** The part of the corrected cost that is labour or packaging. */
+  extraCost: Money;
+}
+
+export interface PostedRefund extends Charged {
+  /** It was cancelled, or its sale was voided. */
+  cancelled: boolean;
+  amount: Money;
+  method: PaymentMethod;
+  accountId: string | null;
+  customerId: string | null;
+  /** Of what was put back, and the part of that which is labour or packaging. */
+  cost: Money;
   extraCost: Money;
 }
 
 export interface PostedMove {
   /** Null for a move that has no effect. */
-  term: BridgeTerm | null;
+  term: BridgeTerm | 'ownUse' | null;
   bookedValue: Money;
+  unentered: Money;
   difference: Money;
   /** What a batch cost beyond its ingredients. */
   extraCost: Money;
+  /** Of a purchase. Null is the owner. */
+  paidFrom: Place | null;
 }
 
-export interface PostedExpense {
-  deleted: boolean;
-  category: string;
-  amount: Money;
+type Spending = 'date' | 'category' | 'amount' | 'paidFrom' | 'covers';
+type Spreading = 'months' | 'equipment' | 'endedOn';
+
+export interface PostedExpense extends Pick<Expense, Spending | Spreading | 'deleted'> {
+  enteredOn: LocalDate;
+}
+
+export type PostedMoneyMove = Pick<MoneyMove, 'cancelled' | 'from' | 'to' | 'amount' | 'fee'>;
+
+export interface PostedMoneyCount {
+  cancelled: boolean;
+  accountId: string;
+  difference: Money;
+  /** No count of the account stands before it. */
+  isFirst: boolean;
+  asLoss: boolean;
 }
 
 export interface PostedRecords extends Record<PostedRecordType, object> {
   sale: PostedSale;
+  refund: PostedRefund;
   stockMove: PostedMove;
   expense: PostedExpense;
+  moneyMove: PostedMoneyMove;
+  moneyCount: PostedMoneyCount;
 }

@@ -8,6 +8,7 @@ import {
   noteField,
   percentField,
   refusedAs,
+  shortTextField,
   timeOfDayField,
   timeZoneField,
 } from '../input/fields';
@@ -27,6 +28,10 @@ export const businessFields = z.object({
   scaleLabel: scaleLabelField,
   timeZone: timeZoneField,
   receiptFooter: noteField,
+  address: noteField,
+  phone: shortTextField,
+  finalTaxPct: percentField,
+  finalTaxThreshold: moneyField,
 });
 
 export const memberFields = z.object({

@@ -29,6 +29,11 @@ export const businessSchema = z.object({
   scaleLabel: text,
   timeZone: text,
   receiptFooter: text,
+  address: text,
+  phone: text,
+  /** Indonesia's final tax on a year's turnover above the threshold. At 0 it is not estimated. */
+  finalTaxPct: z.number(),
+  finalTaxThreshold: moneyFigure,
   createdAt: text,
   deletionRequestedAt: text.nullable(),
 });
@@ -67,6 +72,10 @@ export const businessTable = syncedTable(businessSchema, {
     scaleLabel: 'seeShop',
     timeZone: 'seeShop',
     receiptFooter: 'seeShop',
+    address: 'seeShop',
+    phone: 'seeShop',
+    finalTaxPct: 'seeShop',
+    finalTaxThreshold: 'seeShop',
     createdAt: 'seeShop',
     deletionRequestedAt: 'seeShop',
   },

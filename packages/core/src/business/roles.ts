@@ -9,6 +9,8 @@ const GRANTS = {
   seeShop: ROLES,
   sell: ROLES,
   clockIn: ROLES,
+  /** Adding a customer, and taking their instalment or deposit. */
+  collectDebts: ROLES,
   seeAllSales: MANAGERS,
   seeAllAttendance: MANAGERS,
   /** Costs, stock history, expenses, reports and exports. */
@@ -17,10 +19,12 @@ const GRANTS = {
   changePrice: MANAGERS,
   moveStock: MANAGERS,
   recordExpenses: MANAGERS,
+  recordMoney: MANAGERS,
   markAttendance: MANAGERS,
   /** Every member's unsent items on the device, and discarding one. */
   reviewOutboxes: MANAGERS,
   editCatalog: OWNER,
+  editMoneyAccounts: OWNER,
   /** Employees, pay notes, the business profile and deletion. */
   manageBusiness: OWNER,
 } as const satisfies Record<string, readonly Role[]>;

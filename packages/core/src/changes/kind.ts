@@ -3,13 +3,15 @@ import type { Permission } from '../business/roles';
 import { idField, reasonField } from '../input/fields';
 
 /** The records that have postings. */
-export type PostedRecordType = 'sale' | 'stockMove' | 'expense';
+export type PostedRecordType =
+  'sale' | 'refund' | 'stockMove' | 'expense' | 'moneyMove' | 'moneyCount';
 
 type RecordKey = string | null | undefined;
 
 /** All that core must be told of a kind of outbox item. Nothing here has a default. */
 export interface KindRules<Payload> {
-  needs: Permission;
+  /** It may depend on what the item does. `createdAt` is unknown until it is queued. */
+  needs: Permission | { of(payload: Payload, createdAt?: string): Permission };
   /** The record that it changes. Changes to one record reach the server in order. */
   changes(payload: Payload): RecordKey;
   /** The other records that must exist before it makes sense. */

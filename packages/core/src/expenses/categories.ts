@@ -1,3 +1,4 @@
+import type { EXPENSE_SOURCES } from '../books/accounts';
 import type { Language } from '../numbers/number-format';
 
 /** The categories that every shop starts with. Stock is not one: buying it is no expense. */
@@ -31,6 +32,22 @@ export function readyCategoryOf(category: string): ReadyCategory | undefined {
 export function expenseCategoryName(category: string, language: Language): string {
   const ready = readyCategoryOf(category);
   return ready ? READY_CATEGORIES[ready][language] : category;
+}
+
+const SOURCE_NAMES: Record<(typeof EXPENSE_SOURCES)[number], Record<Language, string>> = {
+  fees: { en: 'Fees', id: 'Biaya admin' },
+  loss: { en: 'Debts given up', id: 'Kasbon direlakan' },
+  cashDifference: { en: 'Cash differences', id: 'Selisih kas' },
+  depreciation: { en: 'Wear of equipment', id: 'Penyusutan peralatan' },
+  alreadyInCosts: { en: 'Already in cost of goods', id: 'Sudah masuk HPP' },
+};
+
+/** A row of a report's `expenseBreakdown`. */
+export function expenseRowName(
+  { category, source }: { category: string; source?: keyof typeof SOURCE_NAMES },
+  language: Language,
+): string {
+  return source ? SOURCE_NAMES[source][language] : expenseCategoryName(category, language);
 }
 
 /** The same for every spelling of one category: in any letter case and either language. */

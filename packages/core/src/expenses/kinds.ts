@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { itemKind, itsId, keepsMeaning, noRecord, noRecords } from '../changes/kind';
 import { idField } from '../input/fields';
-import { expenseFields } from './saves';
+import { recordOfPlace } from '../money/places';
+import { expensePayload } from './saves';
 
 export const expenseKinds = {
-  'expense.save': itemKind(expenseFields.partial().extend({ id: idField }), {
+  'expense.save': itemKind(expensePayload, {
     needs: 'recordExpenses',
     changes: itsId,
-    refersTo: noRecords,
+    refersTo: ({ paidFrom }) => [recordOfPlace(paidFrom)],
     undoes: noRecord,
     redefines: keepsMeaning,
     paid: false,

@@ -16,6 +16,7 @@ export const LIMITS = {
   nameLength: 200,
   noteLength: 1000,
   photoBytes: 5 * 1024 * 1024,
+  spreadMonths: 600,
   reportYears: 10,
   passwordMinLength: 8,
   passwordMaxLength: 128,

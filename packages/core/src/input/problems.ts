@@ -25,14 +25,13 @@ export const PROBLEMS = {
   invalid_identity: 'Enter an email address or a phone number.',
   password_length: `Use ${LIMITS.passwordMinLength} to ${LIMITS.passwordMaxLength} characters.`,
   period_reversed: 'The period ends before it starts.',
-  nothing_left_to_record: 'That is the whole amount or more, which leaves no expense to record.',
-  too_much_left_out: 'That is more than is left of the month’s extra costs.',
   period_too_long: `A period is at most ${LIMITS.reportYears} years.`,
   too_many_items: `A push holds at most ${LIMITS.pushItems} items.`,
   unknown_kind: 'This server does not know this kind of change.',
 
   wrong_code: 'This code is wrong, used, expired, or for another identity.',
-  currency_fixed: 'The currency cannot change once there is a product or an expense.',
+  currency_fixed:
+    'The currency cannot change once there is a product, an expense or a money record.',
   unknown_member: 'This employee does not exist.',
   owner_fixed: 'A business has one owner, who cannot be demoted or deactivated.',
   unknown_photo: 'This photo does not exist.',
@@ -60,7 +59,6 @@ export const PROBLEMS = {
   unknown_move: 'This stock-in, count or batch does not exist.',
   unknown_sale: 'This sale does not exist.',
   unknown_expense: 'This expense does not exist.',
-  books_too_large: 'The totals of this business would be too large to keep exactly.',
 
   empty_sale: 'A sale needs at least one line.',
   too_many_sale_lines: `A sale has at most ${LIMITS.saleLines} lines.`,
@@ -87,6 +85,16 @@ export const PROBLEMS = {
   quantity_in_doubt: 'Answer the question about this quantity.',
   looks_scanned: 'This looks like a barcode. If it is an amount, type it with thousands marks.',
   cash_short: 'The cash is less than the total.',
+
+  invalid_months: `Enter a whole number of months, from 1 to ${LIMITS.spreadMonths}.`,
+  invalid_place: 'Money cannot come from or go to this place here.',
+  same_place: 'Choose two different places.',
+  unknown_contact: 'This contact does not exist.',
+  unknown_account: 'This money account does not exist.',
+  standard_account: 'Cash, bank and e-wallet take sales, so they cannot be deleted.',
+  unknown_money_record: 'This money record does not exist.',
+  already_corrected: 'This record was already cancelled or corrected.',
+  one_selector_needed: 'Give one of place, account, category, flow and source.',
 
   // These arise on the device alone.
   offline: 'The server cannot be reached. Check the connection.',

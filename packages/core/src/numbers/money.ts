@@ -88,3 +88,15 @@ export function apportion(amount: Money, weights: readonly Money[]): Money[] {
   for (const part of byRemainder.slice(0, leftOver)) part.share += 1;
   return parts.map((part) => toMoney(part.share));
 }
+
+const LARGEST_FIGURE = 2 ** 52;
+
+/**
+ * A sum for a report, which stops at ±2^52 and so never fails. Only absurd records come near that,
+ * and the stored totals stay exact, so the report is right again once they are voided.
+ */
+export function sumFigures(...amounts: number[]): Money {
+  let sum = 0;
+  for (const amount of amounts) sum += amount;
+  return Math.max(-LARGEST_FIGURE, Math.min(LARGEST_FIGURE, sum)) as Money;
+}

@@ -1,66 +1,69 @@
-import { familyOf, memberOfFamily } from '../books/accounts';
-import type { Posting } from '../books/postings';
-import type { Takings } from '../books/takings';
-import { postedFigures, stockChange, sumsBy, type DayTotal } from '../books/totals';
+import { EXPENSE_SOURCES, familyOf, memberOfFamily } from '../books/accounts';
+import type { Takings, TakingsAmount } from '../books/takings';
+import { postedFigures, stockChange, sumsBy, type Balance, type DayTotal } from '../books/totals';
 import { compareText } from '../collections/compare-text';
 import { groupBy } from '../collections/group-by';
-import { NO_MONEY, subtractMoney, sumMoney, totalOf, type Money } from '../numbers/money';
+import { NO_MONEY, sumFigures, type Money } from '../numbers/money';
 import { PAYMENT_METHODS } from '../sales/records';
 import { datesIn, type Period } from '../time/periods';
-import type { ItemSales, Report } from './schemas';
+import type { ItemSales, Profit, Report } from './schemas';
 
-/** Everything that a period's report and its journal are derived from. */
+type MemberTakings = Takings & { memberId: string };
+
+/** Everything that a period's report is derived from. */
 export interface PeriodTotals extends Period {
   openingStock: Money;
-  /** In order of day. */
   totals: readonly DayTotal[];
   takings: readonly MemberTakings[];
 }
 
-type MemberTakings = Takings & { memberId: string };
-
 const BEST_ITEMS = 10;
 
-function countOf<Key extends string>(rows: readonly Record<Key, number>[], key: Key): number {
-  return rows.reduce((count, row) => count + row[key], 0);
+const taken = (takings: readonly Takings[], name: TakingsAmount): Money =>
+  sumFigures(...takings.map((row) => row[name]));
+
+function expenseBreakdown(totals: readonly Balance[]): Profit['expenseBreakdown'] {
+  return totals
+    .flatMap(({ account, amount }) => {
+      const source = EXPENSE_SOURCES.find((known) => known === account);
+      if (amount === 0 || (!source && familyOf(account) !== 'expense')) return [];
+      return source
+        ? { category: source, amount, source }
+        : { category: memberOfFamily(account), amount };
+    })
+    .sort((a, b) => b.amount - a.amount || compareText(a.category, b.category));
 }
 
-export function profitFigures(
-  { from, to }: Period,
-  { sales, cogs, expenses }: Record<'sales' | 'cogs' | 'expenses', Money>,
-): Report['previous'] {
-  const grossProfit = subtractMoney(sales, cogs);
-  const netProfit = subtractMoney(grossProfit, expenses);
-  return { from, to, sales, cogs, grossProfit, expenses, netProfit };
+/** Every line of the profit and loss statement. */
+export function profitFigures({ from, to }: Period, totals: readonly Balance[]): Profit {
+  const sums = [...sumsBy(totals, ({ account }) => account)].map(([account, amount]) => ({
+    account,
+    amount,
+  }));
+  return { from, to, ...postedFigures(sums), expenseBreakdown: expenseBreakdown(sums) };
 }
 
 function paymentBreakdown(takings: readonly Takings[]): Report['paymentBreakdown'] {
   const byMethod = groupBy(takings, 'method');
   return PAYMENT_METHODS.map((method) => {
     const rows = byMethod.get(method) ?? [];
-    return { method, count: countOf(rows, 'count'), amount: totalOf(rows, 'collected') };
-  }).filter(({ count }) => count > 0);
-}
-
-function expenseBreakdown(totals: readonly Posting[]): Report['expenseBreakdown'] {
-  return [...sumsBy(totals, ({ account }) => account)]
-    .filter(([account, amount]) => familyOf(account) === 'expense' && amount !== 0)
-    .map(([account, amount]) => ({ category: memberOfFamily(account), amount }))
-    .sort((a, b) => b.amount - a.amount || compareText(a.category, b.category));
+    return { method, count: taken(rows, 'paidCount'), amount: taken(rows, 'collected') };
+  }).filter(({ count, amount }) => count > 0 || amount !== 0);
 }
 
 function cashiers(takings: readonly MemberTakings[]): Report['cashiers'] {
   return [...groupBy(takings, 'memberId')]
+    .filter(([, rows]) => rows.some((row) => row.count + row.voidedCount + row.refundCount > 0))
     .map(([memberId, rows]) => ({
       memberId,
-      count: countOf(rows, 'count'),
-      sales: totalOf(rows, 'sales'),
-      discounts: totalOf(rows, 'discounts'),
-      cash: totalOf(
+      count: taken(rows, 'count'),
+      sales: taken(rows, 'sales'),
+      discounts: taken(rows, 'discounts'),
+      cash: taken(
         rows.filter(({ method }) => method === 'cash'),
         'collected',
       ),
-      voidedCount: countOf(rows, 'voidedCount'),
+      voidedCount: taken(rows, 'voidedCount'),
     }))
     .sort((a, b) => b.sales - a.sales || compareText(a.memberId, b.memberId));
 }
@@ -80,30 +83,28 @@ export function periodFigures(
   period: PeriodTotals,
   stockValuation: Money,
 ): Omit<Report, ItemLists | 'currency' | 'belowZero' | 'devices' | 'previous'> {
-  const { takings, totals } = period;
-  const posted = postedFigures(totals);
-  const profit = profitFigures(period, posted);
-  const stockBridge = {
-    opening: period.openingStock,
-    purchases: stockChange(totals, 'purchases'),
-    production: stockChange(totals, 'production'),
-    sold: stockChange(totals, 'sold'),
-    counts: stockChange(totals, 'counts'),
-    differences: stockChange(totals, 'differences'),
-    closing: stockValuation,
-  };
+  const { takings } = period;
+  const onStock = period.totals.filter(({ account }) => account === 'stock');
   return {
-    ...posted,
-    ...profit,
-    count: countOf(takings, 'count'),
-    profitAfterStock: sumMoney([profit.netProfit, stockBridge.counts, stockBridge.differences]),
+    ...profitFigures(period, period.totals),
+    count: taken(takings, 'count'),
+    refunds: { count: taken(takings, 'refundCount'), amount: taken(takings, 'refundAmount') },
     stockValuation,
-    stockBridge,
+    stockBridge: {
+      opening: period.openingStock,
+      purchases: stockChange(onStock, 'purchases'),
+      production: stockChange(onStock, 'production'),
+      sold: stockChange(onStock, 'sold'),
+      counts: stockChange(onStock, 'counts'),
+      ownUse: stockChange(onStock, 'ownUse'),
+      unentered: stockChange(onStock, 'unentered'),
+      differences: stockChange(onStock, 'differences'),
+      closing: stockValuation,
+    },
     paymentBreakdown: paymentBreakdown(takings),
-    expenseBreakdown: expenseBreakdown(totals),
     cashiers: cashiers(takings),
     days: days(period),
-    voided: { count: countOf(takings, 'voidedCount'), amount: totalOf(takings, 'voidedAmount') },
+    voided: { count: taken(takings, 'voidedCount'), amount: taken(takings, 'voidedAmount') },
   };
 }
 

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { EXPENSE_SOURCES } from '../books/accounts';
+import { PROFIT_FIGURES, type PostedFigures } from '../books/totals';
 import { moneyFigure as money, quantityFigure } from '../input/fields';
 import { PAYMENT_METHODS } from '../sales/records';
 
@@ -21,25 +23,25 @@ export const itemStockSchema = z.object({
   value: money,
 });
 
-const profitSchema = z.object({
+const figures = Object.fromEntries(PROFIT_FIGURES.map((name) => [name, money])) as Record<
+  keyof PostedFigures,
+  typeof money
+>;
+
+export const profitSchema = z.object({
   from: text,
   to: text,
-  sales: money,
-  cogs: money,
-  grossProfit: money,
-  expenses: money,
-  netProfit: money,
+  ...figures,
+  /** A row with a `source` is not a category, and has the source as its name. */
+  expenseBreakdown: z.array(
+    z.object({ category: text, amount: money, source: z.enum(EXPENSE_SOURCES).optional() }),
+  ),
 });
 
 export const reportSchema = profitSchema.extend({
   currency: text,
   count,
-  discounts: money,
-  tax: money,
-  collected: money,
-  /** The extra costs (labour, packaging) already counted in the period's sales and batches. */
-  extraCosts: money,
-  profitAfterStock: money,
+  refunds: z.object({ count, amount: money }),
   stockValuation: money,
   stockBridge: z.object({
     opening: money,
@@ -47,6 +49,8 @@ export const reportSchema = profitSchema.extend({
     production: money,
     sold: money,
     counts: money,
+    ownUse: money,
+    unentered: money,
     differences: money,
     closing: money,
   }),
@@ -58,7 +62,6 @@ export const reportSchema = profitSchema.extend({
   belowCost: z.array(itemSalesSchema),
   withoutCost: z.array(itemSalesSchema),
   paymentBreakdown: z.array(z.object({ method: z.enum(PAYMENT_METHODS), count, amount: money })),
-  expenseBreakdown: z.array(z.object({ category: text, amount: money })),
   cashiers: z.array(
     z.object({
       memberId: text,
@@ -74,9 +77,11 @@ export const reportSchema = profitSchema.extend({
   belowZero: z.array(itemStockSchema.pick({ id: true, name: true, qty: true })),
   /** The devices that sold in the last 7 days. */
   devices: z.array(z.object({ prefix: text, lastSyncAt: text })),
-  previous: profitSchema,
+  /** `until` is the instant at which it stops, where the period is still running. */
+  previous: profitSchema.extend({ until: text.nullable() }),
 });
 
 export type ItemSales = z.infer<typeof itemSalesSchema>;
 export type ItemStock = z.infer<typeof itemStockSchema>;
+export type Profit = z.infer<typeof profitSchema>;
 export type Report = z.infer<typeof reportSchema>;

@@ -1,4 +1,4 @@
-import { expenseCategoryName } from '../expenses/categories';
+import { expenseRowName } from '../expenses/categories';
 import { negateMoney, sharePercent, type Money } from '../numbers/money';
 import type { Language } from '../numbers/number-format';
 import type { ReportName } from './names';
@@ -43,9 +43,9 @@ function earlierAmounts({ previous }: Report): Partial<Record<Term, Money>> {
 }
 
 function expenseParts({ expenseBreakdown }: Report): StatementLine['parts'] {
-  return expenseBreakdown.map(({ category, amount }) => ({
-    names: { en: expenseCategoryName(category, 'en'), id: expenseCategoryName(category, 'id') },
-    amount: negateMoney(amount),
+  return expenseBreakdown.map((row) => ({
+    names: { en: expenseRowName(row, 'en'), id: expenseRowName(row, 'id') },
+    amount: negateMoney(row.amount),
   }));
 }
 

@@ -2,14 +2,7 @@ import { lineFigures } from '../books/line-figures';
 import { postingsOf } from '../books/postings';
 import { stockChange } from '../books/totals';
 import { expenseCategoryKey } from '../expenses/categories';
-import {
-  addMoney,
-  negateMoney,
-  NO_MONEY,
-  subtractMoney,
-  totalOf,
-  type Money,
-} from '../numbers/money';
+import { negateMoney, NO_MONEY, subtractMoney, totalOf, type Money } from '../numbers/money';
 import type { SalesQuery } from '../sales/queries';
 import type { PaymentMethod, Sale } from '../sales/records';
 import { isLineOf } from '../sales/sale-filter';
@@ -81,7 +74,6 @@ export function figureFor(term: Term): Figure {
 }
 
 export function termAmount(report: Report, term: Term): Money {
-  if (term === 'grossSales') return addMoney(report.sales, report.discounts);
   if (term === 'voided') return report.voided.amount;
   return { ...report, ...report.stockBridge }[term];
 }
@@ -163,7 +155,12 @@ export function movesBehind(figure: MoveFigure, period: Period): StockMovesQuery
 }
 
 export function partOfMove(move: StockMove, figure: MoveFigure): Money {
-  const postings = postingsOf('stockMove', { ...move, extraCost: NO_MONEY });
+  const postings = postingsOf('stockMove', {
+    unentered: NO_MONEY,
+    ...move,
+    extraCost: NO_MONEY,
+    paidFrom: null,
+  });
   if (figure.productId === undefined) return stockChange(postings, figure.term);
   return totalOf(
     postings.filter(({ account }) => account === 'stock'),

@@ -1,4 +1,6 @@
 import { itemKind, itsId, keepsMeaning, noRecord, noRecords, undoPayload } from '../changes/kind';
+import { recordOfPlace } from '../money/places';
+import { paymentsPayload } from './corrected-payments';
 import { salePayload } from './payloads';
 
 export const saleKinds = {
@@ -8,12 +10,24 @@ export const saleKinds = {
     refersTo: ({ lines, customerId, payments }) => [
       ...lines.map((line) => line.productId ?? line.bundleId),
       customerId,
-      ...(payments ?? []).map(({ accountId }) => accountId),
+      ...(payments ?? []).map(({ accountId }) => recordOfPlace(accountId)),
     ],
     undoes: noRecord,
     redefines: keepsMeaning,
     paid: true,
     posts: ['sale', 'stockMove'],
+  }),
+  'sale.payments': itemKind(paymentsPayload, {
+    needs: 'recordMoney',
+    changes: itsId,
+    refersTo: ({ customerId, payments }) => [
+      customerId,
+      ...payments.map(({ accountId }) => recordOfPlace(accountId)),
+    ],
+    undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
+    posts: ['sale'],
   }),
   'sale.void': itemKind(undoPayload, {
     needs: 'voidSale',

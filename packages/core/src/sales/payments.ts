@@ -1,14 +1,15 @@
 import { z } from 'zod';
-import { idField, listOf, moneyField, refusedAs } from '../input/fields';
+import { listOf, moneyField, refusedAs } from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { RuleError } from '../input/problems';
+import { accountField } from '../money/places';
 import { NO_MONEY, totalOf, type Money } from '../numbers/money';
 import { PAYMENT_METHODS, type Payment, type PaymentMethod } from './records';
 
 const paymentField = z.object({
   method: z.enum(PAYMENT_METHODS),
   amount: moneyField,
-  accountId: idField.nullish(),
+  accountId: accountField.nullish(),
   fee: moneyField.nullish(),
 });
 

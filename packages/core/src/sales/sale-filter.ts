@@ -19,7 +19,7 @@ export function matchesSalesQuery(
     (!from || day >= from) &&
     (!to || day <= to) &&
     (!memberId || sale.memberId === memberId) &&
-    (!paymentMethod || sale.paymentMethod === paymentMethod) &&
+    (!paymentMethod || sale.payments.some(({ method }) => method === paymentMethod)) &&
     (!status || sale.status === status) &&
     (!having || sale[having] > 0) &&
     (!number || matchesSaleNumber(sale.number, number)) &&

@@ -1,9 +1,13 @@
 import type { z } from 'zod';
 import { attendanceKinds } from '../attendance/kinds';
 import { businessKinds } from '../business/kinds';
+import type { Permission } from '../business/roles';
 import { catalogKinds } from '../catalog/kinds';
+import type { KindRules } from '../changes/kind';
 import { checkItemKinds } from '../checks/kinds';
 import { expenseKinds } from '../expenses/kinds';
+import { parseOrRefuse } from '../input/fields';
+import { moneyKinds } from '../money/kinds';
 import { saleKinds } from '../sales/kinds';
 import { stockKinds } from '../stock/kinds';
 
@@ -14,6 +18,7 @@ export const ITEM_KINDS = {
   ...stockKinds,
   ...saleKinds,
   ...expenseKinds,
+  ...moneyKinds,
   ...checkItemKinds,
   ...attendanceKinds,
 };
@@ -24,4 +29,16 @@ export type PayloadInput<Kind extends ItemKind> = z.input<(typeof ITEM_KINDS)[Ki
 
 export function isItemKind(name: string): name is ItemKind {
   return Object.hasOwn(ITEM_KINDS, name);
+}
+
+/** What an item's sender must be allowed. Where that depends on the payload, a bad one is refused. */
+export function permissionFor(item: {
+  kind: ItemKind;
+  payload: unknown;
+  createdAt?: string;
+}): Permission {
+  const { needs, payload } = ITEM_KINDS[item.kind] as KindRules<unknown> & { payload: z.ZodType };
+  return typeof needs === 'string'
+    ? needs
+    : needs.of(parseOrRefuse(payload, item.payload), item.createdAt);
 }

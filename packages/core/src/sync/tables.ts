@@ -4,7 +4,8 @@ import { businessTable, memberTable } from '../business/records';
 import { can } from '../business/roles';
 import { bundleTable, categoryTable, productTable } from '../catalog/records';
 import type { SyncedTable, Viewer } from '../changes/synced-table';
-import { expenseTable } from '../expenses/records';
+import { coversAnswerTable, expenseTable } from '../expenses/records';
+import { contactTable, moneyAccountTable, moneyCountTable, moneyMoveTable } from '../money/records';
 import { saleTable } from '../sales/records';
 
 const TABLES = {
@@ -13,8 +14,13 @@ const TABLES = {
   categories: categoryTable,
   products: productTable,
   bundles: bundleTable,
+  contacts: contactTable,
+  accounts: moneyAccountTable,
   sales: saleTable,
   expenses: expenseTable,
+  coversAnswers: coversAnswerTable,
+  moneyMoves: moneyMoveTable,
+  moneyCounts: moneyCountTable,
   attendance: attendanceTable,
 };
 

@@ -67,3 +67,14 @@ export function previousPeriod(period: Period): Period {
   const days = differenceInCalendarDays(parseISO(period.to), parseISO(period.from)) + 1;
   return { from: shiftDate(period.from, -days), to: shiftDate(period.from, -1) };
 }
+
+/** The day of the previous period that matches `today`; null if all of that period compares. */
+export function matchingDayBefore(period: Period, today: LocalDate): LocalDate | null {
+  if (today < period.from || today > period.to) return null;
+  const previous = previousPeriod(period);
+  const day = shiftDate(
+    previous.from,
+    differenceInCalendarDays(parseISO(today), parseISO(period.from)),
+  );
+  return day <= previous.to ? day : null;
+}

@@ -1,4 +1,4 @@
-import { addMoney, expenseCategoryName, type Expense } from '@cashier/core';
+import { expenseCategoryName, type Expense } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SendBadge } from '@/components/sync/send-badge';
@@ -23,12 +23,9 @@ export function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
       <Text variant="small" tone="faint" numberOfLines={2}>
         {[format.date(expense.date, 'short'), expense.note].filter(Boolean).join(' · ')}
       </Text>
-      {expense.leftOut > 0 && (
+      {expense.covers && (
         <Text variant="small" tone="faint">
-          {t('expenses.extra.note', {
-            paid: format.money(addMoney(expense.amount, expense.leftOut)),
-            leftOut: format.money(expense.leftOut),
-          })}
+          {t(`expenses.covers.note.${expense.covers}`)}
         </Text>
       )}
     </ListRow>

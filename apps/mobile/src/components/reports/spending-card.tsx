@@ -1,4 +1,4 @@
-import { expenseCategoryName, type Report } from '@cashier/core';
+import { expenseRowName, type Report } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '@/components/ui';
@@ -12,9 +12,9 @@ export function SpendingCard({ report }: { report: Report }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const openFigure = useOpenFigure(report);
-  const rows = report.expenseBreakdown.map(({ category, amount }) => ({
+  const rows = report.expenseBreakdown.map(({ category, amount, source }) => ({
     id: category,
-    label: expenseCategoryName(category, format.language),
+    label: expenseRowName({ category, source }, format.language),
     score: amount,
     value: format.money(amount),
     onPress: () => openFigure({ of: 'expenses', term: 'expenses', category }),

@@ -1,4 +1,4 @@
-import type { Quantity } from '@cashier/core';
+import { recordOfPlace, type Quantity } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import type { Format } from '@/language/format';
@@ -19,6 +19,8 @@ const itemName = ({ id, name }: { id: string; name?: string }): string | undefin
 const memberName = (id: string): string | undefined => records.members.get(id)?.displayName;
 const expenseName = ({ id }: { id: string }): string | undefined =>
   records.expenses.get(id)?.category;
+const contactName = (place: string): string | undefined =>
+  records.contacts.get(recordOfPlace(place) ?? '')?.name;
 const productName = ({ productId }: { productId: string }): string | undefined =>
   itemName({ id: productId });
 const quantityOf = (
@@ -57,6 +59,32 @@ const WORDINGS: Wordings = {
     figure: ({ amount }, format) => (amount === undefined ? undefined : format.money(amount)),
   },
   'expense.delete': { icon: 'wallet-outline', name: expenseName, figure: null },
+  'sale.payments': {
+    icon: 'card-outline',
+    name: ({ id }) => records.sales.get(id)?.number,
+    figure: null,
+  },
+  'contact.save': {
+    icon: 'person-outline',
+    name: ({ id, name }) => name ?? records.contacts.get(id)?.name,
+    figure: null,
+  },
+  'account.save': {
+    icon: 'wallet-outline',
+    name: ({ id, name }) => name ?? records.accounts.get(id)?.name,
+    figure: null,
+  },
+  'money.move': {
+    icon: 'swap-horizontal-outline',
+    name: ({ from, to, note }) => contactName(from) ?? contactName(to) ?? note ?? undefined,
+    figure: ({ amount }, format) => format.money(amount),
+  },
+  'money.count': {
+    icon: 'calculator-outline',
+    name: null,
+    figure: ({ counted }, format) => format.money(counted),
+  },
+  'money.cancel': { icon: 'arrow-undo-outline', name: ({ reason }) => reason, figure: null },
   'check.mark': { icon: 'checkmark-done-outline', name: null, figure: null },
   'attendance.clock_in': { icon: 'log-in-outline', name: null, figure: null },
   'attendance.clock_out': { icon: 'log-out-outline', name: null, figure: null },

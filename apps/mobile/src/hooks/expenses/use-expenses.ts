@@ -4,7 +4,6 @@ import {
   expenseCategoryName,
   monthOf,
   READY_CATEGORIES,
-  totalOf,
   type Expense,
   type Period,
 } from '@cashier/core';
@@ -36,21 +35,6 @@ export function useMonthExpenses({ from, to }: Period): MonthExpenses {
   return { expenses, isPending, isPartial: !data && !isPending, refetch };
 }
 
-/** The month's extra costs that no other expense has left out yet; 0 until both are known. */
-export function useExtraCostsLeft(
-  month: Period,
-  expenseId: string,
-): { remaining: number; isUnknown: boolean } {
-  const { fetched, error } = useReport(month);
-  const { expenses, isPending, isPartial } = useMonthExpenses(month);
-  if (!fetched || isPending || isPartial) {
-    return { remaining: 0, isUnknown: isPartial || Boolean(error) };
-  }
-  const others = expenses.filter(({ id }) => id !== expenseId);
-  const remaining = Math.max(0, fetched.report.extraCosts - totalOf(others, 'leftOut'));
-  return { remaining, isUnknown: false };
-}
-
 /** The ready categories, then the shop's own of the last twelve months, each once. */
 export function useExpenseCategories(alsoOffered: string): string[] {
   const language = useLanguage();
@@ -59,9 +43,8 @@ export function useExpenseCategories(alsoOffered: string): string[] {
     { from: monthOf(today, -12).from, to: monthOf(today).to },
     { quiet: true },
   );
-  const used = [...useExpenses(), ...(fetched?.report.expenseBreakdown ?? [])].map(
-    ({ category }) => category,
-  );
+  const reported = fetched?.report.expenseBreakdown.filter(({ source }) => !source) ?? [];
+  const used = [...useExpenses(), ...reported].map(({ category }) => category);
   const all = [
     ...Object.values(READY_CATEGORIES).map(({ en }) => en),
     ...[...used, alsoOffered].filter(Boolean).sort(),

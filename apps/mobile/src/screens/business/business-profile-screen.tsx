@@ -14,6 +14,7 @@ import { useBusiness, useReadOnly } from '@/stores/session';
 
 const profileForm = businessFields
   .omit({ taxIncluded: true, servicePct: true, cashStep: true, scaleLabel: true })
+  .omit({ finalTaxPct: true, finalTaxThreshold: true })
   .extend({ timeZone: typedTimeZoneField });
 
 export function BusinessProfileScreen({
@@ -31,6 +32,8 @@ export function BusinessProfileScreen({
     taxRatePct,
     timeZone,
     receiptFooter,
+    address: opened.address,
+    phone: opened.phone,
   });
   const { control } = form;
   const types = BUSINESS_TYPES.map((value) => ({
@@ -73,6 +76,18 @@ export function BusinessProfileScreen({
           name="type"
           label={t('auth.business.type')}
           options={types}
+        />
+        <TextField
+          multiline
+          control={control}
+          name="address"
+          label={t('settings.profile.address')}
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('settings.profile.phone')}
+          inputMode="tel"
         />
       </Card>
       <Card title={t('settings.profile.receipt')} icon="receipt-outline" iconTone="accent">

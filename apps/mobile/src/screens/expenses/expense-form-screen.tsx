@@ -1,16 +1,10 @@
-import {
-  addMoney,
-  NO_MONEY,
-  subtractMoney,
-  type ExpenseFields,
-  type LocalDate,
-} from '@cashier/core';
+import type { LocalDate } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { CategoryFields } from '@/components/expenses/category-fields';
+import { CoversCard } from '@/components/expenses/covers-card';
 import { expenseFormSchema } from '@/components/expenses/expense-form';
-import { ExtraCostsCard } from '@/components/expenses/extra-costs-card';
 import { DateField, MoneyField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { Button, Card, confirm, toast } from '@/components/ui';
@@ -31,10 +25,9 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
   const form = useZodForm(expenseFormSchema, {
     date: expense?.date ?? today(),
     category: expense?.category ?? '',
-    amount: expense ? addMoney(expense.amount, expense.leftOut) : null,
+    amount: expense?.amount ?? null,
     note: expense?.note ?? '',
-    leftOut: expense?.leftOut || null,
-    mostLeftOut: expense?.leftOut ?? NO_MONEY,
+    covers: expense?.covers,
   });
   const { control } = form;
   const [isRemoved, setRemoved] = useState(false);
@@ -52,13 +45,10 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
   }
 
   async function save(fields: z.output<typeof expenseFormSchema>): Promise<void> {
-    const { date, category, note } = fields;
-    const leftOut = fields.leftOut ?? NO_MONEY;
-    const amount = subtractMoney(fields.amount, leftOut);
-    const patch = changedFields<ExpenseFields>(expense, { date, category, amount, leftOut, note });
+    const patch = changedFields<typeof fields>(expense, fields);
     await submit('expense.save', { id, ...patch }, seen);
     toast(t('expenses.saved'));
-    leave(date);
+    leave(fields.date);
   }
 
   async function remove(): Promise<void> {
@@ -92,7 +82,7 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
         <MoneyField control={control} name="amount" label={t('expenses.amount')} />
         <CategoryFields control={control} />
       </Card>
-      <ExtraCostsCard form={form} id={id} />
+      <CoversCard form={form} expense={expense} />
       <Card>
         <DateField control={control} name="date" label={t('expenses.date')} />
         <TextField multiline control={control} name="note" label={t('expenses.note')} />

@@ -1,11 +1,15 @@
 import type {
   Attendance,
+  BalanceSheet,
   Business,
+  CashFlow,
   Check,
   ChecksQuery,
   CheckSummary,
   changePasswordBody,
   createBusinessBody,
+  Debt,
+  DebtsQuery,
   Expense,
   ExpensesQuery,
   ExportFile,
@@ -14,11 +18,17 @@ import type {
   ItemSales,
   ItemStock,
   joinBody,
+  ListedPosting,
+  LocalDate,
   Membership,
+  MoneyCount,
+  MoneyMove,
+  Months,
   Page,
   passwordBody,
   Period,
   PeriodListQuery,
+  PostingsQuery,
   PullReply,
   PushItem,
   PushReply,
@@ -33,6 +43,7 @@ import type {
   StockMove,
   StockMovesQuery,
   StockReportQuery,
+  TaxYear,
 } from '@cashier/core';
 import type { z } from 'zod';
 
@@ -80,6 +91,15 @@ export interface Api {
   expenses(query: ExpensesQuery): Promise<Page<Expense>>;
   attendance(query: PeriodListQuery): Promise<Page<Attendance>>;
   report(period: Period): Promise<Report>;
+  balanceSheet(on: LocalDate): Promise<BalanceSheet>;
+  cashFlow(period: Period): Promise<CashFlow>;
+  /** The twelve that end with the month of `to`. */
+  months(to: LocalDate): Promise<Months>;
+  taxYear(year: number): Promise<TaxYear>;
+  debts(query: DebtsQuery): Promise<Page<Debt>>;
+  postings(query: PostingsQuery): Promise<Page<ListedPosting>>;
+  moneyMoves(query: PeriodListQuery): Promise<Page<MoneyMove>>;
+  moneyCounts(query: PeriodListQuery): Promise<Page<MoneyCount>>;
   itemSales(query: PeriodListQuery): Promise<Page<ItemSales>>;
   stockReport(query: StockReportQuery): Promise<Page<ItemStock>>;
   checks(query: ChecksQuery): Promise<Page<Check>>;

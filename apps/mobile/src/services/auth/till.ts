@@ -1,12 +1,12 @@
-import { can, TILL_ROLE } from '@cashier/core';
+import { can, permissionFor, TILL_ROLE } from '@cashier/core';
 import { heldItemsOver } from '../outbox/dependencies';
-import { OUTBOX_KINDS, type OutboxItem } from '../outbox/item';
+import type { OutboxItem } from '../outbox/item';
 import type { Rows } from '../records/tables';
 
 /** Whether a till token can send the item. Any other waits for its member's password. */
 export function isTillItem(item: OutboxItem): boolean {
   if (item.kind === 'photo.upload') return item.payload.of === 'selfie';
-  return can(TILL_ROLE, OUTBOX_KINDS[item.kind].needs);
+  return can(TILL_ROLE, permissionFor(item));
 }
 
 /** The items that a till token cannot send, with those that depend on them. */

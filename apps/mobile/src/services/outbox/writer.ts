@@ -4,6 +4,7 @@ import {
   ITEM_KINDS,
   latestClockIn,
   parseOrRefuse,
+  permissionFor,
   RuleError,
   salePayload,
   saleRecordOf,
@@ -81,7 +82,10 @@ export function createWriter(device: DeviceData): Writer {
     input: unknown,
     seen: Partial<Changes> = {},
   ): Promise<void> {
-    const author = authorWho(ITEM_KINDS[kind].needs, isAllowedWhileReadOnly(kind, input));
+    const author = authorWho(
+      permissionFor({ kind, payload: input }),
+      isAllowedWhileReadOnly(kind, input),
+    );
     const payload = parseOrRefuse(ITEM_KINDS[kind].payload, input);
     // Stored as it must be sent after a restart; only a first attempt goes as online.
     if ('offline' in payload) payload.offline = true;

@@ -5,6 +5,7 @@ import { businessEffects } from '../business/effects';
 import { catalogEffects } from '../catalog/effects';
 import { checkEffects } from '../checks/effects';
 import { expenseEffects } from '../expenses/effects';
+import { moneyEffects } from '../money/effects';
 import type { EffectContext, Effects } from './effect';
 import { saleEffects } from '../sales/effects';
 import { stockEffects } from '../stock/effects';
@@ -15,6 +16,7 @@ const EFFECTS: Effects<ItemKind> = {
   ...stockEffects,
   ...saleEffects,
   ...expenseEffects,
+  ...moneyEffects,
   ...checkEffects,
   ...attendanceEffects,
 };

@@ -1,5 +1,6 @@
-import { saleRecordOf, type Quantity, type Sale } from '@cashier/core';
+import { correctedPayments, saleRecordOf, type Quantity, type Sale } from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
+import { shiftDebtsBySale } from '../money/debts';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { shiftStock } from '../stock/effects';
@@ -12,16 +13,26 @@ function takesOf(draft: Draft, sale: Sale): Map<string, Quantity> {
   );
 }
 
-export const saleEffects: Effects<'sale.create' | 'sale.void'> = {
+export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'> = {
   'sale.create'(item, context) {
     const { draft, isUndone } = context;
     // A pull may have brought the sale that another tab has just sent.
     if (draft.get('sales', item.payload.id)) return;
     const sale = saleRecordOf(item.payload, item);
     draft.put('sales', sale);
+    shiftDebtsBySale(draft, sale, 1);
     const takes = takesOf(draft, sale);
     listTakes(item, context, takes, { type: 'sale' });
     if (!isUndone(sale.id)) shiftStock(draft, takes, 'out');
+  },
+
+  'sale.payments'({ payload }, { draft }) {
+    const sale = draft.get('sales', payload.id);
+    if (!sale) return;
+    const corrected = { ...sale, ...correctedPayments(sale, payload) };
+    draft.put('sales', corrected);
+    shiftDebtsBySale(draft, sale, -1);
+    shiftDebtsBySale(draft, corrected, 1);
   },
 
   'sale.void'({ payload: { id, reason }, memberId, createdAt }, { draft, listedSoFar }) {
@@ -29,6 +40,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.void'> = {
     if (!sale || sale.status === 'voided') return;
     const voided = { voidReason: reason, voidedAt: createdAt, voidedBy: memberId };
     draft.put('sales', { ...sale, ...voided, status: 'voided' });
+    shiftDebtsBySale(draft, sale, -1);
     if (sale.status !== 'completed') return;
     const takes = takesOf(draft, sale);
     for (const id of countedSince(listedSoFar('stockMoves'), sale.createdAt)) takes.delete(id);

@@ -8,7 +8,17 @@ const unchanged: Upgrade = (stored) => stored;
 
 /** Enough to show a cached row until the next pull brings the server's own. */
 const ROWS = {
-  businesses: (row) => ({ ...row, taxIncluded: false, servicePct: 0, cashStep: 0, scaleLabel: '' }),
+  businesses: (row) => ({
+    ...row,
+    taxIncluded: false,
+    servicePct: 0,
+    cashStep: 0,
+    scaleLabel: '',
+    address: '',
+    phone: '',
+    finalTaxPct: 0,
+    finalTaxThreshold: 500_000_000,
+  }),
 
   members: unchanged,
 
@@ -32,7 +42,17 @@ const ROWS = {
     dueDate: null,
   }),
 
-  expenses: unchanged,
+  expenses: ({ leftOut, ...row }) => ({
+    ...row,
+    amount: Number(row.amount) + Number(leftOut),
+    leftOut: 0,
+    covers: leftOut ? 'extra' : null,
+    paidFrom: 'owner',
+    dueDate: null,
+    months: null,
+    equipment: false,
+    endedOn: null,
+  }),
 
   attendance: (row) => ({ ...row, marked: row.clockIn === null }),
 } satisfies Record<string, Upgrade>;

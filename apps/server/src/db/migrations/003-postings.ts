@@ -1,30 +1,39 @@
 import { sql, type Kysely } from 'kysely';
 import type { Engine } from '../database';
 import { businessTable, type Columns } from './business-table';
-import { fixPlannerStatistics } from './planner-statistics';
 
-const bigints = (...names: string[]): Columns =>
-  Object.fromEntries(names.map((name) => [name, 'bigint']));
+const typed = (type: Columns[string], names: string[]): Columns =>
+  Object.fromEntries(names.map((name) => [name, type]));
+const bigints = (...names: string[]): Columns => typed('bigint', names);
 
 /** Totals are kept by day and account. They start empty, and the mark has them worked again. */
 export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
-  await db.schema.dropTable('takings').execute();
-  await db.schema.dropTable('stockFlows').execute();
-  await businessTable(db, engine, 'dayTotals', ['day', 'account', 'topic'], {
-    day: 'text',
-    account: 'text',
-    topic: 'text',
-    amount: 'bigint',
-  });
-  await businessTable(db, engine, 'balances', ['account'], { account: 'text', amount: 'bigint' });
-  await businessTable(db, engine, 'takings', ['day', 'memberId', 'method'], {
-    day: 'text',
-    memberId: 'text',
-    method: 'text',
-    ...bigints('count', 'sales', 'discounts', 'collected', 'voidedCount', 'voidedAmount'),
-  });
-  if (engine === 'sqlite') await fixPlannerStatistics(db, ['dayTotals', 'takings']);
+  const table = (name: string, key: string[], columns: Columns) =>
+    businessTable(db, engine, name, key, { ...typed('text', key), ...columns });
 
-  await businessTable(db, engine, 'staleBooks', [], {});
+  for (const name of ['takings', 'stockFlows', 'itemTotals'])
+    await db.schema.dropTable(name).execute();
+  for (const column of ['volume', 'voidedVolume']) {
+    await db.schema.alterTable('books').dropColumn(column).execute();
+  }
+  await table('dayTotals', ['day', 'account', 'topic'], bigints('billions', 'amount'));
+  await table('balances', ['account'], bigints('billions', 'amount'));
+  await table('itemTotals', ['itemId', 'day'], { total: 'text' });
+  await table('takings', ['day', 'memberId', 'method'], {
+    ...bigints('count', 'paidCount', 'sales', 'discounts', 'collected'),
+    ...bigints('voidedCount', 'voidedAmount', 'refundCount', 'refundAmount'),
+  });
+  await table(
+    'postings',
+    ['createdAt', 'arrival', 'recordId', 'account', 'topic', 'other', 'dueDate', 'settles'],
+    { type: 'text', ...bigints('createdAt', 'arrival', 'amount') },
+  );
+  await sql`create index "dayTotalsByAccount" on "dayTotals" ("businessId", "account", "day")`.execute(
+    db,
+  );
+  await sql`create index "postingsByAccount"
+    on "postings" ("businessId", "account", "createdAt", "arrival", "recordId")`.execute(db);
+
+  await table('staleBooks', [], {});
   await sql`insert into "staleBooks" ("businessId") select "businessId" from "books"`.execute(db);
 }

@@ -6,6 +6,7 @@ import { up as postings } from './003-postings';
 import { up as sync } from './005-sync';
 import { up as people } from './006-people';
 import { up as checks } from './007-checks';
+import { up as money } from './008-money';
 import { up as hosting } from './009-hosting';
 import { up as selling } from './010-selling';
 
@@ -17,6 +18,7 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) =>
   '005-sync': sync,
   '006-people': people,
   '007-checks': checks,
+  '008-money': money,
   '009-hosting': hosting,
   '010-selling': selling,
 };

@@ -1,0 +1,64 @@
+import { sumFigures, type Account, type Balance, type LocalDate, type Money } from '@cashier/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db/database';
+import { asFigures, groupTotal } from '../db/exact-sums';
+import { prepared, preparedIn } from '../db/prepared';
+
+// A balance on a date is the account's lifetime total less the days since, so its time does not
+// grow with the history before that date.
+
+type OnDate = { businessId: string; on: LocalDate };
+
+const upTo = ({ businessId, on }: OnDate, condition: RawBuilder<boolean>) =>
+  sql<{ account: Account }>`(
+    select "account", "billions", "amount" from "balances"
+    where "businessId" = ${businessId} and ${condition}
+    union all
+    select "account", -"billions", -"amount" from "dayTotals"
+    where "businessId" = ${businessId} and "day" > ${on} and ${condition})`.as('parts');
+
+const findAll = prepared((db, p: OnDate) =>
+  db
+    .selectFrom(upTo(p, sql`true`))
+    .select(['account', groupTotal.as('amount')])
+    .groupBy('account'),
+);
+
+const sumSome = preparedIn((db, accounts: Account[], p: OnDate) =>
+  db.selectFrom(upTo(p, sql`"account" in (${sql.join(accounts)})`)).select(groupTotal.as('amount')),
+);
+
+/** Every account's postings up to the end of a date. Some are 0. */
+export async function postedBalances(
+  db: Db,
+  businessId: string,
+  on: LocalDate,
+): Promise<Balance[]> {
+  return asFigures(await findAll(db, { businessId, on }));
+}
+
+export async function balanceOf(
+  db: Db,
+  businessId: string,
+  accounts: readonly Account[],
+  on: LocalDate,
+): Promise<Money> {
+  const parts = await sumSome(db, accounts, { businessId, on });
+  return sumFigures(...parts.map(({ amount }) => amount));
+}
+
+/** The accounts that have ever been posted to, of those whose keys start with `family:`. */
+export async function accountsIn(db: Db, businessId: string, family: string): Promise<Account[]> {
+  const rows = await db
+    .selectFrom('balances')
+    .select('account')
+    .where('businessId', '=', businessId)
+    .where(isInFamily(family))
+    .execute();
+  return rows.map(({ account }) => account);
+}
+
+/** A semicolon sorts just after the colon that ends a family's name. */
+export function isInFamily(family: string): RawBuilder<boolean> {
+  return sql`("account" > ${sql.lit(`${family}:`)} and "account" < ${sql.lit(`${family};`)})`;
+}

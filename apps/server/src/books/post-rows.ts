@@ -1,0 +1,102 @@
+import {
+  NO_MONEY,
+  refundTakings,
+  saleTakings,
+  type Money,
+  type PostedMove,
+  type PostedRefund,
+} from '@cashier/core';
+import { dayAt, noonOf } from '../business/time-zone';
+import type { ExpenseRow } from '../expenses/tables';
+import type { MoneyCountRow, MoneyMoveRow } from '../money/tables';
+import { storedPayments } from '../sales/stored-payments';
+import type { SaleRow } from '../sales/tables';
+import type { StockMoveRow } from '../stock/tables';
+import type { Sign } from './summed';
+import type { Standing, Tally } from './tally';
+
+// Each stored record, handed to core's postings.
+
+export const SALE_AMOUNTS = [
+  'discount',
+  'service',
+  'rounding',
+  'tax',
+  'total',
+  'cogs',
+  'extraCost',
+] as const;
+export const MOVE_AMOUNTS = ['bookedValue', 'difference', 'extraCost'] as const;
+
+type SaleSums = Standing &
+  Record<(typeof SALE_AMOUNTS)[number], Money> &
+  Pick<SaleRow, 'memberId' | 'paymentMethod' | 'voidedAt'>;
+type MoveSums = Standing & Record<(typeof MOVE_AMOUNTS)[number], Money> & Pick<PostedMove, 'term'>;
+
+/** A sale without stored payments gets no posting rows. `count` of those may be posted as one. */
+export function postSale(
+  tally: Tally,
+  row: SaleSums & Partial<SaleRow>,
+  sign: Sign,
+  count = 1,
+): void {
+  const { discount, service, rounding, tax, cogs, extraCost, id, dueDate } = row;
+  const sale = {
+    isVoided: row.voidedAt !== null,
+    payments: storedPayments(row),
+    customerId: row.customerId ?? null,
+    discount,
+    service,
+    rounding,
+    tax,
+    cogs,
+    costCorrection: NO_MONEY,
+    extraCost,
+  };
+  const listing = id && row.payments ? { recordId: id, dueDate } : null;
+  tally.take(row, saleTakings(sale, tally.post('sale', sale, row, listing, sign), count), sign);
+}
+
+export type RefundSums = Standing &
+  Omit<PostedRefund, 'cancelled'> &
+  Record<'id' | 'saleId' | 'memberId', string> & { cancelled: number };
+
+export function postRefund(tally: Tally, row: RefundSums, sign: Sign): void {
+  const refund = { ...row, cancelled: row.cancelled === 1 };
+  const postings = tally.post(
+    'refund',
+    refund,
+    row,
+    { recordId: row.id, settles: row.saleId },
+    sign,
+  );
+  tally.take(row, refundTakings(refund, postings), sign);
+}
+
+export function postMove(tally: Tally, row: MoveSums & Partial<StockMoveRow>, sign: Sign): void {
+  const { term, bookedValue, difference, extraCost, refId } = row;
+  const paidFrom = row.type === 'adjust' ? 'opening' : null;
+  const move = { term, bookedValue, unentered: NO_MONEY, difference, extraCost, paidFrom };
+  tally.post('stockMove', move, row, refId ? { recordId: refId } : null, sign);
+}
+
+/** An expense stands at the time when it was first entered, if that is on its date; else at noon. */
+export function postExpense(tally: Tally, row: ExpenseRow, sign: Sign): void {
+  const { timeZone } = tally.business;
+  const { id, date, enteredAt, arrival, dueDate } = row;
+  const enteredOn = enteredAt === null ? date : dayAt(enteredAt, timeZone);
+  const createdAt = enteredAt !== null && enteredOn === date ? enteredAt : noonOf(date, timeZone);
+  const expense = { ...row, deleted: row.deleted === 1, equipment: row.equipment === 1, enteredOn };
+  tally.post('expense', expense, { createdAt, arrival }, { recordId: id, dueDate }, sign);
+}
+
+export function postMoneyMove(tally: Tally, row: MoneyMoveRow, sign: Sign): void {
+  const move = { ...row, cancelled: row.cancelledAt !== null };
+  tally.post('moneyMove', move, row, { recordId: row.id, dueDate: row.dueDate }, sign);
+}
+
+export function postMoneyCount(tally: Tally, row: MoneyCountRow, sign: Sign): void {
+  const flags = { isFirst: row.isFirst === 1, asLoss: row.asLoss === 1 };
+  const count = { ...row, ...flags, cancelled: row.cancelledAt !== null };
+  tally.post('moneyCount', count, row, { recordId: row.id }, sign);
+}

@@ -1,0 +1,66 @@
+import { groupBy, placeOf, type ListedPosting, type PostedRecordType } from '@cashier/core';
+import type { PostingRow } from '../books/tables';
+import type { Db } from '../db/database';
+import { findsById, type RowFinder } from '../db/find-by-id';
+import { toIso } from '../db/values';
+import { findExpenses, toExpense } from '../expenses/records';
+import { findMoneyCounts, findMoneyMoves } from './record-store';
+import { toMoneyCount, toMoneyMove } from './records';
+
+export type FoundPosting = Omit<PostingRow, 'businessId' | 'account' | 'topic'>;
+
+type About = Pick<ListedPosting, 'kind' | 'sale' | 'expense' | 'move' | 'count'>;
+
+/** Says what some records of one type are, by the id that finds each. */
+type Describer = (
+  db: Db,
+  businessId: string,
+  ids: string[],
+) => Promise<(readonly [string, About])[]>;
+
+function describer<Row extends { id: string }>(
+  find: RowFinder<Row>,
+  about: (row: Row) => About,
+): Describer {
+  return async (...query) => (await find(...query)).map((row) => [row.id, about(row)] as const);
+}
+
+const findSales = findsById('sales');
+
+const DESCRIBERS: Record<PostedRecordType, Describer> = {
+  sale: describer(findSales, ({ id, number }) => ({ kind: 'sale.create', sale: { id, number } })),
+  refund: describer(findSales, ({ id, number }) => ({ kind: 'sale.refund', sale: { id, number } })),
+  stockMove: async (_db, _businessId, ids) => ids.map((id) => [id, { kind: 'stock.in' }]),
+  expense: describer(findExpenses, (row) => ({ kind: 'expense.save', expense: toExpense(row) })),
+  moneyMove: describer(findMoneyMoves, (row) => ({ kind: 'money.move', move: toMoneyMove(row) })),
+  moneyCount: describer(findMoneyCounts, (row) => ({
+    kind: 'money.count',
+    count: toMoneyCount(row),
+  })),
+};
+
+const idToFind = ({ type, recordId, settles }: FoundPosting): string =>
+  type === 'refund' ? settles : recordId;
+
+/** Each posting with enough of its record to name it and open it. */
+export async function describePostings(
+  db: Db,
+  businessId: string,
+  postings: readonly FoundPosting[],
+): Promise<Omit<ListedPosting, 'balanceAfter'>[]> {
+  const known = new Map<string, About>();
+  for (const [type, rows] of groupBy(postings, 'type')) {
+    for (const [id, about] of await DESCRIBERS[type](db, businessId, rows.map(idToFind))) {
+      known.set(`${type} ${id}`, about);
+    }
+  }
+  return postings.map((posting) => ({
+    recordId: posting.recordId,
+    kind: posting.type,
+    at: toIso(posting.createdAt),
+    amount: posting.amount,
+    other: placeOf(posting.other) ?? posting.other,
+    dueDate: posting.dueDate || null,
+    ...known.get(`${posting.type} ${idToFind(posting)}`),
+  }));
+}

@@ -1,0 +1,72 @@
+import { compareText } from '../collections/compare-text';
+import { sumsBy } from '../books/totals';
+import { addMoney, negateMoney, totalOf, toMoney, type Money } from '../numbers/money';
+import type { LocalDate } from '../time/periods';
+import type { ContactKind } from './places';
+import type { Contact, Due } from './records';
+
+/** A debit balance as a debt: a customer owes the shop, and the shop owes the others. */
+export function asDebt(kind: ContactKind, debit: Money): Money {
+  return kind === 'customer' ? debit : negateMoney(debit);
+}
+
+/** One change of a debt: positive when it grows. */
+export interface DebtChange {
+  recordId: string;
+  amount: Money;
+  dueDate: LocalDate | null;
+  /** The sale that a refund is set against. */
+  settles: string | null;
+}
+
+function byDueDate(debts: readonly Due[]): Due[] {
+  return [...sumsBy(debts, ({ dueDate }) => dueDate)]
+    .map(([dueDate, amount]) => ({ dueDate, amount }))
+    .sort((a, b) => compareText(a.dueDate, b.dueDate));
+}
+
+/**
+ * Payments settle the oldest debts, so a balance is made of the newest. Answers its parts that have
+ * a due date, and how much of it these changes do not reach back to.
+ */
+export function duesOf(
+  balance: Money,
+  newestFirst: readonly DebtChange[],
+): { dues: Due[]; unexplained: number } {
+  const refunded = sumsBy(newestFirst, ({ settles }) => settles);
+  const open: Due[] = [];
+  let left = Math.max(balance, 0);
+  for (const { recordId, amount, dueDate } of newestFirst) {
+    const unpaid = Math.min(left, amount + (refunded.get(recordId) ?? 0));
+    if (unpaid <= 0) continue;
+    left -= unpaid;
+    if (dueDate) open.push({ dueDate, amount: toMoney(unpaid) });
+  }
+  return { dues: byDueDate(open), unexplained: left };
+}
+
+/** A debt is overdue from the day after its due date. */
+export function overdueOn(date: LocalDate, dues: readonly Due[]): Money {
+  return totalOf(
+    dues.filter(({ dueDate }) => dueDate < date),
+    'amount',
+  );
+}
+
+/**
+ * A customer after a change that the server has not seen. A device does not know how old each debt
+ * is, so what is paid comes off those without a due date, and then off the earliest due.
+ */
+export function withDebtChange(
+  contact: Contact,
+  amount: Money,
+  dueDate: LocalDate | null,
+): Contact {
+  const owes = addMoney(contact.owes, amount);
+  const dated = byDueDate([
+    ...contact.due,
+    ...(dueDate && amount > 0 ? [{ dueDate, amount }] : []),
+  ]);
+  const changes = dated.reverse().map((due) => ({ ...due, recordId: '', settles: null }));
+  return { ...contact, owes, due: duesOf(owes, changes).dues };
+}
