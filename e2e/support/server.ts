@@ -7,7 +7,7 @@ export interface TestServer {
   url: string;
   dataDir: string;
   /** Stops the server and starts it again, on the same port and data. */
-  restart(): Promise<void>;
+  restart(meanwhile?: () => Promise<unknown>): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -26,8 +26,9 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
   return {
     url: running.url,
     dataDir,
-    async restart() {
+    async restart(meanwhile) {
       await running.stop();
+      await meanwhile?.();
       running = await start(new URL(running.url).port);
     },
     async close() {
