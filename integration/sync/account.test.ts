@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { Phone } from './support/phone';
-import { shopWithPhone } from './support/shop';
+import { Phone, phoneOf } from './support/phone';
+import { addStaff, openShop, shopWithPhone } from './support/shop';
 
 test('a recovery code outlasts a restart until it is confirmed, and is then gone', async () => {
   const { server } = await shopWithPhone();
@@ -25,4 +26,29 @@ test('deletion of the business is requested only with the password', async () =>
   expect(phone.session).toMatchObject({ phase: 'ready', readOnly: false });
   await phone.app.requestDeletion({ password: owner.password });
   expect(phone.session.readOnly).toBe(true);
+});
+
+test('an employee leaves the empty business that they made by mistake, and joins the real one', async () => {
+  const { server, owner } = await shopWithPhone();
+  const employee = await openShop(server, { name: 'Salah Buat' });
+  const phone = await phoneOf(employee);
+  const { identity } = employee.session.user;
+  const code = await owner.post('/business/invitations', { identity, displayName: 'Kasir', role: 'cashier' });
+
+  await expect(phone.app.leaveEmptyBusiness({ password: 'salah' })).rejects.toThrow('wrong_credentials');
+  await phone.app.leaveEmptyBusiness({ password: employee.password });
+  expect(phone.session.phase).toBe('no_business');
+  await phone.app.join(code);
+  expect(phone.session).toMatchObject({ phase: 'ready', business: { name: 'Warung Kopi' } });
+  expect(phone.disk.text()).not.toContain('Salah Buat');
+});
+
+test.each([
+  ['an employee', (_, owner) => addStaff(owner, 'cashier')],
+  ['an unsent product', (phone) => phone.app.submit('product.save', { id: randomUUID(), name: 'Teh', price: 1 })],
+])('a business with %s cannot be left', async (_, fill) => {
+  const owner = await openShop((await shopWithPhone()).server);
+  const phone = await phoneOf(owner);
+  await fill(phone, owner);
+  await expect(phone.app.leaveEmptyBusiness({ password: owner.password })).rejects.toThrow('business_in_use');
 });

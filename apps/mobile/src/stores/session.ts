@@ -22,6 +22,7 @@ export const {
   join,
   signOut,
   deleteAccount,
+  leaveEmptyBusiness,
   requestDeletion,
   cancelDeletion,
   setServerAddress,

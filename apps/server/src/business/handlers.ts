@@ -1,20 +1,12 @@
 import { RuleError } from '@cashier/core';
-import { sql } from 'kysely';
 import { keepPastCharges } from '../checks/past-prices';
 import { toFlag } from '../db/values';
 import type { Handlers, Item, Push } from '../changes/push-context';
-import { REFILERS, TABLES_WITH_MONEY } from './dependents';
+import { REFILERS } from './dependents';
+import { hasAmounts } from './emptiness';
 import { saveMember } from './members';
 import { findMember, toBusiness } from './records';
 import { requireTimeZone } from './time-zone';
-
-async function requireNoAmounts({ db, business }: Push): Promise<void> {
-  for (const table of TABLES_WITH_MONEY) {
-    const anyRow = sql`select 1 from ${sql.table(table)} where "businessId" = ${business.id} limit 1`;
-    if ((await anyRow.execute(db)).rows.length > 0)
-      throw new RuleError('currency_fixed', 'currency');
-  }
-}
 
 async function updateBusiness(
   push: Push,
@@ -22,7 +14,10 @@ async function updateBusiness(
 ): Promise<void> {
   const { db, business, changeSeq } = push;
   if (payload.timeZone) requireTimeZone(payload.timeZone);
-  if (payload.currency && payload.currency !== business.currency) await requireNoAmounts(push);
+  const changesCurrency = payload.currency && payload.currency !== business.currency;
+  if (changesCurrency && (await hasAmounts(db, business.id))) {
+    throw new RuleError('currency_fixed', 'currency');
+  }
   const taxIncluded = toFlag(payload.taxIncluded ?? business.taxIncluded);
   const row = await db
     .updateTable('businesses')

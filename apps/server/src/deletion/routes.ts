@@ -1,11 +1,14 @@
 import { businessSchema, idField, passwordBody, type Business } from '@cashier/core';
 import { z } from 'zod';
 import { confirmedUser } from '../auth/confirmed-user';
+import { isEmptyBusiness } from '../business/emptiness';
 import { toBusiness } from '../business/records';
 import type { Db } from '../db/database';
 import { membershipOf } from '../http/access';
+import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
 import { beginChange } from '../changes/change-counter';
+import { eraseBusiness } from './erase';
 import { wasPurged } from './purged';
 import { deleteAccount } from './users';
 
@@ -24,6 +27,12 @@ async function setDeletion(
     .returningAll()
     .executeTakeFirstOrThrow();
   return { business: toBusiness(row) };
+}
+
+async function eraseIfEmpty(db: Db, id: string): Promise<void> {
+  await beginChange(db, id);
+  if (!(await isEmptyBusiness(db, id))) throw new Refusal('business_in_use');
+  await eraseBusiness(db, id);
 }
 
 export function deletionRoutes(app: App, services: Services): void {
@@ -45,6 +54,23 @@ export function deletionRoutes(app: App, services: Services): void {
     '/business/deletion',
     { config, schema: { summary: 'Cancel the deletion', response } },
     (request) => database.write((db) => setDeletion(db, membershipOf(request).business.id, null)),
+  );
+
+  app.delete(
+    '/business',
+    {
+      config,
+      schema: {
+        summary: 'Leave an empty business, which is erased at once',
+        body: passwordBody,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await confirmedUser(services, request);
+      await database.write((db) => eraseIfEmpty(db, membershipOf(request).business.id));
+      return reply.status(204).send();
+    },
   );
 
   app.get(

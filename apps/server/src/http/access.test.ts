@@ -71,6 +71,7 @@ const ROUTES = {
       exportOf,
     ),
   ),
+  'DELETE /business': [OWNER(409), { body: unknown }],
   'POST /business/deletion': [OWNER()],
   'DELETE /business/deletion': [OWNER()],
   'GET /purges/:businessId': [ANYONE(200), { url: () => `/purges/${shop.owner.business.id}` }],
@@ -117,6 +118,7 @@ beforeAll(async () => {
   await shop.owner.apply('member.update', { id: former.member.id, active: false });
   former.member.active = false;
   outsider = await openShop(server);
+  await addStaff(outsider, 'cashier');
   const nobody = new Client(server, { ...outsider.session, accessToken: '' }, '');
   const tillSession = { ...shop.owner.session, ...tillTokensOf(shop.owner.session) };
   till = Object.assign(new Client(server, tillSession, ''), { member: shop.owner.member });

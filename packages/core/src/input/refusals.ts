@@ -14,6 +14,7 @@ export const REFUSALS = {
   owner_cannot_leave: [409, "An owner's account is deleted with the business."],
   app_too_old: [409, 'This app is too old for its server. Update the app.'],
   server_too_old: [409, 'The server is too old for this app. Update the server.'],
+  business_in_use: [409, 'This business has employees, products or records, so it is not empty.'],
   body_too_large: [413, 'This request is too large. A push is at most 8 MB, other JSON 64 KB.'],
   photo_too_large: [413, `A photo is at most ${LIMITS.photoBytes / MEGABYTE} MB.`],
   photo_quota: [413, "This business's space for photos is full. The server's host can raise it."],

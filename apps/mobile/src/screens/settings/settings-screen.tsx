@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { LanguageSwitch } from '@/components/auth/language-switch';
 import { DeleteAccountRow } from '@/components/deletion/delete-account-row';
 import { DeleteBusinessRow } from '@/components/deletion/delete-business-row';
+import { LeaveBusinessRow } from '@/components/deletion/leave-business-row';
 import { ScrollScreen } from '@/components/layout';
 import { PrinterCard } from '@/components/settings/printer-card';
 import { RecoveryCodeRow } from '@/components/settings/recovery-code-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { Card, ListRow, RowGroup } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
+import { useMembers, useProducts } from '@/stores/records';
 import { useCan } from '@/stores/session';
 
 export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const isOwner = useCan('manageBusiness');
+  const [members, products] = [useMembers(), useProducts()];
+  const looksEmpty = members.length === 1 && products.length === 0;
   return (
     <ScrollScreen title={t('settings.title')}>
       {isOwner && (
@@ -38,6 +42,7 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
         />
         <RecoveryCodeRow />
         <SignOutRow />
+        {isOwner && looksEmpty && <LeaveBusinessRow />}
         {isOwner ? <DeleteBusinessRow /> : <DeleteAccountRow />}
       </RowGroup>
     </ScrollScreen>

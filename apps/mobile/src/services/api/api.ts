@@ -74,6 +74,7 @@ export interface Api {
   invitations(): Promise<Page<Invitation>>;
   withdrawInvitation(identity: string): Promise<void>;
   join(body: JoinBody): Promise<Membership>;
+  leaveEmptyBusiness(body: PasswordBody): Promise<void>;
   requestDeletion(): Promise<{ business: Business }>;
   cancelDeletion(): Promise<{ business: Business }>;
   wasPurged(businessId: string): Promise<boolean>;

@@ -68,6 +68,7 @@ export function createHttpApi(send: Send): Api {
     invitations: () => get('/business/invitations', {}, pageOf(invitationSchema)),
     withdrawInvitation: (identity) => command('DELETE', '/business/invitations', { identity }),
     join: (body) => post('/business/join', body, membershipSchema),
+    leaveEmptyBusiness: (body) => command('DELETE', '/business', body),
     requestDeletion: () => deletion('POST'),
     cancelDeletion: () => deletion('DELETE'),
     async wasPurged(businessId) {

@@ -25,6 +25,7 @@ export interface SessionActions {
   /** Works offline. Unsent items still go later, as their own member. */
   signOut(): Promise<void>;
   deleteAccount(body: PasswordBody): Promise<void>;
+  leaveEmptyBusiness(body: PasswordBody): Promise<void>;
   requestDeletion(body: PasswordBody): Promise<void>;
   cancelDeletion(): Promise<void>;
   setServerAddress(typed: string): Promise<void>;
@@ -113,6 +114,14 @@ export function createActions(
       if (unsent.some(({ kind }) => kind === 'sale.create')) throw new RuleError('sales_unsent');
       await api.deleteAccount(body);
       if (signIn) await signIns.forget(signIn);
+      await session.settled();
+    },
+    async leaveEmptyBusiness(body) {
+      const signIn = signIns.current();
+      // The server judges whether it is empty, so it must first have what is unsent.
+      await sync.exchange();
+      await api.leaveEmptyBusiness(body);
+      if (signIn) await signIns.setMember(signIn, null);
       await session.settled();
     },
     async requestDeletion(body) {
