@@ -19,12 +19,17 @@ test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent
 }) => {
   const server = await startClockedServer('2026-01-15T07:00:00+07:00');
   const office = await browser.newPage();
+  // Devices do not follow a server whose clock jumps alone.
+  async function setTime(time: string) {
+    for (const page of [till, office]) await page.clock.setSystemTime(time);
+    server.setTime(time);
+  }
   try {
     const shop = await openShop(server.url);
     const cashier = await shop.hire('cashier', { displayName: 'Kasir Pagi', shiftStart: '08:00' });
     await shop.hire('cashier', { displayName: 'Kasir Sore' });
 
-    server.setTime('2026-01-15T08:20:00+07:00');
+    await setTime('2026-01-15T08:20:00+07:00');
     await till.goto(server.url);
     await signIn(till, cashier);
     await tap(till, 'Clock in');
@@ -36,7 +41,7 @@ test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent
     await expect(tile(office, 'Kasir Pagi')).toContainText(/Late.*In 08:20$/);
     await expect(tile(office, 'Kasir Sore')).toContainText('No record');
 
-    server.setTime('2026-01-16T00:01:00+07:00');
+    await setTime('2026-01-16T00:01:00+07:00');
     await expect(tile(office, 'Kasir Sore')).toContainText('Absent');
     await expect(office.getByTestId('count-absent')).toHaveText('1Absent');
     await expectAccessible(office);

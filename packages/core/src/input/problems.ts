@@ -100,6 +100,7 @@ export const PROBLEMS = {
   offline: 'The server cannot be reached. Check the connection.',
   timeout: 'The server took too long to answer.',
   unexpected: 'Something went wrong. Try again.',
+  wrong_password: 'This password is wrong.',
   storage_full: 'This could not be saved on the device. Free some space and try again.',
   server_closed: 'This server takes no new businesses.',
   invalid_server_address: 'Enter an address such as https://shop.example.com.',

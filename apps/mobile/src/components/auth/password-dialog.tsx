@@ -5,6 +5,7 @@ import { PasswordField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Dialog } from '@/components/ui';
 import type { DialogProps } from '@/components/ui/dialog';
 import type { PasswordBody } from '@/services/api/api';
+import { blamePassword } from '@/services/auth/wrong-password';
 
 interface PasswordDialogProps extends Omit<DialogProps, 'visible' | 'action'> {
   confirmLabel: string;
@@ -21,7 +22,7 @@ export function PasswordDialog({
   const { t } = useTranslation();
   const form = useZodForm(passwordBody, { password: '' });
   const { submit, busy, error } = useSubmit(form, async (body) => {
-    await onConfirm(body);
+    await onConfirm(body).catch(blamePassword);
     dialog.onClose();
   });
   return (

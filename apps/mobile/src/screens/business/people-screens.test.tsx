@@ -118,10 +118,23 @@ test('signing out warns of being offline and of unsent changes, and keeps them',
   expect(unsent()).toHaveLength(1);
 });
 
+test('signing out names the changes that will wait for the password', async () => {
+  await openTestShop();
+  const product = { id: randomUUID(), name: 'Teh', price: 5000 };
+  await submit('product.save', product);
+  await submit('stock.in', { id: randomUUID(), productId: product.id, qty: 1, unitCost: 3000 });
+  await submit('attendance.clock_in', { offline: false });
+  await renderScreen('Settings');
+  await press('Sign out');
+  expect(screen.getByText(/^2 changes of yours will wait/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 change has not been sent/)).toBeOnTheScreen();
+});
+
 test("the deletion banner gives the purge date by the shop's clock", async () => {
   await openTestShop({ business: { deletionRequestedAt: '2026-01-31T17:30:00.000Z' } });
   await renderScreen('Employees');
   expect(screen.getByText('Read-only until deletion on 3 Mar 2026')).toBeOnTheScreen();
   expect(button('Cancel deletion')).toBeEnabled();
   expect(button('Invite an employee')).toBeDisabled();
+  expect(await screen.findByText(/^Open invitations show when/)).toBeOnTheScreen();
 });

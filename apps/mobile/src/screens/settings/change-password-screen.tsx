@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/layout';
 import { Card, Text, toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
 import type { ChangePasswordBody } from '@/services/api/api';
+import { blamePassword } from '@/services/auth/wrong-password';
 import { changePassword } from '@/stores/session';
 
 export function ChangePasswordScreen({ navigation }: DetailProps<'ChangePassword'>): ReactElement {
@@ -13,7 +14,7 @@ export function ChangePasswordScreen({ navigation }: DetailProps<'ChangePassword
   const form = useZodForm(changePasswordBody, { password: '', newPassword: '' });
 
   async function save(body: ChangePasswordBody): Promise<void> {
-    await changePassword(body);
+    await changePassword(body).catch(blamePassword);
     toast(t('settings.password.done'));
     navigation.goBack();
   }
