@@ -33,9 +33,15 @@ test('an employee leaves the empty business that they made by mistake, and joins
   const employee = await openShop(server, { name: 'Salah Buat' });
   const phone = await phoneOf(employee);
   const { identity } = employee.session.user;
-  const code = await owner.post('/business/invitations', { identity, displayName: 'Kasir', role: 'cashier' });
+  const code = await owner.post('/business/invitations', {
+    identity,
+    displayName: 'Kasir',
+    role: 'cashier',
+  });
 
-  await expect(phone.app.leaveEmptyBusiness({ password: 'salah' })).rejects.toThrow('wrong_credentials');
+  await expect(phone.app.leaveEmptyBusiness({ password: 'salah' })).rejects.toThrow(
+    'wrong_credentials',
+  );
   await phone.app.leaveEmptyBusiness({ password: employee.password });
   expect(phone.session.phase).toBe('no_business');
   await phone.app.join(code);
@@ -45,10 +51,15 @@ test('an employee leaves the empty business that they made by mistake, and joins
 
 test.each([
   ['an employee', (_, owner) => addStaff(owner, 'cashier')],
-  ['an unsent product', (phone) => phone.app.submit('product.save', { id: randomUUID(), name: 'Teh', price: 1 })],
+  [
+    'an unsent product',
+    (phone) => phone.app.submit('product.save', { id: randomUUID(), name: 'Teh', price: 1 }),
+  ],
 ])('a business with %s cannot be left', async (_, fill) => {
   const owner = await openShop((await shopWithPhone()).server);
   const phone = await phoneOf(owner);
   await fill(phone, owner);
-  await expect(phone.app.leaveEmptyBusiness({ password: owner.password })).rejects.toThrow('business_in_use');
+  await expect(phone.app.leaveEmptyBusiness({ password: owner.password })).rejects.toThrow(
+    'business_in_use',
+  );
 });

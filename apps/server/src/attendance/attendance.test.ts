@@ -3,6 +3,7 @@ import { bookkeeper } from '../testing/bookkeeper';
 import { addPhoto } from '../testing/photos';
 import { testServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
+import { storedClient, storedServer } from '../testing/stored-shop';
 
 /** A time of January 2026 in Jakarta, as `15T08:00`. */
 const at = (time) => new Date(`2026-01-${time}+07:00`).toISOString();
@@ -157,4 +158,17 @@ test('a change of time zone moves clock-ins to their new days, and back', async 
   expect(await summary()).toEqual(['16 late', '15 late', '14 late']);
   await owner.apply('business.update', { timeZone: 'Asia/Jakarta' });
   expect(await summary()).toEqual(['17 present', '16 present', '15 present']);
+});
+
+test("release 0.1.0's shift starts still judge, and its marks can be removed", async () => {
+  const server = await storedServer();
+  const [owner, cashier] = [storedClient(server, 'owner'), storedClient(server, 'cashier')];
+  const dayOn = async (date) => (await cashier.get(`/attendance?from=${date}&to=${date}`)).items[0];
+  await cashier.apply('attendance.clock_in', { offline: true }, at('10T08:20'));
+  expect((await dayOn('2026-01-10')).status).toBe('late');
+
+  const leave = await dayOn('2026-01-03');
+  expect(leave).toMatchObject({ status: 'leave', marked: true });
+  await owner.apply('attendance.unmark', leave);
+  expect(await dayOn(leave.date)).toMatchObject({ status: 'absent', marked: false, note: null });
 });
