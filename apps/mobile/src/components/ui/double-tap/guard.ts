@@ -9,7 +9,7 @@ let last: (Tap & { control: unknown }) | undefined;
  */
 export function isStrayTap(event?: GestureResponderEvent): boolean {
   // A keyboard or a screen reader presses at no place.
-  if (event?.nativeEvent?.pageX === undefined) return false;
+  if (!event?.nativeEvent?.pageX) return false;
   const { pageX: x, pageY: y, timestamp: atMs } = event.nativeEvent;
   const control = event.currentTarget;
   if (last && last.control !== control && followsClosely(last, { x, y, atMs })) {
