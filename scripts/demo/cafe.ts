@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { stockTakes, type ItemKind, type Makeup, type Quantity } from '@cashier/core';
+import {
+  ONE_UNIT,
+  stockTakes,
+  usesOfLine,
+  type ItemKind,
+  type Makeup,
+  type Quantity,
+} from '@cashier/core';
 import { MENU, type MenuItem, type Parts } from './menu';
 
 export type Entry = MenuItem & { id: string };
@@ -42,7 +49,11 @@ export class Cafe {
       items: this.parts(parts),
       qty: qty as Quantity,
     }));
-    return stockTakes(usages, (id) => this.makeupOf(id));
+    const makeupOf = (id: string): Makeup => this.makeupOf(id);
+    return stockTakes(
+      usages.map((usage) => usesOfLine(usage, makeupOf)),
+      makeupOf,
+    );
   }
 
   shelve(id: string, change: number): void {
@@ -60,6 +71,6 @@ export class Cafe {
     const recipe = this.parts(entry?.recipe ?? {}).map(({ productId, qty }) => {
       return { ingredientId: productId, qty };
     });
-    return { trackStock: entry?.pack !== undefined, recipe };
+    return { trackStock: entry?.pack !== undefined, recipe, perQty: ONE_UNIT };
   }
 }

@@ -4,7 +4,7 @@ import fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerTokens } from './auth/tokens';
 import { finishRestore } from './backup/finish-restore';
-import { refileStaleBooks } from './books/refile';
+import { scheduleRework } from './books/rework-routes';
 import { scheduleHousekeeping, type HousekeepingOptions } from './deletion/housekeeping';
 import { guardRoutes } from './http/access';
 import { checkApiVersions } from './http/api-version';
@@ -60,7 +60,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   guardRoutes(app, services);
   await serveWebApp(app, options.webDir);
   await describeApi(app);
-  await refileStaleBooks(services.database);
+  scheduleRework(app, services);
   scheduleHousekeeping(app, services, options);
   app.register(async (api: App) => {
     for (const addRoutes of ROUTES) addRoutes(api, services);

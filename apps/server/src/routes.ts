@@ -1,6 +1,7 @@
 import { accountRoutes } from './auth/account-routes';
 import { authRoutes } from './auth/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { reworkRoutes } from './books/rework-routes';
 import { invitationRoutes } from './business/invitation-routes';
 import { businessRoutes } from './business/routes';
 import { checkRoutes } from './checks/routes';
@@ -33,6 +34,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   syncRoutes,
   saleRoutes,
   stockRoutes,
+  reworkRoutes,
   expenseRoutes,
   moneyRoutes,
   reportRoutes,

@@ -2,6 +2,7 @@ import type { Business } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
 import type { Database, Db } from '../db/database';
 import { membershipOf } from '../http/access';
+import { readBooks } from './read-books';
 
 export type BookReader = <Result>(
   request: FastifyRequest,
@@ -10,5 +11,8 @@ export type BookReader = <Result>(
 
 /** Reads the figures of the business that a request comes from, in one snapshot. */
 export function bookReader(database: Database): BookReader {
-  return (request, work) => database.read((db) => work(db, membershipOf(request).business));
+  return (request, work) => {
+    const { business } = membershipOf(request);
+    return readBooks(database, business.id, (db) => work(db, business));
+  };
 }

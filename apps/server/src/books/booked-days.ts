@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 import { DAWN_OF_TIME } from './counters';
 import { dayEnd } from './paging';
 
-const BY_TIME = ['sales', 'stockMoves', 'moneyMoves', 'moneyCounts', 'postings'];
+const BY_TIME = ['sales', 'refunds', 'stockMoves', 'moneyMoves', 'moneyCounts', 'postings'];
 const BY_DAY = { expenses: 'date', dayTotals: 'day', takings: 'day' };
 
 const findNext = prepared((db, p: { businessId: string; start: number; after: LocalDate }) => {

@@ -1,10 +1,15 @@
 import { sql } from 'kysely';
 import { findBusiness, toBusiness } from '../business/records';
 import type { Database, Db } from '../db/database';
-import { checkLedgers } from '../stock/check-ledgers';
+import { checkLedgers } from '../ledger/check-ledgers';
+import { Marks } from '../ledger/marks';
+import { FIRST_MOMENT } from '../ledger/moments';
 import { beginChange } from '../changes/change-counter';
 import { checkTotals } from './check-totals';
+import { loadCounters, saveCounters } from './counters';
+import { readBooks } from './read-books';
 import { refileBooks } from './refile';
+import { finishRework } from './rework';
 import { sumOf } from '../db/sums';
 
 /** A line's cost and its share of the sales are frozen, and must add up to its sale's. */
@@ -24,7 +29,7 @@ async function checkSales(db: Db, businessId: string): Promise<string[]> {
 
 /** Works everything out again from the records, and says where the stored figures differ. */
 export function checkBooks(database: Database, businessId: string): Promise<string[]> {
-  return database.read(async (db) => {
+  return readBooks(database, businessId, async (db) => {
     const row = await findBusiness(db, businessId);
     if (!row) return [];
     return [
@@ -36,10 +41,12 @@ export function checkBooks(database: Database, businessId: string): Promise<stri
 }
 
 /** Replaces every derived figure. The records, and the costs frozen in them, stay as they are. */
-export function rebuildBooks(database: Database, businessId: string): Promise<void> {
-  return database.write(async (db) => {
-    const { business, changeSeq } = await beginChange(db, businessId);
-    await checkLedgers(db, businessId, { changeSeq });
+export async function rebuildBooks(database: Database, businessId: string): Promise<void> {
+  await database.write(async (db) => {
+    const { business } = await beginChange(db, businessId);
+    await new Marks(db, businessId, true).add(FIRST_MOMENT, 'all');
+    await saveCounters(db, { ...(await loadCounters(db, businessId)), reworkFrom: 0 });
     await refileBooks({ db, business });
   });
+  await finishRework(database, businessId);
 }

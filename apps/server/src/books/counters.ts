@@ -11,11 +11,17 @@ const findBooks = prepared((db, p: { businessId: string }) =>
   db.selectFrom('books').selectAll().where('businessId', '=', p.businessId),
 );
 
-const writeBooks = insertOrReplace('books', [], ['arrivals', 'lastEditAt']);
+const writeBooks = insertOrReplace(
+  'books',
+  [],
+  ['arrivals', 'lastEditAt', 'reworkFrom', 'reworkTo'],
+);
 
 export async function loadCounters(db: Db, businessId: string): Promise<BooksRow> {
   const [row] = await findBooks(db, { businessId });
-  return row ?? { businessId, arrivals: 0, lastEditAt: DAWN_OF_TIME };
+  return (
+    row ?? { businessId, arrivals: 0, lastEditAt: DAWN_OF_TIME, reworkFrom: null, reworkTo: 0 }
+  );
 }
 
 export function saveCounters(db: Db, counters: BooksRow): Promise<void> {

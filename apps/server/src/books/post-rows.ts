@@ -1,14 +1,8 @@
-import {
-  NO_MONEY,
-  refundTakings,
-  saleTakings,
-  type Money,
-  type PostedMove,
-  type PostedRefund,
-} from '@cashier/core';
+import { refundTakings, saleTakings, type Money, type PostedMove } from '@cashier/core';
 import { dayAt, noonOf } from '../business/time-zone';
 import type { ExpenseRow } from '../expenses/tables';
 import type { MoneyCountRow, MoneyMoveRow } from '../money/tables';
+import type { RefundRow } from '../refunds/tables';
 import { storedPayments } from '../sales/stored-payments';
 import type { SaleRow } from '../sales/tables';
 import type { StockMoveRow } from '../stock/tables';
@@ -24,9 +18,10 @@ export const SALE_AMOUNTS = [
   'tax',
   'total',
   'cogs',
+  'costCorrection',
   'extraCost',
 ] as const;
-export const MOVE_AMOUNTS = ['bookedValue', 'difference', 'extraCost'] as const;
+export const MOVE_AMOUNTS = ['bookedValue', 'unentered', 'difference', 'extraCost'] as const;
 
 type SaleSums = Standing &
   Record<(typeof SALE_AMOUNTS)[number], Money> &
@@ -40,7 +35,7 @@ export function postSale(
   sign: Sign,
   count = 1,
 ): void {
-  const { discount, service, rounding, tax, cogs, extraCost, id, dueDate } = row;
+  const { discount, service, rounding, tax, cogs, costCorrection, extraCost, id, dueDate } = row;
   const sale = {
     isVoided: row.voidedAt !== null,
     payments: storedPayments(row),
@@ -50,18 +45,14 @@ export function postSale(
     rounding,
     tax,
     cogs,
-    costCorrection: NO_MONEY,
+    costCorrection,
     extraCost,
   };
   const listing = id && row.payments ? { recordId: id, dueDate } : null;
   tally.take(row, saleTakings(sale, tally.post('sale', sale, row, listing, sign), count), sign);
 }
 
-export type RefundSums = Standing &
-  Omit<PostedRefund, 'cancelled'> &
-  Record<'id' | 'saleId' | 'memberId', string> & { cancelled: number };
-
-export function postRefund(tally: Tally, row: RefundSums, sign: Sign): void {
+export function postRefund(tally: Tally, row: RefundRow, sign: Sign): void {
   const refund = { ...row, cancelled: row.cancelled === 1 };
   const postings = tally.post(
     'refund',
@@ -74,10 +65,18 @@ export function postRefund(tally: Tally, row: RefundSums, sign: Sign): void {
 }
 
 export function postMove(tally: Tally, row: MoveSums & Partial<StockMoveRow>, sign: Sign): void {
-  const { term, bookedValue, difference, extraCost, refId } = row;
-  const paidFrom = row.type === 'adjust' ? 'opening' : null;
-  const move = { term, bookedValue, unentered: NO_MONEY, difference, extraCost, paidFrom };
-  tally.post('stockMove', move, row, refId ? { recordId: refId } : null, sign);
+  const {
+    term,
+    bookedValue,
+    unentered,
+    difference,
+    extraCost,
+    refId,
+    paidFrom = null,
+    dueDate,
+  } = row;
+  const move = { term, bookedValue, unentered, difference, extraCost, paidFrom };
+  tally.post('stockMove', move, row, refId ? { recordId: refId, dueDate } : null, sign);
 }
 
 /** An expense stands at the time when it was first entered, if that is on its date; else at noon. */

@@ -12,6 +12,7 @@ import {
   postMoneyCount,
   postMoneyMove,
   postMove,
+  postRefund,
   postSale,
   SALE_AMOUNTS,
 } from './post-rows';
@@ -82,6 +83,7 @@ export const rowsOf = <Table extends keyof Tables>(table: Table, condition = sql
 
 const findOtherSales = rowsOf('sales', sql`not ${ORDINARY_SALE}`);
 const findOtherMoves = rowsOf('stockMoves', sql`not ${ORDINARY_MOVE}`);
+const findRefunds = rowsOf('refunds');
 const findMoneyMoves = rowsOf('moneyMoves');
 export const findMoneyCounts = rowsOf('moneyCounts');
 
@@ -108,6 +110,7 @@ export async function recountDay(
     postSale(tally, { ...sum, ...standing }, 1, sum.count);
   for (const sum of await sumMoves(db, scope)) postMove(tally, { ...sum, ...standing }, 1);
   for (const row of await findOtherSales(db, scope)) postSale(tally, row, 1);
+  for (const row of await findRefunds(db, scope)) postRefund(tally, row, 1);
   for (const row of await findOtherMoves(db, scope)) postMove(tally, row, 1);
   for (const row of await findExpenses(db, { ...scope, day })) postExpense(tally, row, 1);
   for (const row of await findMoneyMoves(db, scope)) postMoneyMove(tally, row, 1);
@@ -119,11 +122,22 @@ const findSold = prepared((db, scope: Scope) =>
   db
     .selectFrom('sales')
     .crossJoin('saleLines as line')
-    .select(['itemId', 'voidedAt', 'line.sales', 'lineCost as cogs'])
+    .select(['itemId', 'voidedAt', 'line.sales'])
+    .select(sql<number>`"lineCost" + "line"."costCorrection"`.as('cogs'))
     .select(sql<number>`coalesce("stockQty", "qty")`.as('qty'))
     .where(isWithin('sales', scope))
     .whereRef('line.businessId', '=', 'sales.businessId')
     .whereRef('line.arrival', '=', 'sales.arrival'),
+);
+
+const findRefunded = prepared((db, scope: Scope) =>
+  db
+    .selectFrom('refunds')
+    .crossJoin('refundLines as line')
+    .select(['itemId', 'cancelled', 'stockQty as qty', 'line.sales', 'line.cost as cogs'])
+    .where(isWithin('refunds', scope))
+    .whereRef('line.businessId', '=', 'refunds.businessId')
+    .whereRef('line.arrival', '=', 'refunds.arrival'),
 );
 
 /** What each item that was rung up on a day sold on it. */
@@ -136,6 +150,10 @@ export async function recountItems(
   for (const line of await findSold(db, scopeOf(business, day))) {
     const before = sold.get(line.itemId) ?? NOTHING_SOLD;
     sold.set(line.itemId, line.voidedAt === null ? addAmounts(before, line) : before);
+  }
+  for (const line of await findRefunded(db, scopeOf(business, day))) {
+    const before = sold.get(line.itemId) ?? NOTHING_SOLD;
+    sold.set(line.itemId, line.cancelled ? before : addAmounts(before, line, -1));
   }
   return sold;
 }

@@ -1,7 +1,9 @@
 import type { Business, LocalDate } from '@cashier/core';
+import { differenceInCalendarDays } from 'date-fns';
 import { sql } from 'kysely';
-import { toBusiness } from '../business/records';
-import type { Database, Db } from '../db/database';
+import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { insertOrReplace } from '../db/upsert';
 import { allDebtAccounts, reworkDues } from '../money/dues';
 import { settleCounts } from '../money/settle-counts';
 import { nextBookedDay } from './booked-days';
@@ -10,8 +12,19 @@ import { findMoneyCounts, recountItems, scopeOf } from './recount';
 import { lackingOn } from './stored-totals';
 import { writeTotals } from './write-totals';
 
+const findStale = prepared((db, p: { businessId: string }) =>
+  db.selectFrom('staleBooks').select('refiledTo').where('businessId', '=', p.businessId),
+);
+
+const writeStale = insertOrReplace('staleBooks', [], ['refiledTo']);
+
+/** Has all totals counted again from the records, with days cut in the business's time zone. */
+export function refileBooks({ db, business }: { db: Db; business: Business }): Promise<void> {
+  return writeStale(db, [{ businessId: business.id, refiledTo: null }]);
+}
+
 /** Comes before the first day of a refile, for what is summed over all days. */
-export async function startRefile(db: Db, businessId: string): Promise<void> {
+async function startRefile(db: Db, businessId: string): Promise<void> {
   await db.deleteFrom('itemTotals').where('businessId', '=', businessId).execute();
   await db.deleteFrom('balances').where('businessId', '=', businessId).execute();
   await sql`insert into "balances" ("businessId", "account", "billions", "amount")
@@ -20,43 +33,43 @@ export async function startRefile(db: Db, businessId: string): Promise<void> {
   await reworkDues(db, businessId, await allDebtAccounts(db, businessId));
 }
 
-/**
- * Brings the totals of the next day in line with its records, and answers that day, or null at the
- * end. Records may arrive between two days of a refile.
- */
-export async function refileNextDay(
-  db: Db,
-  business: Business,
-  after: LocalDate | null,
-): Promise<LocalDate | null> {
-  const day = await nextBookedDay(db, business, after);
-  if (day === null) return null;
+/** Brings one day's totals in line with its records. Records may arrive between two days. */
+async function refileDay(db: Db, business: Business, day: LocalDate): Promise<void> {
   await reworkDues(db, business.id, await writeTotals(db, await lackingOn(db, business, day)));
   await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
   await setItemTotals(db, business.id, day, await recountItems(db, business, day));
-  return day;
 }
 
-/** Works all totals again from the records, with days cut in the business's time zone. */
-export async function refileBooks({ db, business }: { db: Db; business: Business }): Promise<void> {
-  await startRefile(db, business.id);
-  let day: LocalDate | null = null;
-  do day = await refileNextDay(db, business, day);
-  while (day !== null);
-}
-
-/** Refiles the books that a migration has marked. */
-export async function refileStaleBooks(database: Database): Promise<void> {
-  for (const { businessId } of await database.db.selectFrom('staleBooks').selectAll().execute()) {
-    await database.write(async (db) => {
-      // The update holds the business's lock, and changes nothing that devices pull.
-      const locked = db
-        .updateTable('businesses')
-        .set({ id: businessId })
-        .where('id', '=', businessId);
-      const row = await locked.returningAll().executeTakeFirstOrThrow();
-      await refileBooks({ db, business: toBusiness(row) });
+/** Goes on with a refile, a day at a time, for as long as there is time. */
+export async function refileSome(
+  db: Db,
+  business: Business,
+  hasTime: () => boolean,
+): Promise<void> {
+  const businessId = business.id;
+  const [stale] = await findStale(db, { businessId });
+  if (!stale) return;
+  let { refiledTo } = stale;
+  while (hasTime()) {
+    if (!refiledTo) await startRefile(db, businessId);
+    refiledTo = await nextBookedDay(db, business, refiledTo);
+    if (refiledTo === null) {
       await db.deleteFrom('staleBooks').where('businessId', '=', businessId).execute();
-    });
+      return;
+    }
+    await refileDay(db, business, refiledTo);
   }
+  await writeStale(db, [{ businessId, refiledTo }]);
+}
+
+/** From 0 to 1, or undefined if no refile is under way. */
+export async function refileProgress(db: Db, businessId: string): Promise<number | undefined> {
+  const [stale] = await findStale(db, { businessId });
+  if (!stale?.refiledTo) return stale && 0;
+  const days = db.selectFrom('dayTotals').select('day').where('businessId', '=', businessId);
+  const first = await days.orderBy('day').limit(1).executeTakeFirst();
+  const last = await days.orderBy('day', 'desc').limit(1).executeTakeFirst();
+  if (!first || !last) return 0;
+  const done = differenceInCalendarDays(stale.refiledTo, first.day);
+  return Math.max(done, 0) / Math.max(differenceInCalendarDays(last.day, first.day), done, 1);
 }

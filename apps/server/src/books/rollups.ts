@@ -1,9 +1,10 @@
 import type { LocalDate } from '@cashier/core';
 import type { Db } from '../db/database';
+import type { StoredRefund } from '../refunds/tables';
 import type { SaleLineRow, SaleRow } from '../sales/tables';
 import type { StockMoveRow } from '../stock/tables';
 import { addAmounts, addToItemTotals, NOTHING_SOLD } from './item-totals';
-import { postMove, postRefund, postSale, type RefundSums } from './post-rows';
+import { postMove, postRefund, postSale } from './post-rows';
 import type { Sign } from './summed';
 import type { ItemAmounts } from './tables';
 import { Tally } from './tally';
@@ -20,8 +21,9 @@ export class Rollups {
 
   addSale(sale: SaleRow, lines: readonly SaleLineRow[], sign: Sign = 1): void {
     postSale(this.tally, sale, sign);
-    for (const { itemId, qty, stockQty, sales, lineCost } of lines) {
-      this.addSold(sale.createdAt, itemId, { qty: stockQty ?? qty, sales, cogs: lineCost }, sign);
+    for (const { itemId, qty, stockQty, sales, lineCost, costCorrection } of lines) {
+      const cogs = lineCost + costCorrection;
+      this.addSold(sale.createdAt, itemId, { qty: stockQty ?? qty, sales, cogs }, sign);
     }
   }
 
@@ -31,14 +33,9 @@ export class Rollups {
     postSale(this.tally, { ...sale, voidedAt: sale.createdAt }, 1);
   }
 
-  /** A line's `qty` is in stock units. */
-  addRefund(
-    refund: RefundSums,
-    lines: readonly { itemId: string; qty: number; sales: number; cost: number }[],
-    sign: Sign = 1,
-  ): void {
+  addRefund({ refund, lines }: StoredRefund, sign: Sign = 1): void {
     postRefund(this.tally, refund, sign);
-    for (const { itemId, qty, sales, cost } of refund.cancelled ? [] : lines) {
+    for (const { itemId, stockQty: qty, sales, cost } of refund.cancelled ? [] : lines) {
       this.addSold(refund.createdAt, itemId, { qty, sales, cogs: cost }, -sign as Sign);
     }
   }

@@ -10,6 +10,8 @@ import type {
 import type { CatalogTables } from '../catalog/tables';
 import type { SplitAmount } from '../db/exact-sums';
 import type { ExpenseTables } from '../expenses/tables';
+import type { LedgerTables } from '../ledger/tables';
+import type { RefundTables } from '../refunds/tables';
 import type { MoneyTables } from '../money/tables';
 import type { SaleTables } from '../sales/tables';
 import type { StockTables } from '../stock/tables';
@@ -20,6 +22,10 @@ export interface BooksRow {
   arrivals: number;
   /** When the latest catalogue edit came into force. */
   lastEditAt: number;
+  /** While the worker has marked records to work: the time of the earliest that it has had. */
+  reworkFrom: number | null;
+  /** When the latest of them was marked. */
+  reworkTo: number;
 }
 
 /** `qty` is in millionths. */
@@ -64,13 +70,20 @@ export interface PostingRow {
 }
 
 export interface BookTables
-  extends CatalogTables, StockTables, SaleTables, ExpenseTables, MoneyTables {
+  extends
+    CatalogTables,
+    StockTables,
+    SaleTables,
+    ExpenseTables,
+    MoneyTables,
+    LedgerTables,
+    RefundTables {
   books: BooksRow;
   takings: TakingsRow;
   dayTotals: DayTotalRow;
   balances: BalanceRow;
   postings: PostingRow;
   itemTotals: ItemTotalRow;
-  /** Marks the books whose derived figures must be worked again from the records. */
-  staleBooks: { businessId: string };
+  /** Marks the books whose totals are being counted again, and the last day that is done. */
+  staleBooks: { businessId: string; refiledTo: LocalDate | null };
 }

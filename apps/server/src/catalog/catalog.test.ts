@@ -152,7 +152,7 @@ describe('turning stock tracking off', () => {
     await shop.sell([[tea, 3]], { at: at('10:00') });
     expect(await shop.report()).toMatchObject({
       stockValuation: 0,
-      stockBridge: { sold: -18_000, counts: -42_000 },
+      stockBridge: { sold: -18_000, counts: 0, unentered: -42_000 },
     });
     const delivery = { id: randomUUID(), productId: tea.id, qty: 1, unitCost: 1 };
     expect(await refusalOf('stock.in', delivery)).toMatchObject({ code: 'not_tracked' });

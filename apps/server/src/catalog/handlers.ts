@@ -1,10 +1,10 @@
 import type { Handlers } from '../changes/push-context';
 import { saveBundle } from './save-bundle';
 import { saveCategory } from './save-category';
-import { saveProduct } from './save-product';
+import { saveProducts } from './save-product';
 
 export const catalogHandlers = {
   'category.save': { applyOne: saveCategory },
-  'product.save': { applyOne: saveProduct },
+  'product.save': { applyRun: saveProducts },
   'bundle.save': { applyOne: saveBundle },
 } satisfies Handlers;

@@ -1,14 +1,26 @@
-import { RuleError } from '@cashier/core';
+import {
+  correctedVersions,
+  isSameMakeup,
+  makeupOf,
+  RuleError,
+  SINCE_THE_START,
+  type ItemMakeup,
+  type Moment,
+  type Version,
+} from '@cashier/core';
 import { DAWN_OF_TIME } from '../books/counters';
-import type { LedgerPass } from '../books/ledger-pass';
 import { keepPastPrices } from '../checks/past-prices';
+import { bulkInsert, prepared, preparedIn } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
-import { bulkInsert, prepared } from '../db/prepared';
-import type { Push } from '../changes/push-context';
+import { FIRST_MOMENT } from '../ledger/moments';
+import type { LedgerPass } from '../ledger/pass';
+import type { StockLevelRow } from '../stock/tables';
 import type { ItemRow, ItemType } from './tables';
-import type { ItemMakeup } from './timeline';
+import { partsOf } from './timeline';
 
-const findItem = prepared((db, p: { businessId: string; id: string }) =>
+type ItemKey = { businessId: string; id: string };
+
+const findItem = prepared((db, p: ItemKey) =>
   db.selectFrom('items').selectAll().where('businessId', '=', p.businessId).where('id', '=', p.id),
 );
 
@@ -17,54 +29,137 @@ const writeItems = insertOrReplace(
   ['id'],
   ['name', 'fields', 'costedFrom', 'updatedAt', 'changeSeq'],
 );
+
+const deleteVersions = prepared((db, p: ItemKey) =>
+  db.deleteFrom('itemVersions').where('businessId', '=', p.businessId).where('itemId', '=', p.id),
+);
 const insertVersions = bulkInsert('itemVersions');
+
+const setSold = preparedIn((db, ids: string[], p: { businessId: string; changeSeq: number }) =>
+  db
+    .updateTable('items')
+    .set({ wasSold: 1, changeSeq: p.changeSeq })
+    .where('businessId', '=', p.businessId)
+    .where('id', 'in', ids),
+);
 
 /** The item that a save changes, or undefined for a new one. */
 export async function itemToSave(
-  { db, business }: Push,
+  { db, businessId, catalog }: LedgerPass,
   kind: ItemType,
   id: string,
 ): Promise<ItemRow | undefined> {
-  const [item] = await findItem(db, { businessId: business.id, id });
+  const [item] = await findItem(db, { businessId, id });
   if (item && item.kind !== kind) throw new RuleError('id_taken', 'id');
+  if (item) await catalog.load([id]);
   return item;
 }
 
-function makeupText(fields: ItemMakeup): string {
-  if ('items' in fields) return JSON.stringify({ items: fields.items });
-  const { trackStock, recipe, purchaseCost, extraCostPerUnit } = fields;
-  return JSON.stringify({ trackStock, recipe, purchaseCost, extraCostPerUnit });
+export interface Edit {
+  id: string;
+  kind: ItemType;
+  at: number;
+  fields: ItemMakeup & { name: string };
+  /** Undefined for a new item. */
+  current: ItemRow | undefined;
+  /** With `costsFrom`: that time, and the fields that hold from it. */
+  correction?: { from: string; fields: Partial<ItemMakeup> };
+  /** For a new product. */
+  level?: StockLevelRow;
+}
+
+/** An item's versions before a save, and the moment from which the new ones differ. */
+export interface Revision {
+  before: Version[];
+  from: Moment;
+}
+
+function revise(pass: LedgerPass, before: Version[], edit: Edit, updatedAt: number) {
+  let versions = before;
+  let from: Moment | undefined;
+  if (edit.correction) {
+    const time = Math.min(Date.parse(edit.correction.from), updatedAt);
+    const createdAt = time <= Date.parse(SINCE_THE_START) ? DAWN_OF_TIME : time;
+    // A negative arrival stands before the records of that time, and before earlier corrections.
+    const moment = { createdAt, arrival: -pass.newMoment(time).arrival };
+    const corrected = correctedVersions(before, moment, edit.correction.fields);
+    if (JSON.stringify(corrected) !== JSON.stringify(before))
+      [versions, from] = [corrected, moment];
+  }
+  const makeup = makeupOf(edit.fields);
+  if (!isSameMakeup(makeup, versions.at(-1)?.makeup ?? makeup)) {
+    const moment = pass.newMoment(updatedAt);
+    versions = [...versions, { ...moment, makeup }];
+    from ??= moment;
+  }
+  return { versions, from };
 }
 
 /**
- * Stores an edit, with a new version if it bears on cost, and answers when it came into force.
+ * Stores an edit, and answers how it changed the versions of an existing item, if at all.
  * Edits never overtake one another, so the catalogue at any time is one that really existed.
  */
-export async function storeItem(
-  pass: LedgerPass,
-  edit: { id: string; kind: ItemType; at: number; fields: ItemMakeup & { name: string } },
-  current: ItemRow | undefined,
-): Promise<number> {
+export async function storeItem(pass: LedgerPass, edit: Edit): Promise<Revision | undefined> {
   const { id, kind, fields } = edit;
-  const { db, business, changeSeq } = pass.push;
-  const businessId = business.id;
-  const updatedAt = Math.max(edit.at, pass.counters.lastEditAt);
-  pass.counters.lastEditAt = updatedAt;
+  const { db, businessId, catalog, counters } = pass;
+  const updatedAt = Math.max(edit.at, counters.lastEditAt);
+  counters.lastEditAt = updatedAt;
 
-  const makeup = makeupText(fields);
-  let costedFrom = current?.costedFrom ?? DAWN_OF_TIME;
-  if (!current || makeup !== makeupText(JSON.parse(current.fields) as ItemMakeup)) {
-    if (current) costedFrom = updatedAt;
-    const arrival = pass.nextArrival();
-    await insertVersions(db, [
-      { businessId, itemId: id, arrival, inForceFrom: costedFrom, makeup },
-    ]);
+  const loaded = catalog.items.get(id);
+  const before = loaded?.versions ?? [{ ...FIRST_MOMENT, makeup: makeupOf(fields) }];
+  const { versions, from } = loaded
+    ? revise(pass, before, edit, updatedAt)
+    : { versions: before, from: undefined };
+  if (!loaded || from) {
+    if (loaded) await deleteVersions(db, { businessId, id });
+    const rows = versions.map(({ createdAt, arrival, makeup }) => {
+      return {
+        businessId,
+        itemId: id,
+        createdAt,
+        arrival,
+        makeup: JSON.stringify(makeupOf(makeup)),
+      };
+    });
+    await insertVersions(db, rows);
+    await pass.dependents.add(id, partsOf(fields));
   }
+  const costedFrom = versions.at(-1)?.createdAt ?? DAWN_OF_TIME;
   const saved = { name: fields.name, fields: JSON.stringify(fields), costedFrom, updatedAt };
-  if (current)
-    await keepPastPrices(pass.push, id, updatedAt, { before: current.fields, after: saved.fields });
-  await writeItems(db, [{ businessId, id, kind, ...saved, changeSeq }]);
-  return updatedAt;
+  const { changeSeq } = pass.change;
+  if (edit.current) {
+    await keepPastPrices(pass.change, id, updatedAt, {
+      before: edit.current.fields,
+      after: saved.fields,
+    });
+  }
+  await writeItems(db, [{ businessId, id, kind, ...saved, wasSold: 0, changeSeq }]);
+  catalog.items.set(id, {
+    kind,
+    wasSold: false,
+    level: edit.level,
+    ...loaded,
+    name: fields.name,
+    versions,
+  });
+  return from && { before, from };
+}
+
+/** Notes the first use of these loaded items, after which a form asks since when a new cost holds. */
+export async function noteSold(pass: LedgerPass, itemIds: Iterable<string>): Promise<void> {
+  const firstSold: string[] = [];
+  for (const id of itemIds) {
+    const item = pass.catalog.items.get(id);
+    if (!item || item.wasSold) continue;
+    item.wasSold = true;
+    firstSold.push(id);
+    if (item.kind === 'product') pass.touched.add(id);
+  }
+  if (firstSold.length === 0) return;
+  await setSold(pass.db, firstSold, {
+    businessId: pass.businessId,
+    changeSeq: pass.change.changeSeq,
+  });
 }
 
 /** Refuses the first of these lines that names no product of the business. */

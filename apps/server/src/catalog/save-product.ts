@@ -1,76 +1,124 @@
 import {
   checkRecipes,
+  COST_FIELDS,
+  EMPTY_STOCK,
   fromMicros,
   NO_MONEY,
   productFields,
   RuleError,
   savedProductFields,
+  type CostMakeup,
+  type Moment,
+  type Payload,
   type ProductFields,
 } from '@cashier/core';
-import { END_OF_TIME } from '../books/counters';
-import { workLedgers, type LedgerPass } from '../books/ledger-pass';
-import { findLevels, writeLevels } from '../stock/move-store';
-import type { StockLevelRow } from '../stock/tables';
 import type { Item, Push } from '../changes/push-context';
-import { categoryExists } from './save-category';
+import { LAST_MOMENT } from '../ledger/moments';
+import type { LedgerPass } from '../ledger/pass';
+import { workLedgers } from '../ledger/work-ledgers';
+import { findLastCount } from '../stock/move-store';
+import { stateColumns } from '../stock/stock-state';
+import type { StockLevelRow } from '../stock/tables';
+import { followRevision, followTracking } from './follow-revision';
 import { checkProductsExist, itemToSave, storeItem } from './item-store';
-import { replaceRecipeUses, withDependents } from './recipe-uses';
+import { categoryExists } from './save-category';
+
+type Patch = Payload<'product.save'>;
 
 const FIELD_NAMES = productFields.keyof().options;
 
-function emptyLevel({ business, changeSeq }: Push, id: string): StockLevelRow {
-  const stock = { qty: 0, avgCost: NO_MONEY, hasReceived: 0, lastMoveAt: null } as const;
-  return { businessId: business.id, id, ...stock, shownCost: NO_MONEY, changeSeq };
+function emptyLevel({ businessId, change: { changeSeq } }: LedgerPass, id: string): StockLevelRow {
+  const stock = { ...stateColumns(EMPTY_STOCK), lastMoveAt: null };
+  return { businessId, id, ...stock, shownCost: NO_MONEY, changeSeq };
 }
 
-async function storeRecipe(pass: LedgerPass, id: string, fields: ProductFields): Promise<void> {
-  const { catalog, push } = pass;
-  const ingredientIds = fields.recipe.map(({ ingredientId }) => ingredientId);
+/** The fields that hold from `costsFrom`. Tracking does only if no stock was ever entered. */
+async function correctedFields(
+  pass: LedgerPass,
+  patch: Patch,
+  saved: ProductFields,
+): Promise<Partial<CostMakeup>> {
+  const { businessId, catalog } = pass;
+  const productId = patch.id;
+  const counts = await findLastCount(await pass.flushed(), { businessId, productId });
+  const wasStocked = pass.ledgerOf(productId).level.hasReceived === 1 || counts.length > 0;
+  const setsTracking =
+    patch.trackStock !== undefined || saved.trackStock !== catalog.productAt(productId).trackStock;
+  const carried = COST_FIELDS.filter((name) =>
+    name === 'trackStock' ? setsTracking && !wasStocked : patch[name] !== undefined,
+  );
+  return Object.fromEntries(carried.map((name) => [name, saved[name]]));
+}
+
+/** No version of the catalogue from that moment on may have a loop, or too deep a nest. */
+async function checkRecipesFrom(pass: LedgerPass, id: string, from: Moment): Promise<void> {
+  const { catalog } = pass;
+  const users = await pass.dependents.of([id]);
+  await catalog.load(users);
+  const roots = users.filter((each) => catalog.has(each, 'product'));
+  const edits = [...catalog.items.keys()].flatMap((each) => catalog.versionsAfter(each, from));
+  for (const at of [from, ...edits]) {
+    checkRecipes(roots, (productId) => {
+      const name = catalog.nameOf(productId) ?? '';
+      return { name, recipe: catalog.productAt(productId, at).recipe };
+    });
+  }
+}
+
+async function checkReferences(pass: LedgerPass, push: Push, patch: Patch): Promise<void> {
+  if (patch.categoryId && !(await categoryExists(push, patch.categoryId))) {
+    throw new RuleError('unknown_category', 'categoryId');
+  }
+  for (const [choice, { productIds }] of (patch.choices ?? []).entries()) {
+    await checkProductsExist(pass, productIds, (index) => `choices.${choice}.productIds.${index}`);
+  }
+  const ingredientIds = (patch.recipe ?? []).map(({ ingredientId }) => ingredientId);
   await checkProductsExist(pass, ingredientIds, (index) => `recipe.${index}.ingredientId`);
-  await replaceRecipeUses(push.db, push.business.id, id, fields.recipe);
-
-  const affected = await withDependents(push.db, push.business.id, [id]);
-  await catalog.load(affected);
-  checkRecipes(affected, (productId) => {
-    const name = catalog.nameOf(productId) ?? '';
-    return { name, recipe: catalog.productAt(productId).recipe };
-  });
 }
 
-export async function saveProduct(push: Push, item: Item<'product.save'>): Promise<void> {
-  const { db, business } = push;
-  const { id, ...patch } = item.payload;
-  const row = await itemToSave(push, 'product', id);
-  const [level] = row ? await findLevels(db, [id], { businessId: business.id }) : [];
-  const current = row &&
-    level && {
-      ...(JSON.parse(row.fields) as ProductFields),
-      stockQty: fromMicros(level.qty),
-      hasMoves: level.lastMoveAt !== null,
-    };
+async function saveProduct(
+  pass: LedgerPass,
+  push: Push,
+  item: Item<'product.save'>,
+): Promise<void> {
+  const { payload: patch, createdAt: at } = item;
+  const { id, costsFrom } = patch;
+  const row = await itemToSave(pass, 'product', id);
+  const level = row ? pass.ledgerOf(id).level : emptyLevel(pass, id);
+  const current = row && {
+    ...(JSON.parse(row.fields) as ProductFields),
+    stockQty: fromMicros(level.qtyAfter),
+    hasMoves: level.lastMoveAt !== null,
+  };
   const saved = savedProductFields(current, patch);
   const fields = Object.fromEntries(
     FIELD_NAMES.map((name) => [name, saved[name]]),
   ) as ProductFields;
-  if (patch.categoryId && !(await categoryExists(push, patch.categoryId))) {
-    throw new RuleError('unknown_category', 'categoryId');
-  }
+  const corrected = row && costsFrom ? await correctedFields(pass, patch, fields) : undefined;
+  const correction = costsFrom && corrected ? { from: costsFrom, fields: corrected } : undefined;
 
-  await workLedgers(push, END_OF_TIME, async (pass) => {
-    const at = await storeItem(pass, { id, kind: 'product', at: item.createdAt, fields }, row);
-    if (!level) await writeLevels(db, [emptyLevel(push, id)]);
-    for (const [choice, { productIds }] of (patch.choices ?? []).entries()) {
-      await checkProductsExist(
-        pass,
-        productIds,
-        (index) => `choices.${choice}.productIds.${index}`,
-      );
-    }
-    if (patch.recipe) await storeRecipe(pass, id, fields);
-    await pass.catalog.load([id]);
-    pass.edited.add(id);
-    if (current?.trackStock && current.hasMoves && !fields.trackStock) {
-      await pass.countToZero(id, at);
-    }
+  const revision = await storeItem(pass, {
+    id,
+    kind: 'product',
+    at,
+    fields,
+    current: row,
+    correction,
+    level,
+  });
+  await checkReferences(pass, push, patch);
+  if (patch.recipe?.length) await checkRecipesFrom(pass, id, revision?.from ?? LAST_MOMENT);
+  pass.touched.add(id);
+  if (!row || revision) pass.recosted.add(id);
+  if (!revision) return;
+  await followRevision(pass, id, revision);
+  if (corrected?.trackStock !== undefined || current?.trackStock !== fields.trackStock) {
+    await followTracking(pass, id, revision, { memberId: push.member.id, enteredAt: at });
+  }
+}
+
+export function saveProducts(push: Push, items: Item<'product.save'>[]): Promise<void> {
+  return workLedgers(push, async (pass) => {
+    for (const item of items) await saveProduct(pass, push, item);
   });
 }

@@ -1,3 +1,6 @@
+import type { Moment } from '@cashier/core';
+import type { Flag } from '../db/values';
+
 export type ItemType = 'product' | 'bundle';
 
 export interface CategoryRow {
@@ -18,16 +21,16 @@ export interface ItemRow {
   fields: string;
   /** When its newest version came into force. */
   costedFrom: number;
+  /** It has been sold, or has gone into something that was sold or made. */
+  wasSold: Flag;
   updatedAt: number;
   changeSeq: number;
 }
 
 /** The fields that decide an item's cost, kept for each edit so that a late sale finds its own. */
-export interface ItemVersionRow {
+export interface ItemVersionRow extends Moment {
   businessId: string;
   itemId: string;
-  arrival: number;
-  inForceFrom: number;
   makeup: string;
 }
 
@@ -35,6 +38,6 @@ export interface CatalogTables {
   categories: CategoryRow;
   items: ItemRow;
   itemVersions: ItemVersionRow;
-  /** Today's recipes, from the ingredient's side. */
+  /** Every recipe and bundle that there has been, from the side of its parts. */
   recipeUses: { businessId: string; ingredientId: string; productId: string };
 }

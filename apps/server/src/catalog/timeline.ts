@@ -1,36 +1,36 @@
 import {
+  averageOf,
   groupBy,
+  productKind,
   RuleError,
-  type BundleFields,
+  versionIndexAt,
   type BundleItem,
-  type ProductFields,
+  type CostMakeup,
+  type ItemMakeup,
+  type Moment,
+  type Version,
 } from '@cashier/core';
-import { END_OF_TIME } from '../books/counters';
+import { DAWN_OF_TIME } from '../books/counters';
 import type { Db } from '../db/database';
 import { preparedIn } from '../db/prepared';
+import { FIRST_MOMENT, LAST_MOMENT } from '../ledger/moments';
 import { findLevels } from '../stock/move-store';
 import type { StockLevelRow } from '../stock/tables';
 import type { ItemType } from './tables';
 
-export type ProductMakeup = Pick<
-  ProductFields,
-  'trackStock' | 'recipe' | 'purchaseCost' | 'extraCostPerUnit'
->;
-export type BundleMakeup = Pick<BundleFields, 'items'>;
-export type ItemMakeup = ProductMakeup | BundleMakeup;
-
-interface LoadedItem {
+export interface LoadedItem {
   kind: ItemType;
   name: string;
+  wasSold: boolean;
   /** Oldest first. */
-  versions: { inForceFrom: number; makeup: ItemMakeup }[];
+  versions: Version[];
   level: StockLevelRow | undefined;
 }
 
 const findItems = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
     .selectFrom('items')
-    .select(['id', 'kind', 'name', 'fields', 'costedFrom'])
+    .select(['id', 'kind', 'name', 'fields', 'costedFrom', 'wasSold'])
     .where('businessId', '=', p.businessId)
     .where('id', 'in', ids),
 );
@@ -38,27 +38,60 @@ const findItems = preparedIn((db, ids: string[], p: { businessId: string }) =>
 const findVersions = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
     .selectFrom('itemVersions')
-    .select(['itemId', 'inForceFrom', 'makeup'])
+    .select(['itemId', 'createdAt', 'arrival', 'makeup'])
     .where('businessId', '=', p.businessId)
     .where('itemId', 'in', ids)
     .orderBy('itemId')
+    .orderBy('createdAt')
     .orderBy('arrival'),
 );
 
-function partsOf(makeup: ItemMakeup): string[] {
+/** All the versions of these items, oldest first. */
+export async function loadVersions(
+  db: Db,
+  businessId: string,
+  ids: readonly string[],
+): Promise<Map<string, Version[]>> {
+  const rows = await findVersions(db, ids, { businessId });
+  return groupBy(
+    rows.map((row) => ({ ...row, makeup: JSON.parse(row.makeup) as ItemMakeup })),
+    'itemId',
+  );
+}
+
+export function partsOf(makeup: ItemMakeup): string[] {
   if ('items' in makeup) return makeup.items.map(({ productId }) => productId);
   return makeup.recipe.map(({ ingredientId }) => ingredientId);
 }
 
+/** Whether the starting cost by this version can be 0, so that a later cost would reach back. */
+export function mayBeFree({ recipe, purchaseCost, perQty }: CostMakeup): boolean {
+  return recipe.length > 0 || averageOf(purchaseCost, perQty) === 0;
+}
+
+/** The versions with which a product's tracking is turned off. */
+export function endsOfTracking(versions: readonly Version<CostMakeup>[]): Moment[] {
+  return versions.filter(
+    ({ makeup }, index) => !makeup.trackStock && versions[index - 1]?.makeup.trackStock,
+  );
+}
+
 /** The part of the catalogue that a pass needs, at any time from `earliest` on. */
 export class CatalogTimeline {
-  private readonly items = new Map<string, LoadedItem>();
+  readonly items = new Map<string, LoadedItem>();
 
   constructor(
     private readonly db: Db,
     private readonly businessId: string,
-    private readonly earliest: number,
+    private earliest: number,
   ) {}
+
+  /** From now on, items are loaded with all their versions. Those in hand are let go. */
+  reachBack(): void {
+    if (this.earliest === DAWN_OF_TIME) return;
+    this.earliest = DAWN_OF_TIME;
+    this.items.clear();
+  }
 
   /** Loads these items and all that they are made of. Unknown ids are passed over. */
   async load(ids: Iterable<string>): Promise<void> {
@@ -67,19 +100,33 @@ export class CatalogTimeline {
     const { db, businessId } = this;
     const rows = await findItems(db, wanted, { businessId });
     const levels = groupBy(await findLevels(db, wanted, { businessId }), 'id');
-    const editedSince = rows.filter((row) => row.costedFrom > this.earliest).map(({ id }) => id);
-    const histories = groupBy(await findVersions(db, editedSince, { businessId }), 'itemId');
+    const from = Math.max(this.earliest, DAWN_OF_TIME + 1);
+    const editedSince = rows.filter((row) => row.costedFrom >= from).map(({ id }) => id);
+    const histories = await loadVersions(db, businessId, editedSince);
 
     const parts = new Set<string>();
-    for (const { id, kind, name, fields, costedFrom } of rows) {
-      const history = histories.get(id) ?? [{ inForceFrom: costedFrom, makeup: fields }];
-      const versions = history.map(({ inForceFrom, makeup }) => {
-        return { inForceFrom, makeup: JSON.parse(makeup) as ItemMakeup };
+    for (const { id, kind, name, fields, wasSold } of rows) {
+      const versions = histories.get(id) ?? [
+        { ...FIRST_MOMENT, makeup: JSON.parse(fields) as ItemMakeup },
+      ];
+      this.items.set(id, {
+        kind,
+        name,
+        wasSold: wasSold === 1,
+        versions,
+        level: levels.get(id)?.[0],
       });
-      this.items.set(id, { kind, name, versions, level: levels.get(id)?.[0] });
       for (const { makeup } of versions) for (const part of partsOf(makeup)) parts.add(part);
     }
     await this.load(parts);
+  }
+
+  /** Loads every product of the business, and answers their ids. */
+  async loadProducts(): Promise<string[]> {
+    const levels = this.db.selectFrom('stockLevels').where('businessId', '=', this.businessId);
+    const ids = (await levels.select('id').execute()).map(({ id }) => id);
+    await this.load(ids);
+    return ids;
   }
 
   has(id: string, kind: ItemType): boolean {
@@ -90,11 +137,6 @@ export class CatalogTimeline {
     return this.items.get(id)?.name;
   }
 
-  /** When the item's newest version came into force. */
-  costedFrom(id: string): number {
-    return this.items.get(id)?.versions.at(-1)?.inForceFrom ?? this.earliest;
-  }
-
   /** As it was stored when the product was loaded. */
   levelOf(productId: string): StockLevelRow {
     const level = this.items.get(productId)?.level;
@@ -102,29 +144,55 @@ export class CatalogTimeline {
     return level;
   }
 
-  productAt(id: string, at = END_OF_TIME): ProductMakeup {
+  makeupAt(id: string, at: Moment): ItemMakeup {
+    const versions = this.items.get(id)?.versions ?? [];
+    const version = versions[versionIndexAt(versions, at)];
+    if (!version) throw new RuleError('unknown_product', 'productId');
+    return version.makeup;
+  }
+
+  productAt(id: string, at = LAST_MOMENT): CostMakeup {
     const makeup = this.makeupAt(id, at);
-    if (!makeup || 'items' in makeup) throw new RuleError('unknown_product', 'productId');
+    if ('items' in makeup) throw new RuleError('unknown_product', 'productId');
     return makeup;
   }
 
-  bundleItemsAt(id: string, at: number): BundleItem[] {
+  bundleItemsAt(id: string, at: Moment): BundleItem[] {
     const makeup = this.makeupAt(id, at);
-    if (!makeup || !('items' in makeup)) throw new RuleError('unknown_bundle', 'bundleId');
+    if (!('items' in makeup)) throw new RuleError('unknown_bundle', 'bundleId');
     return makeup.items;
   }
 
-  /** The products among and under `ids` at that time, each once. */
-  productsUnder(ids: Iterable<string>, at: number): string[] {
-    const reached = new Set(ids);
-    for (const id of reached) {
-      const makeup = this.makeupAt(id, at);
-      if (makeup) for (const part of partsOf(makeup)) reached.add(part);
-    }
-    return [...reached].filter((id) => this.has(id, 'product'));
+  /** None for a bundle. */
+  versionsOf(productId: string): Version<CostMakeup>[] {
+    const item = this.items.get(productId);
+    return item?.kind === 'product' ? (item.versions as Version<CostMakeup>[]) : [];
   }
 
-  private makeupAt(id: string, at: number): ItemMakeup | undefined {
-    return this.items.get(id)?.versions.findLast(({ inForceFrom }) => inForceFrom <= at)?.makeup;
+  versionsAfter(productId: string, at: Moment): Version<CostMakeup>[] {
+    const versions = this.versionsOf(productId);
+    return versions.slice(versionIndexAt(versions, at) + 1);
+  }
+
+  /** Whether its stock is tracked at a moment, or at any later one. */
+  isTrackedFrom(productId: string, at: Moment): boolean {
+    if (this.productAt(productId, at).trackStock) return true;
+    return this.versionsAfter(productId, at).some(({ makeup }) => makeup.trackStock);
+  }
+
+  /** The first moment, from this one on, at which the product is made ahead. */
+  madeAheadFrom(productId: string, at: Moment): Moment | undefined {
+    if (productKind(this.productAt(productId, at)) === 'made_ahead') return at;
+    return this.versionsAfter(productId, at).find(
+      ({ makeup }) => productKind(makeup) === 'made_ahead',
+    );
+  }
+
+  mayEverBeFree(productId: string): boolean {
+    return this.versionsOf(productId).some(({ makeup }) => mayBeFree(makeup));
+  }
+
+  endsOfTracking(productId: string): Moment[] {
+    return endsOfTracking(this.versionsOf(productId));
   }
 }

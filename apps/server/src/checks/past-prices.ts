@@ -18,7 +18,7 @@ const findPast = preparedIn((db, ids: string[], p: { businessId: string; since: 
 );
 
 async function keep(
-  { db, business }: Push,
+  { db, business }: Pick<Push, 'db' | 'business'>,
   ofId: string,
   until: number,
   [before, after]: object[],
@@ -30,7 +30,7 @@ async function keep(
 
 /** Keeps the prices that an edit of an item ends, to judge a sale from before it. */
 export function keepPastPrices(
-  push: Push,
+  push: Pick<Push, 'db' | 'business'>,
   itemId: string,
   editedAt: number,
   fields: { before: string; after: string },

@@ -1,5 +1,6 @@
 import { checkSchema, checksQuery, checkSummarySchema, groupChecks, pageOf } from '@cashier/core';
 import { rankedPage } from '../books/paging';
+import { readBooks } from '../books/read-books';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { loadFreeItemIds } from './marks';
@@ -21,7 +22,9 @@ export function checkRoutes(app: App, { database, clock }: Services): void {
     async (request) => {
       const { business } = membershipOf(request);
       const { kind, cursor } = request.query;
-      const checks = await database.read((db) => loadOpenChecks(db, business, clock()));
+      const checks = await readBooks(database, business.id, (db) =>
+        loadOpenChecks(db, business, clock()),
+      );
       const wanted = checks.filter((check) => !kind || check.kind === kind);
       return rankedPage(wanted, ({ inDoubt }) => inDoubt, cursor);
     },
@@ -38,7 +41,7 @@ export function checkRoutes(app: App, { database, clock }: Services): void {
     },
     async (request) => {
       const { business } = membershipOf(request);
-      return database.read(async (db) => ({
+      return readBooks(database, business.id, async (db) => ({
         groups: groupChecks(await loadOpenChecks(db, business, clock())),
         freeItemIds: await loadFreeItemIds(db, business.id),
       }));

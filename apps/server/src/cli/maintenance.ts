@@ -3,7 +3,6 @@ import { identityField, parseOrRefuse } from '@cashier/core';
 import { newCode } from '../auth/secrets';
 import { findUsers, newCredentials, replaceCredentials } from '../auth/users';
 import { checkBooks, rebuildBooks } from '../books/check';
-import { refileStaleBooks } from '../books/refile';
 import type { Database } from '../db/database';
 import { openDatabase, sqliteFile, type Storage } from '../db/open';
 
@@ -44,7 +43,6 @@ export function resetPassword(storage: Storage, typedIdentity: string): Promise<
 /** Answers whether every business's books agree with their records, after the rebuild if any. */
 export function checkAllBooks(storage: Storage, rebuild: boolean): Promise<boolean> {
   return withExistingDatabase(storage, async (database) => {
-    await refileStaleBooks(database);
     const businesses = await database.db.selectFrom('businesses').select('id').execute();
     let differing = 0;
     for (const { id } of businesses) {

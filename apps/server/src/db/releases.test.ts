@@ -11,6 +11,12 @@ import { sqliteFile } from './open';
 const FOLDER = new URL('../testing/releases/', import.meta.url);
 const databases = (await readdir(FOLDER)).filter((name) => name.endsWith('.sqlite'));
 
+/** The moves of one record come in no promised order. */
+function inOrder(url, answer) {
+  if (url === '/stock-moves') answer.items.sort((a, b) => a.id.localeCompare(b.id));
+  return answer;
+}
+
 test.each(databases)('the database %s opens whole, and takes a sale', async (name) => {
   const recorded = await readFile(new URL(name.replace('.sqlite', '.json'), FOLDER), 'utf8');
   const { now, signIn, photoKey, answers } = JSON.parse(recorded);
@@ -24,7 +30,7 @@ test.each(databases)('the database %s opens whole, and takes a sale', async (nam
   // A cursor is opaque.
   delete answers['/sync/pull'].cursor;
   for (const [url, answer] of Object.entries(answers)) {
-    expect(await owner.get(url), url).toMatchObject(answer);
+    expect(inOrder(url, await owner.get(url)), url).toMatchObject(inOrder(url, answer));
   }
   expect((await owner.request('GET', `/media/${photoKey}`)).bytes).toEqual(PNG);
   await bookkeeper(owner).sell([[answers['/sync/pull'].changes.products[0], 1]]);

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { EXPORT_FILES, periodQuery } from '@cashier/core';
+import { settledBooks } from '../books/read-books';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { EXPORTS } from './files';
@@ -23,7 +24,8 @@ export function exportRoutes(app: App, { database }: Services): void {
       },
       (request, reply) => {
         const { from, to } = request.query;
-        const text = EXPORTS[file](database, membershipOf(request).business, { from, to });
+        const { business } = membershipOf(request);
+        const text = EXPORTS[file](settledBooks(database, business.id), business, { from, to });
         const name = file.replace('.', `_${from}_${to}.`);
         return reply
           .type(`text/${file.endsWith('.csv') ? 'csv' : 'plain'}; charset=utf-8`)

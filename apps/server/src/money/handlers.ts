@@ -4,6 +4,7 @@ import { postMoneyCount, postMoneyMove } from '../books/post-rows';
 import type { Handlers, Item, Push } from '../changes/push-context';
 import type { RowFinder } from '../db/find-by-id';
 import { toFlag } from '../db/values';
+import { cancelRefund } from '../refunds/cancel-refunds';
 import { checkPlace } from './places';
 import { findMoneyCounts, findMoneyMoves, writeMoneyCounts, writeMoneyMoves } from './record-store';
 import { saveAccount, saveContact } from './save-lists';
@@ -106,16 +107,15 @@ async function countMoney(push: Push, item: Item<'money.count'>): Promise<void> 
   });
 }
 
-async function cancelMoney(
-  push: Push,
-  { payload, createdAt }: Item<'money.cancel'>,
-): Promise<void> {
+async function cancelMoney(push: Push, item: Item<'money.cancel'>): Promise<void> {
+  const { payload, createdAt } = item;
   async function cancelIn<Row extends MoneyRecordRow>(store: Store<Row>): Promise<boolean> {
     const [row] = await store.find(push.db, push.business.id, [payload.id]);
     if (row?.cancelledAt === null) await cancel(push, store, row, createdAt, payload.reason);
     return row !== undefined;
   }
-  const isKnown = (await cancelIn(moves)) || (await cancelIn(counts));
+  const isKnown =
+    (await cancelIn(moves)) || (await cancelIn(counts)) || (await cancelRefund(push, item));
   if (!isKnown) throw new RuleError('unknown_money_record', 'id');
 }
 

@@ -30,7 +30,7 @@ const findSales = findsById('sales');
 const DESCRIBERS: Record<PostedRecordType, Describer> = {
   sale: describer(findSales, ({ id, number }) => ({ kind: 'sale.create', sale: { id, number } })),
   refund: describer(findSales, ({ id, number }) => ({ kind: 'sale.refund', sale: { id, number } })),
-  stockMove: async (_db, _businessId, ids) => ids.map((id) => [id, { kind: 'stock.in' }]),
+  stockMove: describer(findsById('stockRecords'), ({ kind }) => ({ kind })),
   expense: describer(findExpenses, (row) => ({ kind: 'expense.save', expense: toExpense(row) })),
   moneyMove: describer(findMoneyMoves, (row) => ({ kind: 'money.move', move: toMoneyMove(row) })),
   moneyCount: describer(findMoneyCounts, (row) => ({

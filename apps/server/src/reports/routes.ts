@@ -8,6 +8,7 @@ import {
   stockReportQuery,
 } from '@cashier/core';
 import { rankedPage } from '../books/paging';
+import { readBooks } from '../books/read-books';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { loadItemSales } from './item-sales';
@@ -27,8 +28,12 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
         response: { 200: reportSchema },
       },
     },
-    (request) =>
-      database.read((db) => loadReport(db, membershipOf(request).business, request.query, clock())),
+    (request) => {
+      const { business } = membershipOf(request);
+      return readBooks(database, business.id, (db) =>
+        loadReport(db, business, request.query, clock()),
+      );
+    },
   );
 
   app.get(
@@ -43,7 +48,9 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
     },
     async (request) => {
       const { business } = membershipOf(request);
-      const items = await database.read((db) => loadItemSales(db, business.id, request.query));
+      const items = await readBooks(database, business.id, (db) =>
+        loadItemSales(db, business.id, request.query),
+      );
       return rankedPage(items, ({ sales }) => sales, request.query.cursor);
     },
   );
@@ -60,7 +67,9 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
     },
     async (request) => {
       const { business } = membershipOf(request);
-      const stock = await database.read((db) => loadStockOnHand(db, business, request.query.on));
+      const stock = await readBooks(database, business.id, (db) =>
+        loadStockOnHand(db, business, request.query.on),
+      );
       return rankedPage(stock, ({ value }) => value, request.query.cursor);
     },
   );

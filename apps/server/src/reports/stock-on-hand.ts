@@ -1,7 +1,8 @@
 import {
   fromMicros,
+  roundAverage,
   stockWorth,
-  toMoney,
+  type Average,
   type Business,
   type ItemStock,
   type LocalDate,
@@ -18,7 +19,9 @@ const findStock = prepared((db, p: { businessId: string; end: number }) =>
     .selectFrom('stockLevels as level')
     .select([
       'id',
-      sql<string | null>`case when "lastMoveAt" < ${p.end} then ${packed('qty', 'avgCost')} else (
+      sql<
+        string | null
+      >`case when "lastMoveAt" < ${p.end} then ${packed('qtyAfter', 'avgCostAfter')} else (
         select ${packed('qtyAfter', 'avgCostAfter')} from "stockMoves"
         where "businessId" = "level"."businessId" and "productId" = "level"."id"
           and "createdAt" < ${p.end}
@@ -61,8 +64,8 @@ export async function loadStockValues(
   return rows
     .map(({ id, stock }) => {
       const [micros = 0, cost = 0] = unpacked(stock);
-      const [qty, avgCost] = [fromMicros(micros), toMoney(cost)];
-      return { id, qty, avgCost, value: stockWorth({ qty, avgCost }) };
+      const [qty, average] = [fromMicros(micros), cost as Average];
+      return { id, qty, avgCost: roundAverage(average), value: stockWorth({ qty, average }) };
     })
     .filter(({ qty }) => qty !== 0);
 }

@@ -2,7 +2,9 @@ import { correctedPayments, RuleError } from '@cashier/core';
 import { repost } from '../books/change-books';
 import { postSale } from '../books/post-rows';
 import type { Item, Push } from '../changes/push-context';
+import { workLedgers } from '../ledger/work-ledgers';
 import { checkPaymentPlaces } from '../money/places';
+import { markRefunds } from '../refunds/mark-refunds';
 import { findSale } from './sale-store';
 import { paymentsToStore } from './stored-payments';
 
@@ -34,4 +36,6 @@ export async function correctPayments(
     .where('id', '=', sale.id)
     .execute();
   await repost(push, postSale, sale, { ...sale, ...paid });
+  // A refund as credit goes to whoever the customer now is.
+  if (sale.refundCount > 0) await workLedgers(push, (pass) => markRefunds(pass, sale, sale));
 }

@@ -1,9 +1,9 @@
-import { RuleError } from '@cashier/core';
-import { END_OF_TIME } from '../books/counters';
-import { workLedgers } from '../books/ledger-pass';
-import { findMovesOfSale } from '../stock/move-store';
-import { reverseMoves } from '../stock/movements';
+import { NO_MONEY, RuleError } from '@cashier/core';
 import type { Handlers, Item, Push } from '../changes/push-context';
+import { reverseMoves } from '../ledger/undo';
+import { workLedgers } from '../ledger/work-ledgers';
+import { cancelRefunds } from '../refunds/cancel-refunds';
+import { findMovesAt } from '../stock/move-store';
 import { correctPayments } from './correct-payments';
 import { recordSales } from './record-sales';
 import { findLines, findSale } from './sale-store';
@@ -23,9 +23,18 @@ async function voidSale(push: Push, { payload, createdAt }: Item<'sale.void'>): 
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .execute();
-  await workLedgers(push, END_OF_TIME, async (pass) => {
-    pass.rollups.voidSale(sale, await findLines(db, [sale.arrival], { businessId }));
-    await reverseMoves(pass, await findMovesOfSale(db, sale), { at, reason });
+  await workLedgers(push, async (pass) => {
+    // The books are worked without it from now on, so it has only its frozen cost.
+    const lines = await findLines(db, [sale.arrival], { businessId });
+    const frozen = {
+      sale: { ...sale, costCorrection: NO_MONEY },
+      lines: lines.map((line) => ({ ...line, costCorrection: NO_MONEY })),
+    };
+    await pass.putSale({ sale, lines }, frozen);
+    pass.rollups.voidSale(frozen.sale, frozen.lines);
+    const undoing = { at, memberId: member.id, reason };
+    await reverseMoves(pass, await findMovesAt(db, sale), undoing);
+    if (sale.refundCount > 0) await cancelRefunds(pass, id, undoing);
   });
 }
 

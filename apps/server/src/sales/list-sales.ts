@@ -40,7 +40,8 @@ function filtered(all: Sales, query: SalesQuery): Sales {
   if (query.memberId) sales = sales.where('memberId', '=', query.memberId);
   if (query.status)
     sales = sales.where('voidedAt', query.status === 'voided' ? 'is not' : 'is', null);
-  if (query.having) sales = sales.where(query.having, '<>', sql.lit(0 as never));
+  const having = query.having === 'correction' ? 'costCorrection' : query.having;
+  if (having) sales = sales.where(having, '<>', sql.lit(0 as never));
   if (serial) sales = sales.where('numberSerial', '=', serial);
   // A serial is far rarer than a prefix, so with both the `||` keeps the search on its index.
   if (prefix) sales = sales.where(sql.raw(`"numberPrefix"${serial ? " || ''" : ''}`), '=', prefix);

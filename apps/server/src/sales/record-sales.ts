@@ -1,27 +1,29 @@
 import {
   lineSales,
-  multiplyMoney,
+  movesOfSale,
   NO_MONEY,
-  ONE_UNIT,
   paymentsOf,
   RuleError,
   saleNumberKey,
   stockQtyOf,
-  stockTakes,
-  sumMoney,
+  sumCosts,
   toMicros,
-  totalOf,
+  type Moment,
   type Payload,
 } from '@cashier/core';
-import { checkAmount, workLedgers, type LedgerPass } from '../books/ledger-pass';
+import { noteSold } from '../catalog/item-store';
 import { checkCashierSales } from '../checks/cashier-sales';
+import type { Db } from '../db/database';
 import { bulkInsert, preparedIn } from '../db/prepared';
 import { toFlag } from '../db/values';
+import type { LedgerPass } from '../ledger/pass';
+import { placeMoves } from '../ledger/place-moves';
+import { catchUpInPush, workLedgers } from '../ledger/work-ledgers';
 import { checkPaymentPlaces } from '../money/places';
-import { issueStock } from '../stock/movements';
 import type { Item, Push } from '../changes/push-context';
 import { paymentsToStore } from './stored-payments';
-import type { SaleLineRow, SaleRow } from './tables';
+import type { SaleLineRow, SaleRow, StoredSale } from './tables';
+import { costLines, sourceOfSale } from './work-sale';
 
 type SaleItem = Item<'sale.create'>;
 type Line = Payload<'sale.create'>['lines'][number];
@@ -43,27 +45,12 @@ function checkItemsExist({ catalog }: LedgerPass, lines: readonly Line[]): void 
   });
 }
 
-/** Costs a sale as things stood at its own time, and takes its stock. */
-async function costSale(
-  pass: LedgerPass,
-  { payload, createdAt }: SaleItem,
-): Promise<{ sale: SaleRow; lines: SaleLineRow[] }> {
-  const { catalog, push } = pass;
-  await checkPaymentPlaces(push, payload);
-  checkItemsExist(pass, payload.lines);
+/** A sale's rows, before it is costed. */
+function rowsOf(push: Push, { payload }: SaleItem, { createdAt, arrival }: Moment): StoredSale {
   const itemIds = payload.lines.map(itemIdOf);
-  const costing = await pass.costingAt(createdAt, itemIds);
-  const usages = payload.lines.map((line) => {
-    const items = line.bundleId
-      ? catalog.bundleItemsAt(line.bundleId, createdAt)
-      : [{ productId: itemIdOf(line), qty: ONE_UNIT }];
-    return { line, items, qty: stockQtyOf(line) };
-  });
-
   const businessId = push.business.id;
-  const arrival = pass.nextArrival();
   const soldFor = lineSales(payload);
-  const lines = usages.map(({ line, items, qty }, position): SaleLineRow => ({
+  const lines = payload.lines.map((line, position): SaleLineRow => ({
     businessId,
     arrival,
     position,
@@ -78,14 +65,14 @@ async function costSale(
     tierApplied: toFlag(line.tierApplied),
     unit: line.unit || null,
     unitSize: line.unitSize ? toMicros(line.unitSize) : null,
-    stockQty: line.unitSize ? toMicros(qty) : null,
+    stockQty: line.unitSize ? toMicros(stockQtyOf(line)) : null,
     parentId: line.parentId ?? null,
     note: line.note || null,
     sales: soldFor[position] ?? NO_MONEY,
-    lineCost: multiplyMoney(costing.bundleCost(items), qty),
+    lineCost: NO_MONEY,
+    costCorrection: NO_MONEY,
   }));
   const { prefix, serial } = saleNumberKey(payload.number);
-  const extras = usages.map(({ items, qty }) => multiplyMoney(costing.bundleExtraCost(items), qty));
   const sale: SaleRow = {
     businessId,
     createdAt,
@@ -110,31 +97,40 @@ async function costSale(
     dueDate: payload.dueDate ?? null,
     tendered: payload.tendered,
     lineCount: lines.length,
-    cogs: checkAmount(totalOf(lines, 'lineCost'), 'lines'),
-    extraCost: sumMoney(extras),
+    cogs: NO_MONEY,
+    costCorrection: NO_MONEY,
+    extraCost: NO_MONEY,
+    refundCount: 0,
     receivedAt: push.now,
     changeSeq: push.changeSeq,
     voidedAt: null,
     voidedBy: null,
     voidReason: null,
   };
-
-  const takes = stockTakes(usages, (productId) => catalog.productAt(productId, createdAt));
-  issueStock(pass, takes, costing, { at: createdAt, type: 'sale', refId: sale.id });
-  pass.rollups.addSale(sale, lines);
   return { sale, lines };
 }
 
-/** A pass only goes forward, so a sale that is older than the one before it starts another. */
-function ascendingRuns(items: readonly SaleItem[]): SaleItem[][] {
-  const runs: SaleItem[][] = [];
-  let previous = Infinity;
-  for (const item of items) {
-    if (item.createdAt < previous) runs.push([]);
-    runs.at(-1)?.push(item);
-    previous = item.createdAt;
-  }
-  return runs;
+/** Freezes a sale's cost as things stood at its own time, and takes its stock. */
+async function costSale(pass: LedgerPass, { sale, lines }: StoredSale): Promise<void> {
+  const { costs, costing } = await costLines(pass, sale, lines);
+  const cost = sumCosts(costs);
+  lines.forEach((line, index) => (line.lineCost = costs[index]?.total ?? NO_MONEY));
+  sale.cogs = cost.total;
+  sale.extraCost = cost.extraCost;
+  await placeMoves(pass, sourceOfSale(sale), movesOfSale(cost), [], costing);
+  await noteSold(pass, costing.reached);
+  pass.rollups.addSale(sale, lines);
+}
+
+async function insertAll(db: Db, sales: readonly StoredSale[]): Promise<void> {
+  await insertSales(
+    db,
+    sales.map(({ sale }) => sale),
+  );
+  await insertLines(
+    db,
+    sales.flatMap(({ lines }) => lines),
+  );
 }
 
 async function withoutRepeats({ db, business }: Push, items: SaleItem[]): Promise<SaleItem[]> {
@@ -145,20 +141,27 @@ async function withoutRepeats({ db, business }: Push, items: SaleItem[]): Promis
 }
 
 export async function recordSales(push: Push, items: SaleItem[]): Promise<void> {
-  for (const run of ascendingRuns(await withoutRepeats(push, items))) {
-    await workLedgers(push, run[0]?.createdAt ?? push.now, async (pass) => {
-      await pass.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOf)));
-      const costed = [];
-      for (const item of run) costed.push(await costSale(pass, item));
-      await insertSales(
-        push.db,
-        costed.map(({ sale }) => sale),
-      );
-      await insertLines(
-        push.db,
-        costed.flatMap(({ lines }) => lines),
-      );
-    });
-    await checkCashierSales(push, run);
+  const run = (await withoutRepeats(push, items)).sort((a, b) => a.createdAt - b.createdAt);
+  if (!run[0]) return;
+  async function recordRun(pass: LedgerPass): Promise<void> {
+    const costed: StoredSale[] = [];
+    await pass.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOf)));
+    for (const item of run) {
+      await checkPaymentPlaces(push, item.payload);
+      const at = pass.newMoment(item.createdAt);
+      // A late sale changes the records after it, and so what the next one costs.
+      if (pass.marks.mayHaveAny) {
+        await insertAll(push.db, costed.splice(0));
+        await catchUpInPush(pass, at);
+        await pass.catalog.load(item.payload.lines.map(itemIdOf));
+      }
+      checkItemsExist(pass, item.payload.lines);
+      const rows = rowsOf(push, item, at);
+      await costSale(pass, rows);
+      costed.push(rows);
+    }
+    await insertAll(push.db, costed);
   }
+  await workLedgers(push, recordRun, run[0].createdAt);
+  await checkCashierSales(push, run);
 }

@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 import { DAWN_OF_TIME } from '../books/counters';
 import { spanOf } from '../books/paging';
+import { settledBooks } from '../books/read-books';
 import { dayAt, dayStart } from '../business/time-zone';
 import { membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
@@ -25,6 +26,10 @@ function oldestVisible({ business: { timeZone }, member }: Membership, now: numb
 }
 
 export function saleRoutes(app: App, { database, clock }: Services): void {
+  // A cashier sees no cost, and so never waits for one.
+  const readerFor = ({ business, member }: Membership) =>
+    can(member.role, 'seeBooks') ? settledBooks(database, business.id) : database;
+
   app.get(
     '/sales',
     {
@@ -39,7 +44,7 @@ export function saleRoutes(app: App, { database, clock }: Services): void {
       const { business, member } = membershipOf(request);
       const span = spanOf(request.query, business.timeZone);
       span.start = Math.max(span.start, oldestVisible({ business, member }, clock()));
-      const { items, next } = await database.read((db) =>
+      const { items, next } = await readerFor({ business, member }).read((db) =>
         listSales(db, business.id, span, request.query),
       );
       return { items: items.map((sale) => saleTable.fieldsFor(member.role, sale)), next };
@@ -59,7 +64,7 @@ export function saleRoutes(app: App, { database, clock }: Services): void {
     async (request) => {
       const { business, member } = membershipOf(request);
       const oldest = oldestVisible({ business, member }, clock());
-      const [sale] = await database.read(async (db) => {
+      const [sale] = await readerFor({ business, member }).read(async (db) => {
         const rows = await findSale(db, { businessId: business.id, id: request.params.id });
         return withLines(
           db,

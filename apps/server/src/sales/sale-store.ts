@@ -1,7 +1,15 @@
-import { fromMicros, groupBy, subtractMoney, type Sale, type SaleLine } from '@cashier/core';
+import {
+  fromMicros,
+  groupBy,
+  subtractMoney,
+  type Refund,
+  type Sale,
+  type SaleLine,
+} from '@cashier/core';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
 import { toIso, toIsoOrNull } from '../db/values';
+import { loadRefunds, toRefund } from '../refunds/refund-store';
 import { storedPayments } from './stored-payments';
 import type { SaleLineRow, SaleRow } from './tables';
 
@@ -34,10 +42,11 @@ function toSaleLine(line: SaleLineRow, saleId: string): SaleLine {
     parentId: line.parentId,
     note: line.note,
     lineCost: line.lineCost,
+    costCorrection: line.costCorrection,
   };
 }
 
-function toSale(sale: SaleRow, lines: readonly SaleLineRow[]): Sale {
+function toSale(sale: SaleRow, lines: readonly SaleLineRow[], refunds: Refund[]): Sale {
   return {
     id: sale.id,
     businessId: sale.businessId,
@@ -66,6 +75,8 @@ function toSale(sale: SaleRow, lines: readonly SaleLineRow[]): Sale {
     voidedAt: toIsoOrNull(sale.voidedAt),
     voidedBy: sale.voidedBy,
     cogs: sale.cogs,
+    costCorrection: sale.costCorrection,
+    refunds,
   };
 }
 
@@ -74,7 +85,11 @@ export async function withLines(db: Db, sales: readonly SaleRow[]): Promise<Sale
   if (businessId === undefined) return [];
   const arrivals = sales.map(({ arrival }) => arrival);
   const lines = groupBy(await findLines(db, arrivals, { businessId }), 'arrival');
-  return sales.map((sale) => toSale(sale, lines.get(sale.arrival) ?? []));
+  const refunded = sales.filter(({ refundCount }) => refundCount > 0).map(({ id }) => id);
+  const refunds = groupBy((await loadRefunds(db, businessId, refunded)).map(toRefund), 'saleId');
+  return sales.map((sale) =>
+    toSale(sale, lines.get(sale.arrival) ?? [], refunds.get(sale.id) ?? []),
+  );
 }
 
 // A page of the largest sales allowed would otherwise hold hundreds of thousands of lines.

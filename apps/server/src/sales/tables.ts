@@ -26,9 +26,14 @@ export interface SaleRow {
   dueDate: string | null;
   tendered: Money;
   lineCount: number;
+  /** Frozen when the sale was recorded. */
   cogs: Money;
-  /** The part of `cogs` that is labour or packaging. */
+  /** Its cost by the books as they now stand, less `cogs`. */
+  costCorrection: Money;
+  /** The part of the two together that is labour or packaging. */
   extraCost: Money;
+  /** Cancelled ones too. */
+  refundCount: number;
   receivedAt: number;
   changeSeq: number;
   voidedAt: number | null;
@@ -62,6 +67,12 @@ export interface SaleLineRow {
   /** Its amount less its share of the discount and of any included tax. */
   sales: Money;
   lineCost: Money;
+  costCorrection: Money;
+}
+
+export interface StoredSale {
+  sale: SaleRow;
+  lines: SaleLineRow[];
 }
 
 export interface SaleTables {

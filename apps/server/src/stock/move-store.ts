@@ -1,63 +1,71 @@
 import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { prepared, preparedIn } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
-import { bulkInsert, prepared, preparedIn } from '../db/prepared';
-import { MOVE_RESULTS } from './work-move';
-
-/** A ledger is read this many moves at a time, so that a long one never fills the memory. */
-export const LEDGER_PAGE = 500;
+import { standing, type At } from '../ledger/moments';
+import { STATE_COLUMNS } from './stock-state';
 
 /** Written out, since an index that leaves sales out is used only for a query that says so. */
 export const NOT_A_SALE = sql<boolean>`"type" <> 'sale'`;
 
-interface LedgerPlace {
-  businessId: string;
-  productId: string;
-  createdAt: number;
-}
+type Product = { businessId: string; productId: string };
 
-export const findMoveUpTo = prepared((db, p: LedgerPlace) =>
+const movesOf = (db: Db, { productId }: Product, direction: 'asc' | 'desc') =>
   db
     .selectFrom('stockMoves')
-    .select(['createdAt', 'arrival', 'qtyAfter', 'avgCostAfter', 'hasReceived'])
+    .select(['createdAt', 'arrival'])
+    .where('productId', '=', productId)
+    .orderBy('createdAt', direction)
+    .orderBy('arrival', direction);
+
+const standingMovesOf = (db: Db, p: Product, type: string, direction: 'asc' | 'desc') =>
+  movesOf(db, p, direction)
     .where('businessId', '=', p.businessId)
-    .where('productId', '=', p.productId)
-    .where('createdAt', '<=', p.createdAt)
-    .orderBy('createdAt', 'desc')
-    .orderBy('arrival', 'desc')
-    .limit(sql.lit(1)),
+    .where(sql<boolean>`"type" = ${sql.lit(type)} and ${NOT_A_SALE} and "cancelled" = 0`);
+
+const ONE = sql.lit(1);
+
+export const findMoveBefore = prepared((db, at: At & Product) =>
+  movesOf(db, at, 'desc').select(STATE_COLUMNS).where(standing('<', at)).limit(ONE),
 );
 
-export const findMovesAfter = prepared((db, p: LedgerPlace & { arrival: number }) =>
-  db
-    .selectFrom('stockMoves')
-    .selectAll()
-    .where('businessId', '=', p.businessId)
-    .where('productId', '=', p.productId)
-    .where(sql<boolean>`("createdAt", "arrival") > (${p.createdAt}, ${p.arrival})`)
-    .orderBy('createdAt')
-    .orderBy('arrival')
-    .limit(sql.lit(LEDGER_PAGE)),
+export const findNextMove = prepared((db, at: At & Product) =>
+  movesOf(db, at, 'asc').where(standing('>', at)).limit(ONE),
 );
 
-/** The moves of a stock-in, count or batch, and their reversals. */
-export const findMovesOfRecord = prepared((db, p: { businessId: string; refId: string }) =>
-  db
-    .selectFrom('stockMoves')
-    .selectAll()
-    .where('businessId', '=', p.businessId)
-    .where('refId', '=', p.refId)
-    .where(NOT_A_SALE),
+export const findFirstPricedDelivery = prepared((db, p: Product) =>
+  standingMovesOf(db, p, 'stock_in', 'asc')
+    .select(['qty', 'unitCost', 'totalCost'])
+    .where(sql<boolean>`coalesce("totalCost", "unitCost") > 0`)
+    .limit(ONE),
 );
 
-export const findMovesOfSale = prepared(
-  (db, p: { businessId: string; id: string; createdAt: number }) =>
-    db
-      .selectFrom('stockMoves')
-      .selectAll()
-      .where('businessId', '=', p.businessId)
-      .where('createdAt', '=', p.createdAt)
-      .where('refId', '=', p.id)
-      .where('type', '=', 'sale'),
+/** Of those that someone entered. */
+export const findLastCount = prepared((db, p: Product) =>
+  standingMovesOf(db, p, 'adjust', 'desc').where('reason', 'is not', null).limit(ONE),
+);
+
+export const findBatches = prepared((db, p: Product) =>
+  standingMovesOf(db, p, 'production', 'asc').where(sql<boolean>`"qty" > 0`),
+);
+
+/** The moves of the one record at a moment. */
+export const findMovesAt = prepared((db, at: At) =>
+  db.selectFrom('stockMoves').selectAll().where(standing('=', at)).orderBy('productId'),
+);
+
+export const deleteMove = prepared((db, move: At & Product) =>
+  db.deleteFrom('stockMoves').where(standing('=', move)).where('productId', '=', move.productId),
+);
+
+export const writeMoves = insertOrReplace(
+  'stockMoves',
+  ['createdAt', 'arrival', 'productId'],
+  [
+    ...(['id', 'type', 'refId', 'memberId', 'reason', 'paidFrom', 'dueDate', 'shiftId'] as const),
+    ...(['cancelled', 'qty', 'countedQty', 'unitCost', 'totalCost', 'extraCost'] as const),
+    ...(['term', 'bookedValue', 'unentered', 'difference', ...STATE_COLUMNS] as const),
+  ],
 );
 
 export const findLevels = preparedIn((db, ids: string[], p: { businessId: string }) =>
@@ -68,16 +76,8 @@ export const findLevels = preparedIn((db, ids: string[], p: { businessId: string
     .where('id', 'in', ids),
 );
 
-export const insertMoves = bulkInsert('stockMoves');
-
-export const rewriteMoves = insertOrReplace(
-  'stockMoves',
-  ['createdAt', 'arrival'],
-  [...MOVE_RESULTS, 'cancelled'],
-);
-
 export const writeLevels = insertOrReplace(
   'stockLevels',
   ['id'],
-  ['qty', 'avgCost', 'hasReceived', 'lastMoveAt', 'shownCost', 'changeSeq'],
+  [...STATE_COLUMNS, 'lastMoveAt', 'shownCost', 'changeSeq'],
 );

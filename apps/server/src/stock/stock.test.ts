@@ -68,8 +68,8 @@ it('works a long ledger again from a late move to its end', async () => {
   );
   await shop.stockIn(tea, 2_000, 10, server.now - 3_000);
   await pushAll(shop.client, [sale(2_500), sale(1_834), sale(1_667), sale(0)]);
-  expect(await shop.stockOf(tea)).toMatchObject({ stockQty: 896, avgCost: 10 });
   const running = (await shop.list('/stock-moves')).map(({ qtyAfter }) => qtyAfter);
+  expect(await shop.stockOf(tea)).toMatchObject({ stockQty: 896, avgCost: 10 });
   expect(running).toEqual(Array.from({ length: 1_105 }, (_, index) => 896 + index));
   expect(await checkBooks(server.database, shop.client.business.id)).toEqual([]);
 });
@@ -86,8 +86,12 @@ it('finds damage to any derived figure, and rebuilds it from the records', async
   const sound = await picture();
   const damage = [
     db.updateTable('stockMoves').set({ qtyAfter: 1 }),
-    db.updateTable('stockLevels').set({ qty: 1 }),
+    db.updateTable('stockLevels').set({ qtyAfter: 1 }),
     db.updateTable('stockLevels').set({ shownCost: 1 as any }),
+    db
+      .updateTable('sales')
+      .set({ costCorrection: 1 as any })
+      .where('voidedAt', 'is', null),
     db.updateTable('takings').set({ count: 99 }),
     db.updateTable('itemTotals').set({ total: '1 1 1' }),
     db.deleteFrom('postings'),

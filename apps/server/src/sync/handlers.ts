@@ -4,6 +4,7 @@ import { catalogHandlers } from '../catalog/handlers';
 import { checkHandlers } from '../checks/handlers';
 import { expenseHandlers } from '../expenses/handlers';
 import { moneyHandlers } from '../money/handlers';
+import { refundHandlers } from '../refunds/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { stockHandlers } from '../stock/handlers';
 import type { Handlers } from '../changes/push-context';
@@ -15,6 +16,7 @@ export const HANDLERS: Required<Handlers> = {
   ...checkHandlers,
   ...stockHandlers,
   ...saleHandlers,
+  ...refundHandlers,
   ...expenseHandlers,
   ...moneyHandlers,
 };

@@ -102,6 +102,9 @@ export function bookkeeper(client: Client) {
       record('product.save', { id, ...fields }, at),
     stockIn: ({ id }: Sellable, qty: number, unitCost: number, at?: When, deliveredAt?: string) =>
       record('stock.in', { productId: id, qty, unitCost, deliveredAt }, at),
+    /** Corrects a stock-in. */
+    replace: (replaces: string, { id }: Sellable, qty: number, unitCost: number, at?: When) =>
+      record('stock.in', { productId: id, qty, unitCost, replaces }, at),
     count: ({ id }: Sellable, countedQty: number, at?: When) =>
       record('stock.adjust', { productId: id, countedQty, reason: 'Stock count' }, at),
     makeBatch: ({ id }: Sellable, qty: number, at?: When) =>

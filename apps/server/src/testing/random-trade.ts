@@ -1,141 +1,107 @@
 import { randomUUID } from 'node:crypto';
-import { PAYMENT_METHODS, type ItemKind, type PushItem } from '@cashier/core';
-import { pushAll, salePayloadOf, seededRandom, type Line } from './bookkeeper';
+import { SINCE_THE_START, type ItemKind } from '@cashier/core';
+import { pushAll } from './bookkeeper';
 import type { Client } from './client';
-import { PaperBooks } from './paper-books';
+import { dice, FIRST_MIDNIGHT, tradeScript, type Deed } from './trade-script';
 
-export const FIRST_MIDNIGHT = Date.parse('2026-01-09T00:00:00+07:00');
-const HOUR = 3_600_000;
-const HOURS = 6 * 24;
+export { FIRST_MIDNIGHT };
 
-/**
- * Six days of made-up trade, entered both through the API and on paper. `tidy` trade comes in
- * order, undoes nothing and has ample stock; the other kind arrives in any order.
- */
+/** Sends the deeds in pushes of a few each. The first of the staff is the owner. */
+export async function sendDeeds(
+  staff: Client[],
+  seed: number,
+  deeds: readonly Deed[],
+): Promise<void> {
+  const { upTo, oneOf } = dice(seed);
+  for (const left = [...deeds]; left.length > 0;) {
+    const some = left.splice(0, upTo(12));
+    const sender = some.some(({ kind }) => /^(product|bundle)/.test(kind))
+      ? staff[0]!
+      : oneOf(staff);
+    await pushAll(
+      sender,
+      some.map(({ kind, payload, at }) => sender.item(kind, payload, at)),
+    );
+  }
+}
+
+/** Made-up trade, entered both through the API and on paper. */
 export async function randomTrade(staff: Client[], seed: number, steps: number, tidy = false) {
-  const owner = staff[0]!;
-  const random = seededRandom(seed);
-  const upTo = (most: number) => 1 + Math.floor(random() * most);
-  const oneOf = <T>(choices: readonly T[]) => choices[upTo(choices.length) - 1]!;
-  const [rice, milk, soda, bread, syrup, latte, delivery, combo] = Array.from({ length: 8 }, () =>
-    randomUUID(),
-  ) as [string, string, string, string, string, string, string, string];
-  const products = [rice, milk, soda, bread, syrup, latte, delivery];
-  const bought = [rice, milk, soda];
-  const partsOf = new Map([
-    [bread, [rice, syrup]],
-    [syrup, [milk, soda]],
-    [latte, [syrup, milk, bread, delivery]],
-    [combo, [latte, bread, soda]],
-  ]);
-
-  const paper = new PaperBooks();
-  const pending: PushItem[] = [];
-  const undoable: [ItemKind, string][] = [];
-  let at = FIRST_MIDNIGHT;
-  const send = (kind: ItemKind, payload: object) => pending.push(owner.item(kind, payload, at));
-
-  function edit(id: string) {
-    const allowed = partsOf.get(id) ?? [];
-    const parts = allowed
-      .filter((_, index) => index === 0 || random() < 0.7)
-      .map((part): [string, number] => [part, upTo(1500)]);
-    const named = { id, name: `Item ${products.indexOf(id)}`, price: 20_000 };
-    if (id === combo) {
-      paper.edit(id, at, { parts });
-      const items = parts.map(([productId, qty]) => ({ productId, qty: qty / 1000 }));
-      return send('bundle.save', { ...named, items });
-    }
-    const trackStock = [...bought, bread].includes(id);
-    const costs = {
-      trackStock,
-      purchaseCost: upTo(9_000),
-      extraCostPerUnit: oneOf([0, upTo(900)]),
-    };
-    paper.edit(id, at, { ...costs, parts });
-    const recipe = parts.map(([ingredientId, qty]) => ({ ingredientId, qty: qty / 1000 }));
-    return send('product.save', { ...named, ...costs, recipe });
-  }
-
-  function move(kind: ItemKind, productId: string, fields: object): string {
-    const id = randomUUID();
-    undoable.push(['stock.cancel', id]);
-    send(kind, { id, productId, ...fields });
-    return id;
-  }
-
-  function stockIn(id = oneOf([...bought, bread]), qty = upTo(30_000)) {
-    const unitCost = upTo(15_000);
-    paper.stockIn(move('stock.in', id, { qty: qty / 1000, unitCost }), id, at, qty, unitCost);
-  }
-
-  function count(id = oneOf([...bought, bread]), qty = upTo(20_000) - 1 + (tidy ? 5e6 : 0)) {
-    const fields = { countedQty: qty / 1000, reason: 'Count' };
-    paper.count(move('stock.adjust', id, fields), id, at, qty);
-  }
-
-  function makeBatch(qty = upTo(8) * 1000) {
-    paper.makeBatch(move('stock.produce', bread, { qty: qty / 1000 }), bread, at, qty);
-  }
-
-  function sell() {
-    const sold = Array.from({ length: upTo(3) }, (): [string, number] => {
-      return [oneOf([...products, combo]), oneOf([1000, 2000, upTo(3000)])];
-    });
-    const lines = sold.map(([id, qty]): Line => {
-      return [{ id, name: 'Item', price: upTo(30_000), isBundle: id === combo }, qty / 1000];
-    });
-    const terms = {
-      taxRatePct: oneOf([0, 11]),
-      paymentMethod: oneOf(PAYMENT_METHODS.slice(0, -1)),
-    };
-    const sale = salePayloadOf(lines, { ...terms, discount: oneOf([0, upTo(5_000)]) });
-    paper.sell(sale.id, at, sold, sale.subtotal - sale.discount);
-    undoable.push(['sale.void', sale.id]);
-    send('sale.create', sale);
-  }
-
-  function undo() {
-    if (tidy || undoable.length === 0) return;
-    const [kind, id] = oneOf(undoable);
-    paper.undo(id);
-    send(kind, { id, reason: 'Mistake' });
-  }
-
-  function spend() {
-    const date = `2026-01-${9 + upTo(5)}`;
-    send('expense.save', {
-      id: randomUUID(),
-      date,
-      category: oneOf(['Sewa', 'Gas']),
-      amount: upTo(9e4),
-    });
-  }
-
-  for (const id of [...bought, delivery, syrup, bread, latte, combo]) edit(id);
-  if (tidy) for (const id of [...bought, bread]) stockIn(id, 5e6);
-  const editAny = () => edit(oneOf([...products, combo]));
-  const deeds = [
-    ...Array(10).fill(sell),
-    stockIn,
-    stockIn,
-    count,
-    makeBatch,
-    undo,
-    undo,
-    editAny,
-    spend,
-  ];
-  for (let step = 0; step < steps; step++) {
-    // Whole hours make many records share a time, and put some exactly on midnight.
-    const hour = tidy ? Math.floor((step * HOURS) / steps) : upTo(HOURS) - 1;
-    const next = Math.min(at + (upTo(9) - 1) * HOUR, FIRST_MIDNIGHT + (HOURS - 1) * HOUR);
-    at = !tidy && random() < 0.6 ? next : FIRST_MIDNIGHT + hour * HOUR;
-    oneOf(deeds)();
-    if (random() < 0.15 || step === steps - 1) {
-      const hasEdit = pending.some(({ kind }) => /^(product|bundle)/.test(kind));
-      await pushAll(hasEdit ? owner : oneOf(staff), pending.splice(0));
-    }
-  }
+  const { paper, products, opening, deeds } = tradeScript(seed, steps, tidy);
+  await sendDeeds(staff, seed, [...opening, ...deeds]);
   return { paper, products };
+}
+
+/** The same deeds in another order in which they could have arrived. */
+export function shuffled(seed: number, deeds: readonly Deed[]): Deed[] {
+  const { oneOf } = dice(seed);
+  const left = [...deeds];
+  return deeds.map(() => {
+    const waitedFor = new Set<string>();
+    const ready = left.filter(({ follows }) => {
+      const isReady = !follows.some((key) => waitedFor.has(key));
+      for (const key of follows) waitedFor.add(key);
+      return isReady;
+    });
+    return left.splice(left.indexOf(oneOf(ready)), 1)[0]!;
+  });
+}
+
+const tenfold = (record: any) =>
+  Object.fromEntries(
+    Object.entries(record).map(([field, value]): [string, unknown] => {
+      if (Array.isArray(value)) return [field, value.map(tenfold)];
+      const isFigure = /^(qty|countedQty|perQty|\w+Cost|freight)$/.test(field);
+      return [field, isFigure ? Math.round((value as number) * 10_000) / 1000 : value];
+    }),
+  );
+
+/** A mistake in place of a deed or beside it, and what then puts it right. */
+function slip(deed: Deed, isFirstVersion: boolean): [made: Deed[], putRight: Deed] | undefined {
+  const { kind, payload } = deed;
+  const id = randomUUID();
+  const as = (other: string, fields: object) => ({
+    ...deed,
+    kind: other as ItemKind,
+    payload: fields,
+  });
+  if (isFirstVersion) {
+    const costs = { ...payload, trackStock: undefined };
+    return [[as(kind, tenfold(payload))], as(kind, { ...costs, costsFrom: SINCE_THE_START })];
+  }
+  const reason = 'Entered twice';
+  if (kind === 'sale.create')
+    return [[deed, as(kind, { ...payload, id })], as('sale.void', { id, reason })];
+  if (!/^stock\.(?!cancel)/.test(kind) || payload.replaces) return undefined;
+  if (kind === 'stock.out')
+    return [[deed, as(kind, { ...payload, id })], as('stock.cancel', { id, reason })];
+  return [[as(kind, { ...tenfold(payload), id })], as(kind, { ...payload, replaces: id })];
+}
+
+/** The same trade with slips of the thumb, each put right before anything else is done to its record. */
+export function withMistakes(
+  seed: number,
+  opening: readonly Deed[],
+  deeds: readonly Deed[],
+): Deed[] {
+  const { random } = dice(seed);
+  const sent: Deed[] = [];
+  let owed: Deed[] = [];
+  function putRight(isDue: (deed: Deed) => boolean): void {
+    const due = owed.filter(isDue);
+    owed = owed.filter((deed) => !due.includes(deed));
+    sent.push(...due);
+  }
+  for (const deed of [...opening, ...deeds]) {
+    const { id, replaces, trackStock } = deed.payload;
+    const endsTracking = !opening.includes(deed) && trackStock === false;
+    putRight(
+      ({ payload }) => endsTracking || [id, replaces].includes(payload.id) || random() < 0.03,
+    );
+    const [made = [deed], fix] = (random() < 0.4 && slip(deed, opening.includes(deed))) || [];
+    sent.push(...made);
+    if (fix) owed.push(fix);
+  }
+  putRight(() => true);
+  return sent;
 }

@@ -33,7 +33,7 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
     recipe: recipeOf([flour, 0.25]),
   });
   const bundle = await books.bundle(15_000, [[bread, 2]]);
-  await books.stockIn(flour, 10, 6000);
+  const deliveryId = await books.stockIn(flour, 10, 6000);
   await books.makeBatch(bread, 4);
   const saleId = await books.sell([[bundle, 1]]);
   await books.record('expense.save', {
@@ -92,6 +92,13 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
     }),
     'stock.adjust': () => ({ ...id(), productId: flour.id, countedQty: 8, reason: 'Count' }),
     'stock.produce': () => ({ ...id(), productId: bread.id, qty: 1 }),
+    'stock.purchase': () => ({
+      ...id(),
+      lines: [{ productId: flour.id, qty: 2, totalCost: 14_000 }],
+      discount: 500,
+      freight: 1000,
+    }),
+    'stock.out': () => ({ ...id(), productId: flour.id, qty: 1, use: 'waste', note: 'Spilt' }),
     'stock.cancel': async () => ({ id: await books.stockIn(flour, 1, 6000), reason: 'Mistyped' }),
     'sale.create': () =>
       salePayloadOf([
@@ -99,6 +106,12 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
         [bundle, 1],
       ]),
     'sale.void': async () => ({ id: await books.sell([[flour, 1]]), reason: 'Mistake' }),
+    'sale.refund': async () => {
+      const sale = salePayloadOf([[flour, 2]]);
+      await books.record('sale.create', sale);
+      const lines = [{ lineId: sale.lines[0]!.id, qty: 1, restock: true }];
+      return { ...id(), saleId: sale.id, lines, amount: 10_000, method: 'cash', reason: 'Damp' };
+    },
     'expense.save': () => ({ ...id(), date: today, category: 'Sewa', amount: 1000, note: 'Rent' }),
     'expense.delete': async () => ({ id: await books.spend(1000) }),
     'sale.payments': async () => ({
@@ -133,7 +146,19 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
     }),
   };
 
-  return { owner, manager, cashier, books, today, flour, saleId, photoKey, device, payloads };
+  return {
+    owner,
+    manager,
+    cashier,
+    books,
+    today,
+    flour,
+    deliveryId,
+    saleId,
+    photoKey,
+    device,
+    payloads,
+  };
 }
 
 /** A business's rows by table, less the count of changes, which a refused push also advances. */

@@ -56,7 +56,7 @@ export function lineFigures(sale: Sale): LineFigures[] {
       sales: counted(sales),
       tax: counted(tax),
       collected: counted(addMoney(sales, tax)),
-      cogs: counted(line.lineCost),
+      cogs: counted(addMoney(line.lineCost ?? NO_MONEY, line.costCorrection ?? NO_MONEY)),
       voided: sale.status === 'voided' ? addMoney(sales, tax) : NO_MONEY,
     };
   });

@@ -37,7 +37,7 @@ export interface PostedRefund extends Charged {
 
 export interface PostedMove {
   /** Null for a move that has no effect. */
-  term: BridgeTerm | 'ownUse' | null;
+  term: BridgeTerm | null;
   bookedValue: Money;
   unentered: Money;
   difference: Money;

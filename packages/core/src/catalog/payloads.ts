@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   distinctBy,
   idField,
+  instantField,
   listOf,
   moneyField,
   nameField,
@@ -57,6 +58,7 @@ export const productFields = z.object({
   sku: shortTextField.nullable(),
   barcode: shortTextField.nullable(),
   purchaseCost: moneyField,
+  perQty: positiveQuantityField,
   trackStock: z.boolean(),
   lowStockAt: quantityField,
   photoKey: nameField.nullable(),
@@ -75,7 +77,13 @@ export const productFields = z.object({
   ),
   choices: listOf(choice, LIMITS.choices, 'too_many_choices'),
 });
-export const productPayload = productFields.partial().extend({ id: idField });
+export const productPayload = productFields.partial().extend({
+  id: idField,
+  /** The costs and the recipe that the save carries were in force from this time. */
+  costsFrom: instantField.optional(),
+  /** The unit was misnamed: every quantity stays as it is, and now reads in the new one. */
+  unitWasWrong: z.boolean().optional(),
+});
 
 export const bundleFields = z.object({
   name: nameField,
@@ -86,7 +94,9 @@ export const bundleFields = z.object({
     distinctBy('productId', 'component_repeated'),
   ),
 });
-export const bundlePayload = bundleFields.partial().extend({ id: idField });
+export const bundlePayload = bundleFields
+  .partial()
+  .extend({ id: idField, costsFrom: instantField.optional() });
 
 export type ProductFields = z.infer<typeof productFields>;
 export type BundleFields = z.infer<typeof bundleFields>;

@@ -1,5 +1,6 @@
 import { RuleError } from '../input/problems';
 import { sharePercent, subtractMoney, type Money } from '../numbers/money';
+import type { Average } from '../stock/average';
 
 export interface Margin {
   profit: Money;
@@ -13,7 +14,7 @@ export function marginOf(price: Money, cost: Money): Margin {
 }
 
 /** Over double or under half the average: more likely a slip of the thumb than a new price. */
-export function isUnusualCost(unitCost: Money, average: Money): boolean {
+export function isUnusualCost(unitCost: Average, average: Average): boolean {
   return average > 0 && (unitCost > average * 2 || unitCost * 2 < average);
 }
 

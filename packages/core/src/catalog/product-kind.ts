@@ -1,3 +1,4 @@
+import type { Money } from '../numbers/money';
 import type { Quantity } from '../numbers/quantity';
 
 export interface RecipeLine {
@@ -14,11 +15,19 @@ export interface BundleItem {
 export interface Makeup {
   trackStock: boolean;
   recipe: readonly RecipeLine[];
+  /** The number of units that the recipe, or the purchase cost, is for. */
+  perQty: Quantity;
+}
+
+/** All that decides what a product costs. */
+export interface CostMakeup extends Makeup {
+  purchaseCost: Money;
+  extraCostPerUnit: Money;
 }
 
 export type ProductKind = 'bought_in' | 'made_to_order' | 'made_ahead' | 'service';
 
-export function productKind({ trackStock, recipe }: Makeup): ProductKind {
+export function productKind({ trackStock, recipe }: Omit<Makeup, 'perQty'>): ProductKind {
   if (recipe.length > 0) return trackStock ? 'made_ahead' : 'made_to_order';
   return trackStock ? 'bought_in' : 'service';
 }

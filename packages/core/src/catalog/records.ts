@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { everyRow, syncedTable } from '../changes/synced-table';
 import { moneyFigure, quantityFigure } from '../input/fields';
+import { averageFigure } from '../stock/records';
 
 const text = z.string();
+
+/** When each field that bears on cost last changed. One that never did is left out. */
+const editTimes = z.record(text, text);
 
 export const categorySchema = z.object({
   id: text,
@@ -43,10 +47,14 @@ export const productSchema = z.object({
   trackStock: z.boolean(),
   stockQty: quantityFigure,
   lowStockAt: quantityFigure,
-  /** Its unit is fixed from then on. */
+  /** Its unit can then change only with `unitWasWrong`. */
   hasMoves: z.boolean(),
   /** Its `avgCost` is a moving average from then on. */
   hasReceived: z.boolean(),
+  /** It has been sold, or has gone into something that was sold or made. */
+  wasSold: z.boolean(),
+  /** The number of units that `purchaseCost`, or the recipe, is for. */
+  perQty: quantityFigure,
   photoKey: text.nullable(),
   isIngredient: z.boolean(),
   sellable: z.boolean(),
@@ -58,6 +66,11 @@ export const productSchema = z.object({
   choices: z.array(choiceSchema),
   purchaseCost: moneyFigure.optional(),
   avgCost: moneyFigure.optional(),
+  /** `avgCost` before it is rounded. */
+  exactAvgCost: averageFigure.optional(),
+  costsEditedAt: editTimes.optional(),
+  /** Its latest count, and by how much that changed the stock. */
+  lastCount: z.object({ at: text, change: quantityFigure }).nullable().optional(),
   extraCostPerUnit: moneyFigure.optional(),
 });
 
@@ -69,6 +82,8 @@ export const bundleSchema = z.object({
   photoKey: text.nullable(),
   archived: z.boolean(),
   items: z.array(z.object({ productId: text, qty: quantityFigure })),
+  wasSold: z.boolean(),
+  costsEditedAt: editTimes.optional(),
 });
 
 export type Category = z.infer<typeof categorySchema>;
@@ -109,6 +124,8 @@ export const productTable = syncedTable(productSchema, {
     lowStockAt: 'seeShop',
     hasMoves: 'seeShop',
     hasReceived: 'seeShop',
+    wasSold: 'seeShop',
+    perQty: 'seeShop',
     photoKey: 'seeShop',
     isIngredient: 'seeShop',
     sellable: 'seeShop',
@@ -120,6 +137,9 @@ export const productTable = syncedTable(productSchema, {
     choices: { name: 'seeShop', min: 'seeShop', max: 'seeShop', productIds: 'seeShop' },
     purchaseCost: 'seeBooks',
     avgCost: 'seeBooks',
+    exactAvgCost: 'seeBooks',
+    costsEditedAt: 'seeBooks',
+    lastCount: 'seeBooks',
     extraCostPerUnit: 'seeBooks',
   },
 });
@@ -136,5 +156,7 @@ export const bundleTable = syncedTable(bundleSchema, {
     photoKey: 'seeShop',
     archived: 'seeShop',
     items: { productId: 'seeShop', qty: 'seeShop' },
+    wasSold: 'seeShop',
+    costsEditedAt: 'seeBooks',
   },
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '../input/limits';
 import { RuleError } from '../input/problems';
 import { NO_MONEY } from '../numbers/money';
-import { NO_QUANTITY, type Quantity } from '../numbers/quantity';
+import { NO_QUANTITY, ONE_UNIT, type Quantity } from '../numbers/quantity';
 import type { BundleFields, ProductFields } from './payloads';
 import type { RecipeLine } from './product-kind';
 
@@ -13,6 +13,7 @@ const NEW_PRODUCT: Omit<ProductFields, 'name' | 'price'> = {
   sku: null,
   barcode: null,
   purchaseCost: NO_MONEY,
+  perQty: ONE_UNIT,
   trackStock: true,
   lowStockAt: NO_QUANTITY,
   photoKey: null,
@@ -42,11 +43,12 @@ function checkNamedAndPriced<Item extends Partial<Pick<ProductFields, 'name' | '
 /** A product's fields after a `product.save`; `current` is undefined for a new one. */
 export function savedProductFields(
   current: (ProductFields & { stockQty: Quantity; hasMoves: boolean }) | undefined,
-  patch: Partial<ProductFields>,
+  patch: Partial<ProductFields> & { unitWasWrong?: boolean },
 ): ProductFields {
   const saved = { ...NEW_PRODUCT, ...current, ...carriedFields(patch) };
   checkNamedAndPriced(saved);
-  if (current?.hasMoves && saved.unit !== current.unit) throw new RuleError('unit_fixed', 'unit');
+  if (current?.hasMoves && saved.unit !== current.unit && !patch.unitWasWrong)
+    throw new RuleError('unit_fixed', 'unit');
 
   const dearTier = saved.tiers.findIndex(({ unitPrice }) => unitPrice >= saved.price);
   if (dearTier >= 0) {
@@ -55,7 +57,8 @@ export function savedProductFields(
   }
 
   const gainsRecipe = saved.recipe.length > 0 && !current?.recipe.length;
-  const stopsTracking = gainsRecipe && patch.trackStock === undefined && !current?.stockQty;
+  const hasStock = (current?.stockQty ?? 0) > 0;
+  const stopsTracking = gainsRecipe && patch.trackStock === undefined && !hasStock;
   return {
     ...saved,
     sku: saved.sku || null,

@@ -12,6 +12,8 @@ export const LIMITS = {
   recipeDepth: 10,
   tiers: 200,
   amount: 1e13,
+  /** Not a reason to refuse: one record's cost, or one product's worth, stops here. */
+  cost: 1e15,
   quantity: 1e9,
   nameLength: 200,
   noteLength: 1000,

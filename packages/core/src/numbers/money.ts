@@ -1,6 +1,6 @@
 import { RuleError } from '../input/problems';
 import { MICROS_PER_UNIT, toMicros, type Quantity } from './quantity';
-import { divideRounded } from './rounding';
+import { divideRounded, proportionOf } from './rounding';
 
 /** A whole number of minor units. */
 export type Money = number & { readonly __brand: 'Money' };
@@ -52,6 +52,11 @@ export function multiplyMoney(unitAmount: Money, qty: Quantity): Money {
 /** `round(total ÷ qty)`, for a quantity above zero. */
 export function divideMoney(total: Money, qty: Quantity): Money {
   return toMoney(divideRounded(BigInt(total) * MICROS_PER_UNIT, BigInt(toMicros(qty))));
+}
+
+/** `round(amount × part ÷ all)`, for whole numbers `part` and `all`. */
+export function partOf(amount: Money, part: number, all: number): Money {
+  return toMoney(proportionOf(amount, part, all));
 }
 
 /** `round(amount × percent ÷ 100)`, for a percentage of up to 2 decimals. */

@@ -36,6 +36,15 @@ export function fromMicros(micros: number | bigint): Quantity {
   return (whole / MICROS + 0) as Quantity; // + 0 turns -0 into 0
 }
 
+/** No quantity is a reason to refuse a sale, so an absurd one stops where exactness would end. */
+export function cappedQuantity(micros: number | bigint): Quantity {
+  return fromMicros(Math.min(Math.max(Number(micros), -MAX_EXACT_MICROS), MAX_EXACT_MICROS));
+}
+
+export function isAtQuantityLimit(micros: number): boolean {
+  return Math.abs(micros) >= MAX_EXACT_MICROS;
+}
+
 export function addQuantity(left: Quantity, right: Quantity): Quantity {
   return fromMicros(toMicros(left) + toMicros(right));
 }

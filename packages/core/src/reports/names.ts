@@ -21,6 +21,8 @@ const TERM_NAMES = {
   purchases: { en: 'Stock bought', id: 'Stok dibeli' },
   production: { en: 'Added by batches', id: 'Tambahan dari produksi' },
   sold: { en: 'Stock sold', id: 'Stok terjual' },
+  ownUse: { en: 'Taken by the owner', id: 'Diambil pribadi' },
+  unentered: { en: 'Goods never entered', id: 'Barang belum dicatat' },
   closing: { en: 'Stock value at the end', id: 'Nilai stok akhir' },
 } satisfies Names<Term>;
 

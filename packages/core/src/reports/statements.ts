@@ -88,6 +88,8 @@ export const stockStatement = statementOf('stockBridge', [
   'production',
   'sold',
   'counts',
+  'ownUse',
+  'unentered',
   'differences',
   'closing',
 ]);

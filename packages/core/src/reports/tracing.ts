@@ -39,7 +39,7 @@ export interface StockFigure {
 
 /** A term of the stock bridge, or one product's worth at either end of it. */
 export type MoveFigure =
-  | { of: 'moves'; term: BridgeTerm | 'differences'; productId?: undefined }
+  | { of: 'moves'; term: BridgeTerm | 'unentered' | 'differences'; productId?: undefined }
   | { of: 'moves'; term: StockFigure['term']; productId: string };
 
 /** One that is made of other figures. */
@@ -66,6 +66,8 @@ export function figureFor(term: Term): Figure {
     case 'production':
     case 'sold':
     case 'counts':
+    case 'ownUse':
+    case 'unentered':
     case 'differences':
       return { of: 'moves', term };
     default:
@@ -156,7 +158,6 @@ export function movesBehind(figure: MoveFigure, period: Period): StockMovesQuery
 
 export function partOfMove(move: StockMove, figure: MoveFigure): Money {
   const postings = postingsOf('stockMove', {
-    unentered: NO_MONEY,
     ...move,
     extraCost: NO_MONEY,
     paidFrom: null,

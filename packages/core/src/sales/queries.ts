@@ -10,7 +10,7 @@ export const salesQuery = datedListQuery.safeExtend({
   status: z.enum(['completed', 'voided']).optional(),
   number: shortTextField.optional(),
   /** Only the sales that have some of this figure. */
-  having: z.enum(['discount', 'tax']).optional(),
+  having: z.enum(['discount', 'tax', 'correction']).optional(),
 });
 
 export type SalesQuery = z.infer<typeof salesQuery>;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { everyRow, syncedTable } from '../changes/synced-table';
 import { moneyFigure, quantityFigure } from '../input/fields';
+import { REFUND_FIELDS, refundSchema } from '../refunds/records';
 import { localDateAt } from '../time/periods';
+import { PAYMENT_METHODS } from './methods';
 
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'ewallet', 'credit'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export * from './methods';
 
 const text = z.string();
 
@@ -25,6 +26,7 @@ export const saleLineSchema = z.object({
   parentId: text.nullable(),
   note: text.nullable(),
   lineCost: moneyFigure.optional(),
+  costCorrection: moneyFigure.optional(),
 });
 
 const paymentSchema = z.object({
@@ -62,7 +64,12 @@ export const saleSchema = z.object({
   voidReason: text.nullable(),
   voidedAt: text.nullable(),
   voidedBy: text.nullable(),
+  /** Oldest first. */
+  refunds: z.array(refundSchema),
+  /** Frozen when the server records the sale. */
   cogs: moneyFigure.optional(),
+  /** Its cost by the books as they now stand, less `cogs`. */
+  costCorrection: moneyFigure.optional(),
 });
 
 export type Payment = z.infer<typeof paymentSchema>;
@@ -113,7 +120,10 @@ export const saleTable = syncedTable(saleSchema, {
       parentId: 'seeShop',
       note: 'seeShop',
       lineCost: 'seeBooks',
+      costCorrection: 'seeBooks',
     },
+    refunds: REFUND_FIELDS,
     cogs: 'seeBooks',
+    costCorrection: 'seeBooks',
   },
 });

@@ -21,7 +21,7 @@ export function matchesSalesQuery(
     (!memberId || sale.memberId === memberId) &&
     (!paymentMethod || sale.payments.some(({ method }) => method === paymentMethod)) &&
     (!status || sale.status === status) &&
-    (!having || sale[having] > 0) &&
+    (!having || Boolean(sale[having === 'correction' ? 'costCorrection' : having])) &&
     (!number || matchesSaleNumber(sale.number, number)) &&
     sale.lines.some((line) => isLineOf(itemId, line))
   );

@@ -35,5 +35,6 @@ export function saleRecordOf(
     voidReason: null,
     voidedAt: null,
     voidedBy: null,
+    refunds: [],
   };
 }

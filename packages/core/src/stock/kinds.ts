@@ -1,81 +1,46 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { itemKind, itsId, keepsMeaning, noRecords, undoPayload } from '../changes/kind';
+import { recordOfPlace, type Place } from '../money/places';
 import {
-  itemKind,
-  itsId,
-  itsProduct,
-  keepsMeaning,
-  noRecord,
-  noRecords,
-  undoPayload,
-} from '../changes/kind';
-import {
-  idField,
-  instantField,
-  moneyField,
-  positiveQuantityField,
-  quantityField,
-  reasonField,
-  refusedAs,
-} from '../input/fields';
+  batchPayload,
+  countPayload,
+  outcomeField,
+  purchasePayload,
+  stockInPayload,
+  stockOutPayload,
+} from './payloads';
 
-const stockInPayload = z
-  .object({
-    id: idField,
-    productId: idField,
-    qty: positiveQuantityField,
-    unitCost: moneyField.optional(),
-    totalCost: moneyField.optional(),
-    deliveredAt: instantField.optional(),
-  })
-  .refine(({ unitCost, totalCost }) => (unitCost === undefined) !== (totalCost === undefined), {
-    ...refusedAs('one_cost_needed'),
-    path: ['unitCost'],
+type Named = {
+  id: string;
+  replaces?: string;
+  paidFrom?: Place | null;
+  supplierId?: string | null;
+} & ({ productId: string } | { lines: { productId: string }[] });
+
+function stockKind<Schema extends z.ZodType<Named>>(payload: Schema) {
+  return itemKind(payload, {
+    needs: 'moveStock',
+    changes: itsId,
+    refersTo: (record: Named) => [
+      ...('lines' in record ? record.lines : [record]).map(({ productId }) => productId),
+      record.replaces,
+      record.supplierId,
+      recordOfPlace(record.paidFrom),
+    ],
+    undoes: ({ replaces }) => replaces,
+    redefines: keepsMeaning,
+    paid: false,
+    posts: ['stockMove'],
   });
-
-const countPayload = z.object({
-  id: idField,
-  productId: idField,
-  countedQty: quantityField,
-  reason: reasonField,
-  countedAt: instantField.optional(),
-});
-
-const batchPayload = z.object({
-  id: idField,
-  productId: idField,
-  qty: positiveQuantityField,
-  madeAt: instantField.optional(),
-});
+}
 
 export const stockKinds = {
-  'stock.in': itemKind(stockInPayload, {
-    needs: 'moveStock',
-    changes: itsId,
-    refersTo: itsProduct,
-    undoes: noRecord,
-    redefines: keepsMeaning,
-    paid: false,
-    posts: ['stockMove'],
-  }),
-  'stock.adjust': itemKind(countPayload, {
-    needs: 'moveStock',
-    changes: itsId,
-    refersTo: itsProduct,
-    undoes: noRecord,
-    redefines: keepsMeaning,
-    paid: false,
-    posts: ['stockMove'],
-  }),
-  'stock.produce': itemKind(batchPayload, {
-    needs: 'moveStock',
-    changes: itsId,
-    refersTo: itsProduct,
-    undoes: noRecord,
-    redefines: keepsMeaning,
-    paid: false,
-    posts: ['stockMove'],
-  }),
-  'stock.cancel': itemKind(undoPayload, {
+  'stock.in': stockKind(stockInPayload),
+  'stock.purchase': stockKind(purchasePayload),
+  'stock.adjust': stockKind(countPayload),
+  'stock.produce': stockKind(batchPayload),
+  'stock.out': stockKind(stockOutPayload),
+  'stock.cancel': itemKind(undoPayload.extend({ outcome: outcomeField }), {
     needs: 'moveStock',
     changes: itsId,
     refersTo: noRecords,

@@ -7,7 +7,7 @@ export const stockMovesQuery = datedListQuery.safeExtend({
   productId: idField.optional(),
   type: z.enum(MOVE_TYPES).optional(),
   /** The moves behind one term of the stock bridge. */
-  term: z.enum([...BRIDGE_TERMS, 'differences']).optional(),
+  term: z.enum([...BRIDGE_TERMS, 'unentered', 'differences']).optional(),
 });
 
 export type StockMovesQuery = z.infer<typeof stockMovesQuery>;

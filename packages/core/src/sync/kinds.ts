@@ -8,6 +8,7 @@ import { checkItemKinds } from '../checks/kinds';
 import { expenseKinds } from '../expenses/kinds';
 import { parseOrRefuse } from '../input/fields';
 import { moneyKinds } from '../money/kinds';
+import { refundKinds } from '../refunds/kinds';
 import { saleKinds } from '../sales/kinds';
 import { stockKinds } from '../stock/kinds';
 
@@ -17,6 +18,7 @@ export const ITEM_KINDS = {
   ...catalogKinds,
   ...stockKinds,
   ...saleKinds,
+  ...refundKinds,
   ...expenseKinds,
   ...moneyKinds,
   ...checkItemKinds,

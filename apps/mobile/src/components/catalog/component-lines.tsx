@@ -1,5 +1,4 @@
 import {
-  multiplyMoney,
   NO_QUANTITY,
   previewOf,
   sharePercent,
@@ -64,8 +63,7 @@ function ComponentLine({
   const { control } = useFormContext<{ items: DraftLine[] }>();
   const { name = '', unit = '', archived } = useProduct(item.productId) ?? {};
   const unitCost = previewOf(() => costing?.unitCost(item.productId));
-  const cost =
-    unitCost === undefined ? undefined : previewOf(() => multiplyMoney(unitCost, item.qty));
+  const cost = previewOf(() => costing?.bundleCost([item]));
   const share = cost === undefined || total === undefined ? null : sharePercent(cost, total);
 
   return (

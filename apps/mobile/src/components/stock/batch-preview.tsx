@@ -1,11 +1,18 @@
-import { applyLedgerEntry, previewOf, type Product, type Quantity } from '@cashier/core';
+import {
+  applyLedgerEntry,
+  averageOf,
+  previewOf,
+  roundAverage,
+  type Product,
+  type Quantity,
+} from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Divider, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { stockOf } from '@/services/stock/history';
-import { costingOver, takesOfBatch } from '@/services/catalog/lookups';
+import { costingOver } from '@/services/catalog/lookups';
 
 interface BatchPreviewProps {
   product: Product;
@@ -17,12 +24,16 @@ export function BatchPreview({ product, qty }: BatchPreviewProps): ReactElement 
   const format = useFormat();
   const productOf = useProductLookup();
   const batch = previewOf(() => {
-    const unitCost = costingOver(productOf).productionCost(product.id);
-    const step = applyLedgerEntry(stockOf(product), { effect: 'receive', qty, cost: { unitCost } });
-    return { unitCost, ...step, takes: [...takesOfBatch(productOf, product, qty)] };
+    const { total: totalCost, takes } = costingOver(productOf).batchCost(product.id, qty);
+    const step = applyLedgerEntry(stockOf(product), {
+      effect: 'receive',
+      qty,
+      cost: { totalCost },
+    });
+    return { unitCost: roundAverage(averageOf(totalCost, qty)), ...step, takes };
   });
   if (!batch) return null;
-  const uses = batch.takes.flatMap(([id, used]) => {
+  const uses = batch.takes.flatMap(({ productId: id, qty: used }) => {
     const ingredient = productOf(id);
     return ingredient ? [{ ...ingredient, used, isShort: used > ingredient.stockQty }] : [];
   });
@@ -45,7 +56,10 @@ export function BatchPreview({ product, qty }: BatchPreviewProps): ReactElement 
         label={t('stock.in.costPer', { unit: product.unit })}
         value={format.money(batch.unitCost)}
       />
-      <FigureRow label={t('stock.in.newAverage')} value={format.money(batch.after.avgCost)} />
+      <FigureRow
+        label={t('stock.in.newAverage')}
+        value={format.money(roundAverage(batch.after.average))}
+      />
       <FigureRow
         strong
         testID="batch-cost"

@@ -1,4 +1,10 @@
-import { applyLedgerEntry, previewOf, type Quantity, type StockState } from '@cashier/core';
+import {
+  addMoney,
+  applyLedgerEntry,
+  previewOf,
+  type Quantity,
+  type StockState,
+} from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureRow, Text } from '@/components/ui';
@@ -14,11 +20,9 @@ interface CountPreviewProps {
 export function CountPreview({ before, countedQty, unit }: CountPreviewProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const step = previewOf(() =>
-    applyLedgerEntry(before, { effect: 'count', countedQty, startingCost: before.avgCost }),
-  );
+  const step = previewOf(() => applyLedgerEntry(before, { effect: 'count', countedQty }));
   if (!step) return null;
-  const { change, bookedValue, isOpeningStock } = step;
+  const { change, bookedValue, unentered, isOpeningStock } = step;
   const outcome = isOpeningStock ? 'opening' : change < 0 ? 'loss' : change > 0 ? 'gain' : 'same';
   const tone = change < 0 ? 'bad' : 'good';
   return (
@@ -28,7 +32,7 @@ export function CountPreview({ before, countedQty, unit }: CountPreviewProps): R
         strong
         tone={tone}
         label={t('stock.facts.value')}
-        value={format.money(bookedValue)}
+        value={format.money(addMoney(bookedValue, unentered))}
       />
       <Text variant="small" tone="faint">
         {t(`stock.count.outcomes.${outcome}`)}

@@ -3,6 +3,7 @@ import {
   deliveryUnitCost,
   deliveryValue,
   previewOf,
+  roundAverage,
   type Money,
   type Quantity,
   type StockState,
@@ -33,7 +34,7 @@ export function DeliveryPreview({
   const qty = typed.qty as Quantity;
   const cost = deliveryCostOf(typed.costIs, typed.cost as Money);
   const figures = previewOf(() => ({
-    unitCost: deliveryUnitCost(qty, cost),
+    unitCost: roundAverage(deliveryUnitCost(qty, cost)),
     total: deliveryValue(qty, cost),
     after: before && applyLedgerEntry(before, { effect: 'receive', qty, cost }).after,
   }));
@@ -54,7 +55,7 @@ export function DeliveryPreview({
             strong
             testID="new-average"
             label={t('stock.in.newAverage')}
-            value={format.money(after.avgCost)}
+            value={format.money(roundAverage(after.average))}
           />
         </>
       )}

@@ -2,9 +2,7 @@ import {
   dateField,
   idField,
   moneyField,
-  multiplyMoney,
   positiveQuantityField,
-  previewOf,
   reasonField,
   type DeliveryCost,
   type LocalDate,
@@ -30,16 +28,14 @@ export function deliveryCostOf(costIs: Delivery['costIs'], cost: Money): Deliver
   return costIs === 'unitCost' ? { unitCost: cost } : { totalCost: cost };
 }
 
-/** A recorded stock-in as it was typed. A total that no unit cost gives must have been a total. */
+/** A recorded stock-in as it was typed. */
 export function draftOfMove(move: ShownMove, date: LocalDate): DeliveryDraft {
-  const { productId, qty, unitCost, bookedValue } = move;
-  const atUnitCost = qty && unitCost !== null && previewOf(() => multiplyMoney(unitCost, qty));
-  const isTotal = bookedValue !== undefined && bookedValue !== atUnitCost;
+  const { productId, qty, unitCost, totalCost } = move;
   return {
     productId,
     qty: qty ?? null,
-    costIs: isTotal ? 'totalCost' : 'unitCost',
-    cost: isTotal ? bookedValue : unitCost,
+    costIs: totalCost === null ? 'unitCost' : 'totalCost',
+    cost: totalCost ?? unitCost,
     date,
     reason: '',
   };

@@ -13,6 +13,8 @@ export const MOVE_LOOKS = {
   production: { icon: 'flame-outline', tone: 'accent' },
   ingredient: { icon: 'flame-outline', tone: 'accent' },
   sale: { icon: 'receipt-outline', tone: 'primary' },
+  stock_out: { icon: 'exit-outline', tone: 'warn' },
+  refund: { icon: 'return-down-back-outline', tone: 'primary' },
   void: { icon: 'arrow-undo-outline', tone: 'neutral' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;
 

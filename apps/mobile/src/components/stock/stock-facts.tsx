@@ -1,4 +1,4 @@
-import { previewOf, stockLevel, stockWorth, type Product } from '@cashier/core';
+import { previewOf, roundAverage, stockLevel, stockWorth, type Product } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +38,7 @@ export function StockFacts({ product }: { product: Product }): ReactElement | nu
         <FigureRow
           testID="average-cost"
           label={t('stock.average')}
-          value={format.money(stock.avgCost)}
+          value={format.money(roundAverage(stock.average))}
         />
       )}
       {seesCosts && worth !== undefined && (

@@ -1,4 +1,4 @@
-import { recordOfPlace, type Quantity } from '@cashier/core';
+import { purchaseTotal, recordOfPlace, type Quantity } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import type { Format } from '@/language/format';
@@ -42,6 +42,12 @@ const WORDINGS: Wordings = {
       quantityOf({ productId, qty: countedQty }, format),
   },
   'stock.produce': { icon: 'flame-outline', name: productName, figure: quantityOf },
+  'stock.purchase': {
+    icon: 'download-outline',
+    name: ({ reference }) => reference ?? undefined,
+    figure: (purchase, format) => format.money(purchaseTotal(purchase)),
+  },
+  'stock.out': { icon: 'exit-outline', name: productName, figure: quantityOf },
   'stock.cancel': { icon: 'arrow-undo-outline', name: ({ reason }) => reason, figure: null },
   'sale.create': {
     icon: 'receipt-outline',
@@ -52,6 +58,11 @@ const WORDINGS: Wordings = {
     icon: 'arrow-undo-outline',
     name: ({ id }) => records.sales.get(id)?.number,
     figure: null,
+  },
+  'sale.refund': {
+    icon: 'return-down-back-outline',
+    name: ({ saleId }) => records.sales.get(saleId)?.number,
+    figure: ({ amount }, format) => format.money(amount),
   },
   'expense.save': {
     icon: 'wallet-outline',

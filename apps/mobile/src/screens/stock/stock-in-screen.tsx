@@ -1,4 +1,10 @@
-import { deliveryUnitCost, deliveryValue, isUnusualCost, startOfLocalDate } from '@cashier/core';
+import {
+  deliveryUnitCost,
+  deliveryValue,
+  isUnusualCost,
+  roundAverage,
+  startOfLocalDate,
+} from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -48,15 +54,15 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
     const paid = deliveryCostOf(delivery.costIs, delivery.cost);
     const unitCost = deliveryUnitCost(delivery.qty, paid);
     const total = deliveryValue(delivery.qty, paid);
-    if (!before || !isUnusualCost(unitCost, before.avgCost)) return true;
+    if (!before || !isUnusualCost(unitCost, before.average)) return true;
     return confirm({
       tone: 'warn',
       title: t('stock.in.unusual.title'),
-      message: t(unitCost > before.avgCost ? 'stock.in.unusual.high' : 'stock.in.unusual.low', {
+      message: t(unitCost > before.average ? 'stock.in.unusual.high' : 'stock.in.unusual.low', {
         unit,
-        cost: format.money(unitCost),
+        cost: format.money(roundAverage(unitCost)),
         total: format.money(total),
-        average: format.money(before.avgCost),
+        average: format.money(roundAverage(before.average)),
       }),
       confirmLabel: t('stock.in.unusual.confirm'),
       cancelLabel: t('stock.in.unusual.change'),

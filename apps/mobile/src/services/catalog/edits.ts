@@ -24,7 +24,7 @@ export const KEPT_PHOTO = '';
 // A field that the form can hide is nullable, so that what was left in it blocks no save.
 export const productForm = productFields
   .omit({ photoKey: true, archived: true, recipe: true })
-  .omit({ openPrice: true, favourite: true, packs: true, choices: true })
+  .omit({ openPrice: true, favourite: true, packs: true, choices: true, perQty: true })
   .extend({
     photo,
     items: bundleFields.shape.items,

@@ -5,9 +5,11 @@ import {
   RuleError,
   savedBundleFields,
   savedProductFields,
+  shownCosts,
   type Product,
 } from '@cashier/core';
-import { costingOver } from './lookups';
+import { averageFields, lacksCost } from '../stock/effects';
+import { costingOver, costSourcesOver } from './lookups';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 
@@ -19,12 +21,19 @@ function checkRecipeOf(saved: Product, draft: Draft): void {
   );
 }
 
+function atStartingCost(saved: Product, draft: Draft): Product {
+  const unstocked = { ...saved, hasReceived: false };
+  const costing = costingOver((id) => (id === saved.id ? unstocked : draft.get('products', id)));
+  return { ...saved, ...averageFields(costing.average(saved.id)) };
+}
+
 /** Works out again each `avgCost` that follows the catalogue and not a moving average. */
 export function deriveAverageCosts(draft: Draft): void {
-  const costing = costingOver((id) => draft.get('products', id));
+  const shownCostOf = shownCosts(costSourcesOver((id) => draft.get('products', id)));
   for (const product of draft.all('products')) {
-    const avgCost = costing.averageCost(product.id);
-    if (avgCost !== product.avgCost) draft.put('products', { ...product, avgCost });
+    const average = shownCostOf(product.id);
+    if (average === (product.exactAvgCost ?? product.avgCost)) continue;
+    draft.put('products', { ...product, ...averageFields(average) });
   }
 }
 
@@ -42,6 +51,7 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
     const saved: Product = {
       hasMoves: false,
       hasReceived: false,
+      wasSold: false,
       ...current,
       ...fields,
       id: payload.id,
@@ -50,13 +60,14 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
       stockQty: fields.trackStock && current ? current.stockQty : NO_QUANTITY,
     };
     if (payload.recipe?.length) checkRecipeOf(saved, draft);
-    draft.put('products', saved);
+    const getsFirstCost = current?.lastCount && lacksCost(current);
+    draft.put('products', getsFirstCost ? atStartingCost(saved, draft) : saved);
   },
 
   'bundle.save'({ payload, businessId }, { draft }) {
     const fields = savedBundleFields(draft.get('bundles', payload.id), payload);
     const unknown = fields.items.findIndex(({ productId }) => !draft.get('products', productId));
     if (unknown >= 0) throw new RuleError('unknown_product', `items.${unknown}.productId`);
-    draft.put('bundles', { ...fields, id: payload.id, businessId });
+    draft.put('bundles', { wasSold: false, ...fields, id: payload.id, businessId });
   },
 };

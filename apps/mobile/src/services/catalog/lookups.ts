@@ -1,13 +1,13 @@
 import {
   createCosting,
-  ingredientsOf,
   NO_MONEY,
   ONE_UNIT,
-  stockQtyOf,
   stockTakes,
+  usesOfLine,
   type Bundle,
   type Costing,
-  type Makeup,
+  type CostMakeup,
+  type CostSources,
   type Product,
   type Quantity,
 } from '@cashier/core';
@@ -24,36 +24,42 @@ export interface Catalog<Item = Product> {
   bundle(id: string): Bundle | undefined;
 }
 
-const UNKNOWN: Makeup = { trackStock: false, recipe: [] };
+type ProductOf = (id: string) => Partial<Product> | undefined;
 
-/** An item that this device does not know takes nothing. */
-export function takesOfLines(catalog: Catalog, lines: readonly SoldLine[]): Map<string, Quantity> {
-  const usages = lines.map(({ productId, bundleId, qty, unitSize }) => ({
-    qty: stockQtyOf({ qty, unitSize }),
-    items: productId
-      ? [{ productId, qty: ONE_UNIT }]
-      : (catalog.bundle(bundleId ?? '')?.items ?? []),
-  }));
-  return stockTakes(usages, (id) => catalog.product(id) ?? UNKNOWN);
-}
-
-export function takesOfBatch(
-  productOf: Catalog['product'],
-  made: Product,
-  qty: Quantity,
-): Map<string, Quantity> {
-  return stockTakes([{ items: ingredientsOf(made), qty }], (id) => productOf(id) ?? UNKNOWN);
-}
-
-export function costingOver(productOf: (id: string) => Partial<Product> | undefined): Costing {
-  return createCosting((id) => {
+/** An item that this device does not know takes nothing, and costs nothing. */
+function makeupsOver(productOf: ProductOf): (id: string) => CostMakeup {
+  return (id) => {
     const product = productOf(id);
     return {
       trackStock: product?.trackStock ?? false,
       recipe: product?.recipe ?? [],
+      perQty: product?.perQty || ONE_UNIT,
       purchaseCost: product?.purchaseCost ?? NO_MONEY,
       extraCostPerUnit: product?.extraCostPerUnit ?? NO_MONEY,
-      receivedAverage: product?.hasReceived ? (product.avgCost ?? null) : null,
     };
-  });
+  };
 }
+
+export function takesOfLines(catalog: Catalog, lines: readonly SoldLine[]): Map<string, Quantity> {
+  const makeupOf = makeupsOver(catalog.product);
+  const uses = lines.map(({ productId, bundleId, qty, unitSize }) => {
+    const items = productId
+      ? [{ productId, qty: ONE_UNIT }]
+      : (catalog.bundle(bundleId ?? '')?.items ?? []);
+    return usesOfLine({ items, qty, unitSize }, makeupOf);
+  });
+  return stockTakes(uses, makeupOf);
+}
+
+export function costSourcesOver(productOf: ProductOf): CostSources {
+  return {
+    productAt: makeupsOver(productOf),
+    receivedAverage(id) {
+      const product = productOf(id);
+      return product?.hasReceived ? (product.exactAvgCost ?? product.avgCost ?? null) : null;
+    },
+  };
+}
+
+export const costingOver = (productOf: ProductOf): Costing =>
+  createCosting(costSourcesOver(productOf));

@@ -10,6 +10,7 @@ import {
 import type { ChangeItem } from '../outbox/item';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
+import { cancelRefund } from '../refunds/effects';
 import { shiftDebts } from './debts';
 
 type MoneyKind = 'contact.save' | 'account.save' | 'money.move' | 'money.count' | 'money.cancel';
@@ -71,5 +72,8 @@ export const moneyEffects: Effects<MoneyKind> = {
     draft.put('moneyCounts', { ...begin(draft, 'moneyCounts', item), ...found });
   },
 
-  'money.cancel': ({ payload }, { draft }) => cancel(draft, payload.id, payload.reason),
+  'money.cancel'({ payload: { id, reason } }, { draft }) {
+    cancel(draft, id, reason);
+    cancelRefund(draft, id, reason);
+  },
 };

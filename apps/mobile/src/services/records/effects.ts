@@ -7,6 +7,7 @@ import { checkEffects } from '../checks/effects';
 import { expenseEffects } from '../expenses/effects';
 import { moneyEffects } from '../money/effects';
 import type { EffectContext, Effects } from './effect';
+import { refundEffects } from '../refunds/effects';
 import { saleEffects } from '../sales/effects';
 import { stockEffects } from '../stock/effects';
 
@@ -15,6 +16,7 @@ const EFFECTS: Effects<ItemKind> = {
   ...catalogEffects,
   ...stockEffects,
   ...saleEffects,
+  ...refundEffects,
   ...expenseEffects,
   ...moneyEffects,
   ...checkEffects,

@@ -17,7 +17,11 @@ export type ProductListing = Omit<
   | 'stockQty'
   | 'hasMoves'
   | 'hasReceived'
+  | 'wasSold'
+  | 'lastCount'
+  | 'costsEditedAt'
   | 'avgCost'
+  | 'exactAvgCost'
   | 'purchaseCost'
   | 'extraCostPerUnit'
   | 'updatedAt'
@@ -46,7 +50,7 @@ function listingOf(product: Product): ProductListing {
   // Named one by one: a rest pattern compiles to a loop that slows the start with 5,000 products.
   const { id, businessId, categoryId, name, sku, barcode, unit, price, photoKey } = product;
   const { trackStock, lowStockAt, isIngredient, sellable, archived, tiers, recipe } = product;
-  const { openPrice, favourite, packs, choices } = product;
+  const { openPrice, favourite, packs, choices, perQty } = product;
   return {
     id,
     businessId,
@@ -68,6 +72,7 @@ function listingOf(product: Product): ProductListing {
     favourite,
     packs,
     choices,
+    perQty,
   };
 }
 

@@ -3,6 +3,7 @@ import { takesOfLines } from '../catalog/lookups';
 import { shiftDebtsBySale } from '../money/debts';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
+import { withoutRefunds } from '../refunds/effects';
 import { shiftStock } from '../stock/effects';
 import { countedSince, listTakes } from '../stock/unsent-moves';
 
@@ -39,7 +40,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     const sale = draft.get('sales', id);
     if (!sale || sale.status === 'voided') return;
     const voided = { voidReason: reason, voidedAt: createdAt, voidedBy: memberId };
-    draft.put('sales', { ...sale, ...voided, status: 'voided' });
+    draft.put('sales', { ...withoutRefunds(draft, sale, reason), ...voided, status: 'voided' });
     shiftDebtsBySale(draft, sale, -1);
     if (sale.status !== 'completed') return;
     const takes = takesOf(draft, sale);

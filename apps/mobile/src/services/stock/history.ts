@@ -1,18 +1,28 @@
 import {
-  addMoney,
-  divideMoney,
+  averageOf,
+  EMPTY_STOCK,
   NO_MONEY,
   NO_QUANTITY,
   productKind,
   stockWorth,
   subtractMoney,
   subtractQuantity,
+  sumMoney,
   type Product,
   type StockMove,
   type StockState,
 } from '@cashier/core';
 
-type Worked = 'qtyAfter' | 'avgCostAfter' | 'term' | 'bookedValue' | 'difference';
+type Worked =
+  | 'qtyAfter'
+  | 'avgCostAfter'
+  | 'exactAvgCostAfter'
+  | 'hasReceived'
+  | 'term'
+  | 'bookedValue'
+  | 'unentered'
+  | 'difference'
+  | 'entered';
 
 /** A move from the server, or an unsent one, which lacks what the ledger has yet to work out. */
 export type ShownMove = Omit<StockMove, Worked | 'qty'> &
@@ -26,30 +36,36 @@ export const stockMoveList = {
       : { ...move, cancelled: true, isCancelling: true },
 };
 
-/** A stock-in, a batch, or a count that someone entered. A sale is voided instead. */
+/** A delivery, a batch, a stock out, or a count that someone entered. A sale is voided instead. */
 export function canCancel({ type, cancelled, reason }: ShownMove): boolean {
   if (cancelled) return false;
-  return type === 'stock_in' || type === 'production' || (type === 'adjust' && reason !== null);
+  return (
+    ['stock_in', 'production', 'stock_out'].includes(type) || (type === 'adjust' && reason !== null)
+  );
 }
 
 /** A batch is corrected from the product that it made, not from an ingredient. */
 export function canCorrect(move: ShownMove, product: Product): boolean {
   if (!canCancel(move) || !product.trackStock) return false;
+  if (move.type === 'stock_out' || move.entered?.kind === 'stock.purchase') return false;
   if (move.type !== 'production') return true;
   return (move.qty ?? 0) > 0 && productKind(product) === 'made_ahead';
 }
 
 /** The stock that a move found, worked back from what it left; unknown until it is sent. */
 export function stockBefore(move: ShownMove): StockState | undefined {
-  const { qty: change = NO_QUANTITY, qtyAfter, avgCostAfter = NO_MONEY } = move;
-  const { bookedValue = NO_MONEY, difference = NO_MONEY } = move;
+  const { qty: change = NO_QUANTITY, qtyAfter, exactAvgCostAfter = NO_MONEY } = move;
+  const { bookedValue = NO_MONEY, unentered = NO_MONEY, difference = NO_MONEY } = move;
   if (qtyAfter === undefined) return undefined;
   const qty = subtractQuantity(qtyAfter, change);
-  const worthAfter = stockWorth({ qty: qtyAfter, avgCost: avgCostAfter });
-  const worth = subtractMoney(worthAfter, addMoney(bookedValue, difference));
-  return { qty, avgCost: qty > 0 ? divideMoney(worth, qty) : NO_MONEY, hasReceived: true };
+  const worthAfter = stockWorth({ qty: qtyAfter, average: exactAvgCostAfter });
+  const worth = subtractMoney(worthAfter, sumMoney([bookedValue, unentered, difference]));
+  const average = qty > 0 ? averageOf(worth, qty) : NO_MONEY;
+  return { ...EMPTY_STOCK, qty, average, hasReceived: true };
 }
 
-export function stockOf({ stockQty, avgCost = NO_MONEY, hasReceived }: Product): StockState {
-  return { qty: stockQty, avgCost, hasReceived };
+/** A device does not know a product's shortfall, nor the loss of its last count. */
+export function stockOf({ stockQty, avgCost, exactAvgCost, hasReceived }: Product): StockState {
+  const average = exactAvgCost ?? avgCost ?? NO_MONEY;
+  return { ...EMPTY_STOCK, qty: stockQty, average, hasReceived };
 }

@@ -24,9 +24,17 @@ const ROWS = {
 
   categories: unchanged,
 
-  products: (row) => ({ ...row, openPrice: false, favourite: false, packs: [], choices: [] }),
+  products: (row) => ({
+    ...row,
+    openPrice: false,
+    favourite: false,
+    packs: [],
+    choices: [],
+    perQty: 1,
+    wasSold: true,
+  }),
 
-  bundles: unchanged,
+  bundles: (row) => ({ ...row, wasSold: true }),
 
   sales: (row) => ({
     ...row,
@@ -40,6 +48,7 @@ const ROWS = {
     payments: [{ method: row.paymentMethod, amount: row.total, accountId: null, fee: 0 }],
     customerId: null,
     dueDate: null,
+    refunds: [],
   }),
 
   expenses: ({ leftOut, ...row }) => ({

@@ -3,6 +3,7 @@ import type { Engine } from '../database';
 import { up as platform } from './001-platform';
 import { up as books } from './002-books';
 import { up as postings } from './003-postings';
+import { up as ledger } from './004-ledger';
 import { up as sync } from './005-sync';
 import { up as people } from './006-people';
 import { up as checks } from './007-checks';
@@ -15,6 +16,7 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) =>
   '001-platform': platform,
   '002-books': books,
   '003-postings': postings,
+  '004-ledger': ledger,
   '005-sync': sync,
   '006-people': people,
   '007-checks': checks,

@@ -1,0 +1,103 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Rework } from '@cashier/core';
+import { sql } from 'kysely';
+import { beginChange } from '../changes/change-counter';
+import type { Database, Db } from '../db/database';
+import { prepared } from '../db/prepared';
+import { Refusal } from '../http/refusal';
+import { catchUp } from '../ledger/catch-up';
+import { findFirstMark } from '../ledger/marks';
+import { LedgerPass } from '../ledger/pass';
+import { closePass } from '../ledger/work-ledgers';
+import { DAWN_OF_TIME, loadCounters } from './counters';
+import { refileSome, refileProgress } from './refile';
+
+/** A sale that arrives during a slice waits for the rest of it, and for its commit. */
+const SLICE_MS = 3;
+
+const findBehind = prepared((db, p: { businessId: string }) =>
+  db
+    .selectFrom('reworkMarks')
+    .select('businessId')
+    .where('businessId', '=', p.businessId)
+    .unionAll(
+      db.selectFrom('staleBooks').select('businessId').where('businessId', '=', p.businessId),
+    )
+    .limit(sql.lit(1)),
+);
+
+/** Whether some derived figure of the business has yet to follow from its records. */
+export async function isBehind(db: Db, businessId: string): Promise<boolean> {
+  return (await findBehind(db, { businessId })).length > 0;
+}
+
+/**
+ * One short transaction: marked records first, then the totals that are to be counted again.
+ * What it does and what is left are stored together, so a crash loses at most this slice.
+ */
+export function workSlice(database: Database, businessId: string): Promise<void> {
+  return database.write(async (db) => {
+    const change = await beginChange(db, businessId);
+    const end = performance.now() + SLICE_MS;
+    let steps = 0;
+    const hasTime = (): boolean => steps++ === 0 || performance.now() < end;
+
+    const counters = await loadCounters(db, businessId);
+    const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);
+    pass.marks.mayHaveAny = true;
+    await catchUp(pass, hasTime);
+    await closePass(pass);
+    if (!pass.marks.mayHaveAny) await refileSome(db, change.business, hasTime);
+  }, true);
+}
+
+interface Worker {
+  running: Map<string, Promise<void>>;
+  isStopping: boolean;
+}
+
+const workers = new WeakMap<Database, Worker>();
+
+function workerOf(database: Database): Worker {
+  const worker = workers.get(database) ?? { running: new Map(), isStopping: false };
+  workers.set(database, worker);
+  return worker;
+}
+
+async function workToEnd(database: Database, businessId: string): Promise<void> {
+  while (await isBehind(database.db, businessId)) {
+    if (workerOf(database).isStopping) throw new Refusal('storage_unavailable');
+    await workSlice(database, businessId);
+    // SQLite answers without ever waiting, so the worker has to make way for requests itself.
+    await setTimeout(0);
+  }
+}
+
+/** Works until the books are up to date. All who ask meanwhile share the one run. */
+export function finishRework(database: Database, businessId: string): Promise<void> {
+  const { running } = workerOf(database);
+  const run =
+    running.get(businessId) ??
+    workToEnd(database, businessId).finally(() => running.delete(businessId));
+  running.set(businessId, run);
+  return run;
+}
+
+/** Ends each run after its current slice. The marks stay for the next start. */
+export async function stopRework(database: Database): Promise<void> {
+  const worker = workerOf(database);
+  worker.isStopping = true;
+  await Promise.allSettled(worker.running.values());
+  worker.isStopping = false;
+}
+
+/** By how much of the time from the earliest mark to the latest record is done. */
+export async function reworkProgress(db: Db, businessId: string): Promise<Rework> {
+  const [mark] = await findFirstMark(db, { businessId });
+  const refiled = await refileProgress(db, businessId);
+  if (!mark) return { working: refiled !== undefined, progress: refiled ?? 1 };
+  const { reworkFrom, reworkTo } = await loadCounters(db, businessId);
+  const from = reworkFrom ?? mark.createdAt;
+  const share = (mark.createdAt - from) / Math.max(reworkTo - from, 1);
+  return { working: true, progress: Math.min(Math.max(share, 0), 1) };
+}
