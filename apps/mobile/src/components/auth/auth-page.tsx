@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -58,7 +58,7 @@ export function AuthPage({
               {message}
             </Text>
           </View>
-          <Card>{children}</Card>
+          {Children.toArray(children).length > 0 && <Card>{children}</Card>}
           {links && <View className="gap-3">{links}</View>}
         </View>
       </KeyboardAwareScrollView>

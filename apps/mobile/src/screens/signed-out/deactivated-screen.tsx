@@ -21,7 +21,7 @@ export function DeactivatedScreen({
       links={<AccountLinks />}
     >
       {count > 0 && <Banner tone="warn" message={t('auth.deactivated.unsent', { count })} />}
-      <Button
+{state === 'deactivated' && (<>      <Button
         icon="ticket-outline"
         label={t('auth.deactivated.toJoin')}
         onPress={() => navigation.navigate('Join')}
@@ -32,6 +32,7 @@ export function DeactivatedScreen({
         label={t('auth.deactivated.toCreate')}
         onPress={() => navigation.navigate('CreateBusiness')}
       />
+</>)}
     </AuthPage>
   );
 }
