@@ -7,8 +7,9 @@ const speaking =
   (version: number): Meddler =>
   (sent, deliver) => (sent.headers.set(API_VERSION_HEADER, String(version)), deliver());
 
-/** Release 0.1.0 reads no version, takes only `application/json`, and names none in a pull. */
+/** Release 0.1.0 takes only `application/json`, has no posted pull, and names no version. */
 const firstRelease: Meddler = async ({ body, headers, path }, deliver) => {
+  if (body && path === '/sync/pull') return refuse('not_found');
   if (body && headers.get('content-type') !== 'application/json') return refuse('unsupported_type');
   const reply = await deliver();
   if (path !== '/sync/pull' || !reply.ok) return reply;

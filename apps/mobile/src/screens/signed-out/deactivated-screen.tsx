@@ -21,18 +21,22 @@ export function DeactivatedScreen({
       links={<AccountLinks />}
     >
       {count > 0 && <Banner tone="warn" message={t('auth.deactivated.unsent', { count })} />}
-{state === 'deactivated' && (<>      <Button
-        icon="ticket-outline"
-        label={t('auth.deactivated.toJoin')}
-        onPress={() => navigation.navigate('Join')}
-      />
-      <Button
-        variant="tinted"
-        icon="storefront-outline"
-        label={t('auth.deactivated.toCreate')}
-        onPress={() => navigation.navigate('CreateBusiness')}
-      />
-</>)}
+      {state === 'deactivated' && (
+        <>
+          {' '}
+          <Button
+            icon="ticket-outline"
+            label={t('auth.deactivated.toJoin')}
+            onPress={() => navigation.navigate('Join')}
+          />
+          <Button
+            variant="tinted"
+            icon="storefront-outline"
+            label={t('auth.deactivated.toCreate')}
+            onPress={() => navigation.navigate('CreateBusiness')}
+          />
+        </>
+      )}
     </AuthPage>
   );
 }

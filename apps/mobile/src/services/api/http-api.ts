@@ -28,7 +28,7 @@ import {
 } from '@cashier/core';
 import { z } from 'zod';
 import type { Api } from './api';
-import { serverTooOld } from './versions';
+import { explainMissingRoute, serverTooOld } from './versions';
 import { jsonOf, readAttachment, readImage, readNothing } from './answers';
 import type { HttpRequest, Send } from './http';
 
@@ -96,9 +96,11 @@ export function createHttpApi(send: Send): Api {
     push: (items, deviceTime) => post('/sync/push', { items, deviceTime }, pushReplySchema),
     async pull(cursor, outbox = []) {
       const since = cursor ?? undefined;
-      const reply = await (outbox.length > 0
-        ? post('/sync/pull', { since, outbox }, pullOfAnyVersion)
-        : get('/sync/pull', { since }, pullOfAnyVersion));
+      const reply = await (
+        outbox.length > 0
+          ? post('/sync/pull', { since, outbox }, pullOfAnyVersion)
+          : get('/sync/pull', { since }, pullOfAnyVersion)
+      ).catch(explainMissingRoute);
       if (reply.apiVersion === undefined) throw serverTooOld();
       return reply;
     },

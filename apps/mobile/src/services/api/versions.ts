@@ -12,3 +12,8 @@ export function outdatedOf({ code }: Failure): Outdated | null {
 export function serverTooOld(): ApiError {
   return new ApiError('server', refusalOf('server_too_old').failure);
 }
+
+/** For a route that names no record, and so is found on any server that has it. */
+export function explainMissingRoute(error: unknown): never {
+  throw error instanceof ApiError && error.status === 404 ? serverTooOld() : error;
+}
