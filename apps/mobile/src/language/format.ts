@@ -20,6 +20,8 @@ const LOCALES = { id, en: enGB };
 const DATE_PATTERNS = {
   /** 6 Jan 2027 */
   medium: 'd MMM yyyy',
+  /** 6 January 2027 */
+  long: 'd MMMM yyyy',
   /** 6 Jan */
   short: 'd MMM',
   /** Wed, 6 Jan */
@@ -28,6 +30,8 @@ const DATE_PATTERNS = {
   full: 'EEEE, d MMMM yyyy',
   /** January 2027 */
   month: 'MMMM yyyy',
+  /** Jan 2027 */
+  mediumMonth: 'MMM yyyy',
   /** Jan 27 */
   shortMonth: 'MMM yy',
 } as const;

@@ -1,4 +1,4 @@
-import { reportSchema, type Page, type Period, type Report } from '@cashier/core';
+import { reportSchema, type Period, type Report } from '@cashier/core';
 import { z } from 'zod';
 import { createPersistedStore } from './persisted';
 
@@ -36,15 +36,10 @@ export function keepReport(fetched: FetchedReport): void {
   useKeptReports.setState({ readings: newest });
 }
 
-export async function readAllPages<Item>(
-  read: (cursor: string | undefined) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await read(cursor);
-    items.push(...page.items);
-    cursor = page.next ?? undefined;
-  } while (cursor);
-  return items;
-}
+/** Whether the shop keeps money accounts or debts, as the server last said. */
+export const useMoneyUse = createPersistedStore({
+  name: 'money-use',
+  schema: z.object({ usesMoney: z.boolean() }),
+  initial: { usesMoney: false },
+  scope: 'member',
+});

@@ -4,6 +4,7 @@ import {
   familyOf,
   isContactKind,
   memberOfFamily,
+  NO_MONEY,
   overdueOn,
   type Account,
   type Business,
@@ -56,8 +57,13 @@ export async function listDebts(
     const dues = changedSince.has(account)
       ? await workDues(db, businessId, account, { on, end })
       : (stored.get(account) ?? []);
-    const due = { overdue: overdueOn(on, dues), dueDate: dues[0]?.dueDate ?? null };
-    debts.push({ place: account, balance: asDebt(kind, amount), ...due });
+    const dates = { overdue: overdueOn(on, dues), dueDate: dues[0]?.dueDate ?? null };
+    debts.push({
+      place: account,
+      balance: asDebt(kind, amount),
+      ...dates,
+      due: dues[0]?.amount ?? NO_MONEY,
+    });
   }
 
   const after = cursor ? decodeCursor(rankSchema, cursor) : undefined;

@@ -158,10 +158,10 @@ describe('money and debts', () => {
     await shop.moveMoney(sari, 'cash', 10_000);
     const debt = { place: sari, name: 'Bu Sari', dueDate: '2026-01-08' };
     expect(await shop.list('/debts?on=2026-01-15')).toEqual([
-      { ...debt, balance: 40_000, overdue: 20_000 },
+      { ...debt, balance: 40_000, overdue: 20_000, due: 20_000 },
     ]);
     expect(await shop.list('/debts?on=2026-01-08')).toEqual([
-      { ...debt, balance: 50_000, overdue: 0 },
+      { ...debt, balance: 50_000, overdue: 0, due: 30_000 },
     ]);
     expect(await shop.list('/debts?on=2026-01-09')).toMatchObject([{ overdue: 30_000 }]);
   });

@@ -19,6 +19,8 @@ export const debtSchema = z.object({
   overdue: moneyFigure,
   /** The earliest due date of what is unpaid. */
   dueDate: text.nullable(),
+  /** What falls due on that date. */
+  due: moneyFigure,
 });
 
 const SELECTORS = {

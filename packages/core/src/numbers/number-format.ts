@@ -46,3 +46,6 @@ export function formatQuantity(qty: Quantity, language: Language): string {
 export function formatPercent(percent: number, language: Language): string {
   return `${formatQuantity(percent as Quantity, language)}%`;
 }
+
+/** A name in each language, for each key. */
+export type Names<Key extends string> = Record<Key, Record<Language, string>>;

@@ -1,30 +1,6 @@
-import type { Language } from '../numbers/number-format';
-import type { Term } from './tracing';
-
-type Names<Key extends string> = Record<Key, Record<Language, string>>;
-
-const TERM_NAMES = {
-  grossSales: { en: 'Sales before discounts', id: 'Penjualan sebelum diskon' },
-  discounts: { en: 'Discounts', id: 'Diskon' },
-  sales: { en: 'Sales', id: 'Penjualan' },
-  cogs: { en: 'Cost of goods sold', id: 'Harga pokok (HPP)' },
-  grossProfit: { en: 'Gross profit', id: 'Laba kotor' },
-  expenses: { en: 'Expenses', id: 'Pengeluaran' },
-  netProfit: { en: 'Net profit', id: 'Laba bersih' },
-  counts: { en: 'Stock lost or found', id: 'Selisih hitung stok' },
-  differences: { en: 'Cost differences', id: 'Selisih harga pokok' },
-  profitAfterStock: { en: 'Profit after stock losses', id: 'Laba setelah selisih stok' },
-  tax: { en: 'Tax collected', id: 'Pajak dipungut' },
-  voided: { en: 'Voided sales', id: 'Transaksi dibatalkan' },
-  collected: { en: 'Money taken', id: 'Total pembayaran' },
-  opening: { en: 'Stock at the start', id: 'Nilai stok awal' },
-  purchases: { en: 'Stock bought', id: 'Stok dibeli' },
-  production: { en: 'Added by batches', id: 'Tambahan dari produksi' },
-  sold: { en: 'Stock sold', id: 'Stok terjual' },
-  ownUse: { en: 'Taken by the owner', id: 'Diambil pribadi' },
-  unentered: { en: 'Goods never entered', id: 'Barang belum dicatat' },
-  closing: { en: 'Stock value at the end', id: 'Nilai stok akhir' },
-} satisfies Names<Term>;
+import type { Language, Names } from '../numbers/number-format';
+import { CHANGE_NAMES, FLOW_NAMES } from './money-names';
+import { TERM_NAMES } from './term-names';
 
 const HEADINGS = {
   item: { en: 'Item', id: 'Barang' },
@@ -50,10 +26,16 @@ const HEADINGS = {
   amount: { en: 'Amount', id: 'Jumlah' },
   note: { en: 'Note', id: 'Catatan' },
   avgCost: { en: 'Average cost', id: 'Modal rata-rata' },
+  ofWhichCorrected: { en: 'Of which corrected later', id: 'Termasuk koreksi belakangan' },
+  balanceSheet: { en: 'Balance sheet', id: 'Neraca' },
+  cashFlow: { en: 'Cash flow', id: 'Arus kas' },
+  profitToMoney: { en: 'Where did the profit go?', id: 'Ke mana perginya laba?' },
+  moneyAtStart: { en: 'Money at the start', id: 'Uang di awal' },
+  moneyAtEnd: { en: 'Money at the end', id: 'Uang di akhir' },
 } satisfies Names<string>;
 
 /** What the screen, the PDF and the workbook call each line and column of a report. */
-export const REPORT_NAMES = { ...TERM_NAMES, ...HEADINGS };
+export const REPORT_NAMES = { ...TERM_NAMES, ...FLOW_NAMES, ...CHANGE_NAMES, ...HEADINGS };
 
 export type ReportName = keyof typeof REPORT_NAMES;
 

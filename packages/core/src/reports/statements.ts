@@ -1,25 +1,31 @@
 import { expenseRowName } from '../expenses/categories';
-import { negateMoney, sharePercent, type Money } from '../numbers/money';
+import { NO_MONEY, sharePercent, sumFigures, type Money } from '../numbers/money';
 import type { Language } from '../numbers/number-format';
-import type { ReportName } from './names';
-import type { Report } from './schemas';
-import { figureFor, signedAmount, type Figure, type Term } from './tracing';
+import type { Period } from '../time/periods';
+import { REPORT_NAMES, type ReportName } from './names';
+import type { Profit, Report } from './schemas';
+import { expenseRowKey, figureFor, termAmount, type Figure, type ReportTerm } from './tracing';
 
 // The statements of a report, line by line, as the screen, the PDF and the workbook show them.
 
-export interface StatementLine {
-  term: Term;
+interface Amounts {
   /** Signed: what is taken off is negative. */
   amount: Money;
-  /** The same for the period before, where the report has it. */
+  /** The same for the period before, where the statement has it. */
   before: Money | null;
-  /** The sum of the total before it and the lines since. */
+  figure: Figure;
+}
+
+export interface StatementLine extends Amounts {
+  term: ReportName;
+  /** The sum of lines above it. */
   isTotal: boolean;
   /** A profit's share of sales. */
   margin: number | null;
-  figure: Figure;
-  /** What it is made of, where the report names that. */
-  parts: { names: Record<Language, string>; amount: Money }[];
+  /** Where its figure is not of the statement's own period. */
+  period?: Period;
+  /** What it is made of, or a part of it that is worth naming. */
+  parts: (Amounts & { names: Record<Language, string> })[];
 }
 
 export interface Statement {
@@ -29,67 +35,121 @@ export interface Statement {
 
 export const HEADLINE_TERMS = ['sales', 'grossProfit', 'expenses', 'netProfit'] as const;
 
-const PROFITS: readonly Term[] = ['grossProfit', 'netProfit', 'profitAfterStock'];
-const TOTALS: readonly Term[] = [...PROFITS, 'sales', 'closing'];
+export type ProfitTerm = ReportTerm & keyof Profit;
 
-export const isProfit = (term: Term): boolean => PROFITS.includes(term);
+const PROFITS: readonly string[] = ['grossProfit', 'netProfit', 'profitAfterStock', 'profit'];
+const TAKEN_OFF: readonly ProfitTerm[] = [
+  'discounts',
+  'refundedSales',
+  'cogs',
+  'costCorrections',
+  'expenses',
+];
 
-function earlierAmounts({ previous }: Report): Partial<Record<Term, Money>> {
-  return {
-    ...previous,
-    cogs: negateMoney(previous.cogs),
-    expenses: negateMoney(previous.expenses),
-  };
+export const isProfit = (term: string): boolean => PROFITS.includes(term);
+
+export function lineOf(
+  term: ReportName,
+  figure: Figure,
+  amount: Money,
+  more: Partial<StatementLine> = {},
+): StatementLine {
+  return { term, figure, amount, before: null, isTotal: false, margin: null, parts: [], ...more };
 }
 
-function expenseParts({ expenseBreakdown }: Report): StatementLine['parts'] {
-  return expenseBreakdown.map((row) => ({
+export function signedAmount(profit: Profit, term: ProfitTerm): Money {
+  return sumFigures(TAKEN_OFF.includes(term) ? -profit[term] : profit[term]);
+}
+
+function expenseParts(profit: Profit, before: Profit | undefined): StatementLine['parts'] {
+  const amountIn = ({ expenseBreakdown }: Profit, key: string): Money =>
+    sumFigures(-(expenseBreakdown.find((row) => expenseRowKey(row) === key)?.amount ?? NO_MONEY));
+  const rows = [...profit.expenseBreakdown, ...(before?.expenseBreakdown ?? [])];
+  return [...new Map(rows.map((row) => [expenseRowKey(row), row]))].map(([key, row]) => ({
     names: { en: expenseRowName(row, 'en'), id: expenseRowName(row, 'id') },
-    amount: negateMoney(row.amount),
+    amount: amountIn(profit, key),
+    before: before ? amountIn(before, key) : null,
+    figure: { of: 'expenses', term: 'expenses', row },
   }));
 }
 
-function statementOf(name: ReportName, terms: readonly Term[]): (report: Report) => Statement {
-  return (report) => ({
-    name,
-    lines: terms.map((term) => {
-      const amount = signedAmount(report, term);
-      return {
-        term,
-        amount,
-        before: earlierAmounts(report)[term] ?? null,
-        isTotal: TOTALS.includes(term),
-        margin: isProfit(term) ? sharePercent(amount, report.sales) : null,
-        figure: figureFor(term),
-        parts: term === 'expenses' ? expenseParts(report) : [],
-      };
-    }),
-  });
+/** The lines of profit and loss. One that none of these periods has any use for is left out. */
+export function profitTerms(periods: readonly Profit[]): ProfitTerm[] {
+  const used = (...terms: ProfitTerm[]): ProfitTerm[] =>
+    terms.filter((term) => periods.some((profit) => profit[term] !== 0));
+  const [stock, income] = [used('counts', 'differences'), used('otherIncome')];
+  const afterStock: ProfitTerm[] =
+    stock.length > 0 && income.length > 0 ? ['profitAfterStock'] : [];
+  const end: ProfitTerm[] = stock.length + income.length > 0 ? ['profit'] : [];
+  return [
+    'grossSales',
+    'discounts',
+    ...used('refundedSales', 'service', 'rounding'),
+    'sales',
+    'cogs',
+    'grossProfit',
+    'expenses',
+    'netProfit',
+    ...stock,
+    ...afterStock,
+    ...income,
+    ...end,
+  ];
 }
 
-export const profitStatement = statementOf('profitAndLoss', [
-  'grossSales',
-  'discounts',
-  'sales',
-  'cogs',
-  'grossProfit',
-  'expenses',
-  'netProfit',
-  'counts',
-  'differences',
-  'profitAfterStock',
-]);
+export function profitStatement(profit: Profit, before?: Profit): Statement {
+  const amountsOf = (term: ProfitTerm): Amounts => ({
+    amount: signedAmount(profit, term),
+    before: before ? signedAmount(before, term) : null,
+    figure: figureFor(term),
+  });
+  const corrected = { names: REPORT_NAMES.ofWhichCorrected, ...amountsOf('costCorrections') };
+  const parts: Partial<Record<ProfitTerm, StatementLine['parts']>> = {
+    cogs: corrected.amount === 0 ? [] : [corrected],
+    expenses: expenseParts(profit, before),
+  };
+  const lines = profitTerms(before ? [profit, before] : [profit]).map((term) => ({
+    term,
+    ...amountsOf(term),
+    isTotal: term === 'sales' || isProfit(term),
+    margin: isProfit(term) ? sharePercent(profit[term], profit.sales) : null,
+    parts: parts[term] ?? [],
+  }));
+  return { name: 'profitAndLoss', lines };
+}
 
-export const apartStatement = statementOf('apart', ['tax', 'voided']);
+function reportLines(
+  report: Report,
+  terms: readonly ReportTerm[],
+  onlyIfUsed: readonly ReportTerm[],
+): StatementLine[] {
+  return terms
+    .map((term) =>
+      lineOf(term, figureFor(term), termAmount(report, term), { isTotal: term === 'closing' }),
+    )
+    .filter(({ term, amount }) => amount !== 0 || !onlyIfUsed.some((rare) => rare === term));
+}
 
-export const stockStatement = statementOf('stockBridge', [
-  'opening',
-  'purchases',
-  'production',
-  'sold',
-  'counts',
-  'ownUse',
-  'unentered',
-  'differences',
-  'closing',
-]);
+export const apartStatement = (report: Report): Statement => ({
+  name: 'apart',
+  lines: reportLines(report, ['tax', 'voided'], []),
+});
+
+export const stockStatement = (report: Report): Statement => ({
+  name: 'stockBridge',
+  lines: reportLines(
+    report,
+    [
+      'opening',
+      'purchases',
+      'production',
+      'sold',
+      'counts',
+      'ownUse',
+      'unentered',
+      'differences',
+      'closing',
+    ],
+    ['production', 'ownUse', 'unentered', 'differences'],
+  ),
+});

@@ -1,35 +1,44 @@
-import { lineFigures } from '../books/line-figures';
-import { postingsOf } from '../books/postings';
-import { stockChange } from '../books/totals';
+import type { Activity, CashSource } from '../books/topics';
 import { expenseCategoryKey } from '../expenses/categories';
-import { negateMoney, NO_MONEY, subtractMoney, totalOf, type Money } from '../numbers/money';
-import type { SalesQuery } from '../sales/queries';
-import type { PaymentMethod, Sale } from '../sales/records';
-import { isLineOf } from '../sales/sale-filter';
-import type { StockMovesQuery } from '../stock/queries';
-import type { BridgeTerm, StockMove } from '../stock/records';
-import { shiftDate, type LocalDate, type Period } from '../time/periods';
-import type { ItemSales, Report } from './schemas';
+import type { Place } from '../money/places';
+import { negateMoney, subtractMoney, sumFigures, totalOf, type Money } from '../numbers/money';
+import type { PaymentMethod } from '../sales/records';
+import type { BridgeTerm } from '../stock/records';
+import type { BalanceFigures } from './balance-sheet';
+import type { CashFlow } from './cash-flow';
+import type { ItemSales, Profit, Report } from './schemas';
 
-// A figure of a report, the records behind it, and each record's part of it.
+// Every figure that can be opened, and what the statements say that it amounts to.
 
 /** The terms that each item and each day has of its own. */
 export const ITEM_TERMS = ['sales', 'cogs', 'grossProfit'] as const;
 export type ItemTerm = (typeof ITEM_TERMS)[number];
-export type SaleTerm = ItemTerm | 'grossSales' | 'discounts' | 'tax' | 'collected' | 'voided';
 
+/** One that sales and refunds add up to. */
 export interface SaleFigure {
   of: 'sales';
-  term: SaleTerm;
+  term:
+    | ItemTerm
+    | 'grossSales'
+    | 'discounts'
+    | 'refundedSales'
+    | 'service'
+    | 'rounding'
+    | 'costCorrections'
+    | 'tax'
+    | 'collected'
+    | 'refunds'
+    | 'voided';
   memberId?: string;
   paymentMethod?: PaymentMethod;
   itemId?: string;
 }
 
+/** All expenses, or one row of their breakdown. */
 export interface ExpenseFigure {
   of: 'expenses';
   term: 'expenses';
-  category?: string;
+  row?: Omit<Profit['expenseBreakdown'][number], 'amount'>;
 }
 
 export interface StockFigure {
@@ -42,26 +51,102 @@ export type MoveFigure =
   | { of: 'moves'; term: BridgeTerm | 'unentered' | 'differences'; productId?: undefined }
   | { of: 'moves'; term: StockFigure['term']; productId: string };
 
+export const SUM_PARTS = {
+  turnover: [
+    ['sales', 1],
+    ['discounts', 1],
+  ],
+  netProfit: [
+    ['grossProfit', 1],
+    ['expenses', -1],
+  ],
+  profitAfterStock: [
+    ['netProfit', 1],
+    ['counts', 1],
+    ['differences', 1],
+  ],
+  profit: [
+    ['netProfit', 1],
+    ['counts', 1],
+    ['differences', 1],
+    ['otherIncome', 1],
+  ],
+} as const;
+
 /** One that is made of other figures. */
 export interface SumFigure {
   of: 'figures';
-  term: 'netProfit' | 'profitAfterStock';
+  term: keyof typeof SUM_PARTS;
 }
 
-export type Figure = SaleFigure | ExpenseFigure | StockFigure | MoveFigure | SumFigure;
-export type Term = Figure['term'];
+/** One that money records add up to. */
+export interface MoveOfMoneyFigure {
+  of: 'moneyMoves';
+  term: 'otherIncome' | 'taxPaid';
+}
 
-/** The whole shop's figure for a term. */
-export function figureFor(term: Term): Figure {
+const BALANCE_AMOUNTS = {
+  money: ({ money }) => money,
+  receivables: ({ receivables }) => receivables,
+  stock: ({ stock }) => stock,
+  prepaid: ({ prepaid }) => prepaid,
+  prepaidExpenses: ({ prepaidParts }) => prepaidParts.expenses,
+  equipment: ({ equipment }) => equipment,
+  assets: ({ assets }) => assets,
+  payables: ({ payables }) => payables,
+  loans: ({ loans }) => loans,
+  deposits: ({ deposits }) => deposits,
+  taxOwed: ({ tax }) => tax,
+  liabilities: ({ liabilities }) => liabilities,
+  capital: ({ capital }) => capital,
+  capitalPutIn: ({ capitalParts }) => capitalParts.capital,
+  capitalAtStart: ({ capitalParts }) => capitalParts.opening,
+  unrecorded: ({ capitalParts }) => capitalParts.unrecorded,
+  drawings: ({ drawings }) => drawings,
+  earnings: ({ earnings }) => earnings,
+  equity: ({ equity }) => equity,
+  liabilitiesAndEquity: ({ liabilities, equity }) => sumFigures(liabilities, equity),
+} satisfies Record<string, (balance: BalanceFigures) => Money>;
+
+export type BalanceTerm = keyof typeof BALANCE_AMOUNTS;
+
+/** A line of the balance sheet at the period's end; with `place`, one account or debt in it. */
+export interface BalanceFigure {
+  of: 'balance';
+  term: BalanceTerm;
+  place?: Place;
+}
+
+/** How much a line of the balance sheet rose in the period. */
+export interface ChangeFigure {
+  of: 'change';
+  term: BalanceTerm;
+}
+
+export type CashFigure =
+  | { of: 'cash'; term: Activity | 'moneyIn' | 'moneyOut' | 'moneyChange'; source?: undefined }
+  | { of: 'cash'; term: Activity; source: CashSource };
+
+type ReportFigure = SaleFigure | ExpenseFigure | StockFigure | MoveFigure | SumFigure;
+export type Figure = ReportFigure | MoveOfMoneyFigure | BalanceFigure | ChangeFigure | CashFigure;
+export type Term = Figure['term'];
+export type ReportTerm = ReportFigure['term'] | 'otherIncome';
+
+/** The whole shop's figure for a term of the report. */
+export function figureFor(term: ReportTerm): Figure {
   switch (term) {
     case 'expenses':
       return { of: 'expenses', term };
     case 'opening':
     case 'closing':
       return { of: 'stock', term };
+    case 'turnover':
     case 'netProfit':
     case 'profitAfterStock':
+    case 'profit':
       return { of: 'figures', term };
+    case 'otherIncome':
+      return { of: 'moneyMoves', term };
     case 'purchases':
     case 'production':
     case 'sold':
@@ -75,24 +160,31 @@ export function figureFor(term: Term): Figure {
   }
 }
 
-export function termAmount(report: Report, term: Term): Money {
-  if (term === 'voided') return report.voided.amount;
+export function termAmount(report: Report, term: ReportTerm): Money {
+  if (term === 'voided' || term === 'refunds') return report[term].amount;
+  if (term === 'turnover') return sumFigures(report.sales, report.discounts);
   return { ...report, ...report.stockBridge }[term];
 }
 
-/** A term as a statement shows it: what is taken off is negative. */
-export function signedAmount(report: Report, term: Term): Money {
-  const isTakenOff = term === 'discounts' || term === 'cogs' || term === 'expenses';
-  return isTakenOff ? negateMoney(termAmount(report, term)) : termAmount(report, term);
-}
-
-export const SUM_PARTS = {
-  netProfit: ['grossProfit', 'expenses'],
-  profitAfterStock: ['netProfit', 'counts', 'differences'],
-} as const satisfies Record<SumFigure['term'], readonly Term[]>;
-
 export function itemAmount(item: Pick<ItemSales, 'sales' | 'cogs'>, term: ItemTerm): Money {
   return term === 'grossProfit' ? subtractMoney(item.sales, item.cogs) : item[term];
+}
+
+export const balanceAmount = (balance: BalanceFigures, term: BalanceTerm): Money =>
+  BALANCE_AMOUNTS[term](balance);
+
+/** The lines of the cash flow that a figure of it is made of. */
+export function cashLinesOf({ lines }: CashFlow, { term, source }: CashFigure): CashFlow['lines'] {
+  if (source) return lines.filter((line) => line.source === source);
+  if (term === 'moneyIn') return lines.filter(({ amount }) => amount > 0);
+  if (term === 'moneyOut') return lines.filter(({ amount }) => amount < 0);
+  return lines.filter(({ activity }) => term === 'moneyChange' || activity === term);
+}
+
+/** The change is read from the balances, so that the lines are a check on it. */
+export function cashAmount(cash: CashFlow, figure: CashFigure): Money {
+  if (figure.term === 'moneyChange') return sumFigures(cash.closing, negateMoney(cash.opening));
+  return sumFigures(...cashLinesOf(cash, figure).map(({ amount }) => amount));
 }
 
 function saleFigureAmount(report: Report, figure: SaleFigure): Money | undefined {
@@ -107,64 +199,27 @@ function saleFigureAmount(report: Report, figure: SaleFigure): Money | undefined
   return totalOf(paid, 'amount');
 }
 
-/** What the report says of a figure. It does not hold every item's or product's. */
+export const expenseRowKey = ({ category, source }: NonNullable<ExpenseFigure['row']>): string =>
+  source ?? `category/${expenseCategoryKey(category)}`;
+
+/** What a period's report says of a figure, where it holds that figure. */
 export function figureAmount(report: Report, figure: Figure): Money | undefined {
-  if (figure.of === 'sales') return figure.itemId ? undefined : saleFigureAmount(report, figure);
-  if (figure.of === 'moves' && figure.productId) return undefined;
-  if (figure.of !== 'expenses' || !figure.category) return termAmount(report, figure.term);
-  const key = expenseCategoryKey(figure.category);
-  const spent = report.expenseBreakdown.filter((row) => expenseCategoryKey(row.category) === key);
-  return totalOf(spent, 'amount');
-}
-
-/** The term of a figure that the report's days add up to, if it is one. */
-export function dailyTermOf(figure: Figure): ItemTerm | undefined {
-  if (figure.of !== 'sales' || figure.memberId || figure.itemId || figure.paymentMethod)
-    return undefined;
-  return ITEM_TERMS.find((term) => term === figure.term);
-}
-
-export function salesBehind(figure: SaleFigure, { from, to }: Period): SalesQuery {
-  const { term, memberId, paymentMethod, itemId } = figure;
-  return {
-    from,
-    to,
-    memberId,
-    paymentMethod,
-    itemId,
-    status: term === 'voided' ? 'voided' : 'completed',
-    ...(term === 'discounts' && { having: 'discount' }),
-    ...(term === 'tax' && { having: 'tax' }),
-  };
-}
-
-export function partOfSale(sale: Sale, { term, itemId }: SaleFigure): Money {
-  const own = lineFigures(sale).filter(({ line }) => isLineOf(itemId, line));
-  const sales = totalOf(own, itemId ? 'itemSales' : 'sales');
-  if (term === 'grossProfit') return subtractMoney(sales, totalOf(own, 'cogs'));
-  return term === 'sales' ? sales : totalOf(own, term);
-}
-
-/** The day at whose end the stock is valued. */
-export function valuationDay(term: StockFigure['term'], { from, to }: Period): LocalDate {
-  return term === 'opening' ? shiftDate(from, -1) : to;
-}
-
-export function movesBehind(figure: MoveFigure, period: Period): StockMovesQuery {
-  return figure.productId === undefined
-    ? { from: period.from, to: period.to, term: figure.term }
-    : { productId: figure.productId, to: valuationDay(figure.term, period) };
-}
-
-export function partOfMove(move: StockMove, figure: MoveFigure): Money {
-  const postings = postingsOf('stockMove', {
-    ...move,
-    extraCost: NO_MONEY,
-    paidFrom: null,
-  });
-  if (figure.productId === undefined) return stockChange(postings, figure.term);
-  return totalOf(
-    postings.filter(({ account }) => account === 'stock'),
-    'amount',
-  );
+  switch (figure.of) {
+    case 'sales':
+      return figure.itemId ? undefined : saleFigureAmount(report, figure);
+    case 'moves':
+      return figure.productId ? undefined : termAmount(report, figure.term);
+    case 'expenses': {
+      const key = figure.row && expenseRowKey(figure.row);
+      const rows = report.expenseBreakdown.filter((row) => expenseRowKey(row) === key);
+      return key ? totalOf(rows, 'amount') : report.expenses;
+    }
+    case 'stock':
+    case 'figures':
+      return termAmount(report, figure.term);
+    case 'moneyMoves':
+      return figure.term === 'otherIncome' ? report.otherIncome : undefined;
+    default:
+      return undefined;
+  }
 }

@@ -29,7 +29,7 @@ describe('bucketDays', () => {
       cogs: money(1),
       expenses: money(0),
     }));
-    const { buckets, ...chosen } = bucketDays(days);
+    const { buckets, ...chosen } = bucketDays(days, ['sales', 'cogs']);
     expect([chosen.grain, buckets.length]).toEqual([grain, count]);
     expect(buckets.flatMap(datesIn)).toEqual(days.map(({ date }) => date));
     expect(totalOf(buckets, 'sales')).toBe(totalOf(days, 'sales'));

@@ -1,7 +1,7 @@
 import { differenceInHours } from 'date-fns';
 import { groupBy } from '../collections/group-by';
-import { sharePercent, subtractMoney, totalOf, type Money } from '../numbers/money';
-import type { Period } from '../time/periods';
+import { sharePercent, subtractMoney, sumFigures, type Money } from '../numbers/money';
+import type { LocalDate, Period } from '../time/periods';
 import type { Report } from './schemas';
 
 export type Grain = 'day' | 'week' | 'month' | 'year';
@@ -22,8 +22,11 @@ function grainFor(dayCount: number): Grain {
   return dayCount <= 1100 ? 'month' : 'year';
 }
 
-/** A report's days in steps few enough to draw. A week is counted from the first day. */
-export function bucketDays(days: Report['days']): { grain: Grain; buckets: Bucket[] } {
+/** Days in steps few enough to draw, with their amounts added up. A week is counted from the first day. */
+export function bucketDays<Key extends string>(
+  days: readonly ({ date: LocalDate } & Record<Key, Money>)[],
+  amounts: readonly Key[],
+): { grain: Grain; buckets: (Period & Record<Key, Money>)[] } {
   const grain = grainFor(days.length);
   const keyed = days.map((day, index) => {
     const { date } = day;
@@ -33,14 +36,13 @@ export function bucketDays(days: Report['days']): { grain: Grain; buckets: Bucke
       month: date.slice(0, 7),
       year: date.slice(0, 4),
     };
-    return { ...day, key: keys[grain] };
+    return { day, key: keys[grain] };
   });
-  const buckets = [...groupBy(keyed, 'key').values()].map((group) => ({
-    from: group[0]?.date ?? '',
-    to: group.at(-1)?.date ?? '',
-    sales: totalOf(group, 'sales'),
-    cogs: totalOf(group, 'cogs'),
-  }));
+  const buckets = [...groupBy(keyed, 'key').values()].map((group) => {
+    const sums = amounts.map((name) => [name, sumFigures(...group.map(({ day }) => day[name]))]);
+    const period = { from: group[0]?.day.date ?? '', to: group.at(-1)?.day.date ?? '' };
+    return { ...period, ...(Object.fromEntries(sums) as Record<Key, Money>) };
+  });
   return { grain, buckets };
 }
 

@@ -3,9 +3,11 @@ import {
   currencyDigits,
   itemAmount,
   type Bucket,
+  type CashFlow,
   type Grain,
   type ItemSales,
   type LocalDate,
+  type MonthFigures,
   type PaymentMethod,
   type Quantity,
   type Report,
@@ -13,7 +15,7 @@ import {
 import type { TFunction } from 'i18next';
 import type { ColorName } from '@/constants/theme';
 import type { Format } from '@/language/format';
-import { columnChart, ringChart, type Drawing } from './geometry';
+import { columnChart, ringChart, type Column, type Drawing } from './geometry';
 
 export interface Wording {
   t: TFunction;
@@ -21,6 +23,8 @@ export interface Wording {
 }
 
 export const SERIES_COLORS = { sales: 'line-strong', grossProfit: 'primary' } as const;
+
+export const FLOW_COLORS = { moneyIn: 'good', moneyOut: 'bad' } as const;
 
 export const METHOD_COLORS = {
   cash: 'good',
@@ -64,29 +68,80 @@ export interface Timeline {
 
 /** The days that have not come yet are left out. */
 export function timelineOf(report: Report, today: LocalDate): Timeline {
-  return bucketDays(report.days.filter(({ date }) => date <= today));
+  return bucketDays(
+    report.days.filter(({ date }) => date <= today),
+    ['sales', 'cogs'],
+  );
 }
 
-export function timelineChart(
-  { grain, buckets }: Timeline,
-  size: { width: number; height: number; marked?: number },
+interface ChartSize {
+  width: number;
+  height: number;
+  marked?: number;
+}
+
+function overTime<Step extends { from: LocalDate }>(
+  { grain, buckets }: { grain: Grain; buckets: readonly Step[] },
+  barsOf: (bucket: Step) => Column['bars'],
+  size: ChartSize,
   wording: Wording,
 ): ReturnType<typeof columnChart> {
   const labelOf = (date: LocalDate): string => {
     if (grain === 'year') return date.slice(0, 4);
     return wording.format.date(date, grain === 'month' ? 'shortMonth' : 'short');
   };
-  const columns = buckets.map((bucket) => {
-    const profit = itemAmount(bucket, 'grossProfit');
-    return {
-      label: labelOf(bucket.from),
-      bars: [
-        { value: bucket.sales, color: SERIES_COLORS.sales },
-        { value: profit, color: profit < 0 ? ('bad' as const) : SERIES_COLORS.grossProfit },
-      ],
-    };
-  });
+  const columns = buckets.map((bucket) => ({ label: labelOf(bucket.from), bars: barsOf(bucket) }));
   return columnChart(columns, { ...size, writeTick: (tick) => shortAmount(tick, wording) });
+}
+
+const profitWithin = (sales: number, profit: number): Column['bars'] => [
+  { value: sales, color: SERIES_COLORS.sales },
+  { value: profit, color: profit < 0 ? 'bad' : SERIES_COLORS.grossProfit },
+];
+
+export function timelineChart(
+  timeline: Timeline,
+  size: ChartSize,
+  wording: Wording,
+): ReturnType<typeof columnChart> {
+  const barsOf = (bucket: Bucket) => profitWithin(bucket.sales, itemAmount(bucket, 'grossProfit'));
+  return overTime(timeline, barsOf, size, wording);
+}
+
+export function monthsChart(
+  buckets: readonly MonthFigures[],
+  size: ChartSize,
+  wording: Wording,
+): Drawing {
+  return overTime(
+    { grain: 'month', buckets },
+    ({ sales, profit }) => profitWithin(sales, profit),
+    size,
+    wording,
+  );
+}
+
+/** Money in above the line and money out below it. One day has no course to draw. */
+export function cashChart(
+  { days }: CashFlow,
+  today: LocalDate,
+  size: ChartSize,
+  wording: Wording,
+): Drawing | undefined {
+  const steps = bucketDays(
+    days.filter(({ date }) => date <= today),
+    ['moneyIn', 'moneyOut'],
+  );
+  if (steps.buckets.length < 2) return undefined;
+  return overTime(
+    steps,
+    ({ moneyIn, moneyOut }) => [
+      { value: moneyIn, color: FLOW_COLORS.moneyIn },
+      { value: -moneyOut, color: FLOW_COLORS.moneyOut },
+    ],
+    size,
+    wording,
+  );
 }
 
 export function paymentRing({ paymentBreakdown }: Report, size: number): Drawing {

@@ -1,19 +1,14 @@
-import { dayTakings, type LocalDate } from '@cashier/core';
+import { dayTakings, profitDoubt } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProfitDoubt } from '@/components/checks/profit-doubt';
-import { Banner, Card, Divider, FigureRow, Text } from '@/components/ui';
+import { Banner, Card, Divider, FigureRow, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useReport } from '@/hooks/reports/use-report';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { useSales } from '@/stores/records';
 import { useCan, useToday } from '@/stores/session';
-
-function DoubtOfDay({ day }: { day: LocalDate }): ReactElement | undefined {
-  const { fetched } = useReport({ from: day, to: day });
-  return fetched && <ProfitDoubt report={fetched.report} />;
-}
 
 export function TodayCard(): ReactElement {
   const { t } = useTranslation();
@@ -23,10 +18,18 @@ export function TodayCard(): ReactElement {
   const today = useToday();
   const seesBooks = useCan('seeBooks');
   const takings = dayTakings(useSales().filter((sale) => format.dayOf(sale.createdAt) === today));
+  const { fetched } = useReport(
+    { from: today, to: today },
+    { enabled: seesBooks && takings.count > 0, quiet: true },
+  );
+  const isInDoubt = fetched && profitDoubt(fetched.report);
+  const openSales = () =>
+    navigation.navigate('Transactions', { filter: { from: today, to: today } });
+  const openReport = () => openTab('Reports', { period: { kind: 'today' } });
 
   return (
     <Card title={t('home.today.title')} icon="sunny-outline" testID="today">
-      <View>
+      <Pressable className="active:opacity-70" onPress={seesBooks ? openReport : openSales}>
         <Text tabular variant="display" testID="today-total">
           {format.money(takings.collected)}
         </Text>
@@ -36,26 +39,24 @@ export function TodayCard(): ReactElement {
             cash: format.money(takings.cash),
           })}
         </Text>
-      </View>
+      </Pressable>
       <View>
         <Divider />
         <FigureRow
           label={t('home.today.count')}
           value={format.count(takings.count)}
-          onPress={() =>
-            navigation.navigate('Transactions', { filter: { from: today, to: today } })
-          }
+          onPress={openSales}
         />
         {seesBooks && (
           <FigureRow
             label={t('home.today.grossProfit')}
             value={format.money(takings.grossProfit)}
-            tone={takings.grossProfit < 0 ? 'bad' : 'good'}
-            onPress={() => openTab('Reports', { period: { kind: 'today' } })}
+            tone={takings.grossProfit < 0 ? 'bad' : isInDoubt ? 'warn' : 'good'}
+            onPress={openReport}
           />
         )}
       </View>
-      {seesBooks && takings.count > 0 && <DoubtOfDay day={today} />}
+      {fetched && <ProfitDoubt report={fetched.report} />}
       {takings.unsentCount > 0 && (
         <Banner
           tone="warn"

@@ -11,6 +11,7 @@ import { shareHtmlAsPdf } from '@/services/printing';
 import { downloadExport } from '@/stores/exports';
 import type { FetchedReport } from '@/stores/reports';
 import { useBusiness } from '@/stores/session';
+import { BankSheet } from './bank-sheet';
 import { useUnsentBookCount } from './unsynced-banners';
 import { reportPage } from './pdf/report-page';
 import { periodName } from './period-name';
@@ -39,7 +40,9 @@ export function ExportSheet({
   const unsentCount = useUnsentBookCount();
   const [underWay, setUnderWay] = useState<ExportFile | 'pdf'>();
   const [failure, setFailure] = useState<string>();
+  const [isForBank, setForBank] = useState(false);
   const { from, to } = fetched.report;
+  if (isForBank) return <BankSheet chosen={{ from, to }} onClose={onClose} />;
 
   async function make(file: ExportFile | 'pdf'): Promise<void> {
     if (file !== 'pdf') return downloadExport(file, { from, to });
@@ -80,6 +83,13 @@ export function ExportSheet({
           title={t('reports.export.pdf.name')}
           subtitle={t('reports.export.pdf.holds')}
           {...row('pdf')}
+        />
+        <ListRow
+          icon="business-outline"
+          tone="accent"
+          title={t('reports.bank.title')}
+          subtitle={t('reports.bank.hint')}
+          onPress={() => setForBank(true)}
         />
         {EXPORT_FILES.map((file) => (
           <ListRow

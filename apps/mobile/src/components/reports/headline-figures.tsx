@@ -10,11 +10,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useMeasuredWidth } from '@/components/charts/chart';
-import { Badge, Card, Icon, Text, TintedIcon, type IconName } from '@/components/ui';
+import { Badge, Card, FigureRow, Icon, Text, TintedIcon, type IconName } from '@/components/ui';
 import { TONES, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
-import { useToday } from '@/stores/session';
-import { periodName } from './period-name';
+import { previousName } from './period-name';
 import { useOpenFigure } from './use-open-figure';
 
 type Headline = (typeof HEADLINE_TERMS)[number];
@@ -45,7 +44,6 @@ function fitTiles(width: number, letters: number): { tileWidth: number; fontSize
 function Trend({ report, term }: { report: Report; term: Headline }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isUnfinished = report.to > useToday();
   const percent = trendPercent(report[term], report.previous[term]);
   if (!percent) {
     return (
@@ -55,8 +53,7 @@ function Trend({ report, term }: { report: Report; term: Headline }): ReactEleme
     );
   }
   const isBetter = percent > 0 === (term !== 'expenses');
-  // Part of a period is bound to trail the whole of the last, which is neither good nor bad.
-  const tone = isUnfinished && percent < 0 ? 'neutral' : isBetter ? 'good' : 'bad';
+  const tone = isBetter ? 'good' : 'bad';
   return (
     <View className="flex-row items-center gap-1">
       <Icon name={percent > 0 ? 'arrow-up' : 'arrow-down'} size={14} color={TONES[tone].ink} />
@@ -73,7 +70,6 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openFigure = useOpenFigure(report);
-  const isUnfinished = report.to > useToday();
   const [width, onLayout] = useMeasuredWidth();
   const letters = Math.max(...HEADLINE_TERMS.map((term) => format.money(report[term]).length));
   const { tileWidth, fontSize } = fitTiles(width, letters * useWindowDimensions().fontScale);
@@ -112,10 +108,20 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
           </View>
         ))}
       </View>
+      {report.profit !== report.netProfit && (
+        <Card flush className="mt-1 px-3 py-1" testID="headline-profit">
+          <FigureRow
+            strong
+            label={t('reports.names.profit')}
+            note={t(profitDoubt(report) ? 'checks.doubt.mark' : 'reports.profit.finalHint')}
+            value={format.money(report.profit)}
+            tone={report.profit < 0 ? 'bad' : 'main'}
+            onPress={() => openFigure(figureFor('profit'))}
+          />
+        </Card>
+      )}
       <Text variant="caption" weight="regular" tone="faint" className="px-1">
-        {t(isUnfinished ? 'reports.trend.againstUnfinished' : 'reports.trend.against', {
-          period: periodName(report.previous, format),
-        })}
+        {t('reports.trend.against', { period: previousName(report, { t, format }) })}
       </Text>
     </View>
   );

@@ -1,18 +1,22 @@
 import type { Report } from '@cashier/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChecksCard } from '@/components/checks/checks-card';
 import { ProfitDoubt } from '@/components/checks/profit-doubt';
-import { Card, EmptyState } from '@/components/ui';
+import { Card, EmptyState, ListRow } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
-import { useOpenTab } from '@/navigation/hooks';
+import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { BestSellersCard } from './best-sellers-card';
 import { CashiersCard } from './cashiers-card';
+import { Columns } from './columns';
 import { HeadlineFigures } from './headline-figures';
+import { MoneySection } from './money-section';
 import { PaymentsCard } from './payments-card';
+import type { Section } from './section-tabs';
 import { SpendingCard } from './spending-card';
 import { ProfitCard, StockCard } from './statement-cards';
+import { StatementsSection } from './statements-section';
+import { StockSection } from './stock-section';
 import { TimelineCard } from './timeline-card';
 
 function NoSalesCard(): ReactElement {
@@ -35,53 +39,66 @@ function NoSalesCard(): ReactElement {
   );
 }
 
-export function ReportBody({ report }: { report: Report }): ReactElement {
+function StatementsLink({ report: { from, to } }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Card flush>
+      <ListRow
+        icon="library-outline"
+        title={t('reports.sections.statementsTitle')}
+        subtitle={t('reports.sections.statementsHint')}
+        onPress={() => navigation.navigate('Statements', { period: { from, to } })}
+      />
+    </Card>
+  );
+}
+
+/** With `isAll`, the whole report of a shop that keeps no money accounts or debts. */
+function ProfitSection({ report, isAll }: { report: Report; isAll: boolean }): ReactElement {
   const hasSales = report.count > 0;
   const cards = {
-    warnings: <ChecksCard />,
+    checks: <ChecksCard key="checks" />,
     timeline: hasSales ? (
       <TimelineCard key={report.from + report.to} report={report} />
     ) : (
-      <NoSalesCard />
+      <NoSalesCard key="none" />
     ),
-    profit: <ProfitCard report={report} />,
-    bestSellers: hasSales && <BestSellersCard report={report} />,
-    payments: hasSales && <PaymentsCard report={report} />,
-    spending: <SpendingCard report={report} />,
-    cashiers: report.cashiers.length > 0 && <CashiersCard report={report} />,
-    stock: <StockCard report={report} />,
-  };
+    profit: <ProfitCard key="profit" report={report} />,
+    best: hasSales && <BestSellersCard key="best" report={report} />,
+    payments: isAll && hasSales && <PaymentsCard key="payments" report={report} />,
+    spending: <SpendingCard key="spending" report={report} />,
+    stock: isAll && <StockCard key="stock" report={report} />,
+    cashiers: isAll && report.cashiers.length > 0 && (
+      <CashiersCard key="cashiers" report={report} />
+    ),
+    statements: isAll && <StatementsLink key="statements" report={report} />,
+  } satisfies Record<string, ReactNode>;
   return (
     <>
       <HeadlineFigures report={report} />
       <ProfitDoubt report={report} />
       {useIsWide() ? (
-        <View className="flex-row items-start gap-4">
-          <View className="flex-1 gap-4">
-            {cards.profit}
-            {cards.spending}
-            {cards.stock}
-            {cards.cashiers}
-          </View>
-          <View className="flex-1 gap-4">
-            {cards.warnings}
-            {cards.timeline}
-            {cards.bestSellers}
-            {cards.payments}
-          </View>
-        </View>
+        <Columns
+          left={[cards.profit, cards.spending, cards.stock, cards.cashiers]}
+          right={[cards.checks, cards.timeline, cards.best, cards.payments, cards.statements]}
+        />
       ) : (
-        <>
-          {cards.warnings}
-          {cards.timeline}
-          {cards.profit}
-          {cards.bestSellers}
-          {cards.payments}
-          {cards.spending}
-          {cards.stock}
-          {cards.cashiers}
-        </>
+        Object.values(cards)
       )}
     </>
   );
+}
+
+export function ReportBody({
+  report,
+  section,
+}: {
+  report: Report;
+  section: Section | undefined;
+}): ReactElement {
+  if (section === 'money') return <MoneySection report={report} />;
+  if (section === 'stock') return <StockSection report={report} />;
+  if (section === 'statements') return <StatementsSection period={report} />;
+  return <ProfitSection report={report} isAll={section === undefined} />;
 }

@@ -1,4 +1,4 @@
-import { expenseRowName, type Report } from '@cashier/core';
+import { expenseRowKey, expenseRowName, type Report } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '@/components/ui';
@@ -12,12 +12,12 @@ export function SpendingCard({ report }: { report: Report }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const openFigure = useOpenFigure(report);
-  const rows = report.expenseBreakdown.map(({ category, amount, source }) => ({
-    id: category,
-    label: expenseRowName({ category, source }, format.language),
+  const rows = report.expenseBreakdown.map(({ amount, ...row }) => ({
+    id: expenseRowKey(row),
+    label: expenseRowName(row, format.language),
     score: amount,
     value: format.money(amount),
-    onPress: () => openFigure({ of: 'expenses', term: 'expenses', category }),
+    onPress: () => openFigure({ of: 'expenses', term: 'expenses', row }),
   }));
   return (
     <Card

@@ -8,7 +8,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { useServerRead } from '@/hooks/sync/use-server';
 import { useOverlay } from '@/stores/overlay';
-import { readAllPages } from '@/stores/reports';
+import { readAllPages } from '@/services/api/pages';
 import { useCan } from '@/stores/session';
 
 export interface Asked<Item> {

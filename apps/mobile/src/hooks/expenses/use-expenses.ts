@@ -9,7 +9,7 @@ import {
 } from '@cashier/core';
 import { useOverlay } from '@/stores/overlay';
 import { useExpenses } from '@/stores/records';
-import { readAllPages } from '@/stores/reports';
+import { readAllPages } from '@/services/api/pages';
 import { useToday } from '@/stores/session';
 import { useLanguage } from '@/hooks/language/use-language';
 import { useReport } from '@/hooks/reports/use-report';

@@ -1,7 +1,8 @@
 import type { ItemSales, ItemStock, LocalDate, Period } from '@cashier/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { covers, readAllPages, useKeptReports, type FetchedReport } from '@/stores/reports';
+import { readAllPages } from '@/services/api/pages';
+import { covers, useKeptReports, type FetchedReport } from '@/stores/reports';
 import { now } from '@/stores/session';
 import { useIsOutOfDate, useOutOfDateNotice } from '@/hooks/sync/use-out-of-date';
 import { useServerRead, type ReadOptions } from '@/hooks/sync/use-server';
@@ -18,7 +19,7 @@ export interface ReportState {
 /** Asked for only by the screen in front, so that a sale at the till costs no report. */
 export function useReport(
   { from, to }: Period,
-  { quiet }: Pick<ReadOptions, 'quiet'> = {},
+  { quiet, enabled = true }: Pick<ReadOptions, 'quiet' | 'enabled'> = {},
 ): ReportState {
   const kept = useKeptReports(({ readings }) =>
     readings.find((fetched) => covers(fetched, { from, to })),
@@ -26,7 +27,7 @@ export function useReport(
   const read = useServerRead(
     ['report', from, to],
     async (api) => ({ report: await api.report({ from, to }), readAt: now() }),
-    { enabled: useIsFocused(), quiet: true },
+    { enabled: useIsFocused() && enabled, quiet: true },
   );
   const fetched = read.data ?? kept;
   const isOutOfDate = useIsOutOfDate(fetched !== undefined, read);

@@ -8,6 +8,7 @@ import common from './common.json';
 import deletion from './deletion.json';
 import expenses from './expenses.json';
 import home from './home.json';
+import money from './money.json';
 import problems from './problems.json';
 import reports from './reports.json';
 import sales from './sales.json';
@@ -32,6 +33,7 @@ export const english = {
   deletion,
   expenses,
   home,
+  money,
   reports: { ...reports, names: reportNamesIn('en') },
   sales,
   scanner,

@@ -8,6 +8,7 @@ import common from './common.json';
 import deletion from './deletion.json';
 import expenses from './expenses.json';
 import home from './home.json';
+import money from './money.json';
 import problems from './problems.json';
 import reports from './reports.json';
 import sales from './sales.json';
@@ -27,6 +28,7 @@ export const indonesian = {
   deletion,
   expenses,
   home,
+  money,
   reports: { ...reports, names: reportNamesIn('id') },
   sales,
   scanner,

@@ -1,36 +1,45 @@
-import { dailyTermOf, figureAmount } from '@cashier/core';
+import { figureAmount, ITEM_COLUMNS, ITEM_TERMS } from '@cashier/core';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { TracedDays } from '@/components/reports/figure/traced-days';
-import { TracedExpenses } from '@/components/reports/figure/traced-expenses';
-import { TracedMoves } from '@/components/reports/figure/traced-moves';
-import { TracedSales } from '@/components/reports/figure/traced-sales';
-import { TracedStock } from '@/components/reports/figure/traced-stock';
-import { TracedSum } from '@/components/reports/figure/traced-sum';
-import { useReport } from '@/hooks/reports/use-report';
+import { useTranslation } from 'react-i18next';
+import { TracedList } from '@/components/reports/figure/traced-list';
+import { SegmentedControl } from '@/components/ui';
+import { useServerList, useServerRead } from '@/hooks/sync/use-server';
 import type { DetailProps } from '@/navigation/types';
-
-const MOST_SALES_LISTED = 50;
+import { amountOf, rowsBehind } from '@/services/reports/trace';
+import { covers, useKeptReports } from '@/stores/reports';
 
 /** The records behind one figure of a report. */
-export function FigureScreen({ route }: DetailProps<'Figure'>): ReactElement {
+export function FigureScreen({ route, navigation }: DetailProps<'Figure'>): ReactElement {
+  const { t } = useTranslation();
   const { figure, period } = route.params;
-  const { fetched, refetch } = useReport(period);
-  const dailyTerm = period.from < period.to && dailyTermOf(figure);
-  if (dailyTerm && fetched && fetched.report.count > MOST_SALES_LISTED) {
-    return <TracedDays term={dailyTerm} report={fetched.report} refetch={refetch} />;
-  }
+  const enabled = useIsFocused();
+  const kept = useKeptReports(({ readings }) => readings.find((read) => covers(read, period)));
+  const stated = useServerRead(['figure', figure, period], (api) => amountOf(api, figure, period), {
+    enabled,
+  });
+  const rows = useServerList(
+    ['figure', figure, period],
+    (api, cursor) => rowsBehind(api, figure, period, cursor),
+    { enabled },
+  );
+  const amount =
+    stated.data ?? (stated.isError ? kept && figureAmount(kept.report, figure) : undefined);
+  const refetch = (): Promise<unknown> => Promise.all([stated.refetch(), rows.refetch()]);
 
-  const shared = { period, amount: fetched && figureAmount(fetched.report, figure) };
-  switch (figure.of) {
-    case 'sales':
-      return <TracedSales figure={figure} {...shared} />;
-    case 'expenses':
-      return <TracedExpenses figure={figure} {...shared} />;
-    case 'stock':
-      return <TracedStock figure={figure} {...shared} />;
-    case 'moves':
-      return <TracedMoves figure={figure} {...shared} />;
-    case 'figures':
-      return <TracedSum figure={figure} {...shared} />;
-  }
+  return (
+    <TracedList {...{ figure, period, amount }} rows={{ ...rows, refetch }}>
+      {figure.of === 'sales' && figure.itemId && (
+        <SegmentedControl
+          label={t('reports.figure.shown')}
+          options={ITEM_TERMS.map((value) => ({
+            value,
+            label: t(`reports.names.${ITEM_COLUMNS[value].name}`),
+          }))}
+          value={figure.term}
+          onChange={(term) => navigation.setParams({ figure: { ...figure, term } })}
+        />
+      )}
+    </TracedList>
+  );
 }

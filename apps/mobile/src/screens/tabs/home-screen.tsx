@@ -5,16 +5,46 @@ import { ClockCard } from '@/components/attendance/clock-card';
 import { ConfirmStaffBanner } from '@/components/business/confirm-staff-banner';
 import { ChecksCard } from '@/components/checks/checks-card';
 import { FirstProductCard } from '@/components/dashboard/first-product-card';
+import { DueCard, MoneyCard } from '@/components/dashboard/money-card';
 import { RestockCard } from '@/components/dashboard/restock-card';
 import { Shortcuts } from '@/components/dashboard/shortcuts';
 import { TodayCard } from '@/components/dashboard/today-card';
+import { WeekCard } from '@/components/dashboard/week-card';
 import { ScrollScreen } from '@/components/layout';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useUsesMoney } from '@/hooks/reports/use-statements';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { OpenTabContext } from '@/navigation/hooks';
 import { useProductListings } from '@/stores/records';
-import { useBusiness, useMe, useToday } from '@/stores/session';
+import { useBusiness, useCan, useMe, useToday } from '@/stores/session';
 import { syncNow } from '@/stores/sync';
+
+function Cards({ hasProducts }: { hasProducts: boolean }): ReactElement {
+  const usesMoney = useUsesMoney();
+  const isWide = useIsWide();
+  const hasWeek = useCan('seeBooks') && isWide;
+  const column = 'gap-4 md:min-w-80 md:flex-1';
+  return (
+    <View className="gap-4 md:flex-row md:flex-wrap md:items-start">
+      <View className={column}>
+        <TodayCard />
+        {hasWeek && <WeekCard />}
+      </View>
+      {usesMoney && (
+        <View className={column}>
+          <MoneyCard />
+          <DueCard />
+        </View>
+      )}
+      <View className={column}>
+        <ChecksCard />
+        <ClockCard />
+        {hasProducts && <RestockCard />}
+      </View>
+    </View>
+  );
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,18 +66,7 @@ export function HomeScreen(): ReactElement {
       <Text variant="heading">{t('home.greeting', { name: me.displayName })}</Text>
       <ConfirmStaffBanner />
       {hasProducts ? <Shortcuts /> : <FirstProductCard />}
-      {isOpenTab && (
-        <View className="gap-4 md:flex-row md:items-start">
-          <View className="md:flex-1">
-            <TodayCard />
-          </View>
-          <View className="gap-4 md:flex-1">
-            <ChecksCard />
-            <ClockCard />
-            {hasProducts && <RestockCard />}
-          </View>
-        </View>
-      )}
+      {isOpenTab && <Cards hasProducts={hasProducts} />}
     </ScrollScreen>
   );
 }

@@ -6,9 +6,11 @@ import { UnsyncedBanners } from '@/components/reports/unsynced-banners';
 import { PeriodControl, periodOf, type PeriodChoice } from '@/components/reports/period-control';
 import { periodName } from '@/components/reports/period-name';
 import { ReportBody } from '@/components/reports/report-body';
+import { SectionTabs, type Section } from '@/components/reports/section-tabs';
 import { Banner, IconButton, LoadingState, RetryState, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useReport } from '@/hooks/reports/use-report';
+import { useUsesMoney } from '@/hooks/reports/use-statements';
 import { describeError } from '@/language/describe-error';
 import type { TabProps } from '@/navigation/types';
 import { keepReport, useKeptReports } from '@/stores/reports';
@@ -19,10 +21,15 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [choice, setChoice] = useState<PeriodChoice>(route.params?.period ?? { kind: 'today' });
+  const [section, setSection] = useState<Section>('profit');
+  const hasSections = useUsesMoney();
   const [followed, setFollowed] = useState(route.params);
   if (route.params !== followed) {
     setFollowed(route.params);
-    if (route.params?.period) setChoice(route.params.period);
+    if (route.params?.period) {
+      setChoice(route.params.period);
+      setSection('profit');
+    }
   }
   const [isExporting, setExporting] = useState(false);
   const period = periodOf(choice, useToday());
@@ -53,6 +60,7 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
       }
     >
       <PeriodControl choice={choice} onChange={setChoice} />
+      {hasSections && <SectionTabs value={section} onChange={setSection} />}
       {fetched && (isOutOfDate || error) && (
         <Banner
           testID="kept-report"
@@ -75,7 +83,7 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
       <UnsyncedBanners fetched={fetched} />
       {fetched && (
         <>
-          <ReportBody report={fetched.report} />
+          <ReportBody report={fetched.report} section={hasSections ? section : undefined} />
           <Text variant="caption" weight="regular" tone="faint" className="text-center">
             {t('reports.readAt', { time: format.dateTime(fetched.readAt) })}
           </Text>

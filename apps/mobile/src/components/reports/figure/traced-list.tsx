@@ -1,4 +1,4 @@
-import { sumMoney, type Money, type Period, type Term } from '@cashier/core';
+import { sumFigures, type Figure, type Money, type Period } from '@cashier/core';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,53 +7,47 @@ import { periodName } from '@/components/reports/period-name';
 import { Button, Card, EmptyState, FigureRow, Icon, List, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { ServerList } from '@/hooks/sync/use-server';
+import type { TracedRow } from '@/services/reports/traced-row';
+import { RowOfFigure } from './record-rows';
+import { useFigureWords } from './use-figure-words';
 
-export type Records<Item> = Pick<ServerList<Item>, 'items' | 'error' | 'isPending' | 'refetch'> &
-  Partial<ServerList<Item>>;
-
-interface TracedListProps<Item> {
-  term: Term;
+interface TracedListProps {
+  figure: Figure;
   period: Period;
-  /** Whose figure it is: a cashier, an item, a payment method or a category. */
-  scope?: string;
-  /** The figure as the report has it, which is not worked out from these rows. */
+  /** The figure as its statement has it, which is not worked out from these rows. */
   amount: Money | undefined;
-  records: Records<Item>;
-  partOf: (item: Item) => Money;
-  renderRow: (item: Item, part: string) => ReactElement;
+  rows: ServerList<TracedRow>;
   /** In the card of the figure. */
   children?: ReactNode;
 }
 
 /** A figure and what it means, over its records and their sum. */
-export function TracedList<Item extends { id: string }>({
-  term,
+export function TracedList({
+  figure,
   period,
-  scope,
   amount,
-  records,
-  partOf,
-  renderRow,
+  rows,
   children,
-}: TracedListProps<Item>): ReactElement {
+}: TracedListProps): ReactElement {
+  const { name, scope, meaning } = useFigureWords(figure);
   const { t } = useTranslation();
   const format = useFormat();
-  const { items, hasMore, isPending, isLoadingMore, error, loadMore } = records;
+  const { items, hasMore, isPending, isLoadingMore, error, loadMore } = rows;
   const [isAddingAll, setAddingAll] = useState(false);
-  const sum = sumMoney(items.map(partOf));
+  const sum = items.reduce((soFar, { part }) => sumFigures(soFar, part), sumFigures());
   const isWhole = !isPending && !hasMore && (!error || items.length > 0);
   const shown = amount ?? (isWhole ? sum : undefined);
   const addsUp = isWhole && sum === amount;
 
   useEffect(() => {
-    if (isAddingAll && hasMore && !isLoadingMore && !error) loadMore?.();
+    if (isAddingAll && hasMore && !isLoadingMore && !error) loadMore();
   }, [isAddingAll, hasMore, isLoadingMore, error, loadMore]);
 
   const header = (
     <Card>
       <View>
         <Text variant="small" weight="medium" tone="second">
-          {scope ?? t(`reports.names.${term}`)}
+          {scope ?? name}
         </Text>
         {shown !== undefined && (
           <Text
@@ -67,7 +61,7 @@ export function TracedList<Item extends { id: string }>({
         )}
       </View>
       <Text variant="small" tone="second">
-        {t(`reports.meanings.${term}`)}
+        {meaning}
       </Text>
       {children}
     </Card>
@@ -98,7 +92,7 @@ export function TracedList<Item extends { id: string }>({
           busy={isAddingAll && !error}
           onPress={() => {
             setAddingAll(true);
-            loadMore?.();
+            loadMore();
           }}
         />
       )}
@@ -107,8 +101,12 @@ export function TracedList<Item extends { id: string }>({
 
   return (
     <Screen
-      title={t(`reports.names.${term}`)}
-      subtitle={periodName(period, format)}
+      title={name}
+      subtitle={
+        figure.of === 'balance'
+          ? t('reports.figure.on', { date: format.date(period.to) })
+          : periodName(period, format)
+      }
       footer={footer}
     >
       <List
@@ -117,7 +115,7 @@ export function TracedList<Item extends { id: string }>({
         header={header}
         renderItem={(item) => (
           <Card flush testID="figure-record">
-            {renderRow(item, format.money(partOf(item)))}
+            <RowOfFigure row={item} within={figure} />
           </Card>
         )}
         empty={
@@ -130,8 +128,8 @@ export function TracedList<Item extends { id: string }>({
         }
         loading={isPending || isLoadingMore}
         error={error}
-        onRetry={records.refetch}
-        onRefresh={records.refetch}
+        onRetry={rows.refetch}
+        onRefresh={rows.refetch}
         onEndReached={loadMore}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { profitDoubt, type Business } from '@cashier/core';
+import { profitDoubt, silentDevices, type Business } from '@cashier/core';
 import { LABEL_SIZE, type Drawing, type Shape } from '@/components/charts/geometry';
 import type { Wording } from '@/components/charts/report-charts';
 import { PALETTES, type ColorName } from '@/constants/theme';
@@ -10,6 +10,8 @@ export interface PageFacts extends FetchedReport, Wording {
   unsentCount: number;
   nameOf: (memberId: string) => string;
 }
+
+const ITEMS_NAMED = 10;
 
 export const PAPER = PALETTES.light;
 
@@ -54,7 +56,7 @@ export function keyHtml(color: ColorName, label: string): Html {
 }
 
 /** The warning that a profit is too high, which no reader of the page should miss. */
-export function doubtHtml({ report, t, format }: PageFacts): Html | undefined {
+export function doubtHtml({ report, t, format }: Omit<PageFacts, 'nameOf'>): Html | undefined {
   const doubt = profitDoubt(report);
   if (!doubt) return undefined;
   const figures = { amount: format.money(doubt.amount), percent: format.percent(doubt.percent) };
@@ -64,9 +66,35 @@ export function doubtHtml({ report, t, format }: PageFacts): Html | undefined {
   </p>`;
 }
 
+/** Whatever a reader must know before relying on the figures. */
+export function cautionsOf({
+  report,
+  readAt,
+  unsentCount,
+  t,
+  format,
+}: Omit<PageFacts, 'nameOf'>): string[] {
+  const flagged = (['withoutCost', 'belowZero'] as const)
+    .filter((kind) => report[kind].length > 0)
+    .map((kind) => {
+      const names = report[kind].slice(0, ITEMS_NAMED).map(({ name }) => name);
+      const more = report[kind].length > ITEMS_NAMED ? ', …' : '.';
+      const count = report[kind].length;
+      const key = kind === 'withoutCost' ? 'noCost' : kind;
+      return `${t(`checks.kinds.${key}.title`, { count, number: format.count(count) })}: ${names.join(', ')}${more}`;
+    });
+  return [
+    ...(unsentCount > 0 ? [t('reports.unsynced.unsent', { count: unsentCount })] : []),
+    ...silentDevices(report, readAt).map(({ prefix, lastSyncAt }) =>
+      t('reports.unsynced.silent', { prefix, time: format.dateTime(lastSyncAt) }),
+    ),
+    ...flagged,
+  ];
+}
+
 export interface Row {
   cells: readonly HtmlValue[];
-  look?: 'total' | 'detail';
+  look?: 'total' | 'detail' | 'heading';
 }
 
 /** The first column names each row, and the others hold its figures. */

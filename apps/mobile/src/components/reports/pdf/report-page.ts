@@ -1,40 +1,19 @@
-import { HEADLINE_TERMS, isProfit, profitDoubt, silentDevices, type Term } from '@cashier/core';
+import { HEADLINE_TERMS, isProfit, profitDoubt, type Term } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
 import { periodName } from '../period-name';
 import { itemsSection, paymentsSection, timelineSection } from './charts';
 import { PAGE_STYLE } from './page-style';
-import { doubtHtml, sectionHtml, type PageFacts } from './blocks';
+import { cautionsOf, doubtHtml, sectionHtml, type PageFacts } from './blocks';
 import { cashiersSection, profitSection, stockSection } from './statements';
 
 const EXPLAINED: readonly Term[] = ['sales', 'cogs', 'counts', 'differences'];
-const ITEMS_NAMED = 10;
-
-/** Whatever a reader must know before relying on the figures. */
-function cautions({ report, readAt, unsentCount, t, format }: PageFacts): string[] {
-  const flagged = (['withoutCost', 'belowZero'] as const)
-    .filter((kind) => report[kind].length > 0)
-    .map((kind) => {
-      const names = report[kind].slice(0, ITEMS_NAMED).map(({ name }) => name);
-      const more = report[kind].length > ITEMS_NAMED ? ', …' : '.';
-      const count = report[kind].length;
-      const key = kind === 'withoutCost' ? 'noCost' : kind;
-      return `${t(`checks.kinds.${key}.title`, { count, number: format.count(count) })}: ${names.join(', ')}${more}`;
-    });
-  return [
-    ...(unsentCount > 0 ? [t('reports.unsynced.unsent', { count: unsentCount })] : []),
-    ...silentDevices(report, readAt).map(({ prefix, lastSyncAt }) =>
-      t('reports.unsynced.silent', { prefix, time: format.dateTime(lastSyncAt) }),
-    ),
-    ...flagged,
-  ];
-}
 
 function notesSection(facts: PageFacts): Html {
   const { t, business } = facts;
   return sectionHtml(t('reports.pdf.notes'), [
     [
       t('reports.pdf.basis', { currency: business.currency, timeZone: business.timeZone }),
-      ...cautions(facts),
+      ...cautionsOf(facts),
     ].map((note) => html`<p class="note">${note}</p>`),
     EXPLAINED.map(
       (term) =>
@@ -49,7 +28,11 @@ function notesSection(facts: PageFacts): Html {
 export function reportPage(facts: PageFacts): Html {
   const { report, readAt, business, t, format } = facts;
   const doubt = profitDoubt(report);
-  const headlines = HEADLINE_TERMS.map(
+  const terms = [
+    ...HEADLINE_TERMS,
+    ...(report.profit === report.netProfit ? [] : ['profit' as const]),
+  ];
+  const headlines = terms.map(
     (term) =>
       html`<div>
         ${t(`reports.names.${term}`)}<strong>${format.money(report[term])}</strong>

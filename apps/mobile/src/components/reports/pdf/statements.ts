@@ -1,11 +1,11 @@
 import { apartStatement, CASHIER_COLUMNS, profitStatement, stockStatement } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
-import { periodName } from '../period-name';
+import { periodName, previousName } from '../period-name';
 import { writeCell } from '../write-cell';
 import { sectionHtml, tableHtml, type PageFacts, type Row } from './blocks';
 
 export function profitSection({ report, t, format }: PageFacts): Html {
-  const { name, lines } = profitStatement(report);
+  const { name, lines } = profitStatement(report, report.previous);
   const rows = lines.flatMap(({ term, amount, before, margin, isTotal, parts }): Row[] => [
     {
       look: isTotal ? 'total' : undefined,
@@ -18,7 +18,12 @@ export function profitSection({ report, t, format }: PageFacts): Html {
     },
     ...parts.map((part): Row => ({
       look: 'detail',
-      cells: [part.names[format.language], format.money(part.amount), '', ''],
+      cells: [
+        part.names[format.language],
+        format.money(part.amount),
+        '',
+        part.before !== null && format.money(part.before),
+      ],
     })),
   ]);
   const apart = apartStatement(report).lines.map(
@@ -30,7 +35,7 @@ export function profitSection({ report, t, format }: PageFacts): Html {
         t('reports.names.line'),
         periodName(report, format),
         t('reports.names.margin'),
-        periodName(report.previous, format),
+        previousName(report, { t, format }),
       ],
       rows,
     ),

@@ -1,0 +1,51 @@
+import type { Period } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '@/components/ui';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/session';
+import { BalanceCard } from './balance-card';
+import { BankSheet } from './bank-sheet';
+import { Columns } from './columns';
+
+export function StatementsSection({ period: { from, to } }: { period: Period }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [isForBank, setForBank] = useState(false);
+  const lastDay = to < today ? to : today;
+  return (
+    <Columns
+      left={
+        <RowGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={t('reports.months.title')}
+            subtitle={t('reports.months.hint')}
+            onPress={() => navigation.navigate('Months', { to: lastDay })}
+          />
+          <ListRow
+            icon="receipt-outline"
+            tone="warn"
+            title={t('reports.tax.title')}
+            subtitle={t('reports.tax.hint')}
+            onPress={() => navigation.navigate('Tax', { year: Number(lastDay.slice(0, 4)) })}
+          />
+          <ListRow
+            icon="business-outline"
+            tone="accent"
+            title={t('reports.bank.title')}
+            subtitle={t('reports.bank.hint')}
+            onPress={() => setForBank(true)}
+          />
+        </RowGroup>
+      }
+      right={
+        <>
+          <BalanceCard on={lastDay} />
+          {isForBank && <BankSheet chosen={{ from, to }} onClose={() => setForBank(false)} />}
+        </>
+      }
+    />
+  );
+}
