@@ -6,6 +6,8 @@ const PERIOD = 'from=2026-01-01&to=2026-01-15';
 /** The same questions that gave `STORED_ANSWERS`. */
 export async function answersOf(owner: Client) {
   const { list } = bookkeeper(owner);
+  // First, since it waits for a rework and a pull does not.
+  const report = await owner.get(`/reports?${PERIOD}`);
   const days = await list(`/attendance?${PERIOD}`);
   return {
     ...(await owner.pull()),
@@ -13,7 +15,7 @@ export async function answersOf(owner: Client) {
     stockMoves: await list('/stock-moves'),
     expenses: await list(`/expenses?${PERIOD}`),
     attendance: days.filter(({ status }) => status !== 'absent'),
-    report: await owner.get(`/reports?${PERIOD}`),
+    report,
   };
 }
 
