@@ -2,14 +2,12 @@ import { expect, test } from 'vitest';
 import type { Client } from '../../apps/server/src/testing/client';
 import type { MemoryServer } from './support/memory-server';
 import type { Phone } from './support/phone';
-import { DAY, HOUR, MINUTE, salesInBooks, shopWithPhone } from './support/shop';
+import { checksOf, DAY, HOUR, MINUTE, salesInBooks, shopWithPhone } from './support/shop';
 
 const YEAR = 365 * DAY;
 const iso = (time: number) => new Date(time).toISOString();
 const timesInBooks = async (owner: Client) =>
   (await salesInBooks(owner)).map(({ createdAt }) => createdAt).reverse();
-const checksOf = async (owner: Client, kind: string) =>
-  (await owner.get(`/checks?kind=${kind}`)).items;
 
 /** Moves the server's clock, and leaves the phone's where it is. */
 function jumpServer(server: MemoryServer, phone: Phone, ms: number): void {

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { phoneOf } from './support/phone';
+import { phoneOf, type Phone } from './support/phone';
 import { addStaff, DAY, HOUR, idsOf, salesInBooks, shopWithPhone } from './support/shop';
+
+const dropCopies = ({ disk }: Phone) =>
+  disk.keys('copies/').forEach((key) => disk.values.delete(key));
 
 test("after yesterday's backup is restored, devices come back in step and their sales return", async () => {
   const { server, owner, phone: till, tea } = await shopWithPhone('cashier');
@@ -69,23 +72,49 @@ test('a sale that was accepted just before the restore is sent again', async () 
   expect(idsOf(await salesInBooks(owner))).toEqual(idsOf([first, second]));
 });
 
-test('sales return as their own member, though another has signed in since', async () => {
-  const { server, owner, user: morning, phone, tea } = await shopWithPhone('cashier');
-  const evening = await addStaff(owner, 'cashier');
-  const backup = server.backUp();
-  const sales = [await phone.sell(tea)];
-  await phone.sync();
-  sales.push(await phone.sell(tea));
-  await phone.app.signOut();
-  await phone.sync();
+test.each(['sealed', 'sent by a release that kept no copies'])(
+  'sales that were %s return as their own member, though another has signed in since',
+  async (how) => {
+    const { server, owner, user: morning, phone, tea } = await shopWithPhone('cashier');
+    const evening = await addStaff(owner, 'cashier');
+    const backup = server.backUp();
+    const sales = [await phone.sell(tea)];
+    await phone.sync();
+    sales.push(await phone.sell(tea));
+    await phone.app.signOut();
+    await phone.sync();
+    if (how !== 'sealed') dropCopies(phone);
 
-  await server.restore(backup);
-  await (await phone.restart()).signIn(evening);
-  expect([await salesInBooks(owner), idsOf(phone.unsent)]).toEqual([[], idsOf(sales)]);
-  await phone.signIn(morning);
-  expect(await salesInBooks(owner)).toMatchObject(
-    sales.map(() => ({ memberId: morning.member.id })),
-  );
+    await server.restore(backup);
+    await (await phone.restart()).signIn(evening);
+    if (how !== 'sealed') {
+      expect([await salesInBooks(owner), idsOf(phone.unsent)]).toEqual([[], idsOf(sales)]);
+      await phone.signIn(morning);
+    }
+    expect(await salesInBooks(owner)).toMatchObject(
+      sales.map(() => ({ memberId: morning.member.id })),
+    );
+  },
+);
+
+test('a sealed void waits for a sale that has no copy, and is not lost to it', async () => {
+  const { server, owner, phone: till, tea } = await shopWithPhone('cashier');
+  const office = await phoneOf(owner);
+  const backup = server.backUp();
+  const sale = await till.sell(tea);
+  await till.sync();
+  dropCopies(till);
+  await office.sync();
+  await office.app.submit('sale.void', { id: sale.id, reason: 'Salah' });
+  await office.sync();
+  await office.app.signOut();
+
+  await server.restore(backup, 'readable');
+  await office.signIn(await addStaff(owner, 'cashier'));
+  await till.sync();
+  expect(await salesInBooks(owner)).toMatchObject([
+    { status: 'voided', voidedBy: owner.member.id },
+  ]);
 });
 
 test("a backup newer than the device's cursor gives no reset, and still loses no sale", async () => {

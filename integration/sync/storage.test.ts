@@ -41,7 +41,7 @@ test('whichever stored value is damaged, the other sales arrive and no number re
   await sample.sync();
   const sold: string[] = [];
 
-  for (const key of sample.disk.keys('')) {
+  for (const key of sample.disk.keys('').filter((key) => !key.startsWith('copies/'))) {
     const phone = await phoneOf(user);
     sold.push((await phone.sell(tea)).id);
     phone.disk.values.set(key, phone.disk.values.get(key)!.slice(0, 40));
@@ -108,12 +108,13 @@ test('a sale writes that sale, and its sync only the chunks that it touches', as
   await owner.push(Array.from({ length: 500 }, () => owner.item('product.save', fields())));
   await phone.sync();
   const written: string[] = [];
-  phone.disk.beforeWrite = ([key]) => void written.push(key.replace(/\/[\w-]*\d[\w-]*$/, ''));
+  phone.disk.beforeWrite = ([key]) => void written.push(key.replace(/(\/[\w-]*\d[\w-]*)+$/, ''));
 
   await phone.sell(tea);
   expect(written.splice(0)).toEqual(['installation', 'outbox']);
   await phone.sync();
   expect(written.splice(0)).toEqual([
+    'copies',
     'cache/head',
     'cache/rows/products',
     'cache/rows/sales',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { ItemKind } from '@cashier/core';
 import { ignoreExpected } from '@/services/failure';
 import type { PaidCart } from '@/services/outbox/writer';
 import type { Client } from '../../../apps/server/src/testing/client';
@@ -15,6 +16,15 @@ export interface Till {
   staff: Client[];
   /** A payment that the app never confirmed. Its cart is still on the screen. */
   unconfirmed?: PaidCart | undefined;
+  /** How far the phone's clock is from the true time. */
+  skewMs: number;
+}
+
+export interface ConfirmedSale {
+  cart: PaidCart;
+  number: string;
+  memberId: string;
+  soldAt: number;
 }
 
 /** A shop with three tills, and a plain account of what their screens have confirmed. */
@@ -24,19 +34,24 @@ export class World {
   owner!: Client;
   tills!: Till[];
   teaId!: string;
-  /** Each item, with how much tea one of it takes. */
-  menu!: (Sellable & { tea: number })[];
-  readonly confirmed = new Map<string, { cart: PaidCart; number: string; memberId: string }>();
-  readonly voided = new Set<string>();
-  delivered = 0;
+  /** Each item, with how much of which product one of it takes. */
+  menu!: (Sellable & { takes: [productId: string, qty: number] })[];
+  readonly confirmed = new Map<string, ConfirmedSale>();
+  /** Every other change that a screen has confirmed, in the order in which they were made. */
+  readonly changes: { kind: ItemKind; payload: any }[] = [];
   backup: Buffer | undefined;
-  wasRestored = false;
+  /** How far the server's clock is from the true time. */
+  serverSkewMs = 0;
   /** Requests that the network has yet to repeat. */
   readonly echoes: (() => Promise<unknown>)[] = [];
   readonly faults = new Map<string, number>();
 
-  constructor(seed: number) {
+  constructor(readonly seed: number) {
     this.chance = new Chance(seed);
+  }
+
+  get trueTime(): number {
+    return this.server.now - this.serverSkewMs;
   }
 
   async open(): Promise<void> {
@@ -49,16 +64,16 @@ export class World {
     await owner.apply('bundle.save', pack);
     this.teaId = tea.id;
     this.menu = [
-      { ...tea, tea: 1 },
-      { ...iced, tea: 0.5 },
-      { ...pack, tea: 3 },
+      { ...tea, takes: [tea.id, 1] },
+      { ...iced, takes: [tea.id, 0.5] },
+      { ...pack, takes: [tea.id, 3] },
     ];
     const manager = await addStaff(owner, 'manager');
     const cashier = await addStaff(owner, 'cashier');
     this.server.advance(MINUTE);
     this.tills = [];
     for (const staff of [[owner], [manager], [cashier, manager]]) {
-      this.tills.push({ phone: await phoneOf(staff[0]!), staff });
+      this.tills.push({ phone: await phoneOf(staff[0]!), staff, skewMs: 0 });
     }
   }
 
@@ -66,23 +81,63 @@ export class World {
     this.faults.set(fault, (this.faults.get(fault) ?? 0) + 1);
   }
 
-  /** Pays a new cart, or again the one whose payment was never confirmed. */
-  async sell(till: Till): Promise<void> {
-    const { chance } = this;
-    const cart = (till.unconfirmed ??= cartOf(chance.pick(this.menu), 1 + chance.below(3)));
-    const sale = await till.phone.app.recordSale(cart).catch(ignoreExpected);
-    if (!sale) return;
-    this.confirmed.set(sale.id, { cart, number: sale.number, memberId: sale.memberId });
-    till.unconfirmed = undefined;
+  setClocks(serverSkewMs = this.serverSkewMs): void {
+    this.server.advance(serverSkewMs - this.serverSkewMs);
+    this.serverSkewMs = serverSkewMs;
+    for (const { phone, skewMs } of this.tills) phone.clockErrorMs = skewMs - serverSkewMs;
   }
 
-  teaLeft(): number {
-    let left = OPENING_STOCK + this.delivered;
-    for (const [id, { cart }] of this.confirmed) {
-      const { productId, bundleId, qty } = cart.lines[0]!;
-      const item = this.menu.find((entry) => entry.id === (productId ?? bundleId))!;
-      if (!this.voided.has(id)) left -= qty * item.tea;
-    }
-    return left;
+  payloadsOf(kind: ItemKind): any[] {
+    return this.changes.filter((change) => change.kind === kind).map(({ payload }) => payload);
+  }
+
+  idsOf(kind: ItemKind): string[] {
+    return this.payloadsOf(kind).map(({ id }) => id);
+  }
+
+  standingDeliveries(): any[] {
+    const all = this.payloadsOf('stock.in');
+    return all.filter(({ id }) => !all.some(({ replaces }) => replaces === id));
+  }
+
+  /** One of the records that a till shows, chosen by the order in which they were made. */
+  pickShown(ids: Iterable<string>, table: { get(id: string): unknown }): string | undefined {
+    const shown = [...ids].filter((id) => table.get(id));
+    return shown.length > 0 ? this.chance.pick(shown) : undefined;
+  }
+
+  async submit(
+    { phone }: Till,
+    kind: Exclude<ItemKind, 'sale.create'>,
+    payload: object,
+  ): Promise<void> {
+    await phone.app.submit(kind, payload as never);
+    this.changes.push({ kind, payload });
+  }
+
+  private newCart({ phone: { records } }: Till): PaidCart | undefined {
+    const { chance } = this;
+    const offered = this.menu.filter(
+      ({ id }) => records.products.get(id) ?? records.bundles.get(id),
+    );
+    if (offered.length === 0) return undefined;
+    const cart = cartOf(chance.pick(offered), 1 + chance.below(3));
+    const customerId = this.pickShown(this.idsOf('contact.save'), records.contacts);
+    if (!customerId || chance.below(3) > 0) return cart;
+    const payments = [
+      { method: 'credit' as const, amount: cart.total - 1000 },
+      { method: 'cash' as const, amount: 1000 },
+    ];
+    return { ...cart, paymentMethod: 'credit', payments, customerId };
+  }
+
+  /** Pays a new cart, or again the one whose payment was never confirmed. */
+  async sell(till: Till): Promise<void> {
+    const cart = (till.unconfirmed ??= this.newCart(till));
+    const sale = cart && (await till.phone.app.recordSale(cart).catch(ignoreExpected));
+    if (!cart || !sale) return;
+    const { number, memberId } = sale;
+    this.confirmed.set(sale.id, { cart, number, memberId, soldAt: this.trueTime });
+    till.unconfirmed = undefined;
   }
 }

@@ -1,6 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { buildApp } from '../../../apps/server/src/app';
+import { NO_ACCESS, readAccess } from '../../../apps/server/src/backup/access';
+import { settleRestore } from '../../../apps/server/src/backup/finish-restore';
 import { transact, type Database, type Db } from '../../../apps/server/src/db/database';
 import { MIGRATIONS } from '../../../apps/server/src/db/migrations';
 import { TestServer } from '../../../apps/server/src/testing/server';
@@ -40,9 +42,16 @@ export class MemoryServer extends TestServer {
     return this.connection.serialize();
   }
 
-  async restore(backup: Buffer): Promise<void> {
+  /** As the restore command does it, with the replaced database readable or not, or by hand. */
+  async restore(
+    backup: Buffer,
+    how: 'readable' | 'unreadable' | 'by hand' = 'by hand',
+  ): Promise<void> {
+    const kept = how === 'readable' ? await this.database.read(readAccess) : NO_ACCESS;
     await this.stop();
     await this.start(backup);
+    if (how === 'by hand') return;
+    await this.database.write((db) => settleRestore(db, { restoredAt: this.now, kept }));
   }
 }
 

@@ -68,3 +68,6 @@ export function spoil(owner: Client, isBad: (item: any) => boolean): Meddler {
     return Response.json(reply.body, { status: reply.status });
   };
 }
+
+export const checksOf = async (owner: Client, kind: string) =>
+  (await owner.get(`/checks?kind=${kind}`)).items;

@@ -6,6 +6,7 @@ import { createView, type View } from './records/view';
 import { createSignIns, type SignIns } from './auth/sign-ins';
 import { createInstallation, type Installation } from './devices/installation';
 import { createValues, type Values } from './storage/values';
+import { createCopies, type Copies } from './sync/copies';
 
 /** What a device holds. Writing, syncing and signing in all work on these. */
 export interface DeviceData {
@@ -14,6 +15,7 @@ export interface DeviceData {
   signIns: SignIns;
   values: Values;
   outbox: Outbox;
+  copies: Copies;
   cache: Cache;
   view: View;
   /** Sales, expenses and attendance load after the till has opened. */
@@ -32,6 +34,7 @@ export function createDeviceData(ports: Ports): DeviceData {
     signIns: createSignIns(ports, installation.id),
     values: createValues(ports.storage),
     outbox,
+    copies: createCopies(ports, installation.now),
     cache,
     view,
     historyLoaded: () => (history ??= cache.loadHistory().then(view.refresh)),
@@ -47,7 +50,14 @@ export function todayOf({ installation, cache }: DeviceData): LocalDate {
 }
 
 /** In this order, so that a sale is always stored as one or the other. */
-export async function saveCacheThenClearSettled({ cache, outbox }: DeviceData): Promise<void> {
+export async function saveCacheThenClearSettled({
+  cache,
+  copies,
+  outbox,
+}: DeviceData): Promise<void> {
+  await copies.save();
+  const settled = outbox.settledIds();
+  if (settled.length > 0) cache.setHead({ settled });
   await cache.save();
   await outbox.removeSettled();
 }

@@ -1,13 +1,21 @@
 import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
-import { reviewEntries, type ReviewEntry } from '@/services/sync/status';
+import {
+  othersItems,
+  reviewEntries,
+  type OthersItems,
+  type ReviewEntry,
+} from '@/services/sync/status';
 import { device } from './device';
 import { createPersistedStore } from './persisted';
 
+export const { retry, retryAll, rescue, dependentsOf, discard } = device.sync;
+
 let entries: readonly ReviewEntry[] | undefined;
+let others: readonly OthersItems[] | undefined;
 
 for (const source of [device.outbox, device.view, device.signIns]) {
-  source.onChange(() => (entries = undefined));
+  source.onChange(() => (entries = others = undefined));
 }
 
 /** Refused items first, since only those need someone to act. */
@@ -19,6 +27,10 @@ function currentEntries(): readonly ReviewEntry[] {
 
 export function useReviewEntries(): readonly ReviewEntry[] {
   return useSyncExternalStore(device.sync.status.subscribe, currentEntries);
+}
+
+export function useOthersItems(): readonly OthersItems[] {
+  return useSyncExternalStore(device.sync.status.subscribe, () => (others ??= othersItems(device)));
 }
 
 /** How many unreadable items the user has been told of. They stay stored, but nag no more. */

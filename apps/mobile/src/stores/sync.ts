@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { SyncStatus } from '@/services/sync/status';
 import { device } from './device';
 
-export const { runNow: syncNow, retry, discard, onFlagged: onItemFlagged } = device.sync;
+export const { runNow: syncNow, onFlagged: onItemFlagged } = device.sync;
 
 export function useSync<Slice>(select: (status: SyncStatus) => Slice): Slice {
   return useStore(device.sync.status, select);

@@ -19,7 +19,7 @@ export interface SessionClaims {
 }
 
 /** Made on first start and kept in the database, so every process and every backup has it. */
-async function signingSecret(db: Db): Promise<string> {
+export async function signingSecret(db: Db): Promise<string> {
   const stored = db.selectFrom('settings').select('value').where('name', '=', 'signingSecret');
   if (!(await stored.executeTakeFirst())) {
     await db

@@ -26,7 +26,16 @@ export async function readAccess(db: Db): Promise<Access> {
   for (const table of ACCESS_TABLES) {
     access[table] = await db.selectFrom(table).selectAll().execute();
   }
-  return access as Access;
+  // A stand-in must not replace the real member. It is made again by the sales that need it.
+  const standIns = new Set(
+    (await db.selectFrom('standIns').select('id').execute()).map(({ id }) => id),
+  );
+  const { members, memberTerms } = access as Access;
+  return {
+    ...(access as Access),
+    members: members.filter(({ id }) => !standIns.has(id)),
+    memberTerms: memberTerms.filter(({ memberId }) => !standIns.has(memberId)),
+  };
 }
 
 /** False for a database that was started afresh, or another server's. */

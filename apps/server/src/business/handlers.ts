@@ -1,4 +1,5 @@
-import { RuleError } from '@cashier/core';
+import { ROLES, RuleError } from '@cashier/core';
+import { latestRestore } from '../backup/restores';
 import { keepPastCharges } from '../checks/past-prices';
 import { toFlag } from '../db/values';
 import type { Handlers, Item, Push } from '../changes/push-context';
@@ -6,6 +7,7 @@ import { REFILERS } from './dependents';
 import { hasAmounts } from './emptiness';
 import { saveMember } from './members';
 import { findMember, toBusiness } from './records';
+import type { MemberRow } from './tables';
 import { requireTimeZone } from './time-zone';
 
 async function updateBusiness(
@@ -31,10 +33,18 @@ async function updateBusiness(
   for (const refile of REFILERS) await refile(moved);
 }
 
-async function updateMember(
-  { db, business, changeSeq, now }: Push,
-  { payload }: Item<'member.update'>,
-): Promise<void> {
+/** The latest restore has kept every member as they stood after this returned item. */
+async function isKeptAlready({ db, business, now, isReturned }: Push): Promise<boolean> {
+  const restore = isReturned ? await latestRestore(db, business.id) : undefined;
+  return restore?.accountsKept === 1 && restore.restoredAt >= now;
+}
+
+const gainsAccess = (before: MemberRow, after: MemberRow): boolean =>
+  after.active > before.active || ROLES.indexOf(after.role) < ROLES.indexOf(before.role);
+
+async function updateMember(push: Push, { payload }: Item<'member.update'>): Promise<void> {
+  const { db, business, changeSeq, now } = push;
+  if (await isKeptAlready(push)) return;
   const before = await findMember(db, business.id, payload.id);
   // One who has moved on, or deleted their account, stays as they left.
   if (!before?.userId) throw new RuleError('unknown_member', 'id');
@@ -44,6 +54,8 @@ async function updateMember(
   if ((before.role === 'owner') !== (after.role === 'owner'))
     throw new RuleError('owner_fixed', 'role');
   if (after.role === 'owner' && !after.active) throw new RuleError('owner_fixed', 'active');
+  // What took that access away again may be on a device that never returns.
+  if (push.isReturned && gainsAccess(before, after)) throw new RuleError('access_not_returned');
   await saveMember(db, after, now);
 }
 

@@ -38,7 +38,9 @@ async function addMember(
   const former = await db
     .selectFrom('members')
     .select('id')
-    .where((row) => row.and({ businessId: business.id, formerUserId: user.id }))
+    .where('businessId', '=', business.id)
+    .where('userId', 'is', null)
+    .where((row) => row.or({ formerUserId: user.id, identity: user.identity }))
     .executeTakeFirst();
   const member: MemberRow = {
     ...position,
@@ -51,6 +53,10 @@ async function addMember(
     changeSeq,
   };
   await saveMember(db, member, now);
+  await db
+    .deleteFrom('standIns')
+    .where((row) => row.and({ businessId: business.id, id: member.id }))
+    .execute();
   return { business, member: memberTable.fieldsFor(member.role, toMember(member)) };
 }
 

@@ -9,6 +9,8 @@ export interface Push {
   readonly now: number;
   /** To be stamped on every record that devices must pull again. */
   readonly changeSeq: number;
+  /** The items were lost in a restore. `member` and `now` are as when they first arrived. */
+  readonly isReturned?: boolean;
 }
 
 export interface Item<Kind extends ItemKind> {

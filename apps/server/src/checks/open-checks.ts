@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
 import { itemFindings } from './item-findings';
 import { findMarks } from './marks';
+import { restoreFindings } from './restore-findings';
 
 const findUnmarked = prepared((db, p: { businessId: string }) =>
   db
@@ -38,7 +39,10 @@ async function raisedFindings(db: Db, businessId: string): Promise<Finding[]> {
 }
 
 async function workedFindings(db: Db, business: Business, now: number): Promise<Finding[]> {
-  const findings = await itemFindings(db, business, now);
+  const findings = [
+    ...(await itemFindings(db, business, now)),
+    ...(await restoreFindings(db, business.id)),
+  ];
   const idOf = ({ kind, key }: Finding): string => checkIdOf(kind, key);
   const marks = await findMarks(db, findings.map(idOf), { businessId: business.id });
   const marked = new Set(marks.map(({ checkId }) => checkId));

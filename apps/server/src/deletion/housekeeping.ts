@@ -24,7 +24,13 @@ export function scheduleHousekeeping(
   let running = Promise.resolve();
 
   async function purge(): Promise<void> {
-    for (const table of ['attempts', 'sessions', 'invitations'] as const) {
+    for (const table of [
+      'attempts',
+      'sessions',
+      'invitations',
+      'recentCopies',
+      'returnedCopies',
+    ] as const) {
       await database.db.deleteFrom(table).where('expiresAt', '<=', clock()).execute();
     }
     const purged = await purgeDue(database, clock());

@@ -24,7 +24,7 @@ export async function saveContact(push: Push, { payload }: Item<'contact.save'>)
   const current = row && { ...row, archived: row.archived === 1 };
   const fields = savedContactFields(current, payload);
   // A cashier adds customers and edits nobody. The same save again edits nothing.
-  if (current && !can(member.role, 'recordMoney')) {
+  if (current && !push.isReturned && !can(member.role, 'recordMoney')) {
     const names = Object.keys(fields) as (keyof typeof fields)[];
     const isRepeat =
       fields.kind === 'customer' && names.every((name) => fields[name] === current[name]);

@@ -1,20 +1,34 @@
+import type { Push } from '../changes/push-context';
+import type { ChangeTables } from '../changes/tables';
 import type { Db } from '../db/database';
 import { bulkInsert, preparedIn } from '../db/prepared';
 
 const selectAccepted = preparedIn((db, ids: string[], { businessId }: { businessId: string }) =>
   db
     .selectFrom('acceptedItems')
-    .select('id')
+    .select(['id', 'changeSeq'])
     .where('businessId', '=', businessId)
     .where('id', 'in', ids),
 );
 
-export const insertAccepted = bulkInsert('acceptedItems');
+const insertAccepted = bulkInsert('acceptedItems');
 
-export async function acceptedAmong(
+export type AcceptedItem = Omit<ChangeTables['acceptedItems'], 'businessId'>;
+
+export function noteAccepted(
+  { db, business, changeSeq }: Push,
+  items: readonly { id: string }[],
+): Promise<void> {
+  return insertAccepted(
+    db,
+    items.map(({ id }) => ({ businessId: business.id, id, changeSeq })),
+  );
+}
+
+export function acceptedAmong(
   db: Db,
   businessId: string,
   ids: readonly string[],
-): Promise<string[]> {
-  return (await selectAccepted(db, ids, { businessId })).map(({ id }) => id);
+): Promise<AcceptedItem[]> {
+  return selectAccepted(db, ids, { businessId });
 }

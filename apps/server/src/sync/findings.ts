@@ -15,6 +15,7 @@ export function factsOf(
   { kind, payload }: Item<ItemKind> & { kind: ItemKind },
   memberId: string,
 ): CheckFacts<'dateUnknown'> {
+  if ('saleId' in payload) return { itemKind: kind, memberId, saleId: payload.saleId };
   if (kind !== 'sale.create') return { itemKind: kind, memberId };
   const { id, number, total } = payload as Payload<typeof kind>;
   return { itemKind: kind, memberId, saleId: id, number, total };

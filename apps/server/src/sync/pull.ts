@@ -10,8 +10,8 @@ import {
   visibleRow,
   type Changes,
   type Member,
-  type pullBody,
   type PullReply,
+  type PullRequest,
 } from '@cashier/core';
 import { z } from 'zod';
 import { findBusiness, toBusiness } from '../business/records';
@@ -24,6 +24,7 @@ import { Refusal } from '../http/refusal';
 import { markOf } from '../changes/change-counter';
 import type { Position, PullWindow } from '../changes/pull-source';
 import { acceptedAmong } from './accepted-items';
+import { copiesOf } from './recent-copies';
 import { SOURCES } from './sources';
 
 const sourceName = changesSchema.keyof();
@@ -89,7 +90,7 @@ async function readPage(
 export async function pull(
   db: Db,
   caller: Member,
-  { since: sentCursor, outbox }: z.output<typeof pullBody>,
+  { since: sentCursor, sent = [], unsent = [] }: PullRequest,
   now: number,
 ): Promise<PullReply> {
   const member = await rereadMember(db, caller);
@@ -109,6 +110,8 @@ export async function pull(
   const round = Object.keys(after).length > 0 ? { since, after } : undefined;
   const mark = upTo === cursor?.upTo ? cursor.mark : await markOf(db, row.id, upTo);
   const hasMore = round !== undefined || upTo < row.changeSeq;
+  const arrived = await acceptedAmong(db, row.id, hasMore ? [] : unsent);
+  const confirmed = await acceptedAmong(db, row.id, hasMore ? [] : sent);
   return {
     cursor: encodeCursor({ viewer, upTo, mark, round, day: since === upTo ? cursor?.day : today }),
     hasMore,
@@ -117,6 +120,7 @@ export async function pull(
     serverTime: toIso(now),
     utcOffsetMinutes: utcOffsetAt(now, row.timeZone),
     changes,
-    accepted: hasMore ? [] : await acceptedAmong(db, row.id, outbox),
+    accepted: [...arrived, ...confirmed].map(({ id }) => id),
+    copies: await copiesOf(db, row.id, arrived),
   };
 }

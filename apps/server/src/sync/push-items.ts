@@ -12,6 +12,7 @@ import {
 } from '@cashier/core';
 import { Refusal } from '../http/refusal';
 import { HANDLERS } from './handlers';
+import { overStandIns } from './yielding';
 import type { Handler, Item, Push } from '../changes/push-context';
 
 export interface CheckedItem extends Item<ItemKind> {
@@ -40,10 +41,15 @@ export function checkItem({ business, member, now }: Push, sent: unknown): Check
   };
 }
 
-export async function applyItems(push: Push, kind: ItemKind, items: CheckedItem[]): Promise<void> {
+export async function applyItems(
+  push: Push,
+  kind: ItemKind,
+  items: Item<ItemKind>[],
+): Promise<void> {
   const handler = HANDLERS[kind] as Handler<ItemKind>;
-  if ('applyRun' in handler) return handler.applyRun(push, items);
-  for (const item of items) await handler.applyOne(push, item);
+  const real = await overStandIns(push, kind, items);
+  if ('applyRun' in handler) return handler.applyRun(push, real);
+  for (const item of real) await handler.applyOne(push, item);
 }
 
 /** What stands in for a clock that cannot be believed: the latest time that the items give. */

@@ -1,18 +1,13 @@
-import { idField, type Finding, type ItemKind, type Member, type PushResult } from '@cashier/core';
-import type { FastifyBaseLogger } from 'fastify';
-import { findBusiness, toBusiness } from '../business/records';
-import { execute, type Db } from '../db/database';
-import { isOutage } from '../db/outage';
-import { rereadMember } from '../http/access';
+import { idField, type ItemKind, type PushResult } from '@cashier/core';
+import type { Db } from '../db/database';
 import { explain } from '../http/errors';
-import type { Clock } from '../http/services';
-import { beginChange } from '../changes/change-counter';
-import type { Push } from '../changes/push-context';
-import { acceptedAmong, insertAccepted } from './accepted-items';
-import { raiseChecks } from '../checks/raise';
-import { clockFindings, dateFindings } from './findings';
-import { openItemOrder } from './item-order';
-import { applyItems, checkItem, latestTimeOf, type CheckedItem } from './push-items';
+import { acceptedAmong, noteAccepted } from './accepted-items';
+import { letWaitingIn } from './bring-back';
+import { dateFindings } from './findings';
+import { beginIntake, type Intake, type Sender } from './intake';
+import { applyItems, checkItem, type CheckedItem } from './push-items';
+import { copiesOf } from './recent-copies';
+import { wholeOrNot } from './whole-or-not';
 
 /** An item that passed its checks, and the answer that it gets unless its handler refuses. */
 interface Waiting {
@@ -25,59 +20,52 @@ export interface PushOutcome {
   appliedKinds: Set<ItemKind>;
 }
 
-interface Sender {
-  caller: Member;
-  clock: Clock;
-  log: FastifyBaseLogger;
+/** Which of these items were accepted before, each with its seal if there is one to give. */
+export async function earlierSeals(
+  { push: { db, business }, isDevice }: Intake,
+  ids: readonly (string | undefined)[],
+): Promise<Map<string | undefined, string | undefined>> {
+  const validIds = ids.filter((id) => id !== undefined);
+  const accepted = await acceptedAmong(db, business.id, validIds);
+  const copies = isDevice ? await copiesOf(db, business.id, accepted) : [];
+  return new Map([
+    ...accepted.map(({ id }) => [id, undefined] as const),
+    ...copies.map(({ id, seal }) => [id, seal] as const),
+  ]);
 }
 
 /** Applies the items in order, each whole or not at all, in the caller's transaction. */
 export async function applyPush(
   db: Db,
-  { caller, clock, log }: Sender,
+  sender: Sender,
   sentItems: { id: string }[],
 ): Promise<PushOutcome> {
-  const { businessId } = caller;
-  const change = await beginChange(db, businessId);
-  const member = await rereadMember(db, caller);
-  const order = await openItemOrder(db, change.business, clock());
-  const now = order.isClockBehind ? latestTimeOf(sentItems, clock()) : clock();
-  let push: Push = { db, member, now, ...change };
-  const findings: Finding[] = [];
-
+  const intake = await beginIntake(db, sender, sentItems);
   const ids = sentItems.map(({ id }) => idField.safeParse(id).data);
-  const validIds = ids.filter((id) => id !== undefined);
-  const accepted = new Set<string | undefined>(await acceptedAmong(db, businessId, validIds));
+  const accepted = await earlierSeals(intake, ids);
   const appliedKinds = new Set<ItemKind>();
 
   async function apply(run: Waiting[]): Promise<void> {
     const [first] = run;
     if (!first) return;
+    const { push } = intake;
     const { kind } = first.item;
     const items = run.map(({ item }) => item);
-    await execute(db, 'savepoint items');
-    try {
+    const failure = await wholeOrNot(db, async () => {
       await applyItems(push, kind, items);
-      await insertAccepted(
-        db,
-        items.map(({ id }) => ({ businessId, id })),
-      );
-    } catch (error) {
-      if (isOutage(error)) throw error;
-      await execute(db, 'rollback to items');
-      await execute(db, 'release items');
-      if (run.length === 1) Object.assign(first.result, explain(error, log));
+      await noteAccepted(push, items);
+    });
+    if (failure) {
+      if (run.length === 1) Object.assign(first.result, explain(failure.error, sender.log));
       else for (const waiting of run) await apply([waiting]);
       return;
     }
-    await execute(db, 'release items');
-    for (const item of items) {
-      accepted.add(item.id);
-      order.next(item.createdAt);
-      findings.push(...dateFindings(push, item));
+    for (const { item, result } of run) {
+      result.seal = intake.accept(item, push.member, dateFindings(push, item));
+      accepted.set(item.id, result.seal);
     }
     appliedKinds.add(kind);
-    if (kind === 'business.update') push = await withCurrentBusiness(push);
+    if (kind === 'business.update') await intake.followBusiness();
   }
 
   const results: PushResult[] = [];
@@ -87,12 +75,15 @@ export async function applyPush(
     results.push(result);
     // A repeat within the push depends on how its first copy fares.
     if (run.some(({ item }) => item.id === ids[index])) await apply(run.splice(0));
-    if (accepted.has(ids[index])) continue;
+    if (accepted.has(ids[index])) {
+      result.seal = accepted.get(ids[index]);
+      continue;
+    }
     let item: CheckedItem;
     try {
-      item = checkItem(push, sent);
+      item = checkItem(intake.push, sent);
     } catch (error) {
-      Object.assign(result, explain(error, log));
+      Object.assign(result, explain(error, sender.log));
       continue;
     }
     if (item.kind !== run[0]?.item.kind || item.kind === 'business.update')
@@ -100,13 +91,7 @@ export async function applyPush(
     run.push({ item, result });
   }
   await apply(run);
-  if (appliedKinds.size > 0) findings.push(...clockFindings(order, clock()));
-  await raiseChecks(db, businessId, findings);
-  await order.save();
+  await letWaitingIn(intake);
+  await intake.finish();
   return { results, appliedKinds };
-}
-
-async function withCurrentBusiness(push: Push): Promise<Push> {
-  const row = await findBusiness(push.db, push.business.id);
-  return { ...push, business: row ? toBusiness(row) : push.business };
 }

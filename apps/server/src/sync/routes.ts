@@ -1,10 +1,10 @@
 import {
   CLOCK_SLACK_MS,
-  idField,
   LIMITS,
   pullBody,
   pullReplySchema,
   type PullReply,
+  type PullRequest,
   pushBody,
   pushReplySchema,
 } from '@cashier/core';
@@ -16,17 +16,15 @@ import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { pull } from './pull';
 import { applyPush } from './push';
+import { recoveryRoutes } from './recovery-routes';
+import { deviceIdOf, sendersOf } from './sender';
 
-function deviceIdOf(request: FastifyRequest): string | undefined {
-  const header = request.headers['x-device-id'];
-  return header ? idField.safeParse(header).data : undefined;
-}
+export function syncRoutes(app: App, services: Services): void {
+  const { database, clock } = services;
+  const senderOf = sendersOf(app, services);
+  recoveryRoutes(app, services, senderOf);
 
-export function syncRoutes(app: App, { database, clock }: Services): void {
-  async function answerPull(
-    request: FastifyRequest,
-    asked: z.output<typeof pullBody>,
-  ): Promise<PullReply> {
+  async function answerPull(request: FastifyRequest, asked: PullRequest): Promise<PullReply> {
     const { member } = membershipOf(request);
     const deviceId = deviceIdOf(request);
     if (deviceId) {
@@ -56,12 +54,11 @@ export function syncRoutes(app: App, { database, clock }: Services): void {
       if (deviceTime && Math.abs(Date.parse(deviceTime) - clock()) > CLOCK_SLACK_MS) {
         return { results: [], serverTime: toIso(clock()) };
       }
-      const caller = membershipOf(request).member;
-      const { businessId } = caller;
+      const sender = senderOf(request);
+      const { businessId } = sender.caller;
       const deviceId = deviceIdOf(request);
       const isOnlySales = request.body.items.every(({ kind }) => kind === 'sale.create');
       return database.write(async (db) => {
-        const sender = { caller, clock, log: request.log };
         const { results, appliedKinds } = await applyPush(db, sender, request.body.items);
         const sold = appliedKinds.has('sale.create');
         if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
@@ -80,7 +77,7 @@ export function syncRoutes(app: App, { database, clock }: Services): void {
         response: { 200: pullReplySchema },
       },
     },
-    (request) => answerPull(request, { ...request.query, outbox: [] }),
+    (request) => answerPull(request, request.query),
   );
 
   app.post(

@@ -76,7 +76,7 @@ export function savedBundleFields(
 ): BundleFields {
   const saved = { photoKey: null, archived: false, items: [], ...current, ...carriedFields(patch) };
   checkNamedAndPriced(saved);
-  if (saved.items.length === 0) throw new RuleError('empty_bundle', 'items');
+  if (saved.items.length === 0 && !saved.archived) throw new RuleError('empty_bundle', 'items');
   return saved;
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { moneyFigure, quantityFigure } from '../input/fields';
 import { LIMITS } from '../input/limits';
+import { failureSchema } from '../input/failure';
 import type { Money } from '../numbers/money';
 
 export const CHECK_MARKS = ['seen', 'free'] as const;
@@ -62,6 +63,22 @@ export const CHECK_KINDS = {
     { inDoubt: ({ difference }) => difference, mark: 'seen' },
   ),
   dateUnknown: checkKind(sentFacts, { inDoubt: ({ total = 0 }) => total, mark: 'seen' }),
+  rescued: checkKind(
+    { ...sentFacts, rescuedBy: text },
+    { inDoubt: ({ total = 0 }) => total, mark: 'seen' },
+  ),
+  standIn: checkKind(
+    { itemKind: text, recordId: text, name: text },
+    { inDoubt: () => 0, mark: 'seen' },
+  ),
+  restored: checkKind(
+    { backupAt: text.nullable(), broughtBack: z.int(), silentDevices: z.array(text) },
+    { inDoubt: () => 0, mark: 'seen' },
+  ),
+  notRestored: checkKind(
+    { ...sentFacts, failure: failureSchema },
+    { inDoubt: ({ total = 0 }) => total, mark: 'seen' },
+  ),
   serverClock: checkKind({ serverTime: text }, { inDoubt: () => 0, mark: 'seen' }),
   saleLate: checkKind(
     { ...saleFacts, receivedAt: text },

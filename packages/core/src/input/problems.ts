@@ -72,8 +72,8 @@ export const PROBLEMS = {
   line_repeated: 'Two lines have the same id.',
   discount_too_large: 'The discount is more than the subtotal.',
   wrong_figure: 'This figure does not follow from the lines of the sale.',
-  sales_unsent:
-    'Some of your sales have not been sent, and would be lost. Ask a manager to check Sync on this device.',
+  access_not_returned:
+    'A restore lets nobody back in and raises no role. Set it again under Employees.',
   sale_too_large: 'A sale’s total is at most 10^11 minor units.',
   unknown_parent: 'An add-on belongs to another line of its sale, which is not itself an add-on.',
   too_many_payments: `A sale has at most ${LIMITS.salePayments} payments.`,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idField, instantField, listOf } from '../input/fields';
+import { failureSchema } from '../input/failure';
+import { idField, instantField, listOf, nameField, noteField } from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { changesSchema } from './tables';
 
@@ -9,17 +10,11 @@ export const ITEM_VERSION = 1;
 export const RECENT_DAYS = 7;
 
 export const MOST_ITEMS_ASKED_ABOUT = 20_000;
+/** They are applied one by one, and no sale should wait long behind them. */
+export const MOST_COPIES_RETURNED = 50;
 
 /** Two clocks that differ by less than this tell the same time. */
 export const CLOCK_SLACK_MS = 2 * 60_000;
-
-export const failureSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  field: z.string().optional(),
-  /** What fills the placeholders of the code's message, for a client that translates it. */
-  values: z.record(z.string(), z.string()).optional(),
-});
 
 export const pushItemSchema = z.object({
   id: idField,
@@ -42,16 +37,47 @@ export const pushResultSchema = z.object({
   id: z.string(),
   status: z.literal([200, 403, 422, 500]),
   error: failureSchema.optional(),
+  /** For a device: its sealed copy of an accepted item. */
+  seal: z.string().optional(),
 });
 export const pushReplySchema = z.object({
   results: z.array(pushResultSchema),
   serverTime: z.string().optional(),
 });
 
+const itemIdsField = listOf(idField, MOST_ITEMS_ASKED_ABOUT, 'too_many_items');
+
+export const sealedCopySchema = z.object({ id: z.string(), seal: z.string() });
+export const itemIdsBody = z.object({ ids: itemIdsField });
+export const returnBody = z.object({
+  seals: listOf(z.string(), MOST_COPIES_RETURNED, 'too_many_items'),
+});
+export const returnReplySchema = z.object({ broughtBack: z.int() });
+
+const sellerSchema = z.object({
+  id: idField,
+  /** These two are used only if the server does not know the seller. */
+  displayName: nameField.optional(),
+  identity: noteField.optional(),
+});
+
+const rescueFacts = z.object({
+  id: z.string(),
+  seller: sellerSchema,
+  /** By id, for the stand-ins of a customer or an account that the server lacks. */
+  names: z.record(z.string(), nameField).optional(),
+});
+
+export const rescueBody = z.object({
+  items: listOf(rescueFacts.loose(), MOST_COPIES_RETURNED, 'too_many_items'),
+});
+
 export const pullBody = z.object({
   since: z.string().optional(),
-  /** The ids of the device's outbox items, which it must not lay over records that have them. */
-  outbox: z.array(idField).max(MOST_ITEMS_ASKED_ABOUT),
+  /** A device's outbox items, which it must not lay over records that have them. */
+  unsent: itemIdsField.default([]),
+  /** Those that it has heard were accepted, and so has the sealed copies of. */
+  sent: itemIdsField.default([]),
 });
 
 export const pullReplySchema = z.object({
@@ -65,10 +91,14 @@ export const pullReplySchema = z.object({
   changes: changesSchema,
   /** On the last page: those of the items asked about whose effects the records now have. */
   accepted: z.array(z.string()),
+  /** The sealed copies of those that were asked about as unsent. */
+  copies: z.array(sealedCopySchema),
 });
 
-export type Failure = z.infer<typeof failureSchema>;
 export type PushItem = z.input<typeof pushItemSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
+export type PullRequest = z.input<typeof pullBody>;
+export type SealedCopy = z.infer<typeof sealedCopySchema>;
+export type RescueItem = PushItem & z.infer<typeof rescueFacts>;

@@ -1,6 +1,8 @@
 import type { Check, CheckFacts, ItemKind } from '@cashier/core';
 import type { Wording, Words } from '@/components/checks/wording';
+import { describeFailure } from '@/language/describe-error';
 
+type SyncCheck = 'dateUnknown' | 'serverClock' | 'rescued' | 'standIn' | 'restored' | 'notRestored';
 type ItemFacts = { facts: CheckFacts<'dateUnknown'> };
 
 const ofItem: Pick<Wording<ItemFacts>, 'name' | 'fix'> = {
@@ -13,19 +15,63 @@ const ofItem: Pick<Wording<ItemFacts>, 'name' | 'fix'> = {
 };
 
 /** The things to check that syncing finds. */
-export const syncCheckWordings: { [Kind in 'dateUnknown' | 'serverClock']: Wording<Check<Kind>> } =
-  {
-    dateUnknown: {
-      ...ofItem,
-      icon: 'calendar-outline',
-      detail: ({ at }, { t, format }) =>
-        t('checks.kinds.dateUnknown.detail', { time: format.dateTime(at) }),
+export const syncCheckWordings: { [Kind in SyncCheck]: Wording<Check<Kind>> } = {
+  dateUnknown: {
+    ...ofItem,
+    icon: 'calendar-outline',
+    detail: ({ at }, { t, format }) =>
+      t('checks.kinds.dateUnknown.detail', { time: format.dateTime(at) }),
+  },
+  rescued: {
+    ...ofItem,
+    icon: 'help-buoy-outline',
+    detail: ({ at, facts }, { t, format, memberName }) =>
+      t('checks.kinds.rescued.detail', {
+        time: format.dateTime(at),
+        name: memberName(facts.rescuedBy),
+      }),
+  },
+  standIn: {
+    icon: 'help-circle-outline',
+    name: ({ facts }) => facts.name,
+    detail: ({ at, facts }, { t, format }) =>
+      t('checks.kinds.standIn.detail', {
+        kind: t(`sync.kinds.${facts.itemKind as ItemKind}`),
+        date: format.date(format.dayOf(at)),
+      }),
+    fix({ facts: { itemKind, recordId } }, navigation) {
+      if (itemKind === 'product.save') navigation.navigate('ProductForm', { productId: recordId });
+      else if (itemKind === 'bundle.save')
+        navigation.navigate('BundleForm', { bundleId: recordId });
+      else navigation.navigate('Transactions');
     },
-    serverClock: {
-      icon: 'time-outline',
-      name: ({ at }, { format }) => format.date(format.dayOf(at)),
-      detail: ({ facts }, { t, format }) =>
-        t('checks.kinds.serverClock.detail', { date: format.date(format.dayOf(facts.serverTime)) }),
-      fix: (_, navigation) => navigation.navigate('SyncReview'),
-    },
-  };
+  },
+  restored: {
+    icon: 'server-outline',
+    name: ({ at }, { format }) => format.dateTime(at),
+    detail: ({ facts: { backupAt, broughtBack, silentDevices } }, { t, format }) =>
+      [
+        backupAt && t('checks.kinds.restored.backup', { time: format.dateTime(backupAt) }),
+        t('checks.kinds.restored.broughtBack', { number: format.count(broughtBack) }),
+        silentDevices.length > 0 &&
+          t('checks.kinds.restored.silent', { prefixes: silentDevices.join(', ') }),
+      ]
+        .filter(Boolean)
+        .join(' '),
+    fix: (_, navigation) => navigation.navigate('Transactions'),
+  },
+  notRestored: {
+    name: ofItem.name,
+    icon: 'alert-circle-outline',
+    detail: ({ at, facts }, { t, format }) =>
+      `${format.dateTime(at)} · ${describeFailure(facts.failure, t)}`,
+    fix: (_, navigation) => navigation.navigate('Tabs', { screen: 'Home' }),
+  },
+  serverClock: {
+    icon: 'time-outline',
+    name: ({ at }, { format }) => format.date(format.dayOf(at)),
+    detail: ({ facts }, { t, format }) =>
+      t('checks.kinds.serverClock.detail', { date: format.date(format.dayOf(facts.serverTime)) }),
+    fix: (_, navigation) => navigation.navigate('SyncReview'),
+  },
+};

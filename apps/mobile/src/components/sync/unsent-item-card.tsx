@@ -2,22 +2,26 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Card, confirm, ListRow, Text, toast } from '@/components/ui';
+import { Badge, Button, Card, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { describeError, describeFailure } from '@/language/describe-error';
-import { FLAG_AFTER_ATTEMPTS, isFlagged, waitsForRetry } from '@/services/outbox/item';
-import type { ReviewEntry } from '@/services/sync/status';
+import { describeFailure } from '@/language/describe-error';
+import { FLAG_AFTER_ATTEMPTS, isFlagged, isPaid, waitsForRetry } from '@/services/outbox/item';
+import { isStuck, type ReviewEntry } from '@/services/sync/status';
 import { useMember } from '@/stores/records';
 import { useCan } from '@/stores/session';
-import { discard, retry } from '@/stores/sync';
+import { retry } from '@/stores/sync-review';
 import { figureOf, iconOf, titleOf } from './describe-item';
+import { askToDiscard, askToRescue } from './review-dialogs';
 
 /** What happens next, or what someone has to do. */
 function adviceOn(entry: ReviewEntry, name: string, canDiscard: boolean, t: TFunction): string {
   const { item, waitsFor, needsSignIn } = entry;
-  if (needsSignIn) return t('sync.advice.needsSignIn', { name });
+  const canRescue = canDiscard && isPaid(item);
+  if (needsSignIn)
+    return t(`sync.advice.${canRescue ? 'signInOrRescue' : 'needsSignIn'}`, { name });
   if (waitsFor) return t('sync.advice.waitsFor', { item: titleOf(waitsFor, t) });
   if (!waitsForRetry(item)) return t('sync.advice.keepsTrying');
+  if (canRescue) return t('sync.advice.retryOrRescue');
   return t(canDiscard ? 'sync.advice.retryOrDiscard' : 'sync.advice.retryOrAsk');
 }
 
@@ -26,31 +30,15 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const canDiscard = useCan('reviewOutboxes');
-  const name = useMember(item.memberId)?.displayName || t('sync.formerEmployee');
+  const name = (useMember(item.memberId) ?? item.seller)?.displayName || t('sync.formerEmployee');
   const [isRetrying, setRetrying] = useState(false);
   const title = titleOf(item, t);
   const isHeld = needsSignIn || waitsFor !== undefined;
-  const isStuck = isHeld || item.lastError !== null;
-  const tone = isFlagged(item) ? 'bad' : isStuck ? 'warn' : undefined;
+  const tone = isFlagged(item) ? 'bad' : isStuck(entry) ? 'warn' : undefined;
 
   function tryAgain(): void {
     setRetrying(true);
     void retry(item.id).finally(() => setRetrying(false));
-  }
-
-  async function askToDiscard(): Promise<void> {
-    const isSure = await confirm({
-      title: t('sync.discard.title', { item: title }),
-      message: t(item.kind === 'sale.create' ? 'sync.discard.sale' : 'sync.discard.change'),
-      confirmLabel: t('sync.discard.confirm'),
-      icon: 'trash-outline',
-      tone: 'bad',
-    });
-    if (!isSure) return;
-    await discard(item.id).then(
-      () => toast(t('sync.discard.done')),
-      (error: unknown) => toast(describeError(error, t), 'bad'),
-    );
   }
 
   return (
@@ -67,7 +55,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
           </Text>
         ) : null}
       </ListRow>
-      {isStuck && (
+      {isStuck(entry) && (
         <View className="gap-2 px-4 pb-4">
           {item.lastError && (
             <>
@@ -98,13 +86,21 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
                 onPress={tryAgain}
               />
             )}
+            {canDiscard && isPaid(item) && (
+              <Button
+                size="small"
+                icon="help-buoy-outline"
+                label={t('sync.rescue.action')}
+                onPress={() => void askToRescue([item.id], t)}
+              />
+            )}
             {canDiscard && (
               <Button
                 size="small"
                 variant="dangerTinted"
                 icon="trash-outline"
                 label={t('sync.discard.action')}
-                onPress={() => void askToDiscard()}
+                onPress={() => void askToDiscard(item, t)}
               />
             )}
           </View>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
+import { OthersItemsCard } from '@/components/sync/others-items';
+import { ReviewActions } from '@/components/sync/review-actions';
 import { SyncSummary } from '@/components/sync/sync-summary';
 import { UnsentItemCard } from '@/components/sync/unsent-item-card';
 import { List, SectionTitle } from '@/components/ui';
@@ -20,6 +22,8 @@ export function SyncReviewScreen(): ReactElement {
         header={
           <>
             <SyncSummary />
+            <OthersItemsCard />
+            <ReviewActions entries={entries} />
             {entries.length > 0 && <SectionTitle>{t('sync.unsent')}</SectionTitle>}
           </>
         }

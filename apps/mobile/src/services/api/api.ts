@@ -30,8 +30,11 @@ import type {
   PeriodListQuery,
   PostingsQuery,
   PullReply,
+  PullRequest,
   PushItem,
   PushReply,
+  PushResult,
+  RescueItem,
   RecoverableSession,
   recoverBody,
   Report,
@@ -84,7 +87,11 @@ export interface Api {
   photo(photoKey: string): Promise<Uint8Array<ArrayBuffer>>;
 
   push(items: readonly PushItem[], deviceTime?: string): Promise<PushReply>;
-  pull(since: string | null, outbox?: readonly string[]): Promise<PullReply>;
+  pull(since: string | null, outbox?: Omit<PullRequest, 'since'>): Promise<PullReply>;
+  lostItems(ids: readonly string[]): Promise<string[]>;
+  /** Answers how many came back. */
+  returnCopies(seals: readonly string[]): Promise<number>;
+  rescue(items: readonly RescueItem[]): Promise<PushResult[]>;
 
   sales(query: SalesQuery): Promise<Page<Sale>>;
   sale(id: string): Promise<Sale>;

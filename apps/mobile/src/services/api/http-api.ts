@@ -8,6 +8,7 @@ import {
   debtSchema,
   expenseSchema,
   invitationSchema,
+  itemIdsBody,
   itemSalesSchema,
   itemStockSchema,
   membershipSchema,
@@ -21,6 +22,7 @@ import {
   recoverableSessionSchema,
   recoveryCodeSchema,
   reportSchema,
+  returnReplySchema,
   saleSchema,
   sessionSchema,
   stockMoveSchema,
@@ -94,16 +96,20 @@ export function createHttpApi(send: Send): Api {
       }),
 
     push: (items, deviceTime) => post('/sync/push', { items, deviceTime }, pushReplySchema),
-    async pull(cursor, outbox = []) {
+    async pull(cursor, { sent = [], unsent = [] } = {}) {
       const since = cursor ?? undefined;
       const reply = await (
-        outbox.length > 0
-          ? post('/sync/pull', { since, outbox }, pullOfAnyVersion)
+        sent.length + unsent.length > 0
+          ? post('/sync/pull', { since, sent, unsent }, pullOfAnyVersion)
           : get('/sync/pull', { since }, pullOfAnyVersion)
       ).catch(explainMissingRoute);
       if (reply.apiVersion === undefined) throw serverTooOld();
       return reply;
     },
+    lostItems: async (ids) => (await post('/sync/lost', { ids }, itemIdsBody)).ids,
+    returnCopies: async (seals) =>
+      (await post('/sync/return', { seals }, returnReplySchema)).broughtBack,
+    rescue: async (items) => (await post('/sync/rescue', { items }, pushReplySchema)).results,
 
     sales: (query) => get('/sales', query, pageOf(saleSchema)),
     sale: (id) => get(`/sales/${encodeURIComponent(id)}`, {}, saleSchema),

@@ -107,11 +107,8 @@ export function createActions(
     signOut,
     async deleteAccount(body) {
       const signIn = signIns.current();
-      // Nobody else could ever send this member's items.
+      // What stays unsent after this can only be rescued.
       await sync.runNow();
-      const memberId = signIn?.member?.id;
-      const unsent = device.outbox.unsent().filter((item) => item.memberId === memberId);
-      if (unsent.some(({ kind }) => kind === 'sale.create')) throw new RuleError('sales_unsent');
       await api.deleteAccount(body);
       if (signIn) await signIns.forget(signIn);
       await session.settled();

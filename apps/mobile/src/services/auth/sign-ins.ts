@@ -144,6 +144,10 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
       const signIn = { id: ports.newId(), server: serverAddress(), user, member };
       await credentialsOf(signIn).save(session);
       await replaceCurrent(signIn);
+      // The shop has moved. Tokens never follow it, and the old address would hold up each sync.
+      const hasMoved = ({ server, member: theirs }: SignIn): boolean =>
+        server !== signIn.server && member !== null && theirs?.businessId === member.businessId;
+      for (const old of record.get().leaving.filter(hasMoved)) await forget(old, false);
     },
     setMember: (signIn: SignIn, member: Member | null): Promise<void> =>
       change(({ current }) =>

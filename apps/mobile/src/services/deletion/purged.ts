@@ -22,6 +22,7 @@ async function dropBusiness(device: DeviceData, id: string): Promise<void> {
     await ports.photoFiles.remove(unsentPhotoName(photo.id));
   }
   await outbox.remove(items.map((item) => item.id));
+  await device.copies.dropBusiness(id);
 
   const { businesses, sales } = cache.rows();
   if (businesses.has(id) || [...sales.values()].some(({ businessId }) => businessId === id)) {

@@ -1,4 +1,4 @@
-import { earlierItemKey, TABLE_NAMES } from '@cashier/core';
+import { keyOfItem, TABLE_NAMES } from '@cashier/core';
 import type { Rows } from '../records/tables';
 import { isPaid, OUTBOX_KINDS, type OutboxItem } from './item';
 
@@ -34,7 +34,7 @@ export function createHeldItems(serverHas: (key: string) => boolean): HeldItems 
 
   return {
     hold(item) {
-      const key = recordChangedBy(item) ?? earlierItemKey(item.kind, item.memberId);
+      const key = keyOfItem(OUTBOX_KINDS[item.kind], item);
       if (!held.has(key)) held.set(key, item);
       if (OUTBOX_KINDS[item.kind].redefines(item.payload)) redefining.set(key, item);
     },
@@ -52,3 +52,23 @@ export function createHeldItems(serverHas: (key: string) => boolean): HeldItems 
 
 export const heldItemsOver = (server: Rows): HeldItems =>
   createHeldItems((key) => hasRecord(server, key));
+
+/** The later items that make no sense without this one, directly or through one another. */
+export function dependentsOf(
+  item: OutboxItem,
+  queue: readonly OutboxItem[],
+  server: Rows,
+): OutboxItem[] {
+  const held = heldItemsOver(server);
+  held.hold(item);
+  return queue.slice(queue.findIndex(({ id }) => id === item.id) + 1).filter((later) => {
+    const blocker = held.blockerOf(later);
+    const key = recordChangedBy(later);
+    // Another change of a record that the server has stands by itself.
+    const isOnItsOwn =
+      key && (later.seen || hasRecord(server, key)) && blocker && recordChangedBy(blocker) === key;
+    if (!blocker || isOnItsOwn) return false;
+    if (!isPaid(later)) held.hold(later);
+    return true;
+  });
+}

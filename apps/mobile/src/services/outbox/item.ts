@@ -43,6 +43,8 @@ const stampSchema = z.object({
   /** What the device's clock was corrected by. Absent once the time is known to be right. */
   clockOffsetMs: z.number().optional(),
   memberId: z.string(),
+  /** On what is paid: who that member is, for a rescue to a server that has lost them. */
+  seller: z.object({ displayName: z.string(), identity: z.string() }).optional(),
   businessId: z.string(),
   attempts: z.int(),
   lastError: failureSchema.nullable(),

@@ -54,6 +54,11 @@ function contentsOf({ lines, total }: Payload<'sale.create'> | Sale): unknown {
   return [total, lines.map((line) => [line.productId ?? line.bundleId, line.qty, line.unitPrice])];
 }
 
+function sellerOf({ signIns }: DeviceData): Stamp['seller'] {
+  const { member, user } = signIns.current() ?? {};
+  return member && user ? { displayName: member.displayName, identity: user.identity } : undefined;
+}
+
 /** The one way into the outbox. Each call resolves once its item is stored. */
 export function createWriter(device: DeviceData): Writer {
   const { ports, signIns, cache, installation, outbox, view } = device;
@@ -112,6 +117,7 @@ export function createWriter(device: DeviceData): Writer {
       const { number, ...dated } = await installation.takeSaleNumber(author.businessId, checked.id);
       const item: ChangeItem<'sale.create'> = {
         ...stamp(author, dated, checked.id),
+        seller: sellerOf(device),
         kind: 'sale.create',
         payload: { ...checked, number },
       };

@@ -30,6 +30,8 @@ export interface Attempts {
   isDue(item: OutboxItem): boolean;
   /** Counts the attempts that count, and pauses each item for longer than the last time. */
   failed(failures: readonly FailedItem[]): Promise<void>;
+  /** Makes refused items due, also those that wait for Retry. */
+  allowAgain(items: readonly OutboxItem[]): Promise<void>;
   endPauses(): void;
   onFlagged(listener: (item: FlaggedItem) => void): () => void;
 }
@@ -62,6 +64,11 @@ export function createAttempts({ ports, outbox }: DeviceData): Attempts {
       return !isPaused && !waitsForRetry(item);
     },
     failed: (failures) => outbox.noteAttempts(failures.flatMap(afterFailure)),
+    allowAgain(items) {
+      for (const { id } of items) pauses.delete(id);
+      const refused = items.filter((item) => item.refused);
+      return outbox.noteAttempts(refused.map((item) => ({ ...item, refused: false })));
+    },
     endPauses: () => pauses.clear(),
     onFlagged: flagged.add,
   };

@@ -1,4 +1,10 @@
-import { localDateAt, TABLE_NAMES, type LocalDate } from '@cashier/core';
+import {
+  localDateAt,
+  TABLE_NAMES,
+  type LocalDate,
+  type PullRequest,
+  type SealedCopy,
+} from '@cashier/core';
 import type { DeviceData } from '../device-data';
 import { emptyRows, putRow, type Rows } from '../records/tables';
 import type { SignIn } from '../auth/sign-ins';
@@ -20,6 +26,7 @@ export interface Download extends Pages {
   today: LocalDate;
   /** Those of the items asked about that the rows include. */
   accepted: ReadonlySet<string>;
+  copies: SealedCopy[];
 }
 
 /**
@@ -29,18 +36,18 @@ export interface Download extends Pages {
 export function createDownloader(
   device: DeviceData,
   time: Timekeeper,
-): (signIn: SignIn, itemIds: readonly string[]) => Promise<Download> {
+): (signIn: SignIn, outbox: Omit<PullRequest, 'since'>) => Promise<Download> {
   const { signIns, cache, installation } = device;
   let kept: Pages | undefined;
 
-  return async (signIn, itemIds) => {
+  return async (signIn, outbox) => {
     const since = cache.head().cursor;
     let pages =
       kept?.signInId === signIn.id && kept.since === since
         ? kept
         : { signInId: signIn.id, since, cursor: since, isReset: since === null, rows: emptyRows() };
     for (;;) {
-      const page = await signIns.apiOf(signIn).pull(pages.cursor, itemIds);
+      const page = await signIns.apiOf(signIn).pull(pages.cursor, outbox);
       const { changes, cursor, serverTime, utcOffsetMinutes } = page;
       if (page.reset) pages = { ...pages, isReset: true, rows: emptyRows() };
       for (const table of TABLE_NAMES) {
@@ -52,7 +59,13 @@ export function createDownloader(
       if (page.hasMore) continue;
       const now = Math.min(Date.parse(serverTime), installation.now());
       const today = localDateAt(now, utcOffsetMinutes);
-      return { ...pages, utcOffsetMinutes, today, accepted: new Set(page.accepted) };
+      return {
+        ...pages,
+        utcOffsetMinutes,
+        today,
+        accepted: new Set(page.accepted),
+        copies: page.copies,
+      };
     }
   };
 }

@@ -1,4 +1,5 @@
 import {
+  keysNeededBy,
   MOST_ITEMS_ASKED_ABOUT,
   SYNCED_TABLES,
   TABLE_NAMES,
@@ -9,17 +10,32 @@ import {
 } from '@cashier/core';
 import { ignoreExpected } from '../failure';
 import { saveCacheThenClearSettled, type DeviceData } from '../device-data';
+import { hasRecord } from '../outbox/dependencies';
+import { OUTBOX_KINDS, type OutboxItem } from '../outbox/item';
 import type { Cache } from '../records/cache';
+import type { Rows } from '../records/tables';
 import type { SignIn } from '../auth/sign-ins';
 import { dropPrivateData } from '../auth/handover';
 import { createDownloader, type Download } from './download';
 import { itemsLostByServer } from './requeue';
+import { returnCopies } from './return-copies';
 import type { Timekeeper } from './timekeeper';
 
-export type Pull = (
-  signIn: SignIn,
-  member: Member,
-) => Promise<{ changed: boolean; isReset: boolean }>;
+interface Pulled {
+  changed: boolean;
+  isReset: boolean;
+  /** The refused items that lacked a record which has now arrived. */
+  supplied: OutboxItem[];
+}
+
+export type Pull = (signIn: SignIn, member: Member) => Promise<Pulled>;
+
+function isSupplied(item: OutboxItem, cached: Rows, { rows, since, isReset }: Download): boolean {
+  const wasRestored = isReset && since !== null;
+  return keysNeededBy(OUTBOX_KINDS[item.kind], item).some(
+    (key) => hasRecord(rows, key) && (wasRestored || !hasRecord(cached, key)),
+  );
+}
 
 function dropOldHistory(cache: Cache, today: LocalDate): void {
   const { from } = weekEnding(today);
@@ -48,7 +64,7 @@ function settleItems({ outbox }: DeviceData, sent: string[], { accepted }: Downl
 }
 
 export function createPuller(device: DeviceData, time: Timekeeper): Pull {
-  const { signIns, cache, installation, outbox, view } = device;
+  const { signIns, cache, copies, installation, outbox, view } = device;
   const downloadFor = createDownloader(device, time);
   let lastDay: LocalDate | undefined;
 
@@ -57,7 +73,12 @@ export function createPuller(device: DeviceData, time: Timekeeper): Pull {
     const ours = outbox.items().filter((item) => item.businessId === businessId);
     const asked = ours.slice(0, MOST_ITEMS_ASKED_ABOUT).map(({ id }) => id);
     const sent = asked.filter(outbox.isAccepted);
-    const download = await downloadFor(signIn, asked);
+    const outboxIds = { sent, unsent: asked.filter((id) => !outbox.isAccepted(id)) };
+    let download = await downloadFor(signIn, outboxIds);
+    // Before the cursor is stored, so that a device which is stopped half-way starts again.
+    while (download.isReset && (await returnCopies(signIns.apiOf(signIn), copies, businessId))) {
+      download = await downloadFor(signIn, outboxIds);
+    }
     const { since, cursor, isReset, rows, utcOffsetMinutes, today } = download;
     const me = rows.members.get(member.id) ?? cache.rows().members.get(member.id) ?? member;
     const holder = { id: me.id, businessId, role: me.role };
@@ -70,26 +91,31 @@ export function createPuller(device: DeviceData, time: Timekeeper): Pull {
       const { registerDevice } = signIns.apiOf(signIn);
       await installation.register(businessId, registerDevice).catch(ignoreExpected);
     }
-    if (!isCurrent()) return { changed: false, isReset: false };
+    if (!isCurrent()) return { changed: false, isReset: false, supplied: [] };
 
     // No pause from here until the view is refreshed, or a sale would be shown on half a pull.
     const roleChanged = cache.head().holder?.role !== me.role;
+    const supplied = outbox
+      .unsent()
+      .filter((item) => item.refused && isSupplied(item, cache.rows(), download));
     if (isReset) cache.replace(rows);
     else for (const table of TABLE_NAMES) rows[table].forEach((row) => cache.put(table, row));
     cache.setHead({ holder, cursor, utcOffsetMinutes });
+    copies.add(businessId, download.copies);
     const settled = settleItems(device, sent, download);
     const isNewDay = lastDay !== today;
     if (isNewDay || rows.expenses.size > 0) dropOldHistory(cache, today);
     lastDay = today;
     const changed = settled > 0 || TABLE_NAMES.some((table) => rows[table].size > 0);
     if (changed || isNewDay) {
-      cache.setHead({ settled: outbox.settledIds() });
+      cache.setHead({ settled: [] });
       view.refresh();
     }
 
     await saveCacheThenClearSettled(device).catch(ignoreExpected);
+    await copies.dropOld().catch(ignoreExpected);
     if (roleChanged) await dropPrivateData(device);
     if (me.role !== member.role || !member.active) await signIns.setMember(signIn, me);
-    return { changed, isReset };
+    return { changed, isReset, supplied };
   };
 }

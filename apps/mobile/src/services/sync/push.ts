@@ -1,9 +1,10 @@
-import { ITEM_VERSION, type PushItem, type PushResult } from '@cashier/core';
-import { ApiError, refusalOf } from '../failure';
+import { ITEM_VERSION, type PushItem } from '@cashier/core';
+import { ApiError } from '../failure';
 import { createHeldItems, heldItemsOver } from '../outbox/dependencies';
 import type { ChangeItem, OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
-import type { Attempts, FailedItem } from './attempts';
+import type { Attempts } from './attempts';
+import { takeResults } from './results';
 import type { Timekeeper } from './timekeeper';
 
 const LARGEST_BATCH = 200;
@@ -17,6 +18,12 @@ export type Push = (onSent: (count: number) => void) => Promise<void>;
 const isSetAside = (item: OutboxItem): boolean =>
   item.refused || item.lastError?.code === 'internal';
 
+export function toPushItem(item: ChangeItem, time: Timekeeper): PushItem {
+  const { id, kind, createdAt, payload } = item;
+  const doubt = time.isInDoubt(item) && { dateInDoubt: true };
+  return { id, kind, createdAt, ...doubt, payload, version: ITEM_VERSION };
+}
+
 export function createPusher(device: DeviceData, attempts: Attempts, time: Timekeeper): Push {
   const { signIns, cache, installation, outbox, ports } = device;
   const unattempted = new Set<string>();
@@ -27,12 +34,13 @@ export function createPusher(device: DeviceData, attempts: Attempts, time: Timek
     if (isClocking && ports.isOnline()) unattempted.add(event.item.id);
   });
 
-  function toPushItem(item: ChangeItem): PushItem {
-    const { id, kind, createdAt, payload } = item;
+  function asSent(item: ChangeItem): PushItem {
+    const { id, createdAt, payload } = item;
     const isPrompt = unattempted.has(id) && installation.now() - Date.parse(createdAt) < PROMPT_MS;
-    const sent = isPrompt && !time.clocksDiffer() ? { ...payload, offline: false } : payload;
-    const doubt = time.isInDoubt(item) && { dateInDoubt: true };
-    return { id, kind, createdAt, ...doubt, payload: sent, version: ITEM_VERSION };
+    const sent = toPushItem(item, time);
+    return isPrompt && !time.clocksDiffer()
+      ? { ...sent, payload: { ...payload, offline: false } }
+      : sent;
   }
 
   function nextBatch(tried: ReadonlySet<string>, stopped: Set<string>): ChangeItem[] {
@@ -59,27 +67,6 @@ export function createPusher(device: DeviceData, attempts: Attempts, time: Timek
     return batch;
   }
 
-  async function takeResults(batch: ChangeItem[], results: PushResult[]): Promise<number> {
-    const byId = new Map(results.map((result) => [result.id, result]));
-    const held = heldItemsOver(cache.rows());
-    const accepted: string[] = [];
-    const failures: FailedItem[] = [];
-    for (const item of batch) {
-      const { status = 500, error } = byId.get(item.id) ?? {};
-      if (status === 200) {
-        accepted.push(item.id);
-        continue;
-      }
-      const judged = status !== 500 && error !== undefined;
-      const reason = judged ? new ApiError('refused', error, status) : refusalOf('internal');
-      if (!held.blockerOf(item)) failures.push({ item, error: reason, judged });
-      held.hold(item);
-    }
-    outbox.setAccepted(accepted, true);
-    await attempts.failed(failures);
-    return accepted.length;
-  }
-
   return async (onSent) => {
     const tried = new Set<string>();
     const stopped = new Set<string>();
@@ -89,7 +76,7 @@ export function createPusher(device: DeviceData, attempts: Attempts, time: Timek
       const signIn = batch[0] && signIns.signInFor(batch[0]);
       if (!batch[0] || !signIn) return;
       try {
-        const items = batch.map(toPushItem);
+        const items = batch.map(asSent);
         for (const { id } of batch) unattempted.delete(id);
         const deviceTime = hasHeardTime ? undefined : new Date(installation.now()).toISOString();
         const { results, serverTime } = await signIns.apiOf(signIn).push(items, deviceTime);
@@ -98,7 +85,7 @@ export function createPusher(device: DeviceData, attempts: Attempts, time: Timek
           hasHeardTime = true;
           continue;
         }
-        onSent(await takeResults(batch, results));
+        onSent(await takeResults(device, attempts, batch, results));
         if (batch.length === batchSize) batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
         for (const { id } of batch) tried.add(id);
       } catch (error) {

@@ -49,8 +49,9 @@ function lostCatalog(cached: Rows, server: Rows): Change[] {
 }
 
 /**
- * The items that bring back what this device has cached and a restored server lacks: the member's
- * sales and voids, the recent sales that others made on this device, and an owner's new products.
+ * What a restored server still lacks once the sealed copies are back, as items: the member's sales
+ * and voids, others' recent sales on this device, and an owner's new products. They may have been
+ * sent by a release that kept no copies, or by a device that is gone.
  */
 export function itemsLostByServer(
   device: DeviceData,

@@ -1,4 +1,4 @@
-import { can } from '@cashier/core';
+import { can, groupBy } from '@cashier/core';
 import type { Outdated } from '../api/versions';
 import { heldItemsOver } from '../outbox/dependencies';
 import { isFlagged, type OutboxItem } from '../outbox/item';
@@ -11,10 +11,11 @@ export interface SyncStatus {
   outdated: Outdated | null;
   /** The server's clock has jumped away from the device's. */
   clocksDiffer: boolean;
-  /** The owner has deactivated this member. */
-  inactive: boolean;
-  /** Unsent items; those of them that have failed; and those that have failed five times. */
+  /** Unsent items, whoever made them. */
   waiting: number;
+  /** Other members' items that have failed, or have no sign-in to go with. */
+  stranded: number;
+  /** Of those that the member may look into: the failed, and those that have failed five times. */
   failing: number;
   flagged: number;
   /** Stored items that this version cannot read. They are kept. */
@@ -47,11 +48,15 @@ export function reviewableItems({ cache, outbox }: DeviceData): OutboxItem[] {
 
 export function countsOf(
   device: DeviceData,
-): Pick<SyncStatus, 'waiting' | 'failing' | 'flagged' | 'unreadable'> {
-  const items = reviewableItems(device);
-  const failing = items.filter(({ attempts }) => attempts > 0);
+): Pick<SyncStatus, 'waiting' | 'stranded' | 'failing' | 'flagged' | 'unreadable'> {
+  const items = device.outbox.unsent();
+  const memberId = device.cache.head().holder?.id;
+  const failing = reviewableItems(device).filter(({ attempts }) => attempts > 0);
   return {
     waiting: items.length,
+    stranded: items.filter(
+      (item) => item.memberId !== memberId && (item.lastError || !device.signIns.signInFor(item)),
+    ).length,
     failing: failing.length,
     flagged: failing.filter(isFlagged).length,
     unreadable: device.outbox.unreadableCount(),
@@ -69,3 +74,29 @@ export function reviewEntries(device: DeviceData): ReviewEntry[] {
   });
   return entries.filter(({ item }) => shown.has(item));
 }
+
+export interface OthersItems {
+  /** Null for the members of other businesses, who are counted together. */
+  memberId: string | null;
+  /** As a sale of theirs gives it. */
+  name: string | undefined;
+  count: number;
+}
+
+/** Whose items wait that the member may not look into. */
+export function othersItems(device: DeviceData): OthersItems[] {
+  const shown = new Set(reviewableItems(device));
+  const businessId = device.cache.head().holder?.businessId;
+  const hidden = device.outbox
+    .unsent()
+    .filter((item) => !shown.has(item))
+    .map((item) => (item.businessId === businessId ? item : { memberId: null, seller: undefined }));
+  return [...groupBy(hidden, 'memberId')].map(([memberId, items]) => ({
+    memberId,
+    name: items.find(({ seller }) => seller)?.seller?.displayName,
+    count: items.length,
+  }));
+}
+
+export const isStuck = ({ item, waitsFor, needsSignIn }: ReviewEntry): boolean =>
+  needsSignIn || waitsFor !== undefined || item.lastError !== null;

@@ -1,20 +1,19 @@
-import { can } from '@cashier/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { outdatedOf } from '../api/versions';
-import { ApiError, ignoreExpected, isUnreachable, refusalOf } from '../failure';
+import { ApiError, ignoreExpected, isUnreachable } from '../failure';
 import type { DeviceData } from '../device-data';
 import { tidyPhotoCache } from '../media/photo-cache';
-import { unsentPhotoName } from '../media/photo-names';
 import { uploadPhotos } from '../media/upload';
 import type { Upkeep } from '../auth/upkeep';
 import { coalesce } from '../turns';
 import { createAttempts, type Attempts } from './attempts';
 import { createPuller } from './pull';
 import { createPusher } from './push';
-import { countsOf, reviewableItems, type SyncStatus } from './status';
+import { createReview, type Review } from './review';
+import { countsOf, type SyncStatus } from './status';
 import { createTimekeeper } from './timekeeper';
 
-export interface Sync {
+export interface Sync extends Review {
   status: StoreApi<SyncStatus>;
   /** Sends what is due and pulls. Rejects if the pull fails. */
   exchange(): Promise<void>;
@@ -22,13 +21,11 @@ export interface Sync {
   run(): Promise<void>;
   /** A run that does not wait out the pauses. */
   runNow(): Promise<void>;
-  retry(itemId: string): Promise<void>;
-  discard(itemId: string): Promise<void>;
   onFlagged: Attempts['onFlagged'];
 }
 
 export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
-  const { signIns, cache, installation, outbox, ports, view } = device;
+  const { signIns, installation, outbox, ports, view } = device;
   const attempts = createAttempts(device);
   const time = createTimekeeper(device);
   const push = createPusher(device, attempts, time);
@@ -38,20 +35,21 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     reachable: true,
     outdated: null,
     clocksDiffer: false,
-    inactive: false,
     ...countsOf(device),
     progress: null,
     lastSyncAt: null,
     serverRevision: 0,
   }));
   let hasTidied = false;
+  /** The last pull did, and the items' pauses may be for the same cause. */
+  let hasFailed = false;
 
   outbox.onChange((event) => event.type === 'tried' && status.setState(countsOf(device)));
   // A new item is the signed-in member's own. Counting again would slow a long queue's next sale.
   view.onChange(({ added }) =>
     status.setState(({ waiting }) => (added ? { waiting: waiting + 1 } : countsOf(device))),
   );
-  signIns.onChange(() => status.setState({ inactive: false }));
+  signIns.onChange(() => status.setState(countsOf(device)));
 
   async function pushWithProgress(): Promise<void> {
     let done = 0;
@@ -67,25 +65,27 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     await pushWithProgress();
     const signIn = signIns.current();
     if (!signIn?.member) return;
-    const { changed, isReset } = await pull(signIn, signIn.member);
-    const { reachable, inactive, serverRevision } = status.getState();
+    const { changed, isReset, supplied } = await pull(signIn, signIn.member);
+    await attempts.allowAgain(supplied);
+    const { serverRevision } = status.getState();
     status.setState({
       reachable: true,
       outdated: null,
-      inactive: false,
       clocksDiffer: time.clocksDiffer(),
       lastSyncAt: installation.now(),
       serverRevision: serverRevision + (changed ? 1 : 0),
     });
-    const isBack = !reachable || inactive;
+    const isBack = hasFailed;
+    hasFailed = false;
     if (isBack) attempts.endPauses();
-    if ((isReset || isBack) && outbox.unsent().length > 0) await pushAndPull();
+    const mayGoNow = isReset || isBack || supplied.length > 0;
+    if (mayGoNow && outbox.unsent().length > 0) await pushAndPull();
   }
 
   function noteFailure(error: ApiError): void {
     const reachable = !isUnreachable(error) && error.reason !== 'server';
-    status.setState(reachable ? { reachable, inactive: error.status === 403 } : { reachable });
-    status.setState({ outdated: outdatedOf(error.failure) });
+    hasFailed = true;
+    status.setState({ reachable, outdated: outdatedOf(error.failure) });
   }
 
   const exchange = coalesce(async () => {
@@ -124,26 +124,12 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     return run();
   }
 
-  const reviewable = (itemId: string) => reviewableItems(device).filter(({ id }) => id === itemId);
-
   return {
     status,
     exchange,
     run,
     runNow,
-    async retry(itemId) {
-      await outbox.noteAttempts(reviewable(itemId).map((item) => ({ ...item, refused: false })));
-      await runNow();
-    },
-    async discard(itemId) {
-      if (!can(cache.head().holder?.role ?? 'cashier', 'reviewOutboxes')) {
-        throw refusalOf('forbidden');
-      }
-      for (const { id, kind } of reviewable(itemId)) {
-        await outbox.remove([id]);
-        if (kind === 'photo.upload') await ports.photoFiles.remove(unsentPhotoName(id));
-      }
-    },
+    ...createReview(device, { attempts, time, runNow }),
     onFlagged: attempts.onFlagged,
   };
 }

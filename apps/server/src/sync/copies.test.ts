@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { ITEM_KINDS } from '@cashier/core';
+import { expect, test, vi } from 'vitest';
+import { backUp, restore } from '../backup/backups';
+import { checkBooks } from '../books/check';
+import { salePayloadOf } from '../testing/bookkeeper';
+import { testServer } from '../testing/server';
+import { openShop } from '../testing/shop';
+import { stockedShop } from '../testing/stocked-shop';
+
+async function backedUpShop() {
+  const server = await testServer();
+  const shop = await stockedShop(server);
+  const file = join(server.storage.dataDir, 'monday.backup');
+  await backUp(server.storage, file);
+  for (const client of [shop.owner, shop.cashier]) client.headers['x-device-id'] = randomUUID();
+  async function restoreIt() {
+    await server.stop();
+    await restore(server.storage, file, server.now);
+    await server.start();
+  }
+  return { server, ...shop, restoreIt };
+}
+
+const giveBack = async (client, seals) =>
+  (await client.post('/sync/return', { seals })).broughtBack;
+
+test("every kind comes back through a cashier's sign-in, last first", async () => {
+  const { server, owner, cashier, payloads, today, restoreIt } = await backedUpShop();
+  const pushes = vi.spyOn(owner, 'push');
+  for (const kind of Object.keys(ITEM_KINDS)) {
+    server.advance(1000);
+    await owner.apply(kind, await payloads[kind](owner));
+  }
+  const results = (await Promise.all(pushes.mock.results.map(({ value }) => value))).flat();
+  const accepted = results.filter(({ status }) => status === 200);
+  async function books() {
+    const report = await owner.get(`/reports?from=${today}&to=${today}`);
+    // Only these two remember what was known when.
+    return { ...report, devices: [], costCorrections: 0 };
+  }
+  const before = await books();
+  await restoreIt();
+  const ids = accepted.map(({ id }) => id);
+  expect(await cashier.post('/sync/lost', { ids })).toEqual({ ids });
+  for (const { seal } of accepted.toReversed()) await giveBack(cashier, [seal]);
+
+  expect(await books()).toEqual(before);
+  expect(await cashier.post('/sync/lost', { ids })).toEqual({ ids: [] });
+  // Its photo went with the backup.
+  expect((await owner.get('/checks?kind=notRestored')).items).toMatchObject([
+    { facts: { itemKind: 'attendance.photo' } },
+  ]);
+  expect(await checkBooks(server.database, owner.business.id)).toEqual([]);
+});
+
+test('a seal shows nothing, and opens only unchanged and for its own business', async () => {
+  const { server, owner, cashier, today, restoreIt } = await backedUpShop();
+  const rent = { id: randomUUID(), date: today, category: 'Sewa rahasia', amount: 7_654_321 };
+  const { seal } = await owner.send('expense.save', rent);
+  const bytes = Buffer.from(seal, 'base64url');
+  expect(bytes.toString('latin1')).not.toMatch(/rahasia|7654321|expense/);
+  await restoreIt();
+
+  const changed = [0, 20, bytes.length - 1].map((at) =>
+    Buffer.from(bytes.map((byte, index) => (index === at ? byte ^ 1 : byte))).toString('base64url'),
+  );
+  expect(await giveBack(cashier, [...changed, seal.slice(0, -8), ''])).toBe(0);
+  expect(await giveBack(await openShop(server), [seal])).toBe(0);
+  expect([await giveBack(cashier, [seal, seal]), await giveBack(cashier, [seal])]).toEqual([1, 0]);
+});
+
+test('a repeat of an item gets the seal of what was accepted, whatever it carries', async () => {
+  const { owner, cashier, flour, restoreIt } = await backedUpShop();
+  const sale = salePayloadOf([[flour, 9]]);
+  const item = cashier.item('sale.create', sale);
+  await cashier.push([item]);
+  const smaller = { ...salePayloadOf([[flour, 1]]), id: sale.id };
+  const [{ seal }] = await cashier.push([{ ...item, payload: smaller }]);
+  await restoreIt();
+  await giveBack(cashier, [seal]);
+
+  expect(await owner.get(`/sales/${sale.id}`)).toMatchObject({
+    total: sale.total,
+    memberId: cashier.member.id,
+  });
+});

@@ -1,0 +1,59 @@
+import { RECENT_DAYS, type SealedCopy } from '@cashier/core';
+import { milliseconds } from 'date-fns';
+import type { Push } from '../changes/push-context';
+import type { Db } from '../db/database';
+import { bulkInsert, preparedIn } from '../db/prepared';
+import type { AcceptedItem } from './accepted-items';
+
+const KEPT_MS = milliseconds({ days: RECENT_DAYS });
+
+export interface KeptCopy extends SealedCopy {
+  /** The record that its item changes. */
+  key: string;
+  order: number;
+}
+
+const insertCopies = bulkInsert('recentCopies');
+
+const selectCopies = preparedIn((db, changes: number[], { businessId }: { businessId: string }) =>
+  db
+    .selectFrom('recentCopies')
+    .select('copies')
+    .where('businessId', '=', businessId)
+    .where('changeSeq', 'in', changes),
+);
+
+const unpack = (rows: { copies: string }[]): KeptCopy[] =>
+  rows.flatMap(({ copies }) => JSON.parse(copies) as KeptCopy[]);
+
+export async function keepCopies(
+  { db, business, changeSeq, now }: Push,
+  kept: readonly KeptCopy[],
+): Promise<void> {
+  const last = kept.at(-1);
+  if (!last) return;
+  const row = { businessId: business.id, changeSeq, lastOrder: last.order };
+  await insertCopies(db, [{ ...row, expiresAt: now + KEPT_MS, copies: JSON.stringify(kept) }]);
+}
+
+export async function copiesOf(
+  db: Db,
+  businessId: string,
+  items: readonly AcceptedItem[],
+): Promise<SealedCopy[]> {
+  const wanted = new Set(items.map(({ id }) => id));
+  const changes = new Set(items.flatMap(({ changeSeq }) => changeSeq ?? []));
+  return unpack(await selectCopies(db, [...changes], { businessId }))
+    .filter(({ id }) => wanted.has(id))
+    .map(({ id, seal }) => ({ id, seal }));
+}
+
+export async function copiesAfter(db: Db, businessId: string, order: number): Promise<KeptCopy[]> {
+  const rows = await db
+    .selectFrom('recentCopies')
+    .select('copies')
+    .where('businessId', '=', businessId)
+    .where('lastOrder', '>', order)
+    .execute();
+  return unpack(rows);
+}

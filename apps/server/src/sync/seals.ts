@@ -1,0 +1,58 @@
+import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import type { Finding, ItemKind, Member } from '@cashier/core';
+import { signingSecret } from '../auth/tokens';
+import type { Item } from '../changes/push-context';
+import type { Db } from '../db/database';
+
+const CIPHER = 'aes-256-gcm';
+const KEY_BYTES = 32;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+// An item is small, and zlib's default tables take longer to set up than it takes to pack.
+const PACKING = { level: 1, memLevel: 2, windowBits: 11, chunkSize: 1024 };
+
+export type Author = Pick<Member, 'id' | 'role' | 'displayName' | 'identity' | 'shiftStart'>;
+
+/** An accepted item, with all that it takes to apply it again as it was. */
+export interface Copy extends Item<ItemKind> {
+  kind: ItemKind;
+  author: Author;
+  receivedAt: number;
+  order: number;
+  /** What the owner was told of its arrival. */
+  findings: Finding[];
+}
+
+/** A seal shows nothing, and opens only unchanged and for the business that it was made for. */
+export interface Sealer {
+  seal(businessId: string, copy: Copy): string;
+  open(businessId: string, seal: string): Copy | undefined;
+}
+
+/** The key comes from the signing secret, which every backup has. */
+export async function loadSealer(db: Db): Promise<Sealer> {
+  const key = Buffer.from(hkdfSync('sha256', await signingSecret(db), '', 'seals 1', KEY_BYTES));
+  return {
+    seal(businessId, copy) {
+      const nonce = randomBytes(NONCE_BYTES);
+      const cipher = createCipheriv(CIPHER, key, nonce).setAAD(Buffer.from(businessId));
+      const packed = deflateRawSync(JSON.stringify(copy), PACKING);
+      const parts = [nonce, cipher.update(packed), cipher.final(), cipher.getAuthTag()];
+      return Buffer.concat(parts).toString('base64url');
+    },
+
+    open(businessId, seal) {
+      const bytes = Buffer.from(seal, 'base64url');
+      try {
+        const nonce = bytes.subarray(0, NONCE_BYTES);
+        const cipher = createDecipheriv(CIPHER, key, nonce, { authTagLength: TAG_BYTES });
+        cipher.setAAD(Buffer.from(businessId)).setAuthTag(bytes.subarray(-TAG_BYTES));
+        const parts = [cipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), cipher.final()];
+        return JSON.parse(inflateRawSync(Buffer.concat(parts)).toString()) as Copy;
+      } catch {
+        return undefined;
+      }
+    },
+  };
+}
