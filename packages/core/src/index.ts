@@ -59,6 +59,7 @@ export * from './input/limits';
 export * from './input/problems';
 export * from './input/queries';
 export * from './input/refusals';
+export * from './money/acts';
 export * from './money/debts';
 export * from './money/kinds';
 export * from './money/places';

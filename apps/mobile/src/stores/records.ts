@@ -9,6 +9,7 @@ import {
   type LocalDate,
   type Member,
   type MoneyAccount,
+  type PlaceBalance,
   type Product,
   type Quantity,
   type Sale,
@@ -44,6 +45,7 @@ export const useExpenses = (): readonly Expense[] => useList(records.expenses);
 export const useContacts = (): readonly Contact[] => useList(records.contacts);
 /** Only those that were saved: core's `allMoneyAccounts` adds the standard ones. */
 export const useSavedAccounts = (): readonly MoneyAccount[] => useList(records.accounts);
+export const useBalances = (): readonly PlaceBalance[] => useList(records.balances);
 export const useAttendance = (): readonly Attendance[] => useList(records.attendance);
 
 export const useProduct = (id: Id): Product | undefined => useRow(records.products, id);

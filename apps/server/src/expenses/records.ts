@@ -1,5 +1,6 @@
 import type { Expense } from '@cashier/core';
 import { findsById } from '../db/find-by-id';
+import { toIsoOrNull } from '../db/values';
 import type { ExpenseRow } from './tables';
 
 export const findExpenses = findsById('expenses');
@@ -8,6 +9,13 @@ export function toExpense(row: ExpenseRow): Expense {
   const { id, businessId, date, category, amount, note, memberId } = row;
   const { paidFrom, dueDate, covers, months, endedOn } = row;
   const flags = { equipment: row.equipment === 1, deleted: row.deleted === 1 };
-  const terms = { paidFrom, dueDate, covers, months, endedOn };
+  const terms = {
+    paidFrom,
+    dueDate,
+    covers,
+    months,
+    endedOn,
+    enteredAt: toIsoOrNull(row.enteredAt),
+  };
   return { id, businessId, date, category, amount, note, memberId, ...terms, ...flags, leftOut: 0 };
 }

@@ -65,7 +65,7 @@ export async function workDues(
   }
 }
 
-/** After these accounts' postings have changed. A device pulls what each customer owes. */
+/** After these accounts' postings have changed. A device pulls each contact's debts. */
 export async function reworkDues(
   db: Db,
   businessId: string,
@@ -78,8 +78,7 @@ export async function reworkDues(
       db,
       dues.map((due) => ({ businessId, account, ...due })),
     );
-    if (familyOf(account) === 'customer')
-      await stampContact(db, { businessId, id: memberOfFamily(account) });
+    await stampContact(db, { businessId, id: memberOfFamily(account) });
   }
 }
 

@@ -11,6 +11,7 @@ export const READY_CATEGORIES = {
   transport: { en: 'Transport', id: 'Transportasi' },
   repairs: { en: 'Repairs', id: 'Perbaikan' },
   marketing: { en: 'Marketing', id: 'Promosi' },
+  equipment: { en: 'Equipment', id: 'Peralatan' },
   other: { en: 'Other', id: 'Lain-lain' },
 } as const satisfies Record<string, Record<Language, string>>;
 
@@ -35,7 +36,7 @@ export function expenseCategoryName(category: string, language: Language): strin
 }
 
 const SOURCE_NAMES: Record<(typeof EXPENSE_SOURCES)[number], Record<Language, string>> = {
-  fees: { en: 'Fees', id: 'Biaya admin' },
+  fees: { en: 'Fees and interest', id: 'Biaya admin dan bunga' },
   loss: { en: 'Debts given up', id: 'Kasbon direlakan' },
   cashDifference: { en: 'Cash differences', id: 'Selisih kas' },
   depreciation: { en: 'Wear of equipment', id: 'Penyusutan peralatan' },

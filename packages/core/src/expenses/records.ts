@@ -25,6 +25,8 @@ export const expenseSchema = z.object({
   /** The day on which all that was left of a spread expense fell. */
   endedOn: text.nullable(),
   memberId: text,
+  /** When it was first saved. Release 0.1.0 did not keep that. */
+  enteredAt: text.nullish(),
   deleted: z.boolean(),
   /** A field of 0.1.0. What it held is now part of `amount`. */
   leftOut: z.literal(0).optional(),
@@ -54,6 +56,7 @@ export const expenseTable = syncedTable(expenseSchema, {
     equipment: 'seeBooks',
     endedOn: 'seeBooks',
     memberId: 'seeBooks',
+    enteredAt: 'seeBooks',
     deleted: 'seeBooks',
     leftOut: 'seeBooks',
   },

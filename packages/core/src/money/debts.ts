@@ -1,9 +1,9 @@
 import { compareText } from '../collections/compare-text';
 import { sumsBy } from '../books/totals';
-import { addMoney, negateMoney, totalOf, toMoney, type Money } from '../numbers/money';
+import { addMoney, negateMoney, NO_MONEY, totalOf, toMoney, type Money } from '../numbers/money';
 import type { LocalDate } from '../time/periods';
 import type { ContactKind } from './places';
-import type { Contact, Due } from './records';
+import type { Contact, DebtStanding, Due } from './records';
 
 /** A debit balance as a debt: a customer owes the shop, and the shop owes the others. */
 export function asDebt(kind: ContactKind, debit: Money): Money {
@@ -53,20 +53,39 @@ export function overdueOn(date: LocalDate, dues: readonly Due[]): Money {
   );
 }
 
+const NO_DEBT: DebtStanding = { balance: NO_MONEY, due: [] };
+
+/** Positive on its usual side. */
+export function debtOf(contact: Contact, kind: ContactKind): DebtStanding {
+  if (kind === 'customer') return { balance: contact.owes, due: contact.due };
+  return contact.owed?.[kind] ?? NO_DEBT;
+}
+
 /**
- * A customer after a change that the server has not seen. A device does not know how old each debt
+ * A contact after a change that the server has not seen. A device does not know how old each debt
  * is, so what is paid comes off those without a due date, and then off the earliest due.
  */
 export function withDebtChange(
   contact: Contact,
-  amount: Money,
-  dueDate: LocalDate | null,
+  kind: ContactKind,
+  { amount, dueDate }: Pick<DebtChange, 'amount' | 'dueDate'>,
 ): Contact {
-  const owes = addMoney(contact.owes, amount);
-  const dated = byDueDate([
-    ...contact.due,
-    ...(dueDate && amount > 0 ? [{ dueDate, amount }] : []),
-  ]);
+  const before = debtOf(contact, kind);
+  const balance = addMoney(before.balance, amount);
+  // A record that is taken back takes its own due date with it.
+  const dated = byDueDate([...before.due, ...(dueDate ? [{ dueDate, amount }] : [])]);
   const changes = dated.reverse().map((due) => ({ ...due, recordId: '', settles: null }));
-  return { ...contact, owes, due: duesOf(owes, changes).dues };
+  const due = duesOf(balance, changes).dues;
+  if (kind === 'customer') return { ...contact, owes: balance, due };
+  return { ...contact, owed: { ...contact.owed, [kind]: { balance, due } } };
+}
+
+/** The longest overdue first, then what falls due next, then the largest, and the settled last. */
+export function byUrgencyOfDebt(a: DebtStanding, b: DebtStanding): number {
+  const firstDue = ({ due }: DebtStanding): string => due[0]?.dueDate ?? 'never';
+  return (
+    Number(a.balance === 0) - Number(b.balance === 0) ||
+    compareText(firstDue(a), firstDue(b)) ||
+    b.balance - a.balance
+  );
 }

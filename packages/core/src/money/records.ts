@@ -8,6 +8,9 @@ import { CONTACT_KINDS, placeKindOf } from './places';
 
 const text = z.string();
 
+const dues = z.array(z.object({ dueDate: text, amount: moneyFigure }));
+const standing = z.object({ balance: moneyFigure, due: dues });
+
 export const contactSchema = z.object({
   id: text,
   businessId: text,
@@ -19,7 +22,18 @@ export const contactSchema = z.object({
   /** As a customer. Below zero, it is their deposit. */
   owes: moneyFigure,
   /** The parts of `owes` that have a due date, the earliest first. */
-  due: z.array(z.object({ dueDate: text, amount: moneyFigure })),
+  due: dues,
+  /** What the shop owes them, in each way that is not 0. */
+  owed: z.object({ supplier: standing.optional(), lender: standing.optional() }).optional(),
+});
+
+/** What a money account holds, or under the id `tax` the sales tax, which is below 0 while owed. */
+export const placeBalanceSchema = z.object({
+  id: text,
+  businessId: text,
+  balance: moneyFigure,
+  /** Its latest count. */
+  countedAt: text.nullable(),
 });
 
 /** An added money account, or a standard one whose name or fee was changed. */
@@ -59,12 +73,14 @@ export const moneyCountSchema = moneyRecordSchema.extend({
   accountId: text,
   counted: moneyFigure,
   asLoss: z.boolean(),
-  /** What was counted, less what the books held. Null until the server has the count. */
+  /** What was counted, less what the books held. Null where that is not known yet. */
   difference: moneyFigure.nullable(),
 });
 
 export type Contact = z.infer<typeof contactSchema>;
 export type Due = Contact['due'][number];
+export type DebtStanding = z.infer<typeof standing>;
+export type PlaceBalance = z.infer<typeof placeBalanceSchema>;
 export type MoneyAccount = z.infer<typeof moneyAccountSchema>;
 export type MoneyMove = z.infer<typeof moneyMoveSchema>;
 export type MoneyCount = z.infer<typeof moneyCountSchema>;
@@ -87,7 +103,15 @@ export const contactTable = syncedTable(contactSchema, {
     archived: 'seeShop',
     owes: 'seeShop',
     due: { dueDate: 'seeShop', amount: 'seeShop' },
+    owed: 'seeBooks',
   },
+});
+
+export const balanceTable = syncedTable(placeBalanceSchema, {
+  seenBy: 'seeBooks',
+  seesRow: everyRow,
+  dayOf: null,
+  fields: { id: 'seeBooks', businessId: 'seeBooks', balance: 'seeBooks', countedAt: 'seeBooks' },
 });
 
 export const moneyAccountTable = syncedTable(moneyAccountSchema, {

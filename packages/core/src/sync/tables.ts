@@ -5,7 +5,13 @@ import { can } from '../business/roles';
 import { bundleTable, categoryTable, productTable } from '../catalog/records';
 import type { SyncedTable, Viewer } from '../changes/synced-table';
 import { coversAnswerTable, expenseTable } from '../expenses/records';
-import { contactTable, moneyAccountTable, moneyCountTable, moneyMoveTable } from '../money/records';
+import {
+  balanceTable,
+  contactTable,
+  moneyAccountTable,
+  moneyCountTable,
+  moneyMoveTable,
+} from '../money/records';
 import { saleTable } from '../sales/records';
 
 const TABLES = {
@@ -16,6 +22,7 @@ const TABLES = {
   bundles: bundleTable,
   contacts: contactTable,
   accounts: moneyAccountTable,
+  balances: balanceTable,
   sales: saleTable,
   expenses: expenseTable,
   coversAnswers: coversAnswerTable,

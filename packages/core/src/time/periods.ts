@@ -37,6 +37,10 @@ export function startOfLocalDate(date: LocalDate, utcOffsetMinutes: number): str
   return new Date(Date.parse(date) - utcOffsetMinutes * 60_000).toISOString();
 }
 
+export function noonOn(date: LocalDate, utcOffsetMinutes: number): string {
+  return startOfLocalDate(date, utcOffsetMinutes - 12 * 60);
+}
+
 export function shiftDate(date: LocalDate, days: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), days));
 }

@@ -10,6 +10,7 @@ const ICONS: Record<ReadyCategory, IconName> = {
   transport: 'bicycle-outline',
   repairs: 'construct-outline',
   marketing: 'megaphone-outline',
+  equipment: 'hardware-chip-outline',
   other: 'ellipsis-horizontal',
 };
 

@@ -8,6 +8,7 @@ export { confirm } from './confirm';
 export { DateInput } from './date-input';
 export { Dialog, type DialogProps } from './dialog';
 export { FieldError, FieldFrame } from './field-frame';
+export { Folded } from './folded';
 export { GradientFill } from './gradient';
 export { Icon, TintedIcon, type IconName } from './icon';
 export { Input, type InputProps } from './input';

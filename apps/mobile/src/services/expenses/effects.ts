@@ -1,19 +1,26 @@
 import { coversAnswerIn, expenseCategoryKey, savedExpenseFields } from '@cashier/core';
+import { book } from '../money/book';
+import { expenseBooking } from '../money/bookings';
 import type { Effects } from '../records/effect';
 
 export const expenseEffects: Effects<'expense.save' | 'expense.delete'> = {
-  'expense.save'({ payload, businessId, memberId }, { draft }) {
+  'expense.save'({ payload, businessId, memberId, createdAt }, { draft, utcOffsetMinutes }) {
     const current = draft.get('expenses', payload.id);
     const first = { id: payload.id, businessId, memberId, deleted: false };
     const fields = savedExpenseFields(current, payload);
-    draft.put('expenses', { ...first, ...current, ...fields });
+    const saved = { ...(current ?? { ...first, enteredAt: createdAt }), ...fields };
+    draft.put('expenses', saved);
+    if (current) book(draft, expenseBooking(current, utcOffsetMinutes), -1);
+    book(draft, expenseBooking(saved, utcOffsetMinutes), 1);
     const covers = coversAnswerIn(payload);
     if (covers === undefined) return;
     draft.put('coversAnswers', { id: expenseCategoryKey(fields.category), businessId, covers });
   },
 
-  'expense.delete'({ payload }, { draft }) {
+  'expense.delete'({ payload }, { draft, utcOffsetMinutes }) {
     const expense = draft.get('expenses', payload.id);
-    if (expense) draft.put('expenses', { ...expense, deleted: true });
+    if (!expense) return;
+    draft.put('expenses', { ...expense, deleted: true });
+    book(draft, expenseBooking(expense, utcOffsetMinutes), -1);
   },
 };

@@ -1,9 +1,9 @@
 import {
   NO_MONEY,
-  postingsOf,
   RuleError,
   savedAccountFields,
   savedContactFields,
+  sumFigures,
   type MoneyCount,
   type MoneyMove,
 } from '@cashier/core';
@@ -11,16 +11,27 @@ import type { ChangeItem } from '../outbox/item';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { cancelRefund } from '../refunds/effects';
-import { shiftDebts } from './debts';
+import { book, heldCounts } from './book';
+import { countBooking, moveBooking } from './bookings';
 
 type MoneyKind = 'contact.save' | 'account.save' | 'money.move' | 'money.count' | 'money.cancel';
 
+/** The device may not hold the count before one that is cancelled. The next pull tells. */
+function noteLatestCount(draft: Draft, { accountId, at }: MoneyCount): void {
+  const held = draft.get('balances', accountId);
+  if (!held || (held.countedAt ?? '') > at) return;
+  draft.put('balances', { ...held, countedAt: heldCounts(draft, accountId).at(-1)?.at ?? null });
+}
+
 function cancel(draft: Draft, id: string, cancelReason: string | null): void {
   const [move, count] = [draft.get('moneyMoves', id), draft.get('moneyCounts', id)];
-  if (count && !count.cancelled)
+  if (count && !count.cancelled) {
     draft.put('moneyCounts', { ...count, cancelled: true, cancelReason });
+    book(draft, countBooking(count), -1);
+    noteLatestCount(draft, count);
+  }
   if (!move || move.cancelled) return;
-  shiftDebts(draft, postingsOf('moneyMove', move), -1);
+  book(draft, moveBooking(move), -1);
   draft.put('moneyMoves', { ...move, cancelled: true, cancelReason });
 }
 
@@ -53,6 +64,8 @@ export const moneyEffects: Effects<MoneyKind> = {
   'account.save'({ payload, businessId }, { draft }) {
     const fields = savedAccountFields(draft.get('accounts', payload.id), payload);
     draft.put('accounts', { id: payload.id, businessId, ...fields });
+    if (draft.get('balances', payload.id)) return;
+    draft.put('balances', { id: payload.id, businessId, balance: NO_MONEY, countedAt: null });
   },
 
   'money.move'(item, { draft }) {
@@ -62,14 +75,22 @@ export const moneyEffects: Effects<MoneyKind> = {
     const rest = { fee: fee ?? NO_MONEY, note: note ?? '', dueDate: dueDate ?? null };
     const move = { ...begin(draft, 'moneyMoves', item), from, to, amount, ...rest };
     draft.put('moneyMoves', move);
-    shiftDebts(draft, postingsOf('moneyMove', move), 1, move.dueDate);
+    book(draft, moveBooking(move), 1);
   },
 
   'money.count'(item, { draft }) {
-    const { id, accountId, counted, asLoss } = item.payload;
+    const { id, accountId, counted, asLoss, replaces } = item.payload;
     if (draft.get('moneyCounts', id)) return;
-    const found = { accountId, counted, asLoss: Boolean(asLoss), difference: null };
-    draft.put('moneyCounts', { ...begin(draft, 'moneyCounts', item), ...found });
+    const replaced = draft.get('moneyCounts', replaces ?? '');
+    const held = replaced
+      ? replaced.counted - (replaced.difference ?? 0)
+      : draft.get('balances', accountId)?.balance;
+    const difference = held === undefined ? null : sumFigures(counted, -held);
+    const found = { accountId, counted, asLoss: Boolean(asLoss), difference };
+    const count = { ...begin(draft, 'moneyCounts', item), ...found };
+    draft.put('moneyCounts', count);
+    book(draft, countBooking(count), 1);
+    noteLatestCount(draft, count);
   },
 
   'money.cancel'({ payload: { id, reason } }, { draft }) {

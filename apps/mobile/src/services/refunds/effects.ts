@@ -2,7 +2,6 @@ import {
   checkRefund,
   compareText,
   NO_MONEY,
-  postingsOf,
   refundParts,
   RuleError,
   type Quantity,
@@ -10,7 +9,8 @@ import {
   type Sale,
 } from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
-import { shiftDebts } from '../money/debts';
+import { book } from '../money/book';
+import { refundBooking } from '../money/bookings';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { shiftStock } from '../stock/effects';
@@ -29,8 +29,7 @@ function restockedBy(draft: Draft, sale: Sale, refund: Refund): Map<string, Quan
 }
 
 function apply(draft: Draft, sale: Sale, refund: Refund, sign: 1 | -1): void {
-  const posted = { ...refund, customerId: sale.customerId, cost: NO_MONEY, extraCost: NO_MONEY };
-  shiftDebts(draft, postingsOf('refund', posted), sign);
+  book(draft, refundBooking(sale, refund), sign);
   shiftStock(draft, restockedBy(draft, sale, refund), sign > 0 ? 'back' : 'out');
 }
 

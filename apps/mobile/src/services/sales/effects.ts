@@ -1,6 +1,7 @@
 import { correctedPayments, saleRecordOf, type Quantity, type Sale } from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
-import { shiftDebtsBySale } from '../money/debts';
+import { book } from '../money/book';
+import { saleBooking } from '../money/bookings';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { withoutRefunds } from '../refunds/effects';
@@ -21,7 +22,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     if (draft.get('sales', item.payload.id)) return;
     const sale = saleRecordOf(item.payload, item);
     draft.put('sales', sale);
-    shiftDebtsBySale(draft, sale, 1);
+    book(draft, saleBooking(sale), 1);
     const takes = takesOf(draft, sale);
     listTakes(item, context, takes, { type: 'sale' });
     if (!isUndone(sale.id)) shiftStock(draft, takes, 'out');
@@ -32,8 +33,8 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     if (!sale) return;
     const corrected = { ...sale, ...correctedPayments(sale, payload) };
     draft.put('sales', corrected);
-    shiftDebtsBySale(draft, sale, -1);
-    shiftDebtsBySale(draft, corrected, 1);
+    book(draft, saleBooking(sale), -1);
+    book(draft, saleBooking(corrected), 1);
   },
 
   'sale.void'({ payload: { id, reason }, memberId, createdAt }, { draft, listedSoFar }) {
@@ -41,7 +42,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     if (!sale || sale.status === 'voided') return;
     const voided = { voidReason: reason, voidedAt: createdAt, voidedBy: memberId };
     draft.put('sales', { ...withoutRefunds(draft, sale, reason), ...voided, status: 'voided' });
-    shiftDebtsBySale(draft, sale, -1);
+    book(draft, saleBooking(sale), -1);
     if (sale.status !== 'completed') return;
     const takes = takesOf(draft, sale);
     for (const id of countedSince(listedSoFar('stockMoves'), sale.createdAt)) takes.delete(id);

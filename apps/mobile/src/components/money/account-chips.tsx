@@ -1,0 +1,54 @@
+import type { Place } from '@cashier/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, FieldFrame } from '@/components/ui';
+import { useAccounts } from '@/hooks/money/use-accounts';
+import { accountIcon } from './account-icon';
+
+interface AccountChipsProps {
+  label: string;
+  value: Place;
+  onChange: (place: Place) => void;
+  /** The owner's own pocket is offered too. */
+  withOwner?: boolean;
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  /** More chips of the same choice. */
+  children?: ReactNode;
+}
+
+export function AccountChips({
+  value,
+  onChange,
+  withOwner,
+  children,
+  ...frame
+}: AccountChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const options = [
+    ...useAccounts()
+      .filter(({ id, archived }) => !archived || id === value)
+      .map((account) => ({ id: account.id, label: account.label, icon: accountIcon(account) })),
+    ...(withOwner
+      ? [{ id: 'owner', label: t('money.paidFrom.owner'), icon: 'person-outline' as const }]
+      : []),
+  ];
+  return (
+    <FieldFrame {...frame}>
+      <View role="radiogroup" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
+        {options.map(({ id, ...look }) => (
+          <Chip
+            key={id}
+            role="radio"
+            {...look}
+            selected={id === value}
+            onPress={() => onChange(id)}
+          />
+        ))}
+        {children}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  localDateAt,
+  NO_MONEY,
+  noonOn,
+  postingsOf,
+  type Expense,
+  type ListedPosting,
+  type MoneyCount,
+  type MoneyMove,
+  type RecordPosting,
+  type Refund,
+  type Sale,
+} from '@cashier/core';
+
+/** A record on this device, named as the server's list of postings names it, with all of its own. */
+export interface Booking extends Omit<ListedPosting, 'amount' | 'balanceAfter' | 'other'> {
+  postings: RecordPosting[];
+}
+
+// Costs touch no money and no debt.
+const NO_COSTS = { cogs: NO_MONEY, cost: NO_MONEY, costCorrection: NO_MONEY, extraCost: NO_MONEY };
+
+export function saleBooking(sale: Sale): Booking {
+  const { id, number, createdAt, dueDate, status } = sale;
+  const postings = postingsOf('sale', { ...sale, ...NO_COSTS, isVoided: status === 'voided' });
+  return {
+    recordId: id,
+    kind: 'sale.create',
+    at: createdAt,
+    dueDate,
+    sale: { id, number },
+    postings,
+  };
+}
+
+export function refundBooking({ id, number, customerId }: Sale, refund: Refund): Booking {
+  const postings = postingsOf('refund', { ...refund, ...NO_COSTS, customerId });
+  const { id: recordId, createdAt: at } = refund;
+  return { recordId, kind: 'sale.refund', at, dueDate: null, sale: { id, number }, postings };
+}
+
+export function expenseTime(
+  { date, enteredAt }: Pick<Expense, 'date' | 'enteredAt'>,
+  utcOffsetMinutes: number,
+): string {
+  const isOnItsDate = enteredAt && localDateAt(enteredAt, utcOffsetMinutes) === date;
+  return isOnItsDate ? enteredAt : noonOn(date, utcOffsetMinutes);
+}
+
+export function expenseBooking(expense: Expense, utcOffsetMinutes: number): Booking {
+  const { id, date, dueDate } = expense;
+  const at = expenseTime(expense, utcOffsetMinutes);
+  const postings = postingsOf('expense', { ...expense, enteredOn: date });
+  return { recordId: id, kind: 'expense.save', at, dueDate, expense, postings };
+}
+
+export function moveBooking(move: MoneyMove): Booking {
+  const { id, at, dueDate } = move;
+  return {
+    recordId: id,
+    kind: 'money.move',
+    at,
+    dueDate,
+    move,
+    postings: postingsOf('moneyMove', move),
+  };
+}
+
+export function countBooking(count: MoneyCount): Booking {
+  const found = { ...count, difference: count.difference ?? NO_MONEY, isFirst: false };
+  const postings = postingsOf('moneyCount', found);
+  return { recordId: count.id, kind: 'money.count', at: count.at, dueDate: null, count, postings };
+}
