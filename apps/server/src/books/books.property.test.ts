@@ -124,7 +124,13 @@ async function expectToAgree(
   const midnight = (date: string) => Date.parse(`${date}T00:00:00${offset}`);
   const { report, items } = paper.figures(midnight(from), midnight(to) + DAY);
   expect(await shop.report(from, to)).toMatchObject(report);
-  const figures = items.map(({ id, qty, sales, cogs }) => ({ id, qty, sales, cogs }));
+  const figures = items.map(({ id, qty, sales, cogs, uncosted }) => ({
+    id,
+    qty,
+    sales,
+    cogs,
+    uncosted,
+  }));
   expect(byId(await shop.list(`/reports/items?from=${from}&to=${to}`))).toMatchObject(
     byId(figures),
   );

@@ -1,26 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Business, LocalDate } from '@cashier/core';
+import { sumFigures, type Business, type LocalDate } from '@cashier/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { joined, type SplitAmount } from '../db/exact-sums';
-import { preparedIn } from '../db/prepared';
-import { sumOf } from '../db/sums';
-import { allDebtAccounts, loadDues, workDues } from '../money/dues';
+import { checkItemTotals } from '../item-totals/check-items';
+import { openAllDays } from '../item-totals/sum-days';
+import { allDebtAccounts, loadDues, reworkDues, workDues } from '../money/dues';
 import { workCount } from '../money/settle-counts';
+import { loadStockValues } from '../reports/stock-on-hand';
+import { balanceOf } from './balances';
 import { nextBookedDay } from './booked-days';
-import { addAmounts, NOTHING_SOLD, totalText } from './item-totals';
-import { findMoneyCounts, recountItems, scopeOf } from './recount';
+import { findMoneyCounts, scopeOf } from './recount';
 import { lackingOn } from './stored-totals';
-import type { ItemAmounts } from './tables';
 
-const findItemTotals = preparedIn((db, ids: string[], p: { businessId: string; day: LocalDate }) =>
-  db
-    .selectFrom('itemTotals')
-    .select(['itemId', 'total'])
-    .where('businessId', '=', p.businessId)
-    .where('itemId', 'in', ids)
-    .where('day', '=', p.day),
-);
+const LAST_DATE = '8999-12-31';
 
 async function balancesAgree(db: Db, businessId: string): Promise<boolean> {
   const { rows } = await sql<SplitAmount>`
@@ -30,6 +23,14 @@ async function balancesAgree(db: Db, businessId: string): Promise<boolean> {
       select "account", -"billions", -"amount" from "balances" where "businessId" = ${businessId}
     ) as "both" group by "account"`.execute(db);
   return rows.every((row) => joined(row) === 0n);
+}
+
+/** Reports take the stock's worth from its account, so here it is held against the ledgers. */
+async function stockAgrees(db: Db, business: Business): Promise<boolean> {
+  const worth = sumFigures(
+    (await loadStockValues(db, business, LAST_DATE)).reduce((sum, { value }) => sum + value, 0),
+  );
+  return worth === (await balanceOf(db, business.id, ['stock'], LAST_DATE));
 }
 
 async function duesAgree(db: Db, businessId: string): Promise<boolean> {
@@ -52,38 +53,35 @@ async function countsAgree(db: Db, business: Business, day: LocalDate): Promise<
 /** Says where the stored totals differ from a recount of the records. */
 export async function checkTotals(db: Db, business: Business): Promise<string[]> {
   const businessId = business.id;
-  const differences: string[] = [];
-  const soldSoFar = new Map<string, ItemAmounts>();
-  let itemRows = 0;
+  const differences = await checkItemTotals(db, businessId);
   for (let day = null; (day = await nextBookedDay(db, business, day));) {
     const lacking = await lackingOn(db, business, day);
-    const sold = await recountItems(db, business, day);
-    for (const [itemId, amounts] of sold) {
-      soldSoFar.set(itemId, addAmounts(soldSoFar.get(itemId) ?? NOTHING_SOLD, amounts));
-    }
-    const stored = await findItemTotals(db, [...sold.keys()], { businessId, day });
-    const rightItems = stored.filter(
-      ({ itemId, total }) => total === totalText(soldSoFar.get(itemId) ?? NOTHING_SOLD),
-    );
-    itemRows += stored.length;
     const agree = {
       takings: lacking.takings.rows().length === 0,
       'account totals': lacking.totals.rows().length === 0,
       postings: lacking.postings.rows().length === 0,
       'money counts': await countsAgree(db, business, day),
-      'item totals': rightItems.length === sold.size,
     };
     for (const [name, isRight] of Object.entries(agree)) {
       if (!isRight) differences.push(`The ${name} of ${day} differ from the records.`);
     }
   }
-  const allItems = db.selectFrom('itemTotals').where('businessId', '=', businessId);
-  const { count } = await allItems.select(sumOf('1').as('count')).executeTakeFirstOrThrow();
-  if (count > itemRows) differences.push('The item totals have rows with no record behind them.');
   if (!(await balancesAgree(db, businessId))) {
     differences.push("The accounts' balances differ from their daily totals.");
   }
+  if (!(await stockAgrees(db, business)))
+    differences.push("The stock's balance differs from the worth of its products.");
   if (!(await duesAgree(db, businessId)))
     differences.push('What falls due differs from the debts.');
   return differences;
+}
+
+/** Replaces what is summed over all days, which counting the days again takes as given. */
+export async function rebuildLifetimeTotals(db: Db, businessId: string): Promise<void> {
+  await db.deleteFrom('balances').where('businessId', '=', businessId).execute();
+  await sql`insert into "balances" ("businessId", "account", "billions", "amount")
+    select "businessId", "account", sum("billions"), sum("amount") from "dayTotals"
+    where "businessId" = ${businessId} group by "businessId", "account"`.execute(db);
+  await reworkDues(db, businessId, await allDebtAccounts(db, businessId));
+  await openAllDays(db, businessId);
 }

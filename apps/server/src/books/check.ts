@@ -5,7 +5,7 @@ import { checkLedgers } from '../ledger/check-ledgers';
 import { Marks } from '../ledger/marks';
 import { FIRST_MOMENT } from '../ledger/moments';
 import { beginChange } from '../changes/change-counter';
-import { checkTotals } from './check-totals';
+import { checkTotals, rebuildLifetimeTotals } from './check-totals';
 import { loadCounters, saveCounters } from './counters';
 import { readBooks } from './read-books';
 import { refileBooks } from './refile';
@@ -46,6 +46,7 @@ export async function rebuildBooks(database: Database, businessId: string): Prom
     const { business } = await beginChange(db, businessId);
     await new Marks(db, businessId, true).add(FIRST_MOMENT, 'all');
     await saveCounters(db, { ...(await loadCounters(db, businessId)), reworkFrom: 0 });
+    await rebuildLifetimeTotals(db, businessId);
     await refileBooks({ db, business });
   });
   await finishRework(database, businessId);

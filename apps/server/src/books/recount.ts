@@ -1,10 +1,8 @@
-import type { Business, LocalDate } from '@cashier/core';
+import { MOVE_TYPES, type Business, type LocalDate, type Money } from '@cashier/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
-import { sumOf } from '../db/sums';
 import type { Tables } from '../db/tables';
-import { addAmounts, NOTHING_SOLD } from './item-totals';
 import { spanOf, type Span } from './paging';
 import {
   MOVE_AMOUNTS,
@@ -16,11 +14,10 @@ import {
   postSale,
   SALE_AMOUNTS,
 } from './post-rows';
-import type { ItemAmounts } from './tables';
 import { Tally } from './tally';
 
 // The totals as they follow from the records alone. The postings of a sum of like records are the
-// sum of their postings, so the database adds up the ordinary sales and their moves first.
+// sum of their postings, so the database adds up the plain sales and the moves of sales first.
 
 export type Scope = Span & { businessId: string };
 
@@ -37,15 +34,22 @@ export const scopeOf = (
   ...spanOf({ from: day, to: day }, timeZone),
 });
 
-/** No day has so many of these that their sum is inexact. */
-const areSmall = (columns: readonly string[]): string =>
-  `${columns.map((column) => `abs("${column}")`).join(' + ')} < 1000000000`;
+const PLAIN_SALE = sql<boolean>`"payments" is null`;
+const MOVE_OF_A_SALE = sql<boolean>`"type" = 'sale' and "term" = 'sold'`;
+/** Each type is named, so that their own index finds them. */
+const OTHER_MOVE = sql<boolean>`"type" <> 'sale'
+  and "type" in (${sql.join(MOVE_TYPES.filter((type) => type !== 'sale').map(sql.lit))})`;
 
-const ORDINARY_SALE = sql.raw<boolean>(`("payments" is null and ${areSmall(SALE_AMOUNTS)})`);
-const ORDINARY_MOVE = sql.raw<boolean>(`("type" = 'sale' and ${areSmall(MOVE_AMOUNTS)})`);
+/** Past this size, the sums of some rows may be inexact, and they are posted one by one. */
+const EXACT_UP_TO = 2 ** 52;
 
-const sums = <Column extends string>(columns: readonly Column[]) =>
-  columns.map((column) => sumOf(`"${column}"`).as(column));
+const sumOf = (expression: string) =>
+  sql<Money>`sum(cast(${sql.raw(expression)} as double precision))`;
+
+const sums = <Column extends string>(columns: readonly Column[]) => [
+  ...columns.map((column) => sumOf(`"${column}"`).as(column)),
+  sumOf(columns.map((column) => `abs("${column}")`).join(' + ')).as('size'),
+];
 
 const sumSales = prepared((db, scope: Scope) =>
   db
@@ -58,17 +62,17 @@ const sumSales = prepared((db, scope: Scope) =>
       ...sums(SALE_AMOUNTS),
     ])
     .where(isWithin('sales', scope))
-    .where(ORDINARY_SALE)
+    .where(PLAIN_SALE)
     .groupBy(['memberId', 'paymentMethod', 'voidedAt']),
 );
 
 const sumMoves = prepared((db, scope: Scope) =>
   db
     .selectFrom('stockMoves')
-    .select(['term', ...sums(MOVE_AMOUNTS)])
+    .select(sums(MOVE_AMOUNTS))
     .where(isWithin('stockMoves', scope))
-    .where(ORDINARY_MOVE)
-    .groupBy('term'),
+    .where(MOVE_OF_A_SALE)
+    .groupBy('businessId'),
 );
 
 export const rowsOf = <Table extends keyof Tables>(table: Table, condition = sql<boolean>`true`) =>
@@ -81,8 +85,10 @@ export const rowsOf = <Table extends keyof Tables>(table: Table, condition = sql
       .$castTo<Tables[Table]>(),
   );
 
-const findOtherSales = rowsOf('sales', sql`not ${ORDINARY_SALE}`);
-const findOtherMoves = rowsOf('stockMoves', sql`not ${ORDINARY_MOVE}`);
+const findPlainSales = rowsOf('sales', PLAIN_SALE);
+const findOtherSales = rowsOf('sales', sql`"payments" is not null`);
+const findMovesOfSales = rowsOf('stockMoves', MOVE_OF_A_SALE);
+const findOtherMoves = rowsOf('stockMoves', OTHER_MOVE);
 const findRefunds = rowsOf('refunds');
 const findMoneyMoves = rowsOf('moneyMoves');
 export const findMoneyCounts = rowsOf('moneyCounts');
@@ -95,6 +101,18 @@ const findExpenses = prepared((db, p: { businessId: string; day: LocalDate }) =>
     .unionAll(ours.where('lastPartOn', '>=', p.day).where(sql`"date" || ''`, '<', p.day));
 });
 
+async function postPlainSales(db: Db, scope: Scope, tally: Tally): Promise<void> {
+  const [sales, moves] = [await sumSales(db, scope), await sumMoves(db, scope)];
+  if ([...sales, ...moves].some(({ size }) => size > EXACT_UP_TO)) {
+    for (const row of await findPlainSales(db, scope)) postSale(tally, row, 1);
+    for (const row of await findMovesOfSales(db, scope)) postMove(tally, row, 1);
+    return;
+  }
+  const standing = { createdAt: scope.start, arrival: 0 };
+  for (const sum of sales) postSale(tally, { ...sum, ...standing }, 1, sum.count);
+  for (const sum of moves) postMove(tally, { ...sum, ...standing, term: 'sold' }, 1);
+}
+
 /** A day's records, or those of them that stand before `end`. */
 export async function recountDay(
   db: Db,
@@ -105,10 +123,7 @@ export async function recountDay(
   const whole = scopeOf(business, day);
   const scope = { ...whole, end: Math.min(whole.end, end) };
   const tally = new Tally(business, scope);
-  const standing = { createdAt: scope.start, arrival: 0 };
-  for (const sum of await sumSales(db, scope))
-    postSale(tally, { ...sum, ...standing }, 1, sum.count);
-  for (const sum of await sumMoves(db, scope)) postMove(tally, { ...sum, ...standing }, 1);
+  await postPlainSales(db, scope, tally);
   for (const row of await findOtherSales(db, scope)) postSale(tally, row, 1);
   for (const row of await findRefunds(db, scope)) postRefund(tally, row, 1);
   for (const row of await findOtherMoves(db, scope)) postMove(tally, row, 1);
@@ -116,44 +131,4 @@ export async function recountDay(
   for (const row of await findMoneyMoves(db, scope)) postMoneyMove(tally, row, 1);
   for (const row of await findMoneyCounts(db, scope)) postMoneyCount(tally, row, 1);
   return tally;
-}
-
-const findSold = prepared((db, scope: Scope) =>
-  db
-    .selectFrom('sales')
-    .crossJoin('saleLines as line')
-    .select(['itemId', 'voidedAt', 'line.sales'])
-    .select(sql<number>`"lineCost" + "line"."costCorrection"`.as('cogs'))
-    .select(sql<number>`coalesce("stockQty", "qty")`.as('qty'))
-    .where(isWithin('sales', scope))
-    .whereRef('line.businessId', '=', 'sales.businessId')
-    .whereRef('line.arrival', '=', 'sales.arrival'),
-);
-
-const findRefunded = prepared((db, scope: Scope) =>
-  db
-    .selectFrom('refunds')
-    .crossJoin('refundLines as line')
-    .select(['itemId', 'cancelled', 'stockQty as qty', 'line.sales', 'line.cost as cogs'])
-    .where(isWithin('refunds', scope))
-    .whereRef('line.businessId', '=', 'refunds.businessId')
-    .whereRef('line.arrival', '=', 'refunds.arrival'),
-);
-
-/** What each item that was rung up on a day sold on it. */
-export async function recountItems(
-  db: Db,
-  business: Business,
-  day: LocalDate,
-): Promise<Map<string, ItemAmounts>> {
-  const sold = new Map<string, ItemAmounts>();
-  for (const line of await findSold(db, scopeOf(business, day))) {
-    const before = sold.get(line.itemId) ?? NOTHING_SOLD;
-    sold.set(line.itemId, line.voidedAt === null ? addAmounts(before, line) : before);
-  }
-  for (const line of await findRefunded(db, scopeOf(business, day))) {
-    const before = sold.get(line.itemId) ?? NOTHING_SOLD;
-    sold.set(line.itemId, line.cancelled ? before : addAmounts(before, line, -1));
-  }
-  return sold;
 }

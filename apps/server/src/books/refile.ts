@@ -1,14 +1,12 @@
 import type { Business, LocalDate } from '@cashier/core';
 import { differenceInCalendarDays } from 'date-fns';
-import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
-import { allDebtAccounts, reworkDues } from '../money/dues';
+import { reworkDues } from '../money/dues';
 import { settleCounts } from '../money/settle-counts';
 import { nextBookedDay } from './booked-days';
-import { setItemTotals } from './item-totals';
-import { findMoneyCounts, recountItems, scopeOf } from './recount';
+import { findMoneyCounts, scopeOf } from './recount';
 import { lackingOn } from './stored-totals';
 import { writeTotals } from './write-totals';
 
@@ -23,21 +21,10 @@ export function refileBooks({ db, business }: { db: Db; business: Business }): P
   return writeStale(db, [{ businessId: business.id, refiledTo: null }]);
 }
 
-/** Comes before the first day of a refile, for what is summed over all days. */
-async function startRefile(db: Db, businessId: string): Promise<void> {
-  await db.deleteFrom('itemTotals').where('businessId', '=', businessId).execute();
-  await db.deleteFrom('balances').where('businessId', '=', businessId).execute();
-  await sql`insert into "balances" ("businessId", "account", "billions", "amount")
-    select "businessId", "account", sum("billions"), sum("amount") from "dayTotals"
-    where "businessId" = ${businessId} group by "businessId", "account"`.execute(db);
-  await reworkDues(db, businessId, await allDebtAccounts(db, businessId));
-}
-
 /** Brings one day's totals in line with its records. Records may arrive between two days. */
 async function refileDay(db: Db, business: Business, day: LocalDate): Promise<void> {
   await reworkDues(db, business.id, await writeTotals(db, await lackingOn(db, business, day)));
   await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
-  await setItemTotals(db, business.id, day, await recountItems(db, business, day));
 }
 
 /** Goes on with a refile, a day at a time, for as long as there is time. */
@@ -51,7 +38,6 @@ export async function refileSome(
   if (!stale) return;
   let { refiledTo } = stale;
   while (hasTime()) {
-    if (!refiledTo) await startRefile(db, businessId);
     refiledTo = await nextBookedDay(db, business, refiledTo);
     if (refiledTo === null) {
       await db.deleteFrom('staleBooks').where('businessId', '=', businessId).execute();

@@ -14,7 +14,10 @@ async function findEachBehind(
   finish: (businessId: string) => void,
 ): Promise<void> {
   const { rows } = await sql<{ businessId: string }>`
-    select "businessId" from "reworkMarks" union select "businessId" from "staleBooks"`.execute(db);
+    select "businessId" from "reworkMarks" union select "businessId" from "staleBooks"
+    union select "businessId" from "openItemDays" group by "businessId" having count(*) > 1`.execute(
+    db,
+  );
   for (const { businessId } of rows) finish(businessId);
 }
 

@@ -5,6 +5,7 @@ import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
+import { nextDayToSum, sumSomeDays } from '../item-totals/sum-days';
 import { catchUp } from '../ledger/catch-up';
 import { findFirstMark } from '../ledger/marks';
 import { LedgerPass } from '../ledger/pass';
@@ -28,7 +29,8 @@ const findBehind = prepared((db, p: { businessId: string }) =>
 
 /** Whether some derived figure of the business has yet to follow from its records. */
 export async function isBehind(db: Db, businessId: string): Promise<boolean> {
-  return (await findBehind(db, { businessId })).length > 0;
+  const isMarked = (await findBehind(db, { businessId })).length > 0;
+  return isMarked || (await nextDayToSum(db, businessId)) !== undefined;
 }
 
 /**
@@ -47,7 +49,9 @@ export function workSlice(database: Database, businessId: string): Promise<void>
     pass.marks.mayHaveAny = true;
     await catchUp(pass, hasTime);
     await closePass(pass);
-    if (!pass.marks.mayHaveAny) await refileSome(db, change.business, hasTime);
+    if (pass.marks.mayHaveAny) return;
+    await refileSome(db, change.business, hasTime);
+    await sumSomeDays(db, businessId, hasTime);
   }, true);
 }
 

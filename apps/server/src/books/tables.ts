@@ -12,6 +12,7 @@ import type { SplitAmount } from '../db/exact-sums';
 import type { ExpenseTables } from '../expenses/tables';
 import type { LedgerTables } from '../ledger/tables';
 import type { RefundTables } from '../refunds/tables';
+import type { ItemTotalTables } from '../item-totals/tables';
 import type { MoneyTables } from '../money/tables';
 import type { SaleTables } from '../sales/tables';
 import type { StockTables } from '../stock/tables';
@@ -26,21 +27,6 @@ export interface BooksRow {
   reworkFrom: number | null;
   /** When the latest of them was marked. */
   reworkTo: number;
-}
-
-/** `qty` is in millionths. */
-export type ItemAmounts = Record<'qty' | 'sales' | 'cogs', bigint>;
-
-/**
- * All that an item had sold by the end of a day on which it was rung up. Any period is then one
- * row less another, however long it is.
- */
-export interface ItemTotalRow {
-  businessId: string;
-  itemId: string;
-  day: LocalDate;
-  /** Its `ItemAmounts`, with spaces between. */
-  total: string;
 }
 
 export type DayTotalRow = Omit<DayTotal, 'amount'> & SplitAmount & { businessId: string };
@@ -76,6 +62,7 @@ export interface BookTables
     SaleTables,
     ExpenseTables,
     MoneyTables,
+    ItemTotalTables,
     LedgerTables,
     RefundTables {
   books: BooksRow;
@@ -83,7 +70,6 @@ export interface BookTables
   dayTotals: DayTotalRow;
   balances: BalanceRow;
   postings: PostingRow;
-  itemTotals: ItemTotalRow;
   /** Marks the books whose totals are being counted again, and the last day that is done. */
   staleBooks: { businessId: string; refiledTo: LocalDate | null };
 }

@@ -1,4 +1,5 @@
 import {
+  isBelowCost,
   monthOf,
   multiplyMoney,
   previewOf,
@@ -9,8 +10,8 @@ import {
 } from '@cashier/core';
 import { dayAt } from '../business/time-zone';
 import type { Db } from '../db/database';
-import { loadItemSales } from '../reports/item-sales';
-import { loadStockValues, withNames } from '../reports/stock-on-hand';
+import { loadItemFigures } from '../reports/item-sales';
+import { loadStockBelowZero, withNames } from '../reports/stock-on-hand';
 
 // Worked out from the books on each reading, so they go as soon as their cause is put right.
 // The key of what can happen again has the month in it, so "seen" holds for that month alone.
@@ -20,20 +21,23 @@ const BEFORE_ANY_SALE = '1900-01-02';
 type Finder = (db: Db, business: Business, today: LocalDate, at: number) => Promise<Finding[]>;
 
 const withoutCost: Finder = async (db, business, today, at) => {
-  const items = await loadItemSales(db, business.id, { from: BEFORE_ANY_SALE, to: today });
-  return items
-    .filter(({ sales, cogs }) => cogs === 0 && sales > 0)
-    .map(({ id, name, sales }) => {
-      return { kind: 'noCost', key: id, at, facts: { itemId: id, name, sales } };
-    });
+  const items = await loadItemFigures(db, business, { from: BEFORE_ANY_SALE, to: today });
+  return (
+    await withNames(
+      db,
+      business.id,
+      items.filter(({ uncosted }) => uncosted > 0),
+    )
+  ).map(({ id, name, uncosted: sales }) => {
+    return { kind: 'noCost', key: id, at, facts: { itemId: id, name, sales } };
+  });
 };
 
 const belowCost: Finder = async (db, business, today, at) => {
   const findings: Finding[] = [];
   for (const period of [monthOf(today), monthOf(today, -1)]) {
-    for (const { id, ...sold } of await loadItemSales(db, business.id, period)) {
-      if (sold.qty <= 0 || sold.sales >= sold.cogs) continue;
-      const { name, qty, sales, cogs } = sold;
+    const items = (await loadItemFigures(db, business, period)).filter(isBelowCost);
+    for (const { id, name, qty, sales, cogs } of await withNames(db, business.id, items)) {
       const facts = { itemId: id, name, qty, sales, cogs, ...period };
       findings.push({ kind: 'belowCost', key: `${id}/${period.from}`, at, facts });
     }
@@ -42,8 +46,7 @@ const belowCost: Finder = async (db, business, today, at) => {
 };
 
 const belowZero: Finder = async (db, business, today, at) => {
-  const short = (await loadStockValues(db, business, today)).filter(({ qty }) => qty < 0);
-  return (await withNames(db, business.id, short)).map(({ id, name, qty, avgCost }) => {
+  return (await loadStockBelowZero(db, business, today)).map(({ id, name, qty, avgCost }) => {
     const value = previewOf(() => multiplyMoney(avgCost, qty)) ?? NO_MONEY;
     const facts = { productId: id, name, qty, value };
     return { kind: 'belowZero', key: `${id}/${monthOf(today).from}`, at, facts };

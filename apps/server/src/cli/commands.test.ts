@@ -75,7 +75,7 @@ test('the check finds a wrong total, and a rebuild mends it', async () => {
   const { server, owner } = await shopWithTea();
   const [tea] = (await owner.pull()).products;
   await owner.apply('sale.create', salePayloadOf([[tea, 2]]));
-  await server.database.db.updateTable('itemTotals').set({ sales: 1 }).execute();
+  await server.database.db.updateTable('takings').set({ sales: 1 }).execute();
 
   expect(await runCommand(server.storage, 'check-books')).toEqual({
     failed: true,

@@ -60,7 +60,7 @@ const HISTORY = [
   'stockMoves',
   'expenses',
   'attendance',
-  'itemTotals',
+  'itemBlocks',
   'dayTotals',
   'takings',
   'postings',

@@ -25,7 +25,7 @@ type Reader<Result> = (database: Database, business: Business, period: Period) =
 type Pages<Row = CsvRow> = Reader<AsyncGenerator<Row[]>>;
 
 const itemPages: Pages<ItemSales> = async function* (database, business, period) {
-  const items = await database.read((db) => loadItemSales(db, business.id, period));
+  const items = await database.read((db) => loadItemSales(db, business, period));
   yield rankItems(items, ({ sales }) => sales);
 };
 

@@ -118,8 +118,8 @@ export class LedgerPass implements Ledgers {
 
   async putSale(stored: StoredSale, worked: StoredSale): Promise<void> {
     if (!(await storeSaleCosts(this.change, stored, worked))) return;
-    this.rollups.addSale(stored.sale, stored.lines, -1);
-    this.rollups.addSale(worked.sale, worked.lines);
+    this.rollups.addSale(stored.sale, -1);
+    this.rollups.addSale(worked.sale);
   }
 
   async putRefund(stored: StoredRefund, worked: StoredRefund): Promise<void> {

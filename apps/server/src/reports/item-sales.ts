@@ -1,44 +1,38 @@
 import {
   MICROS_PER_UNIT,
-  shiftDate,
   sumFigures,
+  type Business,
   type ItemSales,
-  type LocalDate,
   type Period,
   type Quantity,
 } from '@cashier/core';
-import { addAmounts, amountsOf, NOTHING_SOLD, totalText, totalUpTo } from '../books/item-totals';
+import { spanOf } from '../books/paging';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { readItemTotals } from '../item-totals/read-items';
+import { withNames } from './stock-on-hand';
 
-const findTotals = prepared((db, p: { businessId: string; dayBefore: LocalDate; to: LocalDate }) =>
-  db
-    .selectFrom('items')
-    .select(['id', 'name', totalUpTo(p.dayBefore).as('opening'), totalUpTo(p.to).as('closing')])
-    .where('businessId', '=', p.businessId),
-);
+const MICROS = Number(MICROS_PER_UNIT);
 
-/** Every product and bundle that was sold in the period, in no order. */
+/** Every product and bundle that was sold or refunded in the period, in no order and unnamed. */
+export async function loadItemFigures(
+  db: Db,
+  business: Business,
+  period: Period,
+): Promise<Omit<ItemSales, 'name'>[]> {
+  const items = await readItemTotals(db, business.id, spanOf(period, business.timeZone));
+  return items.map(({ id, qty, sales, cogs, uncosted }) => ({
+    id,
+    qty: (qty / MICROS) as Quantity,
+    sales: sumFigures(sales),
+    cogs: sumFigures(cogs),
+    uncosted: sumFigures(uncosted),
+  }));
+}
+
 export async function loadItemSales(
   db: Db,
-  businessId: string,
-  { from, to }: Period,
+  business: Business,
+  period: Period,
 ): Promise<ItemSales[]> {
-  const rows = await findTotals(db, { businessId, dayBefore: shiftDate(from, -1), to });
-  return rows
-    .filter(
-      ({ opening, closing }) =>
-        closing !== null && closing !== (opening ?? totalText(NOTHING_SOLD)),
-    )
-    .map(({ id, name, opening, closing }) => {
-      const { qty, sales, cogs } = addAmounts(amountsOf(closing), amountsOf(opening), -1);
-      const units = (Number(qty) / Number(MICROS_PER_UNIT)) as Quantity;
-      return {
-        id,
-        name,
-        qty: units,
-        sales: sumFigures(Number(sales)),
-        cogs: sumFigures(Number(cogs)),
-      };
-    });
+  return withNames(db, business.id, await loadItemFigures(db, business, period));
 }

@@ -1,20 +1,21 @@
 import {
   compareText,
   itemFigures,
+  notableItems,
   periodFigures,
   RECENT_DAYS,
-  totalOf,
   type Business,
   type Period,
   type Report,
 } from '@cashier/core';
 import { millisecondsInDay } from 'date-fns/constants';
+import { balanceOf } from '../books/balances';
 import { loadFreeItemIds } from '../checks/marks';
 import type { Db } from '../db/database';
 import { sellingDevices } from '../devices/devices';
-import { loadItemSales } from './item-sales';
+import { loadItemFigures } from './item-sales';
 import { loadPeriodTotals, loadPreviousProfit } from './period-totals';
-import { loadStockValues, withNames } from './stock-on-hand';
+import { loadStockBelowZero, withNames } from './stock-on-hand';
 
 export async function loadReport(
   db: Db,
@@ -22,20 +23,16 @@ export async function loadReport(
   period: Period,
   now: number,
 ): Promise<Report> {
-  const stock = await loadStockValues(db, business, period.to);
-  const belowZero = await withNames(
-    db,
-    business.id,
-    stock.filter(({ qty }) => qty < 0),
-  );
-  const items = itemFigures(await loadItemSales(db, business.id, period));
+  const notable = notableItems(await loadItemFigures(db, business, period));
+  const items = itemFigures(await withNames(db, business.id, notable));
   const free = new Set(await loadFreeItemIds(db, business.id));
+  const stockValuation = await balanceOf(db, business.id, ['stock'], period.to);
   return {
     currency: business.currency,
-    ...periodFigures(await loadPeriodTotals(db, business.id, period), totalOf(stock, 'value')),
+    ...periodFigures(await loadPeriodTotals(db, business.id, period), stockValuation),
     ...items,
     withoutCost: items.withoutCost.filter(({ id }) => !free.has(id)),
-    belowZero: belowZero
+    belowZero: (await loadStockBelowZero(db, business, period.to))
       .map(({ id, name, qty }) => ({ id, name, qty }))
       .sort((a, b) => a.qty - b.qty || compareText(a.name, b.name)),
     devices: await sellingDevices(db, business.id, now - RECENT_DAYS * millisecondsInDay),

@@ -6,16 +6,22 @@ import {
   periodQuery,
   reportSchema,
   stockReportQuery,
+  type Page,
 } from '@cashier/core';
 import { rankedPage } from '../books/paging';
 import { readBooks } from '../books/read-books';
+import type { Db } from '../db/database';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
-import { loadItemSales } from './item-sales';
+import { loadItemFigures } from './item-sales';
 import { loadReport } from './report';
-import { loadStockOnHand } from './stock-on-hand';
+import { loadStockValues, withNames } from './stock-on-hand';
 
 const config = { access: 'seeBooks' } as const;
+
+async function namedPage<Row extends { id: string }>(db: Db, businessId: string, page: Page<Row>) {
+  return { ...page, items: await withNames(db, businessId, page.items) };
+}
 
 export function reportRoutes(app: App, { database, clock }: Services): void {
   app.get(
@@ -46,12 +52,16 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
         response: { 200: pageOf(itemSalesSchema) },
       },
     },
-    async (request) => {
+    (request) => {
       const { business } = membershipOf(request);
-      const items = await readBooks(database, business.id, (db) =>
-        loadItemSales(db, business.id, request.query),
-      );
-      return rankedPage(items, ({ sales }) => sales, request.query.cursor);
+      return readBooks(database, business.id, async (db) => {
+        const items = await loadItemFigures(db, business, request.query);
+        return namedPage(
+          db,
+          business.id,
+          rankedPage(items, ({ sales }) => sales, request.query.cursor),
+        );
+      });
     },
   );
 
@@ -65,12 +75,16 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
         response: { 200: pageOf(itemStockSchema) },
       },
     },
-    async (request) => {
+    (request) => {
       const { business } = membershipOf(request);
-      const stock = await readBooks(database, business.id, (db) =>
-        loadStockOnHand(db, business, request.query.on),
-      );
-      return rankedPage(stock, ({ value }) => value, request.query.cursor);
+      return readBooks(database, business.id, async (db) => {
+        const stock = await loadStockValues(db, business, request.query.on);
+        return namedPage(
+          db,
+          business.id,
+          rankedPage(stock, ({ value }) => value, request.query.cursor),
+        );
+      });
     },
   );
 }

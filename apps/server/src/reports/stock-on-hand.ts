@@ -14,7 +14,7 @@ import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
 
 /** The ledger is opened only for a product that has moved since. */
-const findStock = prepared((db, p: { businessId: string; end: number }) =>
+const stockBefore = (db: Db, p: { businessId: string; end: number }) =>
   db
     .selectFrom('stockLevels as level')
     .select([
@@ -28,8 +28,28 @@ const findStock = prepared((db, p: { businessId: string; end: number }) =>
         order by "createdAt" desc, "arrival" desc limit 1) end`.as('stock'),
     ])
     .where('businessId', '=', p.businessId)
-    .where('lastMoveAt', 'is not', null),
+    .where('lastMoveAt', 'is not', null);
+
+const findStock = prepared(stockBefore);
+
+const findStockOf = preparedIn((db, ids: string[], p: { businessId: string; end: number }) =>
+  stockBefore(db, p).where('id', 'in', ids),
 );
+
+/** Each product that has ever been below zero, with one step on the index for each. */
+const findEverShort = prepared((db, p: { businessId: string }) => {
+  const firstAfter = (id: unknown) => sql`(select min("productId") from "stockMoves"
+    where "businessId" = ${p.businessId} and "qtyAfter" < 0 and "productId" > ${id})`;
+  return db
+    .selectFrom(
+      sql<{ id: string }>`(with recursive "short" ("id") as (
+        select ${firstAfter(sql.lit(''))}
+        union all select ${firstAfter(sql.id('short', 'id'))} from "short" where "id" is not null)
+      select "id" from "short")`.as('found'),
+    )
+    .select('id')
+    .where('id', 'is not', null);
+});
 
 const findNames = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
@@ -54,6 +74,12 @@ export async function withNames<Row extends { id: string }>(
   return rows.map((row) => ({ ...row, name: names.get(row.id) ?? '' }));
 }
 
+function toStock({ id, stock }: { id: string; stock: string | null }): Omit<ItemStock, 'name'> {
+  const [micros = 0, cost = 0] = unpacked(stock);
+  const [qty, average] = [fromMicros(micros), cost as Average];
+  return { id, qty, avgCost: roundAverage(average), value: stockWorth({ qty, average }) };
+}
+
 /** What each product's last move of that day or before had left, where that is not nothing. */
 export async function loadStockValues(
   db: Db,
@@ -61,13 +87,21 @@ export async function loadStockValues(
   date: LocalDate,
 ): Promise<Omit<ItemStock, 'name'>[]> {
   const rows = await findStock(db, { businessId, end: dayEnd(date, timeZone) });
-  return rows
-    .map(({ id, stock }) => {
-      const [micros = 0, cost = 0] = unpacked(stock);
-      const [qty, average] = [fromMicros(micros), cost as Average];
-      return { id, qty, avgCost: roundAverage(average), value: stockWorth({ qty, average }) };
-    })
-    .filter(({ qty }) => qty !== 0);
+  return rows.map(toStock).filter(({ qty }) => qty !== 0);
+}
+
+export async function loadStockBelowZero(
+  db: Db,
+  { id: businessId, timeZone }: Business,
+  date: LocalDate,
+): Promise<ItemStock[]> {
+  const ids = (await findEverShort(db, { businessId })).map(({ id }) => id);
+  const rows = await findStockOf(db, ids, { businessId, end: dayEnd(date, timeZone) });
+  return withNames(
+    db,
+    businessId,
+    rows.map(toStock).filter(({ qty }) => qty < 0),
+  );
 }
 
 export async function loadStockOnHand(

@@ -31,7 +31,7 @@ async function voidSale(push: Push, { payload, createdAt }: Item<'sale.void'>): 
       lines: lines.map((line) => ({ ...line, costCorrection: NO_MONEY })),
     };
     await pass.putSale({ sale, lines }, frozen);
-    pass.rollups.voidSale(frozen.sale, frozen.lines);
+    pass.rollups.voidSale(frozen.sale);
     const undoing = { at, memberId: member.id, reason };
     await reverseMoves(pass, await findMovesAt(db, sale), undoing);
     if (sale.refundCount > 0) await cancelRefunds(pass, id, undoing);

@@ -119,7 +119,7 @@ async function costSale(pass: LedgerPass, { sale, lines }: StoredSale): Promise<
   sale.extraCost = cost.extraCost;
   await placeMoves(pass, sourceOfSale(sale), movesOfSale(cost), [], costing);
   await noteSold(pass, costing.reached);
-  pass.rollups.addSale(sale, lines);
+  pass.rollups.addSale(sale);
 }
 
 async function insertAll(db: Db, sales: readonly StoredSale[]): Promise<void> {

@@ -93,13 +93,13 @@ it('finds damage to any derived figure, and rebuilds it from the records', async
       .set({ costCorrection: 1 as any })
       .where('voidedAt', 'is', null),
     db.updateTable('takings').set({ count: 99 }),
-    db.updateTable('itemTotals').set({ total: '1 1 1' }),
+    db.deleteFrom('itemBlocks').where('span', '=', 'day'),
     db.deleteFrom('postings'),
     db.deleteFrom('dayTotals').where('account', '=', 'stock'),
     db.deleteFrom('balances').where('account', '=', 'stock'),
     db
-      .insertInto('itemTotals')
-      .values({ businessId, itemId: 'x', day: '2020-01-01', total: '1 1 1' }),
+      .insertInto('itemBlocks')
+      .values({ businessId, span: 'month', start: 0, sums: Buffer.alloc(40, 0).fill(64, 8) }),
   ];
   for (const harm of damage) {
     await harm.execute();

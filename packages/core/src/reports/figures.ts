@@ -3,7 +3,7 @@ import type { Takings, TakingsAmount } from '../books/takings';
 import { postedFigures, stockChange, sumsBy, type Balance, type DayTotal } from '../books/totals';
 import { compareText } from '../collections/compare-text';
 import { groupBy } from '../collections/group-by';
-import { NO_MONEY, sumFigures, type Money } from '../numbers/money';
+import { sumFigures, type Money } from '../numbers/money';
 import { PAYMENT_METHODS } from '../sales/records';
 import { datesIn, type Period } from '../time/periods';
 import type { ItemSales, Profit, Report } from './schemas';
@@ -78,7 +78,6 @@ function days(period: PeriodTotals): Report['days'] {
 
 type ItemLists = 'bestSellers' | 'bestBySales' | 'bestByProfit' | 'belowCost' | 'withoutCost';
 
-/** `stockValuation` comes from the ledger itself, so the bridge is a check and not a plug. */
 export function periodFigures(
   period: PeriodTotals,
   stockValuation: Money,
@@ -122,18 +121,37 @@ export function rankItems(
   );
 }
 
+type Sold = Omit<ItemSales, 'name'>;
+
+const SCORES = {
+  bestSellers: ({ qty }: Sold) => qty,
+  bestBySales: ({ sales }: Sold) => sales,
+  bestByProfit: ({ sales, cogs }: Sold) => sales - cogs,
+};
+
+export const isBelowCost = ({ qty, sales, cogs }: Sold): boolean => qty > 0 && sales < cogs;
+
+/** Those that any list of the report can hold, so that only they need their names and a ranking. */
+export function notableItems(items: readonly Sold[]): Sold[] {
+  const areBest = Object.values(SCORES).map((score) => {
+    const least = new Float64Array(items.map(score)).sort().at(-BEST_ITEMS) ?? -Infinity;
+    return (item: Sold) => score(item) >= least;
+  });
+  return items.filter(
+    (item) => item.uncosted > 0 || isBelowCost(item) || areBest.some((isBest) => isBest(item)),
+  );
+}
+
 export function itemFigures(items: readonly ItemSales[]): Pick<Report, ItemLists> {
-  const best = (score: (item: ItemSales) => number) => rankItems(items, score).slice(0, BEST_ITEMS);
+  const best = (list: keyof typeof SCORES) => rankItems(items, SCORES[list]).slice(0, BEST_ITEMS);
+  const uncosted = items.filter((item) => item.uncosted > 0);
   return {
-    bestSellers: best(({ qty }) => qty),
-    bestBySales: best(({ sales }) => sales),
-    bestByProfit: best(({ sales, cogs }) => sales - cogs),
-    belowCost: rankItems(
-      items.filter(({ sales, cogs }) => sales < cogs),
-      ({ sales, cogs }) => cogs - sales,
-    ),
+    bestSellers: best('bestSellers'),
+    bestBySales: best('bestBySales'),
+    bestByProfit: best('bestByProfit'),
+    belowCost: rankItems(items.filter(isBelowCost), ({ sales, cogs }) => cogs - sales),
     withoutCost: rankItems(
-      items.filter(({ cogs }) => cogs === NO_MONEY),
+      uncosted.map((item) => ({ ...item, sales: item.uncosted })),
       ({ sales }) => sales,
     ),
   };

@@ -13,6 +13,8 @@ export const itemSalesSchema = z.object({
   qty: quantityFigure,
   sales: money,
   cogs: money,
+  /** The part of `sales` that was sold with no cost. */
+  uncosted: money,
 });
 
 export const itemStockSchema = z.object({
@@ -58,7 +60,7 @@ export const reportSchema = profitSchema.extend({
   bestSellers: z.array(itemSalesSchema),
   bestBySales: z.array(itemSalesSchema),
   bestByProfit: z.array(itemSalesSchema),
-  /** Items whose sales in the period were under their cost; and those sold with no cost. */
+  /** Items whose sales in the period were under their cost; and those sold with no cost, each with that part as its `sales`. */
   belowCost: z.array(itemSalesSchema),
   withoutCost: z.array(itemSalesSchema),
   paymentBreakdown: z.array(z.object({ method: z.enum(PAYMENT_METHODS), count, amount: money })),

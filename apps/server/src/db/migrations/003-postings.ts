@@ -18,7 +18,6 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
   }
   await table('dayTotals', ['day', 'account', 'topic'], bigints('billions', 'amount'));
   await table('balances', ['account'], bigints('billions', 'amount'));
-  await table('itemTotals', ['itemId', 'day'], { total: 'text' });
   await table('takings', ['day', 'memberId', 'method'], {
     ...bigints('count', 'paidCount', 'sales', 'discounts', 'collected'),
     ...bigints('voidedCount', 'voidedAmount', 'refundCount', 'refundAmount'),
@@ -33,6 +32,14 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
   );
   await sql`create index "postingsByAccount"
     on "postings" ("businessId", "account", "createdAt", "arrival", "recordId")`.execute(db);
+
+  const blocks = { span: 'text', start: 'bigint', sums: 'binary' } as const;
+  await businessTable(db, engine, 'itemBlocks', ['span', 'start'], blocks, { rowid: true });
+  await businessTable(db, engine, 'itemNumbers', [], { ids: 'text' }, { rowid: true });
+  await table('openItemDays', ['start'], bigints('start'));
+  await sql`insert into "openItemDays" ("businessId", "start")
+    select distinct "businessId", "createdAt" - ("createdAt" % 86400000 + 86400000) % 86400000
+    from "sales"`.execute(db);
 
   await table('staleBooks', [], {});
   await sql`insert into "staleBooks" ("businessId") select "businessId" from "books"`.execute(db);

@@ -73,6 +73,7 @@ const INDEXES: Index[] = [
   ['moneyCounts', 'ByTime', IN_TIME],
   ['moneyCounts', 'ByAccount', ['accountId', ...IN_TIME]],
   ['sales', 'WithPayments', IN_TIME, '"payments" is not null'],
+  ['stockMoves', 'BelowZero', ['productId'], '"qtyAfter" < 0'],
   ['expenses', 'ByLastPart', ['lastPartOn'], '"lastPartOn" is not null'],
 ];
 
