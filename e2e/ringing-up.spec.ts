@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible, tap } from './support/app';
 import { expect, test } from './support/fixtures';
+import { today } from './support/shop';
 import { addToCart, atTill, openCart, pay, pressPay } from './support/till';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -81,4 +82,65 @@ test('a café sells choices with a note, and a job at an open price', async ({
   await tap(page, 'Save · Rp31,000');
   await expect(await pay(page)).toContainText('TotalRp1,531,000');
   await expect.poll(() => shop.report()).toMatchObject({ sales: 1_531_000, cogs: 2000 });
+});
+
+test('kasbon for a new customer offline, a deposit, a split, and a correction', async ({
+  shop,
+  openDevice,
+}) => {
+  await shop.addProduct({ name: 'Beras', price: 100_030, trackStock: false });
+  await shop.owner.push('business.update', { cashStep: 100 });
+  const sari = await shop.owner.push('contact.save', { name: 'Sari' });
+  await shop.owner.push('money.move', { from: `customer:${sari}`, to: 'cash', amount: 40_000 });
+  await shop.owner.push('account.save', { name: 'Antar', method: 'ewallet', feePct: 20 });
+  const page = await atTill(openDevice(shop.owner, { viewport: { width: 320, height: 568 } }));
+  const choose = (name: string) => page.getByRole('radio', { name, exact: true }).last().click();
+  async function confirmed() {
+    await tap(page, 'Confirm');
+    return page.getByTestId('receipt');
+  }
+  async function nextSale() {
+    await tap(page, 'New sale');
+    await addToCart(page, 'Beras');
+    await pressPay(page);
+  }
+
+  await page.context().setOffline(true);
+  await addToCart(page, 'Beras');
+  await pressPay(page);
+  for (const name of ['1', '000', 'Confirm']) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+  await choose('On credit');
+  await field(page, 'Name or phone').fill('Budi');
+  await tap(page, /^Add “Budi”/);
+  await field(page, 'Paid now').fill('30rb');
+  await tap(page, '7 days');
+  await expectAccessible(page);
+  await expect(await confirmed()).toContainText(
+    'CashRp30,000On creditRp70,030Now owed in allRp70,030',
+  );
+
+  await nextSale();
+  await choose('On credit');
+  await tap(page, /^Sari/);
+  await expect(page.getByTestId('total-due')).toHaveText('Left to payRp60,000');
+  await expect(await confirmed()).toContainText('Rounding-Rp30TotalRp100,000');
+
+  await nextSale();
+  await tap(page, 'Split the payment');
+  await choose('Antar');
+  await field(page, 'This part').fill('60.030');
+  await tap(page, 'Add this part');
+  await tap(page, '50,000');
+  await expect(await confirmed()).toContainText('AntarRp60,030CashRp50,000ChangeRp10,000');
+  await page.context().setOffline(false);
+  const balance = () => shop.owner.get(`/reports/balance?on=${today()}`);
+  await expect.poll(balance).toMatchObject({ receivables: 70_030, deposits: 0, money: 218_024 });
+
+  await tap(page, 'Correct how it was paid');
+  await choose('Card');
+  await tap(page, 'Save');
+  await expect(page.getByTestId('receipt')).toContainText('TotalRp100,030CardRp100,030');
+  await expect.poll(balance).toMatchObject({ money: 230_030 });
 });

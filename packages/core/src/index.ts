@@ -98,6 +98,7 @@ export * from './sales/corrected-payments';
 export * from './sales/day-takings';
 export * from './sales/kinds';
 export * from './sales/likely-cash';
+export * from './sales/means';
 export * from './sales/payloads';
 export * from './sales/payments';
 export * from './sales/pricing';

@@ -25,6 +25,7 @@ const BUSINESS: Business = {
   scaleLabel: '',
   timeZone: 'Asia/Jakarta',
   receiptFooter: '',
+  photoKey: null,
   address: '',
   phone: '',
   finalTaxPct: 0,

@@ -17,6 +17,7 @@ export function toBusiness(row: BusinessRow): Business {
     scaleLabel: row.scaleLabel,
     timeZone: row.timeZone,
     receiptFooter: row.receiptFooter,
+    photoKey: row.photoKey,
     address: row.address,
     phone: row.phone,
     finalTaxPct: row.finalTaxPct,

@@ -13,6 +13,7 @@ export interface BusinessRow {
   scaleLabel: string;
   timeZone: string;
   receiptFooter: string;
+  photoKey: string | null;
   address: string;
   phone: string;
   finalTaxPct: number;

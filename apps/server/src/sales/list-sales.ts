@@ -1,4 +1,11 @@
-import { saleNumberKey, type Page, type Sale, type SalesQuery } from '@cashier/core';
+import {
+  saleNumberKey,
+  saleNumberPart,
+  SERIAL_DIGITS,
+  type Page,
+  type Sale,
+  type SalesQuery,
+} from '@cashier/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { cursorAfter, leftInSpan, PAGE_SIZE, type Span } from '../books/paging';
 import type { Db } from '../db/database';
@@ -34,9 +41,19 @@ function salesInOrder(db: Db, businessId: string, span: Span, query: SalesQuery)
     .orderBy('line.arrival', 'desc') as unknown as Sales;
 }
 
+/** No index finds the middle of a serial, so this reads the span's sales until a page is full. */
+function withNumberPart(sales: Sales, typed: string): Sales {
+  const { prefix, digits } = saleNumberPart(typed);
+  const zeros = sql.lit('0'.repeat(SERIAL_DIGITS));
+  const printed = sql<string>`substr(${zeros}, length("numberSerial") + 1) || "numberSerial"`;
+  return sales
+    .where(printed, 'like', `%${digits}%`)
+    .where(sql`"numberPrefix" || ''`, 'like', `${prefix}%`);
+}
+
 function filtered(all: Sales, query: SalesQuery): Sales {
   const { prefix, serial } = saleNumberKey(query.number ?? '');
-  let sales = all;
+  let sales = query.numberPart ? withNumberPart(all, query.numberPart) : all;
   if (query.memberId) sales = sales.where('memberId', '=', query.memberId);
   if (query.status)
     sales = sales.where('voidedAt', query.status === 'voided' ? 'is not' : 'is', null);

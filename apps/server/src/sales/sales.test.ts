@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hasSaleNumberPart } from '@cashier/core';
 import { expect, it } from 'vitest';
 import { bookkeeper, pushAll, recipeOf, salePayloadOf } from '../testing/bookkeeper';
 import { testServer } from '../testing/server';
@@ -64,6 +65,19 @@ it('finds a number as a cashier would type it', async () => {
   expect(await find('12')).toEqual(['BXA-0012', 'K7P-0012']);
   expect(await find('k7p')).toEqual(['K7P-0120', 'K7P-0012']);
   expect(await find("z%' or 1")).toEqual([]);
+});
+
+it('finds a sale by part of its number, as a device does', async () => {
+  const { shop, tea } = await newShop();
+  const numbers = ['K7P-0012', 'K7P-0120', 'BXA-13412', 'BXA-0007'];
+  for (const number of numbers) await shop.sell([[tea, 1]], { number });
+  const searches = { 12: 3, '012': 2, '0012': 1, 7: 1, 'bx 41': 1, k7p: 2, '%_': 4, 'z 1': 0 };
+  for (const [typed, count] of Object.entries(searches)) {
+    const found = await shop.list(`/sales?numberPart=${encodeURIComponent(typed)}`);
+    const onDevice = numbers.filter((number) => hasSaleNumberPart(number, typed));
+    expect(found.map(({ number }) => number).reverse(), typed).toEqual(onDevice);
+    expect(found, typed).toHaveLength(count);
+  }
 });
 
 it('pages through sales that share one instant, newest first, each once', async () => {

@@ -28,6 +28,7 @@ export const businessFields = z.object({
   scaleLabel: scaleLabelField,
   timeZone: timeZoneField,
   receiptFooter: noteField,
+  photoKey: nameField.nullable(),
   address: noteField,
   phone: shortTextField,
   finalTaxPct: percentField,

@@ -29,6 +29,8 @@ export const businessSchema = z.object({
   scaleLabel: text,
   timeZone: text,
   receiptFooter: text,
+  /** The logo on its receipts. */
+  photoKey: text.nullable(),
   address: text,
   phone: text,
   /** Indonesia's final tax on a year's turnover above the threshold. At 0 it is not estimated. */
@@ -72,6 +74,7 @@ export const businessTable = syncedTable(businessSchema, {
     scaleLabel: 'seeShop',
     timeZone: 'seeShop',
     receiptFooter: 'seeShop',
+    photoKey: 'seeShop',
     address: 'seeShop',
     phone: 'seeShop',
     finalTaxPct: 'seeShop',

@@ -82,7 +82,7 @@ export const PROBLEMS = {
   no_account_or_fee: 'A payment in cash or on credit has no account and no fee.',
   fee_above_payment: 'The fee is more than the payment.',
   cash_step_too_large: `Cash is rounded to at most ${LIMITS.cashStep} minor units.`,
-  invalid_scale_label: 'A scale label has 13 digits, such as 20IIIIIWWWWWC.',
+  invalid_scale_label: 'A scale label starts with a digit, and its parts must fit in 12 digits.',
   too_many_packs: `A product has at most ${LIMITS.packs} packs.`,
   too_many_choices: `A product has at most ${LIMITS.choices} choices, of ${LIMITS.componentLines} options each.`,
   name_repeated: 'Another one has this name.',
@@ -90,6 +90,8 @@ export const PROBLEMS = {
   impossible_choice: 'More options are required than can be chosen.',
   quantity_in_doubt: 'Answer the question about this quantity.',
   looks_scanned: 'This looks like a barcode. If it is an amount, type it with thousands marks.',
+  more_than_due: 'That is more than is left to pay.',
+  due_date_past: 'A due date cannot be in the past.',
   cash_short: 'The cash is less than the total.',
 
   invalid_months: `Enter a whole number of months, from 1 to ${LIMITS.spreadMonths}.`,

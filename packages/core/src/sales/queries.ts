@@ -9,6 +9,7 @@ export const salesQuery = datedListQuery.safeExtend({
   paymentMethod: z.enum(PAYMENT_METHODS).optional(),
   status: z.enum(['completed', 'voided']).optional(),
   number: shortTextField.optional(),
+  numberPart: shortTextField.optional(),
   /** Only the sales that have some of this figure. */
   having: z.enum(['discount', 'tax', 'correction']).optional(),
 });

@@ -1,7 +1,7 @@
 import { localDateAt } from '../time/periods';
 import type { SalesQuery } from './queries';
 import type { Sale } from './records';
-import { matchesSaleNumber } from './sale-number-search';
+import { hasSaleNumberPart, matchesSaleNumber } from './sale-number-search';
 
 export function isLineOf(itemId: string | undefined, line: Sale['lines'][number]): boolean {
   return !itemId || (line.productId ?? line.bundleId) === itemId;
@@ -22,6 +22,7 @@ export function matchesSalesQuery(
     (!paymentMethod || sale.payments.some(({ method }) => method === paymentMethod)) &&
     (!status || sale.status === status) &&
     (!having || Boolean(sale[having === 'correction' ? 'costCorrection' : having])) &&
+    (!query.numberPart || hasSaleNumberPart(sale.number, query.numberPart)) &&
     (!number || matchesSaleNumber(sale.number, number)) &&
     sale.lines.some((line) => isLineOf(itemId, line))
   );

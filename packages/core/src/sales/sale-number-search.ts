@@ -21,3 +21,21 @@ export function matchesSaleNumber(number: string, typed: string): boolean {
   const { prefix, serial } = saleNumberKey(typed);
   return (!prefix || prefix === sale.prefix) && (!serial || serial === sale.serial);
 }
+
+/** A serial is printed with at least this many digits. */
+export const SERIAL_DIGITS = 4;
+
+/** What is typed of a number: the start of its prefix, and some digits of its serial as printed. */
+export function saleNumberPart(typed: string): { prefix: string; digits: string } {
+  const digits = /\d*$/.exec(typed.normalize('NFKC').trim())?.[0] ?? '';
+  return { prefix: saleNumberKey(typed).prefix, digits };
+}
+
+/** `12` finds `A-0012`, `A-0120` and `B-3412`; `0012` and `a-012` find fewer. */
+export function hasSaleNumberPart(number: string, typed: string): boolean {
+  const sale = saleNumberKey(number);
+  const { prefix, digits } = saleNumberPart(typed);
+  return (
+    sale.prefix.startsWith(prefix) && sale.serial.padStart(SERIAL_DIGITS, '0').includes(digits)
+  );
+}

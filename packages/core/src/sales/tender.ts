@@ -1,5 +1,6 @@
 import {
   addMoney,
+  negateMoney,
   NO_MONEY,
   percentOf,
   subtractMoney,
@@ -57,7 +58,7 @@ function merged(parts: readonly PaidPart[]): Payment[] {
 export function settle(bill: { total: Money; cashStep: Money }, tender: Tender): Settlement {
   const { parts = [], rest, cash } = tender;
   const paid = totalOf(parts, 'amount');
-  const left = subtractMoney(bill.total, paid);
+  const left = leftToPay(bill.total, parts);
   const isInCash = rest.method === 'cash' && left > 0;
   const rounding = isInCash
     ? cashRounding(addMoney(paidBy('cash', parts), left), bill.cashStep)
@@ -70,4 +71,23 @@ export function settle(bill: { total: Money; cashStep: Money }, tender: Tender):
   const isCovered = left === 0 && parts.length > 0 && tendered === paid;
   const payments = merged(isCovered ? parts : [...parts, last]);
   return { due, rounding, total, payments, tendered, change: changeDue(total, tendered) };
+}
+
+export const leftToPay = (total: Money, parts: readonly PaidPart[]): Money =>
+  subtractMoney(total, totalOf(parts, 'amount'));
+
+/**
+ * What to propose once the customer is known. A deposit that is less than is left pays its part,
+ * and they pay the rest now; else the rest goes on their account.
+ */
+export function tenderFor(
+  customer: { owes: Money },
+  total: Money,
+  parts: readonly PaidPart[],
+): Required<Pick<Tender, 'parts' | 'rest'>> {
+  const own = parts.filter(({ method }) => method !== 'credit');
+  const deposit = negateMoney(customer.owes);
+  if (deposit <= 0 || deposit >= leftToPay(total, own))
+    return { parts: own, rest: { method: 'credit' } };
+  return { parts: [...own, { method: 'credit', amount: deposit }], rest: { method: 'cash' } };
 }

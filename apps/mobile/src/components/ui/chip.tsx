@@ -1,13 +1,13 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useIsWide } from '@/hooks/ui/use-is-wide';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { haptics } from '@/services/haptics';
+import { KeepInSight } from './chip-row';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   /** After the label, and never cut: a price, say. */
   note?: string;
@@ -64,26 +64,8 @@ export function Chip({
             {note}
           </Text>
         ) : null}
+        {selected && <KeepInSight />}
       </View>
     </Pressable>
-  );
-}
-
-/** Chips that scroll sideways through the 16 of padding around them, or with `wrap`, wrap. */
-export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactElement {
-  // A mouse cannot swipe, so a wide screen shows the scroll bar.
-  const isWide = useIsWide();
-  if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
-  return (
-    <View className="-mx-4">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={isWide}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
-      >
-        {children}
-      </ScrollView>
-    </View>
   );
 }

@@ -18,6 +18,8 @@ export interface SearchFieldProps {
   /** Inside the field at its right, such as a scan button. */
   trailing?: ReactNode;
   autoFocus?: boolean;
+  /** `words` where what is typed may become a name. */
+  autoCapitalize?: 'none' | 'words';
   ref?: Ref<TextInput>;
 }
 
@@ -28,6 +30,7 @@ export function SearchField({
   onSubmit,
   trailing,
   autoFocus,
+  autoCapitalize = 'none',
   ref,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function SearchField({
         submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
         blurOnSubmit={!onSubmit}
         autoFocus={autoFocus}
-        autoCapitalize="none"
+        autoCapitalize={autoCapitalize}
         autoCorrect={false}
         enterKeyHint="search"
         className="min-h-11 min-w-0 flex-1 px-2 py-0 text-[16px] text-ink web:outline-none"

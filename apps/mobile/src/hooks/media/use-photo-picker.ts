@@ -8,6 +8,7 @@ import {
   type PhotoProblem,
   type PickedPhoto,
 } from '@/services/media/pick-photo';
+import type { PhotoShape } from '@/services/media/shrink-photo';
 import { usePhotoPicking } from '@/stores/photo-picking';
 
 interface PhotoPicker {
@@ -22,6 +23,7 @@ interface PhotoPicker {
 export function usePhotoPicker(
   savedId: string | undefined,
   onPhoto: (uri: string) => void,
+  shape?: PhotoShape,
 ): PhotoPicker {
   const { getValues, reset } = useFormContext();
   const form = `${useRoute().name}/${savedId ?? 'new'}`;
@@ -37,7 +39,7 @@ export function usePhotoPicker(
   const recover = useEffectEvent(() => {
     const { waiting } = usePhotoPicking.getState();
     if (waiting?.form !== form) return;
-    void recoverPhoto().then((picked) => {
+    void recoverPhoto(shape).then((picked) => {
       if (picked) reset(waiting.values, { keepDefaultValues: true });
       take(picked);
     });
@@ -46,7 +48,7 @@ export function usePhotoPicker(
 
   async function pick(origin: PhotoOrigin): Promise<void> {
     usePhotoPicking.setState({ waiting: { form, values: getValues() } });
-    take(await pickPhoto(origin));
+    take(await pickPhoto(origin, shape));
   }
 
   return { pick, problem };

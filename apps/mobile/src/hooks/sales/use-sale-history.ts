@@ -1,10 +1,13 @@
 import {
+  localDateAt,
   matchesSalesQuery,
   shiftDate,
   weekEnding,
+  type LocalDate,
   type Sale,
   type SalesQuery,
 } from '@cashier/core';
+import { useEffect } from 'react';
 import { useOverlay } from '@/stores/overlay';
 import { useSale } from '@/stores/records';
 import { useCan, useToday, useUtcOffset } from '@/stores/session';
@@ -16,6 +19,8 @@ export interface SaleHistory {
   isLoading: boolean;
   /** Every sale that matches is in the list. */
   isComplete: boolean;
+  /** The days after this one are in the list whole. Undefined when all are. */
+  lastPartialDay: LocalDate | undefined;
   /** Why the older sales could not be read. */
   error: Error | null;
   loadMore(): void;
@@ -48,11 +53,22 @@ export function useSaleHistory(query: SalesQuery): SaleHistory {
     .sort(newestFirst);
   const error = enabled ? older.error : null;
   const isLoading = enabled && (older.isPending || older.isLoadingMore);
+  const isComplete = !enabled || !(isLoading || error || older.hasMore);
+  const oldest = older.items.at(-1);
+  const reached = oldest ? localDateAt(oldest.createdAt, utcOffsetMinutes) : lastOlderDay;
+
+  // One day is read whole, so that it has its total.
+  const needsMore = enabled && query.from !== undefined && query.from === query.to && older.hasMore;
+  useEffect(() => {
+    if (needsMore && !isLoading && !error) older.loadMore();
+  });
+
   return {
     sales,
+    lastPartialDay: isComplete ? undefined : reached,
     error,
     isLoading,
-    isComplete: !enabled || !(isLoading || error || older.hasMore),
+    isComplete,
     loadMore: older.loadMore,
     retry: older.refetch,
   };

@@ -1,21 +1,24 @@
 import { BUSINESS_TYPES, businessFields } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { PhotoField } from '@/components/catalog/photo-field';
 import { ChoiceField, PercentField, TextField, useZodForm } from '@/components/form';
 import { changedValues } from '@/components/form/changed-values';
 import { FormScreen } from '@/components/layout';
 import { TimeZoneField, typedTimeZoneField } from '@/components/settings/time-zone-field';
 import { Card, confirm, toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
-import { submit } from '@/stores/outbox';
+import { KEPT_PHOTO } from '@/services/catalog/edits';
+import { attachPhoto, submit } from '@/stores/outbox';
 import { useProductListings } from '@/stores/records';
 import { useBusiness, useReadOnly } from '@/stores/session';
 
 const profileForm = businessFields
-  .omit({ taxIncluded: true, servicePct: true, cashStep: true, scaleLabel: true })
+  .omit({ taxIncluded: true, servicePct: true, cashStep: true, scaleLabel: true, photoKey: true })
   .omit({ finalTaxPct: true, finalTaxThreshold: true })
-  .extend({ timeZone: typedTimeZoneField });
+  .extend({ timeZone: typedTimeZoneField, photo: z.string().nullable() });
 
 export function BusinessProfileScreen({
   navigation,
@@ -34,6 +37,7 @@ export function BusinessProfileScreen({
     receiptFooter,
     address: opened.address,
     phone: opened.phone,
+    photo: KEPT_PHOTO,
   });
   const { control } = form;
   const types = BUSINESS_TYPES.map((value) => ({
@@ -49,10 +53,11 @@ export function BusinessProfileScreen({
       confirmLabel: t('settings.profile.changeZone.confirm'),
     });
 
-  async function save(values: z.output<typeof profileForm>): Promise<void> {
+  async function save({ photo, ...values }: z.output<typeof profileForm>): Promise<void> {
     const changes = changedValues(values, opened);
     if (changes.timeZone && !(await confirmNewZone())) return;
-    await submit('business.update', changes);
+    await submit('business.update', photo === null ? { ...changes, photoKey: null } : changes);
+    if (photo) await attachPhoto({ type: 'business', id: opened.id }, photo);
     toast(t('common.saved'));
     navigation.goBack();
   }
@@ -91,6 +96,9 @@ export function BusinessProfileScreen({
         />
       </Card>
       <Card title={t('settings.profile.receipt')} icon="receipt-outline" iconTone="accent">
+        <FormProvider {...form}>
+          <PhotoField shape="logo" saved={opened} />
+        </FormProvider>
         <TextField
           multiline
           control={control}

@@ -1,30 +1,37 @@
-import { settle, type PaymentMethod, type Sale } from '@cashier/core';
+import type { Sale, Tender } from '@cashier/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Screen } from '@/components/layout';
+import { ShortageWarning } from '@/components/sales/cart/shortage-warning';
 import { isKnownCode, ringUpCode } from '@/components/sales/cashier/ring-up';
+import { BillCard } from '@/components/sales/payment/bill-card';
+import { CashEntry } from '@/components/sales/payment/cash-entry';
 import { ConfirmBar } from '@/components/sales/payment/confirm-bar';
+import { METHOD_ICONS } from '@/components/sales/payment/method-picker';
 import { PaymentForm } from '@/components/sales/payment/payment-form';
-import { useCash } from '@/components/sales/payment/use-cash';
+import { SplitButton } from '@/components/sales/payment/split-button';
+import { useTender } from '@/components/sales/payment/use-tender';
 import { PaidSale } from '@/components/sales/receipt/paid-sale';
-import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
-import { Button } from '@/components/ui';
+import { SaleReceiptButtons } from '@/components/sales/receipt/sale-receipt';
+import { Button, EmptyState, toast } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { DetailProps } from '@/navigation/types';
 import { useScans } from '@/services/scanner/scans';
-import { currentBill } from '@/stores/cart';
+import { currentBill, payBill } from '@/stores/cart';
 import { useSale } from '@/stores/records';
+import { useToday } from '@/stores/session';
 
 /** Payment, and then Receipt in its place: a route of its own takes far longer to open. */
 export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const today = useToday();
   // The customer pays the total they were told, even if a new price arrives meanwhile.
   const [bill] = useState(currentBill);
-  const [method, setMethod] = useState<PaymentMethod>('cash');
-  const cash = useCash(settle(bill, { rest: { method } }).due);
+  const paying = useTender(bill, today);
+  const { method } = paying.rest;
   const [asPaid, setPaid] = useState<Sale>();
   const sale = useSale(asPaid?.id) ?? asPaid;
   // The receipt covers the form at once, and need not wait for it to be taken down.
@@ -32,25 +39,33 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
 
   // One more item for this customer, or the first of the next one's.
   function onCode(code: string): void {
+    if (!sale && paying.parts.length > 0) return toast(t('sales.split.noScan'), 'warn');
     navigation.goBack();
     ringUpCode(code);
   }
   useScans({ onCode, isKnown: isKnownCode }, useIsFocused());
 
-  function showReceipt(paid: Sale): void {
-    setPaid(paid);
-    AccessibilityInfo.announceForAccessibility(t('sales.receipt.paid'));
+  async function confirm(tender: Tender): Promise<void> {
+    setPaid(await payBill(bill, tender));
+    AccessibilityInfo.announceForAccessibility(t('sales.receipt.title'));
   }
 
+  const aside = (
+    <>
+      <BillCard bill={bill} rounding={paying.outcome?.rounding} />
+      <ShortageWarning lines={bill.sold} />
+    </>
+  );
   return (
     <Screen
       width={sale ? 'narrow' : isWide ? 'content' : 'form'}
       title={t(sale ? 'sales.receipt.title' : 'sales.payment.title')}
       subtitle={t('sales.items', { count: bill.itemCount })}
+      actions={!sale && <SplitButton paying={paying} total={bill.total} />}
       footer={
         sale ? (
           <>
-            <ReceiptButtons isNew sale={sale} />
+            <SaleReceiptButtons isNew sale={sale} />
             <Button
               size="large"
               icon="add"
@@ -59,19 +74,23 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
             />
           </>
         ) : (
-          <View className="gap-2 md:w-[420px] md:self-end">
-            <ConfirmBar
-              bill={bill}
-              method={method}
-              cash={cash.tendered.ok ? cash.tendered.value : undefined}
-              onPaid={showReceipt}
-            />
-          </View>
+          <ConfirmBar paying={paying} onConfirm={confirm} />
         )
       }
     >
-      {hasForm && <PaymentForm bill={bill} method={method} onMethod={setMethod} cash={cash} />}
-      <PaidSale bill={bill} sale={sale} />
+      {hasForm && (
+        <PaymentForm paying={paying} day={today} aside={aside}>
+          {method === 'cash' && <CashEntry total={paying.due} cash={paying.cash} />}
+          {method !== 'cash' && method !== 'credit' && (
+            <EmptyState
+              icon={METHOD_ICONS[method]}
+              title={t(`sales.payment.check.${method}`)}
+              message={t('sales.payment.byHand')}
+            />
+          )}
+        </PaymentForm>
+      )}
+      {sale && <PaidSale sale={sale} />}
     </Screen>
   );
 }

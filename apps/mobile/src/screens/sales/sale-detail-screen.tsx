@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollScreen } from '@/components/layout';
+import { SaleActions } from '@/components/sales/history/sale-actions';
 import { SaleProfitCard } from '@/components/sales/history/sale-profit-card';
-import { VoidButton } from '@/components/sales/history/void-button';
-import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
-import { ReceiptPaper } from '@/components/sales/receipt/receipt-paper';
+import { SaleReceipt, SaleReceiptButtons } from '@/components/sales/receipt/sale-receipt';
 import { SaleStatus, STATUS_LOOKS } from '@/components/sales/sale-status';
 import { Card, LoadingState, RetryState, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
@@ -49,9 +48,9 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
           </Text>
         )}
       </Card>
-      <ReceiptPaper sale={sale} />
+      <SaleReceipt sale={sale} />
       {seesBooks && <SaleProfitCard sale={sale} />}
-      <VoidButton sale={sale} />
+      <SaleActions sale={sale} />
     </>
   );
 }
@@ -62,7 +61,7 @@ export function SaleDetailScreen({ route }: DetailProps<'SaleDetail'>): ReactEle
   return (
     <ScrollScreen
       title={sale ? t('sales.detail.title', { number: sale.number }) : t('sales.detail.loading')}
-      footer={sale && <ReceiptButtons sale={sale} />}
+      footer={sale && <SaleReceiptButtons sale={sale} />}
     >
       {sale && <SaleDetail sale={sale} />}
       {!sale && (error ? <RetryState error={error} onRetry={retry} /> : <LoadingState />)}

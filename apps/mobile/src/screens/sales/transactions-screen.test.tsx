@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { saleRecordOf } from '@cashier/core';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { submit } from '@/stores/outbox';
@@ -10,13 +11,14 @@ const teh = aProduct({ name: 'Teh' });
 
 function aSale(number: string, daysAgo: number, fields = {}): any {
   const line = { id: randomUUID(), productId: teh.id, name: 'Teh', qty: 1, unitPrice: 10_000 };
-  return {
-    ...{ id: randomUUID(), businessId: teh.businessId, number, memberId: randomUUID() },
-    ...{ createdAt: subDays(new Date(), daysAgo).toISOString(), status: 'completed' },
-    ...{ lines: [{ ...line, lineCost: 6000 }], cogs: 6000, subtotal: 10_000, discount: 0 },
-    ...{ taxRatePct: 0, tax: 0, total: 10_000, paymentMethod: 'cash', tendered: 10_000, change: 0 },
-    ...fields,
+  const payload: any = {
+    ...{ id: randomUUID(), number, lines: [{ ...line, lineCost: 6000 }] },
+    ...{ subtotal: 10_000, discount: 0, taxRatePct: 0, tax: 0, total: 10_000 },
+    ...{ paymentMethod: 'cash', tendered: 10_000, change: 0, ...fields },
   };
+  const createdAt = subDays(new Date(), daysAgo).toISOString();
+  const stamp = { businessId: teh.businessId, memberId: randomUUID(), createdAt };
+  return { ...saleRecordOf(payload, stamp), status: 'completed', cogs: 6000 };
 }
 
 const sales = [aSale('A-0001', 1, { paymentMethod: 'card' }), aSale('A-0002', 0)];
@@ -28,6 +30,10 @@ test('offline it lists the week, newest first, and narrows by day and number', a
   await renderScreen('Transactions');
   expect(numbers()).toEqual(['A-0002', 'A-0001']);
   expect(await screen.findByText(/older than 7 days/)).toBeOnTheScreen();
+
+  expect(screen.getAllByTestId('day-heading')[1]).toHaveTextContent('Yesterday1 sale · Rp10,000');
+  await fireEventAsync.changeText(screen.getByLabelText('Sale number'), '000');
+  expect(numbers()).toHaveLength(2);
 
   await press('Yesterday');
   expect(numbers()).toEqual(['A-0001']);

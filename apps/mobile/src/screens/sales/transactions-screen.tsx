@@ -1,8 +1,17 @@
-import { LIMITS, totalOf, type Sale, type SalesQuery } from '@cashier/core';
+import {
+  dayTakings,
+  groupBy,
+  LIMITS,
+  matchesSaleNumber,
+  totalOf,
+  type Sale,
+  type SalesQuery,
+} from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
+import { DayHeading } from '@/components/sales/history/day-heading';
 import { SaleFilters } from '@/components/sales/history/sale-filters';
 import { SaleRow } from '@/components/sales/history/sale-row';
 import { Banner, EmptyState, FigureRow, List, SearchField, Text } from '@/components/ui';
@@ -40,14 +49,31 @@ export function TransactionsScreen({
   route,
 }: DetailProps<'Transactions'>): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const openTab = useOpenTab();
   const seesAll = useCan('seeAllSales');
   const [search, setSearch] = useState('');
   const filter = route.params?.filter ?? {};
-  const query = { ...filter, number: search.trim().slice(0, LIMITS.nameLength) || undefined };
-  const { sales, isLoading, isComplete, error, loadMore, retry } = useSaleHistory(query);
+  const typed = search.trim().slice(0, LIMITS.nameLength);
+  const query = { ...filter, numberPart: typed || undefined };
+  const { sales, lastPartialDay, isLoading, isComplete, error, loadMore, retry } =
+    useSaleHistory(query);
+  const isExact = ({ number }: Sale): number => Number(matchesSaleNumber(number, typed));
+  const ordered = typed ? [...sales].sort((a, b) => isExact(b) - isExact(a)) : sales;
+  const rows = ordered.map((sale) => ({ sale, day: format.dayOf(sale.createdAt) }));
+  const rowsByDay = groupBy(rows, 'day');
+  const hasDayTotals = !typed && !(filter.from && filter.from === filter.to);
   const narrow = (change: SalesQuery): void =>
     navigation.setParams({ filter: { ...filter, ...change } });
+
+  function headingOf(day: string): ReactElement {
+    if (!hasDayTotals) return <DayHeading day={day} />;
+    if (lastPartialDay && day <= lastPartialDay) {
+      return <DayHeading day={day} onAskTotal={() => narrow({ from: day, to: day })} />;
+    }
+    const ofDay = (rowsByDay.get(day) ?? []).map(({ sale }) => sale);
+    return <DayHeading day={day} takings={dayTakings(ofDay)} />;
+  }
 
   function showAll(): void {
     setSearch('');
@@ -76,16 +102,17 @@ export function TransactionsScreen({
         <SearchField placeholder={t('sales.history.search')} value={search} onChange={setSearch} />
       }
     >
+      <SaleFilters filter={filter} onChange={narrow} />
       <List
-        items={sales}
-        keyOf={({ id }) => id}
-        renderItem={(sale, index) => <SaleRow sale={sale} above={sales[index - 1]} />}
-        header={
+        items={rows}
+        keyOf={({ sale }) => sale.id}
+        renderItem={({ sale, day }, index) => (
           <>
-            <SaleFilters filter={filter} onChange={narrow} />
-            {isComplete && sales.length > 0 && <Takings sales={sales} />}
+            {rows[index - 1]?.day !== day && headingOf(day)}
+            <SaleRow sale={sale} />
           </>
-        }
+        )}
+        header={isComplete && sales.length > 0 && <Takings sales={sales} />}
         footer={
           <>
             {error && (

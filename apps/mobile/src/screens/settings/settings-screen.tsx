@@ -28,6 +28,13 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
             subtitle={t('settings.profile.help')}
             onPress={() => navigation.navigate('BusinessProfile')}
           />
+          <ListRow
+            icon="calculator-outline"
+            tone="good"
+            title={t('sales.settings.title')}
+            subtitle={t('sales.settings.help')}
+            onPress={() => navigation.navigate('SellingSettings')}
+          />
         </RowGroup>
       )}
       <PrinterCard />

@@ -15,9 +15,11 @@ import { Scanners } from '@/components/sales/cashier/scanners';
 import { ShelfView } from '@/components/sales/cashier/shelf-view';
 import { TillSearch } from '@/components/sales/cashier/till-search';
 import { dismissToast, IconButton } from '@/components/ui';
+import { usePhoto } from '@/hooks/media/use-photo';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
 import { currentBill, dropCartIfSold } from '@/stores/cart';
+import { useBusiness } from '@/stores/session';
 
 const PANEL_WIDTH = 376;
 
@@ -34,6 +36,8 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
   const isCartOpen = open === 'cart' && !isWide;
 
   useEffect(() => void dropCartIfSold().catch(showFailure), []);
+  // Fetched now, so that a receipt has the logo offline.
+  usePhoto(useBusiness());
 
   const close = (): void => setOpen(undefined);
 

@@ -1,3 +1,4 @@
+import { SERIAL_DIGITS } from '@cashier/core';
 import { z } from 'zod';
 import type { Ports } from '../ports';
 import { createSharedRecord } from '../storage/shared-record';
@@ -102,7 +103,7 @@ export function createInstallation({ storage, clock, newId }: Ports): Installati
         lastSaleNumber: stored.lastSaleNumber + 1,
         lastSales: [...(stored.lastSales ?? []), saleId].slice(-LAST_SALES_NOTED),
       }));
-      const serial = String(taken.lastSaleNumber).padStart(4, '0');
+      const serial = String(taken.lastSaleNumber).padStart(SERIAL_DIGITS, '0');
       return { number: `${prefixFor(taken, businessId)}-${serial}`, ...datedBy(taken) };
     },
     mayHaveSold: (saleId) => record.get().lastSales?.includes(saleId) ?? true,

@@ -17,8 +17,8 @@ export async function cachedPhotoUri(
 /** Removes the cached photos that no record on the device shows. */
 export async function tidyPhotoCache({ ports, view }: DeviceData): Promise<void> {
   const names = await ports.photoFiles.names();
-  const { products, bundles, attendance } = view.records;
-  const shown = [...products.list(), ...bundles.list(), ...attendance.list()];
+  const { businesses, products, bundles, attendance } = view.records;
+  const shown = [...businesses.list(), ...products.list(), ...bundles.list(), ...attendance.list()];
   const inUse = new Set(shown.map(({ photoKey }) => photoKey && sentPhotoName(photoKey)));
   for (const name of names) {
     if (name.startsWith(SENT_PREFIX) && !inUse.has(name)) await ports.photoFiles.remove(name);

@@ -1,15 +1,22 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-const LONGEST_SIDE_PIXELS = 800;
+/** A logo is a PNG, since in a JPEG what was transparent turns black. */
+const SHAPES = {
+  photo: { longestSide: 800, format: SaveFormat.JPEG },
+  logo: { longestSide: 400, format: SaveFormat.PNG },
+};
 const JPEG_QUALITY = 0.7;
 
-/** A small JPEG of the image, without its location tags. Rejects if it is no image. */
-export async function shrinkPhoto(uri: string): Promise<string> {
+export type PhotoShape = keyof typeof SHAPES;
+
+/** A small copy of the image, without its location tags. Rejects if it is no image. */
+export async function shrinkPhoto(uri: string, shape: PhotoShape = 'photo'): Promise<string> {
+  const { longestSide, format } = SHAPES[shape];
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE_PIXELS) {
+  if (Math.max(image.width, image.height) > longestSide) {
     const side = image.width > image.height ? 'width' : 'height';
-    image = await context.resize({ [side]: LONGEST_SIDE_PIXELS }).renderAsync();
+    image = await context.resize({ [side]: longestSide }).renderAsync();
   }
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  return (await image.saveAsync({ format, compress: JPEG_QUALITY })).uri;
 }

@@ -8,6 +8,7 @@ function changeSaving({ payload }: PhotoItem, photoKey: string): Change {
   if (payload.of === 'selfie') {
     return { kind: 'attendance.photo', payload: { date: payload.date, photoKey } };
   }
+  if (payload.of === 'business') return { kind: 'business.update', payload: { photoKey } };
   return { kind: `${payload.of}.save`, payload: { id: payload.id, photoKey } };
 }
 

@@ -18,7 +18,7 @@ import { z } from 'zod';
 export const FLAG_AFTER_ATTEMPTS = 5;
 
 const photoPayload = z.union([
-  z.object({ of: z.enum(['product', 'bundle']), id: idField }),
+  z.object({ of: z.enum(['product', 'bundle', 'business']), id: idField }),
   z.object({ of: z.literal('selfie'), date: dateField }),
 ]);
 

@@ -34,7 +34,8 @@ import {
 } from './item';
 
 export type PaidCart = Omit<PayloadInput<'sale.create'>, 'number'>;
-export type PhotoTarget = { type: 'product' | 'bundle'; id: string } | { type: 'selfie' };
+export type PhotoTarget =
+  { type: 'product' | 'bundle' | 'business'; id: string } | { type: 'selfie' };
 
 export interface Writer {
   /** `seen` is the record being changed, where it may be older than the device keeps. */
@@ -99,8 +100,8 @@ export function createWriter(device: DeviceData): Writer {
     if (!isAllHeld(seen)) item.seen = seen;
     view.check(item);
     await outbox.append(item);
-    if ('id' in payload && 'photoKey' in payload && payload.photoKey !== undefined) {
-      await dropUnsentPhotos(device, payload.id);
+    if (kind !== 'attendance.photo' && 'photoKey' in payload && payload.photoKey !== undefined) {
+      await dropUnsentPhotos(device, 'id' in payload ? payload.id : author.businessId);
     }
   }
 

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { ReceiptButtons } from '@/components/sales/receipt/receipt-buttons';
+import { SaleReceiptButtons } from '@/components/sales/receipt/sale-receipt';
 import { downloadExport } from '@/stores/exports';
 import { recordSale } from '@/stores/outbox';
 import { usePrinter } from '@/stores/printer';
@@ -47,7 +47,7 @@ async function showNewSale() {
     ...{ subtotal: 9000, discount: 0, taxRatePct: 0, tax: 0, total: 9000 },
     ...{ paymentMethod: 'cash', tendered: 9000, change: 0 },
   });
-  await renderPart(<ReceiptButtons sale={sale} isNew />);
+  await renderPart(<SaleReceiptButtons sale={sale} isNew />);
   return sale;
 }
 
@@ -104,9 +104,9 @@ test('with no printer, the receipt is shared as a PDF named after the sale', asy
 test('a receipt that cannot be made says so, and can be shared again', async () => {
   await showNewSale();
   jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error('ENOSPC'));
-  await press(/Share/);
+  await press(/Share PDF/);
   expect(await screen.findByText(/The receipt could not be made/)).toBeOnTheScreen();
-  await press(/Share/);
+  await press(/Share PDF/);
   expect(lastShared().html).toContain('Kopi Susu');
 });
 

@@ -14,6 +14,7 @@ const ROWS = {
     servicePct: 0,
     cashStep: 0,
     scaleLabel: '',
+    photoKey: null,
     address: '',
     phone: '',
     finalTaxPct: 0,

@@ -5,6 +5,7 @@ const COLUMNS = {
     taxIncluded: 'bigint not null default 0',
     servicePct: 'double precision not null default 0',
     cashStep: 'bigint not null default 0',
+    photoKey: 'text',
     scaleLabel: "text not null default ''",
   },
   sales: {

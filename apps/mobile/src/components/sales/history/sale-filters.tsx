@@ -117,9 +117,10 @@ function OtherChips({ filter, onChange }: FilterProps): ReactElement | null {
   );
 }
 
+/** Above the list and not in it, so that what is chosen stays in sight. */
 export function SaleFilters(props: FilterProps): ReactElement {
   return (
-    <View className="-mt-2">
+    <View className="w-full max-w-form self-center px-4 pt-2">
       <DateChips {...props} />
       <CashierChips {...props} />
       <OtherChips {...props} />

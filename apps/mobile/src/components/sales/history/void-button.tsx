@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/language/use-format';
 import { useCountedSince } from '@/hooks/sales/use-counted-since';
 import { haptics } from '@/services/haptics';
 import { submit } from '@/stores/outbox';
-import { useCan, useReadOnly, useToday } from '@/stores/session';
+import { useReadOnly, useToday } from '@/stores/session';
 
 function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
@@ -29,14 +29,11 @@ function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   );
 }
 
-/** Absent for a cashier, and once the sale is voided. */
-export function VoidButton({ sale }: { sale: Sale }): ReactElement | null {
+export function VoidButton({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const mayVoid = useCan('voidSale');
   const isReadOnly = useReadOnly();
   const [isAsking, setAsking] = useState(false);
-  if (!mayVoid || sale.status === 'voided') return null;
 
   async function voidSale(reason: string): Promise<void> {
     await submit('sale.void', { id: sale.id, reason }, { sales: [sale] });

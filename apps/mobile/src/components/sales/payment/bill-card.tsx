@@ -1,4 +1,4 @@
-import { lineAmount, type Bill } from '@cashier/core';
+import { lineAmount, addMoney, NO_MONEY, type Bill, type Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -8,7 +8,13 @@ import { describeLine } from '@/services/sales/receipt/receipt';
 import { TotalRows } from '../total-rows';
 
 /** What is being paid for, where there is room beside the keypad. */
-export function BillCard({ bill }: { bill: Bill }): ReactElement {
+export function BillCard({
+  bill,
+  rounding = NO_MONEY,
+}: {
+  bill: Bill;
+  rounding?: Money;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -29,7 +35,7 @@ export function BillCard({ bill }: { bill: Bill }): ReactElement {
         ))}
       </ScrollView>
       <Divider />
-      <TotalRows totals={bill} />
+      <TotalRows totals={{ ...bill, rounding, total: addMoney(bill.total, rounding) }} />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { TextInput, View } from 'react-native';
 import { Chip, ChipRow, FieldError, Text } from '@/components/ui';
 import { FONTS } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { describeFailure } from '@/language/describe-error';
 import { tookScanFrom } from '@/services/scanner/scans';
@@ -17,19 +18,21 @@ function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
+  const isShort = useIsShort();
   const [isTyping, setTyping] = useState(false);
   const { text, tendered } = cash;
   return (
     <View
       className={clsx(
-        'rounded border bg-card px-3 pt-1.5',
+        'rounded border bg-card px-3',
+        isShort ? 'flex-row items-center gap-2' : 'pt-1.5',
         !tendered.ok ? 'border-bad-ink' : isTyping ? 'border-primary-ink' : 'border-line-strong',
       )}
     >
       <Text variant="caption" tone="second">
         {t('sales.payment.received')}
       </Text>
-      <View className="-mt-1.5 flex-row items-center gap-2">
+      <View className={clsx('flex-row items-center gap-2', isShort ? 'flex-1' : '-mt-1.5')}>
         <Text variant="heading" tone="faint">
           {currencySymbol(format.currency)}
         </Text>
@@ -60,7 +63,7 @@ export function CashEntry({ total, cash }: { total: Money; cash: Cash }): ReactE
   const { tendered } = cash;
   const handed = tendered.ok ? tendered.value : undefined;
   return (
-    <View className="grow gap-1.5">
+    <View className={useIsShort() ? 'grow' : 'grow gap-1.5'}>
       <CashField total={total} cash={cash} />
       {!tendered.ok && <FieldError>{describeFailure({ code: tendered.problem }, t)}</FieldError>}
       <ChipRow>

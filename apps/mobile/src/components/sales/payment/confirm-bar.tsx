@@ -1,69 +1,85 @@
-import {
-  negateMoney,
-  settle,
-  type Bill,
-  type Money,
-  type PaymentMethod,
-  type Sale,
-} from '@cashier/core';
+import { addMoney, negateMoney, paidBy, type Money, type Tender } from '@cashier/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button } from '@/components/ui';
+import { Banner, Box, Button, Text, type TextTone } from '@/components/ui';
+import { useFormat } from '@/hooks/language/use-format';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { describeError } from '@/language/describe-error';
 import { haptics } from '@/services/haptics';
-import { payBill } from '@/stores/cart';
 import { LargeAmount } from '../large-amount';
+import type { Paying } from './use-tender';
 
-interface ConfirmBarProps {
-  bill: Bill;
-  method: PaymentMethod;
-  /** Undefined while what was typed cannot be read. */
-  cash: Money | undefined;
-  onPaid: (sale: Sale) => void;
+interface Result {
+  label: `sales.${'change' | 'payment.short' | 'credit.willOwe' | 'credit.depositLeft'}`;
+  amount: Money;
+  tone: TextTone;
 }
 
-export function ConfirmBar({ bill, method, cash, onPaid }: ConfirmBarProps): ReactElement {
+/** The figure to tell the customer: their change, or what they will owe in all. */
+function resultOf({ rest, outcome, customer }: Paying): Result | undefined {
+  if (outcome && customer && rest.method === 'credit') {
+    const owes = addMoney(customer.owes, paidBy('credit', outcome.payments));
+    if (owes > 0) return { label: 'sales.credit.willOwe', amount: owes, tone: 'warn' };
+    return { label: 'sales.credit.depositLeft', amount: negateMoney(owes), tone: 'good' };
+  }
+  if (!outcome || rest.method !== 'cash') return undefined;
+  const { change } = outcome;
+  if (change >= 0) return { label: 'sales.change', amount: change, tone: 'good' };
+  return { label: 'sales.payment.short', amount: negateMoney(change), tone: 'bad' };
+}
+
+interface ConfirmBarProps {
+  paying: Paying;
+  /** It is called once, unless it rejects. */
+  onConfirm: (tender: Tender) => Promise<void>;
+}
+
+export function ConfirmBar({ paying, onConfirm }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const isShort = useIsShort();
   const isUnderWay = useRef(false);
   const [failure, setFailure] = useState<string>();
-  const tender = { rest: { method }, cash };
-  const change = method === 'cash' && cash === undefined ? undefined : settle(bill, tender).change;
+  const { outcome } = paying;
+  const result = resultOf(paying);
 
   function confirm(): void {
-    if (isUnderWay.current || change === undefined) return;
+    if (isUnderWay.current || !outcome) return;
     isUnderWay.current = true;
-    payBill(bill, tender).then(
-      (sale) => {
-        haptics.success();
-        onPaid(sale);
-      },
-      (error: unknown) => {
-        isUnderWay.current = false;
-        haptics.error();
-        setFailure(describeError(error, t));
-      },
-    );
+    onConfirm(outcome.tender).then(haptics.success, (error: unknown) => {
+      isUnderWay.current = false;
+      haptics.error();
+      setFailure(describeError(error, t));
+    });
   }
 
   return (
-    <>
+    <Box className="gap-2 md:w-[420px] md:self-end">
       {failure && <Banner tone="bad" title={t('sales.payment.failed')} message={failure} />}
-      {method === 'cash' && change !== undefined && (
-        <LargeAmount
-          testID="change-due"
-          label={t(change < 0 ? 'sales.payment.short' : 'sales.change')}
-          amount={change < 0 ? negateMoney(change) : change}
-          tone={change < 0 ? 'bad' : 'good'}
-        />
+      {result && !isShort && (
+        <LargeAmount testID="change-due" {...result} label={t(result.label)} />
       )}
-      <Button
-        size="large"
-        variant="good"
-        icon="checkmark-circle"
-        label={t('sales.payment.confirm')}
-        disabled={change === undefined || change < 0}
-        onPress={confirm}
-      />
-    </>
+      <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        {result && isShort && (
+          <Box testID="change-due" aria-live="polite" className="min-w-24">
+            <Text variant="caption" tone={result.tone}>
+              {t(result.label)}
+            </Text>
+            <Text tabular variant="title" tone={result.tone}>
+              {format.money(result.amount)}
+            </Text>
+          </Box>
+        )}
+        <Button
+          size="large"
+          variant="good"
+          icon={isShort ? undefined : 'checkmark-circle'}
+          label={t('sales.payment.confirm')}
+          disabled={!outcome || outcome.change < 0}
+          onPress={confirm}
+          className="grow"
+        />
+      </Box>
+    </Box>
   );
 }

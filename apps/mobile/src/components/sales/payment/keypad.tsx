@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { BACKSPACE, keypadRows } from '@/services/sales/cash-entry';
 import { haptics } from '@/services/haptics';
 
 export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElement {
   const { t } = useTranslation();
   const { currency, language } = useFormat();
+  const gap = useIsShort() ? 'gap-1' : 'gap-2';
   return (
-    <Box className="grow gap-2">
+    <Box className={`grow ${gap}`}>
       {keypadRows(currency, language).map((keys) => (
-        <Box key={keys[0]} className="min-h-11 grow flex-row gap-2">
+        <Box key={keys[0]} className={`min-h-11 grow flex-row ${gap}`}>
           {keys.map((key) => (
             <Pressable
               key={key}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Pressable, Text, type IconName } from '@/components/ui';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { haptics } from '@/services/haptics';
 
 export const METHOD_ICONS: Readonly<Record<PaymentMethod, IconName>> = {
@@ -21,13 +22,14 @@ interface MethodPickerProps {
 
 export function MethodPicker({ value, onChange }: MethodPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   return (
     <View
       role="radiogroup"
       aria-label={t('sales.payment.method')}
-      className="flex-row flex-wrap gap-2"
+      className="flex-row flex-wrap gap-1"
     >
-      {PAYMENT_METHODS.filter((method) => method !== 'credit').map((method) => {
+      {PAYMENT_METHODS.map((method) => {
         const isChosen = method === value;
         return (
           <Pressable
@@ -39,13 +41,16 @@ export function MethodPicker({ value, onChange }: MethodPickerProps): ReactEleme
               onChange(method);
             }}
             className={clsx(
-              'min-h-14 min-w-16 grow items-center justify-center gap-0.5 rounded border px-2 active:opacity-70',
+              'min-w-11 grow items-center justify-center rounded border px-0.5 active:opacity-70',
+              isShort ? 'min-h-11' : 'min-h-14 gap-0.5',
               isChosen ? 'border-primary-ink bg-primary-tint' : 'border-line bg-card',
             )}
           >
             <Icon name={METHOD_ICONS[method]} color={isChosen ? 'primary-ink' : 'ink-second'} />
             <Text variant="caption" weight="semibold" tone={isChosen ? 'primary' : 'second'}>
-              {t(`common.paymentMethods.${method}`)}
+              {t(
+                method === 'ewallet' ? 'sales.payment.ewallet' : `common.paymentMethods.${method}`,
+              )}
             </Text>
           </Pressable>
         );

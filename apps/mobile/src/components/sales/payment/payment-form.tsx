@@ -1,53 +1,118 @@
-import { settle, type Bill, type PaymentMethod } from '@cashier/core';
-import type { ReactElement } from 'react';
+import { goesToAccount, percentOf, type LocalDate, type PaymentMethod } from '@cashier/core';
+import { clsx } from 'clsx';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Box, EmptyState } from '@/components/ui';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Box, Text } from '@/components/ui';
+import { ABOVE_ACTION_BAR } from '@/constants/theme';
+import { useFormat } from '@/hooks/language/use-format';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
-import { ShortageWarning } from '../cart/shortage-warning';
 import { LargeAmount } from '../large-amount';
-import { BillCard } from './bill-card';
-import { CashEntry } from './cash-entry';
-import { METHOD_ICONS, MethodPicker } from './method-picker';
-import type { Cash } from './use-cash';
+import { CreditEntry } from './credit-entry';
+import { CustomerSheet } from './customer-sheet';
+import { MeansChips } from './means-chips';
+import { MethodPicker } from './method-picker';
+import { PaidParts } from './paid-parts';
+import { useMeans } from './use-means';
+import type { Paying } from './use-tender';
 
-interface PaymentFormProps {
-  bill: Bill;
-  method: PaymentMethod;
-  onMethod: (method: PaymentMethod) => void;
-  cash: Cash;
+const FILLING = { flexGrow: 1 };
+
+function AccountChoice({ paying: { rest, due, change } }: { paying: Paying }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const feePct = rest.account?.feePct ?? 0;
+  return (
+    <Box className="gap-1">
+      <MeansChips
+        label={t('sales.payment.account')}
+        methods={[rest.method]}
+        value={rest}
+        onChange={(means) => change({ rest: means })}
+      />
+      {feePct > 0 && (
+        <Text variant="small" tone="second">
+          {t('sales.payment.fee', {
+            rate: format.percent(feePct),
+            fee: format.money(percentOf(due, feePct)),
+          })}
+        </Text>
+      )}
+    </Box>
+  );
 }
 
-export function PaymentForm({ bill, method, onMethod, cash }: PaymentFormProps): ReactElement {
+interface PaymentFormProps {
+  paying: Paying;
+  /** The day of the sale. */
+  day: LocalDate;
+  /** Beside the form on a wide screen. */
+  aside?: ReactNode;
+  /** Under the choice of a method. */
+  children?: ReactNode;
+}
+
+export function PaymentForm({ paying, day, aside, children }: PaymentFormProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { due } = settle(bill, { rest: { method } });
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="w-full max-w-content grow flex-row gap-8 self-center px-4 py-3"
-    >
-      {isWide && (
-        <Box className="flex-1 gap-3 pt-1">
-          <BillCard bill={bill} />
-          <ShortageWarning lines={bill.sold} />
-        </Box>
+  const isShort = useIsShort();
+  const { usual } = useMeans();
+  const [isFindingCustomer, setFindingCustomer] = useState(false);
+  const { rest, parts, due, customerId } = paying;
+
+  function chooseMethod(method: PaymentMethod): void {
+    paying.change({ rest: usual(method) });
+    if (method === 'credit' && !customerId) setFindingCustomer(true);
+  }
+
+  const content = (
+    <Box
+      className={clsx(
+        'w-full max-w-content grow flex-row justify-center gap-8 self-center px-4',
+        isShort ? 'py-1' : 'py-3',
       )}
-      <Box className={isWide ? 'max-h-[620px] w-[420px] gap-3' : 'flex-1 gap-3'}>
-        <LargeAmount testID="total-due" label={t('sales.total')} amount={due} />
-        <MethodPicker value={method} onChange={onMethod} />
-        {method === 'cash' ? (
-          <CashEntry total={due} cash={cash} />
-        ) : (
-          method !== 'credit' && (
-            <EmptyState
-              icon={METHOD_ICONS[method]}
-              title={t(`sales.payment.check.${method}`)}
-              message={t('sales.payment.byHand')}
-            />
-          )
+    >
+      {isWide && aside && <Box className="flex-1 gap-3 pt-1">{aside}</Box>}
+      <Box
+        className={clsx(isWide ? 'max-h-[620px] w-[420px]' : 'flex-1', isShort ? 'gap-1' : 'gap-3')}
+      >
+        <PaidParts paying={paying} />
+        <LargeAmount
+          testID="total-due"
+          label={t(parts.length > 0 ? 'sales.split.left' : 'sales.total')}
+          amount={due}
+        />
+        <MethodPicker value={rest.method} onChange={chooseMethod} />
+        {goesToAccount(rest.method) && <AccountChoice paying={paying} />}
+        {rest.method === 'credit' && (
+          <CreditEntry paying={paying} day={day} onFindCustomer={() => setFindingCustomer(true)} />
         )}
+        {children}
       </Box>
-    </ScrollView>
+    </Box>
+  );
+  // Only credit has a field that calls up a phone's keyboard.
+  const Scroller = rest.method === 'credit' ? KeyboardAwareScrollView : ScrollView;
+  return (
+    <>
+      <Scroller
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={FILLING}
+        {...(rest.method === 'credit' && { bottomOffset: ABOVE_ACTION_BAR })}
+      >
+        {content}
+      </Scroller>
+      {isFindingCustomer && (
+        <CustomerSheet
+          onChoose={(customer) => {
+            paying.chooseCustomer(customer);
+            setFindingCustomer(false);
+          }}
+          onClose={() => setFindingCustomer(false)}
+        />
+      )}
+    </>
   );
 }

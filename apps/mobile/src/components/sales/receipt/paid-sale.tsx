@@ -1,70 +1,53 @@
-import type { Bill, Sale } from '@cashier/core';
-import { clsx } from 'clsx';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { paidBy, type Sale } from '@cashier/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Box, Card, Text, TintedIcon } from '@/components/ui';
-import { unpaidSaleOf } from '@/services/sales/receipt/receipt';
-import { now, useMe } from '@/stores/session';
-import { VoidButton } from '../history/void-button';
+import { useContact } from '@/stores/records';
+import { SaleActions } from '../history/sale-actions';
 import { LargeAmount } from '../large-amount';
 import { SaleStatus } from '../sale-status';
-import { ReceiptPaper } from './receipt-paper';
+import { SaleReceipt } from './sale-receipt';
 
-function Outcome({
-  id,
-  status,
-  change,
-}: Pick<Sale, 'status' | 'change'> & { id?: string }): ReactElement {
+const LOOKS = {
+  paid: { name: 'checkmark', tone: 'good' },
+  owed: { name: 'book-outline', tone: 'warn' },
+  wasVoided: { name: 'ban-outline', tone: 'bad' },
+} as const;
+
+function Outcome({ sale: { status, change, payments, customerId } }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
-  const isVoided = status === 'voided';
+  const owes = useContact(customerId)?.owes ?? 0;
+  const isOwed = owes > 0 && paidBy('credit', payments) > 0;
+  const outcome = status === 'voided' ? 'wasVoided' : isOwed ? 'owed' : 'paid';
   return (
     <Card>
       <Box className="flex-row items-center gap-3">
-        <TintedIcon
-          round
-          name={isVoided ? 'ban-outline' : 'checkmark'}
-          tone={isVoided ? 'bad' : 'good'}
-        />
+        <TintedIcon round {...LOOKS[outcome]} />
         <Text variant="heading" className="flex-1">
-          {t(isVoided ? 'sales.receipt.wasVoided' : 'sales.receipt.paid')}
+          {t(`sales.receipt.${outcome}`)}
         </Text>
-        <SaleStatus id={id} status={status} />
+        <SaleStatus status={status} />
       </Box>
-      {!isVoided && change > 0 && (
+      {status !== 'voided' && change > 0 && (
         <LargeAmount testID="change-given" label={t('sales.change')} amount={change} tone="good" />
       )}
     </Card>
   );
 }
 
-/**
- * It is drawn out of sight while the customer pays, so that Confirm has only to fill in the number
- * and the payment. Nothing of it shows until there is a stored `sale`.
- */
-export function PaidSale({ bill, sale }: { bill: Bill; sale?: Sale }): ReactElement | null {
-  const me = useMe();
-  const [likelySale] = useState(() => unpaidSaleOf(bill, me.id, now()));
-  const isKeypadDrawn = useDeferredValue(true, false);
-  if (!sale && !isKeypadDrawn) return null;
-
-  const shown = sale ?? likelySale;
+/** Lies over the payment form. */
+export function PaidSale({ sale }: { sale: Sale }): ReactElement {
   return (
-    <Box
-      aria-hidden={!sale}
-      className={clsx(
-        'absolute inset-0 bg-page',
-        !sale && 'pointer-events-none opacity-0 web:invisible',
-      )}
-    >
+    <Box className="absolute inset-0 bg-page">
       <ScrollView
-        keyboardShouldPersistTaps="handled"
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="w-full max-w-narrow gap-4 self-center p-4"
       >
-        <Outcome id={sale?.id} status={shown.status} change={shown.change} />
-        <ReceiptPaper sale={shown} />
-        {sale && <VoidButton sale={sale} />}
+        <Outcome sale={sale} />
+        <SaleReceipt sale={sale} />
+        <SaleActions sale={sale} />
       </ScrollView>
     </Box>
   );

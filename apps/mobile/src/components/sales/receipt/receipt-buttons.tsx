@@ -1,21 +1,24 @@
-import type { Sale } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Button, toast } from '@/components/ui';
+import { Box, Button, IconButton, toast } from '@/components/ui';
+import { shareText } from '@/services/platform/share-text';
 import { printReceipt, shareReceipt } from '@/services/sales/receipt/print-receipt';
-import type { Receipt } from '@/services/sales/receipt/receipt';
+import { receiptText, type Receipt } from '@/services/sales/receipt/receipt';
 import { CameOutDialog } from './came-out-dialog';
-import { useReceiptOf } from './use-receipt-of';
 
 type Original = 'unprinted' | 'printed' | 'unknown';
 
-/** Only the first print of a sale just made is the original. */
-export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean }): ReactElement {
+interface ReceiptButtonsProps {
+  receiptWith: (mark?: 'reprint') => Receipt;
+  isNew?: boolean;
+}
+
+/** Only the first print of a receipt just made is the original. */
+export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): ReactElement {
   const { t } = useTranslation();
   const [original, setOriginal] = useState<Original>(isNew ? 'unprinted' : 'printed');
   const [isAsking, setAsking] = useState(false);
   const [busyWith, setBusyWith] = useState<'print' | 'share'>();
-  const receiptOf = useReceiptOf(sale.memberId);
   const wasPrinted = original === 'printed';
 
   async function print(receipt: Receipt, isCopy: boolean): Promise<void> {
@@ -33,10 +36,17 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
   function run(job: 'print' | 'share', isCopy = wasPrinted): void {
     if (busyWith) return;
     setBusyWith(job);
-    const receipt = receiptOf(sale, isCopy ? 'reprint' : undefined);
+    const receipt = receiptWith(isCopy ? 'reprint' : undefined);
     void (job === 'print' ? print(receipt, isCopy) : shareReceipt(receipt))
       .catch(() => toast(t('sales.receipt.failed'), 'bad'))
       .then(() => setBusyWith(undefined));
+  }
+
+  function shareAsText(): void {
+    shareText(receiptText(receiptWith())).then(
+      (outcome) => outcome === 'copied' && toast(t('sales.receipt.copied')),
+      () => toast(t('sales.receipt.failed'), 'bad'),
+    );
   }
 
   return (
@@ -48,7 +58,7 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
         label={t(wasPrinted ? 'sales.receipt.printAgain' : 'sales.receipt.print')}
         busy={busyWith === 'print'}
         onPress={() => (original === 'unknown' ? setAsking(true) : run('print'))}
-        className="flex-1"
+        className="shrink grow"
       />
       <Button
         variant="tinted"
@@ -57,7 +67,13 @@ export function ReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean })
         label={t('sales.receipt.share')}
         busy={busyWith === 'share'}
         onPress={() => run('share')}
-        className="flex-1"
+        className="shrink grow"
+      />
+      <IconButton
+        variant="tinted"
+        icon="chatbubble-ellipses-outline"
+        label={t('sales.receipt.asText')}
+        onPress={shareAsText}
       />
       {isAsking && <CameOutDialog onAnswer={answer} onClose={() => setAsking(false)} />}
     </Box>

@@ -1,15 +1,24 @@
-import type { Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { Box, Card, Divider, FigureRow, Text } from '@/components/ui';
-import { useReceiptOf } from './use-receipt-of';
+import { Box, Card, Divider, FigureRow, Logo, Text } from '@/components/ui';
+import { usePhoto } from '@/hooks/media/use-photo';
+import type { Receipt } from '@/services/sales/receipt/receipt';
+import { useBusiness } from '@/stores/session';
 
-export function ReceiptPaper({ sale }: { sale: Sale }): ReactElement {
-  const receipt = useReceiptOf(sale.memberId)(sale);
+export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
+  const logo = usePhoto(useBusiness());
   return (
     <Card testID="receipt">
-      <Text variant="heading" className="text-center">
-        {receipt.shop}
-      </Text>
+      {logo && <Logo uri={logo.uri} width={128} />}
+      <Box>
+        <Text variant="heading" className="text-center">
+          {receipt.shop}
+        </Text>
+        {receipt.contact.map((line, index) => (
+          <Text key={index} variant="small" tone="second" className="text-center">
+            {line}
+          </Text>
+        ))}
+      </Box>
       {receipt.marks.map((mark) => (
         <Text
           key={mark}
@@ -26,18 +35,26 @@ export function ReceiptPaper({ sale }: { sale: Sale }): ReactElement {
         ))}
       </Box>
       <Divider />
-      {receipt.lines.map(({ name, label, value }, index) => (
+      {receipt.lines.map(({ name, details, label, value, addOns }, index) => (
         <Box key={index}>
           <Text variant="small" weight="medium">
             {name}
           </Text>
+          {details ? (
+            <Text variant="caption" weight="regular" tone="second">
+              {details}
+            </Text>
+          ) : null}
           <FigureRow label={label} value={value} />
+          {addOns.map((addOn, at) => (
+            <FigureRow key={at} {...addOn} />
+          ))}
         </Box>
       ))}
       <Divider />
       <Box className="gap-1">
-        {receipt.totals.map(({ label, value, isTotal }) => (
-          <FigureRow key={label} label={label} value={value} strong={isTotal} />
+        {receipt.totals.map(({ label, value, isTotal }, index) => (
+          <FigureRow key={index} label={label} value={value} strong={isTotal} />
         ))}
       </Box>
       {receipt.footer ? (

@@ -9,6 +9,7 @@ const ROLLS = {
 } as const;
 
 const LINE_HEIGHT = 1.35;
+const LOGO_HEIGHT_MM = 16;
 
 type RollWidth = keyof typeof ROLLS;
 
@@ -19,7 +20,7 @@ function amountRow({ label, value, isTotal }: AmountRow): Html {
 }
 
 /** Sizes shrink with the page where a system lays it out narrower than the roll. */
-export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
+export function receiptPage(receipt: Receipt, widthMm: RollWidth, logoUri?: string): Html {
   const { marginMm, textMm } = ROLLS[widthMm];
   const share = (mm: number): string => `min(${mm}mm, ${((mm / widthMm) * 100).toFixed(2)}vw)`;
   return html`<!doctype html>
@@ -48,6 +49,12 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
             margin: 0;
             font-size: 1.35em;
             text-align: center;
+          }
+          .logo {
+            display: block;
+            max-width: 70%;
+            max-height: ${share(LOGO_HEIGHT_MM)};
+            margin: 0 auto 0.4em;
           }
           section {
             margin-top: 0.6em;
@@ -83,6 +90,10 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
           .total {
             font-size: 1.2em;
           }
+          .details {
+            font-style: italic;
+          }
+          .contact,
           .footer {
             text-align: center;
             white-space: pre-line;
@@ -90,7 +101,9 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
         </style>
       </head>
       <body>
+        ${logoUri && html`<img class="logo" alt="" src="${logoUri}" />`}
         <h1>${receipt.shop}</h1>
+        ${receipt.contact.map((line) => html`<div class="contact">${line}</div>`)}
         ${receipt.marks.map((mark) => html`<div class="mark">${mark}</div>`)}
         <section>
           ${receipt.facts.map(({ label, value }) => html`<div class="row"><span>${label}</span><span>${value}</span></div>`)}
@@ -100,7 +113,8 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
             (line) =>
               html`<div class="line">
                 <div class="name">${line.name}</div>
-                ${amountRow(line)}
+                ${line.details && html`<div class="details">${line.details}</div>`}
+                ${[line, ...line.addOns].map(amountRow)}
               </div>`,
           )}
         </section>
@@ -111,7 +125,7 @@ export function receiptPage(receipt: Receipt, widthMm: RollWidth): Html {
 }
 
 /** A phone needs the page's length before it lays the page out. This errs on the long side. */
-export function receiptHeightMm(receipt: Receipt, widthMm: RollWidth): number {
+export function receiptHeightMm(receipt: Receipt, widthMm: RollWidth, hasLogo = false): number {
   const { marginMm, textMm } = ROLLS[widthMm];
   const lettersPerRow = (widthMm - 2 * marginMm) / (textMm * 0.62);
   const rowsOf = (text: string, scale = 1): number =>
@@ -119,13 +133,21 @@ export function receiptHeightMm(receipt: Receipt, widthMm: RollWidth): number {
   const rows = [
     rowsOf(receipt.shop, 1.35),
     receipt.marks.length * 2,
-    ...[...receipt.facts, ...receipt.lines, ...receipt.totals].map(({ label, value, isTotal }) =>
-      rowsOf(`${label}  ${value}`, isTotal ? 1.2 : 1),
+    ...[
+      ...receipt.facts,
+      ...receipt.lines.flatMap((line) => [line, ...line.addOns]),
+      ...receipt.totals,
+    ].map(({ label, value, isTotal }) => rowsOf(`${label}  ${value}`, isTotal ? 1.2 : 1)),
+    ...receipt.lines.map(
+      ({ name, details }) => rowsOf(name) + (details ? rowsOf(details) : 0) + 0.3,
     ),
-    ...receipt.lines.map(({ name }) => rowsOf(name) + 0.3),
-    ...receipt.footer.split('\n').map((line) => rowsOf(line)),
+    ...[...receipt.contact, receipt.footer]
+      .flatMap((text) => text.split('\n'))
+      .map((line) => rowsOf(line)),
   ];
   const rowsBetweenSections = 5;
   const rowCount = rows.reduce((sum, count) => sum + count, rowsBetweenSections);
-  return Math.ceil(rowCount * textMm * LINE_HEIGHT + 2 * marginMm);
+  return Math.ceil(
+    rowCount * textMm * LINE_HEIGHT + 2 * marginMm + (hasLogo ? LOGO_HEIGHT_MM + 2 : 0),
+  );
 }

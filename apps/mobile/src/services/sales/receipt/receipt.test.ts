@@ -2,11 +2,12 @@ import { saleRecordOf, saleTotals } from '@cashier/core';
 import { expect, test } from 'vitest';
 import { createFormat } from '../../../language/format';
 import { i18n } from '../../../language/i18n';
-import { receiptOf } from './receipt';
+import { receiptText } from './receipt';
 import { receiptPage } from './receipt-page';
+import { receiptOf } from './sale-receipt';
 
 function receiptFor(lines, { taxRatePct = 0, off = null, ...fields } = {}, context = {}) {
-  const totals = saleTotals(lines, off, { taxRatePct });
+  const totals = saleTotals(lines, off, { taxRatePct, ...fields });
   const payload = {
     ...{ number: 'A-0001', lines },
     ...{ ...totals, taxRatePct, paymentMethod: 'cash', tendered: totals.total, change: 0 },
@@ -57,11 +58,69 @@ test('a card sale has no change, and a voided reprint says both', () => {
 test('whatever a user typed is printed as text', () => {
   const typed = '<b>Teh</b> & Co';
   const receipt = receiptFor(
-    [{ ...teh, name: typed }],
+    [{ ...teh, name: typed, unit: typed, note: typed }],
     { status: 'voided', voidReason: typed },
-    { business: { name: typed, receiptFooter: typed }, cashier: typed },
+    {
+      business: { name: typed, address: typed, phone: typed, receiptFooter: typed },
+      cashier: typed,
+      customer: { name: typed },
+    },
   );
   const { source } = receiptPage(receipt, 58);
   expect(source).not.toContain('<b>');
-  expect(source.match(/&lt;b&gt;Teh&lt;\/b&gt; &amp; Co/g)).toHaveLength(5);
+  expect(source.match(/&lt;b&gt;Teh&lt;\/b&gt; &amp; Co/g)).toHaveLength(10);
+});
+
+test('a sale that uses everything reads whole as text', () => {
+  const lines = [
+    { id: 'a', name: 'Latte', qty: 2, unit: 'gelas', unitPrice: 25_000, note: 'Gula sedikit' },
+    { id: 'b', parentId: 'a', name: 'Reguler', qty: 2, unitPrice: 0 },
+    { id: 'c', parentId: 'a', name: 'Extra shot', qty: 2, unitPrice: 5000 },
+    { id: 'd', name: 'Mi', qty: 1, unit: 'dus', unitSize: 40, unitPrice: 120_000 },
+  ];
+  const payments = [
+    { method: 'credit', amount: 100_000 },
+    { method: 'cash', amount: 79_600 },
+  ];
+  const terms = {
+    off: { kind: 'amount', amount: 9000 },
+    servicePct: 5,
+    taxRatePct: 10,
+    taxIncluded: true,
+  };
+  const paid = { rounding: 50, total: 179_600, payments, change: 400, dueDate: '2026-02-08' };
+  const business = {
+    name: 'Toko',
+    address: 'Jl. Melati 5',
+    phone: '0812',
+    receiptFooter: 'Terima kasih',
+  };
+  const context = { business, cashier: '', customer: { name: 'Budi', owes: 125_000 } };
+  expect(receiptText(receiptFor(lines, { ...terms, ...paid }, context))).toBe(`Toko
+Jl. Melati 5
+0812
+
+No.: A-0001
+Waktu: 1 Feb 2026, 00.30
+Pelanggan: Budi
+Jatuh tempo: 8 Feb 2026
+
+Latte (Reguler · Gula sedikit)
+  2 gelas × Rp25.000 = Rp50.000
+  + 2 × Extra shot: Rp10.000
+Mi
+  1 dus × Rp120.000 = Rp120.000
+
+Subtotal: Rp180.000
+Diskon: -Rp9.000
+Layanan 5%: Rp8.550
+Pembulatan: Rp50
+Total: Rp179.600
+Termasuk pajak 10%: Rp16.323
+Kasbon: Rp100.000
+Tunai: Rp80.000
+Kembalian: Rp400
+Total kasbon saat ini: Rp125.000
+
+Terima kasih`);
 });

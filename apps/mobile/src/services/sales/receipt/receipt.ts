@@ -1,38 +1,49 @@
 import {
-  addMoney,
+  groupBy,
   lineAmount,
-  saleOfBill,
-  saleRecordOf,
-  type Bill,
   type Business,
   type Money,
-  type Sale,
+  type Payment,
   type SaleLine,
 } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
-import { present, totalRowsOf, type AmountRow } from '../total-rows';
+import { present, type AmountRow } from '../total-rows';
 
-/** A receipt in words, which the screen and the paper each lay out in their own way. */
+export interface ReceiptLine extends AmountRow {
+  name: string;
+  /** The options that cost nothing, and the note. */
+  details: string;
+  addOns: AmountRow[];
+}
+
+/** A receipt in words, which the screen, the paper and a message each lay out in their own way. */
 export interface Receipt {
   title: string;
   language: string;
   shop: string;
-  /** Voided, reprint or sample. */
+  /** The shop's address and phone. */
+  contact: string[];
+  /** Voided, refund, reprint or sample. */
   marks: string[];
   facts: AmountRow[];
-  lines: (AmountRow & { name: string })[];
+  lines: ReceiptLine[];
   totals: AmountRow[];
   footer: string;
 }
 
 export interface ReceiptContext {
-  business: Pick<Business, 'name' | 'receiptFooter'>;
+  business: Pick<Business, 'name' | 'address' | 'phone' | 'receiptFooter'>;
   cashier: string;
+  customer?: { name: string; owes: Money };
+  /** Undefined for a payment that went to its method's usual account. */
+  accountNameOf?: (payment: Pick<Payment, 'method' | 'accountId'>) => string | undefined;
   mark?: 'reprint' | 'sample';
   format: Format;
   t: TFunction;
 }
+
+type Worded = Pick<ReceiptContext, 'format' | 't'>;
 
 /** `5 pcs × Rp9,000 (wholesale)` */
 export function describeLine(
@@ -44,50 +55,74 @@ export function describeLine(
   return line.tierApplied ? t('sales.receipt.atWholesale', { priced }) : priced;
 }
 
-/** A sale that is shown but never stored: the bill paid exactly in cash, with no number. */
-export function unpaidSaleOf(bill: Bill, memberId: string, now: number): Sale {
-  let serial = 0;
-  const payload = saleOfBill(bill, { rest: { method: 'cash' } }, () => String(serial++));
-  const stamp = { businessId: '', memberId, createdAt: new Date(now).toISOString() };
-  return saleRecordOf({ ...payload, number: '-' }, stamp);
+/** Add-ons stand under their line, where that is among these. */
+export function receiptLinesOf(lines: readonly SaleLine[], { format, t }: Worded): ReceiptLine[] {
+  const ids = new Set(lines.map(({ id }) => id));
+  const isUnder = ({ parentId }: SaleLine): boolean => parentId !== null && ids.has(parentId);
+  const addOnsBy = groupBy(lines.filter(isUnder), 'parentId');
+  return lines
+    .filter((line) => !isUnder(line))
+    .map((line) => {
+      const addOns = addOnsBy.get(line.id) ?? [];
+      const free = addOns.filter(({ unitPrice }) => unitPrice === 0).map(({ name }) => name);
+      const notes = [line, ...addOns].map(({ note }) => note);
+      return {
+        name: line.name,
+        details: present([...free, ...notes]).join(' · '),
+        label: describeLine(line, format, t),
+        value: format.money(lineAmount(line)),
+        addOns: addOns
+          .filter(({ unitPrice }) => unitPrice > 0)
+          .map((addOn) => ({
+            label: `+ ${addOn.qty === 1 ? '' : `${format.quantity(addOn.qty)} × `}${addOn.name}`,
+            value: format.money(lineAmount(addOn)),
+          })),
+      };
+    });
 }
 
-export function receiptOf(sale: Sale, context: ReceiptContext): Receipt {
-  const { business, cashier, mark, format, t } = context;
-  const row = (label: string, amount: Money): AmountRow => ({
-    label,
-    value: format.money(amount),
-  });
-  const isVoided = sale.status === 'voided';
-  const hasCash = sale.payments.some(({ method }) => method === 'cash');
-
+/** What every receipt of the shop starts and ends with. */
+export function frameOf(
+  context: ReceiptContext,
+): Pick<Receipt, 'language' | 'shop' | 'contact' | 'footer'> {
+  const { name, address, phone, receiptFooter } = context.business;
   return {
-    title: t('sales.receipt.named', { number: sale.number }),
-    language: format.language,
-    shop: business.name,
-    marks: present<string>([
-      isVoided && t('sales.receipt.voided'),
-      mark && t(`sales.receipt.${mark}`),
-    ]),
-    facts: present<AmountRow>([
-      { label: t('sales.receipt.number'), value: sale.number },
-      { label: t('sales.receipt.time'), value: format.dateTime(sale.createdAt) },
-      cashier !== '' && { label: t('sales.receipt.cashier'), value: cashier },
-      isVoided && { label: t('common.reason'), value: sale.voidReason ?? '' },
-    ]),
-    lines: sale.lines.map((line) => ({
-      name: line.name,
-      ...row(describeLine(line, format, t), lineAmount(line)),
-    })),
-    totals: present<AmountRow>([
-      ...totalRowsOf(sale, format, t),
-      ...sale.payments.map(({ method, amount }, index) => {
-        const isHandedOver = index === sale.payments.findIndex((each) => each.method === 'cash');
-        const label = t(`common.paymentMethods.${method}`);
-        return row(label, isHandedOver ? addMoney(amount, sale.change) : amount);
-      }),
-      hasCash && row(t('sales.change'), sale.change),
-    ]),
-    footer: business.receiptFooter,
+    language: context.format.language,
+    shop: name,
+    contact: present([address, phone]),
+    footer: receiptFooter,
   };
+}
+
+export function methodLabelOf(
+  payment: Pick<Payment, 'method' | 'accountId'>,
+  context: ReceiptContext,
+): string {
+  const { customer, accountNameOf, t } = context;
+  // With nothing owed, it may have come from their deposit.
+  if (payment.method === 'credit' && customer && customer.owes <= 0)
+    return t('sales.receipt.onAccount');
+  return accountNameOf?.(payment) ?? t(`common.paymentMethods.${payment.method}`);
+}
+
+/** For a chat, where no column keeps its width. */
+export function receiptText({
+  shop,
+  contact,
+  marks,
+  facts,
+  lines,
+  totals,
+  footer,
+}: Receipt): string {
+  const row = ({ label, value }: AmountRow): string => `${label}: ${value}`;
+  const sold = lines.flatMap(({ name, details, label, value, addOns }) => [
+    details ? `${name} (${details})` : name,
+    `  ${label} = ${value}`,
+    ...addOns.map((addOn) => `  ${row(addOn)}`),
+  ]);
+  return [[shop, ...contact], marks, facts.map(row), sold, totals.map(row), [footer]]
+    .map((section) => section.join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
 }

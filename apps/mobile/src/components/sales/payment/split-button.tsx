@@ -1,0 +1,30 @@
+import { leftToPay, type Money } from '@cashier/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { SplitSheet } from './split-sheet';
+import type { Paying } from './use-tender';
+
+/** In the header. */
+export function SplitButton({ paying, total }: { paying: Paying; total: Money }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        size="small"
+        variant="onGradient"
+        label={t('sales.split.open')}
+        aria-label={t('sales.split.title')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <SplitSheet
+          paying={paying}
+          left={leftToPay(total, paying.parts)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
