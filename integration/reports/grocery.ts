@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { dayAt } from '../../apps/server/src/business/time-zone';
-import { bookkeeper, recipeOf } from '../../apps/server/src/testing/bookkeeper';
+import { bookkeeper, recipeOf, salePayloadOf } from '../../apps/server/src/testing/bookkeeper';
 import type { Client } from '../../apps/server/src/testing/client';
 import { addStaff } from '../../apps/server/src/testing/shop';
 
@@ -121,6 +121,32 @@ export async function keepGrocery(owner: Client) {
   await shop.sell([[await product('Gas 3 kg', 22_000, { purchaseCost: 18_000 }), 5]], {
     at: ago(1),
   });
+  const typo = await shop.stockIn(eggs, 10, 250_000, ago(2.5));
+  const returned = salePayloadOf(
+    [
+      [eggs, 3],
+      [oil, 2],
+      [snack, 5],
+    ],
+    { servicePct: 5, taxRatePct: 10, discount: 2000, rounding: 50 },
+  );
+  await shop.record('sale.create', returned, ago(2.4));
+  const lines = returned.lines.map(({ id }, index) => ({
+    lineId: id,
+    qty: 1,
+    restock: index !== 1,
+  }));
+  const refund = {
+    saleId: returned.id,
+    lines,
+    amount: 79_000,
+    method: 'transfer',
+    reason: 'Pecah',
+  };
+  await shop.record('sale.refund', refund, ago(1));
+  await shop.replace(typo, eggs, 10, 25_000);
+  await shop.record('stock.out', { productId: rice.id, qty: 2, use: 'owner' }, ago(1));
+  await shop.record('stock.out', { productId: cake.id, qty: 1, use: 'waste' }, ago(1));
   await shop.count(oil, 150, ago(1));
   await move(7, sari, 'cash', 100_000);
   await move(6, budi, 'loss', 30_000);

@@ -111,7 +111,7 @@ test('every figure of every statement opens down to records that add up to it', 
   }
   expect([...seen].filter(([, fault]) => fault)).toEqual([]);
   const opened = new Set([...seen.keys()].map((key) => JSON.parse(key)[0].term));
-  expect(opened.size).toBeGreaterThan(48);
+  expect(opened.size).toBeGreaterThan(52);
   expect([...opened].filter((term) => !(term in REPORT_NAMES))).toEqual([]);
 }, 60_000);
 

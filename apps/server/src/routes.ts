@@ -14,6 +14,7 @@ import { openApiRoutes } from './http/openapi';
 import type { App, Services } from './http/services';
 import { mediaRoutes } from './media/routes';
 import { moneyRoutes } from './money/routes';
+import { refundRoutes } from './refunds/routes';
 import { reportRoutes } from './reports/routes';
 import { statementRoutes } from './reports/statement-routes';
 import { saleRoutes } from './sales/routes';
@@ -33,6 +34,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   attendanceRoutes,
   syncRoutes,
   saleRoutes,
+  refundRoutes,
   stockRoutes,
   reworkRoutes,
   expenseRoutes,

@@ -140,3 +140,25 @@ it('lists what was sold with no cost, below cost or below zero, until that is pu
   });
   expect((await owner.report()).withoutCost).toEqual([]);
 });
+
+it('lists a delivery at an odd cost until it is corrected', async () => {
+  const { owner, checks } = await newShop();
+  const [tea, rice, ice] = [
+    await owner.product({ price: 100_000 }),
+    await owner.product({ price: 15_000 }),
+    await owner.product({ sellable: false, unit: 'g', purchaseCost: 15_000, perQty: 10_000 }),
+  ];
+  await owner.stockIn(tea, 10, 6000);
+  await owner.stockIn(tea, 10, 7000);
+  const typo = await owner.stockIn(tea, 10, 65_000);
+  await owner.sell([[rice, 1]]);
+  await owner.stockIn(rice, 2, 120_000);
+  await owner.record('stock.in', { productId: ice.id, qty: 10_000, totalCost: 1500 });
+  expect(await checks('oddDelivery')).toMatchObject([
+    { inDoubt: 585_000, facts: { recordId: typo, paid: 650_000, expected: 65_000 } },
+    { inDoubt: 210_000, facts: { against: 'price', expected: 30_000 } },
+    { inDoubt: 13_500, facts: { against: 'cost', expected: 15_000 } },
+  ]);
+  await owner.replace(typo, tea, 10, 6500);
+  expect(await checks('oddDelivery')).toHaveLength(2);
+});

@@ -5,6 +5,7 @@ import { prepared, preparedIn } from '../db/prepared';
 import { itemFindings } from './item-findings';
 import { findMarks } from './marks';
 import { restoreFindings } from './restore-findings';
+import { oddDeliveries } from './odd-deliveries';
 
 const findUnmarked = prepared((db, p: { businessId: string }) =>
   db
@@ -41,6 +42,7 @@ async function raisedFindings(db: Db, businessId: string): Promise<Finding[]> {
 async function workedFindings(db: Db, business: Business, now: number): Promise<Finding[]> {
   const findings = [
     ...(await itemFindings(db, business, now)),
+    ...(await oddDeliveries(db, business.id, now)),
     ...(await restoreFindings(db, business.id)),
   ];
   const idOf = ({ kind, key }: Finding): string => checkIdOf(kind, key);

@@ -22,6 +22,7 @@ const LISTS = {
   [`/sales?${PERIOD}&having=tax`]: 'salesTaxed',
   '/sales?number=QXA': 'salesByPrefix',
   '/sales?number=QX3-0012': 'salesBySerial',
+  [`/refunds?${PERIOD}`]: 'refunds USING PRIMARY KEY',
   [`/sales/${ID}`]: 'salesById',
   [`/stock-moves?${PERIOD}`]: 'stockMoves USING PRIMARY KEY',
   '/stock-moves?productId=:flour': 'stockMovesByProduct',
@@ -44,6 +45,7 @@ const LISTS = {
 /** Other reads, which only must not go through the whole history. */
 const READS = [
   '/sync/pull',
+  '/checks/summary',
   `/reports?${PERIOD}`,
   `/reports/items?${PERIOD}`,
   '/reports/stock?on=2026-01-15',

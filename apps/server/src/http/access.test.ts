@@ -58,6 +58,7 @@ const ROUTES = {
   'GET /stock-records/:id': [MANAGERS(404), { url: () => `/stock-records/${shop.deliveryId}` }],
   'GET /rework': [MANAGERS()],
   'GET /expenses': [MANAGERS()],
+  'GET /refunds': [MANAGERS()],
   'GET /checks': [MANAGERS()],
   'GET /checks/summary': [MANAGERS()],
   'GET /reports': [MANAGERS(), { query: PERIOD }],

@@ -50,6 +50,18 @@ export const CHECK_KINDS = {
     { productId: text, name: text, qty: quantityFigure, value: moneyFigure },
     { inDoubt: ({ value }) => value, mark: 'seen' },
   ),
+  oddDelivery: checkKind(
+    {
+      recordId: text,
+      productId: text,
+      name: text,
+      qty: quantityFigure,
+      paid: moneyFigure,
+      expected: moneyFigure,
+      against: z.enum(['cost', 'price']),
+    },
+    { inDoubt: ({ paid, expected }) => paid - expected, mark: 'seen' },
+  ),
   salePrice: checkKind(
     {
       ...saleFacts,

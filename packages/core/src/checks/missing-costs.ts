@@ -1,7 +1,17 @@
+import { marginOf, previewOf, type Margin } from '../catalog/previews';
 import { ingredientsOf } from '../catalog/product-kind';
 import type { Bundle, Product } from '../catalog/records';
+import { unitKind } from '../catalog/units';
 import { compareText } from '../collections/compare-text';
-import { addMoney, NO_MONEY, sharePercent, totalOf, type Money } from '../numbers/money';
+import {
+  addMoney,
+  multiplyMoney,
+  NO_MONEY,
+  sharePercent,
+  totalOf,
+  type Money,
+} from '../numbers/money';
+import type { Quantity } from '../numbers/quantity';
 import type { Report } from '../reports/schemas';
 
 const HONEST_UP_TO_PERCENT = 5;
@@ -22,8 +32,21 @@ export interface MissingCost {
   sales: Money;
 }
 
-const hasNoCost = ({ avgCost, purchaseCost, hasReceived, trackStock }: Product): boolean =>
-  !avgCost && (!purchaseCost || (hasReceived && trackStock));
+const SMALL_MEASURES_COSTED = 1000 as Quantity;
+
+/** How many units a cost is typed for. A gram alone would cost less than the smallest coin. */
+export function costedQty({ perQty, unit }: Product): Quantity {
+  return perQty === 1 && unitKind(unit) === 'smallMeasure' ? SMALL_MEASURES_COSTED : perQty;
+}
+
+/** The margin that a cost for `costedQty` leaves, where the product is sold at a price. */
+export function marginAtCost(product: Product, cost: Money): Margin | undefined {
+  if (!product.sellable || product.price === 0) return undefined;
+  return previewOf(() => marginOf(multiplyMoney(product.price, costedQty(product)), cost));
+}
+
+const hasNoCost = ({ exactAvgCost, purchaseCost, hasReceived, trackStock }: Product): boolean =>
+  !exactAvgCost && (!purchaseCost || (hasReceived && trackStock));
 
 /** The products whose cost is still to be typed, best sellers first, but for those of `firstItemId`. */
 export function missingCosts(

@@ -1,7 +1,8 @@
 import { lineFigures } from '../books/line-figures';
 import { postingsOf } from '../books/postings';
-import { stockChange, sumWhere } from '../books/totals';
-import { NO_MONEY, subtractMoney, totalOf, type Money } from '../numbers/money';
+import { postedFigures, stockChange, sumWhere } from '../books/totals';
+import { NO_MONEY, subtractMoney, sumFigures, totalOf, type Money } from '../numbers/money';
+import type { ListedRefund } from '../refunds/queries';
 import type { SalesQuery } from '../sales/queries';
 import type { Sale } from '../sales/records';
 import { isLineOf } from '../sales/sale-filter';
@@ -10,13 +11,14 @@ import type { StockMove } from '../stock/records';
 import { shiftDate, type LocalDate, type Period } from '../time/periods';
 import {
   ITEM_TERMS,
+  itemAmount,
   type ItemTerm,
   type MoveFigure,
   type SaleFigure,
   type StockFigure,
 } from './tracing';
 
-// The sales and stock moves behind a figure, and each one's part of it.
+// The sales, refunds and stock moves behind a figure, and each one's part of it.
 
 const HAVING: Partial<Record<SaleFigure['term'], SalesQuery['having']>> = {
   discounts: 'discount',
@@ -46,6 +48,36 @@ export function partOfSale(sale: Sale, { term, itemId, paymentMethod }: SaleFigu
   if (term === 'grossProfit') return subtractMoney(sales, totalOf(own, 'cogs'));
   if (term === 'costCorrections') return sale.costCorrection ?? NO_MONEY;
   return term === 'sales' ? sales : totalOf(own, term);
+}
+
+const UNCHANGED_BY_REFUNDS: readonly SaleFigure['term'][] = [
+  'grossSales',
+  'discounts',
+  'costCorrections',
+  'voided',
+];
+
+export const countsRefunds = ({ term }: SaleFigure): boolean =>
+  !UNCHANGED_BY_REFUNDS.includes(term);
+
+/** A refund counts on its own day, and under whoever gave it. */
+export function partOfRefund({ refund, sale }: ListedRefund, figure: SaleFigure): Money {
+  const { term, itemId, memberId = refund.memberId, paymentMethod = refund.method } = figure;
+  if (term === 'voided' || memberId !== refund.memberId || paymentMethod !== refund.method)
+    return NO_MONEY;
+  if (term === 'refunds') return refund.amount;
+  const cost = refund.cost ?? NO_MONEY;
+  if (!itemId) {
+    const posted = { ...refund, customerId: sale.customerId, cost, extraCost: NO_MONEY };
+    return postedFigures(postingsOf('refund', posted))[term];
+  }
+  const ofItem = new Set(sale.lines.filter((line) => isLineOf(itemId, line)).map(({ id }) => id));
+  const own = refund.lines.filter(({ lineId }) => ofItem.has(lineId));
+  const given = {
+    sales: totalOf(own, 'sales'),
+    cogs: sumFigures(...own.map((line) => line.cost ?? 0)),
+  };
+  return sumFigures(-itemAmount(given, term as ItemTerm));
 }
 
 /** The day at whose end the stock is valued. */

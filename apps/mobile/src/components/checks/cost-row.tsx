@@ -1,10 +1,12 @@
 import {
+  costedQty,
   currencyDigits,
   currencySymbol,
-  marginOf,
+  marginAtCost,
   type MissingCost,
   type Money,
   type Parsed,
+  type Product,
 } from '@cashier/core';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +28,10 @@ interface CostRowProps extends MissingCost {
   onFree: (isFree: boolean) => void;
 }
 
-function MarginBadge({ price, cost }: { price: Money; cost: Money }): ReactElement | null {
+function MarginBadge({ product, cost }: { product: Product; cost: Money }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { percent } = marginOf(price, cost);
+  const percent = marginAtCost(product, cost)?.percent ?? null;
   if (percent === null) return null;
   return (
     <Badge
@@ -58,6 +60,7 @@ export function CostRow({
   // Once stock has come in, its deliveries say what it costs.
   const costsByDelivery = product.trackStock && product.hasReceived;
   const typed = cost?.ok ? cost.value : undefined;
+  const qty = costedQty(product);
   const freeLabel = t(isFree ? 'checks.undo' : 'checks.marks.free');
 
   return (
@@ -68,6 +71,11 @@ export function CostRow({
           <Text variant="small" tone="faint">
             {sellable ? `${format.money(price)} / ${unit}` : t('checks.costs.ingredient')}
           </Text>
+          {(qty !== 1 || !sellable) && (
+            <Text variant="small" weight="medium" tone="primary">
+              {t('checks.costs.costPer', { unit: qty === 1 ? unit : format.quantity(qty, unit) })}
+            </Text>
+          )}
         </View>
         {isFree && <Badge icon="checkmark" label={t('checks.marked.free')} />}
         {!isFree && costsByDelivery && (
@@ -86,7 +94,7 @@ export function CostRow({
             className="w-36"
             label={t('checks.costs.costOf', { name })}
             prefix={currencySymbol(format.currency)}
-            placeholder={t('checks.costs.per', { unit })}
+            placeholder={t('checks.costs.cost')}
             inputMode={currencyDigits(format.currency) === 0 ? 'numeric' : 'decimal'}
             enterKeyHint="next"
             submitBehavior="submit"
@@ -109,7 +117,7 @@ export function CostRow({
             </Text>
           )}
         </View>
-        {typed !== undefined && sellable && <MarginBadge price={price} cost={typed} />}
+        {typed !== undefined && <MarginBadge product={product} cost={typed} />}
         {mayEdit && !cost && (
           <Button
             variant="quiet"

@@ -52,6 +52,19 @@ const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
       }),
     fix: ({ facts: { productId } }, navigation) => navigation.navigate('StockIn', { productId }),
   },
+  oddDelivery: {
+    icon: 'download-outline',
+    name: itsName,
+    detail: ({ at, facts }, { t, format }) =>
+      t(`checks.kinds.oddDelivery.${facts.against}`, {
+        date: format.date(format.dayOf(at), 'short'),
+        qty: format.quantity(facts.qty, records.products.get(facts.productId)?.unit),
+        paid: format.money(facts.paid),
+        expected: format.money(facts.expected),
+      }),
+    fix: ({ facts: { productId } }, navigation) =>
+      navigation.navigate('StockHistory', { productId }),
+  },
   salePrice: {
     ...ofSale,
     icon: 'pricetag-outline',

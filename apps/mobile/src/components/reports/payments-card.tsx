@@ -52,6 +52,14 @@ export function PaymentsCard({ report }: { report: Report }): ReactElement {
           value={format.money(report.collected)}
           onPress={() => openFigure({ of: 'sales', term: 'collected' })}
         />
+        {report.refunds.count > 0 && (
+          <FigureRow
+            label={t('reports.payments.afterRefunds', { count: report.refunds.count })}
+            value={format.money(report.refunds.amount)}
+            tone="faint"
+            onPress={() => openFigure({ of: 'sales', term: 'refunds' })}
+          />
+        )}
       </View>
     </Card>
   );

@@ -56,7 +56,7 @@ function StatementsLink({ report: { from, to } }: { report: Report }): ReactElem
 
 /** With `isAll`, the whole report of a shop that keeps no money accounts or debts. */
 function ProfitSection({ report, isAll }: { report: Report; isAll: boolean }): ReactElement {
-  const hasSales = report.count > 0;
+  const hasSales = report.count + report.refunds.count > 0;
   const cards = {
     checks: <ChecksCard key="checks" />,
     timeline: hasSales ? (

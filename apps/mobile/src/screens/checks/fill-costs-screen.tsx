@@ -1,8 +1,12 @@
 import {
+  addMoney,
   checkIdOf,
+  costedQty,
+  marginAtCost,
   missingCosts,
   parseMoney,
   searchKey,
+  SINCE_THE_START,
   type Money,
   type Parsed,
   type Product,
@@ -69,11 +73,12 @@ export function FillCostsScreen({ route }: DetailProps<'FillCosts'>): ReactEleme
   }
 
   function confirmOddCosts(): Promise<boolean> | boolean {
-    const lines = typed.flatMap(({ product: { name, price, sellable }, cost }) =>
-      cost && sellable && price > 0 && cost > price
-        ? t('checks.costs.odd.line', { name, cost: format.money(cost), price: format.money(price) })
-        : [],
-    );
+    const lines = typed.flatMap(({ product, cost }) => {
+      const margin = cost && marginAtCost(product, cost);
+      if (!margin || margin.profit >= 0) return [];
+      const price = format.money(addMoney(cost, margin.profit));
+      return t('checks.costs.odd.line', { name: product.name, cost: format.money(cost), price });
+    });
     if (lines.length === 0) return true;
     return confirm({
       tone: 'warn',
@@ -92,7 +97,13 @@ export function FillCostsScreen({ route }: DetailProps<'FillCosts'>): ReactEleme
     }
     if (!(await confirmOddCosts())) return;
     for (const { product, cost } of typed) {
-      if (cost) await submit('product.save', { id: product.id, purchaseCost: cost });
+      if (cost)
+        await submit('product.save', {
+          id: product.id,
+          purchaseCost: cost,
+          perQty: costedQty(product),
+          costsFrom: SINCE_THE_START,
+        });
       else await setMarks([checkIdOf('noCost', product.id)], 'free');
       setSavedIds((ids) => [...ids, product.id]);
     }

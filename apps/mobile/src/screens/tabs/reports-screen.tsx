@@ -6,10 +6,12 @@ import { UnsyncedBanners } from '@/components/reports/unsynced-banners';
 import { PeriodControl, periodOf, type PeriodChoice } from '@/components/reports/period-control';
 import { periodName } from '@/components/reports/period-name';
 import { ReportBody } from '@/components/reports/report-body';
+import { ReworkBanner } from '@/components/reports/rework-banner';
 import { SectionTabs, type Section } from '@/components/reports/section-tabs';
 import { Banner, IconButton, LoadingState, RetryState, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useReport } from '@/hooks/reports/use-report';
+import { useRework } from '@/hooks/reports/use-rework';
 import { useUsesMoney } from '@/hooks/reports/use-statements';
 import { describeError } from '@/language/describe-error';
 import type { TabProps } from '@/navigation/types';
@@ -36,6 +38,7 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
   const { fetched: asked, isOutOfDate, error, refetch } = useReport(period, { quiet: true });
   const lastKept = useKeptReports(({ readings }) => readings[0]);
   const fetched = asked ?? (error ? lastKept : undefined);
+  const rework = useRework();
   const isOnline = useSync(({ online }) => online);
   const refresh = (): Promise<unknown> => syncNow().then(() => refetch());
 
@@ -61,7 +64,8 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
     >
       <PeriodControl choice={choice} onChange={setChoice} />
       {hasSections && <SectionTabs value={section} onChange={setSection} />}
-      {fetched && (isOutOfDate || error) && (
+      <ReworkBanner progress={rework} />
+      {fetched && (isOutOfDate || error) && rework === undefined && (
         <Banner
           testID="kept-report"
           tone={asked ? 'primary' : 'warn'}
@@ -90,7 +94,12 @@ export function ReportsScreen({ route }: TabProps<'Reports'>): ReactElement {
           {isExporting && <ExportSheet fetched={fetched} onClose={() => setExporting(false)} />}
         </>
       )}
-      {!fetched && (error ? <RetryState error={error} onRetry={refresh} /> : <LoadingState />)}
+      {!fetched &&
+        (error && rework === undefined ? (
+          <RetryState error={error} onRetry={refresh} />
+        ) : (
+          <LoadingState />
+        ))}
     </ScrollScreen>
   );
 }

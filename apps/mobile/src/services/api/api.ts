@@ -20,6 +20,7 @@ import type {
   joinBody,
   ListedPosting,
   LocalDate,
+  ListedRefund,
   Membership,
   MoneyCount,
   MoneyMove,
@@ -38,6 +39,7 @@ import type {
   RecoverableSession,
   recoverBody,
   Report,
+  Rework,
   Sale,
   SalesQuery,
   Session,
@@ -110,6 +112,8 @@ export interface Api {
   moneyCounts(query: PeriodListQuery): Promise<Page<MoneyCount>>;
   itemSales(query: PeriodListQuery): Promise<Page<ItemSales>>;
   stockReport(query: StockReportQuery): Promise<Page<ItemStock>>;
+  refunds(query: PeriodListQuery): Promise<Page<ListedRefund>>;
+  rework(): Promise<Rework>;
   checks(query: ChecksQuery): Promise<Page<Check>>;
   checkSummary(): Promise<CheckSummary>;
   exportFile(file: ExportFile, period: Period): Promise<Uint8Array<ArrayBuffer>>;

@@ -1,10 +1,12 @@
 import {
   bucketDays,
+  countsRefunds,
   dailyTermOf,
   figureFor,
   itemAmount,
   movesBehind,
   partOfMove,
+  partOfRefund,
   partOfSale,
   salesBehind,
   SUM_PARTS,
@@ -18,6 +20,7 @@ import {
   type StockFigure,
   type SumFigure,
 } from '@cashier/core';
+import { readAllPages } from '../api/pages';
 import {
   figureRow,
   onePage,
@@ -48,6 +51,20 @@ async function dayRows(
     .reverse();
 }
 
+async function refundRows(figure: SaleFigure, { reads, period }: Asked): Promise<TracedRow[]> {
+  if (!countsRefunds(figure)) return [];
+  const refunds = await readAllPages((cursor) => reads.refunds({ ...period, cursor }));
+  return withoutZeros(
+    refunds.map((listed) => ({
+      id: listed.refund.id,
+      part: partOfRefund(listed, figure),
+      is: 'refund',
+      ...listed,
+    })),
+  );
+}
+
+/** The period's refunds, which are few, and then its sales page by page. */
 export async function saleRows(figure: SaleFigure, asked: Asked): Rows {
   const { reads, period, cursor } = asked;
   const days = cursor ? undefined : await dayRows(figure, asked);
@@ -62,7 +79,9 @@ export async function saleRows(figure: SaleFigure, asked: Asked): Rows {
     is: 'sale',
     sale,
   }));
-  return { items: rows, next };
+  // No filter picks the sales that have these.
+  const sales = figure.term === 'service' || figure.term === 'rounding' ? withoutZeros(rows) : rows;
+  return { items: cursor ? sales : [...(await refundRows(figure, asked)), ...sales], next };
 }
 
 export async function expenseRows(figure: ExpenseFigure, asked: Asked): Rows {

@@ -3,6 +3,7 @@ import {
   type Figure,
   type ItemStock,
   type ListedPosting,
+  type ListedRefund,
   type Money,
   type Page,
   type Period,
@@ -16,6 +17,7 @@ export type Reads = Pick<
   Api,
   | 'report'
   | 'sales'
+  | 'refunds'
   | 'itemSales'
   | 'stockReport'
   | 'stockMoves'
@@ -44,6 +46,7 @@ export interface FigureRow {
 export type TracedRow = { id: string; part: Money } & (
   | FigureRow
   | { is: 'sale'; sale: Sale }
+  | ({ is: 'refund' } & ListedRefund)
   | { is: 'move'; move: StockMove }
   | { is: 'posting'; posting: ListedPosting }
 );

@@ -1,5 +1,13 @@
-import { isLineOf, type Figure, type Money, type Sale, type StockMove } from '@cashier/core';
+import {
+  isLineOf,
+  type Figure,
+  type ListedRefund,
+  type Money,
+  type Sale,
+  type StockMove,
+} from '@cashier/core';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MoveRow } from '@/components/stock/move-row';
 import { MoveSheet } from '@/components/stock/move-sheet';
 import { ListRow, Text } from '@/components/ui';
@@ -41,6 +49,26 @@ function SalePart({ sale, part, within }: PartProps & { sale: Sale }): ReactElem
   );
 }
 
+function RefundPart({ refund, sale, part }: ListedRefund & { part: Money }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      chevron
+      title={t('reports.posting.refund', { number: sale.number })}
+      subtitle={format.dateTime(refund.createdAt, 'short')}
+      value={format.money(part)}
+      valueTone="warn"
+      onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
+    >
+      <Text variant="small" tone="second" numberOfLines={1}>
+        {refund.reason}
+      </Text>
+    </ListRow>
+  );
+}
+
 function MovePart({ move, part, within }: PartProps & { move: StockMove }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const product = useProduct(move.productId);
@@ -66,6 +94,8 @@ export function RowOfFigure({ row, within }: { row: TracedRow; within: Figure })
       return <FigureLink {...row} />;
     case 'sale':
       return <SalePart {...row} within={within} />;
+    case 'refund':
+      return <RefundPart {...row} />;
     case 'move':
       return <MovePart {...row} within={within} />;
     case 'posting':

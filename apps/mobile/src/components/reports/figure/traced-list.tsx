@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { periodName } from '@/components/reports/period-name';
+import { ReworkBanner } from '@/components/reports/rework-banner';
 import { Button, Card, EmptyState, FigureRow, Icon, List, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useRework } from '@/hooks/reports/use-rework';
 import type { ServerList } from '@/hooks/sync/use-server';
 import type { TracedRow } from '@/services/reports/traced-row';
 import { RowOfFigure } from './record-rows';
@@ -33,6 +35,7 @@ export function TracedList({
   const { t } = useTranslation();
   const format = useFormat();
   const { items, hasMore, isPending, isLoadingMore, error, loadMore } = rows;
+  const rework = useRework();
   const [isAddingAll, setAddingAll] = useState(false);
   const sum = items.reduce((soFar, { part }) => sumFigures(soFar, part), sumFigures());
   const isWhole = !isPending && !hasMore && (!error || items.length > 0);
@@ -44,27 +47,30 @@ export function TracedList({
   }, [isAddingAll, hasMore, isLoadingMore, error, loadMore]);
 
   const header = (
-    <Card>
-      <View>
-        <Text variant="small" weight="medium" tone="second">
-          {scope ?? name}
-        </Text>
-        {shown !== undefined && (
-          <Text
-            tabular
-            testID="figure-amount"
-            variant={format.money(shown).length > 16 ? 'title' : 'display'}
-            tone={shown < 0 ? 'bad' : 'main'}
-          >
-            {format.money(shown)}
+    <>
+      <ReworkBanner progress={rework} />
+      <Card>
+        <View>
+          <Text variant="small" weight="medium" tone="second">
+            {scope ?? name}
           </Text>
-        )}
-      </View>
-      <Text variant="small" tone="second">
-        {meaning}
-      </Text>
-      {children}
-    </Card>
+          {shown !== undefined && (
+            <Text
+              tabular
+              testID="figure-amount"
+              variant={format.money(shown).length > 16 ? 'title' : 'display'}
+              tone={shown < 0 ? 'bad' : 'main'}
+            >
+              {format.money(shown)}
+            </Text>
+          )}
+        </View>
+        <Text variant="small" tone="second">
+          {meaning}
+        </Text>
+        {children}
+      </Card>
+    </>
   );
   const footer = items.length > 0 && (
     <>

@@ -4,6 +4,7 @@ import {
   ITEM_TERMS,
   sharePercent,
   subtractMoney,
+  sumFigures,
   totalOf,
   type ItemSales,
 } from '@cashier/core';
@@ -41,8 +42,12 @@ export function itemsSection({ report, t, format }: PageFacts): Html {
   const columns = [...ITEM_TERMS.map((term) => ITEM_COLUMNS[term]), ITEM_MARGIN];
   const figures = (item: Pick<ItemSales, 'sales' | 'cogs'>): string[] =>
     columns.map(({ cellOf }) => writeCell(cellOf(item), format));
+  const all = {
+    sales: sumFigures(report.sales, -report.service, -report.rounding),
+    cogs: report.cogs,
+  };
   const rest = {
-    sales: subtractMoney(report.sales, totalOf(best, 'sales')),
+    sales: subtractMoney(all.sales, totalOf(best, 'sales')),
     cogs: subtractMoney(report.cogs, totalOf(best, 'cogs')),
   };
   const rows: Row[] = [
@@ -57,7 +62,7 @@ export function itemsSection({ report, t, format }: PageFacts): Html {
     ...(rest.sales || rest.cogs
       ? [{ cells: [t('reports.names.otherItems'), '', '', ...figures(rest)] }]
       : []),
-    { look: 'total', cells: [t('reports.names.total'), '', '', ...figures(report)] },
+    { look: 'total', cells: [t('reports.names.total'), '', '', ...figures(all)] },
   ];
   const amounts = columns.map(({ name }) => t(`reports.names.${name}`));
   return sectionHtml(

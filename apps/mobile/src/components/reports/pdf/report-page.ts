@@ -40,7 +40,7 @@ export function reportPage(facts: PageFacts): Html {
       </div>`,
   );
   const sold =
-    report.count > 0
+    report.count + report.refunds.count > 0
       ? [
           timelineSection(facts),
           itemsSection(facts),
