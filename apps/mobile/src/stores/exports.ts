@@ -1,9 +1,8 @@
-import type { ExportFile, Period } from '@cashier/core';
+import { mediaTypeOf, type ExportFile, type ExportQuery } from '@cashier/core';
 import { host } from '@/services/platform/host';
 import { api } from './session';
 
-export async function downloadExport(file: ExportFile, period: Period): Promise<void> {
-  const name = file.replace('.', `-${period.from}-${period.to}.`);
-  const mimeType = file.endsWith('.csv') ? 'text/csv' : 'text/plain';
-  await host.offerFile(name, mimeType, await api.exportFile(file, period));
+export async function downloadExport(file: ExportFile, query: ExportQuery): Promise<void> {
+  const name = file.replace('.', `-${query.from}-${query.to}.`);
+  await host.offerFile(name, mediaTypeOf(file), await api.exportFile(file, query));
 }

@@ -1,4 +1,4 @@
-import { toMajorUnits, toMoney, type Column, type Money } from '@cashier/core';
+import { toMajorUnits, toMoney, type Cell, type Money } from '@cashier/core';
 import { stringify, type Options } from 'csv-stringify/sync';
 
 /** A bigint is an amount: it is written in major units, and its minus is not taken for a formula. */
@@ -8,11 +8,8 @@ export function amounts(...values: Money[]): bigint[] {
   return values.map(BigInt);
 }
 
-export function csvRowOf<Row>(columns: readonly Column<Row>[], row: Row): CsvRow {
-  return columns.map(({ cellOf }) => {
-    const { kind, value } = cellOf(row);
-    return kind === 'money' ? BigInt(value) : (value ?? '');
-  });
+export function csvRowOf(cells: readonly Cell[]): CsvRow {
+  return cells.map(({ kind, value }) => (kind === 'money' ? BigInt(value) : (value ?? '')));
 }
 
 // A spreadsheet set to Indonesian splits at semicolons, so one can start a cell too.

@@ -1,36 +1,33 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
-import { EXPORT_FILES, periodQuery } from '@cashier/core';
+import { EXPORT_FILES, exportQuery, mediaTypeOf } from '@cashier/core';
 import { settledBooks } from '../books/read-books';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { EXPORTS } from './files';
 
-/** SQLite answers without ever waiting, so an export has to make way for other requests itself. */
-async function* makingWay(pieces: AsyncIterable<string>): AsyncGenerator<string> {
-  for await (const piece of pieces) {
-    if (piece) yield piece;
-    await setImmediate();
-  }
-}
-
-export function exportRoutes(app: App, { database }: Services): void {
+export function exportRoutes(app: App, { database, clock }: Services): void {
   for (const file of EXPORT_FILES) {
+    const type = mediaTypeOf(file);
     app.get(
       `/exports/${file}`,
       {
         config: { access: 'seeBooks' },
-        schema: { summary: `Download a period's ${file}`, querystring: periodQuery },
+        schema: { summary: `Download a period's ${file}`, querystring: exportQuery },
       },
       (request, reply) => {
-        const { from, to } = request.query;
+        const preferred = /^id\b/i.test(request.headers['accept-language'] ?? '') ? 'id' : 'en';
+        const { from, to, language = preferred } = request.query;
         const { business } = membershipOf(request);
-        const text = EXPORTS[file](settledBooks(database, business.id), business, { from, to });
+        const scope = {
+          database: settledBooks(database, business.id),
+          business,
+          period: { from, to },
+          language: null,
+        };
         const name = file.replace('.', `_${from}_${to}.`);
         return reply
-          .type(`text/${file.endsWith('.csv') ? 'csv' : 'plain'}; charset=utf-8`)
+          .type(type.startsWith('text/') ? `${type}; charset=utf-8` : type)
           .header('content-disposition', `attachment; filename="${name}"`)
-          .send(Readable.from(makingWay(text), { objectMode: false }));
+          .send(EXPORTS[file](scope, { language, now: clock() }));
       },
     );
   }

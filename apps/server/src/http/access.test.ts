@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ITEM_KINDS, tillTokensOf } from '@cashier/core';
+import { EXPORT_FILES, ITEM_KINDS, tillTokensOf } from '@cashier/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Client } from '../testing/client';
 import { photoForm } from '../testing/photos';
@@ -72,11 +72,7 @@ const ROUTES = {
   'GET /postings': [MANAGERS(), { query: '?place=cash' }],
   'GET /money-moves': [MANAGERS()],
   'GET /money-counts': [MANAGERS()],
-  ...Object.fromEntries(
-    ['sales.csv', 'items.csv', 'expenses.csv', 'stock.csv', 'journal.csv', 'books.journal'].map(
-      exportOf,
-    ),
-  ),
+  ...Object.fromEntries(EXPORT_FILES.map(exportOf)),
   'DELETE /business': [OWNER(409), { body: unknown }],
   'POST /business/deletion': [OWNER()],
   'DELETE /business/deletion': [OWNER()],

@@ -1,11 +1,14 @@
 import {
   addMoney,
   apportion,
+  negateMoney,
   NO_MONEY,
   subtractMoney,
   sumMoney,
   type Money,
 } from '../numbers/money';
+import { negateQuantity, type Quantity } from '../numbers/quantity';
+import type { Refund } from '../refunds/records';
 import { lineAmount, lineSales } from '../sales/pricing';
 import type { Sale, SaleLine } from '../sales/records';
 import type { PostedSale } from './posted-records';
@@ -58,6 +61,42 @@ export function lineFigures(sale: Sale): LineFigures[] {
       collected: counted(addMoney(sales, tax)),
       cogs: counted(addMoney(line.lineCost ?? NO_MONEY, line.costCorrection ?? NO_MONEY)),
       voided: sale.status === 'voided' ? addMoney(sales, tax) : NO_MONEY,
+    };
+  });
+}
+
+/** What a refund posts, shared over its lines in the same way. Each figure is negative. */
+export function refundLineFigures(sale: Sale, refund: Refund): (LineFigures & { qty: Quantity })[] {
+  const uncosted = { ...refund, customerId: sale.customerId, cost: NO_MONEY, extraCost: NO_MONEY };
+  const posted = postedFigures(postingsOf('refund', uncosted));
+  const weights = refund.lines.map(({ sales }) => sales);
+  const [services, roundings, taxes] = [posted.service, posted.rounding, posted.tax].map((amount) =>
+    apportion(amount, weights),
+  );
+  const soldLines = new Map(sale.lines.map((line) => [line.id, line]));
+  return refund.lines.flatMap((refunded, index) => {
+    const line = soldLines.get(refunded.lineId);
+    if (!line || refund.cancelled) return [];
+    const [service = NO_MONEY, rounding = NO_MONEY, tax = NO_MONEY] = [
+      services,
+      roundings,
+      taxes,
+    ].map((shares) => shares?.[index]);
+    const itemSales = negateMoney(refunded.sales);
+    const sales = sumMoney([itemSales, service, rounding]);
+    return {
+      line,
+      qty: negateQuantity(refunded.qty),
+      grossSales: NO_MONEY,
+      discounts: NO_MONEY,
+      itemSales,
+      service,
+      rounding,
+      sales,
+      tax,
+      collected: addMoney(sales, tax),
+      cogs: negateMoney(refunded.cost ?? NO_MONEY),
+      voided: NO_MONEY,
     };
   });
 }

@@ -37,7 +37,7 @@ export function expenseCategoryName(category: string, language: Language): strin
 
 const SOURCE_NAMES: Record<(typeof EXPENSE_SOURCES)[number], Record<Language, string>> = {
   fees: { en: 'Fees and interest', id: 'Biaya admin dan bunga' },
-  loss: { en: 'Debts given up', id: 'Kasbon direlakan' },
+  loss: { en: 'Debts given up', id: 'Kasbon diikhlaskan' },
   cashDifference: { en: 'Cash differences', id: 'Selisih kas' },
   depreciation: { en: 'Wear of equipment', id: 'Penyusutan peralatan' },
   alreadyInCosts: { en: 'Already in cost of goods', id: 'Sudah masuk HPP' },

@@ -1,4 +1,9 @@
+import { z } from 'zod';
+import { periodQuery } from '../input/queries';
+import { LANGUAGES } from '../numbers/number-format';
+
 export const EXPORT_FILES = [
+  'books.xlsx',
   'sales.csv',
   'items.csv',
   'expenses.csv',
@@ -8,3 +13,15 @@ export const EXPORT_FILES = [
 ] as const;
 
 export type ExportFile = (typeof EXPORT_FILES)[number];
+
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export function mediaTypeOf(file: ExportFile): string {
+  if (file.endsWith('.xlsx')) return WORKBOOK_TYPE;
+  return file.endsWith('.csv') ? 'text/csv' : 'text/plain';
+}
+
+/** Only the workbook has a language: programs read the other files. */
+export const exportQuery = periodQuery.safeExtend({ language: z.enum(LANGUAGES).optional() });
+
+export type ExportQuery = z.infer<typeof exportQuery>;

@@ -1,4 +1,3 @@
-import type { Expense } from '../expenses/records';
 import { sharePercent, type Money } from '../numbers/money';
 import type { Quantity } from '../numbers/quantity';
 import type { LocalDate } from '../time/periods';
@@ -10,8 +9,8 @@ import { itemAmount, type SaleFigure } from './tracing';
 
 interface CellValues {
   text: string;
-  date: LocalDate;
-  count: number;
+  date: LocalDate | null;
+  count: number | null;
   quantity: Quantity;
   money: Money;
   percent: number | null;
@@ -29,7 +28,7 @@ export interface Column<Row> {
   cellOf(row: Row): Cell;
 }
 
-function column<Row, Kind extends keyof CellValues>(
+export function column<Row, Kind extends keyof CellValues>(
   name: ReportName,
   heading: string,
   kind: Kind,
@@ -61,13 +60,6 @@ export const STOCK_COLUMNS = {
   qty: column('qty', 'qty', 'quantity', ({ qty }: Held) => qty),
   avgCost: column('avgCost', 'average cost', 'money', ({ avgCost }: Held) => avgCost),
   value: column('stockValue', 'value', 'money', ({ value }: Held) => value),
-};
-
-export const EXPENSE_COLUMNS = {
-  date: column('date', 'date', 'date', ({ date }: Expense) => date),
-  category: column('category', 'category', 'text', ({ category }: Expense) => category),
-  amount: column('amount', 'amount', 'money', ({ amount }: Expense) => amount),
-  note: column('note', 'note', 'text', ({ note }: Expense) => note),
 };
 
 type Seller = Report['cashiers'][number];

@@ -1,3 +1,4 @@
+import { WORKBOOK_NAMES } from '../exports/names';
 import type { Language, Names } from '../numbers/number-format';
 import { CHANGE_NAMES, FLOW_NAMES } from './money-names';
 import { TERM_NAMES } from './term-names';
@@ -35,7 +36,13 @@ const HEADINGS = {
 } satisfies Names<string>;
 
 /** What the screen, the PDF and the workbook call each line and column of a report. */
-export const REPORT_NAMES = { ...TERM_NAMES, ...FLOW_NAMES, ...CHANGE_NAMES, ...HEADINGS };
+export const REPORT_NAMES = {
+  ...TERM_NAMES,
+  ...FLOW_NAMES,
+  ...CHANGE_NAMES,
+  ...HEADINGS,
+  ...WORKBOOK_NAMES,
+};
 
 export type ReportName = keyof typeof REPORT_NAMES;
 

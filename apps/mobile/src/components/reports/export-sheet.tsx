@@ -17,6 +17,7 @@ import { reportPage } from './pdf/report-page';
 import { periodName } from './period-name';
 
 const FILES = {
+  'books.xlsx': { name: 'workbook', icon: 'grid-outline' },
   'sales.csv': { name: 'sales', icon: 'receipt-outline' },
   'items.csv': { name: 'items', icon: 'pricetags-outline' },
   'expenses.csv': { name: 'expenses', icon: 'wallet-outline' },
@@ -45,7 +46,7 @@ export function ExportSheet({
   if (isForBank) return <BankSheet chosen={{ from, to }} onClose={onClose} />;
 
   async function make(file: ExportFile | 'pdf'): Promise<void> {
-    if (file !== 'pdf') return downloadExport(file, { from, to });
+    if (file !== 'pdf') return downloadExport(file, { from, to, language: format.language });
     const page = reportPage({ ...fetched, business, unsentCount, nameOf, t, format });
     return shareHtmlAsPdf(page, `${t('reports.pdf.title')} ${from} ${to}`);
   }

@@ -2,6 +2,7 @@ import type { Cell } from '@cashier/core';
 import type { Format } from '@/language/format';
 
 export function writeCell(cell: Cell, format: Format): string {
+  if (cell.value === null) return '';
   switch (cell.kind) {
     case 'text':
       return cell.value;
@@ -14,6 +15,6 @@ export function writeCell(cell: Cell, format: Format): string {
     case 'money':
       return format.money(cell.value);
     case 'percent':
-      return cell.value === null ? '' : format.percent(cell.value);
+      return format.percent(cell.value);
   }
 }

@@ -13,6 +13,7 @@ import type {
   Expense,
   ExpensesQuery,
   ExportFile,
+  ExportQuery,
   Invitation,
   invitationBody,
   ItemSales,
@@ -116,5 +117,5 @@ export interface Api {
   rework(): Promise<Rework>;
   checks(query: ChecksQuery): Promise<Page<Check>>;
   checkSummary(): Promise<CheckSummary>;
-  exportFile(file: ExportFile, period: Period): Promise<Uint8Array<ArrayBuffer>>;
+  exportFile(file: ExportFile, query: ExportQuery): Promise<Uint8Array<ArrayBuffer>>;
 }

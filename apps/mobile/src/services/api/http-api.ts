@@ -133,11 +133,11 @@ export function createHttpApi(send: Send): Api {
     rework: () => get('/rework', {}, reworkSchema),
     checks: (query) => get('/checks', query, pageOf(checkSchema)),
     checkSummary: () => get('/checks/summary', {}, checkSummarySchema),
-    exportFile: (file, { from, to }) =>
+    exportFile: (file, { from, to, language }) =>
       send({
         method: 'GET',
         path: `/exports/${file}`,
-        query: { from, to },
+        query: { from, to, language },
         timeoutMs: EXPORT_TIMEOUT_MS,
         read: readAttachment,
       }),
