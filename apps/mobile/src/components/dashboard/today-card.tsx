@@ -1,8 +1,9 @@
-import { dayTakings, profitDoubt } from '@cashier/core';
+import { dayTakings, profitDoubt, reportedTakings } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProfitDoubt } from '@/components/checks/profit-doubt';
+import { useUnsentBookCount } from '@/components/reports/unsynced-banners';
 import { Banner, Card, Divider, FigureRow, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useReport } from '@/hooks/reports/use-report';
@@ -17,11 +18,20 @@ export function TodayCard(): ReactElement {
   const openTab = useOpenTab();
   const today = useToday();
   const seesBooks = useCan('seeBooks');
-  const takings = dayTakings(useSales().filter((sale) => format.dayOf(sale.createdAt) === today));
-  const { fetched } = useReport(
-    { from: today, to: today },
-    { enabled: seesBooks && takings.count > 0, quiet: true },
+  const isToday = ({ createdAt }: { createdAt: string }): boolean =>
+    format.dayOf(createdAt) === today;
+  const sales = useSales();
+  const held = dayTakings(
+    sales.filter(isToday),
+    sales.flatMap(({ refunds }) => refunds).filter(isToday),
   );
+  const { fetched, isOutOfDate } = useReport(
+    { from: today, to: today },
+    { enabled: seesBooks, quiet: true },
+  );
+  const isAllSent = useUnsentBookCount() === 0;
+  const isReported = isAllSent && !isOutOfDate && fetched?.report.count === held.count;
+  const takings = isReported ? reportedTakings(fetched.report) : held;
   const isInDoubt = fetched && profitDoubt(fetched.report);
   const openSales = () =>
     navigation.navigate('Transactions', { filter: { from: today, to: today } });

@@ -59,7 +59,7 @@ export function ItemProfitCard({
             {t('reports.items.sold', { qty: format.quantity(item.qty) })}
           </Text>
         </View>
-        {item.cogs === 0 ? (
+        {item.uncosted > 0 ? (
           <Badge tone="warn" label={t('reports.items.noCost')} />
         ) : (
           margin !== null && (

@@ -2,7 +2,7 @@ import { isProfit, type Period, type StatementLine } from '@cashier/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FigureRow, type TextTone } from '@/components/ui';
+import { Divider, FigureRow, type TextTone } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useOpenFigure } from './use-open-figure';
 
@@ -31,8 +31,13 @@ export function StatementRows({ period, lines, isInDoubt }: StatementRowsProps):
 
   return (
     <View>
-      {lines.map((line) => (
+      {lines.map((line, index) => (
         <Fragment key={line.term}>
+          {!line.isTotal && Boolean(lines[index - 1]?.parts.length) && (
+            <View className="py-1.5">
+              <Divider />
+            </View>
+          )}
           <View
             className={line.isTotal ? '-mx-2 my-0.5 rounded-sm bg-sunken px-2 py-1' : undefined}
           >

@@ -69,10 +69,10 @@ export function MonthsScreen({ route }: DetailProps<'Months'>): ReactElement {
         <>
           {fetched && <ProfitDoubt report={fetched.report} />}
           <MonthsChart months={months} />
-          <MonthsTable months={months} span={span} />
           <Text variant="caption" weight="regular" tone="faint" className="px-1">
             {t(span.to >= today ? 'reports.months.running' : 'reports.months.tap')}
           </Text>
+          <MonthsTable months={months} span={span} />
         </>
       )}
     </ScrollScreen>

@@ -34,10 +34,10 @@ function Cards({ hasProducts }: { hasProducts: boolean }): ReactElement {
       {usesMoney && (
         <View className={column}>
           <MoneyCard />
-          <DueCard />
         </View>
       )}
       <View className={column}>
+        {usesMoney && <DueCard />}
         <ChecksCard />
         <ClockCard />
         {hasProducts && <RestockCard />}

@@ -83,6 +83,9 @@ export const PAGE_STYLE = html`<style>
     font-size: 13pt;
     white-space: nowrap;
   }
+  .headlines.five strong {
+    font-size: 10.5pt;
+  }
   .headlines em {
     font-style: normal;
     font-weight: 600;

@@ -66,7 +66,7 @@ export function reportPage(facts: PageFacts): Html {
             <p>${format.period(report)}</p>
           </div>
         </header>
-        <div class="headlines">${headlines}</div>
+        <div class="headlines ${terms.length > HEADLINE_TERMS.length && 'five'}">${headlines}</div>
         ${doubtHtml(facts)} ${profitSection(facts)} ${sold}
         <div class="halves">${stockSection(facts)} ${notesSection(facts)}</div>
       </body>
