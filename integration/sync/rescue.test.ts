@@ -215,3 +215,20 @@ test("after the server's address changes, nothing waits on the old one", async (
   await phone.app.sync.rescue([sale.id]);
   expect((await phoneOf(owner)).statusOf(sale)).toBe('completed');
 });
+
+test("a browser's sales reach a server at a new address through a file, once", async () => {
+  const { server, owner, user, phone: browser, tea } = await shopWithPhone('cashier');
+  const sale = await browser.sell(tea);
+  const file = browser.app.sync.salesFile();
+  const { sync } = (await phoneOf(owner)).app;
+  const { sync: elsewhere } = (await phoneOf(await openShop(server))).app;
+
+  await expect(elsewhere.rescueFromFile(file)).rejects.toMatchObject({ code: 'not_a_sales_file' });
+  await expect(sync.rescueFromFile('nama,harga')).rejects.toMatchObject({
+    code: 'not_a_sales_file',
+  });
+  expect(await sync.rescueFromFile(file)).toEqual({ rescued: 1, total: 1 });
+  await sync.rescueFromFile(file);
+  await browser.sync();
+  expect(await salesInBooks(owner)).toMatchObject([{ id: sale.id, memberId: user.member.id }]);
+});

@@ -1,4 +1,4 @@
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { salesInBooks } from '../support/shop';
 import { calmDown } from './calm';
 import {
@@ -9,6 +9,13 @@ import {
 } from './expectations';
 import { disturbNetwork, MISHAPS, step } from './mishaps';
 import { World } from './world';
+
+// A seed signs in some fifty times, which at Argon2's real cost would be half of its work.
+vi.mock('@node-rs/argon2', async (original) => {
+  const argon2 = await original<typeof import('@node-rs/argon2')>();
+  const hash = (password: string) => argon2.hash(password, { memoryCost: 8, timeCost: 1 });
+  return { ...argon2, hash };
+});
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 25);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);

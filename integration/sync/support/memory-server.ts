@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
 import { buildApp } from '../../../apps/server/src/app';
 import { NO_ACCESS, readAccess } from '../../../apps/server/src/backup/access';
 import { settleRestore } from '../../../apps/server/src/backup/finish-restore';
-import { transact, type Database, type Db } from '../../../apps/server/src/db/database';
+import { transact, type Database } from '../../../apps/server/src/db/database';
 import { MIGRATIONS } from '../../../apps/server/src/db/migrations';
+import { withCachedStatements } from '../../../apps/server/src/db/sqlite';
 import { TestServer } from '../../../apps/server/src/testing/server';
 
 const NO_FOLDER = { dataDir: '', remove: async () => undefined };
@@ -19,7 +19,7 @@ export class MemoryServer extends TestServer {
 
   override async start(backup?: Buffer): Promise<void> {
     this.connection = new Sqlite(backup ?? ':memory:');
-    const db: Db = new Kysely({ dialect: new SqliteDialect({ database: this.connection }) });
+    const db = withCachedStatements(this.connection);
     if (!backup) for (const up of Object.values(MIGRATIONS)) await up(db as never, 'sqlite');
     const inTransaction: Database['write'] = (work) => transact(db, 'begin', work);
     this.database = {

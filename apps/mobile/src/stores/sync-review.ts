@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
+import { host } from '@/services/platform/host';
 import {
   othersItems,
   reviewEntries,
@@ -10,6 +11,17 @@ import { device } from './device';
 import { createPersistedStore } from './persisted';
 
 export const { retry, retryAll, rescue, dependentsOf, discard } = device.sync;
+
+export function saveSalesFile(): Promise<void> {
+  const bytes = new TextEncoder().encode(device.sync.salesFile());
+  return host.offerFile('unsent-sales.json', 'application/json', bytes);
+}
+
+/** Undefined if no file is picked. */
+export async function rescueFromFile(): Promise<{ rescued: number; total: number } | undefined> {
+  const file = await host.pickFile();
+  return file && device.sync.rescueFromFile(await file.text());
+}
 
 let entries: readonly ReviewEntry[] | undefined;
 let others: readonly OthersItems[] | undefined;

@@ -20,7 +20,7 @@ function connect(file: string): Sqlite.Database {
   return connection;
 }
 
-function withCachedStatements(connection: Sqlite.Database): Db {
+export function withCachedStatements(connection: Sqlite.Database): Db {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: CACHED_STATEMENTS,
     memoMethod: (sql) => connection.prepare(sql),

@@ -72,6 +72,7 @@ export const PROBLEMS = {
   line_repeated: 'Two lines have the same id.',
   discount_too_large: 'The discount is more than the subtotal.',
   wrong_figure: 'This figure does not follow from the lines of the sale.',
+  not_a_sales_file: 'This is not a file of unsent sales from this business.',
   access_not_returned:
     'A restore lets nobody back in and raises no role. Set it again under Employees.',
   sale_too_large: 'A sale’s total is at most 10^11 minor units.',

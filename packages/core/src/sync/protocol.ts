@@ -68,6 +68,8 @@ const rescueFacts = z.object({
   names: z.record(z.string(), nameField).optional(),
 });
 
+export const rescueItemSchema = pushItemSchema.extend(rescueFacts.shape);
+
 export const rescueBody = z.object({
   items: listOf(rescueFacts.loose(), MOST_COPIES_RETURNED, 'too_many_items'),
 });
@@ -101,4 +103,4 @@ export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
 export type PullRequest = z.input<typeof pullBody>;
 export type SealedCopy = z.infer<typeof sealedCopySchema>;
-export type RescueItem = PushItem & z.infer<typeof rescueFacts>;
+export type RescueItem = z.input<typeof rescueItemSchema>;

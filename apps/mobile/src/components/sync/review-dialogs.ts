@@ -39,6 +39,14 @@ export async function askToDiscard(item: OutboxItem, t: TFunction): Promise<void
   );
 }
 
+export function tellOfRescue(
+  { rescued, total }: { rescued: number; total: number },
+  t: TFunction,
+): void {
+  if (rescued === total) toast(t('sync.rescue.done', { count: total }));
+  else toast(t('sync.rescue.some', { done: rescued, total }), 'bad');
+}
+
 export async function askToRescue(ids: readonly string[], t: TFunction): Promise<void> {
   const isSure = await confirm({
     title: t('sync.rescue.title', { count: ids.length }),
@@ -48,10 +56,7 @@ export async function askToRescue(ids: readonly string[], t: TFunction): Promise
   });
   if (!isSure) return;
   await rescue(ids).then(
-    (count) =>
-      count === ids.length
-        ? toast(t('sync.rescue.done', { count }))
-        : toast(t('sync.rescue.some', { done: count, total: ids.length }), 'bad'),
+    (rescued) => tellOfRescue({ rescued, total: ids.length }, t),
     (error: unknown) => toast(describeError(error, t), 'bad'),
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, FigureRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { canSetServerAddress } from '@/stores/session';
 import { syncNow, useSync } from '@/stores/sync';
 import { useNotedUnreadable } from '@/stores/sync-review';
 import { STATE_LOOKS, syncStateOf } from './sync-state';
@@ -55,11 +54,6 @@ export function SyncSummary(): ReactElement {
       <Text variant="small" tone="second">
         {t(`sync.states.${state}.message`)}
       </Text>
-      {state === 'unreachable' && canSetServerAddress && (
-        <Text variant="small" tone="second">
-          {t('sync.movedServer')}
-        </Text>
-      )}
       {status.progress && <Progress {...status.progress} />}
       <FigureRow label={t('sync.waitingCount')} value={format.count(status.waiting)} />
       {status.lastSyncAt !== null && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
+import { MovedServerAdvice, RescueFromFileButton } from '@/components/sync/moved-server';
 import { OthersItemsCard } from '@/components/sync/others-items';
 import { ReviewActions } from '@/components/sync/review-actions';
 import { SyncSummary } from '@/components/sync/sync-summary';
@@ -22,6 +23,8 @@ export function SyncReviewScreen(): ReactElement {
         header={
           <>
             <SyncSummary />
+            <MovedServerAdvice />
+            <RescueFromFileButton />
             <OthersItemsCard />
             <ReviewActions entries={entries} />
             {entries.length > 0 && <SectionTitle>{t('sync.unsent')}</SectionTitle>}

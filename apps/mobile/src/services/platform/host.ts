@@ -12,4 +12,5 @@ export const host: Host = {
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
+  pickFile: async () => (await File.pickFileAsync()).result ?? undefined,
 };

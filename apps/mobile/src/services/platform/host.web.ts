@@ -15,4 +15,11 @@ export const host: Host = {
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
   },
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+      input.click();
+    }),
 };
