@@ -108,12 +108,38 @@ test('history pages back to an old sale, whose void says what it changes', async
   await expect(rows.first()).toHaveText(/T-2Teh/);
   await rows.first().click();
   await tap(page, 'Void');
+  await tap(page, 'No, it never happened');
   await expect(page.getByRole('dialog')).toContainText(/The report for \w+ \d{4} will change/);
   await expect(page.getByRole('dialog')).toContainText('Counted since this sale: Teh.');
   await tap(page, 'Keep it');
-  await voidSale(page, 'Never paid');
+  await voidSale(page, 'Never paid', { isPast: true });
   await expect(page.getByTestId('receipt')).toContainText('VOIDED');
   await tap(page, 'Back');
   await expect(rows).toHaveText([/Voided/]);
   expect(await shop.product(teh.id)).toMatchObject({ stockQty: 7 });
+});
+
+test('money that goes back for an old sale is a refund of today, which can be cancelled', async ({ shop, openDevice }) => {
+  const teh = await shop.addProduct(TEH);
+  const at = new Date(Date.now() - 20 * 86_400_000).toISOString();
+  await shop.sell([[teh, 3]], { discount: 2000, at });
+  const page = await openDevice(shop.owner);
+  await (await openTransactions(page)).click();
+  await page.context().setOffline(true);
+  await tap(page, 'Void');
+  await tap(page, 'Yes, make a refund');
+  await page.getByRole('button', { name: 'One less Teh' }).dblclick();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Leaking');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Give back Rp9,333' }).dblclick();
+  const receipt = page.getByTestId('receipt').filter({ visible: true });
+  await expect(receipt).toContainText('SubtotalRp10,000Discount-Rp667RefundedRp9,333CashRp9,333');
+
+  await page.context().setOffline(false);
+  await expect.poll(() => shop.report()).toMatchObject({ sales: -9333, cogs: -6000, refunds: { count: 1 } });
+  await tap(page, 'Cancel this refund');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong sale');
+  await tap(page, 'Cancel the refund');
+  await expect(receipt).toContainText('VOIDED');
+  await expect.poll(() => shop.report()).toMatchObject({ sales: 0, cogs: 0 });
 });

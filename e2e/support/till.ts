@@ -59,8 +59,9 @@ export async function openTransactions(page: Page) {
 }
 
 /** From a receipt or a sale's detail. */
-export async function voidSale(page: Page, reason: string) {
+export async function voidSale(page: Page, reason: string, { isPast = false } = {}) {
   await tap(page, 'Void');
+  if (isPast) await tap(page, 'No, it never happened');
   await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
   await tap(page, 'Void the sale');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createFormat } from '../../apps/mobile/src/language/format';
 import { dropConnection } from './support/fake-network';
 import { DAY, HOUR, MINUTE, PNG, salesInBooks, SECOND, shopWithPhone } from './support/shop';
 
@@ -91,4 +92,16 @@ test('a clock far ahead drops no records, even when the disk has no room to corr
   await phone.sync();
 
   expect(phone.statusOf(sale)).toBe('completed');
+});
+
+test('a phone that is offline while the clocks change reads times on both sides of it', async () => {
+  const { owner, phone } = await shopWithPhone('cashier');
+  await owner.apply('business.update', { timeZone: 'Europe/London' });
+  await phone.sync();
+  const { utcOffsetMinutes } = (await phone.restart()).app.session.getState();
+  const { dateTime } = createFormat({ language: 'en', currency: 'GBP', utcOffsetMinutes });
+
+  expect(dateTime('2026-03-28T23:30:00Z')).toBe('28 Mar 2026, 23:30');
+  expect(dateTime('2026-03-29T23:30:00Z')).toBe('30 Mar 2026, 00:30');
+  expect(dateTime('2025-07-01T09:00:00Z')).toBe('1 Jul 2025, 10:00');
 });

@@ -9,8 +9,7 @@ import {
   type LocalDate,
   type Money,
   type Period,
-  type Quantity,
-} from '@cashier/core';
+  type Quantity, type UtcOffsetMinutes } from '@cashier/core';
 import { format as formatDate, parseISO } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { id } from 'date-fns/locale/id';
@@ -42,7 +41,7 @@ type Instant = string | number;
 export interface FormatSettings {
   language: Language;
   currency: string;
-  utcOffsetMinutes: number;
+  utcOffsetMinutes: UtcOffsetMinutes;
 }
 
 export interface Format extends FormatSettings {

@@ -1,4 +1,4 @@
-import { localDateAt, RuleError, shiftDate, wallClockAt, type LocalDate } from '@cashier/core';
+import { firstInstantOf, localDateAt, RuleError, wallClockAt, type LocalDate } from '@cashier/core';
 import { tzOffset } from '@date-fns/tz';
 
 const MINUTE_MS = 60_000;
@@ -15,13 +15,8 @@ export function dayAt(instant: number, timeZone: string): LocalDate {
   return localDateAt(instant, utcOffsetAt(instant, timeZone));
 }
 
-/** The first instant of a day, also where a change of the clocks skips or repeats midnight. */
 export function dayStart(date: LocalDate, timeZone: string): number {
-  const candidates = [shiftDate(date, -1), shiftDate(date, 1)].map((near) =>
-    Math.round(Date.parse(date) - utcOffsetAt(Date.parse(near), timeZone) * MINUTE_MS),
-  );
-  const earlier = Math.min(...candidates);
-  return dayAt(earlier, timeZone) >= date ? earlier : Math.max(...candidates);
+  return firstInstantOf(date, (instant) => utcOffsetAt(instant, timeZone));
 }
 
 export function requireTimeZone(timeZone: string): void {

@@ -14,6 +14,7 @@ import {
   type PullRequest,
 } from '@cashier/core';
 import { z } from 'zod';
+import { offsetSpansOf } from '../business/offset-spans';
 import { findBusiness, toBusiness } from '../business/records';
 import { dayAt, dayStart, utcOffsetAt } from '../business/time-zone';
 import type { Db } from '../db/database';
@@ -119,6 +120,7 @@ export async function pull(
     apiVersion: API_VERSION,
     serverTime: toIso(now),
     utcOffsetMinutes: utcOffsetAt(now, row.timeZone),
+    utcOffsetSpans: offsetSpansOf(row, now),
     changes,
     accepted: [...arrived, ...confirmed].map(({ id }) => id),
     copies: await copiesOf(db, row.id, arrived),

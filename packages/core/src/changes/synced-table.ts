@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { can, ROLES, type Permission, type Role } from '../business/roles';
 import type { LocalDate } from '../time/periods';
+import type { UtcOffsetMinutes } from '../time/utc-offset';
 
 export interface Viewer {
   id: string;
@@ -23,7 +24,7 @@ interface TableRules<Row> {
   seenBy: Permission;
   seesRow(row: Row, viewer: Viewer): boolean;
   /** A device drops a row a week after this day. Null for a table that the till needs whole. */
-  dayOf: ((row: Row, utcOffsetMinutes: number) => LocalDate) | null;
+  dayOf: ((row: Row, utcOffsetMinutes: UtcOffsetMinutes) => LocalDate) | null;
   fields: FieldAccess<Row>;
 }
 

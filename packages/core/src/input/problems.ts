@@ -93,6 +93,7 @@ export const PROBLEMS = {
   looks_scanned: 'This looks like a barcode. If it is an amount, type it with thousands marks.',
   more_than_due: 'That is more than is left to pay.',
   due_date_past: 'A due date cannot be in the past.',
+  nothing_to_refund: 'Choose what comes back.',
   cash_short: 'The cash is less than the total.',
 
   invalid_months: `Enter a whole number of months, from 1 to ${LIMITS.spreadMonths}.`,

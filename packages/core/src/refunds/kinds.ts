@@ -21,7 +21,7 @@ const refundPayload = z
     id: idField,
     saleId: idField,
     lines: listOf(line, LIMITS.saleLines, 'too_many_sale_lines')
-      .refine((lines) => lines.length > 0, refusedAs('empty_bundle'))
+      .refine((lines) => lines.length > 0, refusedAs('nothing_to_refund'))
       .superRefine(distinctBy('lineId', 'line_repeated')),
     amount: moneyField,
     method: z.enum(PAYMENT_METHODS),

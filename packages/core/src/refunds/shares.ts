@@ -33,7 +33,9 @@ type Charged = Pick<Sale, 'total' | 'tax' | 'service' | 'rounding'> & {
 };
 type Refunded = { refunds: readonly (Asked & Pick<Refund, 'cancelled'>)[] };
 
-const standing = ({ refunds }: Refunded): Asked[] => refunds.filter(({ cancelled }) => !cancelled);
+export function standingRefunds<Each extends { cancelled: boolean }>(sale: { refunds: readonly Each[] }): Each[] {
+  return sale.refunds.filter(({ cancelled }) => !cancelled);
+}
 
 function quantitiesOf(refunds: readonly Pick<Asked, 'lines'>[]): Map<string, Quantity> {
   const quantities = new Map<string, Quantity>();
@@ -45,11 +47,11 @@ function quantitiesOf(refunds: readonly Pick<Asked, 'lines'>[]): Map<string, Qua
 
 /** How much of a line has not been refunded yet. */
 export function refundableQty(sale: Refunded, line: SoldLine): Quantity {
-  return subtractQuantity(line.qty, quantitiesOf(standing(sale)).get(line.id) ?? NO_QUANTITY);
+  return subtractQuantity(line.qty, quantitiesOf(standingRefunds(sale)).get(line.id) ?? NO_QUANTITY);
 }
 
 export function refundableAmount(sale: Refunded & Pick<Sale, 'total'>): Money {
-  return subtractMoney(sale.total, totalOf(standing(sale), 'amount'));
+  return subtractMoney(sale.total, totalOf(standingRefunds(sale), 'amount'));
 }
 
 /** These lines' share of the total that the customer paid. */
@@ -64,7 +66,7 @@ export function proposedRefund(
     );
     return partOf(sale.total, sumMoney(prices), sale.subtotal);
   }
-  const share = shareOf([...standing(sale), { lines }]) - shareOf(standing(sale));
+  const share = shareOf([...standingRefunds(sale), { lines }]) - shareOf(standingRefunds(sale));
   return toMoney(Math.min(share, refundableAmount(sale)));
 }
 
@@ -77,7 +79,7 @@ export function checkRefund(
   if (refund.method === 'credit' && !sale.customerId)
     throw new RuleError('customer_needed', 'method');
   const sold = new Map(sale.lines.map(({ id, qty }) => [id, qty]));
-  const refunded = quantitiesOf([...standing(sale), refund]);
+  const refunded = quantitiesOf([...standingRefunds(sale), refund]);
   refund.lines.forEach(({ lineId }, index) => {
     const qty = sold.get(lineId);
     if (qty === undefined) throw new RuleError('unknown_line', `lines.${index}.lineId`);

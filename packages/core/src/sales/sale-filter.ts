@@ -2,6 +2,7 @@ import { localDateAt } from '../time/periods';
 import type { SalesQuery } from './queries';
 import type { Sale } from './records';
 import { hasSaleNumberPart, matchesSaleNumber } from './sale-number-search';
+import type { UtcOffsetMinutes } from '../time/utc-offset';
 
 export function isLineOf(itemId: string | undefined, line: Sale['lines'][number]): boolean {
   return !itemId || (line.productId ?? line.bundleId) === itemId;
@@ -11,7 +12,7 @@ export function isLineOf(itemId: string | undefined, line: Sale['lines'][number]
 export function matchesSalesQuery(
   sale: Sale,
   query: SalesQuery,
-  utcOffsetMinutes: number,
+  utcOffsetMinutes: UtcOffsetMinutes,
 ): boolean {
   const { from, to, memberId, itemId, paymentMethod, status, number, having } = query;
   const day = from || to ? localDateAt(sale.createdAt, utcOffsetMinutes) : '';

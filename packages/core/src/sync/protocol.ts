@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { failureSchema } from '../input/failure';
 import { idField, instantField, listOf, nameField, noteField } from '../input/fields';
 import { LIMITS } from '../input/limits';
+import { offsetSpansSchema } from '../time/utc-offset';
 import { changesSchema } from './tables';
 
 export const ITEM_VERSION = 1;
@@ -90,6 +91,8 @@ export const pullReplySchema = z.object({
   serverTime: z.string(),
   /** The business's offset now, since a phone cannot be trusted to know its time zone. */
   utcOffsetMinutes: z.number(),
+  /** Its offsets at other times, where its clocks change. */
+  utcOffsetSpans: offsetSpansSchema.optional(),
   changes: changesSchema,
   /** On the last page: those of the items asked about whose effects the records now have. */
   accepted: z.array(z.string()),

@@ -8,6 +8,7 @@ import {
   parseISO,
   startOfMonth,
 } from 'date-fns';
+import { minutesAheadAt, type UtcOffsetMinutes } from './utc-offset';
 
 /** A calendar date in the business's time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
@@ -23,22 +24,34 @@ export function toLocalDate(date: Date): LocalDate {
 }
 
 /** What the shop's wall clock shows at an instant, as `YYYY-MM-DDTHH:mm:ss`. */
-export function wallClockAt(instant: number | string, utcOffsetMinutes: number): string {
-  const shifted = new Date(instant).getTime() + utcOffsetMinutes * 60_000;
+export function wallClockAt(instant: number | string, utcOffsetMinutes: UtcOffsetMinutes): string {
+  const ms = new Date(instant).getTime();
+  const shifted = ms + minutesAheadAt(ms, utcOffsetMinutes) * 60_000;
   return new Date(shifted).toISOString().slice(0, 19);
 }
 
-export function localDateAt(instant: number | string, utcOffsetMinutes: number): LocalDate {
+export function localDateAt(instant: number | string, utcOffsetMinutes: UtcOffsetMinutes): LocalDate {
   return wallClockAt(instant, utcOffsetMinutes).slice(0, 10);
 }
 
-/** The instant at which a day begins in the shop. */
-export function startOfLocalDate(date: LocalDate, utcOffsetMinutes: number): string {
-  return new Date(Date.parse(date) - utcOffsetMinutes * 60_000).toISOString();
+/** The first instant of a day, also where a change of the clocks skips or repeats midnight. */
+export function firstInstantOf(date: LocalDate, offsetAt: (instantMs: number) => number): number {
+  const candidates = [shiftDate(date, -1), shiftDate(date, 1)].map((near) =>
+    Math.round(Date.parse(date) - offsetAt(Date.parse(near)) * 60_000),
+  );
+  const earlier = Math.min(...candidates);
+  return localDateAt(earlier, offsetAt(earlier)) >= date ? earlier : Math.max(...candidates);
 }
 
-export function noonOn(date: LocalDate, utcOffsetMinutes: number): string {
-  return startOfLocalDate(date, utcOffsetMinutes - 12 * 60);
+/** The instant at which a day begins in the shop. */
+export function startOfLocalDate(date: LocalDate, utcOffsetMinutes: UtcOffsetMinutes): string {
+  return new Date(firstInstantOf(date, (ms) => minutesAheadAt(ms, utcOffsetMinutes))).toISOString();
+}
+
+export function noonOn(date: LocalDate, utcOffsetMinutes: UtcOffsetMinutes): string {
+  const wallClock = Date.parse(`${date}T12:00Z`);
+  const guess = wallClock - minutesAheadAt(wallClock, utcOffsetMinutes) * 60_000;
+  return new Date(wallClock - minutesAheadAt(guess, utcOffsetMinutes) * 60_000).toISOString();
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {

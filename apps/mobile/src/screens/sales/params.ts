@@ -5,5 +5,7 @@ export type SalesParams = {
   Transactions: { filter?: Partial<SalesQuery> } | undefined;
   SaleDetail: { saleId: string };
   SalePayments: { sale: Sale };
+  Refund: { sale: Sale; isWhole?: true };
+  RefundDetail: { saleId: string; refundId: string; isNew?: boolean };
   SellingSettings: undefined;
 };

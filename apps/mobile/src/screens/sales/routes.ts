@@ -1,6 +1,8 @@
 import type { RouteTable } from '@/navigation/types';
 import type { SalesParams } from './params';
 import { PaymentScreen } from './payment-screen';
+import { RefundDetailScreen } from './refund-detail-screen';
+import { RefundScreen } from './refund-screen';
 import { SaleDetailScreen } from './sale-detail-screen';
 import { SalePaymentsScreen } from './sale-payments-screen';
 import { SellingSettingsScreen } from './selling-settings-screen';
@@ -11,5 +13,7 @@ export const salesRoutes: RouteTable<SalesParams> = {
   Transactions: { screen: TransactionsScreen },
   SaleDetail: { screen: SaleDetailScreen },
   SalePayments: { screen: SalePaymentsScreen, permission: 'recordMoney' },
+  Refund: { screen: RefundScreen, permission: 'voidSale' },
+  RefundDetail: { screen: RefundDetailScreen },
   SellingSettings: { screen: SellingSettingsScreen, permission: 'manageBusiness' },
 };

@@ -6,6 +6,7 @@ import { ScrollScreen } from '@/components/layout';
 import { SaleActions } from '@/components/sales/history/sale-actions';
 import { SaleProfitCard } from '@/components/sales/history/sale-profit-card';
 import { SaleReceipt, SaleReceiptButtons } from '@/components/sales/receipt/sale-receipt';
+import { SaleRefunds } from '@/components/sales/refund/sale-refunds';
 import { SaleStatus, STATUS_LOOKS } from '@/components/sales/sale-status';
 import { Card, LoadingState, RetryState, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
@@ -48,6 +49,7 @@ function SaleDetail({ sale }: { sale: Sale }): ReactElement {
           </Text>
         )}
       </Card>
+      <SaleRefunds sale={sale} />
       <SaleReceipt sale={sale} />
       {seesBooks && <SaleProfitCard sale={sale} />}
       <SaleActions sale={sale} />

@@ -1,4 +1,4 @@
-import { mainMeansOf, meansOf, NO_MONEY } from '@cashier/core';
+import { meansOf, NO_MONEY } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
@@ -25,15 +25,15 @@ export function SalePaymentsScreen({
   const accounts = useSavedAccounts();
   const { sale } = route.params;
   const day = format.dayOf(sale.createdAt);
+  const paid = sale.payments.map((payment) => ({ ...meansOf(payment, accounts), amount: payment.amount }));
   const paying = useTender({ total: sale.total, cashStep: NO_MONEY }, day, {
-    rest: mainMeansOf(sale, accounts),
+    parts: paid.slice(0, -1),
+    rest: paid.at(-1),
     customerId: sale.customerId ?? undefined,
     dueDate: sale.dueDate ?? undefined,
   });
   const { outcome } = paying;
-  const recorded = sale.payments.map(
-    (payment) => `${nameOf(meansOf(payment, accounts))} ${format.money(payment.amount)}`,
-  );
+  const recorded = paid.map((part) => `${nameOf(part)} ${format.money(part.amount)}`);
 
   async function save(): Promise<void> {
     if (!outcome) return;

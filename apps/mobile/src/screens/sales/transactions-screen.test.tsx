@@ -71,10 +71,34 @@ test('a manager voids an earlier sale offline, warned of its day and of a count'
   expect(screen.getByTestId('sale-profit')).toHaveTextContent(/Margin 40%Rp4,000/);
 
   await press('Void');
+  await press('No, it never happened');
   expect(screen.getByText(/^This sale is from/)).toBeOnTheScreen();
   expect(screen.getByText(/^Counted since this sale: Teh/)).toBeOnTheScreen();
   await fireEventAsync.changeText(screen.getByLabelText('Reason'), 'Never paid');
   await press('Void the sale');
   expect(await screen.findByText('VOIDED')).toBeOnTheScreen();
   expect(records.sales.get(sales[0].id)).toMatchObject({ voidReason: 'Never paid' });
+});
+
+test('a refund of a kasbon comes off the debt, with its add-on, and no more than was sold', async () => {
+  const budi: any = { id: randomUUID(), name: 'Budi', kind: 'customer', owes: 36_000, due: [] };
+  const main = { id: randomUUID(), productId: teh.id, name: 'Teh', qty: 3, unitPrice: 10_000 };
+  const boba = { ...main, id: randomUUID(), parentId: main.id, name: 'Boba', unitPrice: 2000 };
+  const amounts = { subtotal: 36_000, total: 36_000, tendered: 36_000 };
+  const sale = aSale('A-0003', 0, { lines: [main, boba], ...amounts, paymentMethod: 'credit', customerId: budi.id });
+  await openTestShop({ role: 'manager', products: [teh], contacts: [budi], sales: [sale] });
+  await renderScreen('Refund', { sale });
+  const type = (label: string, text: string) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+  await type('Reason', 'Spilt');
+  await press('Take Rp0 off their credit');
+  expect(screen.getByText('Choose what comes back.')).toBeOnTheScreen();
+  await type('How many Teh come back', '4');
+  await press('Take Rp36,000 off their credit');
+  expect(records.sales.get(sale.id).refunds).toEqual([]);
+
+  await type('How many Teh come back', '1');
+  await press('Take Rp12,000 off their credit');
+  expect(await screen.findByTestId('receipt')).toHaveTextContent(/REFUND.*Boba.*RefundedRp12,000/);
+  expect(records.contacts.get(budi.id).owes).toBe(24_000);
 });

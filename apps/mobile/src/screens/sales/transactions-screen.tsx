@@ -3,18 +3,17 @@ import {
   groupBy,
   LIMITS,
   matchesSaleNumber,
-  totalOf,
   type Sale,
   type SalesQuery,
 } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { DayHeading } from '@/components/sales/history/day-heading';
 import { SaleFilters } from '@/components/sales/history/sale-filters';
 import { SaleRow } from '@/components/sales/history/sale-row';
-import { Banner, EmptyState, FigureRow, List, SearchField, Text } from '@/components/ui';
+import { Takings } from '@/components/sales/history/takings';
+import { Banner, EmptyState, List, SearchField, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useSaleHistory } from '@/hooks/sales/use-sale-history';
 import { describeError } from '@/language/describe-error';
@@ -22,27 +21,6 @@ import { useOpenTab } from '@/navigation/hooks';
 import type { DetailProps } from '@/navigation/types';
 import { useCan } from '@/stores/session';
 import { syncNow } from '@/stores/sync';
-
-function Takings({ sales }: { sales: readonly Sale[] }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const standing = sales.filter(({ status }) => status !== 'voided');
-  return (
-    <View className="rounded bg-primary-tint px-4 py-3">
-      <FigureRow
-        strong
-        testID="takings"
-        label={t(
-          standing.length < sales.length ? 'sales.history.withoutVoids' : 'sales.history.summary',
-          {
-            count: standing.length,
-          },
-        )}
-        value={format.money(totalOf(standing, 'total'))}
-      />
-    </View>
-  );
-}
 
 export function TransactionsScreen({
   navigation,

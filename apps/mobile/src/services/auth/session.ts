@@ -1,4 +1,4 @@
-import type { Business, Member, User } from '@cashier/core';
+import type { Business, Member, User, UtcOffsetMinutes } from '@cashier/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreExpected } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
@@ -15,7 +15,7 @@ export interface SessionState {
   user: User | null;
   member: Member | null;
   business: Business | null;
-  utcOffsetMinutes: number;
+  utcOffsetMinutes: UtcOffsetMinutes;
   /** The business is waiting to be deleted. */
   readOnly: boolean;
   /** A restore has shut the member out until the owner confirms them. */

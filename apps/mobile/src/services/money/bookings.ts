@@ -9,8 +9,7 @@ import {
   type MoneyMove,
   type RecordPosting,
   type Refund,
-  type Sale,
-} from '@cashier/core';
+  type Sale, type UtcOffsetMinutes } from '@cashier/core';
 
 /** A record on this device, named as the server's list of postings names it, with all of its own. */
 export interface Booking extends Omit<ListedPosting, 'amount' | 'balanceAfter' | 'other'> {
@@ -41,13 +40,13 @@ export function refundBooking({ id, number, customerId }: Sale, refund: Refund):
 
 export function expenseTime(
   { date, enteredAt }: Pick<Expense, 'date' | 'enteredAt'>,
-  utcOffsetMinutes: number,
+  utcOffsetMinutes: UtcOffsetMinutes,
 ): string {
   const isOnItsDate = enteredAt && localDateAt(enteredAt, utcOffsetMinutes) === date;
   return isOnItsDate ? enteredAt : noonOn(date, utcOffsetMinutes);
 }
 
-export function expenseBooking(expense: Expense, utcOffsetMinutes: number): Booking {
+export function expenseBooking(expense: Expense, utcOffsetMinutes: UtcOffsetMinutes): Booking {
   const { id, date, dueDate } = expense;
   const at = expenseTime(expense, utcOffsetMinutes);
   const postings = postingsOf('expense', { ...expense, enteredOn: date });

@@ -1,4 +1,4 @@
-import { changesSchema, ROLES, TABLE_NAMES, type Row, type TableName } from '@cashier/core';
+import { changesSchema, ROLES, TABLE_NAMES, utcOffsetSchema, type Row, type TableName } from '@cashier/core';
 import { z } from 'zod';
 import type { Ports } from '../ports';
 import { decode, encode } from '../storage/format';
@@ -15,7 +15,7 @@ const headSchema = z.object({
   holder: z.object({ id: z.string(), businessId: z.string(), role: z.enum(ROLES) }).nullable(),
   /** Null when the next pull must start from nothing. */
   cursor: z.string().nullable(),
-  utcOffsetMinutes: z.number(),
+  utcOffsetMinutes: utcOffsetSchema,
   /** The outbox items that these rows include, in case a crash has left them stored. */
   settled: z.array(z.string()).optional(),
 });
@@ -124,7 +124,8 @@ export function createCache({ storage, newId }: Ports): Cache {
     head: () => head,
     setHead(fields) {
       const next = { ...head, ...fields };
-      unsaved ||= JSON.stringify(next) !== JSON.stringify(head);
+      if (JSON.stringify(next) === JSON.stringify(head)) return;
+      unsaved = true;
       head = next;
     },
     put,

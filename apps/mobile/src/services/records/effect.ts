@@ -1,11 +1,11 @@
-import type { ItemKind } from '@cashier/core';
+import type { ItemKind, UtcOffsetMinutes } from '@cashier/core';
 import type { ChangeItem } from '../outbox/item';
 import type { Draft } from './draft';
 import type { ListedRow, ListName } from './lists';
 
 export interface EffectContext {
   draft: Draft;
-  utcOffsetMinutes: number;
+  utcOffsetMinutes: UtcOffsetMinutes;
   /** Whether a later unsent item voids or cancels this sale or move. */
   isUndone(id: string): boolean;
   /** Adds a row to a list that only the server keeps. */

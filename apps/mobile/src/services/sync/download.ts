@@ -3,8 +3,7 @@ import {
   TABLE_NAMES,
   type LocalDate,
   type PullRequest,
-  type SealedCopy,
-} from '@cashier/core';
+  type SealedCopy, type UtcOffsetMinutes } from '@cashier/core';
 import type { DeviceData } from '../device-data';
 import { emptyRows, putRow, type Rows } from '../records/tables';
 import type { SignIn } from '../auth/sign-ins';
@@ -21,7 +20,7 @@ interface Pages {
 }
 
 export interface Download extends Pages {
-  utcOffsetMinutes: number;
+  utcOffsetMinutes: UtcOffsetMinutes;
   /** By the earlier of the two clocks, since records are dropped by it. */
   today: LocalDate;
   /** Those of the items asked about that the rows include. */
@@ -48,7 +47,8 @@ export function createDownloader(
         : { signInId: signIn.id, since, cursor: since, isReset: since === null, rows: emptyRows() };
     for (;;) {
       const page = await signIns.apiOf(signIn).pull(pages.cursor, outbox);
-      const { changes, cursor, serverTime, utcOffsetMinutes } = page;
+      const { changes, cursor, serverTime } = page;
+      const utcOffsetMinutes = page.utcOffsetSpans ?? page.utcOffsetMinutes;
       if (page.reset) pages = { ...pages, isReset: true, rows: emptyRows() };
       for (const table of TABLE_NAMES) {
         for (const row of changes[table]) putRow(pages.rows, table, row);

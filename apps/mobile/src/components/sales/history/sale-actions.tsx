@@ -1,4 +1,4 @@
-import type { Sale } from '@cashier/core';
+import { hasRefundableLines, type Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Button } from '@/components/ui';
@@ -14,6 +14,7 @@ export function SaleActions({ sale }: { sale: Sale }): ReactElement | null {
   if (!useCan('voidSale') || sale.status === 'voided') return null;
   return (
     <Box className="gap-2">
+{hasRefundableLines(sale) && <Button variant="tinted" icon="return-down-back-outline" label={t('sales.refund.open')} disabled={isReadOnly} onPress={() => navigation.navigate('Refund', { sale })} />}
       <Button
         variant="tinted"
         icon="swap-horizontal-outline"

@@ -1,8 +1,10 @@
 import {
+  addMoney,
   lineSales,
   negateMoney,
   NO_MONEY,
   sharePercent,
+  standingRefunds,
   subtractMoney,
   type Sale,
 } from '@cashier/core';
@@ -11,16 +13,16 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, FigureRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 
-/** The costs that the server froze when it recorded the sale. */
+/** The costs that the server froze when it recorded the sale, and what corrections have added. */
 export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cogs, lines } = sale;
+  const { cogs, costCorrection = NO_MONEY, lines, service, rounding } = sale;
   const heading = {
     icon: 'trending-up',
     iconTone: 'good',
     title: t('sales.detail.profit'),
-    subtitle: sale.status === 'voided' ? t('sales.detail.profitVoided') : undefined,
+    subtitle: sale.status === 'voided' ? t('sales.detail.profitVoided') : standingRefunds(sale).length > 0 ? t('sales.detail.beforeRefunds') : undefined,
   } as const;
   if (cogs === undefined) {
     return (
@@ -34,11 +36,12 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
 
   const sold = lineSales(sale);
   const sales = subtractMoney(sale.total, sale.tax);
-  const profit = subtractMoney(sales, cogs);
+  const profit = subtractMoney(sales, addMoney(cogs, costCorrection));
   const margin = sharePercent(profit, sales);
   return (
     <Card {...heading} testID="sale-profit">
-      {lines.map(({ id, name, lineCost = NO_MONEY }, index) => {
+      {lines.map(({ id, name, ...line }, index) => {
+        const lineCost = addMoney(line.lineCost ?? NO_MONEY, line.costCorrection ?? NO_MONEY);
         const amount = sold[index] ?? NO_MONEY;
         return (
           <FigureRow
@@ -53,9 +56,12 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
           />
         );
       })}
+      {service > 0 && <FigureRow label={t('sales.service', { rate: format.percent(sale.servicePct) })} value={format.money(service)} />}
+      {rounding !== 0 && <FigureRow label={t('sales.rounding')} value={format.money(rounding)} />}
       <Divider />
       <FigureRow label={t('sales.detail.sales')} value={format.money(sales)} />
       <FigureRow label={t('sales.detail.cogs')} value={format.money(negateMoney(cogs))} />
+      {costCorrection !== 0 && <FigureRow label={t('sales.detail.correction')} value={format.money(negateMoney(costCorrection))} />}
       <FigureRow
         strong
         label={t('sales.detail.grossProfit')}

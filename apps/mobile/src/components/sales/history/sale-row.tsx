@@ -1,6 +1,7 @@
-import type { Sale } from '@cashier/core';
+import { standingRefunds, type Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { Card, ListRow, Text } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -11,11 +12,13 @@ import { SaleStatus } from '../sale-status';
 const NAMES_SHOWN = 5;
 
 export function SaleRow({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useMemberName();
   const navigation = useAppNavigation();
   const customer = useContact(sale.customerId);
   const isVoided = sale.status === 'voided';
+  const isRefunded = sale.status === 'completed' && standingRefunds(sale).length > 0;
 
   return (
     <Card flush>
@@ -26,7 +29,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
         title={customer ? `${sale.number} · ${customer.name}` : sale.number}
         value={format.money(sale.total)}
         valueTone={isVoided ? 'faint' : 'main'}
-        trailing={<SaleStatus id={sale.id} status={sale.status} />}
+        trailing={isRefunded ? <Badge tone="warn" icon="return-down-back" label={t('sales.refund.badge')} /> : <SaleStatus id={sale.id} status={sale.status} />}
         onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
       >
         <Text variant="caption" weight="regular" tone="second" numberOfLines={1}>

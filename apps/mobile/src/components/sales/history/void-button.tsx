@@ -1,10 +1,11 @@
-import { monthOf, type Sale } from '@cashier/core';
+import { hasRefundableLines, monthOf, standingRefunds, type Sale } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonDialog } from '@/components/form';
-import { Banner, Button, toast } from '@/components/ui';
+import { Banner, Box, Button, Dialog, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useCountedSince } from '@/hooks/sales/use-counted-since';
+import { useAppNavigation } from '@/navigation/hooks';
 import { haptics } from '@/services/haptics';
 import { submit } from '@/stores/outbox';
 import { useReadOnly, useToday } from '@/stores/session';
@@ -20,6 +21,7 @@ function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   return (
     <>
       {day < today && <Banner tone="warn" message={t(`sales.void.${earlier}`, when)} />}
+      {standingRefunds(sale).length > 0 && <Banner tone="warn" message={t('sales.void.withRefunds')} />}
       {names.length > 0 && (
         <Banner tone="warn" message={t('sales.void.counted', { names: names.join(', ') })} />
       )}
@@ -33,7 +35,10 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isReadOnly = useReadOnly();
-  const [isAsking, setAsking] = useState(false);
+  const navigation = useAppNavigation();
+  const [asking, setAsking] = useState<'money' | 'reason'>();
+  // Its takings have been counted, so money that goes back now belongs to today.
+  const isPast = format.dayOf(sale.createdAt) < useToday();
 
   async function voidSale(reason: string): Promise<void> {
     await submit('sale.void', { id: sale.id, reason }, { sales: [sale] });
@@ -48,10 +53,28 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
         icon="ban-outline"
         label={t('sales.void.open')}
         disabled={isReadOnly}
-        onPress={() => setAsking(true)}
+        onPress={() => setAsking(isPast && hasRefundableLines(sale) ? 'money' : 'reason')}
       />
+      <Dialog
+        visible={asking === 'money'}
+        icon="cash-outline"
+        title={t('sales.void.money.title')}
+        message={t('sales.void.money.message')}
+        onClose={() => setAsking(undefined)}
+      >
+        <Box className="-mb-2 gap-2">
+          <Button
+            label={t('sales.void.money.yes')}
+            onPress={() => {
+              setAsking(undefined);
+              navigation.navigate('Refund', { sale, isWhole: true });
+            }}
+          />
+          <Button variant="dangerTinted" label={t('sales.void.money.no')} onPress={() => setAsking('reason')} />
+        </Box>
+      </Dialog>
       <ReasonDialog
-        visible={isAsking}
+        visible={asking === 'reason'}
         icon="ban-outline"
         title={t('sales.void.title', { number: sale.number })}
         message={t('sales.void.message', { total: format.money(sale.total) })}
@@ -59,7 +82,7 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
         confirmLabel={t('sales.void.confirm')}
         closeLabel={t('sales.void.keep')}
         onConfirm={voidSale}
-        onClose={() => setAsking(false)}
+        onClose={() => setAsking(undefined)}
       >
         <VoidWarnings sale={sale} />
       </ReasonDialog>

@@ -1,4 +1,4 @@
-import { lineAmount, addMoney, NO_MONEY, type Bill, type Money } from '@cashier/core';
+import { keyOfLine, addMoney, NO_MONEY, type Bill, type Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -25,12 +25,12 @@ export function BillCard({
         className="max-h-72"
         contentContainerClassName="gap-2"
       >
-        {bill.sold.map((line, index) => (
+        {bill.lines.map((line) => (
           <FigureRow
-            key={index}
-            label={line.isAddOn ? `+ ${line.item.name}` : line.item.name}
-            note={describeLine({ ...line, unit: line.item.unit }, format, t)}
-            value={format.money(lineAmount(line))}
+            key={keyOfLine(line)}
+            label={[line.item, ...line.addOns].map(({ name }) => name).join(' · ')}
+            note={describeLine({ ...line, unit: line.item.unit, unitPrice: line.priceOfOne }, format, t)}
+            value={format.money(line.amount)}
           />
         ))}
       </ScrollView>

@@ -17,8 +17,8 @@ export function PaidParts({
   const { nameOf } = useMeans();
   return parts.map((part, index) => {
     const name =
-      part.method === 'credit'
-        ? t('sales.credit.depositOf', { name: customer?.name })
+      part.method === 'credit' && customer && customer.owes < 0
+        ? t('sales.credit.depositOf', { name: customer.name })
         : nameOf(part);
     return (
       <Box

@@ -6,6 +6,7 @@ import { Box, Card, Text, TintedIcon } from '@/components/ui';
 import { useContact } from '@/stores/records';
 import { SaleActions } from '../history/sale-actions';
 import { LargeAmount } from '../large-amount';
+import { SaleRefunds } from '../refund/sale-refunds';
 import { SaleStatus } from '../sale-status';
 import { SaleReceipt } from './sale-receipt';
 
@@ -46,6 +47,7 @@ export function PaidSale({ sale }: { sale: Sale }): ReactElement {
         contentContainerClassName="w-full max-w-narrow gap-4 self-center p-4"
       >
         <Outcome sale={sale} />
+        <SaleRefunds sale={sale} />
         <SaleReceipt sale={sale} />
         <SaleActions sale={sale} />
       </ScrollView>
