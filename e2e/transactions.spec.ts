@@ -119,7 +119,10 @@ test('history pages back to an old sale, whose void says what it changes', async
   expect(await shop.product(teh.id)).toMatchObject({ stockQty: 7 });
 });
 
-test('money that goes back for an old sale is a refund of today, which can be cancelled', async ({ shop, openDevice }) => {
+test('money that goes back for an old sale is a refund of today, which can be cancelled', async ({
+  shop,
+  openDevice,
+}) => {
   const teh = await shop.addProduct(TEH);
   const at = new Date(Date.now() - 20 * 86_400_000).toISOString();
   await shop.sell([[teh, 3]], { discount: 2000, at });
@@ -136,7 +139,9 @@ test('money that goes back for an old sale is a refund of today, which can be ca
   await expect(receipt).toContainText('SubtotalRp10,000Discount-Rp667RefundedRp9,333CashRp9,333');
 
   await page.context().setOffline(false);
-  await expect.poll(() => shop.report()).toMatchObject({ sales: -9333, cogs: -6000, refunds: { count: 1 } });
+  await expect
+    .poll(() => shop.report())
+    .toMatchObject({ sales: -9333, cogs: -6000, refunds: { count: 1 } });
   await tap(page, 'Cancel this refund');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong sale');
   await tap(page, 'Cancel the refund');

@@ -9,7 +9,9 @@ import {
   type LocalDate,
   type Money,
   type Period,
-  type Quantity, type UtcOffsetMinutes } from '@cashier/core';
+  type Quantity,
+  type UtcOffsetMinutes,
+} from '@cashier/core';
 import { format as formatDate, parseISO } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { id } from 'date-fns/locale/id';

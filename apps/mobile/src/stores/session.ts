@@ -1,4 +1,11 @@
-import { can, type Business, type LocalDate, type Member, type Permission, type UtcOffsetMinutes } from '@cashier/core';
+import {
+  can,
+  type Business,
+  type LocalDate,
+  type Member,
+  type Permission,
+  type UtcOffsetMinutes,
+} from '@cashier/core';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { todayOf } from '@/services/device-data';
@@ -48,7 +55,8 @@ function known<Value>(value: Value | undefined): Value {
 export const useBusiness = (): Business => useSession(() => known(lastKnown.business));
 export const useMe = (): Member => useSession(() => known(lastKnown.member));
 export const useReadOnly = (): boolean => useSession(({ readOnly }) => readOnly);
-export const useUtcOffset = (): UtcOffsetMinutes => useSession(({ utcOffsetMinutes }) => utcOffsetMinutes);
+export const useUtcOffset = (): UtcOffsetMinutes =>
+  useSession(({ utcOffsetMinutes }) => utcOffsetMinutes);
 
 export function useCan(permission: Permission): boolean {
   return useSession(({ member }) => member !== null && can(member.role, permission));

@@ -8,7 +8,12 @@ import type { Means } from '../sales/tender';
 import { refundableQty } from './shares';
 
 /** An add-on comes back with its line, as far as it has not come back already. */
-export function addOnQtyBack(sale: Sale, addOn: SaleLine, parent: SaleLine, qty: Quantity): Quantity {
+export function addOnQtyBack(
+  sale: Sale,
+  addOn: SaleLine,
+  parent: SaleLine,
+  qty: Quantity,
+): Quantity {
   const share = proportionOf(toMicros(addOn.qty), toMicros(qty), toMicros(parent.qty));
   return fromMicros(Math.min(share, toMicros(refundableQty(sale, addOn))));
 }

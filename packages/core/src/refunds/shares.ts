@@ -33,7 +33,9 @@ type Charged = Pick<Sale, 'total' | 'tax' | 'service' | 'rounding'> & {
 };
 type Refunded = { refunds: readonly (Asked & Pick<Refund, 'cancelled'>)[] };
 
-export function standingRefunds<Each extends { cancelled: boolean }>(sale: { refunds: readonly Each[] }): Each[] {
+export function standingRefunds<Each extends { cancelled: boolean }>(sale: {
+  refunds: readonly Each[];
+}): Each[] {
   return sale.refunds.filter(({ cancelled }) => !cancelled);
 }
 
@@ -47,7 +49,10 @@ function quantitiesOf(refunds: readonly Pick<Asked, 'lines'>[]): Map<string, Qua
 
 /** How much of a line has not been refunded yet. */
 export function refundableQty(sale: Refunded, line: SoldLine): Quantity {
-  return subtractQuantity(line.qty, quantitiesOf(standingRefunds(sale)).get(line.id) ?? NO_QUANTITY);
+  return subtractQuantity(
+    line.qty,
+    quantitiesOf(standingRefunds(sale)).get(line.id) ?? NO_QUANTITY,
+  );
 }
 
 export function refundableAmount(sale: Refunded & Pick<Sale, 'total'>): Money {

@@ -30,7 +30,10 @@ export function wallClockAt(instant: number | string, utcOffsetMinutes: UtcOffse
   return new Date(shifted).toISOString().slice(0, 19);
 }
 
-export function localDateAt(instant: number | string, utcOffsetMinutes: UtcOffsetMinutes): LocalDate {
+export function localDateAt(
+  instant: number | string,
+  utcOffsetMinutes: UtcOffsetMinutes,
+): LocalDate {
   return wallClockAt(instant, utcOffsetMinutes).slice(0, 10);
 }
 

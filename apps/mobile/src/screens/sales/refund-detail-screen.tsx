@@ -28,7 +28,13 @@ function CancelButton({ sale, refund: { id, amount } }: RefundProps): ReactEleme
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Button variant="dangerTinted" icon="ban-outline" label={t('sales.refund.cancel')} disabled={useReadOnly()} onPress={() => setAsking(true)} />
+      <Button
+        variant="dangerTinted"
+        icon="ban-outline"
+        label={t('sales.refund.cancel')}
+        disabled={useReadOnly()}
+        onPress={() => setAsking(true)}
+      />
       <ReasonDialog
         visible={isAsking}
         icon="ban-outline"
@@ -47,11 +53,23 @@ function RefundDetail({ sale, refund, isNew }: RefundProps & { isNew?: boolean }
   const { t } = useTranslation();
   const context = useReceiptContext(refund.memberId, sale.customerId);
   const mayCancel = useCan('recordMoney');
-  const receiptWith = (mark?: 'reprint'): Receipt => refundReceiptOf(sale, refund, { ...context, mark });
+  const receiptWith = (mark?: 'reprint'): Receipt =>
+    refundReceiptOf(sale, refund, { ...context, mark });
   return (
-    <ScrollScreen width="narrow" title={t('sales.refund.title')} subtitle={sale.number} footer={<ReceiptButtons isNew={isNew} receiptWith={receiptWith} />}>
+    <ScrollScreen
+      width="narrow"
+      title={t('sales.refund.title')}
+      subtitle={sale.number}
+      footer={<ReceiptButtons isNew={isNew} receiptWith={receiptWith} />}
+    >
       <SendBadge of={refund.id} />
-      {refund.cancelled && <Banner tone="bad" title={t('sales.refund.cancelled')} message={refund.cancelReason ?? undefined} />}
+      {refund.cancelled && (
+        <Banner
+          tone="bad"
+          title={t('sales.refund.cancelled')}
+          message={refund.cancelReason ?? undefined}
+        />
+      )}
       <ReceiptPaper receipt={receiptWith()} />
       {mayCancel && !refund.cancelled && <CancelButton sale={sale} refund={refund} />}
     </ScrollScreen>
@@ -67,7 +85,14 @@ export function RefundDetailScreen({ route }: DetailProps<'RefundDetail'>): Reac
   if (sale && refund) return <RefundDetail sale={sale} refund={refund} isNew={isNew} />;
   return (
     <ScrollScreen title={t('sales.refund.title')}>
-      {isRefused && <EmptyState icon="alert-circle-outline" tone="bad" title={t('sales.refund.refused')} message={t('sales.refund.refusedHint')} />}
+      {isRefused && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="bad"
+          title={t('sales.refund.refused')}
+          message={t('sales.refund.refusedHint')}
+        />
+      )}
       {!isRefused && (error ? <RetryState error={error} onRetry={retry} /> : <LoadingState />)}
     </ScrollScreen>
   );

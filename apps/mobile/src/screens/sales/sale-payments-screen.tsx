@@ -25,7 +25,10 @@ export function SalePaymentsScreen({
   const accounts = useSavedAccounts();
   const { sale } = route.params;
   const day = format.dayOf(sale.createdAt);
-  const paid = sale.payments.map((payment) => ({ ...meansOf(payment, accounts), amount: payment.amount }));
+  const paid = sale.payments.map((payment) => ({
+    ...meansOf(payment, accounts),
+    amount: payment.amount,
+  }));
   const paying = useTender({ total: sale.total, cashStep: NO_MONEY }, day, {
     parts: paid.slice(0, -1),
     rest: paid.at(-1),

@@ -85,10 +85,16 @@ test('a refund of a kasbon comes off the debt, with its add-on, and no more than
   const main = { id: randomUUID(), productId: teh.id, name: 'Teh', qty: 3, unitPrice: 10_000 };
   const boba = { ...main, id: randomUUID(), parentId: main.id, name: 'Boba', unitPrice: 2000 };
   const amounts = { subtotal: 36_000, total: 36_000, tendered: 36_000 };
-  const sale = aSale('A-0003', 0, { lines: [main, boba], ...amounts, paymentMethod: 'credit', customerId: budi.id });
+  const sale = aSale('A-0003', 0, {
+    lines: [main, boba],
+    ...amounts,
+    paymentMethod: 'credit',
+    customerId: budi.id,
+  });
   await openTestShop({ role: 'manager', products: [teh], contacts: [budi], sales: [sale] });
   await renderScreen('Refund', { sale });
-  const type = (label: string, text: string) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+  const type = (label: string, text: string) =>
+    fireEventAsync.changeText(screen.getByLabelText(label), text);
 
   await type('Reason', 'Spilt');
   await press('Take Rp0 off their credit');

@@ -9,7 +9,9 @@ import {
   type MoneyMove,
   type RecordPosting,
   type Refund,
-  type Sale, type UtcOffsetMinutes } from '@cashier/core';
+  type Sale,
+  type UtcOffsetMinutes,
+} from '@cashier/core';
 
 /** A record on this device, named as the server's list of postings names it, with all of its own. */
 export interface Booking extends Omit<ListedPosting, 'amount' | 'balanceAfter' | 'other'> {

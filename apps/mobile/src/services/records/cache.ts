@@ -1,4 +1,11 @@
-import { changesSchema, ROLES, TABLE_NAMES, utcOffsetSchema, type Row, type TableName } from '@cashier/core';
+import {
+  changesSchema,
+  ROLES,
+  TABLE_NAMES,
+  utcOffsetSchema,
+  type Row,
+  type TableName,
+} from '@cashier/core';
 import { z } from 'zod';
 import type { Ports } from '../ports';
 import { decode, encode } from '../storage/format';

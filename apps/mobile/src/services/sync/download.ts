@@ -3,7 +3,9 @@ import {
   TABLE_NAMES,
   type LocalDate,
   type PullRequest,
-  type SealedCopy, type UtcOffsetMinutes } from '@cashier/core';
+  type SealedCopy,
+  type UtcOffsetMinutes,
+} from '@cashier/core';
 import type { DeviceData } from '../device-data';
 import { emptyRows, putRow, type Rows } from '../records/tables';
 import type { SignIn } from '../auth/sign-ins';

@@ -14,7 +14,15 @@ export function SaleActions({ sale }: { sale: Sale }): ReactElement | null {
   if (!useCan('voidSale') || sale.status === 'voided') return null;
   return (
     <Box className="gap-2">
-{hasRefundableLines(sale) && <Button variant="tinted" icon="return-down-back-outline" label={t('sales.refund.open')} disabled={isReadOnly} onPress={() => navigation.navigate('Refund', { sale })} />}
+      {hasRefundableLines(sale) && (
+        <Button
+          variant="tinted"
+          icon="return-down-back-outline"
+          label={t('sales.refund.open')}
+          disabled={isReadOnly}
+          onPress={() => navigation.navigate('Refund', { sale })}
+        />
+      )}
       <Button
         variant="tinted"
         icon="swap-horizontal-outline"

@@ -22,7 +22,12 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
     icon: 'trending-up',
     iconTone: 'good',
     title: t('sales.detail.profit'),
-    subtitle: sale.status === 'voided' ? t('sales.detail.profitVoided') : standingRefunds(sale).length > 0 ? t('sales.detail.beforeRefunds') : undefined,
+    subtitle:
+      sale.status === 'voided'
+        ? t('sales.detail.profitVoided')
+        : standingRefunds(sale).length > 0
+          ? t('sales.detail.beforeRefunds')
+          : undefined,
   } as const;
   if (cogs === undefined) {
     return (
@@ -56,12 +61,22 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
           />
         );
       })}
-      {service > 0 && <FigureRow label={t('sales.service', { rate: format.percent(sale.servicePct) })} value={format.money(service)} />}
+      {service > 0 && (
+        <FigureRow
+          label={t('sales.service', { rate: format.percent(sale.servicePct) })}
+          value={format.money(service)}
+        />
+      )}
       {rounding !== 0 && <FigureRow label={t('sales.rounding')} value={format.money(rounding)} />}
       <Divider />
       <FigureRow label={t('sales.detail.sales')} value={format.money(sales)} />
       <FigureRow label={t('sales.detail.cogs')} value={format.money(negateMoney(cogs))} />
-      {costCorrection !== 0 && <FigureRow label={t('sales.detail.correction')} value={format.money(negateMoney(costCorrection))} />}
+      {costCorrection !== 0 && (
+        <FigureRow
+          label={t('sales.detail.correction')}
+          value={format.money(negateMoney(costCorrection))}
+        />
+      )}
       <FigureRow
         strong
         label={t('sales.detail.grossProfit')}

@@ -29,7 +29,13 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
         title={customer ? `${sale.number} · ${customer.name}` : sale.number}
         value={format.money(sale.total)}
         valueTone={isVoided ? 'faint' : 'main'}
-        trailing={isRefunded ? <Badge tone="warn" icon="return-down-back" label={t('sales.refund.badge')} /> : <SaleStatus id={sale.id} status={sale.status} />}
+        trailing={
+          isRefunded ? (
+            <Badge tone="warn" icon="return-down-back" label={t('sales.refund.badge')} />
+          ) : (
+            <SaleStatus id={sale.id} status={sale.status} />
+          )
+        }
         onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
       >
         <Text variant="caption" weight="regular" tone="second" numberOfLines={1}>

@@ -23,8 +23,12 @@ export function Takings({ sales }: { sales: readonly Sale[] }): ReactElement {
         )}
         value={format.money(totalOf(standing, 'total'))}
       />
-      {refunded > 0 && <FigureRow label={t('sales.history.refunded')} value={format.money(negateMoney(refunded))} />}
+      {refunded > 0 && (
+        <FigureRow
+          label={t('sales.history.refunded')}
+          value={format.money(negateMoney(refunded))}
+        />
+      )}
     </View>
   );
 }
-

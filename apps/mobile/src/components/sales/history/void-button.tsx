@@ -21,7 +21,9 @@ function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   return (
     <>
       {day < today && <Banner tone="warn" message={t(`sales.void.${earlier}`, when)} />}
-      {standingRefunds(sale).length > 0 && <Banner tone="warn" message={t('sales.void.withRefunds')} />}
+      {standingRefunds(sale).length > 0 && (
+        <Banner tone="warn" message={t('sales.void.withRefunds')} />
+      )}
       {names.length > 0 && (
         <Banner tone="warn" message={t('sales.void.counted', { names: names.join(', ') })} />
       )}
@@ -70,7 +72,11 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
               navigation.navigate('Refund', { sale, isWhole: true });
             }}
           />
-          <Button variant="dangerTinted" label={t('sales.void.money.no')} onPress={() => setAsking('reason')} />
+          <Button
+            variant="dangerTinted"
+            label={t('sales.void.money.no')}
+            onPress={() => setAsking('reason')}
+          />
         </Box>
       </Dialog>
       <ReasonDialog

@@ -29,7 +29,11 @@ export function BillCard({
           <FigureRow
             key={keyOfLine(line)}
             label={[line.item, ...line.addOns].map(({ name }) => name).join(' · ')}
-            note={describeLine({ ...line, unit: line.item.unit, unitPrice: line.priceOfOne }, format, t)}
+            note={describeLine(
+              { ...line, unit: line.item.unit, unitPrice: line.priceOfOne },
+              format,
+              t,
+            )}
             value={format.money(line.amount)}
           />
         ))}

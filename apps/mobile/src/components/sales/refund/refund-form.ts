@@ -35,7 +35,10 @@ export function refundLinesOf(sale: Sale, isWhole: boolean): RefundValues['lines
 }
 
 /** An add-on goes back on the shelf with its line. */
-export function chosenLines(sale: Sale, lines: RefundValues['lines']): Pick<RefundLine, 'lineId' | 'qty' | 'restock'>[] {
+export function chosenLines(
+  sale: Sale,
+  lines: RefundValues['lines'],
+): Pick<RefundLine, 'lineId' | 'qty' | 'restock'>[] {
   const byId = new Map(sale.lines.map(({ id }, index) => [id, lines[index]]));
   return sale.lines.flatMap(({ id, parentId }) => {
     const qty = byId.get(id)?.qty;

@@ -1,4 +1,11 @@
-import { addOnQtyBack, addQuantity, refundableQty, type Quantity, type Sale, type SaleLine } from '@cashier/core';
+import {
+  addOnQtyBack,
+  addQuantity,
+  refundableQty,
+  type Quantity,
+  type Sale,
+  type SaleLine,
+} from '@cashier/core';
 import { clsx } from 'clsx';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -27,7 +34,8 @@ export function RefundLine({ form, sale, line, index }: RefundLineProps): ReactE
 
   const bringAddOns = useEffectEvent(() =>
     sale.lines.forEach((addOn, at) => {
-      if (addOn.parentId === line.id) setValue(`lines.${at}.qty`, addOnQtyBack(sale, addOn, line, qty));
+      if (addOn.parentId === line.id)
+        setValue(`lines.${at}.qty`, addOnQtyBack(sale, addOn, line, qty));
     }),
   );
   useEffect(() => bringAddOns(), [qty]);
@@ -39,14 +47,24 @@ export function RefundLine({ form, sale, line, index }: RefundLineProps): ReactE
   }
 
   return (
-    <Box testID="refund-line" className={clsx('gap-1', parentId ? 'pl-4' : 'border-t border-line/70 pt-3')}>
+    <Box
+      testID="refund-line"
+      className={clsx('gap-1', parentId ? 'pl-4' : 'border-t border-line/70 pt-3')}
+    >
       <Text weight={parentId ? 'regular' : 'semibold'}>{parentId ? `+ ${name}` : name}</Text>
       <Box className="flex-row items-center gap-2">
         <Text tabular variant="small" tone="faint" className="flex-1">
           {describeLine({ ...line, qty: most }, format, t)}
         </Text>
         <Box className="flex-row items-start gap-1">
-          <IconButton round variant="tinted" icon="remove" label={t('sales.cart.less', { name })} disabled={qty <= 0} onPress={() => step(-1)} />
+          <IconButton
+            round
+            variant="tinted"
+            icon="remove"
+            label={t('sales.cart.less', { name })}
+            disabled={qty <= 0}
+            onPress={() => step(-1)}
+          />
           <QuantityField
             hideLabel
             emptyIsZero
@@ -56,12 +74,23 @@ export function RefundLine({ form, sale, line, index }: RefundLineProps): ReactE
             label={t('sales.refund.qtyOf', { name })}
             className="w-[72px]"
           />
-          <IconButton round variant="tinted" icon="add" label={t('sales.cart.more', { name })} disabled={qty >= most} onPress={() => step(1)} />
+          <IconButton
+            round
+            variant="tinted"
+            icon="add"
+            label={t('sales.cart.more', { name })}
+            disabled={qty >= most}
+            onPress={() => step(1)}
+          />
         </Box>
       </Box>
       {qty > most && <FieldError>{describeFailure({ code: 'refund_above_sold' }, t)}</FieldError>}
       {qty > 0 && !parentId && (
-        <SwitchField control={control} name={`lines.${index}.restock`} label={t('sales.refund.restock')} />
+        <SwitchField
+          control={control}
+          name={`lines.${index}.restock`}
+          label={t('sales.refund.restock')}
+        />
       )}
     </Box>
   );

@@ -23,7 +23,13 @@ export function SaleRefunds({ sale }: { sale: Sale }): ReactElement | null {
           subtitle={format.dateTime(createdAt, 'short')}
           value={format.money(negateMoney(amount))}
           valueTone={cancelled ? 'faint' : 'main'}
-          trailing={cancelled ? <Badge tone="bad" label={t('sales.refund.cancelled')} /> : <SendBadge of={id} />}
+          trailing={
+            cancelled ? (
+              <Badge tone="bad" label={t('sales.refund.cancelled')} />
+            ) : (
+              <SendBadge of={id} />
+            )
+          }
           onPress={() => navigation.navigate('RefundDetail', { saleId: sale.id, refundId: id })}
         />
       ))}

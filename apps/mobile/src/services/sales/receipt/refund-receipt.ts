@@ -18,12 +18,17 @@ export function refundReceiptOf(sale: Sale, refund: Refund, context: ReceiptCont
   const adjustment = toMoney(amount - subtotal - service - addedTax - rounding);
   const taxRate = { rate: format.percent(sale.taxRatePct) };
   const steps = present<AmountRow>([
-    adjustment !== 0 && row(t(adjustment < 0 && sale.discount > 0 ? 'sales.discount.title' : 'sales.refund.adjustment'), adjustment),
+    adjustment !== 0 &&
+      row(
+        t(adjustment < 0 && sale.discount > 0 ? 'sales.discount.title' : 'sales.refund.adjustment'),
+        adjustment,
+      ),
     service !== 0 && row(t('sales.service', { rate: format.percent(sale.servicePct) }), service),
     addedTax !== 0 && row(t('sales.tax', taxRate), tax),
     rounding !== 0 && row(t('sales.rounding'), rounding),
   ]);
-  const by = method === 'credit' ? t('sales.refund.offCredit') : t(`common.paymentMethods.${method}`);
+  const by =
+    method === 'credit' ? t('sales.refund.offCredit') : t(`common.paymentMethods.${method}`);
 
   return {
     ...frameOf(context),
