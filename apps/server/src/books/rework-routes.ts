@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { reworkSchema } from '@cashier/core';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
@@ -7,26 +8,25 @@ import type { App, Services } from '../http/services';
 import { finishRework, reworkProgress, stopRework } from './rework';
 
 const LOOK_EVERY_MS = 1000;
+/** A small shop is up to date before the first request; a large one sells meanwhile. */
+const HEAD_START_MS = 2000;
 const PAUSE_AFTER_FAILURE_MS = 30_000;
 
-async function findEachBehind(
-  { db }: Database,
-  finish: (businessId: string) => void,
-): Promise<void> {
+async function businessesBehind({ db }: Database): Promise<string[]> {
   const { rows } = await sql<{ businessId: string }>`
     select "businessId" from "reworkMarks" union select "businessId" from "staleBooks"
     union select "businessId" from "openItemDays" group by "businessId" having count(*) > 1`.execute(
     db,
   );
-  for (const { businessId } of rows) finish(businessId);
+  return rows.map(({ businessId }) => businessId);
 }
 
 /** Takes up whatever a push, a migration, a restore or a crash has left marked. */
 export function scheduleRework(app: App, { database }: Services): void {
   let timer: NodeJS.Timeout | undefined;
-  let looking = Promise.resolve();
+  let looking: Promise<unknown> = Promise.resolve();
   let pausedUntil = 0;
-  const inHand = new Set<string>();
+  const inHand = new Map<string, Promise<unknown>>();
 
   function failed(err: unknown): void {
     if (err instanceof Refusal) return; // The server is stopping, or the business is gone.
@@ -34,20 +34,20 @@ export function scheduleRework(app: App, { database }: Services): void {
     app.log.error({ err }, 'Working the books again did not finish. It will be taken up again.');
   }
 
-  function finish(businessId: string): void {
-    if (inHand.has(businessId)) return;
-    inHand.add(businessId);
-    finishRework(database, businessId)
-      .catch(failed)
-      .finally(() => inHand.delete(businessId));
+  async function takeUp(): Promise<void> {
+    if (performance.now() < pausedUntil) return;
+    for (const id of await businessesBehind(database)) {
+      if (inHand.has(id)) continue;
+      const run = finishRework(database, id).catch(failed);
+      inHand.set(id, run.finally(() => inHand.delete(id)));
+    }
   }
 
-  function look(): void {
-    if (performance.now() < pausedUntil) return;
-    looking = looking.then(() => findEachBehind(database, finish)).catch(failed);
-  }
+  const look = (): Promise<unknown> => (looking = looking.then(takeUp).catch(failed));
 
   app.addHook('onReady', async () => {
+    await look();
+    await Promise.race([Promise.all(inHand.values()), setTimeout(HEAD_START_MS, null, { ref: false })]);
     timer = setInterval(look, LOOK_EVERY_MS).unref();
   });
   app.addHook('onClose', async () => {

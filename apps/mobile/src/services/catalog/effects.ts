@@ -52,6 +52,8 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
       hasMoves: false,
       hasReceived: false,
       wasSold: false,
+      lastCount: null,
+      costsEditedAt: {},
       ...current,
       ...fields,
       id: payload.id,
@@ -68,6 +70,6 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
     const fields = savedBundleFields(draft.get('bundles', payload.id), payload);
     const unknown = fields.items.findIndex(({ productId }) => !draft.get('products', productId));
     if (unknown >= 0) throw new RuleError('unknown_product', `items.${unknown}.productId`);
-    draft.put('bundles', { wasSold: false, ...fields, id: payload.id, businessId });
+    draft.put('bundles', { wasSold: false, costsEditedAt: {}, ...fields, id: payload.id, businessId });
   },
 };

@@ -1,5 +1,6 @@
-import { correctedPayments, saleRecordOf, type Quantity, type Sale } from '@cashier/core';
+import { correctedPayments, itemIdOfLine, saleRecordOf, type Quantity, type Sale } from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
+import { noteSold } from '../catalog/note-sold';
 import { book } from '../money/book';
 import { saleBooking } from '../money/bookings';
 import type { Draft } from '../records/draft';
@@ -23,6 +24,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     const sale = saleRecordOf(item.payload, item);
     draft.put('sales', sale);
     book(draft, saleBooking(sale), 1);
+    noteSold(draft, sale.lines.map(itemIdOfLine));
     const takes = takesOf(draft, sale);
     listTakes(item, context, takes, { type: 'sale' });
     if (!isUndone(sale.id)) shiftStock(draft, takes, 'out');

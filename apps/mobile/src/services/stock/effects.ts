@@ -20,6 +20,7 @@ import {
   type StockRecordKind,
 } from '@cashier/core';
 import { costingOver } from '../catalog/lookups';
+import { noteSold } from '../catalog/note-sold';
 import type { ChangeItem } from '../outbox/item';
 import type { Draft } from '../records/draft';
 import type { EffectContext, Effects } from '../records/effect';
@@ -106,6 +107,8 @@ function recordStock(item: ChangeItem<StockRecordKind>, context: EffectContext):
   if (isUndone(id)) return;
   checkProducts(draft, entry);
   checkDeliveries(planned);
+  const made = entry.kind === 'stock.produce' && productOf(draft, entry.payload.productId);
+  if (made) noteSold(draft, made.recipe.map(({ ingredientId }) => ingredientId));
   if (replaces ? isOnServer(context, replaces) : outcome) showOutcome(draft, outcome);
   else for (const each of planned) move(draft, each, at, costing);
 }
