@@ -56,11 +56,11 @@ export async function buildApp(options: AppOptions): Promise<App> {
     globalDecompression: false,
   });
   await registerTokens(app, services.database.db);
+  scheduleRework(app, services); // Its hook comes before any that reads the database.
   checkApiVersions(app);
   guardRoutes(app, services);
   await serveWebApp(app, options.webDir);
   await describeApi(app);
-  scheduleRework(app, services);
   scheduleHousekeeping(app, services, options);
   app.register(async (api: App) => {
     for (const addRoutes of ROUTES) addRoutes(api, services);

@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
-import { finishRework, reworkProgress, stopRework } from './rework';
+import { finishRework, makeWay, reworkProgress, stopRework } from './rework';
 
 const LOOK_EVERY_MS = 1000;
 /** A small shop is up to date before the first request; a large one sells meanwhile. */
@@ -39,15 +39,22 @@ export function scheduleRework(app: App, { database }: Services): void {
     for (const id of await businessesBehind(database)) {
       if (inHand.has(id)) continue;
       const run = finishRework(database, id).catch(failed);
-      inHand.set(id, run.finally(() => inHand.delete(id)));
+      inHand.set(
+        id,
+        run.finally(() => inHand.delete(id)),
+      );
     }
   }
 
   const look = (): Promise<unknown> => (looking = looking.then(takeUp).catch(failed));
 
+  app.addHook('onRequest', async () => makeWay(database));
   app.addHook('onReady', async () => {
     await look();
-    await Promise.race([Promise.all(inHand.values()), setTimeout(HEAD_START_MS, null, { ref: false })]);
+    await Promise.race([
+      Promise.all(inHand.values()),
+      setTimeout(HEAD_START_MS, null, { ref: false }),
+    ]);
     timer = setInterval(look, LOOK_EVERY_MS).unref();
   });
   app.addHook('onClose', async () => {

@@ -17,13 +17,20 @@ async function enterLongPast(shop: Bookkeeper, saleCount: number) {
   const start = shop.client.server.now - (saleCount + 20) * MINUTE;
   const tea = await shop.product({}, start);
   const typos: string[] = [];
-  while (typos.length < 10) typos.push(await shop.stockIn(tea, 100, 60_000, start + typos.length * MINUTE));
+  while (typos.length < 10)
+    typos.push(await shop.stockIn(tea, 100, 60_000, start + typos.length * MINUTE));
   const sales = Array.from({ length: saleCount }, (_, index) =>
     shop.client.item('sale.create', salePayloadOf([[tea, 1]]), start + (10 + index) * MINUTE),
   );
   await pushAll(shop.client, sales);
   const corrections = typos.map((replaces) =>
-    shop.client.item('stock.in', { id: crypto.randomUUID(), productId: tea.id, qty: 100, unitCost: 6_000, replaces }),
+    shop.client.item('stock.in', {
+      id: crypto.randomUUID(),
+      productId: tea.id,
+      qty: 100,
+      unitCost: 6_000,
+      replaces,
+    }),
   );
   return { tea, corrections };
 }
@@ -33,7 +40,12 @@ async function shopWithLongPast() {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   const server = await testServer();
   const shop = bookkeeper(await openShop(server));
-  return { server, shop, businessId: shop.client.business.id, ...(await enterLongPast(shop, SALES)) };
+  return {
+    server,
+    shop,
+    businessId: shop.client.business.id,
+    ...(await enterLongPast(shop, SALES)),
+  };
 }
 
 const lately = (shop: Bookkeeper) => shop.report('2026-01-14', '2026-01-15');
@@ -50,12 +62,21 @@ it('answers a push and a sale at once, and makes only reports wait', async () =>
   const sale = await bookkeeper(cashier).sell([[tea, 1]]);
   await cashier.get('/sales');
   await shop.client.pull();
-  expect(await shop.client.get('/rework')).toMatchObject({ working: true, progress: begun.progress });
+  expect(await shop.client.get('/rework')).toMatchObject({
+    working: true,
+    progress: begun.progress,
+  });
   await workSlice(server.database, businessId);
   expect((await shop.client.get('/rework')).progress).toBeGreaterThan(begun.progress);
 
-  expect(await lately(shop)).toMatchObject({ cogs: (SALES + 1) * 6_000, stockValuation: 399 * 6_000 });
-  expect(await shop.client.get(`/sales/${sale}`)).toMatchObject({ cogs: 60_000, costCorrection: -54_000 });
+  expect(await lately(shop)).toMatchObject({
+    cogs: (SALES + 1) * 6_000,
+    stockValuation: 399 * 6_000,
+  });
+  expect(await shop.client.get(`/sales/${sale}`)).toMatchObject({
+    cogs: 60_000,
+    costCorrection: -54_000,
+  });
   expect(await shop.client.get('/rework')).toEqual({ working: false, progress: 1 });
   expect(await checkBooks(server.database, businessId)).toEqual([]);
 });
@@ -65,7 +86,11 @@ it('leaves one rework for ten late items', async () => {
   await pushAll(shop.client, corrections);
   const { db } = server.database;
   expect(await db.selectFrom('reworkMarks').selectAll().execute()).toHaveLength(1);
-  const corrected = await db.selectFrom('sales').select('id').where('costCorrection', '<>', 0 as any).execute();
+  const corrected = await db
+    .selectFrom('sales')
+    .select('id')
+    .where('costCorrection', '<>', 0 as any)
+    .execute();
   expect(corrected.length).toBeLessThan(200);
 });
 
@@ -79,7 +104,10 @@ it('takes a correction that arrives behind the worker, and a change of time zone
     await shop.sell([[tea, 1]], { at: server.now - sold * 100 * MINUTE });
     await workSlice(server.database, businessId);
   }
-  expect(await shop.report('2026-01-14')).toMatchObject({ count: SALES + 5, cogs: (SALES + 5) * 6_000 });
+  expect(await shop.report('2026-01-14')).toMatchObject({
+    count: SALES + 5,
+    cogs: (SALES + 5) * 6_000,
+  });
   expect(await checkBooks(server.database, businessId)).toEqual([]);
 });
 
@@ -87,7 +115,9 @@ it('finishes by itself, with nobody asking', async () => {
   const { server, shop, tea, corrections, businessId } = await shopWithLongPast();
   await pushAll(shop.client, corrections);
   vi.advanceTimersToNextTimer();
-  await expect.poll(() => isBehind(server.database.db, businessId), { timeout: 60_000 }).toBe(false);
+  await expect
+    .poll(() => isBehind(server.database.db, businessId), { timeout: 60_000 })
+    .toBe(false);
   expect(await shop.stockOf(tea)).toMatchObject({ stockQty: 400, avgCost: 6_000 });
 });
 
@@ -108,6 +138,9 @@ it('loses nothing when the server is killed in the middle', { timeout: 120_000 }
   expect(await isBehind(database.db, businessId)).toBe(true);
   shop.client.server = (await serverProcess(storage)).target;
   const today = dayAt(Date.now(), shop.client.business.timeZone);
-  expect(await shop.report(shiftDate(today, -3), today)).toMatchObject({ count: 3_000, cogs: 3_000 * 6_000 });
+  expect(await shop.report(shiftDate(today, -3), today)).toMatchObject({
+    count: 3_000,
+    cogs: 3_000 * 6_000,
+  });
   expect(await checkBooks(database, businessId)).toEqual([]);
 });

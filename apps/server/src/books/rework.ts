@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { Rework } from '@cashier/core';
 import { sql } from 'kysely';
 import { beginChange } from '../changes/change-counter';
@@ -13,8 +13,10 @@ import { closePass } from '../ledger/work-ledgers';
 import { DAWN_OF_TIME, loadCounters } from './counters';
 import { refileSome, refileProgress } from './refile';
 
-/** A sale that arrives during a slice waits for the rest of it, and for its commit. */
-const SLICE_MS = 3;
+/** A request waits for the rest of a turn, and for the slice's commit. */
+const TURN_MS = 2;
+/** While no request comes, a slice takes more turns, since a commit costs as much as one. */
+const TURNS_IN_A_SLICE = 12;
 
 const findBehind = prepared((db, p: { businessId: string }) =>
   db
@@ -33,6 +35,32 @@ export async function isBehind(db: Db, businessId: string): Promise<boolean> {
   return isMarked || (await nextDayToSum(db, businessId)) !== undefined;
 }
 
+interface Worker {
+  running: Map<string, Promise<void>>;
+  requests: number;
+  isStopping: boolean;
+}
+
+const workers = new WeakMap<Database, Worker>();
+
+function workerOf(database: Database): Worker {
+  const worker = workers.get(database) ?? { running: new Map(), requests: 0, isStopping: false };
+  workers.set(database, worker);
+  return worker;
+}
+
+/** Ends the slice that is under way after its turn, for a request that needs the database. */
+export function makeWay(database: Database): void {
+  workerOf(database).requests++;
+}
+
+/** Allows one step, and further ones for the length of a turn. */
+function turn(): () => boolean {
+  const end = performance.now() + TURN_MS;
+  let steps = 0;
+  return () => steps++ === 0 || performance.now() < end;
+}
+
 /**
  * One short transaction: marked records first, then the totals that are to be counted again.
  * What it does and what is left are stored together, so a crash loses at most this slice.
@@ -40,32 +68,23 @@ export async function isBehind(db: Db, businessId: string): Promise<boolean> {
 export function workSlice(database: Database, businessId: string): Promise<void> {
   return database.write(async (db) => {
     const change = await beginChange(db, businessId);
-    const end = performance.now() + SLICE_MS;
-    let steps = 0;
-    const hasTime = (): boolean => steps++ === 0 || performance.now() < end;
-
+    const worker = workerOf(database);
+    const { requests } = worker;
     const counters = await loadCounters(db, businessId);
     const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);
     pass.marks.mayHaveAny = true;
+    let hasTime = turn();
     await catchUp(pass, hasTime);
+    for (let turns = 1; turns < TURNS_IN_A_SLICE && pass.marks.mayHaveAny; turns++) {
+      await setImmediate();
+      if (worker.requests !== requests) break;
+      await catchUp(pass, (hasTime = turn()));
+    }
     await closePass(pass);
     if (pass.marks.mayHaveAny) return;
     await refileSome(db, change.business, hasTime);
     await sumSomeDays(db, businessId, hasTime);
   }, true);
-}
-
-interface Worker {
-  running: Map<string, Promise<void>>;
-  isStopping: boolean;
-}
-
-const workers = new WeakMap<Database, Worker>();
-
-function workerOf(database: Database): Worker {
-  const worker = workers.get(database) ?? { running: new Map(), isStopping: false };
-  workers.set(database, worker);
-  return worker;
 }
 
 async function workToEnd(database: Database, businessId: string): Promise<void> {

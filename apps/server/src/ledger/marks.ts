@@ -17,8 +17,12 @@ const firstRow = (
     .orderBy('arrival')
     .limit(sql.lit(1));
 
-const findNextRecords = (['sales', 'stockRecords', 'stockMoves', 'refunds'] as const).map((table) =>
-  prepared((db, at: At) => firstRow(db, table).where(standing('>', at))),
+const RECORD_TABLES = ['sales', 'stockRecords', 'stockMoves', 'refunds'] as const;
+
+const findNextRecords = prepared((db, at: At) =>
+  RECORD_TABLES.map((table) =>
+    db.selectFrom(firstRow(db, table).where(standing('>', at)).as('next')).selectAll(),
+  ).reduce((all, next) => all.unionAll(next)),
 );
 
 const findNextLine = prepared((db, at: At & { productId: string }) =>
@@ -45,7 +49,7 @@ export async function nextRecord(
 ): Promise<Moment | undefined> {
   const ofProduct = scope === 'item' ? [findNextMove, findNextLine] : [findNextMove];
   const found: Moment[] = [];
-  for (const search of scope === 'all' ? findNextRecords : ofProduct) {
+  for (const search of scope === 'all' ? [findNextRecords] : ofProduct) {
     found.push(...(await search(db, after)));
   }
   return found.sort(compareMoments)[0];

@@ -32,7 +32,7 @@ async function stepOf(
   ledgers: Ledgers,
   at: Moment,
   { productId, entry }: PlannedMove,
-  costing: Costing,
+  costing: Pick<Costing, 'average'>,
 ): Promise<LedgerStep> {
   const { state } = await ledgers.before(productId, at);
   if (entry.effect === 'close') return applyLedgerEntry(state, entry);
@@ -82,7 +82,7 @@ export async function placeMoves(
   source: MoveSource,
   planned: readonly PlannedMove[],
   storedMoves: readonly StockMoveRow[],
-  costing: Costing,
+  costing: Pick<Costing, 'average'>,
 ): Promise<void> {
   const left = new Map(storedMoves.map((move) => [move.productId, move]));
   for (const plan of planned) {

@@ -3,7 +3,7 @@ import { findRefundAt } from '../refunds/refund-store';
 import { workRefund } from '../refunds/work-refund';
 import { findSaleAt } from '../sales/sale-costs';
 import type { SaleRow } from '../sales/tables';
-import { workSale } from '../sales/work-sale';
+import { carryQuantities, workSale } from '../sales/work-sale';
 import { findMovesAt } from '../stock/move-store';
 import { findRecordAt } from '../stock/record-store';
 import { workStockRecord } from '../stock/work-stock-record';
@@ -32,6 +32,9 @@ export async function workRecordAt(
     }
     return undefined;
   }
+  const carried =
+    changed && first?.type === 'sale' && moves.filter((move) => changed.has(move.productId));
+  if (carried && (await carryQuantities(ledgers, carried))) return undefined;
   const [sale] = !first || first.type === 'sale' ? await findSaleAt(db, at) : [];
   if (sale) {
     await workSale(ledgers, sale, moves, changed);

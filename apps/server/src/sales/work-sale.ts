@@ -1,6 +1,7 @@
 import {
   fromMicros,
   movesOfSale,
+  negateMoney,
   NO_MONEY,
   ONE_UNIT,
   subtractMoney,
@@ -45,14 +46,33 @@ export async function costLines(
   return { costs: costing.saleCosts(usages), costing };
 }
 
-export function sourceOfSale({
-  businessId,
-  createdAt,
-  arrival,
-  id,
-  memberId,
-}: SaleRow): MoveSource {
-  return { businessId, createdAt, arrival, refId: id, memberId };
+export function sourceOfSale({ businessId, createdAt, arrival, id }: SaleRow): MoveSource {
+  return { businessId, createdAt, arrival, refId: id, memberId: null };
+}
+
+/**
+ * Where these moves of a sale find the average that they had, its cost stays and only their
+ * quantities are carried on. Answers whether that was so.
+ */
+export async function carryQuantities(
+  ledgers: Ledgers,
+  moves: readonly StockMoveRow[],
+): Promise<boolean> {
+  await ledgers.catalog.load(moves.map(({ productId }) => productId));
+  for (const move of moves) {
+    const { hasReceived, average } = (await ledgers.before(move.productId, move)).state;
+    const had = move.hasReceived ? move.avgCostAfter : null;
+    if ((hasReceived ? average : null) !== had) return false;
+  }
+  for (const move of moves) {
+    const { productId, qty, bookedValue, avgCostAfter } = move;
+    const takes = [{ productId, qty: fromMicros(-qty), value: negateMoney(bookedValue) }];
+    const source = { ...move, productId: undefined };
+    await placeMoves(ledgers, source, movesOfSale({ takes }), [move], {
+      average: () => avgCostAfter,
+    });
+  }
+  return true;
 }
 
 /** Costs a sale again. What differs from its frozen cost is its correction. */

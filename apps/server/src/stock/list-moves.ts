@@ -12,11 +12,14 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { lastBeforeMore, PAGE_SIZE, spanOf } from '../books/paging';
 import type { Db } from '../db/database';
+import { findsById } from '../db/find-by-id';
 import { toIso } from '../db/values';
 import { decodeCursor, encodeCursor } from '../http/cursor';
 import { NOT_A_SALE } from './move-store';
 import { findRecords, toStockRecord } from './record-store';
 import type { StockMoveRow } from './tables';
+
+const findSales = findsById('sales');
 
 const cursorSchema = z.tuple([z.int(), z.int(), z.string()]);
 
@@ -26,7 +29,7 @@ function derivedId({ refId, productId, type }: StockMoveRow): string {
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-function toStockMove(move: StockMoveRow, entered: StockRecord | null): StockMove {
+function toStockMove(move: StockMoveRow, memberId: string, entered: StockRecord | null): StockMove {
   return {
     id: move.id ?? derivedId(move),
     productId: move.productId,
@@ -36,7 +39,7 @@ function toStockMove(move: StockMoveRow, entered: StockRecord | null): StockMove
     unitCost: move.unitCost,
     totalCost: move.totalCost,
     refId: move.refId,
-    memberId: move.memberId,
+    memberId,
     reason: move.reason,
     createdAt: toIso(move.createdAt),
     qtyAfter: fromMicros(move.qtyAfter),
@@ -65,9 +68,13 @@ async function withRecords(
     delete record?.payload.lines;
     records.set(row.id, record);
   }
-  return moves.map((move) =>
-    toStockMove(move, (isEntered(move) && records.get(move.refId)) || null),
-  );
+  const saleIds = new Set(moves.filter(({ type }) => type === 'sale').map(({ refId }) => refId));
+  const sales = await findSales(db, businessId, [...saleIds]);
+  const sellers = new Map(sales.map(({ id, memberId }) => [id, memberId]));
+  return moves.map((move) => {
+    const memberId = move.memberId ?? sellers.get(move.refId) ?? '';
+    return toStockMove(move, memberId, (isEntered(move) && records.get(move.refId)) || null);
+  });
 }
 
 export async function listMoves(

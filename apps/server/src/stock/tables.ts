@@ -54,7 +54,8 @@ export interface StockMoveRow extends Moment, StateColumns {
   id: string | null;
   type: MoveType;
   refId: string;
-  memberId: string;
+  /** Null for the many moves of sales, where it is the sale's. */
+  memberId: string | null;
   reason: string | null;
   paidFrom: string | null;
   dueDate: LocalDate | null;

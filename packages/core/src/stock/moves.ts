@@ -24,14 +24,15 @@ export function deliveryCostOf(paid: { unitCost?: Money; totalCost?: Money }): D
   return totalCost === undefined ? { unitCost } : { totalCost };
 }
 
-function issued({ takes }: Cost, type: MoveType, term: BridgeTerm): PlannedMove[] {
+function issued({ takes }: Pick<Cost, 'takes'>, type: MoveType, term: BridgeTerm): PlannedMove[] {
   return takes.map(({ productId, qty, value }) => {
     return { productId, type, term, entry: { effect: 'issue', qty, value } };
   });
 }
 
 /** `cost` is that of all its lines together. */
-export const movesOfSale = (cost: Cost): PlannedMove[] => issued(cost, 'sale', 'sold');
+export const movesOfSale = (cost: Pick<Cost, 'takes'>): PlannedMove[] =>
+  issued(cost, 'sale', 'sold');
 
 /** `cost` is that of all that it puts back. */
 export function movesOfRefund({ takes }: Cost): PlannedMove[] {

@@ -70,6 +70,12 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
     const fields = savedBundleFields(draft.get('bundles', payload.id), payload);
     const unknown = fields.items.findIndex(({ productId }) => !draft.get('products', productId));
     if (unknown >= 0) throw new RuleError('unknown_product', `items.${unknown}.productId`);
-    draft.put('bundles', { wasSold: false, costsEditedAt: {}, ...fields, id: payload.id, businessId });
+    draft.put('bundles', {
+      wasSold: false,
+      costsEditedAt: {},
+      ...fields,
+      id: payload.id,
+      businessId,
+    });
   },
 };

@@ -1,4 +1,10 @@
-import { correctedPayments, itemIdOfLine, saleRecordOf, type Quantity, type Sale } from '@cashier/core';
+import {
+  correctedPayments,
+  itemIdOfLine,
+  saleRecordOf,
+  type Quantity,
+  type Sale,
+} from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
 import { noteSold } from '../catalog/note-sold';
 import { book } from '../money/book';

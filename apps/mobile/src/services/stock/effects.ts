@@ -108,7 +108,11 @@ function recordStock(item: ChangeItem<StockRecordKind>, context: EffectContext):
   checkProducts(draft, entry);
   checkDeliveries(planned);
   const made = entry.kind === 'stock.produce' && productOf(draft, entry.payload.productId);
-  if (made) noteSold(draft, made.recipe.map(({ ingredientId }) => ingredientId));
+  if (made)
+    noteSold(
+      draft,
+      made.recipe.map(({ ingredientId }) => ingredientId),
+    );
   if (replaces ? isOnServer(context, replaces) : outcome) showOutcome(draft, outcome);
   else for (const each of planned) move(draft, each, at, costing);
 }

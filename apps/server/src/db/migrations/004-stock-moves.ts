@@ -21,7 +21,6 @@ const KEPT: Columns = {
   id: 'text?',
   type: 'text',
   refId: 'text',
-  memberId: 'text',
   reason: 'text?',
   cancelled: 'bigint',
   qty: 'bigint',
@@ -58,8 +57,9 @@ async function moveRows(db: Db, businessId: string): Promise<void> {
     const upTo = rows[0]?.createdAt ?? Number.MAX_SAFE_INTEGER;
     const part = sql`"businessId" = ${businessId} and "createdAt" <= ${upTo}`;
     await sql`insert into "workedMoves"
-      ("businessId", "createdAt", "arrival", ${kept}, "unentered", "shortfall", "countLoss")
-      select "businessId", "createdAt", ${ARRIVAL_OF_RECORD}, ${kept}, 0, 0, 0
+      ("businessId", "createdAt", "arrival", ${kept}, "memberId", "unentered", "shortfall", "countLoss")
+      select "businessId", "createdAt", ${ARRIVAL_OF_RECORD}, ${kept},
+        case when "type" <> 'sale' then "memberId" end, 0, 0, 0
       from "stockMoves" as "move" where ${part}`.execute(db);
     await sql`delete from "stockMoves" where ${part}`.execute(db);
   }
@@ -71,6 +71,7 @@ export async function rebuildMoves(db: Db, engine: Engine): Promise<void> {
     createdAt: 'bigint',
     arrival: 'bigint',
     ...KEPT,
+    memberId: 'text?',
     unentered: 'bigint',
     shortfall: 'bigint',
     countLoss: 'bigint',
