@@ -15,6 +15,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Jakarta',
     actionTimeout: 15_000,
+    // Playwright cannot stand in for a request that a worker answers.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

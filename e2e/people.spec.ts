@@ -189,6 +189,7 @@ test('the profile reaches the test print, and the language outlasts signing out'
   await row(page, 'Business profile').click();
   await field(page, 'Receipt footer').fill('<b>Terima kasih</b>');
   await field(page, 'Tax rate').fill('11');
+  await tap(page, 'Another zone');
   await field(page, 'Time zone').fill('Asia/Jakrta');
   await tap(page, 'Save');
   await expect(field(page, 'Time zone')).toHaveAttribute('aria-invalid', 'true');

@@ -19,8 +19,11 @@ if (lan) {
   const addresses = Object.values(networkInterfaces())
     .flatMap((addressesOfOne) => addressesOfOne ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal);
-  for (const { address } of addresses)
-    console.log(`On the shop's network: http://${address}:${port}`);
+  const { renderANSI } = await import('uqr');
+  for (const { address } of addresses) {
+    const url = `http://${address}:${port}`;
+    console.log(`\nOn the shop's network: ${url}\n${renderANSI(url, { border: 2 })}`);
+  }
   if (addresses.length === 0) console.log('This computer is on no network.');
 }
 await serveUntilStopped(server);

@@ -2,8 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
-// The web build's barcode reader.
-config.resolver.assetExts.push('wasm');
+// The web build's barcode reader and fonts.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 module.exports = withNativeWind(config, {
   input: './src/global.css',

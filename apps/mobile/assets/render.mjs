@@ -8,7 +8,12 @@ const { light } = JSON.parse(readFileSync(beside('../src/constants/colors.json')
 const mark = `url(data:image/svg+xml;base64,${readFileSync(beside('mark.svg'), 'base64')}) center`;
 const gradient = `linear-gradient(135deg, ${light.primary}, ${light['accent-ink']})`;
 
+// A launcher may cut a web app's icon to a circle, so its mark is smaller.
+const webIcon = (size) => ({ size, css: `background: ${mark} / 110%, ${gradient}` });
+
 const PICTURES = {
+  '../public/icon-192.png': webIcon(192),
+  '../public/icon-512.png': webIcon(512),
   'icon.png': { size: 1024, css: `background: ${mark} / 135%, ${gradient}` },
   'icon-background.png': { size: 432, css: `background: ${gradient}` },
   'mark.png': { size: 432, css: `background: ${mark} / 100%` },

@@ -1,4 +1,5 @@
 import colors from './colors.json';
+import { fontNamed } from './font-family';
 
 /** Tailwind reads the same file, so a colour's name here is also its class: `bg-card`. */
 export const PALETTES = colors;
@@ -6,10 +7,10 @@ export type Palette = typeof colors.light;
 export type ColorName = keyof Palette;
 
 export const FONTS = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: fontNamed('Inter_400Regular'),
+  medium: fontNamed('Inter_500Medium'),
+  semibold: fontNamed('Inter_600SemiBold'),
+  bold: fontNamed('Inter_700Bold'),
 } as const;
 export type FontWeight = keyof typeof FONTS;
 

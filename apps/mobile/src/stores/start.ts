@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { checkConnection, lookForServer, onConnectionChange } from '@/services/platform/connection';
 import { device } from './device';
+import { watchForReleases } from './release';
 
 const POLL_MS = 4000;
 /** Lets the receipt be drawn before its sale is sent. */
@@ -26,6 +27,7 @@ function keepSyncing(): void {
     if (AppState.currentState !== 'background' || device.outbox.unsent().length > 0) void poll();
   }, POLL_MS);
   syncSoon();
+  watchForReleases();
 }
 
 /** Opens the stored data and starts syncing. If it fails, it may be called again. */

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, IconButton, Text } from '@/components/ui';
-import mark from '../../../assets/splash.png';
+import mark from '../../../public/icon-192.png';
 import { LanguageSwitch } from './language-switch';
 
 // Room under a focused field for its error and the button.
 const ABOVE_KEYBOARD = 130;
 
-interface AccountPageProps {
+interface AuthPageProps {
   title: string;
   message: string;
   onBack?: () => void;
@@ -21,13 +21,7 @@ interface AccountPageProps {
 }
 
 /** The page of every step before the shop opens: the app's mark and a title over one card. */
-export function AuthPage({
-  title,
-  message,
-  onBack,
-  links,
-  children,
-}: AccountPageProps): ReactElement {
+export function AuthPage({ title, message, onBack, links, children }: AuthPageProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -50,7 +44,11 @@ export function AuthPage({
         </View>
         <View className="w-full max-w-narrow grow justify-center gap-5 self-center px-4 pb-6 pt-4">
           <View className="items-center gap-1">
-            <Image source={mark} accessibilityLabel="" style={{ width: 72, height: 72 }} />
+            <Image
+              source={mark}
+              accessibilityLabel=""
+              style={{ width: 72, height: 72, borderRadius: 20 }}
+            />
             <Text headingLevel={1} variant="figure" className="mt-3 text-center">
               {title}
             </Text>

@@ -1,19 +1,9 @@
-// One import for each weight: the package's index would bundle all eighteen files.
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { FONT_FILES } from '@/constants/font-files';
 
 /** True once the fonts have loaded or failed: a till in the system's font still sells. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts({
-    Inter_400Regular,
-    Inter_500Medium,
-    Inter_600SemiBold,
-    Inter_700Bold,
-    ...Ionicons.font,
-  });
+  const [isLoaded, error] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   return isLoaded || error !== null;
 }

@@ -1,5 +1,4 @@
 import { BUSINESS_TYPES, createBusinessBody, DEFAULT_CURRENCY } from '@cashier/core';
-import { getCalendars } from 'expo-localization';
 import { View } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountLinks } from '@/components/auth/account-links';
 import { AuthPage } from '@/components/auth/auth-page';
 import { ChoiceField, PercentField, TextField, useSubmit, useZodForm } from '@/components/form';
+import { deviceTimeZone, TimeZoneField } from '@/components/settings/time-zone-field';
 import { Banner, Button } from '@/components/ui';
 import type { NoBusinessParams } from '@/navigation/types';
 import { createBusiness } from '@/stores/session';
@@ -20,7 +20,7 @@ export function CreateBusinessScreen({
     type: 'restaurant',
     currency: DEFAULT_CURRENCY,
     taxRatePct: 0,
-    timeZone: getCalendars()[0].timeZone ?? '',
+    timeZone: deviceTimeZone(),
   });
   const { control } = form;
   const { submit, busy, error } = useSubmit(form, createBusiness);
@@ -67,14 +67,7 @@ export function CreateBusinessScreen({
           className="flex-1"
         />
       </View>
-      <TextField
-        control={control}
-        name="timeZone"
-        label={t('auth.business.timeZone')}
-        hint={t('auth.business.timeZoneHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <TimeZoneField control={control} name="timeZone" />
       {error && <Banner tone="bad" message={error} />}
       <Button label={t('auth.business.submit')} busy={busy} onPress={submit} className="mt-1" />
     </AuthPage>

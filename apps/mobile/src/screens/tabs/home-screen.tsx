@@ -5,7 +5,9 @@ import { ClockCard } from '@/components/attendance/clock-card';
 import { ConfirmStaffBanner } from '@/components/business/confirm-staff-banner';
 import { ChecksCard } from '@/components/checks/checks-card';
 import { FirstProductCard } from '@/components/dashboard/first-product-card';
+import { FirstStepsCard } from '@/components/dashboard/first-steps-card';
 import { DueCard, MoneyCard } from '@/components/dashboard/money-card';
+import { NewReleaseBanner } from '@/components/dashboard/new-release-banner';
 import { RestockCard } from '@/components/dashboard/restock-card';
 import { Shortcuts } from '@/components/dashboard/shortcuts';
 import { TodayCard } from '@/components/dashboard/today-card';
@@ -38,6 +40,7 @@ function Cards({ hasProducts }: { hasProducts: boolean }): ReactElement {
       )}
       <View className={column}>
         {usesMoney && <DueCard />}
+        <FirstStepsCard />
         <ChecksCard />
         <ClockCard />
         {hasProducts && <RestockCard />}
@@ -65,6 +68,7 @@ export function HomeScreen(): ReactElement {
     >
       <Text variant="heading">{t('home.greeting', { name: me.displayName })}</Text>
       <ConfirmStaffBanner />
+      <NewReleaseBanner />
       {hasProducts ? <Shortcuts /> : <FirstProductCard />}
       {isOpenTab && <Cards hasProducts={hasProducts} />}
     </ScrollScreen>

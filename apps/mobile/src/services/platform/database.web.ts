@@ -14,8 +14,6 @@ export function database(): Promise<IDBPDatabase<Stores>> {
     upgrade(created) {
       created.createObjectStore('values');
       created.createObjectStore('photos');
-      // Asks not to be cleared when space runs low. A plain-HTTP page has no way to ask.
-      void navigator.storage?.persist();
     },
     terminated: forget,
   });

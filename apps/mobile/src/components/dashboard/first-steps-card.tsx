@@ -1,0 +1,74 @@
+import { differenceInDays } from 'date-fns';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, ListRow, type IconName } from '@/components/ui';
+import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
+import { FIRST_STEPS, leaveBehind, useStepsBehind, type FirstStep } from '@/stores/first-steps';
+import { useProductListings, useSales } from '@/stores/records';
+import { useKeptReports } from '@/stores/reports';
+import { now, useBusiness, useCan } from '@/stores/session';
+
+/** An older shop on a new device has taken its first steps elsewhere. */
+const NEW_FOR_DAYS = 30;
+
+const ICONS: Record<FirstStep, IconName> = {
+  product: 'cube-outline',
+  sale: 'cart-outline',
+  profit: 'bar-chart-outline',
+};
+
+function Steps({ behind }: { behind: readonly FirstStep[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const product = useProductListings().length > 0;
+  const sale = useSales().length > 0;
+  const profit = useKeptReports(({ readings }) => readings.some(({ report }) => report.count > 0));
+  useEffect(
+    () => leaveBehind(FIRST_STEPS.filter((step) => ({ product, sale, profit })[step])),
+    [product, sale, profit],
+  );
+  const open: Record<FirstStep, () => void> = {
+    product: () => navigation.navigate('ProductForm'),
+    sale: () => openTab('Cashier'),
+    profit: () => openTab('Reports'),
+  };
+  return (
+    <Card
+      flush
+      testID="first-steps"
+      title={t('home.firstSteps.title')}
+      subtitle={t('home.firstSteps.progress', { done: behind.length, total: FIRST_STEPS.length })}
+      action={
+        <IconButton
+          icon="close"
+          label={t('home.firstSteps.hide')}
+          onPress={() => leaveBehind(FIRST_STEPS)}
+        />
+      }
+    >
+      {FIRST_STEPS.map((step) => {
+        const title = t(`home.firstSteps.${step}`);
+        return behind.includes(step) ? (
+          <ListRow
+            key={step}
+            title={title}
+            icon="checkmark"
+            tone="good"
+            value={t('home.firstSteps.done')}
+            valueTone="good"
+          />
+        ) : (
+          <ListRow key={step} title={title} icon={ICONS[step]} onPress={open[step]} />
+        );
+      })}
+    </Card>
+  );
+}
+
+export function FirstStepsCard(): ReactElement | null {
+  const isOwner = useCan('manageBusiness');
+  const isNew = differenceInDays(now(), useBusiness().createdAt) < NEW_FOR_DAYS;
+  const behind = useStepsBehind(({ steps }) => steps);
+  return isOwner && isNew && behind.length < FIRST_STEPS.length ? <Steps behind={behind} /> : null;
+}

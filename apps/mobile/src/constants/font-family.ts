@@ -1,0 +1,1 @@
+export const fontNamed = (name: string): string => name;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { createPersistedStore } from './persisted';
+
+export const FIRST_STEPS = ['product', 'sale', 'profit'] as const;
+export type FirstStep = (typeof FIRST_STEPS)[number];
+
+/** Kept once seen, since the device forgets a sale after a week. */
+export const useStepsBehind = createPersistedStore<{ steps: FirstStep[] }>({
+  name: 'first-steps',
+  schema: z.object({ steps: z.array(z.enum(FIRST_STEPS)) }),
+  initial: { steps: [] },
+  scope: 'member',
+});
+
+export function leaveBehind(steps: readonly FirstStep[]): void {
+  const known = useStepsBehind.getState().steps;
+  const added = steps.filter((step) => !known.includes(step));
+  if (added.length > 0) useStepsBehind.setState({ steps: [...known, ...added] });
+}
