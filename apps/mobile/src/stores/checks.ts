@@ -9,18 +9,29 @@ interface Marking {
   name: string;
 }
 
-/** What the screen in front last marked, so that a slip of the thumb can be taken back. */
-export const useLastMarking = create<{ last: Marking | null }>(() => ({ last: null }));
+interface Markings {
+  /** For each entry that was marked or put back, whether it is now marked. */
+  made: ReadonlyMap<string, boolean>;
+  /** Kept so that a slip of the thumb can be taken back. */
+  last: Marking | null;
+}
 
-export const forgetMarking = (): void => useLastMarking.setState({ last: null });
+const NONE: Markings = { made: new Map(), last: null };
+
+/** What has been marked on the screen in front. */
+export const useMarkings = create<Markings>(() => NONE);
+
+export const forgetMarkings = (): void => useMarkings.setState(NONE);
 
 export async function setMarks(ids: readonly string[], mark: CheckMark | null): Promise<void> {
   for (let start = 0; start < ids.length; start += MOST_CHECKS_MARKED) {
     await submit('check.mark', { ids: ids.slice(start, start + MOST_CHECKS_MARKED), mark });
   }
+  const marks = ids.map((id) => [id, mark !== null] as const);
+  useMarkings.setState(({ made }) => ({ made: new Map([...made, ...marks]), last: null }));
 }
 
 export async function markChecks(marking: Marking): Promise<void> {
   await setMarks(marking.ids, marking.mark);
-  useLastMarking.setState({ last: marking });
+  useMarkings.setState({ last: marking });
 }

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryState } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryState } from '@tanstack/react-query';
 import { ApiError } from '@/services/failure';
 import { device } from './device';
 
@@ -22,9 +22,15 @@ function isWorthRepeating({ error, errorUpdatedAt }: QueryState<unknown, Error>)
   return error.reason !== 'refused' && error.reason !== 'signed_out';
 }
 
+let hasOwnNews = false;
+
 device.sync.status.subscribe((status, before) => {
+  hasOwnNews ||= status.waiting < before.waiting;
   if (status.serverRevision !== before.serverRevision) {
-    void queryClient.invalidateQueries({ queryKey: [SERVER_READS] });
+    const isDue = ({ meta }: Query): boolean => hasOwnNews || !meta?.costly;
+    void queryClient.invalidateQueries({ queryKey: [SERVER_READS], refetchType: 'none' });
+    void queryClient.refetchQueries({ queryKey: [SERVER_READS], type: 'active', predicate: isDue });
+    hasOwnNews = false;
   }
   if (status.lastSyncAt !== before.lastSyncAt) {
     void queryClient.refetchQueries(

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   isBelowCost,
   monthOf,
@@ -6,7 +7,6 @@ import {
   NO_MONEY,
   type Business,
   type Finding,
-  type LocalDate,
 } from '@cashier/core';
 import { dayAt } from '../business/time-zone';
 import type { Db } from '../db/database';
@@ -18,9 +18,10 @@ import { loadStockBelowZero, withNames } from '../reports/stock-on-hand';
 
 const BEFORE_ANY_SALE = '1900-01-02';
 
-type Finder = (db: Db, business: Business, today: LocalDate, at: number) => Promise<Finding[]>;
+export type Finder = (db: Db, business: Business, now: number) => Promise<Finding[]>;
 
-const withoutCost: Finder = async (db, business, today, at) => {
+export const withoutCost: Finder = async (db, business, at) => {
+  const today = dayAt(at, business.timeZone);
   const items = await loadItemFigures(db, business, { from: BEFORE_ANY_SALE, to: today });
   return (
     await withNames(
@@ -33,9 +34,11 @@ const withoutCost: Finder = async (db, business, today, at) => {
   });
 };
 
-const belowCost: Finder = async (db, business, today, at) => {
+export const belowCost: Finder = async (db, business, at) => {
+  const today = dayAt(at, business.timeZone);
   const findings: Finding[] = [];
   for (const period of [monthOf(today), monthOf(today, -1)]) {
+ await setImmediate();
     const items = (await loadItemFigures(db, business, period)).filter(isBelowCost);
     for (const { id, name, qty, sales, cogs } of await withNames(db, business.id, items)) {
       const facts = { itemId: id, name, qty, sales, cogs, ...period };
@@ -45,19 +48,11 @@ const belowCost: Finder = async (db, business, today, at) => {
   return findings;
 };
 
-const belowZero: Finder = async (db, business, today, at) => {
+export const belowZero: Finder = async (db, business, at) => {
+  const today = dayAt(at, business.timeZone);
   return (await loadStockBelowZero(db, business, today)).map(({ id, name, qty, avgCost }) => {
     const value = previewOf(() => multiplyMoney(avgCost, qty)) ?? NO_MONEY;
     const facts = { productId: id, name, qty, value };
     return { kind: 'belowZero', key: `${id}/${monthOf(today).from}`, at, facts };
   });
 };
-
-export async function itemFindings(db: Db, business: Business, now: number): Promise<Finding[]> {
-  const today = dayAt(now, business.timeZone);
-  const findings: Finding[][] = [];
-  for (const find of [withoutCost, belowCost, belowZero]) {
-    findings.push(await find(db, business, today, now));
-  }
-  return findings.flat();
-}

@@ -1,8 +1,9 @@
-import { checkIdOf, toCheck, type Business, type Check, type Finding } from '@cashier/core';
+import { setImmediate } from 'node:timers/promises';
+import { checkIdOf, toCheck, type Business, type Check, type CheckKind, type Finding } from '@cashier/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
-import { itemFindings } from './item-findings';
+import { belowCost, belowZero, withoutCost, type Finder } from './item-findings';
 import { findMarks } from './marks';
 import { restoreFindings } from './restore-findings';
 import { oddDeliveries } from './odd-deliveries';
@@ -39,20 +40,33 @@ async function raisedFindings(db: Db, businessId: string): Promise<Finding[]> {
   return findings.filter((finding) => !saleIdOf(finding).some((id) => voided.has(id)));
 }
 
-async function workedFindings(db: Db, business: Business, now: number): Promise<Finding[]> {
-  const findings = [
-    ...(await itemFindings(db, business, now)),
-    ...(await oddDeliveries(db, business.id, now)),
-    ...(await restoreFindings(db, business.id)),
-  ];
+/** The kinds that are worked out on reading. The others were raised when their record arrived. */
+const FINDERS: [kind: CheckKind, find: Finder][] = [
+  ['noCost', withoutCost],
+  ['belowCost', belowCost],
+  ['belowZero', belowZero],
+  ['oddDelivery', oddDeliveries],
+  ['restored', (db, { id }) => restoreFindings(db, id)],
+];
+
+async function workedFindings(db: Db, business: Business, now: number, only?: CheckKind): Promise<Finding[]> {
+  let findings: Finding[] = [];
+  for (const [kind, find] of FINDERS) {
+    if (only && kind !== only) continue;
+    // SQLite answers without ever waiting, so a sale gets its turn only here.
+    await setImmediate();
+    findings = findings.concat(await find(db, business, now));
+  }
   const idOf = ({ kind, key }: Finding): string => checkIdOf(kind, key);
   const marks = await findMarks(db, findings.map(idOf), { businessId: business.id });
   const marked = new Set(marks.map(({ checkId }) => checkId));
   return findings.filter((finding) => !marked.has(idOf(finding)));
 }
 
-/** Every entry that the owner has not marked, in no order. */
-export async function loadOpenChecks(db: Db, business: Business, now: number): Promise<Check[]> {
+/** Every entry that the owner has not marked, or those of one kind, in no order. */
+export async function loadOpenChecks(db: Db, business: Business, now: number, only?: CheckKind): Promise<Check[]> {
   const raised = await raisedFindings(db, business.id);
-  return [...raised, ...(await workedFindings(db, business, now))].map(toCheck);
+  return [...raised, ...(await workedFindings(db, business, now, only))]
+    .filter(({ kind }) => !only || kind === only)
+    .map(toCheck);
 }

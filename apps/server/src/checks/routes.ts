@@ -23,10 +23,9 @@ export function checkRoutes(app: App, { database, clock }: Services): void {
       const { business } = membershipOf(request);
       const { kind, cursor } = request.query;
       const checks = await readBooks(database, business.id, (db) =>
-        loadOpenChecks(db, business, clock()),
+        loadOpenChecks(db, business, clock(), kind),
       );
-      const wanted = checks.filter((check) => !kind || check.kind === kind);
-      return rankedPage(wanted, ({ inDoubt }) => inDoubt, cursor);
+      return rankedPage(checks, ({ inDoubt }) => inDoubt, cursor);
     },
   );
 

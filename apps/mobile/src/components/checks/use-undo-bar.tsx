@@ -1,17 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text } from '@/components/ui';
 import { useAction } from '@/hooks/ui/use-action';
-import { forgetMarking, setMarks, useLastMarking } from '@/stores/checks';
+import { setMarks, useMarkings } from '@/stores/checks';
 
 /** A footer that takes back the last mark, for as long as the screen stays in front. */
 export function useUndoBar(): ReactElement | null {
   const { t } = useTranslation();
-  const { last } = useLastMarking();
+  const { last } = useMarkings();
   const undoing = useAction();
-  useFocusEffect(useCallback(() => forgetMarking, []));
   if (!last) return null;
   return (
     <View className="flex-row items-center gap-2" aria-live="polite">
@@ -23,7 +21,7 @@ export function useUndoBar(): ReactElement | null {
         variant="tinted"
         size="small"
         label={t('checks.undo')}
-        onPress={() => undoing.run(() => setMarks(last.ids, null).then(forgetMarking))}
+        onPress={() => undoing.run(() => setMarks(last.ids, null))}
       />
     </View>
   );

@@ -5,8 +5,10 @@ import {
   type CheckGroup,
   type CheckKind,
 } from '@cashier/core';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useServerRead } from '@/hooks/sync/use-server';
+import { forgetMarkings, useMarkings } from '@/stores/checks';
 import { useOverlay } from '@/stores/overlay';
 import { readAllPages } from '@/services/api/pages';
 import { useCan } from '@/stores/session';
@@ -24,32 +26,42 @@ function useWaitingMarks(): Map<string, boolean> {
   return new Map(newestFirst.reverse().map(({ checkId, isMarked }) => [checkId, isMarked]));
 }
 
+/** Those, and the marks made on this screen, which the server's list takes a moment to follow. */
+function useOwnMarks(): Map<string, boolean> {
+  const { made } = useMarkings();
+  useFocusEffect(useCallback(() => forgetMarkings, []));
+  return new Map([...made, ...useWaitingMarks()]);
+}
+
 function useSummary() {
   const isInFront = useIsFocused();
   const enabled = useCan('seeBooks') && isInFront;
-  return useServerRead(['check-summary'], (api) => api.checkSummary(), { enabled });
+  return useServerRead(['check-summary'], (api) => api.checkSummary(), { enabled, costly: true, quiet: true });
 }
 
 export function useCheckGroups(): Asked<CheckGroup> {
   const { data, isPending, error, refetch } = useSummary();
-  const marked = [...useWaitingMarks()].flatMap(([id, isMarked]) => (isMarked ? [id] : []));
+  const [own, waiting] = [useOwnMarks(), useWaitingMarks()];
+  const shown = new Set(data?.groups.flatMap(({ first }) => first.map(({ id }) => id)));
+  // One that has been sent and is not shown is already out of the server's count.
+  const marked = [...own.keys()].filter((id) => own.get(id) && (waiting.has(id) || shown.has(id)));
   return { items: withoutMarked(data?.groups ?? [], marked), isPending, error, refetch };
 }
 
 /** Whether the owner has said that an item costs the shop nothing. */
 export function useIsFree(): (itemId: string) => boolean {
   const free = new Set(useSummary().data?.freeItemIds);
-  const waiting = useWaitingMarks();
-  return (itemId) => waiting.get(checkIdOf('noCost', itemId)) ?? free.has(itemId);
+  const own = useOwnMarks();
+  return (itemId) => own.get(checkIdOf('noCost', itemId)) ?? free.has(itemId);
 }
 
 export function useChecksOf<Kind extends CheckKind>(kind: Kind): Asked<Check<Kind>> {
   const { data, isPending, error, refetch } = useServerRead(
     ['checks', kind],
     (api) => readAllPages((cursor) => api.checks({ kind, cursor })),
-    { enabled: useIsFocused() },
+    { enabled: useIsFocused(), costly: true },
   );
-  const waiting = useWaitingMarks();
-  const items = (data ?? []).filter(({ id }) => !waiting.get(id)) as Check<Kind>[];
+  const own = useOwnMarks();
+  const items = (data ?? []).filter(({ id }) => !own.get(id)) as Check<Kind>[];
   return { items, isPending, error, refetch };
 }

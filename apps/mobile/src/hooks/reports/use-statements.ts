@@ -10,7 +10,7 @@ import type {
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useServerRead } from '@/hooks/sync/use-server';
+import { useServerRead, type ReadOptions } from '@/hooks/sync/use-server';
 import type { Api } from '@/services/api/api';
 import { debtsOn } from '@/services/reports/money-rows';
 import { useMoneyUse } from '@/stores/reports';
@@ -20,17 +20,17 @@ import { useCan, useToday } from '@/stores/session';
 function useInFront<Data>(
   key: readonly unknown[],
   read: (api: Api) => Promise<Data>,
-  quiet = false,
+  options: ReadOptions = {},
 ): UseQueryResult<Data> {
   const isInFront = useIsFocused();
-  return useServerRead(key, read, { enabled: useCan('seeBooks') && isInFront, quiet });
+  return useServerRead(key, read, { enabled: useCan('seeBooks') && isInFront, ...options });
 }
 
 export const useBalance = (on: LocalDate, quiet?: boolean): UseQueryResult<BalanceSheet> =>
-  useInFront(['balance', on], (api) => api.balanceSheet(on), quiet);
+  useInFront(['balance', on], (api) => api.balanceSheet(on), { quiet });
 
 export const useCashFlow = ({ from, to }: Period): UseQueryResult<CashFlow> =>
-  useInFront(['cash-flow', from, to], (api) => api.cashFlow({ from, to }), true);
+  useInFront(['cash-flow', from, to], (api) => api.cashFlow({ from, to }), { quiet: true });
 
 export const useMonths = (to: LocalDate): UseQueryResult<Months> =>
   useInFront(['months', to], (api) => api.months(to));
@@ -39,7 +39,7 @@ export const useTaxYear = (year: number): UseQueryResult<TaxYear> =>
   useInFront(['tax-year', year], (api) => api.taxYear(year));
 
 export const useDebtsOn = (on: LocalDate): UseQueryResult<Debt[]> =>
-  useInFront(['debts-on', on], (api) => debtsOn(api, on), true);
+  useInFront(['debts-on', on], (api) => debtsOn(api, on), { quiet: true, costly: true });
 
 /** Whether the shop keeps its money and debts here. Until the server says, what it said last. */
 export function useUsesMoney(): boolean {

@@ -26,19 +26,25 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** The screen does not say that the answer may be out of date: it says so itself, or need not. */
   quiet?: boolean;
+  /** Too dear to read after each sale of another till: news from elsewhere may wait half a minute. */
+  costly?: boolean;
 }
+
+const COSTLY_READ_PAUSE_MS = 30_000;
 
 /** One read from the server, made again after any sync that changed something. */
 export function useServerRead<Data>(
   key: readonly unknown[],
   read: (api: Api) => Promise<Data>,
-  { enabled = true, keepPrevious = false, quiet = false }: ReadOptions = {},
+  { enabled = true, keepPrevious = false, quiet = false, costly = false }: ReadOptions = {},
 ): UseQueryResult<Data> {
   const result = useQuery(
     {
       queryKey: [SERVER_READS, 'read', ...key],
       queryFn: () => read(api),
       enabled,
+      meta: { costly },
+      refetchInterval: ({ state }) => costly && state.isInvalidated && COSTLY_READ_PAUSE_MS,
       placeholderData: keepPrevious ? keepPreviousData : undefined,
     },
     queryClient,
