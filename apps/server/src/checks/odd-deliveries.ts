@@ -16,25 +16,28 @@ import { prepared } from '../db/prepared';
 const LOOKED_BACK_MS = milliseconds({ days: 90 });
 const DELIVERIES_AT_A_TIME = 200;
 
-const findDeliveries = prepared((db, p: { businessId: string; since: number; arrival: number; productId: string }) =>
-  db
-    .selectFrom('stockMoves as move')
-    .select(['refId', 'productId', 'createdAt', 'arrival', 'qty', 'bookedValue'])
-    .select(
-      sql<Average | null>`(
+const findDeliveries = prepared(
+  (db, p: { businessId: string; since: number; arrival: number; productId: string }) =>
+    db
+      .selectFrom('stockMoves as move')
+      .select(['refId', 'productId', 'createdAt', 'arrival', 'qty', 'bookedValue'])
+      .select(
+        sql<Average | null>`(
         select case when "hasReceived" = 1 then "avgCostAfter" end from "stockMoves"
         where "businessId" = "move"."businessId" and "productId" = "move"."productId"
           and ("createdAt", "arrival") < ("move"."createdAt", "move"."arrival")
         order by "createdAt" desc, "arrival" desc limit 1)`.as('averageBefore'),
-    )
-    .where('businessId', '=', p.businessId)
-    .where(sql<boolean>`"type" <> 'sale' and "type" = 'stock_in'`)
-    .where(sql<boolean>`("createdAt", "arrival", "productId") > (${p.since}, ${p.arrival}, ${p.productId})`)
-    .where('cancelled', '=', 0)
-    .orderBy('createdAt')
-    .orderBy('arrival')
-    .orderBy('productId')
-    .limit(sql.lit(DELIVERIES_AT_A_TIME)),
+      )
+      .where('businessId', '=', p.businessId)
+      .where(sql<boolean>`"type" <> 'sale' and "type" = 'stock_in'`)
+      .where(
+        sql<boolean>`("createdAt", "arrival", "productId") > (${p.since}, ${p.arrival}, ${p.productId})`,
+      )
+      .where('cancelled', '=', 0)
+      .orderBy('createdAt')
+      .orderBy('arrival')
+      .orderBy('productId')
+      .limit(sql.lit(DELIVERIES_AT_A_TIME)),
 );
 
 const findItems = findsById('items');
@@ -65,7 +68,11 @@ async function oddAmong(db: Db, businessId: string, deliveries: Deliveries): Pro
 }
 
 /** The deliveries of the last 90 days whose cost looks like a slip of the thumb. */
-export async function oddDeliveries(db: Db, { id: businessId }: Business, now: number): Promise<Finding[]> {
+export async function oddDeliveries(
+  db: Db,
+  { id: businessId }: Business,
+  now: number,
+): Promise<Finding[]> {
   const findings: Finding[] = [];
   let after = { since: now - LOOKED_BACK_MS, arrival: 0, productId: '' };
   for (;;) {

@@ -1,5 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import { checkIdOf, toCheck, type Business, type Check, type CheckKind, type Finding } from '@cashier/core';
+import {
+  checkIdOf,
+  toCheck,
+  type Business,
+  type Check,
+  type CheckKind,
+  type Finding,
+} from '@cashier/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
@@ -49,7 +56,12 @@ const FINDERS: [kind: CheckKind, find: Finder][] = [
   ['restored', (db, { id }) => restoreFindings(db, id)],
 ];
 
-async function workedFindings(db: Db, business: Business, now: number, only?: CheckKind): Promise<Finding[]> {
+async function workedFindings(
+  db: Db,
+  business: Business,
+  now: number,
+  only?: CheckKind,
+): Promise<Finding[]> {
   let findings: Finding[] = [];
   for (const [kind, find] of FINDERS) {
     if (only && kind !== only) continue;
@@ -64,7 +76,12 @@ async function workedFindings(db: Db, business: Business, now: number, only?: Ch
 }
 
 /** Every entry that the owner has not marked, or those of one kind, in no order. */
-export async function loadOpenChecks(db: Db, business: Business, now: number, only?: CheckKind): Promise<Check[]> {
+export async function loadOpenChecks(
+  db: Db,
+  business: Business,
+  now: number,
+  only?: CheckKind,
+): Promise<Check[]> {
   const raised = await raisedFindings(db, business.id);
   return [...raised, ...(await workedFindings(db, business, now, only))]
     .filter(({ kind }) => !only || kind === only)

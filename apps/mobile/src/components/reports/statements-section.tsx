@@ -26,15 +26,36 @@ export function StatementsSection({ period: { from, to } }: { period: Period }):
     <Columns
       left={
         <RowGroup>
-          <ListRow icon="calendar-outline" title={t('reports.months.title')} subtitle={t('reports.months.hint')} onPress={() => navigation.navigate('Months', { to: lastDay })} />
-          <ListRow icon="receipt-outline" tone="warn" title={t('reports.tax.title')} subtitle={t('reports.tax.hint')} onPress={() => navigation.navigate('Tax', { year: Number(lastDay.slice(0, 4)) })} />
-          <ListRow icon="business-outline" tone="accent" title={t('reports.bank.title')} subtitle={t('reports.bank.hint')} onPress={() => setForBank(true)} />
+          <ListRow
+            icon="calendar-outline"
+            title={t('reports.months.title')}
+            subtitle={t('reports.months.hint')}
+            onPress={() => navigation.navigate('Months', { to: lastDay })}
+          />
+          <ListRow
+            icon="receipt-outline"
+            tone="warn"
+            title={t('reports.tax.title')}
+            subtitle={t('reports.tax.hint')}
+            onPress={() => navigation.navigate('Tax', { year: Number(lastDay.slice(0, 4)) })}
+          />
+          <ListRow
+            icon="business-outline"
+            tone="accent"
+            title={t('reports.bank.title')}
+            subtitle={t('reports.bank.hint')}
+            onPress={() => setForBank(true)}
+          />
           <ListRow
             icon="grid-outline"
             tone="good"
             title={t('reports.export.workbook.name')}
             subtitle={t('reports.export.workbook.holds')}
-            trailing={workbook.busy && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+            trailing={
+              workbook.busy && (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+              )
+            }
             onPress={() => workbook.run(() => downloadExport('books.xlsx', { from, to, language }))}
           />
         </RowGroup>

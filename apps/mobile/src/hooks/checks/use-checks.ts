@@ -36,7 +36,11 @@ function useOwnMarks(): Map<string, boolean> {
 function useSummary() {
   const isInFront = useIsFocused();
   const enabled = useCan('seeBooks') && isInFront;
-  return useServerRead(['check-summary'], (api) => api.checkSummary(), { enabled, costly: true, quiet: true });
+  return useServerRead(['check-summary'], (api) => api.checkSummary(), {
+    enabled,
+    costly: true,
+    quiet: true,
+  });
 }
 
 export function useCheckGroups(): Asked<CheckGroup> {
