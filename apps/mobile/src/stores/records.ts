@@ -13,6 +13,7 @@ import {
   type Product,
   type Quantity,
   type Sale,
+  type StockRecord,
 } from '@cashier/core';
 import { useSyncExternalStore } from 'react';
 import { takesOfLines, type SoldLine } from '@/services/catalog/lookups';
@@ -41,6 +42,7 @@ export const useBundles = (): readonly Bundle[] => useList(records.bundles);
 export const useCategories = (): readonly Category[] => useList(records.categories);
 export const useMembers = (): readonly Member[] => useList(records.members);
 export const useSales = (): readonly Sale[] => useList(records.sales);
+export const useStockRecords = (): readonly StockRecord[] => useList(records.stockRecords);
 export const useExpenses = (): readonly Expense[] => useList(records.expenses);
 export const useContacts = (): readonly Contact[] => useList(records.contacts);
 /** Only those that were saved: core's `allMoneyAccounts` adds the standard ones. */
@@ -56,9 +58,12 @@ export const useSale = (id: Id): Sale | undefined => useRow(records.sales, id);
 export const useContact = (id: Id): Contact | undefined => useRow(records.contacts, id);
 export const useCoversAnswer = (categoryKey: string): CoversAnswer | undefined =>
   useRow(records.coversAnswers, categoryKey);
+export const useStockRecord = (id: Id): StockRecord | undefined => useRow(records.stockRecords, id);
 export const useAttendanceOn = (memberId: string, date: LocalDate): Attendance | undefined =>
   useRow(records.attendance, attendanceKey(memberId, date));
 
+const catalog = { product: records.products.get, bundle: records.bundles.get };
+
 export function stockTakenBy(lines: readonly SoldLine[]): Map<string, Quantity> {
-  return takesOfLines({ product: records.products.get, bundle: records.bundles.get }, lines);
+  return takesOfLines(catalog, lines);
 }

@@ -65,7 +65,7 @@ export async function followTracking(
   for (const end of is.filter(notAmong(was))) {
     const [id, payload] = [randomUUID(), JSON.stringify({ productId })];
     const close = { businessId, ...end, id, kind: 'close', ...entered, payload } as const;
-    await insertRecords(db, [{ ...close, ...NOT_CANCELLED }]);
+    await insertRecords(db, [{ ...close, ...NOT_CANCELLED, changeSeq: pass.change.changeSeq }]);
     await marks.add(end);
   }
   // What moved while it was untracked leaves stock only if tracking is turned on again.

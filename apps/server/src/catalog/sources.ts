@@ -28,7 +28,8 @@ const findProducts = preparedIn((db, ids: string[], p: { businessId: string }) =
     .select(['id', 'fields', 'updatedAt', 'costedFrom', 'wasSold'])
     .select(
       sql<string | null>`(
-        select ${packed('createdAt', 'qty')} from "stockMoves"
+        select ${packed('createdAt', 'qty')} || case when "term" = 'purchases' then ' 1' else '' end
+        from "stockMoves"
         where "businessId" = "items"."businessId" and "productId" = "items"."id"
           and "type" = 'adjust' and ${NOT_A_SALE} and "cancelled" = 0 and "reason" is not null
         order by "createdAt" desc, "arrival" desc limit 1)`.as('lastCount'),
@@ -38,8 +39,9 @@ const findProducts = preparedIn((db, ids: string[], p: { businessId: string }) =
 );
 
 function lastCountOf(count: string | null): Product['lastCount'] {
-  const [at, change = 0] = unpacked(count);
-  return at === undefined ? null : { at: toIso(at), change: fromMicros(change) };
+  const [at, change = 0, opens] = unpacked(count);
+  if (at === undefined) return null;
+  return { at: toIso(at), change: fromMicros(change), isOpening: opens === 1 };
 }
 
 function editedVersions(

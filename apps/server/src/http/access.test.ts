@@ -55,6 +55,7 @@ const ROUTES = {
   'GET /sales': [MEMBERS()],
   'GET /sales/:id': [OUR_RECORD, { url: () => `/sales/${shop.saleId}` }],
   'GET /stock-moves': [MANAGERS()],
+  'GET /stock-records': [MANAGERS(200), { url: () => '/stock-records?kind=stock.purchase' }],
   'GET /stock-records/:id': [MANAGERS(404), { url: () => `/stock-records/${shop.deliveryId}` }],
   'GET /rework': [MANAGERS()],
   'GET /expenses': [MANAGERS()],

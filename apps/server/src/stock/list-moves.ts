@@ -82,7 +82,7 @@ export async function listMoves(
   business: Business,
   query: StockMovesQuery,
 ): Promise<Page<StockMove>> {
-  const { productId, type, term, cursor } = query;
+  const { productId, type, term, without, cursor } = query;
   const { start, end } = spanOf(query, business.timeZone);
   const after = cursor ? decodeCursor(cursorSchema, cursor) : undefined;
   let moves = db
@@ -99,7 +99,7 @@ export async function listMoves(
   else if (term === 'unentered') moves = moves.where(sql<boolean>`"unentered" <> 0`);
   else if (term) moves = moves.where('term', '=', term);
   const mayBeSale = !term || ['sold', 'unentered', 'differences'].includes(term);
-  if ((type && type !== 'sale') || !mayBeSale) moves = moves.where(NOT_A_SALE);
+  if ((type && type !== 'sale') || !mayBeSale || without) moves = moves.where(NOT_A_SALE);
 
   const rows = await moves
     .orderBy('createdAt', 'desc')

@@ -46,14 +46,20 @@ async function followFirstCosts(pass: LedgerPass, moves: readonly StockMoveRow[]
 }
 
 async function markCancelled(
-  { db }: LedgerPass,
+  { db, change: { changeSeq } }: LedgerPass,
   { businessId, id }: StockRecordRow,
   { at, memberId, reason }: Undoing,
   replacement: Partial<StockRecordRow> = {},
 ): Promise<void> {
   await db
     .updateTable('stockRecords')
-    .set({ cancelledAt: at, cancelledBy: memberId, cancelReason: reason, ...replacement })
+    .set({
+      cancelledAt: at,
+      cancelledBy: memberId,
+      cancelReason: reason,
+      changeSeq,
+      ...replacement,
+    })
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .execute();
@@ -124,7 +130,13 @@ async function addRecord(pass: LedgerPass, push: Push, entry: StockEntry, entere
   const aside = takesPlace && { createdAt: time, arrival: -pass.newMoment(time).arrival };
   if (replaced) await markCancelled(pass, replaced, undoing, { ...aside, replacedBy: payload.id });
 
-  const facts = { id: payload.id, kind: entry.kind, memberId, enteredAt };
+  const facts = {
+    id: payload.id,
+    kind: entry.kind,
+    memberId,
+    enteredAt,
+    changeSeq: pass.change.changeSeq,
+  };
   const record = {
     businessId,
     ...at,

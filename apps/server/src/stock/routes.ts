@@ -4,6 +4,7 @@ import {
   stockMoveSchema,
   stockMovesQuery,
   stockRecordSchema,
+  stockRecordsQuery,
 } from '@cashier/core';
 import { z } from 'zod';
 import { readBooks } from '../books/read-books';
@@ -11,6 +12,7 @@ import { membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
 import { listMoves } from './list-moves';
+import { listRecords } from './list-records';
 import { findRecords, toStockRecord } from './record-store';
 
 const config = { access: 'seeBooks' } as const;
@@ -29,6 +31,22 @@ export function stockRoutes(app: App, { database }: Services): void {
     (request) => {
       const { business } = membershipOf(request);
       return readBooks(database, business.id, (db) => listMoves(db, business, request.query));
+    },
+  );
+
+  app.get(
+    '/stock-records',
+    {
+      config,
+      schema: {
+        summary: 'List the stock records of one kind as they were entered, newest first',
+        querystring: stockRecordsQuery,
+        response: { 200: pageOf(stockRecordSchema) },
+      },
+    },
+    (request) => {
+      const { business } = membershipOf(request);
+      return database.read((db) => listRecords(db, business, request.query));
     },
   );
 

@@ -25,6 +25,7 @@ export interface StockRecordRow extends Moment {
   cancelledBy: string | null;
   cancelReason: string | null;
   replacedBy: string | null;
+  changeSeq: number;
 }
 
 /** Core's `StockState`. */

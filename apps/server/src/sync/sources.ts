@@ -4,6 +4,7 @@ import { catalogSources } from '../catalog/sources';
 import { expenseSources } from '../expenses/sources';
 import { moneySources } from '../money/sources';
 import { saleSources } from '../sales/sources';
+import { stockSources } from '../stock/sources';
 import type { PullSources } from '../changes/pull-source';
 
 export const SOURCES: Required<PullSources> = {
@@ -11,6 +12,7 @@ export const SOURCES: Required<PullSources> = {
   ...businessSources,
   ...catalogSources,
   ...saleSources,
+  ...stockSources,
   ...expenseSources,
   ...moneySources,
 };

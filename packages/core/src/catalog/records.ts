@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { everyRow, syncedTable } from '../changes/synced-table';
 import { moneyFigure, quantityFigure } from '../input/fields';
-import { averageFigure } from '../stock/records';
+import { averageFigure, lastCountSchema } from '../stock/records';
 
 const text = z.string();
 
@@ -69,8 +69,7 @@ export const productSchema = z.object({
   /** `avgCost` before it is rounded. */
   exactAvgCost: averageFigure.optional(),
   costsEditedAt: editTimes.optional(),
-  /** Its latest count, and by how much that changed the stock. */
-  lastCount: z.object({ at: text, change: quantityFigure }).nullable().optional(),
+  lastCount: lastCountSchema.nullable().optional(),
   extraCostPerUnit: moneyFigure.optional(),
 });
 

@@ -10,6 +10,19 @@ export function thousandthOf(unit: string): string | undefined {
   return THOUSANDTHS.get(unit.trim().toLowerCase());
 }
 
+const THOUSANDS = new Map([
+  ['g', 'kg'],
+  ['gr', 'kg'],
+  ['gram', 'kg'],
+  ['ml', 'L'],
+  ['cc', 'L'],
+]);
+
+/** The larger unit in which a quantity may be typed: kg for g, and litres for ml. */
+export function thousandOf(unit: string): string | undefined {
+  return THOUSANDS.get(unit.trim().toLowerCase());
+}
+
 /** Units whose quantities often have decimals, and seldom thousands. */
 const LARGE_MEASURES = new Set([
   ...['kg', 'kilo', 'kilogram', 'ons', 'kuintal', 'ton', 'lb', 'oz'],

@@ -5,6 +5,7 @@ import {
   instantField,
   listOf,
   moneyField,
+  nameField,
   noteField,
   positiveQuantityField,
   quantityField,
@@ -15,17 +16,38 @@ import {
 } from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { paidFromField } from '../money/places';
-import { averageFigure, STOCK_USES } from './records';
+import {
+  averageFigure,
+  lastCountSchema,
+  STOCK_USES,
+  type StockRecord,
+  type StockRecordKind,
+} from './records';
 
 /**
  * What a form has worked out that a back-dated record, a correction or a cancel will leave. The
  * device shows it while the item is unsent; the server works its own and reads none of it.
  */
 export const outcomeField = listOf(
-  z.object({ productId: idField, qtyChange: quantityFigure, average: averageFigure }),
+  z.object({
+    productId: idField,
+    qtyChange: quantityFigure,
+    average: averageFigure,
+    hasReceived: z.boolean(),
+    lastCount: lastCountSchema.nullish(),
+  }),
   LIMITS.saleLines,
   'too_many_purchase_lines',
 ).optional();
+
+export type Outcome = NonNullable<z.output<typeof outcomeField>>;
+
+export const typingUnitField = z.object({ name: nameField, unitSize: positiveQuantityField });
+
+/** The unit that a form took a delivery in, and the cost of one. It changes no figure. */
+const typedAs = z.object({ unit: typingUnitField.optional(), cost: moneyField.optional() });
+
+export type TypedAs = z.output<typeof typedAs>;
 
 const stockRecord = z.object({
   id: idField,
@@ -49,6 +71,7 @@ export const stockInPayload = delivery
     qty: positiveQuantityField,
     unitCost: moneyField.optional(),
     totalCost: moneyField.optional(),
+    typedAs: typedAs.optional(),
   })
   .refine(({ unitCost, totalCost }) => (unitCost === undefined) !== (totalCost === undefined), {
     ...refusedAs('one_cost_needed'),
@@ -59,7 +82,10 @@ const purchaseLine = z.object({
   productId: idField,
   qty: positiveQuantityField,
   totalCost: moneyField,
+  typedAs: typedAs.optional(),
 });
+
+export type PurchaseLine = z.output<typeof purchaseLine>;
 
 export const purchasePayload = delivery.extend({
   lines: listOf(purchaseLine, LIMITS.saleLines, 'too_many_purchase_lines').refine(
@@ -101,7 +127,6 @@ interface StockPayloads {
   'stock.out': z.output<typeof stockOutPayload>;
 }
 
-export type StockRecordKind = keyof StockPayloads;
 export type Purchase = StockPayloads['stock.purchase'];
 
 /** A delivery, count, batch or stock out, as it was entered. */
@@ -114,6 +139,30 @@ export function ownTimeOf({ kind, payload }: StockEntry): string | undefined {
   if (kind === 'stock.adjust') return payload.countedAt;
   if (kind === 'stock.produce') return payload.madeAt;
   return kind === 'stock.out' ? payload.at : payload.deliveredAt;
+}
+
+const TIME_FIELDS = {
+  'stock.in': 'deliveredAt',
+  'stock.purchase': 'deliveredAt',
+  'stock.adjust': 'countedAt',
+  'stock.produce': 'madeAt',
+  'stock.out': 'at',
+} as const;
+
+export function withOwnTime({ kind, payload }: StockEntry, time: number | undefined): StockEntry {
+  const own = time === undefined ? undefined : new Date(time).toISOString();
+  return { kind, payload: { ...payload, [TIME_FIELDS[kind]]: own } } as StockEntry;
+}
+
+export const entryOfRecord = ({ kind, payload }: StockRecord): StockEntry =>
+  ({ kind, payload }) as StockEntry;
+
+/** What was entered, if the record is of that kind. */
+export function payloadOf<Kind extends StockRecordKind>(
+  record: StockRecord | null | undefined,
+  kind: Kind,
+): StockPayloads[Kind] | undefined {
+  return record?.kind === kind ? (record.payload as StockPayloads[Kind]) : undefined;
 }
 
 /** The products that a record names, without a batch's ingredients. */

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { everyRow, syncedTable } from '../changes/synced-table';
 import { moneyFigure, quantityFigure } from '../input/fields';
 import { LIMITS } from '../input/limits';
+import { localDateAt } from '../time/periods';
 import type { Average } from './average';
 
 export const MOVE_TYPES = [
@@ -23,6 +25,7 @@ export const STOCK_RECORD_KINDS = [
 ] as const;
 
 export type MoveType = (typeof MOVE_TYPES)[number];
+export type StockRecordKind = (typeof STOCK_RECORD_KINDS)[number];
 export type BridgeTerm = (typeof BRIDGE_TERMS)[number];
 
 export const averageFigure = z.number().min(0).max(LIMITS.cost) as unknown as z.ZodType<
@@ -31,6 +34,15 @@ export const averageFigure = z.number().min(0).max(LIMITS.cost) as unknown as z.
 >;
 
 const text = z.string();
+
+/** A product's latest count, and by how much that changed the stock. */
+export const lastCountSchema = z.object({
+  at: text,
+  change: quantityFigure,
+  isOpening: z.boolean().optional(),
+});
+
+export type LastCount = z.infer<typeof lastCountSchema>;
 
 /** A delivery, count, batch or stock out, with all that became of it. */
 export const stockRecordSchema = z.object({
@@ -46,6 +58,25 @@ export const stockRecordSchema = z.object({
   cancelledBy: text.nullable(),
   cancelReason: text.nullable(),
   replacedBy: text.nullable(),
+});
+
+export const stockRecordTable = syncedTable(stockRecordSchema, {
+  seenBy: 'seeBooks',
+  seesRow: everyRow,
+  dayOf: ({ enteredAt, cancelledAt }, utcOffsetMinutes) =>
+    localDateAt(cancelledAt ?? enteredAt, utcOffsetMinutes),
+  fields: {
+    id: 'seeBooks',
+    kind: 'seeBooks',
+    memberId: 'seeBooks',
+    createdAt: 'seeBooks',
+    enteredAt: 'seeBooks',
+    payload: 'seeBooks',
+    cancelledAt: 'seeBooks',
+    cancelledBy: 'seeBooks',
+    cancelReason: 'seeBooks',
+    replacedBy: 'seeBooks',
+  },
 });
 
 export const stockMoveSchema = z.object({

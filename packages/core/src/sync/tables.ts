@@ -13,6 +13,7 @@ import {
   moneyMoveTable,
 } from '../money/records';
 import { saleTable } from '../sales/records';
+import { stockRecordTable } from '../stock/records';
 
 const TABLES = {
   businesses: businessTable,
@@ -24,6 +25,7 @@ const TABLES = {
   accounts: moneyAccountTable,
   balances: balanceTable,
   sales: saleTable,
+  stockRecords: stockRecordTable,
   expenses: expenseTable,
   coversAnswers: coversAnswerTable,
   moneyMoves: moneyMoveTable,

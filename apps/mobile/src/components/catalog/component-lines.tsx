@@ -1,4 +1,5 @@
 import {
+  costingUnit,
   NO_QUANTITY,
   previewOf,
   sharePercent,
@@ -62,7 +63,8 @@ function ComponentLine({
   const format = useFormat();
   const { control } = useFormContext<{ items: DraftLine[] }>();
   const { name = '', unit = '', archived } = useProduct(item.productId) ?? {};
-  const unitCost = previewOf(() => costing?.unitCost(item.productId));
+  const { name: per, unitSize } = costingUnit(unit);
+  const unitCost = previewOf(() => costing?.bundleCost([{ ...item, qty: unitSize }]));
   const cost = previewOf(() => costing?.bundleCost([item]));
   const share = cost === undefined || total === undefined ? null : sharePercent(cost, total);
 
@@ -75,7 +77,7 @@ function ComponentLine({
             <Text tabular variant="small" tone={unitCost === 0 ? 'warn' : 'faint'}>
               {unitCost === 0
                 ? t('catalog.lines.noCost')
-                : t('catalog.perUnit', { amount: format.money(unitCost), unit })}
+                : t('catalog.perUnit', { amount: format.money(unitCost), unit: per })}
             </Text>
           )}
         </View>

@@ -1,11 +1,13 @@
-import { previewOf, productKind, type Product } from '@cashier/core';
+import { previewOf, productKind, valueAt, type Product } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, FigureRow, Text } from '@/components/ui';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
 import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { costingOver } from '@/services/catalog/lookups';
+import { stockOf } from '@/services/stock/history';
 import { useCategory } from '@/stores/records';
 import { useCan } from '@/stores/session';
 import { ItemThumbnail } from './item-thumbnail';
@@ -18,6 +20,7 @@ interface FactsProps {
 export function ProductSummary({ product }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const costText = useCostText();
   const category = useCategory(product.categoryId);
   const seesCosts = useCan('seeBooks');
   const costing = costingOver(useProductLookup());
@@ -34,7 +37,9 @@ export function ProductSummary({ product }: FactsProps): ReactElement {
           </Text>
           {product.sellable ? (
             <Text tabular variant="title" tone="primary">
-              {format.money(product.price)}
+              {product.openPrice && !product.price
+                ? t('catalog.till.openPrice')
+                : format.money(product.price)}
             </Text>
           ) : (
             <Text variant="small" tone="second">
@@ -50,11 +55,21 @@ export function ProductSummary({ product }: FactsProps): ReactElement {
           value={format.money(unitPrice)}
         />
       ))}
+      {product.packs.map(({ name, unitSize, price }) => (
+        <FigureRow
+          key={name}
+          label={`1 ${name} = ${format.quantity(unitSize, product.unit)}`}
+          value={price === null || !product.sellable ? '' : format.money(price)}
+        />
+      ))}
       {product.sku && <FigureRow label={t('catalog.form.sku')} value={product.sku} />}
       {product.barcode && <FigureRow label={t('catalog.form.barcode')} value={product.barcode} />}
       {product.sellable && <MarginBanner price={product.price} cost={cost} />}
       {!product.sellable && !product.trackStock && cost !== undefined && (
-        <FigureRow label={t('catalog.unitCost')} value={format.money(cost)} />
+        <FigureRow
+          label={t('catalog.unitCost')}
+          value={costText.short(stockOf(product).average, product.unit)}
+        />
       )}
     </Card>
   );
@@ -74,7 +89,7 @@ export function RecipeFacts({ product }: FactsProps): ReactElement | null {
       icon="restaurant-outline"
       iconTone="accent"
       title={t('catalog.recipe.title')}
-      subtitle={t('catalog.recipe.forOne', { unit: product.unit })}
+      subtitle={t('catalog.recipe.makes', { qty: format.quantity(product.perQty, product.unit) })}
     >
       {product.recipe.map(({ ingredientId, qty }) => (
         <FigureRow
@@ -86,7 +101,7 @@ export function RecipeFacts({ product }: FactsProps): ReactElement | null {
       {cost !== undefined && product.extraCostPerUnit ? (
         <FigureRow
           label={t('catalog.form.extraCost')}
-          value={format.money(product.extraCostPerUnit)}
+          value={format.money(valueAt(product.extraCostPerUnit, product.perQty))}
         />
       ) : null}
       {cost !== undefined && (

@@ -2,7 +2,7 @@ import { indexByName, searchIndex } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { Divider, EmptyState, SearchField, Sheet } from '@/components/ui';
+import { Button, Divider, EmptyState, SearchField, Sheet } from '@/components/ui';
 import { useProductListings, type ProductListing } from '@/stores/records';
 import { ProductRow } from './product-row';
 
@@ -12,7 +12,11 @@ interface ProductPickerProps {
   emptyMessage: string;
   offers: (product: ProductListing) => boolean;
   ingredientsFirst?: boolean;
+  /** Opens with the keyboard up, for picking one product after another. */
+  startsTyping?: boolean;
   onPick: (productId: string) => void;
+  /** Offers to add a product, by the name that was searched for. */
+  onCreate?: (name: string) => void;
   onClose: () => void;
 }
 
@@ -21,7 +25,9 @@ export function ProductPicker({
   emptyMessage,
   offers,
   ingredientsFirst,
+  startsTyping,
   onPick,
+  onCreate,
   onClose,
 }: ProductPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -38,10 +44,31 @@ export function ProductPicker({
   }
 
   return (
-    <Sheet visible scroll={false} title={title} onClose={onClose}>
+    <Sheet
+      visible
+      scroll={false}
+      title={title}
+      onClose={onClose}
+      footer={
+        onCreate && (
+          <Button
+            variant="tinted"
+            icon="add"
+            label={t('catalog.new')}
+            onPress={() => onCreate(typed.trim())}
+          />
+        )
+      }
+    >
       <View className="h-[520px] shrink">
         <View className="px-4 pb-2">
-          <SearchField placeholder={t('catalog.search')} value={typed} onChange={setTyped} />
+          <SearchField
+            placeholder={t('catalog.search')}
+            value={typed}
+            onChange={setTyped}
+            autoFocus={startsTyping}
+            onSubmit={() => typed && listed[0] && pick(listed[0].id)}
+          />
         </View>
         <FlatList
           tabIndex={0}

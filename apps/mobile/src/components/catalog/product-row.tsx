@@ -28,7 +28,9 @@ export function ProductRow({ productId, onPress }: ProductRowProps): ReactElemen
       <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         {product.sellable ? (
           <Text tabular weight="semibold" tone="primary">
-            {money(product.price)}
+            {product.openPrice && !product.price
+              ? t('catalog.till.openPrice')
+              : money(product.price)}
           </Text>
         ) : (
           <Text variant="small" tone="faint">

@@ -7,6 +7,7 @@ import { useBoundField, type BoundProps } from './use-zod-form';
 
 interface LabelledProps<Values extends FieldValues, Output> extends BoundProps<Values, Output> {
   label: string;
+  hideLabel?: boolean;
   hint?: string;
   className?: string;
 }

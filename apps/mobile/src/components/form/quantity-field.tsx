@@ -1,16 +1,21 @@
 import {
   doubtAbout,
+  isThousandth,
+  multiplyQuantity,
   NUMBER_MARKS,
   parseQuantity,
-  thousandthOf,
-  toMicros,
+  previewOf,
+  asQuantityOf,
+  stockUnit,
+  typingUnits,
   type Parsed,
   type Quantity,
   type QuantityDoubt,
+  type TypingUnit,
 } from '@cashier/core';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Box, Button, Chip, ChipRow, Input, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
@@ -43,43 +48,61 @@ function Question({ kind, answers, unit, onAnswer }: QuestionProps): ReactElemen
   );
 }
 
+function inStockUnits({ unitSize }: TypingUnit, qty: Quantity): Parsed<number> {
+  const value = previewOf(() => multiplyQuantity(qty, unitSize));
+  return value === undefined ? { ok: false, problem: 'quantity_too_large' } : { ok: true, value };
+}
+
 type QuantityFieldProps<Values extends FieldValues, Output> = NumberFieldProps<Values, Output> & {
   unit?: string;
+  packs?: readonly TypingUnit[];
+  /** For a form that keeps the unit being typed in. Null is `unit` itself. */
+  typedIn?: TypingUnit | null;
+  onTypedIn?: (typedIn: TypingUnit | null) => void;
   /** Part of a piece is unusual here, as in a sale or a delivery, and is asked about. */
   comesWhole?: boolean;
 };
 
 /**
- * The value is always in `unit`. For kg and litres a button switches the typing to g and ml. Text
- * that is likely a slip holds the form back until a question under the field is answered.
+ * The value is always in `unit`. A button switches the typing to a pack, or between kg and g,
+ * litres and ml. Text that is likely a slip holds the form back until a question under the field
+ * is answered.
  */
 export function QuantityField<Values extends FieldValues, Output>({
   control,
   name,
   emptyIsZero,
   unit = '',
+  packs,
+  typedIn,
+  onTypedIn,
   comesWhole,
   className,
+  hint,
   ...props
 }: QuantityFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { language, quantity } = useFormat();
-  const smallUnit = thousandthOf(unit);
-  const [smallChosenFor, setSmallChosenFor] = useState<string>();
-  const isSmall = smallUnit !== undefined && smallChosenFor === unit;
+  const [chosen, setChosen] = useState<{ of: string; typedIn: TypingUnit | null }>();
+  const other = onTypedIn ? typedIn : chosen?.of === unit ? chosen.typedIn : null;
+  const shown = other ?? stockUnit(unit);
+  const units = typingUnits(unit, packs);
+  const next = units[units.findIndex((each) => each.name === shown.name) + 1];
+  const stockQty: Quantity | null = useWatch({ control, name });
 
-  function doubtOf(text: string): QuantityDoubt | undefined {
+  function doubtOf(text: string, typed = shown): QuantityDoubt | undefined {
     const parsed = parseQuantity(text, language);
-    return parsed.ok ? doubtAbout(text, parsed.value, { unit, comesWhole }) : undefined;
+    return parsed.ok ? doubtAbout(text, parsed.value, { unit: typed.name, comesWhole }) : undefined;
   }
 
-  function read(text: string, inSmall = isSmall): Parsed<number> {
-    if (!inSmall && doubtOf(text)) return { ok: false, problem: 'quantity_in_doubt' };
-    return parseQuantity(text, language, inSmall);
+  function read(text: string, typed = shown): Parsed<number> {
+    if (isThousandth(typed)) return parseQuantity(text, language, true);
+    if (doubtOf(text, typed)) return { ok: false, problem: 'quantity_in_doubt' };
+    const parsed = parseQuantity(text, language);
+    return parsed.ok ? inStockUnits(typed, parsed.value) : parsed;
   }
 
-  const write = (value: number): string =>
-    quantity((isSmall ? toMicros(value as Quantity) / 1000 : value) as Quantity);
+  const write = (value: number): string => quantity(asQuantityOf(shown, value as Quantity));
   const { input, problem, reread } = useTypedNumber(
     { control, name },
     { read, write },
@@ -87,34 +110,38 @@ export function QuantityField<Values extends FieldValues, Output>({
   );
   const doubt = problem === 'quantity_in_doubt' ? doubtOf(input.value ?? '') : undefined;
 
-  const [shown, other] = isSmall ? [smallUnit, unit] : [unit, smallUnit];
-  const unitSwitch = smallUnit && (
+  function switchUnit(): void {
+    setChosen({ of: unit, typedIn: next ?? null });
+    onTypedIn?.(next ?? null);
+    reread((text) => read(text, next ?? stockUnit(unit)));
+  }
+
+  const unitSwitch = (other || next) && (
     <Button
       variant="plain"
       size="small"
       icon="swap-vertical"
-      label={shown}
-      aria-label={t('common.switchUnit', { unit: shown, other })}
-      onPress={() => {
-        setSmallChosenFor(isSmall ? undefined : unit);
-        reread((text) => read(text, !isSmall));
-      }}
+      label={shown.name}
+      aria-label={t('common.switchUnit', { unit: shown.name, other: next?.name ?? unit })}
+      onPress={switchUnit}
+      className="max-w-32"
     />
   );
   return (
     <Box className={clsx('gap-1.5', className)}>
       <Input
         inputMode="decimal"
-        suffix={smallUnit ? undefined : unit}
+        suffix={unitSwitch ? undefined : unit}
         trailing={unitSwitch}
+        hint={other && stockQty ? `= ${quantity(stockQty, unit)}` : hint}
         {...input}
         {...props}
       />
       {doubt && (
         <Question
           {...doubt}
-          unit={unit}
-          onAnswer={(value) => reread(() => ({ ok: true, value }))}
+          unit={shown.name}
+          onAnswer={(value) => reread(() => inStockUnits(shown, value))}
         />
       )}
     </Box>

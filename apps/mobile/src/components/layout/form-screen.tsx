@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenProp
   submitLabel?: string;
   submitIcon?: IconName;
   submitDisabled?: boolean;
+  /** What is typed is kept elsewhere, so leaving loses nothing. */
+  isKept?: boolean;
 }
 
 /** Cards of fields over a fixed action bar. Leaving with unsaved changes asks first. */
@@ -26,6 +28,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel,
   submitIcon,
   submitDisabled,
+  isKept,
   footer,
   children,
   width = 'form',
@@ -35,7 +38,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { submit, busy, error, isUnderWay } = useSubmit(form, onSubmit);
   const { isDirty, errors } = useFormState({ control: form.control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
-  useDiscardGuard(isDirty, isUnderWay);
+  useDiscardGuard(isDirty && !isKept, isUnderWay);
 
   const actions = (
     <>

@@ -5,54 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CategoryDialog } from '@/components/catalog/category-dialog';
 import { PhotoField } from '@/components/catalog/photo-field';
+import { TwinWarning } from '@/components/catalog/twin-warning';
 import { ChoiceField, TextField } from '@/components/form';
-import { Button, Card, Chip, ChipRow } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 import { inCategoryOrder } from '@/services/catalog/categories';
 import { useCategories } from '@/stores/records';
 import { useDraftForm } from './draft';
+import { UnitField } from './unit-field';
 
-const COMMON_UNITS = ['piece', 'kg', 'litre', 'portion'] as const;
+interface BasicsCardProps {
+  id: string;
+  saved: Product | undefined;
+}
 
-export function BasicsCard({ saved }: { saved: Product | undefined }): ReactElement {
+export function BasicsCard({ id, saved }: BasicsCardProps): ReactElement {
   const { t } = useTranslation();
   const { control } = useDraftForm();
+  const name = useWatch({ control, name: 'name' });
   return (
     <Card icon="cube-outline" title={t('catalog.form.basics')}>
       <PhotoField saved={saved} />
       <TextField control={control} name="name" label={t('catalog.form.name')} />
-      <UnitField isFixed={saved?.hasMoves ?? false} />
+      <TwinWarning id={id} field="name" typed={name} />
+      <UnitField saved={saved} />
       <CategoryField />
     </Card>
-  );
-}
-
-function UnitField({ isFixed }: { isFixed: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const { control, setValue } = useDraftForm();
-  const unit = useWatch({ control, name: 'unit' });
-  return (
-    <View className="gap-1">
-      <TextField
-        control={control}
-        name="unit"
-        autoCapitalize="none"
-        disabled={isFixed}
-        label={t('catalog.form.unit')}
-        hint={t(isFixed ? 'problems.unit_fixed' : 'catalog.form.unitHint')}
-      />
-      {!isFixed && (
-        <ChipRow wrap>
-          {COMMON_UNITS.map((key) => t(`catalog.units.${key}`)).map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              selected={name === unit}
-              onPress={() => setValue('unit', name, { shouldDirty: true, shouldValidate: true })}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </View>
   );
 }
 

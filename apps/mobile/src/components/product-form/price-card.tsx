@@ -1,34 +1,65 @@
-import { previewOf, type Money, type Product } from '@cashier/core';
+import { averageOf, previewOf, type Money, type Product, type Quantity } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MarginBanner } from '@/components/catalog/margin-banner';
 import { MoneyField, SwitchField } from '@/components/form';
 import { Card, SwitchRow } from '@/components/ui';
-import { useFormat } from '@/hooks/language/use-format';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
+import { stockOf } from '@/services/stock/history';
 import { useDraftCosts, useDraftForm } from './draft';
+import { PerQtyField } from './per-qty-field';
 
 interface PriceCardProps {
   id: string;
   saved: Product | undefined;
 }
 
+function PurchaseCostFields({ saved }: Pick<PriceCardProps, 'saved'>): ReactElement {
+  const { t } = useTranslation();
+  const costText = useCostText();
+  const { control } = useDraftForm();
+  const [trackStock, unit, cost, perQty] = useWatch({
+    control,
+    name: ['trackStock', 'unit', 'purchaseCost', 'perQty'],
+  });
+
+  function hint(): string | undefined {
+    const average = trackStock && saved?.hasReceived && stockOf(saved).average;
+    if (average) return t('catalog.form.averageInUse', { amount: costText.short(average, unit) });
+    if (perQty === 1) return t('catalog.form.purchaseCostHint', { unit });
+    if (!cost || !perQty) return undefined;
+    return `= ${costText.perUnit(averageOf(cost as Money, perQty as Quantity), unit)}`;
+  }
+
+  return (
+    <>
+      <MoneyField
+        emptyIsZero
+        control={control}
+        name="purchaseCost"
+        label={t('catalog.form.purchaseCost')}
+        hint={hint()}
+      />
+      <PerQtyField of="cost" />
+    </>
+  );
+}
+
 export function PriceCard({ id, saved }: PriceCardProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const { control, setValue, clearErrors } = useDraftForm();
-  const [price, sellable, trackStock, unit] = useWatch({
+  const [price, sellable, openPrice] = useWatch({
     control,
-    name: ['price', 'sellable', 'trackStock', 'unit'],
+    name: ['price', 'sellable', 'openPrice'],
   });
   const { items, costing } = useDraftCosts(id);
-  const average = trackStock && saved?.hasReceived ? saved.avgCost : undefined;
 
   // What is not sold needs no price, and what is sold must not be free by oversight.
   function setSellable(isSold: boolean): void {
     setValue('sellable', isSold, { shouldDirty: true });
     if (price) return;
-    setValue('price', isSold ? null : 0);
+    setValue('price', isSold && !openPrice ? null : 0);
     clearErrors('price');
   }
 
@@ -37,23 +68,12 @@ export function PriceCard({ id, saved }: PriceCardProps): ReactElement {
       <MoneyField
         control={control}
         name="price"
-        emptyIsZero={!sellable}
+        emptyIsZero={!sellable || openPrice}
         label={t('catalog.form.price')}
+        hint={sellable && openPrice ? t('catalog.till.suggested') : undefined}
       />
-      {items.length === 0 && (
-        <MoneyField
-          emptyIsZero
-          control={control}
-          name="purchaseCost"
-          label={t('catalog.form.purchaseCost')}
-          hint={
-            average === undefined
-              ? t('catalog.form.purchaseCostHint', { unit })
-              : t('catalog.form.averageInUse', { amount: money(average) })
-          }
-        />
-      )}
-      {sellable && (
+      {items.length === 0 && <PurchaseCostFields saved={saved} />}
+      {sellable && (!openPrice || Boolean(price)) && (
         <MarginBanner price={price as Money | null} cost={previewOf(() => costing?.unitCost(id))} />
       )}
       <SwitchRow label={t('catalog.form.sellable')} value={sellable} onChange={setSellable} />

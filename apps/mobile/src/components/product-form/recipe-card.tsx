@@ -1,4 +1,13 @@
-import { LIMITS, ONE_UNIT, previewOf, type Money, type Product } from '@cashier/core';
+import {
+  averageOf,
+  LIMITS,
+  ONE_UNIT,
+  previewOf,
+  roundAverage,
+  type Money,
+  type Product,
+  type Quantity,
+} from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +16,12 @@ import { MarginBanner } from '@/components/catalog/margin-banner';
 import { ProductPicker } from '@/components/catalog/product-picker';
 import { MoneyField } from '@/components/form';
 import { Banner, Button, Card, FigureRow } from '@/components/ui';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
 import { describeError } from '@/language/describe-error';
 import { records } from '@/stores/records';
 import { checkDraftRecipe, useDraftCosts, useDraftForm } from './draft';
+import { PerQtyField } from './per-qty-field';
 
 interface RecipeCardProps {
   id: string;
@@ -19,13 +30,19 @@ interface RecipeCardProps {
 
 export function RecipeCard({ id, saved }: RecipeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, quantity } = useFormat();
+  const costText = useCostText();
   const { control, getValues, setValue } = useDraftForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
-  const [price, sellable, unit] = useWatch({ control, name: ['price', 'sellable', 'unit'] });
+  const [price, sellable, unit, perQty, trackStock] = useWatch({
+    control,
+    name: ['price', 'sellable', 'unit', 'perQty', 'trackStock'],
+  });
+  const makes = (perQty || ONE_UNIT) as Quantity;
   const { items, costing } = useDraftCosts(id);
   const [isPicking, setPicking] = useState(false);
   const [refusal, setRefusal] = useState<string>();
+  const [hasUntracked, setUntracked] = useState(false);
   const cost = previewOf(() => costing?.productionCost(id));
 
   function add(productId: string): void {
@@ -37,7 +54,10 @@ export function RecipeCard({ id, saved }: RecipeCardProps): ReactElement {
     }
     setRefusal(undefined);
     const hasStock = Boolean(saved?.stockQty || getValues('openingQty'));
-    if (fields.length === 0 && !hasStock) setValue('trackStock', false, { shouldDirty: true });
+    if (fields.length === 0 && !hasStock && trackStock) {
+      setValue('trackStock', false, { shouldDirty: true });
+      setUntracked(true);
+    }
     append({ productId, qty: null });
   }
 
@@ -46,8 +66,19 @@ export function RecipeCard({ id, saved }: RecipeCardProps): ReactElement {
       icon="restaurant-outline"
       iconTone="accent"
       title={t('catalog.recipe.title')}
-      subtitle={t(fields.length > 0 ? 'catalog.recipe.forOne' : 'catalog.recipe.none', { unit })}
+      subtitle={t(fields.length > 0 ? 'catalog.recipe.makes' : 'catalog.recipe.none', {
+        qty: quantity(makes, unit),
+      })}
     >
+      {hasUntracked && !trackStock && (
+        <Banner
+          message={t('catalog.recipe.untracked')}
+          action={{
+            label: t('catalog.recipe.track'),
+            onPress: () => setValue('trackStock', true, { shouldDirty: true }),
+          }}
+        />
+      )}
       <ComponentLines
         rows={fields}
         items={items}
@@ -63,6 +94,7 @@ export function RecipeCard({ id, saved }: RecipeCardProps): ReactElement {
         disabled={fields.length >= LIMITS.componentLines}
         onPress={() => setPicking(true)}
       />
+      {fields.length > 0 && <PerQtyField of="recipe" />}
       <MoneyField
         emptyIsZero
         control={control}
@@ -76,9 +108,15 @@ export function RecipeCard({ id, saved }: RecipeCardProps): ReactElement {
             strong
             testID="production-cost"
             label={t('catalog.recipe.cost')}
+            note={makes === 1 ? undefined : costText.perUnit(averageOf(cost, makes), unit)}
             value={money(cost)}
           />
-          {sellable && <MarginBanner price={price as Money | null} cost={cost} />}
+          {sellable && (
+            <MarginBanner
+              price={price as Money | null}
+              cost={roundAverage(averageOf(cost, makes))}
+            />
+          )}
         </>
       )}
       {isPicking && (

@@ -1,71 +1,52 @@
-import {
-  applyLedgerEntry,
-  averageOf,
-  previewOf,
-  roundAverage,
-  type Product,
-  type Quantity,
-} from '@cashier/core';
+import { averageOf, negateQuantity, type Product } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Divider, FigureRow } from '@/components/ui';
-import { useFormat } from '@/hooks/language/use-format';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
-import { stockOf } from '@/services/stock/history';
-import { costingOver } from '@/services/catalog/lookups';
+import { useFormat } from '@/hooks/language/use-format';
+import type { Results } from '@/services/stock/changes';
+import { ResultRows } from './result-rows';
 
 interface BatchPreviewProps {
   product: Product;
-  qty: Quantity;
+  results: Results;
 }
 
-export function BatchPreview({ product, qty }: BatchPreviewProps): ReactElement | null {
+export function BatchPreview({ product, results }: BatchPreviewProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const costText = useCostText();
   const productOf = useProductLookup();
-  const batch = previewOf(() => {
-    const { total: totalCost, takes } = costingOver(productOf).batchCost(product.id, qty);
-    const step = applyLedgerEntry(stockOf(product), {
-      effect: 'receive',
-      qty,
-      cost: { totalCost },
-    });
-    return { unitCost: roundAverage(averageOf(totalCost, qty)), ...step, takes };
-  });
-  if (!batch) return null;
-  const uses = batch.takes.flatMap(({ productId: id, qty: used }) => {
+  const made = results.get(product.id);
+  if (!made?.added) return null;
+  const { bookedValue, change } = made.added.step;
+  const uses = [...results].flatMap(([id, { added, now }]) => {
     const ingredient = productOf(id);
-    return ingredient ? [{ ...ingredient, used, isShort: used > ingredient.stockQty }] : [];
+    if (!ingredient || !added || id === product.id) return [];
+    return { ...ingredient, used: negateQuantity(added.step.change), left: now.qty };
   });
   return (
     <Card icon="restaurant-outline" iconTone="accent" title={t('stock.batch.uses')}>
-      {uses.map(({ id, name, unit, stockQty, used, isShort }) => (
+      {uses.map(({ id, name, unit, used, left }) => (
         <FigureRow
           key={id}
           label={name}
-          note={t('stock.badges.in_stock', { qty: format.quantity(stockQty, unit) })}
+          note={t('stock.batch.left', { qty: format.quantity(left, unit) })}
           value={format.quantity(used, unit)}
-          tone={isShort ? 'bad' : undefined}
+          tone={left < 0 ? 'bad' : undefined}
         />
       ))}
-      {uses.some(({ isShort }) => isShort) && (
-        <Banner tone="warn" message={t('stock.batch.short')} />
-      )}
+      {uses.some(({ left }) => left < 0) && <Banner tone="warn" message={t('stock.batch.short')} />}
       <Divider />
       <FigureRow
-        label={t('stock.in.costPer', { unit: product.unit })}
-        value={format.money(batch.unitCost)}
-      />
-      <FigureRow
-        label={t('stock.in.newAverage')}
-        value={format.money(roundAverage(batch.after.average))}
-      />
-      <FigureRow
-        strong
         testID="batch-cost"
         label={t('stock.batch.cost')}
-        value={format.money(batch.bookedValue)}
+        note={costText.perUnit(averageOf(bookedValue, change), product.unit)}
+        value={format.money(bookedValue)}
       />
+      <Divider />
+      <ResultRows withAverage product={product} result={made} />
     </Card>
   );
 }

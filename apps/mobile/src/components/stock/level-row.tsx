@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { LEVEL_TONES } from '@/components/catalog/stock-badge';
 import { Badge, Card, ListRow } from '@/components/ui';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
+import { stockOf } from '@/services/stock/history';
 import { useCan } from '@/stores/session';
 
 interface LevelRowProps {
@@ -15,12 +17,12 @@ interface LevelRowProps {
 export function LevelRow({ product, onPress }: LevelRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const average = useCan('seeBooks') ? product.avgCost : undefined;
+  const costText = useCostText();
+  const average = useCan('seeBooks') ? stockOf(product).average : undefined;
   const level = stockLevel(product);
   const flag = level === 'in_stock' || level === 'untracked' ? undefined : level;
   const notes = [
-    average !== undefined &&
-      t('catalog.perUnit', { amount: format.money(average), unit: product.unit }),
+    average !== undefined && costText.perUnit(average, product.unit),
     product.archived && t('catalog.filters.archived'),
   ];
   return (

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SendBadge } from '@/components/sync/send-badge';
 import { Badge, ListRow, Text, type TextTone } from '@/components/ui';
+import { useMemberName } from '@/hooks/business/use-member-name';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
 import type { ShownMove } from '@/services/stock/history';
 import { useSendState } from '@/stores/overlay';
-import { useMember, useProduct } from '@/stores/records';
-import { MOVE_LOOKS, moveKind, moveLabel, signedQuantity } from './move-label';
+import { useProduct } from '@/stores/records';
+import { MOVE_LOOKS, moveKind, moveLabel, paidFor, signedQuantity } from './move-label';
 
 interface MoveRowProps {
   move: ShownMove;
@@ -22,9 +24,13 @@ interface MoveRowProps {
 export function MoveRow({ move, namesProduct, amount, onPress }: MoveRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, unit } = useProduct(move.productId) ?? {};
-  const who = useMember(move.memberId)?.displayName;
-  const { qty, countedQty, qtyAfter, avgCostAfter, cancelled } = move;
+  const costText = useCostText();
+  const { name, unit = '' } = useProduct(move.productId) ?? {};
+  const who = useMemberName()(move.memberId);
+  const { qty, countedQty, qtyAfter, exactAvgCostAfter: average, cancelled, entered } = move;
+  const paid = paidFor(move);
+  const undoneAs =
+    move.type === 'sale' ? 'voided' : entered?.replacedBy ? 'corrected' : 'cancelled';
   const state = useSendState(move.refId);
   const label = moveLabel(move, t);
   const change =
@@ -54,27 +60,30 @@ export function MoveRow({ move, namesProduct, amount, onPress }: MoveRowProps): 
       <Text variant="caption" weight="regular" tone="faint">
         {facts.filter(Boolean).join(' · ')}
       </Text>
+      {paid && (
+        <Text variant="small" tone={cancelled ? 'faint' : 'second'}>
+          {t('stock.history.paid', {
+            each: costText.perUnit(paid.each, unit),
+            total: format.money(paid.total),
+          })}
+        </Text>
+      )}
       {move.reason && move.reason !== label ? (
         <Text variant="small" tone="second" numberOfLines={2}>
           {move.reason}
         </Text>
       ) : null}
-      {!namesProduct && hasEffect && qtyAfter !== undefined && avgCostAfter !== undefined && (
+      {!namesProduct && hasEffect && qtyAfter !== undefined && average !== undefined && (
         <Text tabular variant="caption" tone="second" className="mt-0.5">
           {t('stock.history.after', {
             qty: format.quantity(qtyAfter, unit),
-            cost: format.money(avgCostAfter),
+            cost: costText.short(average, unit),
           })}
         </Text>
       )}
       {(cancelled || state) && (
         <View className="mt-1 flex-row flex-wrap gap-1">
-          {cancelled && (
-            <Badge
-              tone="bad"
-              label={t(move.type === 'sale' ? 'stock.history.voided' : 'stock.history.cancelled')}
-            />
-          )}
+          {cancelled && <Badge tone="bad" label={t(`stock.history.${undoneAs}`)} />}
           <SendBadge of={move.refId} />
         </View>
       )}

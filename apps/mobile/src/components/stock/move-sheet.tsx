@@ -1,15 +1,43 @@
 import type { Money, Product, Quantity } from '@cashier/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonDialog } from '@/components/form';
-import { Button, FigureRow, Sheet, Text, toast } from '@/components/ui';
+import { Button, FigureRow, Sheet, Text } from '@/components/ui';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
-import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useAppNavigation } from '@/navigation/hooks';
-import { canCancel, canCorrect, type ShownMove } from '@/services/stock/history';
-import { submit } from '@/stores/outbox';
-import { useMember } from '@/stores/records';
-import { moveLabel, signedQuantity } from './move-label';
+import type { ShownMove } from '@/services/stock/history';
+import { useStockRecord } from '@/stores/records';
+import { moveLabel, paidFor, signedQuantity } from './move-label';
+import { RecordActions } from './record-actions';
+import { RecordFacts } from './record-facts';
+import { RecordState } from './record-state';
+
+export function MoveFigures({ move, unit }: { move: ShownMove; unit: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const costText = useCostText();
+  const { exactAvgCostAfter: average } = move;
+  const paid = paidFor(move);
+  const money = (amount?: Money | null) => typeof amount === 'number' && format.money(amount);
+  const quantity = (qty?: Quantity | null) => typeof qty === 'number' && format.quantity(qty, unit);
+  const facts = [
+    ['counted', quantity(move.countedQty)],
+    ['change', move.qty !== undefined && signedQuantity(move.qty, unit, format)],
+    ['unitCost', paid ? costText.short(paid.each, unit) : money(move.unitCost)],
+    ['value', paid ? money(paid.total) : move.term !== null && money(move.bookedValue)],
+    ['unentered', move.unentered !== 0 && money(move.unentered)],
+    ['difference', move.difference !== 0 && money(move.difference)],
+    ['qtyAfter', quantity(move.qtyAfter)],
+    ['averageAfter', average !== undefined && costText.short(average, unit)],
+  ] as const;
+  return (
+    <>
+      {facts.map(([name, value]) =>
+        value ? <FigureRow key={name} label={t(`stock.facts.${name}`)} value={value} /> : null,
+      )}
+    </>
+  );
+}
 
 interface MoveSheetProps {
   product: Product;
@@ -17,88 +45,37 @@ interface MoveSheetProps {
   onClose: () => void;
 }
 
-/** One move in full, with the ways to undo it. */
+/** One move in full, with the ways to put it right. */
 export function MoveSheet({ product, move, onClose }: MoveSheetProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useAppNavigation();
-  const who = useMember(move.memberId)?.displayName;
-  const mayMove = useMayWrite('moveStock');
-  const [isCancelling, setCancelling] = useState(false);
+  const held = useStockRecord(move.entered?.id);
+  const record = held ?? move.entered;
+  // One that the server refused never stood: Sync is where it is tried again or discarded.
+  const stands = held !== undefined || (move.qtyAfter !== undefined && !move.cancelled);
+  const isPurchase = record?.kind === 'stock.purchase';
 
-  const money = (amount?: Money | null) => typeof amount === 'number' && format.money(amount);
-  const quantity = (qty?: Quantity | null) =>
-    typeof qty === 'number' && format.quantity(qty, product.unit);
-  const facts = [
-    ['when', format.dateTime(move.createdAt)],
-    ['who', who],
-    ['counted', quantity(move.countedQty)],
-    ['change', move.qty !== undefined && signedQuantity(move.qty, product.unit, format)],
-    ['unitCost', money(move.unitCost)],
-    ['value', move.term !== null && money(move.bookedValue)],
-    ['difference', move.difference !== 0 && money(move.difference)],
-    ['qtyAfter', quantity(move.qtyAfter)],
-    ['averageAfter', money(move.avgCostAfter)],
-  ] as const;
-
-  function correct(): void {
+  function openWhole(): void {
     onClose();
-    const params = { productId: product.id, corrected: move };
-    if (move.type === 'stock_in') navigation.navigate('StockIn', params);
-    else navigation.navigate(move.type === 'adjust' ? 'StockCount' : 'Batch', params);
-  }
-
-  function openSale(): void {
-    onClose();
-    navigation.navigate('SaleDetail', { saleId: move.refId });
-  }
-
-  async function cancel(reason: string): Promise<void> {
-    await submit('stock.cancel', { id: move.refId, reason });
-    toast(t('stock.cancel.done'));
-    onClose();
+    if (isPurchase) navigation.navigate('StockRecord', { id: move.refId });
+    else navigation.navigate('SaleDetail', { saleId: move.refId });
   }
 
   return (
     <Sheet visible title={moveLabel(move, t)} onClose={onClose}>
+      {record && <RecordState record={record} />}
       {move.reason ? <Text tone="second">{move.reason}</Text> : null}
-      {facts.map(([name, value]) =>
-        value ? <FigureRow key={name} label={t(`stock.facts.${name}`)} value={value} /> : null,
-      )}
-      {move.type === 'sale' && (
+      <RecordFacts createdAt={move.createdAt} memberId={move.memberId} entered={record} />
+      <MoveFigures move={move} unit={product.unit} />
+      {(move.type === 'sale' || isPurchase) && (
         <Button
           variant="tinted"
           icon="receipt-outline"
-          label={t('stock.history.openSale')}
-          onPress={openSale}
+          label={t(isPurchase ? 'stock.history.openPurchase' : 'stock.history.openSale')}
+          onPress={openWhole}
         />
       )}
-      {mayMove && canCorrect(move, product) && (
-        <Button
-          variant="tinted"
-          icon="create-outline"
-          label={t('stock.correct.action')}
-          onPress={correct}
-        />
-      )}
-      {mayMove && canCancel(move) && (
-        <Button
-          variant="dangerTinted"
-          icon="arrow-undo-outline"
-          label={t('stock.cancel.action')}
-          onPress={() => setCancelling(true)}
-        />
-      )}
-      <ReasonDialog
-        visible={isCancelling}
-        icon="arrow-undo-outline"
-        title={t('stock.cancel.title')}
-        message={t(move.type === 'production' ? 'stock.cancel.batch' : 'stock.cancel.message')}
-        confirmLabel={t('stock.cancel.confirm')}
-        closeLabel={t('stock.cancel.keep')}
-        onConfirm={cancel}
-        onClose={() => setCancelling(false)}
-      />
+      {record && stands && !isPurchase && <RecordActions record={record} onLeave={onClose} />}
     </Sheet>
   );
 }

@@ -1,25 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ProductPicker } from '@/components/catalog/product-picker';
-import { useBoundField } from '@/components/form';
 import { Card, FieldFrame, ListRow } from '@/components/ui';
 import { useProduct } from '@/stores/records';
-import type { Delivery, DeliveryDraft } from './delivery';
 import { LevelRow } from './level-row';
 
 interface ProductFieldProps {
-  control: Control<DeliveryDraft, unknown, Delivery>;
-  isFixed: boolean;
+  value: string;
+  error: string | undefined;
+  /** Left out where the product is settled. */
+  onChange?: (productId: string) => void;
 }
 
 /** The product of a stock-in. */
-export function ProductField({ control, isFixed }: ProductFieldProps): ReactElement {
+export function ProductField({ value, error, onChange }: ProductFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange, error } = useBoundField({ control, name: 'productId' });
   const product = useProduct(value);
   const [isPicking, setPicking] = useState(false);
-  const pick = isFixed ? undefined : () => setPicking(true);
+  const pick = onChange && (() => setPicking(true));
   return (
     <FieldFrame hideLabel label={t('catalog.product')} error={error}>
       {product ? (
@@ -29,7 +27,7 @@ export function ProductField({ control, isFixed }: ProductFieldProps): ReactElem
           <ListRow icon="cube-outline" title={t('stock.in.choose')} onPress={pick} />
         </Card>
       )}
-      {isPicking && (
+      {isPicking && onChange && (
         <ProductPicker
           title={t('stock.in.choose')}
           emptyMessage={t('stock.empty.message')}

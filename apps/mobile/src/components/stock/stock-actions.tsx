@@ -17,7 +17,7 @@ export function StockActions({ product, withHistory = false }: StockActionsProps
   const navigation = useAppNavigation();
   const mayMove = useMayWrite('moveStock') && product.trackStock;
   const hasHistory = useCan('seeBooks') && (product.trackStock || product.hasMoves);
-  const open = (route: 'StockIn' | 'StockCount' | 'Batch' | 'StockHistory') => () =>
+  const open = (route: 'StockIn' | 'StockOut' | 'StockCount' | 'Batch' | 'StockHistory') => () =>
     navigation.navigate(route, { productId: product.id });
   return (
     <ActionTiles
@@ -29,6 +29,12 @@ export function StockActions({ product, withHistory = false }: StockActionsProps
             onPress: open('Batch'),
           },
         mayMove && { ...MOVE_LOOKS.stock_in, label: t('stock.in.title'), onPress: open('StockIn') },
+        mayMove && {
+          icon: 'exit-outline',
+          tone: 'bad',
+          label: t('stock.out.title'),
+          onPress: open('StockOut'),
+        },
         mayMove && {
           ...MOVE_LOOKS.adjust,
           label: t('stock.count.action'),

@@ -1,9 +1,10 @@
-import { previewOf, roundAverage, stockLevel, stockWorth, type Product } from '@cashier/core';
+import { previewOf, stockLevel, stockWorth, type Product } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LEVEL_TONES } from '@/components/catalog/stock-badge';
 import { Badge, Card, FigureRow, Text } from '@/components/ui';
+import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
 import { stockOf } from '@/services/stock/history';
 import { useCan } from '@/stores/session';
@@ -11,6 +12,7 @@ import { useCan } from '@/stores/session';
 export function StockFacts({ product }: { product: Product }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const costText = useCostText();
   const seesCosts = useCan('seeBooks');
   const level = stockLevel(product);
   if (level === 'untracked') return null;
@@ -38,7 +40,7 @@ export function StockFacts({ product }: { product: Product }): ReactElement | nu
         <FigureRow
           testID="average-cost"
           label={t('stock.average')}
-          value={format.money(roundAverage(stock.average))}
+          value={costText.short(stock.average, product.unit)}
         />
       )}
       {seesCosts && worth !== undefined && (

@@ -10,6 +10,7 @@ import expenses from './expenses.json';
 import home from './home.json';
 import money from './money.json';
 import problems from './problems.json';
+import purchases from './purchases.json';
 import reports from './reports.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
@@ -34,6 +35,7 @@ export const english = {
   expenses,
   home,
   money,
+  purchases,
   reports: { ...reports, names: reportNamesIn('en') },
   sales,
   scanner,

@@ -10,6 +10,7 @@ import expenses from './expenses.json';
 import home from './home.json';
 import money from './money.json';
 import problems from './problems.json';
+import purchases from './purchases.json';
 import reports from './reports.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
@@ -29,6 +30,7 @@ export const indonesian = {
   expenses,
   home,
   money,
+  purchases,
   reports: { ...reports, names: reportNamesIn('id') },
   sales,
   scanner,

@@ -1,12 +1,16 @@
+import { doubtAboutBundlePast, NO_MONEY, previewOf, type Money } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ArchivedBanner, DeleteButton } from '@/components/catalog/archive-controls';
 import { BundleItemsCard } from '@/components/catalog/bundle-items-card';
+import { usePastQuestion } from '@/components/catalog/past-question';
 import { PhotoField } from '@/components/catalog/photo-field';
 import { MoneyField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { Card, toast } from '@/components/ui';
+import { useCostCheck } from '@/hooks/catalog/use-cost-check';
+import { useFormat } from '@/hooks/language/use-format';
 import type { DetailProps } from '@/navigation/types';
 import {
   bundleForm,
@@ -14,12 +18,21 @@ import {
   bundleValuesOf,
   type BundleValues,
 } from '@/services/catalog/edits';
+import { costingOver } from '@/services/catalog/lookups';
 import { attachPhoto, newId, submit } from '@/stores/outbox';
-import { useBundle } from '@/stores/records';
+import { records, useBundle } from '@/stores/records';
 import { useReadOnly } from '@/stores/session';
+
+function costOf(values: BundleValues | undefined): Money {
+  const costing = costingOver(records.products.get);
+  return previewOf(() => costing.bundleCost(values?.items ?? [])) ?? NO_MONEY;
+}
 
 export function BundleFormScreen({ navigation, route }: DetailProps<'BundleForm'>): ReactElement {
   const { t } = useTranslation();
+  const { money } = useFormat();
+  const checkCosts = useCostCheck();
+  const [question, askAboutPast] = usePastQuestion();
   const bundleId = route.params?.bundleId;
   const [id] = useState(() => bundleId ?? newId());
   const saved = useBundle(bundleId);
@@ -28,7 +41,14 @@ export function BundleFormScreen({ navigation, route }: DetailProps<'BundleForm'
 
   async function save(values: BundleValues): Promise<void> {
     const patch = bundlePatch(opened, values);
-    if (Object.keys(patch).length > 0) await submit('bundle.save', { id, ...patch });
+    const cost = costOf(values);
+    const isRepriced = 'price' in patch || 'items' in patch;
+    if (isRepriced && !(await checkCosts([{ cost, price: values.price, unit: '' }]))) return;
+    const doubt = saved && doubtAboutBundlePast(saved, patch);
+    const change = t('catalog.past.change', { before: money(costOf(opened)), after: money(cost) });
+    const past = doubt ? await askAboutPast({ ...doubt, change }) : {};
+    if (!past) return;
+    if (Object.keys(patch).length > 0) await submit('bundle.save', { id, ...patch, ...past });
     if (values.photo) await attachPhoto({ type: 'bundle', id }, values.photo);
     toast(t('catalog.saved', { name: values.name }));
     navigation.goBack();
@@ -51,6 +71,7 @@ export function BundleFormScreen({ navigation, route }: DetailProps<'BundleForm'
         </Card>
         <BundleItemsCard />
         {saved && <DeleteButton type="bundle" item={saved} onDeleted={navigation.goBack} />}
+        {question}
       </FormScreen>
     </FormProvider>
   );

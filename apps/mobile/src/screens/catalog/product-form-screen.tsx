@@ -5,53 +5,32 @@ import { useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { BasicsCard } from '@/components/product-form/basics-card';
 import { CodesCard } from '@/components/product-form/codes-card';
+import { ExtraCards } from '@/components/product-form/extra-cards';
 import { PriceCard } from '@/components/product-form/price-card';
 import { RecipeCard } from '@/components/product-form/recipe-card';
 import { StockCard } from '@/components/product-form/stock-card';
 import { TiersCard } from '@/components/product-form/tiers-card';
-import { confirm, toast } from '@/components/ui';
-import { useFormat } from '@/hooks/language/use-format';
+import { useProductSave } from '@/components/product-form/use-product-save';
+import { toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
-import {
-  productForm,
-  productPatch,
-  productValuesOf,
-  type ProductValues,
-} from '@/services/catalog/edits';
-import { attachPhoto, newId, submit } from '@/stores/outbox';
-import { useProduct } from '@/stores/records';
+import { productForm, productValuesOf, type ProductValues } from '@/services/catalog/edits';
+import { newId } from '@/stores/outbox';
+import { records, useProduct } from '@/stores/records';
 import { useReadOnly } from '@/stores/session';
 
 export function ProductFormScreen({ navigation, route }: DetailProps<'ProductForm'>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { productId, barcode } = route.params ?? {};
   const [id] = useState(() => productId ?? newId());
   const saved = useProduct(productId);
-  const [opened] = useState(() => saved && productValuesOf(saved));
-  const form = useZodForm(productForm, opened ?? { ...productValuesOf({ barcode }), price: null });
-
-  async function mayStopTracking(): Promise<boolean> {
-    if (!saved?.trackStock || saved.stockQty === 0) return true;
-    return confirm({
-      tone: 'warn',
-      title: t('catalog.form.untrack.title'),
-      message: t('catalog.form.untrack.message', {
-        qty: format.quantity(saved.stockQty, saved.unit),
-      }),
-      confirmLabel: t('catalog.form.untrack.confirm'),
-    });
-  }
+  const valuesOf = (product: Parameters<typeof productValuesOf>[0]) =>
+    productValuesOf(product, records.products.get);
+  const [opened] = useState(() => saved && valuesOf(saved));
+  const form = useZodForm(productForm, opened ?? { ...valuesOf({ barcode }), price: null });
+  const [question, trySave] = useProductSave(id, saved, opened);
 
   async function save(values: ProductValues): Promise<void> {
-    const patch = productPatch(opened, values);
-    if (patch.trackStock === false && !(await mayStopTracking())) return;
-    if (Object.keys(patch).length > 0) await submit('product.save', { id, ...patch });
-    if (values.trackStock && values.openingQty && !saved?.hasMoves) {
-      const count = { countedQty: values.openingQty, reason: t('stock.moves.opening') };
-      await submit('stock.adjust', { id: newId(), productId: id, ...count });
-    }
-    if (values.photo) await attachPhoto({ type: 'product', id }, values.photo);
+    if (!(await trySave(values))) return;
     toast(t('catalog.saved', { name: values.name }));
     navigation.goBack();
   }
@@ -65,12 +44,14 @@ export function ProductFormScreen({ navigation, route }: DetailProps<'ProductFor
         onSubmit={save}
         submitDisabled={useReadOnly()}
       >
-        <BasicsCard saved={saved} />
+        <BasicsCard id={id} saved={saved} />
         <PriceCard id={id} saved={saved} />
         <StockCard saved={saved} />
         <RecipeCard id={id} saved={saved} />
         <TiersCard id={id} />
         <CodesCard id={id} />
+        <ExtraCards id={id} />
+        {question}
       </FormScreen>
     </FormProvider>
   );

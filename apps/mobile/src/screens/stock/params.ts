@@ -1,11 +1,15 @@
-import type { ShownMove } from '@/services/stock/history';
+import type { StockRecord } from '@cashier/core';
 
-type MoveParams = { productId: string; corrected?: ShownMove };
+type EntryParams = { productId: string; corrected?: StockRecord };
 
 export type StockParams = {
   Stock: undefined;
-  StockIn: Partial<MoveParams> | undefined;
-  StockCount: MoveParams;
-  Batch: MoveParams;
+  StockIn: Partial<EntryParams> | undefined;
+  StockOut: EntryParams;
+  StockCount: EntryParams;
+  Batch: EntryParams;
+  Purchases: undefined;
+  Purchase: { corrected?: StockRecord } | undefined;
+  StockRecord: { id: string };
   StockHistory: { productId: string };
 };

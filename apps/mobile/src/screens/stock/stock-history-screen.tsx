@@ -6,14 +6,13 @@ import { MoveRow } from '@/components/stock/move-row';
 import { MoveSheet } from '@/components/stock/move-sheet';
 import { StockActions } from '@/components/stock/stock-actions';
 import { StockFacts } from '@/components/stock/stock-facts';
-import { Banner, Card, Chip, ChipRow, EmptyState, List } from '@/components/ui';
+import { Card, Chip, ChipRow, EmptyState, List } from '@/components/ui';
 import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
-import { useServerList } from '@/hooks/sync/use-server';
+import { useStockHistory } from '@/hooks/stock/use-stock-history';
 import type { DetailProps } from '@/navigation/types';
-import { useOverlay } from '@/stores/overlay';
 
 // Sales soon bury the moves that someone may need to correct.
-const TYPES = [undefined, 'stock_in', 'adjust', 'production', 'sale'] as const;
+const TYPES = [undefined, 'stock_in', 'adjust', 'stock_out', 'production', 'sale'] as const;
 
 export function StockHistoryScreen({ route }: DetailProps<'StockHistory'>): ReactElement {
   const { t } = useTranslation();
@@ -22,23 +21,15 @@ export function StockHistoryScreen({ route }: DetailProps<'StockHistory'>): Reac
   const product = productOf(productId);
   const [type, setType] = useState<(typeof TYPES)[number]>();
   const [openId, setOpenId] = useState<string>();
-  const sent = useServerList(['stock-moves', productId, type], (api, cursor) =>
-    api.stockMoves({ productId, type, cursor }),
-  );
-  const { listed } = useOverlay();
+  const history = useStockHistory(productId, type);
   if (!product) return <MissingProduct />;
 
-  const moves = listed('stockMoves', sent.items).filter(
-    (move) => move.productId === productId && (!type || move.type === type),
-  );
+  const moves = history.items;
   const opened = moves.find((move) => keyOf(move) === openId);
 
   const header = (
     <>
       <StockFacts product={product} />
-      {moves.some(({ isCancelling }) => isCancelling) && (
-        <Banner tone="warn" message={t('stock.history.cancelling')} />
-      )}
       <StockActions product={product} />
       <ChipRow>
         {TYPES.map((each) => (
@@ -71,16 +62,16 @@ export function StockHistoryScreen({ route }: DetailProps<'StockHistory'>): Reac
             message={t('stock.history.empty.message')}
           />
         }
-        loading={sent.isPending || sent.isLoadingMore}
-        error={sent.error}
-        onRetry={sent.refetch}
-        onRefresh={sent.refetch}
-        onEndReached={sent.loadMore}
+        loading={history.isPending || history.isLoadingMore}
+        error={history.error}
+        onRetry={history.refetch}
+        onRefresh={history.refetch}
+        onEndReached={history.loadMore}
       />
       {opened && <MoveSheet product={product} move={opened} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );
 }
 
-/** The same before and after a move is sent. */
+/** The same before and after a move is history. */
 const keyOf = ({ type, refId }: { type: string; refId: string }): string => `${type}:${refId}`;

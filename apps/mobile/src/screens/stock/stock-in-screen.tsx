@@ -1,104 +1,100 @@
-import {
-  deliveryUnitCost,
-  deliveryValue,
-  isUnusualCost,
-  roundAverage,
-  startOfLocalDate,
-} from '@cashier/core';
+import { payloadOf, previewOf, type StockEntry, type TypingUnit } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField, MoneyField, QuantityField, useZodForm, WORDED } from '@/components/form';
-import {
-  deliveryCostOf,
-  deliveryForm,
-  draftOfMove,
-  type Delivery,
-} from '@/components/stock/delivery';
+import type { z } from 'zod';
+import { DateField, MoneyField, QuantityField, useBoundField, useZodForm } from '@/components/form';
+import { PaidFromField } from '@/components/money/paid-from-field';
 import { DeliveryPreview } from '@/components/stock/delivery-preview';
-import { MoveForm } from '@/components/stock/move-form';
+import { entryFields, EntryForm, useEntryDefaults } from '@/components/stock/entry-form';
 import { ProductField } from '@/components/stock/product-field';
-import { Card, confirm, SegmentedControl } from '@/components/ui';
-import { useFormat } from '@/hooks/language/use-format';
+import { Card, SegmentedControl } from '@/components/ui';
+import { useDeliveryCheck } from '@/hooks/stock/use-delivery-check';
+import { useStockEntry } from '@/hooks/stock/use-stock-entry';
 import type { DetailProps } from '@/navigation/types';
-import { stockBefore, stockOf } from '@/services/stock/history';
-import { newId, submit } from '@/stores/outbox';
+import {
+  deliveryLine,
+  emptyLine,
+  pricedUnit,
+  stockInLineOf,
+  totalOfLine,
+  typedLineOf,
+  type DeliveryLine,
+} from '@/services/stock/delivery-lines';
+import { paymentFields } from '@/services/stock/purchase-form';
+import { rememberPaidFrom, usualPaidFrom } from '@/stores/money-habits';
 import { useProduct } from '@/stores/records';
 import { useToday } from '@/stores/session';
 
+const kind = 'stock.in';
+const deliveryForm = deliveryLine.extend({ ...entryFields.shape, ...paymentFields.shape });
+type Delivery = z.output<typeof deliveryForm>;
+
+function entryOf(delivery: DeliveryLine & Pick<Delivery, 'paidFrom' | 'dueDate'>): StockEntry {
+  const { paidFrom, dueDate } = delivery;
+  return { kind, payload: { id: '', ...stockInLineOf(delivery), paidFrom, dueDate } };
+}
+
 export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useToday();
+  const checkCosts = useDeliveryCheck();
   const { productId: given = '', corrected } = route.params ?? {};
-  const form = useZodForm(
-    deliveryForm,
-    corrected
-      ? draftOfMove(corrected, format.dayOf(corrected.createdAt))
-      : { productId: given, qty: null, costIs: 'unitCost', cost: null, date: today },
-  );
-  const { control } = form;
-  const [productId, qty, costIs, cost, date] = useWatch({
-    control,
-    name: ['productId', 'qty', 'costIs', 'cost', 'date'],
+  const entered = payloadOf(corrected, kind);
+  const form = useZodForm(deliveryForm, {
+    ...(entered ? typedLineOf(entered) : emptyLine(given)),
+    ...useEntryDefaults(corrected),
+    paidFrom: entered ? (entered.paidFrom ?? 'owner') : usualPaidFrom(),
+    dueDate: entered?.dueDate ?? null,
   });
-  const product = useProduct(productId);
+  const { control, setValue } = form;
+  const productField = useBoundField({ control, name: 'productId' });
+  const values = useWatch({ control });
+  const { costIs = 'unitCost', date = today, paidFrom = 'owner', dueDate = null } = values;
+  const typedIn = (values.typedIn ?? null) as TypingUnit | null;
+  const product = useProduct(values.productId);
   const unit = product?.unit ?? '';
-  const before = corrected ? stockBefore(corrected) : product && stockOf(product);
+  const line = deliveryLine.safeParse(values).data;
+  const entry = line && previewOf(() => entryOf({ ...line, paidFrom, dueDate }));
+  const plan = useStockEntry({ kind, entry, date, corrected });
+  const result = product && plan.results?.get(product.id);
 
-  async function mayRecord(delivery: Delivery): Promise<boolean> {
-    if (delivery.date > today) {
-      form.setError('date', { type: WORDED, message: t('stock.in.future') });
-      return false;
-    }
-    const paid = deliveryCostOf(delivery.costIs, delivery.cost);
-    const unitCost = deliveryUnitCost(delivery.qty, paid);
-    const total = deliveryValue(delivery.qty, paid);
-    if (!before || !isUnusualCost(unitCost, before.average)) return true;
-    return confirm({
-      tone: 'warn',
-      title: t('stock.in.unusual.title'),
-      message: t(unitCost > before.average ? 'stock.in.unusual.high' : 'stock.in.unusual.low', {
-        unit,
-        cost: format.money(roundAverage(unitCost)),
-        total: format.money(total),
-        average: format.money(roundAverage(before.average)),
-      }),
-      confirmLabel: t('stock.in.unusual.confirm'),
-      cancelLabel: t('stock.in.unusual.change'),
-    });
+  function choose(productId: string): void {
+    productField.onChange(productId);
+    if (typedIn) setValue('qty', null);
+    setValue('typedIn', null);
   }
 
-  function deliveryTime(day: string): string | undefined {
-    const originalTime = corrected?.createdAt;
-    if (originalTime && format.dayOf(originalTime) === day) return originalTime;
-    return day === today ? undefined : startOfLocalDate(day, format.utcOffsetMinutes);
-  }
-
-  const record = (delivery: Delivery): Promise<void> =>
-    submit('stock.in', {
-      id: newId(),
-      productId: delivery.productId,
-      qty: delivery.qty,
-      deliveredAt: deliveryTime(delivery.date),
-      ...deliveryCostOf(delivery.costIs, delivery.cost),
-    });
+  const mayRecord = (delivery: Delivery): Promise<boolean> =>
+    checkCosts([{ ...delivery, value: totalOfLine(delivery) }], plan.results);
 
   return (
-    <MoveForm title={t('stock.in.title')} {...{ form, corrected, mayRecord, record }}>
-      <ProductField control={control} isFixed={given !== ''} />
+    <EntryForm
+      title={t('stock.in.title')}
+      {...{ form, kind, corrected, plan, entryOf, mayRecord }}
+      onSaved={(delivery) => rememberPaidFrom(delivery.paidFrom)}
+      result={product && line && result && <DeliveryPreview {...{ product, line, result }} />}
+    >
+      <ProductField
+        value={productField.value}
+        error={productField.error}
+        onChange={given === '' || corrected ? choose : undefined}
+      />
       <Card>
         <QuantityField
           comesWhole
           control={control}
           name="qty"
           unit={unit}
+          packs={product?.packs}
+          typedIn={typedIn}
+          onTypedIn={(chosen) => setValue('typedIn', chosen)}
           label={t('stock.in.qty')}
         />
         <SegmentedControl<Delivery['costIs']>
           label={t('stock.in.costIs')}
           value={costIs}
-          onChange={(chosen) => form.setValue('costIs', chosen)}
+          onChange={(chosen) => setValue('costIs', chosen)}
           options={[
             { value: 'unitCost', label: t('stock.facts.unitCost') },
             { value: 'totalCost', label: t('stock.in.totalCost') },
@@ -109,20 +105,11 @@ export function StockInScreen({ route }: DetailProps<'StockIn'>): ReactElement {
           control={control}
           name="cost"
           label={t(costIs === 'unitCost' ? 'stock.facts.unitCost' : 'stock.in.totalCost')}
-          suffix={costIs === 'unitCost' && unit ? `/ ${unit}` : undefined}
+          suffix={costIs === 'unitCost' && unit ? `/ ${pricedUnit(typedIn, unit).name}` : undefined}
         />
-        <DateField
-          control={control}
-          name="date"
-          max={today}
-          label={t('stock.in.date')}
-          hint={date < today && !corrected ? t('stock.in.datedBack') : undefined}
-        />
+        <DateField control={control} name="date" max={today} label={t('stock.in.date')} />
+        <PaidFromField control={control} day={date} />
       </Card>
-      <DeliveryPreview
-        {...{ qty, cost, costIs, unit, before }}
-        isInThePast={date < today || Boolean(corrected)}
-      />
-    </MoveForm>
+    </EntryForm>
   );
 }

@@ -21,6 +21,7 @@ const GROUPS = [
     entries: [
       { route: 'Transactions', icon: 'receipt-outline', tone: 'primary' },
       { route: 'Stock', icon: 'layers-outline', tone: 'good' },
+      { route: 'Purchases', icon: 'document-text-outline', tone: 'primary', needs: 'seeBooks' },
       { route: 'Bundles', icon: 'gift-outline', tone: 'accent' },
       { route: 'Expenses', icon: 'wallet-outline', tone: 'warn', needs: 'seeBooks' },
     ],

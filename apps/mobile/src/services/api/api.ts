@@ -48,6 +48,8 @@ import type {
   signUpBody,
   StockMove,
   StockMovesQuery,
+  StockRecord,
+  StockRecordsQuery,
   StockReportQuery,
   TaxYear,
 } from '@cashier/core';
@@ -99,6 +101,8 @@ export interface Api {
   sales(query: SalesQuery): Promise<Page<Sale>>;
   sale(id: string): Promise<Sale>;
   stockMoves(query: StockMovesQuery): Promise<Page<StockMove>>;
+  stockRecords(query: StockRecordsQuery): Promise<Page<StockRecord>>;
+  stockRecord(id: string): Promise<StockRecord>;
   expenses(query: ExpensesQuery): Promise<Page<Expense>>;
   attendance(query: PeriodListQuery): Promise<Page<Attendance>>;
   report(period: Period): Promise<Report>;

@@ -28,6 +28,7 @@ import {
   saleSchema,
   sessionSchema,
   stockMoveSchema,
+  stockRecordSchema,
   taxYearSchema,
 } from '@cashier/core';
 import { z } from 'zod';
@@ -116,6 +117,8 @@ export function createHttpApi(send: Send): Api {
     sales: (query) => get('/sales', query, pageOf(saleSchema)),
     sale: (id) => get(`/sales/${encodeURIComponent(id)}`, {}, saleSchema),
     stockMoves: (query) => get('/stock-moves', query, pageOf(stockMoveSchema)),
+    stockRecords: (query) => get('/stock-records', query, pageOf(stockRecordSchema)),
+    stockRecord: (id) => get(`/stock-records/${encodeURIComponent(id)}`, {}, stockRecordSchema),
     expenses: (query) => get('/expenses', query, pageOf(expenseSchema)),
     attendance: (query) => get('/attendance', query, pageOf(attendanceSchema)),
     report: ({ from, to }) => get('/reports', { from, to }, reportSchema),

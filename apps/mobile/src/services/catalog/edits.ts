@@ -4,6 +4,7 @@ import {
   moneyField,
   NO_MONEY,
   NO_QUANTITY,
+  ONE_UNIT,
   productFields,
   quantityField,
   refusedAs,
@@ -16,6 +17,8 @@ import {
 } from '@cashier/core';
 import { z } from 'zod';
 import { changedFields } from '../records/changed-fields';
+import { choiceForm, choiceOf, choiceValuesOf } from './choice-edits';
+import type { Catalog } from './lookups';
 
 /** The local file of a newly chosen photo; `KEPT_PHOTO`; or null once it is removed. */
 const photo = z.string().nullable();
@@ -24,10 +27,10 @@ export const KEPT_PHOTO = '';
 // A field that the form can hide is nullable, so that what was left in it blocks no save.
 export const productForm = productFields
   .omit({ photoKey: true, archived: true, recipe: true })
-  .omit({ openPrice: true, favourite: true, packs: true, choices: true, perQty: true })
   .extend({
     photo,
     items: bundleFields.shape.items,
+    choices: z.array(choiceForm),
     purchaseCost: moneyField.nullable(),
     lowStockAt: quantityField.nullable(),
     openingQty: quantityField.nullable(),
@@ -40,7 +43,10 @@ export const bundleForm = bundleFields.omit({ photoKey: true, archived: true }).
 export type ProductValues = z.output<typeof productForm>;
 export type BundleValues = z.output<typeof bundleForm>;
 
-export function productValuesOf(product: Partial<Product>): ProductValues {
+export function productValuesOf(
+  product: Partial<Product>,
+  productOf: Catalog['product'],
+): ProductValues {
   return {
     name: product.name ?? '',
     price: product.price ?? NO_MONEY,
@@ -54,7 +60,12 @@ export function productValuesOf(product: Partial<Product>): ProductValues {
     lowStockAt: product.lowStockAt ?? NO_QUANTITY,
     isIngredient: product.isIngredient ?? false,
     sellable: product.sellable ?? true,
+    openPrice: product.openPrice ?? false,
+    favourite: product.favourite ?? false,
+    perQty: product.perQty ?? ONE_UNIT,
     tiers: product.tiers ?? [],
+    packs: product.packs ?? [],
+    choices: (product.choices ?? []).map((choice) => choiceValuesOf(choice, productOf)),
     items: ingredientsOf({ recipe: product.recipe ?? [] }),
     openingQty: NO_QUANTITY,
     photo: KEPT_PHOTO,
@@ -80,6 +91,7 @@ function fieldsOf({ items, openingQty, photo, ...fields }: ProductValues): Parti
     purchaseCost: fields.purchaseCost ?? NO_MONEY,
     lowStockAt: fields.lowStockAt ?? NO_QUANTITY,
     recipe: recipeOf(items),
+    choices: fields.choices.map(choiceOf),
   };
 }
 

@@ -8,8 +8,9 @@ import {
   shownCosts,
   type Product,
 } from '@cashier/core';
-import { averageFields, lacksCost } from '../stock/effects';
-import { costingOver, costSourcesOver } from './lookups';
+import { averageFields } from '../stock/effects';
+import { editTimes, retakeSales, revalued } from './corrections';
+import { costSourcesOver } from './lookups';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 
@@ -19,12 +20,6 @@ function checkRecipeOf(saved: Product, draft: Draft): void {
     [saved, ...withRecipes].map(({ id }) => id),
     (id) => (id === saved.id ? saved : draft.get('products', id)),
   );
-}
-
-function atStartingCost(saved: Product, draft: Draft): Product {
-  const unstocked = { ...saved, hasReceived: false };
-  const costing = costingOver((id) => (id === saved.id ? unstocked : draft.get('products', id)));
-  return { ...saved, ...averageFields(costing.average(saved.id)) };
 }
 
 /** Works out again each `avgCost` that follows the catalogue and not a moving average. */
@@ -53,7 +48,6 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
       hasReceived: false,
       wasSold: false,
       lastCount: null,
-      costsEditedAt: {},
       ...current,
       ...fields,
       id: payload.id,
@@ -62,20 +56,22 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
       stockQty: fields.trackStock && current ? current.stockQty : NO_QUANTITY,
     };
     if (payload.recipe?.length) checkRecipeOf(saved, draft);
-    const getsFirstCost = current?.lastCount && lacksCost(current);
-    draft.put('products', getsFirstCost ? atStartingCost(saved, draft) : saved);
+    const { costsFrom } = payload;
+    saved.costsEditedAt = editTimes(current, saved, costsFrom ?? createdAt);
+    draft.put('products', current ? revalued(draft, current, saved, costsFrom) : saved);
+    const changesTakes = (payload.recipe ?? payload.trackStock) !== undefined;
+    if (current && costsFrom && changesTakes) retakeSales(draft, current, costsFrom);
   },
 
-  'bundle.save'({ payload, businessId }, { draft }) {
-    const fields = savedBundleFields(draft.get('bundles', payload.id), payload);
+  'bundle.save'({ payload, businessId, createdAt }, { draft }) {
+    const current = draft.get('bundles', payload.id);
+    const fields = savedBundleFields(current, payload);
     const unknown = fields.items.findIndex(({ productId }) => !draft.get('products', productId));
     if (unknown >= 0) throw new RuleError('unknown_product', `items.${unknown}.productId`);
-    draft.put('bundles', {
-      wasSold: false,
-      costsEditedAt: {},
-      ...fields,
-      id: payload.id,
-      businessId,
-    });
+    const { id, costsFrom } = payload;
+    const saved = { wasSold: false, ...fields, id, businessId };
+    const costsEditedAt = editTimes(current, saved, costsFrom ?? createdAt);
+    draft.put('bundles', { ...saved, costsEditedAt });
+    if (current && costsFrom) retakeSales(draft, current, costsFrom);
   },
 };

@@ -1,8 +1,12 @@
 import {
+  deliveryCostOf,
+  deliveryValue,
   localDateAt,
   NO_MONEY,
   noonOn,
+  payloadOf,
   postingsOf,
+  purchaseTotal,
   type Expense,
   type ListedPosting,
   type MoneyCount,
@@ -11,6 +15,7 @@ import {
   type Refund,
   type Sale,
   type UtcOffsetMinutes,
+  type StockRecord,
 } from '@cashier/core';
 
 /** A record on this device, named as the server's list of postings names it, with all of its own. */
@@ -38,6 +43,20 @@ export function refundBooking({ id, number, customerId }: Sale, refund: Refund):
   const postings = postingsOf('refund', { ...refund, ...NO_COSTS, customerId });
   const { id: recordId, createdAt: at } = refund;
   return { recordId, kind: 'sale.refund', at, dueDate: null, sale: { id, number }, postings };
+}
+
+/** Undefined for a stock record that nothing pays for. */
+export function deliveryBooking(record: StockRecord): Booking | undefined {
+  const [purchase, single] = [payloadOf(record, 'stock.purchase'), payloadOf(record, 'stock.in')];
+  const paid = purchase ?? single;
+  const bookedValue = single
+    ? deliveryValue(single.qty, deliveryCostOf(single))
+    : purchase && purchaseTotal(purchase);
+  if (!paid || bookedValue === undefined) return undefined;
+  const { paidFrom = null, dueDate = null } = paid;
+  const values = { bookedValue, unentered: NO_MONEY, difference: NO_MONEY, extraCost: NO_MONEY };
+  const postings = postingsOf('stockMove', { term: 'purchases', ...values, paidFrom });
+  return { recordId: record.id, kind: record.kind, at: record.createdAt, dueDate, postings };
 }
 
 export function expenseTime(

@@ -1,8 +1,6 @@
 import {
-  applyLedgerEntry,
   cappedQuantity,
   checkDeliveries,
-  deliveryUnitCost,
   movesOfEntry,
   ownTimeOf,
   productKind,
@@ -11,21 +9,30 @@ import {
   RuleError,
   toMicros,
   type Average,
-  type Costing,
-  type Payload,
-  type PlannedMove,
+  type Outcome,
   type Product,
   type Quantity,
   type StockEntry,
+  type StockRecord,
   type StockRecordKind,
 } from '@cashier/core';
 import { costingOver } from '../catalog/lookups';
 import { noteSold } from '../catalog/note-sold';
-import type { ChangeItem } from '../outbox/item';
+import { book } from '../money/book';
+import { deliveryBooking } from '../money/bookings';
+import type { ChangeItem, Stamp } from '../outbox/item';
 import type { Draft } from '../records/draft';
 import type { EffectContext, Effects } from '../records/effect';
-import { stockOf } from './history';
-import { listPlannedMoves } from './unsent-moves';
+import {
+  NO_TRAILS,
+  outcomeOf,
+  productsChangedBy,
+  reachOf,
+  resultsOf,
+  type StockChange,
+} from './changes';
+import { movesOfRecord } from './history';
+import { trailsOnDevice, type StockBook } from './past-moves';
 
 function productOf(draft: Draft, productId: string): Product {
   const product = draft.get('products', productId);
@@ -49,34 +56,36 @@ export function shiftStock(draft: Draft, takes: Map<string, Quantity>, way: 'out
   }
 }
 
-/** Stock that was counted in with no cost at all takes the first one that it gets. */
-export const lacksCost = ({ exactAvgCost, avgCost, purchaseCost }: Product): boolean =>
-  !(exactAvgCost ?? avgCost) && !purchaseCost;
+export const stockBookOf = (draft: Draft): StockBook => ({
+  product: (id) => draft.get('products', id),
+  bundle: (id) => draft.get('bundles', id),
+  sales: () => draft.all('sales'),
+  stockRecords: () => draft.all('stockRecords'),
+});
 
-function move(draft: Draft, { productId, entry }: PlannedMove, at: string, costing: Costing): void {
-  const product = productOf(draft, productId);
-  // A count is final: what is dated before it changes its loss, and not the stock.
-  if (product.lastCount && Date.parse(at) < Date.parse(product.lastCount.at)) return;
-  const before = stockOf(product);
-  if (entry.effect === 'receive' && product.lastCount && lacksCost(product)) {
-    before.average = deliveryUnitCost(entry.qty, entry.cost);
-  }
-  const { after, change } = applyLedgerEntry(before, entry, costing.average(productId));
-  draft.put('products', {
-    ...product,
-    ...averageFields(after.average),
-    ...(entry.effect === 'count' && { lastCount: { at, change } }),
-    stockQty: after.qty,
-    hasReceived: after.hasReceived,
-    hasMoves: true,
-  });
+/** For an item whose form has not worked it out. Most stand at the end, and need no history. */
+function outcomeOnDevice(draft: Draft, change: StockChange, isDated: boolean): Outcome {
+  const known = stockBookOf(draft);
+  const { at, undoes } = change;
+  const ids = productsChangedBy(known, change);
+  const isCountedSince = ids.some((id) => Date.parse(known.product(id)?.lastCount?.at ?? '') > at);
+  const since = reachOf(known, ids, undoes ? [at, Date.parse(undoes.createdAt)] : [at]);
+  const reachesBack = isDated || undoes || isCountedSince;
+  const trails = reachesBack ? trailsOnDevice(known, ids, since, undoes) : NO_TRAILS;
+  return outcomeOf(known, resultsOf(known, trails, change));
 }
 
-function showOutcome(draft: Draft, outcome: Payload<'stock.cancel'>['outcome'] = []): void {
-  for (const { productId, qtyChange, average } of outcome) {
+function showOutcome(draft: Draft, outcome: Outcome): void {
+  for (const { productId, qtyChange, average, hasReceived, lastCount } of outcome) {
     const product = productOf(draft, productId);
-    const stockQty = stockWith(product, toMicros(qtyChange));
-    draft.put('products', { ...product, ...averageFields(average), stockQty });
+    draft.put('products', {
+      ...product,
+      ...averageFields(average),
+      ...(lastCount !== undefined && { lastCount }),
+      stockQty: stockWith(product, toMicros(qtyChange)),
+      hasReceived,
+      hasMoves: true,
+    });
   }
 }
 
@@ -89,32 +98,54 @@ function checkProducts(draft: Draft, entry: StockEntry): void {
   }
 }
 
-/** An unsent record that is undone is left out. The effect of a sent one is in the server's stock. */
-function isOnServer({ listedSoFar }: EffectContext, id: string): boolean {
-  return !listedSoFar('stockMoves').some(({ refId }) => refId === id);
+/** Stores the record, and pays for it or, if it is cancelled, takes that payment back. */
+function putRecord(draft: Draft, record: StockRecord): void {
+  draft.put('stockRecords', record);
+  const booking = deliveryBooking(record);
+  if (booking) book(draft, booking, record.cancelledAt ? -1 : 1);
 }
 
-// The device keeps no moves, so a record is worked at the end of the ledger, unless its form has
-// worked out what it leaves. The server then puts it in its place in time.
+function cancelled(record: StockRecord, by: Stamp, cancelReason: string): StockRecord {
+  return { ...record, cancelledAt: by.createdAt, cancelledBy: by.memberId, cancelReason };
+}
+
 function recordStock(item: ChangeItem<StockRecordKind>, context: EffectContext): void {
-  const { draft, isUndone } = context;
+  const { draft, list, isUndone } = context;
   const entry = item as StockEntry;
-  const { id, replaces, outcome } = entry.payload;
-  const at = ownTimeOf(entry) ?? item.createdAt;
+  const { outcome, ...payload } = entry.payload;
+  const { id, replaces, correctionReason = '' } = payload;
+  const undoes = replaces ? draft.get('stockRecords', replaces) : undefined;
+  const ownTime = ownTimeOf(entry);
+  const record: StockRecord = {
+    id,
+    kind: entry.kind,
+    memberId: item.memberId,
+    createdAt: ownTime ?? undoes?.createdAt ?? item.createdAt,
+    enteredAt: item.createdAt,
+    payload,
+    cancelledAt: null,
+    cancelledBy: null,
+    cancelReason: null,
+    replacedBy: null,
+  };
   const costing = costingOver((productId) => draft.get('products', productId));
-  const planned = movesOfEntry(entry, costing);
-  listPlannedMoves(item, context, planned, at);
-  if (isUndone(id)) return;
+  for (const move of movesOfRecord(record, costing)) {
+    list('stockMoves', { ...move, cancelled: isUndone(id) });
+  }
+  if (undoes?.cancelledAt) throw new RuleError('already_cancelled', 'replaces');
   checkProducts(draft, entry);
-  checkDeliveries(planned);
-  const made = entry.kind === 'stock.produce' && productOf(draft, entry.payload.productId);
-  if (made)
-    noteSold(
-      draft,
-      made.recipe.map(({ ingredientId }) => ingredientId),
-    );
-  if (replaces ? isOnServer(context, replaces) : outcome) showOutcome(draft, outcome);
-  else for (const each of planned) move(draft, each, at, costing);
+  checkDeliveries(movesOfEntry(entry, costing));
+  const made =
+    entry.kind === 'stock.produce' ? productOf(draft, entry.payload.productId) : undefined;
+  noteSold(draft, made?.recipe.map(({ ingredientId }) => ingredientId) ?? []);
+
+  const change = { adds: [entry], at: Date.parse(record.createdAt), undoes };
+  // Without the record that it corrects, nothing is known of the difference that it makes.
+  if (outcome || undoes || !replaces) {
+    showOutcome(draft, outcome ?? outcomeOnDevice(draft, change, ownTime !== undefined));
+  }
+  if (undoes) putRecord(draft, { ...cancelled(undoes, item, correctionReason), replacedBy: id });
+  putRecord(draft, record);
 }
 
 export const stockEffects: Effects<StockRecordKind | 'stock.cancel'> = {
@@ -123,7 +154,12 @@ export const stockEffects: Effects<StockRecordKind | 'stock.cancel'> = {
   'stock.adjust': recordStock,
   'stock.produce': recordStock,
   'stock.out': recordStock,
-  'stock.cancel'({ payload: { id, outcome } }, context) {
-    if (isOnServer(context, id)) showOutcome(context.draft, outcome);
+  'stock.cancel'(item, { draft }) {
+    const { id, reason, outcome } = item.payload;
+    const undoes = draft.get('stockRecords', id);
+    if (!undoes || undoes.cancelledAt) return;
+    const change = { adds: [], at: Date.parse(undoes.createdAt), undoes };
+    showOutcome(draft, outcome ?? outcomeOnDevice(draft, change, true));
+    putRecord(draft, cancelled(undoes, item, reason));
   },
 };

@@ -1,19 +1,22 @@
 import {
-  averageOf,
+  deliveryUnitCost,
   EMPTY_STOCK,
+  entryOfRecord,
+  movesOfEntry,
+  negateQuantity,
   NO_MONEY,
-  NO_QUANTITY,
-  productKind,
-  stockWorth,
-  subtractMoney,
-  subtractQuantity,
-  sumMoney,
+  reasonOf,
+  roundAverage,
+  type Costing,
+  type LedgerEntry,
   type Product,
   type StockMove,
+  type StockRecord,
   type StockState,
 } from '@cashier/core';
 
 type Worked =
+  | 'qty'
   | 'qtyAfter'
   | 'avgCostAfter'
   | 'exactAvgCostAfter'
@@ -21,47 +24,40 @@ type Worked =
   | 'term'
   | 'bookedValue'
   | 'unentered'
-  | 'difference'
-  | 'entered';
+  | 'difference';
 
-/** A move from the server, or an unsent one, which lacks what the ledger has yet to work out. */
-export type ShownMove = Omit<StockMove, Worked | 'qty'> &
-  Partial<Pick<StockMove, Worked | 'qty'>> & { isCancelling?: boolean };
+/** A move from the server, or one of the device's, which lacks what only the ledger works out. */
+export type ShownMove = Omit<StockMove, Worked> & Partial<Pick<StockMove, Worked>>;
 
 export const stockMoveList = {
   recordOf: ({ refId }: ShownMove): string => refId,
   undone: (move: ShownMove): ShownMove =>
-    move.cancelled || move.type === 'void'
-      ? move
-      : { ...move, cancelled: true, isCancelling: true },
+    move.type === 'void' ? move : { ...move, cancelled: true },
 };
 
-/** A delivery, a batch, a stock out, or a count that someone entered. A sale is voided instead. */
-export function canCancel({ type, cancelled, reason }: ShownMove): boolean {
-  if (cancelled) return false;
-  return (
-    ['stock_in', 'production', 'stock_out'].includes(type) || (type === 'adjust' && reason !== null)
-  );
+export const NO_FIGURES = { countedQty: null, unitCost: null, totalCost: null } as const;
+
+function figuresOf(entry: LedgerEntry): Partial<ShownMove> {
+  if (entry.effect === 'count') return { countedQty: entry.countedQty };
+  if (entry.effect === 'issue') return { qty: negateQuantity(entry.qty) };
+  if (entry.effect !== 'receive') return {};
+  const { qty, cost } = entry;
+  const totalCost = 'totalCost' in cost ? cost.totalCost : null;
+  return { qty, unitCost: roundAverage(deliveryUnitCost(qty, cost)), totalCost };
 }
 
-/** A batch is corrected from the product that it made, not from an ingredient. */
-export function canCorrect(move: ShownMove, product: Product): boolean {
-  if (!canCancel(move) || !product.trackStock) return false;
-  if (move.type === 'stock_out' || move.entered?.kind === 'stock.purchase') return false;
-  if (move.type !== 'production') return true;
-  return (move.qty ?? 0) > 0 && productKind(product) === 'made_ahead';
-}
-
-/** The stock that a move found, worked back from what it left; unknown until it is sent. */
-export function stockBefore(move: ShownMove): StockState | undefined {
-  const { qty: change = NO_QUANTITY, qtyAfter, exactAvgCostAfter = NO_MONEY } = move;
-  const { bookedValue = NO_MONEY, unentered = NO_MONEY, difference = NO_MONEY } = move;
-  if (qtyAfter === undefined) return undefined;
-  const qty = subtractQuantity(qtyAfter, change);
-  const worthAfter = stockWorth({ qty: qtyAfter, average: exactAvgCostAfter });
-  const worth = subtractMoney(worthAfter, sumMoney([bookedValue, unentered, difference]));
-  const average = qty > 0 ? averageOf(worth, qty) : NO_MONEY;
-  return { ...EMPTY_STOCK, qty, average, hasReceived: true };
+/** A record's rows in the history, as far as the device can tell them. */
+export function movesOfRecord(record: StockRecord, costing: Costing): ShownMove[] {
+  const { id: refId, memberId, createdAt, cancelledAt } = record;
+  const entered = entryOfRecord(record);
+  return movesOfEntry(entered, costing).map(({ productId, type, entry }) => ({
+    ...{ id: `${refId} ${productId}`, productId, type, refId, memberId, createdAt },
+    ...NO_FIGURES,
+    ...figuresOf(entry),
+    reason: reasonOf(entered.payload),
+    cancelled: cancelledAt !== null,
+    entered: record,
+  }));
 }
 
 /** A device does not know a product's shortfall, nor the loss of its last count. */

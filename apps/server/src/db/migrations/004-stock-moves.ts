@@ -11,6 +11,7 @@ const ROWS_AT_A_TIME = 20_000;
 const INDEXES: [name: string, columns: string[], where?: string][] = [
   ['ByProduct', ['productId', ...IN_TIME]],
   ['ByProductType', ['productId', 'type', ...IN_TIME], NOT_A_SALE],
+  ['ByProductButSales', ['productId', ...IN_TIME], NOT_A_SALE],
   ['ByType', ['type', ...IN_TIME, 'productId'], NOT_A_SALE],
   ['ByTerm', ['term', ...IN_TIME, 'productId'], NOT_A_SALE],
   ['WithDifference', [...IN_TIME, 'productId'], '"difference" <> 0'],
@@ -79,7 +80,7 @@ export async function rebuildMoves(db: Db, engine: Engine): Promise<void> {
     dueDate: 'text?',
     shiftId: 'text?',
   });
-  for (const [name] of INDEXES) await db.schema.dropIndex(`stockMoves${name}`).execute();
+  for (const [name] of INDEXES) await db.schema.dropIndex(`stockMoves${name}`).ifExists().execute();
   const { rows } = await sql<{ businessId: string }>`select "businessId" from "books"`.execute(db);
   for (const { businessId } of rows) await moveRows(db, businessId);
   await db.schema.dropTable('stockMoves').execute();

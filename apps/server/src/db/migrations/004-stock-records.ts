@@ -41,8 +41,8 @@ function entryOf({ id, type, productId, reason, unitCost, totalCost, ...move }: 
 async function insertRecord(db: Db, at: Placed, id: string, kind: string, payload: object) {
   const values = [at.businessId, at.createdAt, at.arrival, id, kind, at.memberId, at.createdAt];
   await sql`insert into "stockRecords"
-    ("businessId", "createdAt", "arrival", "id", "kind", "memberId", "enteredAt", "payload")
-    values (${sql.join([...values, JSON.stringify(payload)])})`.execute(db);
+    ("businessId", "createdAt", "arrival", "id", "kind", "memberId", "enteredAt", "payload", "changeSeq")
+    values (${sql.join([...values, JSON.stringify(payload)])}, 1)`.execute(db);
 }
 
 async function copyRecords(db: Db): Promise<void> {
@@ -82,6 +82,11 @@ async function addMissingCloses(db: Db): Promise<void> {
   }
 }
 
+const INDEXES = [
+  ['ByChange', ['changeSeq', 'id']],
+  ['ByKind', ['kind', 'createdAt', 'arrival']],
+] as const;
+
 /** Release 0.1.0 kept a delivery, a count or a batch only as its moves. */
 export async function recordsFromMoves(db: Db, engine: Engine): Promise<void> {
   await businessTable(db, engine, 'stockRecords', ['createdAt', 'arrival'], {
@@ -95,11 +100,16 @@ export async function recordsFromMoves(db: Db, engine: Engine): Promise<void> {
     cancelledBy: 'text?',
     cancelReason: 'text?',
     replacedBy: 'text?',
+    changeSeq: 'bigint',
     payload: 'text',
   });
   await sql`create unique index "stockRecordsById" on "stockRecords" ("businessId", "id")`.execute(
     db,
   );
+  for (const [name, columns] of INDEXES) {
+    const index = db.schema.createIndex(`stockRecords${name}`).on('stockRecords');
+    await index.columns(['businessId', ...columns]).execute();
+  }
   await copyRecords(db);
   await addMissingCloses(db);
 }
