@@ -97,6 +97,22 @@ test.each(['sealed', 'sent by a release that kept no copies'])(
   },
 );
 
+test('sales that have no copy outlast a restore that shuts their cashier out for a while', async () => {
+  const { server, owner, user, phone, tea } = await shopWithPhone('cashier');
+  const backup = server.backUp();
+  const sale = await phone.sell(tea);
+  await phone.sync();
+  dropCopies(phone);
+  await server.restore(backup, 'unreadable');
+  await (await phone.restart()).sync();
+  await phone.signIn(user);
+  expect(phone.records.sales.list()).toEqual([]);
+
+  await owner.apply('member.update', { id: user.member.id, active: true });
+  await (await phone.restart()).signIn(user);
+  expect(idsOf(await salesInBooks(owner))).toEqual([sale.id]);
+});
+
 test('a sealed void waits for a sale that has no copy, and is not lost to it', async () => {
   const { server, owner, phone: till, tea } = await shopWithPhone('cashier');
   const office = await phoneOf(owner);

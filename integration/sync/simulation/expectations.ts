@@ -23,7 +23,7 @@ export function expectEachSaleOnce(world: World, books: Sale[]): void {
   }
 }
 
-/** A sale is filed on the day of the shop's on which it was made, or the owner is told of it. */
+/** A sale is filed within hours of its true time, or the owner is told of it. */
 export async function expectDatesKnownOrListed(world: World, books: Sale[]): Promise<void> {
   const listed = (await checksOf(world.owner, 'dateUnknown')).map(({ facts }: any) => facts.saleId);
   const misfiled = books.filter(

@@ -1,4 +1,4 @@
-import { ITEM_KINDS, keysNeededBy, parseOrRefuse } from '@cashier/core';
+import { isItemKind, ITEM_KINDS, keysNeededBy, parseOrRefuse } from '@cashier/core';
 import { noteUnannouncedRestore } from '../backup/restores';
 import { dropCheck, raiseChecks } from '../checks/raise';
 import type { Db } from '../db/database';
@@ -21,7 +21,7 @@ const inOrder = (a: { order: number }, b: { order: number }): number => a.order 
 function openAll({ sealer, push }: Intake, seals: readonly string[]): Opened[] {
   const opened = [...new Set(seals)].flatMap((seal) => {
     const copy = sealer.open(push.business.id, seal);
-    return copy ? { ...copy, seal } : [];
+    return copy && isItemKind(copy.kind) ? { ...copy, seal } : [];
   });
   return opened.sort(inOrder);
 }

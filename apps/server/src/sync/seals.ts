@@ -10,7 +10,7 @@ const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 // An item is small, and zlib's default tables take longer to set up than it takes to pack.
-const PACKING = { level: 1, memLevel: 2, windowBits: 11, chunkSize: 1024 };
+const PACKING = { level: 1, memLevel: 5, windowBits: 11, chunkSize: 2048 };
 
 export type Author = Pick<Member, 'id' | 'role' | 'displayName' | 'identity' | 'shiftStart'>;
 

@@ -40,6 +40,9 @@ const inDoubtOf = (checks: readonly Check[]): Money =>
     Number.MAX_SAFE_INTEGER,
   ) as Money;
 
+/** A restore puts all of the books in doubt. */
+const isRestore = ({ kind }: { kind: string }): number => Number(kind === 'restored');
+
 export function groupChecks(checks: readonly Check[]): CheckGroup[] {
   return [...groupBy([...checks].sort(mostInDoubtFirst), 'kind')]
     .map(([kind, ofKind]) => ({
@@ -48,7 +51,7 @@ export function groupChecks(checks: readonly Check[]): CheckGroup[] {
       inDoubt: inDoubtOf(ofKind),
       first: ofKind.slice(0, SHOWN_IN_A_GROUP),
     }))
-    .sort(mostInDoubtFirst);
+    .sort((a, b) => isRestore(b) - isRestore(a) || mostInDoubtFirst(a, b));
 }
 
 /** The groups less the entries that a device has marked and not yet sent. */

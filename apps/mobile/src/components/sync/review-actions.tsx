@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
-import { isPaid } from '@/services/outbox/item';
-import { isStuck, type ReviewEntry } from '@/services/sync/status';
+import { canBeRescued, type ReviewEntry } from '@/services/sync/status';
 import { useCan } from '@/stores/session';
 import { retryAll } from '@/stores/sync-review';
 import { askToRescue } from './review-dialogs';
@@ -17,8 +16,8 @@ export function ReviewActions({
   const { t } = useTranslation();
   const mayRescue = useCan('reviewOutboxes');
   const [isRetrying, setRetrying] = useState(false);
-  const offersRetry = isRetrying || entries.filter(({ item }) => item.lastError).length > 1;
-  const sales = entries.filter((entry) => mayRescue && isPaid(entry.item) && isStuck(entry));
+  const offersRetry = isRetrying || entries.filter(({ item }) => item.refused).length > 1;
+  const sales = entries.filter((entry) => mayRescue && canBeRescued(entry));
   if (!offersRetry && sales.length < 2) return null;
 
   function tryAgain(): void {

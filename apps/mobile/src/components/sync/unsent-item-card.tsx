@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Badge, Button, Card, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { describeFailure } from '@/language/describe-error';
-import { FLAG_AFTER_ATTEMPTS, isFlagged, isPaid, waitsForRetry } from '@/services/outbox/item';
-import { isStuck, type ReviewEntry } from '@/services/sync/status';
+import { FLAG_AFTER_ATTEMPTS, isFlagged, waitsForRetry } from '@/services/outbox/item';
+import { canBeRescued, isStuck, type ReviewEntry } from '@/services/sync/status';
 import { useMember } from '@/stores/records';
 import { useCan } from '@/stores/session';
 import { retry } from '@/stores/sync-review';
@@ -16,7 +16,7 @@ import { askToDiscard, askToRescue } from './review-dialogs';
 /** What happens next, or what someone has to do. */
 function adviceOn(entry: ReviewEntry, name: string, canDiscard: boolean, t: TFunction): string {
   const { item, waitsFor, needsSignIn } = entry;
-  const canRescue = canDiscard && isPaid(item);
+  const canRescue = canDiscard && canBeRescued(entry);
   if (needsSignIn)
     return t(`sync.advice.${canRescue ? 'signInOrRescue' : 'needsSignIn'}`, { name });
   if (waitsFor) return t('sync.advice.waitsFor', { item: titleOf(waitsFor, t) });
@@ -86,7 +86,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
                 onPress={tryAgain}
               />
             )}
-            {canDiscard && isPaid(item) && (
+            {canDiscard && canBeRescued(entry) && (
               <Button
                 size="small"
                 icon="help-buoy-outline"

@@ -1,4 +1,4 @@
-import { saleRecordOf, saleTable, type Member } from '@cashier/core';
+import { saleRecordOf, saleTable, type Member, type Sale } from '@cashier/core';
 import { ignoreExpected } from '../failure';
 import { businessOf, saveCacheThenClearSettled, type DeviceData } from '../device-data';
 import { tidyPhotoCache } from '../media/photo-cache';
@@ -29,20 +29,36 @@ export function dropCache({ cache, view }: DeviceData): void {
 }
 
 /**
+ * The sales made here that have no sealed copy, since an earlier release sent them. They outlast
+ * even a deactivation: a restore shuts staff out until they are confirmed, and then needs these.
+ */
+async function unsealedSales(
+  { cache, copies, installation }: DeviceData,
+  { businessId }: Member,
+): Promise<Sale[]> {
+  const sealed = new Set((await copies.of(businessId)).map(({ id }) => id));
+  const sales = [...cache.rows().sales.values()];
+  return sales.filter((sale) => installation.numbered(sale) && !sealed.has(sale.id));
+}
+
+/**
  * Drops the cached records. The week's sales stay without their costs, unseen, until a pull has
  * shown that the server still has them.
  */
-export function emptyCache(device: DeviceData, next: Member | null | undefined): void {
-  if (next?.active === false) return dropCache(device);
+export async function emptyCache(
+  device: DeviceData,
+  next: Member | null | undefined,
+): Promise<void> {
   const { cache, view } = device;
+  const sales =
+    next?.active === false ? await unsealedSales(device, next) : cache.rows().sales.values();
   const business = businessOf(device);
   const kept = emptyRows();
   if (!business?.deletionRequestedAt) {
-    for (const [id, sale] of cache.rows().sales)
-      kept.sales.set(id, saleTable.fieldsFor('cashier', sale));
+    for (const sale of sales) kept.sales.set(sale.id, saleTable.fieldsFor('cashier', sale));
   }
   // A member whose role has changed stays in the shop while their records are fetched again.
-  const stays = business && next && cache.head().holder?.id === next.id;
+  const stays = business && next?.active && cache.head().holder?.id === next.id;
   if (stays) kept.businesses.set(business.id, business);
   cache.replace(kept);
   const holder = stays ? { id: next.id, businessId: next.businessId, role: next.role } : null;

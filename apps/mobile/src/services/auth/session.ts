@@ -79,7 +79,7 @@ export function keepSession(device: DeviceData): SessionKeeper {
     inTurn(async () => {
       if (cacheFitsSignIn(device)) return publish();
       await device.historyLoaded();
-      emptyCache(device, signIns.current()?.member);
+      await emptyCache(device, signIns.current()?.member);
       publish();
       // The tab where it happened has done the rest, and may have stored a new shop since.
       if (outside) return;

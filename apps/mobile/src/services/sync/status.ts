@@ -1,7 +1,7 @@
 import { can, groupBy } from '@cashier/core';
 import type { Outdated } from '../api/versions';
 import { heldItemsOver } from '../outbox/dependencies';
-import { isFlagged, type OutboxItem } from '../outbox/item';
+import { isFlagged, isPaid, type OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 
 export interface SyncStatus {
@@ -100,3 +100,9 @@ export function othersItems(device: DeviceData): OthersItems[] {
 
 export const isStuck = ({ item, waitsFor, needsSignIn }: ReviewEntry): boolean =>
   needsSignIn || waitsFor !== undefined || item.lastError !== null;
+
+/** Stuck for a cause other than the connection, which a rescue would need as well. */
+export const canBeRescued = (entry: ReviewEntry): boolean =>
+  isPaid(entry.item) &&
+  isStuck(entry) &&
+  (entry.needsSignIn || !['offline', 'timeout'].includes(entry.item.lastError?.code ?? ''));
