@@ -9,6 +9,7 @@ import { businessRoutes } from '@/screens/business/routes';
 import { catalogRoutes } from '@/screens/catalog/routes';
 import { checksRoutes } from '@/screens/checks/routes';
 import { expensesRoutes } from '@/screens/expenses/routes';
+import { moneyRoutes } from '@/screens/money/routes';
 import { reportsRoutes } from '@/screens/reports/routes';
 import { salesRoutes } from '@/screens/sales/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
@@ -26,6 +27,7 @@ const DETAIL_ROUTES = Object.entries({
   ...catalogRoutes,
   ...checksRoutes,
   ...expensesRoutes,
+  ...moneyRoutes,
   ...reportsRoutes,
   ...salesRoutes,
   ...settingsRoutes,

@@ -10,6 +10,7 @@ import type { BusinessParams } from '@/screens/business/params';
 import type { CatalogParams } from '@/screens/catalog/params';
 import type { ChecksParams } from '@/screens/checks/params';
 import type { ExpensesParams } from '@/screens/expenses/params';
+import type { MoneyParams } from '@/screens/money/params';
 import type { ReportsParams } from '@/screens/reports/params';
 import type { SalesParams } from '@/screens/sales/params';
 import type { SettingsParams } from '@/screens/settings/params';
@@ -29,6 +30,7 @@ export type DetailParams = AttendanceParams &
   CatalogParams &
   ChecksParams &
   ExpensesParams &
+  MoneyParams &
   ReportsParams &
   SalesParams &
   SettingsParams &

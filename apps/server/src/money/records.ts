@@ -20,5 +20,6 @@ export function toMoneyMove(row: MoneyMoveRow): MoneyMove {
 
 export function toMoneyCount(row: MoneyCountRow): MoneyCount {
   const { accountId, counted, difference } = row;
-  return { ...toMoneyRecord(row), accountId, counted, asLoss: row.asLoss === 1, difference };
+  const flags = { asLoss: row.asLoss === 1, isFirst: row.isFirst === 1 };
+  return { ...toMoneyRecord(row), accountId, counted, ...flags, difference };
 }

@@ -98,6 +98,10 @@ export const PROBLEMS = {
 
   invalid_months: `Enter a whole number of months, from 1 to ${LIMITS.spreadMonths}.`,
   invalid_place: 'Money cannot come from or go to this place here.',
+  in_the_future: 'Choose today or an earlier day.',
+  paid_in_future:
+    'That day has not come yet. Choose an earlier one, or say that it is not paid yet.',
+  more_than_owed: 'That is more than is owed.',
   same_place: 'Choose two different places.',
   unknown_contact: 'This contact does not exist.',
   unknown_account: 'This money account does not exist.',

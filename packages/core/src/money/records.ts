@@ -73,6 +73,8 @@ export const moneyCountSchema = moneyRecordSchema.extend({
   accountId: text,
   counted: moneyFigure,
   asLoss: z.boolean(),
+  /** No count of the account stands before it, so what it found is the opening balance. */
+  isFirst: z.boolean(),
   /** What was counted, less what the books held. Null where that is not known yet. */
   difference: moneyFigure.nullable(),
 });
@@ -165,6 +167,7 @@ export const moneyCountTable = syncedTable(moneyCountSchema, {
     accountId: 'seeBooks',
     counted: 'seeBooks',
     asLoss: 'seeBooks',
+    isFirst: 'seeBooks',
     difference: 'seeBooks',
   },
 });

@@ -1,55 +1,60 @@
-import { fallingDue, placeKindOf, type BalanceSheet, type Debt } from '@cashier/core';
+import { CONTACT_KINDS, fallingDue, placeKindOf, totalOf, type Debt } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOpenFigure } from '@/components/reports/use-open-figure';
 import { Badge, Card, Divider, FigureRow, ListRow, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { usePlaceName } from '@/hooks/money/use-place-name';
-import { useBalance, useDebtsOn } from '@/hooks/reports/use-statements';
+import { useAccounts } from '@/hooks/money/use-accounts';
+import { useAppNavigation } from '@/navigation/hooks';
+import { datedDebts, debtTotals } from '@/services/money/contacts';
+import { useContacts } from '@/stores/records';
 import { useToday } from '@/stores/session';
 
 const MOST_DUE_SHOWN = 4;
-const DEBT_LINES = ['receivables', 'payables', 'loans'] as const;
-const LINE_OF = { customer: 'receivables', supplier: 'payables', lender: 'loans' } as const;
 
-function Balances({ balance }: { balance: BalanceSheet }): ReactElement {
+export function MoneyCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const placeName = usePlaceName();
-  const openFigure = useOpenFigure({ from: balance.on, to: balance.on });
-  const debts = DEBT_LINES.filter((term) => balance[term] !== 0);
+  const navigation = useAppNavigation();
+  const accounts = useAccounts();
+  const contacts = useContacts();
+  const today = useToday();
+  const total = totalOf(accounts, 'balance');
+  const debts = CONTACT_KINDS.map((kind) => ({
+    kind,
+    ...debtTotals(contacts, kind, today),
+  })).filter(({ open }) => open > 0);
   return (
     <Card title={t('home.money.title')} icon="wallet-outline" iconTone="good" testID="home-money">
       <Pressable
         className="min-h-11 justify-center active:opacity-70"
-        onPress={() => openFigure({ of: 'balance', term: 'money' })}
+        onPress={() => navigation.navigate('Money')}
       >
-        <Text tabular variant="display" tone={balance.money < 0 ? 'bad' : 'main'}>
-          {format.money(balance.money)}
+        <Text tabular variant="display" tone={total < 0 ? 'bad' : 'main'}>
+          {format.money(total)}
         </Text>
       </Pressable>
       <View>
         <Divider />
-        {balance.accounts
-          .filter((account) => account.balance !== 0)
-          .map(({ id, balance: held, countedAt }) => (
+        {accounts
+          .filter(({ balance }) => balance !== 0)
+          .map(({ id, label, balance, countedAt }) => (
             <FigureRow
               key={id}
-              label={placeName(id)}
-              note={countedAt ? undefined : t('home.money.neverCounted')}
-              value={format.money(held)}
-              tone={held < 0 ? 'bad' : 'main'}
-              onPress={() => openFigure({ of: 'balance', term: 'money', place: id })}
+              label={label}
+              note={countedAt ? undefined : t('money.neverCounted')}
+              value={format.money(balance)}
+              tone={balance < 0 ? 'bad' : 'main'}
+              onPress={() => navigation.navigate('MoneyAccount', { accountId: id })}
             />
           ))}
         {debts.length > 0 && <Divider />}
-        {debts.map((term) => (
+        {debts.map(({ kind, open }) => (
           <FigureRow
-            key={term}
-            label={t(`reports.names.${term}`)}
-            value={format.money(balance[term])}
-            onPress={() => openFigure({ of: 'balance', term })}
+            key={kind}
+            label={t(`money.debts.${kind}.total`)}
+            value={format.money(open)}
+            onPress={() => navigation.navigate('Debts', { kind })}
           />
         ))}
       </View>
@@ -57,19 +62,13 @@ function Balances({ balance }: { balance: BalanceSheet }): ReactElement {
   );
 }
 
-export function MoneyCard(): ReactElement | undefined {
-  const { data } = useBalance(useToday());
-  return data && <Balances balance={data} />;
-}
-
 function DueRow({ debt }: { debt: Debt & { dueDate: string } }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const openFigure = useOpenFigure({ from: today, to: today });
+  const navigation = useAppNavigation();
   const { place, name, overdue, due, dueDate } = debt;
-  const term = LINE_OF[placeKindOf(place) as keyof typeof LINE_OF];
-  const isToCollect = term === 'receivables';
+  const isToCollect = placeKindOf(place) === 'customer';
   const isLate = dueDate < today;
   const when =
     dueDate === today
@@ -81,7 +80,7 @@ function DueRow({ debt }: { debt: Debt & { dueDate: string } }): ReactElement {
       subtitle={t(isToCollect ? 'home.due.collect' : 'home.due.pay')}
       value={format.money(isLate ? overdue : due)}
       trailing={<Badge tone={isLate ? 'bad' : 'warn'} label={when} />}
-      onPress={() => openFigure({ of: 'balance', term, place })}
+      onPress={() => navigation.navigate('Contact', { place })}
     />
   );
 }
@@ -90,7 +89,7 @@ function DueRow({ debt }: { debt: Debt & { dueDate: string } }): ReactElement {
 export function DueCard(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const due = fallingDue(useDebtsOn(today).data ?? [], today);
+  const due = fallingDue(datedDebts(useContacts(), today), today);
   if (due.length === 0) return null;
   const more = due.length - MOST_DUE_SHOWN;
   return (

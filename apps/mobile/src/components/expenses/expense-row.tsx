@@ -1,16 +1,29 @@
-import { expenseCategoryName, type Expense } from '@cashier/core';
+import { expenseCategoryName, isContactKind, placeKindOf, type Expense } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SendBadge } from '@/components/sync/send-badge';
 import { ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { usePlaceName } from '@/hooks/money/use-place-name';
 import { useAppNavigation } from '@/navigation/hooks';
 import { categoryIcon } from './category-icon';
+import { wayOf } from './spread-fields';
 
 export function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const { paidFrom, months, endedOn } = expense;
+  const payer = usePlaceName()(paidFrom);
+  const paid = isContactKind(placeKindOf(paidFrom))
+    ? t('expenses.billedBy', { name: payer })
+    : payer;
+  const way = wayOf(expense);
+  const terms = [
+    paidFrom !== 'owner' && paid,
+    way !== 'once' && t(`expenses.spread.${way}Note`, { months }),
+    endedOn && t('expenses.spread.endedNote', { date: format.date(endedOn) }),
+  ].filter(Boolean);
   return (
     <ListRow
       icon={categoryIcon(expense.category)}
@@ -23,6 +36,11 @@ export function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
       <Text variant="small" tone="faint" numberOfLines={2}>
         {[format.date(expense.date, 'short'), expense.note].filter(Boolean).join(' · ')}
       </Text>
+      {terms.length > 0 && (
+        <Text variant="small" tone="faint">
+          {terms.join(' · ')}
+        </Text>
+      )}
       {expense.covers && (
         <Text variant="small" tone="faint">
           {t(`expenses.covers.note.${expense.covers}`)}

@@ -39,6 +39,7 @@ export function ContactSheet({ kind, onChoose, onClose }: ContactSheetProps): Re
     <Sheet visible scroll={false} title={t(`money.contacts.${kind}.which`)} onClose={onClose}>
       <Box className="px-4 pb-2">
         <SearchField
+          autoCapitalize="words"
           autoFocus={offered.length === 0}
           placeholder={t('money.contacts.search')}
           value={typed}

@@ -10,11 +10,19 @@ interface FoldedProps {
   summary?: string;
   /** They hold something unusual, or an error. */
   isForcedOpen?: boolean;
+  /** Its one field has the same label. */
+  hideTitleWhenOpen?: boolean;
   children: ReactNode;
 }
 
 /** A form's rare fields, behind a row that opens. Once open they stay so, and hide nothing typed. */
-export function Folded({ title, summary, isForcedOpen, children }: FoldedProps): ReactElement {
+export function Folded({
+  title,
+  summary,
+  isForcedOpen,
+  hideTitleWhenOpen,
+  children,
+}: FoldedProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   if (isForcedOpen && !isOpen) setOpen(true);
   const heading = (
@@ -25,7 +33,7 @@ export function Folded({ title, summary, isForcedOpen, children }: FoldedProps):
   if (isOpen) {
     return (
       <Box className="gap-1.5">
-        {heading}
+        {!hideTitleWhenOpen && heading}
         <Box className="gap-3">{children}</Box>
       </Box>
     );

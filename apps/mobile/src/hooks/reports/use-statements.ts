@@ -1,18 +1,9 @@
-import type {
-  BalanceSheet,
-  CashFlow,
-  Debt,
-  LocalDate,
-  Months,
-  Period,
-  TaxYear,
-} from '@cashier/core';
+import type { BalanceSheet, CashFlow, LocalDate, Months, Period, TaxYear } from '@cashier/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServerRead, type ReadOptions } from '@/hooks/sync/use-server';
 import type { Api } from '@/services/api/api';
-import { debtsOn } from '@/services/reports/money-rows';
 import { useMoneyUse } from '@/stores/reports';
 import { useCan, useToday } from '@/stores/session';
 
@@ -37,9 +28,6 @@ export const useMonths = (to: LocalDate): UseQueryResult<Months> =>
 
 export const useTaxYear = (year: number): UseQueryResult<TaxYear> =>
   useInFront(['tax-year', year], (api) => api.taxYear(year));
-
-export const useDebtsOn = (on: LocalDate): UseQueryResult<Debt[]> =>
-  useInFront(['debts-on', on], (api) => debtsOn(api, on), { quiet: true, costly: true });
 
 /** Whether the shop keeps its money and debts here. Until the server says, what it said last. */
 export function useUsesMoney(): boolean {

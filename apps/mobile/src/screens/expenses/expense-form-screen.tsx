@@ -1,17 +1,22 @@
-import type { LocalDate } from '@cashier/core';
+import { placeKindOf, RuleError, type LocalDate } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { CategoryFields } from '@/components/expenses/category-fields';
 import { CoversCard } from '@/components/expenses/covers-card';
+import { DateFields } from '@/components/expenses/date-fields';
 import { expenseFormSchema } from '@/components/expenses/expense-form';
-import { DateField, MoneyField, TextField, useZodForm } from '@/components/form';
+import { SpreadFields } from '@/components/expenses/spread-fields';
+import { MoneyField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
-import { Button, Card, confirm, toast } from '@/components/ui';
+import { PaidFromField } from '@/components/money/paid-from-field';
+import { Button, Card, confirm, Divider, toast } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { describeError } from '@/language/describe-error';
 import type { DetailProps } from '@/navigation/types';
 import { changedFields } from '@/services/records/changed-fields';
+import { rememberPaidFrom, usualPaidFrom } from '@/stores/money-habits';
 import { newId, submit } from '@/stores/outbox';
 import { today, useReadOnly } from '@/stores/session';
 
@@ -28,8 +33,14 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
     amount: expense?.amount ?? null,
     note: expense?.note ?? '',
     covers: expense?.covers,
+    paidFrom: expense?.paidFrom ?? usualPaidFrom(),
+    dueDate: expense?.dueDate ?? null,
+    months: expense?.months ?? null,
+    equipment: expense?.equipment ?? false,
+    endedOn: expense?.endedOn ?? null,
   });
   const { control } = form;
+  const [date, months] = useWatch({ control, name: ['date', 'months'] });
   const [isRemoved, setRemoved] = useState(false);
 
   // Leaving waits for the render in which the form has no changes left to ask about.
@@ -46,7 +57,12 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
 
   async function save(fields: z.output<typeof expenseFormSchema>): Promise<void> {
     const patch = changedFields<typeof fields>(expense, fields);
+    // An account would hold less than is in it until that day.
+    const leavesLater = fields.date > today() && placeKindOf(fields.paidFrom) === 'money';
+    if (leavesLater && (patch.date ?? patch.paidFrom))
+      throw new RuleError('paid_in_future', 'date');
     await submit('expense.save', { id, ...patch }, seen);
+    if (!expense) rememberPaidFrom(fields.paidFrom);
     toast(t('expenses.saved'));
     leave(fields.date);
   }
@@ -84,7 +100,12 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
       </Card>
       <CoversCard form={form} expense={expense} />
       <Card>
-        <DateField control={control} name="date" label={t('expenses.date')} />
+        <PaidFromField control={control} day={date} offersOpening={months !== null} />
+        <Divider />
+        <SpreadFields form={form} canEnd={Boolean(expense?.months)} />
+      </Card>
+      <Card>
+        <DateFields form={form} expense={expense} />
         <TextField multiline control={control} name="note" label={t('expenses.note')} />
       </Card>
       {expense && (

@@ -1,6 +1,7 @@
 import { monthOf } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountedInProfit } from '@/components/expenses/counted-in-profit';
 import { ExpenseRow } from '@/components/expenses/expense-row';
 import { MonthTotals } from '@/components/expenses/month-totals';
 import { Screen } from '@/components/layout';
@@ -32,6 +33,7 @@ export function ExpensesScreen({ route, navigation }: DetailProps<'Expenses'>): 
       {expenses.length > 0 && !isPending && (
         <MonthTotals expenses={expenses} isPartial={isPartial} />
       )}
+      <CountedInProfit month={month} expenses={expenses} />
     </>
   );
   return (

@@ -13,6 +13,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MoneyField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
+import { describeDebt } from '@/components/money/debt-words';
 import { MeansChips, PAID_NOW_METHODS } from '@/components/sales/payment/means-chips';
 import {
   chosenLines,
@@ -25,7 +26,7 @@ import { Button, Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { DetailProps } from '@/navigation/types';
 import { haptics } from '@/services/haptics';
-import { describeBalance } from '@/services/sales/customer-balance';
+
 import { newId, submit } from '@/stores/outbox';
 import { useContact, useSale, useSavedAccounts } from '@/stores/records';
 
@@ -100,7 +101,7 @@ export function RefundScreen({ navigation, route }: DetailProps<'Refund'>): Reac
         />
         {customer && (
           <Text variant="small" tone="second">
-            {`${customer.name} · ${describeBalance(customer.owes, format, t)}`}
+            {`${customer.name} · ${describeDebt('customer', customer.owes, format, t)}`}
           </Text>
         )}
         <MoneyField

@@ -23,6 +23,13 @@ const GROUPS = [
       { route: 'Stock', icon: 'layers-outline', tone: 'good' },
       { route: 'Purchases', icon: 'document-text-outline', tone: 'primary', needs: 'seeBooks' },
       { route: 'Bundles', icon: 'gift-outline', tone: 'accent' },
+    ],
+  },
+  {
+    name: 'money',
+    entries: [
+      { route: 'Money', icon: 'cash-outline', tone: 'good', needs: 'seeBooks' },
+      { route: 'Debts', icon: 'book-outline', tone: 'primary' },
       { route: 'Expenses', icon: 'wallet-outline', tone: 'warn', needs: 'seeBooks' },
     ],
   },

@@ -87,7 +87,7 @@ export function moveBooking(move: MoneyMove): Booking {
 }
 
 export function countBooking(count: MoneyCount): Booking {
-  const found = { ...count, difference: count.difference ?? NO_MONEY, isFirst: false };
+  const found = { ...count, difference: count.difference ?? NO_MONEY };
   const postings = postingsOf('moneyCount', found);
   return { recordId: count.id, kind: 'money.count', at: count.at, dueDate: null, count, postings };
 }

@@ -86,7 +86,8 @@ export const moneyEffects: Effects<MoneyKind> = {
       ? replaced.counted - (replaced.difference ?? 0)
       : draft.get('balances', accountId)?.balance;
     const difference = held === undefined ? null : sumFigures(counted, -held);
-    const found = { accountId, counted, asLoss: Boolean(asLoss), difference };
+    const isFirst = replaced?.isFirst ?? !draft.get('balances', accountId)?.countedAt;
+    const found = { accountId, counted, asLoss: Boolean(asLoss), isFirst, difference };
     const count = { ...begin(draft, 'moneyCounts', item), ...found };
     draft.put('moneyCounts', count);
     book(draft, countBooking(count), 1);

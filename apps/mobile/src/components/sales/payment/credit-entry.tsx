@@ -1,24 +1,13 @@
-import { currencySymbol, shiftDate, type LocalDate } from '@cashier/core';
+import { currencySymbol, type LocalDate } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Box,
-  Card,
-  Chip,
-  ChipRow,
-  DateInput,
-  FieldFrame,
-  Input,
-  ListRow,
-  Thumbnail,
-} from '@/components/ui';
+import { describeDebt } from '@/components/money/debt-words';
+import { DueDateInput } from '@/components/money/due-date-input';
+import { Box, Card, Input, ListRow, Thumbnail } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { describeFailure } from '@/language/describe-error';
-import { describeBalance } from '@/services/sales/customer-balance';
 import { MeansChips, PAID_NOW_METHODS } from './means-chips';
 import type { Paying } from './use-tender';
-
-const TERMS_IN_DAYS = [7, 14, 30];
 
 interface CreditEntryProps {
   paying: Paying;
@@ -27,44 +16,11 @@ interface CreditEntryProps {
   onFindCustomer: () => void;
 }
 
-function DueDate({ paying: { dueDate, problems, change }, day }: CreditEntryProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <FieldFrame label={t('sales.credit.dueDate')} className="gap-0">
-      <ChipRow>
-        <Chip
-          label={t('sales.credit.noDate')}
-          selected={dueDate === undefined}
-          onPress={() => change({ dueDate: undefined })}
-        />
-        {TERMS_IN_DAYS.map((days) => (
-          <Chip
-            key={days}
-            label={t('sales.credit.days', { days })}
-            selected={dueDate === shiftDate(day, days)}
-            onPress={() => change({ dueDate: shiftDate(day, days) })}
-          />
-        ))}
-      </ChipRow>
-      {dueDate !== undefined && (
-        <DateInput
-          hideLabel
-          label={t('sales.credit.dueDate')}
-          min={day}
-          value={dueDate}
-          error={problems.dueDate && describeFailure({ code: problems.dueDate }, t)}
-          onChange={(date) => change({ dueDate: date })}
-        />
-      )}
-    </FieldFrame>
-  );
-}
-
 /** Who owes the rest, what they pay now, and by when. */
 export function CreditEntry(props: CreditEntryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { customer, paidNow, paidNowBy, problems, due, change } = props.paying;
+  const { customer, paidNow, paidNowBy, problems, due, dueDate, change } = props.paying;
   const isCoveredByDeposit = customer && customer.owes + due <= 0 && paidNow === '';
   return (
     <Box className="gap-3">
@@ -74,7 +30,7 @@ export function CreditEntry(props: CreditEntryProps): ReactElement {
           icon="person-outline"
           leading={customer && <Thumbnail round name={customer.name} size={40} />}
           title={customer?.name ?? t('sales.credit.choose')}
-          subtitle={customer && describeBalance(customer.owes, format, t)}
+          subtitle={customer && describeDebt('customer', customer.owes, format, t)}
           onPress={props.onFindCustomer}
         />
       </Card>
@@ -95,7 +51,15 @@ export function CreditEntry(props: CreditEntryProps): ReactElement {
           onChange={(means) => change({ paidNowBy: means })}
         />
       )}
-      {(!isCoveredByDeposit || problems.dueDate) && <DueDate {...props} />}
+      {(!isCoveredByDeposit || problems.dueDate) && (
+        <DueDateInput
+          day={props.day}
+          min={props.day}
+          value={dueDate}
+          error={problems.dueDate && describeFailure({ code: problems.dueDate }, t)}
+          onChange={(date) => change({ dueDate: date ?? undefined })}
+        />
+      )}
     </Box>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ContactSheet } from '@/components/money/contact-sheet';
 import { Box, Text } from '@/components/ui';
 import { ABOVE_ACTION_BAR } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
@@ -11,7 +12,6 @@ import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { LargeAmount } from '../large-amount';
 import { CreditEntry } from './credit-entry';
-import { CustomerSheet } from './customer-sheet';
 import { MeansChips } from './means-chips';
 import { MethodPicker } from './method-picker';
 import { PaidParts } from './paid-parts';
@@ -105,7 +105,8 @@ export function PaymentForm({ paying, day, aside, children }: PaymentFormProps):
         {content}
       </Scroller>
       {isFindingCustomer && (
-        <CustomerSheet
+        <ContactSheet
+          kind="customer"
           onChoose={(customer) => {
             paying.chooseCustomer(customer);
             setFindingCustomer(false);
