@@ -1,7 +1,7 @@
 import { ACTIVITIES } from '../books/topics';
 import { sumFigures, type Money } from '../numbers/money';
 import { shiftDate } from '../time/periods';
-import type { BalanceFigures } from './balance-sheet';
+import type { BalanceFigures, BalanceSheet } from './balance-sheet';
 import type { CashFlow } from './cash-flow';
 import { REPORT_NAMES } from './names';
 import { lineOf, type Statement, type StatementLine } from './statements';
@@ -46,6 +46,13 @@ export function balanceSide(
 export function balanceStatement(balance: BalanceFigures, before?: BalanceFigures): Statement {
   const lines = BALANCE_SIDES.flatMap((side) => balanceSide(side, balance, before));
   return { name: 'balanceSheet', lines };
+}
+
+/** The accounts whose balance is only what was recorded, and was never checked against the money. */
+export function uncountedAccounts({ accounts }: BalanceSheet): string[] {
+  return accounts
+    .filter(({ balance, countedAt }) => balance !== 0 && !countedAt)
+    .map(({ id }) => id);
 }
 
 export function cashStatement(cash: CashFlow): Statement {

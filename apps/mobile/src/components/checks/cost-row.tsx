@@ -1,31 +1,31 @@
 import {
+  checkIdOf,
   costedQty,
   currencyDigits,
   currencySymbol,
   marginAtCost,
+  parseMoney,
   type MissingCost,
   type Money,
-  type Parsed,
   type Product,
 } from '@cashier/core';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge, Button, Card, FieldError, Input, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useAction } from '@/hooks/ui/use-action';
 import { describeFailure } from '@/language/describe-error';
 import { useAppNavigation } from '@/navigation/hooks';
+import { setMarks } from '@/stores/checks';
+import type { TypedCosts } from './typed-costs';
 
 interface CostRowProps extends MissingCost {
-  text: string;
-  /** What the text reads as, unless it is empty. */
-  cost: Parsed<Money> | undefined;
+  typed: TypedCosts;
   isFree: boolean;
   mayEdit: boolean;
-  inputRef: Ref<TextInput>;
-  onChange: (text: string) => void;
   onNext: () => void;
-  onFree: (isFree: boolean) => void;
 }
 
 function MarginBadge({ product, cost }: { product: Product; cost: Money }): ReactElement | null {
@@ -44,14 +44,10 @@ function MarginBadge({ product, cost }: { product: Product; cost: Money }): Reac
 export function CostRow({
   product,
   sales,
-  text,
-  cost,
+  typed,
   isFree,
   mayEdit,
-  inputRef,
-  onChange,
   onNext,
-  onFree,
 }: CostRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -59,7 +55,10 @@ export function CostRow({
   const { id, name, price, unit, sellable } = product;
   // Once stock has come in, its deliveries say what it costs.
   const costsByDelivery = product.trackStock && product.hasReceived;
-  const typed = cost?.ok ? cost.value : undefined;
+  const marking = useAction();
+  const text = useStore(typed.store, (all) => all[id]?.text ?? '');
+  const cost = text ? parseMoney(text, format.currency, format.language) : undefined;
+  const amount = cost?.ok ? cost.value : undefined;
   const qty = costedQty(product);
   const freeLabel = t(isFree ? 'checks.undo' : 'checks.marks.free');
 
@@ -90,19 +89,21 @@ export function CostRow({
         {!isFree && !costsByDelivery && mayEdit && (
           <Input
             hideLabel
-            ref={inputRef}
+            ref={(input) => void typed.inputs.set(id, input)}
             className="w-36"
             label={t('checks.costs.costOf', { name })}
             prefix={currencySymbol(format.currency)}
-            placeholder={t('checks.costs.cost')}
+            placeholder={
+              product.purchaseCost ? format.amount(product.purchaseCost) : t('checks.costs.cost')
+            }
             inputMode={currencyDigits(format.currency) === 0 ? 'numeric' : 'decimal'}
             enterKeyHint="next"
             submitBehavior="submit"
             blurOnSubmit={false}
             aria-invalid={cost?.ok === false}
             value={text}
-            restingText={typed === undefined ? undefined : format.amount(typed)}
-            onChangeText={onChange}
+            restingText={amount === undefined ? undefined : format.amount(amount)}
+            onChangeText={(next) => typed.type(product, next)}
             onSubmitEditing={onNext}
           />
         )}
@@ -117,7 +118,7 @@ export function CostRow({
             </Text>
           )}
         </View>
-        {typed !== undefined && <MarginBadge product={product} cost={typed} />}
+        {amount !== undefined && <MarginBadge product={product} cost={amount} />}
         {mayEdit && !cost && (
           <Button
             variant="quiet"
@@ -125,7 +126,9 @@ export function CostRow({
             className="-mr-3"
             label={freeLabel}
             aria-label={`${freeLabel}: ${name}`}
-            onPress={() => onFree(!isFree)}
+            onPress={() =>
+              marking.run(() => setMarks([checkIdOf('noCost', id)], isFree ? null : 'free'))
+            }
           />
         )}
       </View>

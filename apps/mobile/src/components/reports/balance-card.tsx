@@ -1,4 +1,10 @@
-import { BALANCE_SIDES, balanceSide, type LocalDate } from '@cashier/core';
+import {
+  BALANCE_SIDES,
+  balanceSide,
+  uncountedAccounts,
+  type BalanceSheet,
+  type LocalDate,
+} from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,16 +15,21 @@ import { useBalance } from '@/hooks/reports/use-statements';
 import { Awaited } from './awaited';
 import { StatementRows } from './statement-rows';
 
+export function UncountedBanner({ balance }: { balance: BalanceSheet }): ReactElement | null {
+  const { t } = useTranslation();
+  const placeName = usePlaceName();
+  const names = uncountedAccounts(balance).map(placeName).join(', ');
+  return names ? (
+    <Banner tone="neutral" message={t('reports.balance.uncounted', { names })} />
+  ) : null;
+}
+
 export function BalanceCard({ on }: { on: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const placeName = usePlaceName();
   const read = useBalance(on);
   const balance = read.data;
   if (!balance) return <Awaited read={read} />;
-  const uncounted = balance.accounts.filter(
-    (account) => !account.countedAt && account.balance !== 0,
-  );
   return (
     <Card
       testID="balance-sheet"
@@ -37,14 +48,7 @@ export function BalanceCard({ on }: { on: LocalDate }): ReactElement {
       <Text variant="small" tone="faint">
         {t('reports.balance.check')}
       </Text>
-      {uncounted.length > 0 && (
-        <Banner
-          tone="neutral"
-          message={t('reports.balance.uncounted', {
-            names: uncounted.map(({ id }) => placeName(id)).join(', '),
-          })}
-        />
-      )}
+      <UncountedBanner balance={balance} />
     </Card>
   );
 }

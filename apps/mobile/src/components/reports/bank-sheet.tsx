@@ -6,12 +6,14 @@ import { Banner, Button, Chip, Sheet, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useFormat } from '@/hooks/language/use-format';
 import { usePlaceName } from '@/hooks/money/use-place-name';
+import { useBalance } from '@/hooks/reports/use-statements';
 import { describeError } from '@/language/describe-error';
 import { useAppNavigation } from '@/navigation/hooks';
 import { shareHtmlAsPdf } from '@/services/printing';
 import { readFormalBooks } from '@/services/reports/formal-books';
 import { useMembers } from '@/stores/records';
 import { api, now, useBusiness, useToday } from '@/stores/session';
+import { UncountedBanner } from './balance-card';
 import { bankPage } from './pdf/bank/bank-page';
 import { periodName } from './period-name';
 import { useUnsentBookCount } from './unsynced-banners';
@@ -43,6 +45,7 @@ export function BankSheet({
   const [state, setState] = useState<{ busy?: boolean; failure?: string }>({});
   const { from, to } = choices[choice] ?? yearOf(year);
   const period = { from, to: to < today ? to : today };
+  const balance = useBalance(period.to, true).data;
 
   async function make(): Promise<void> {
     setState({ busy: true });
@@ -114,6 +117,7 @@ export function BankSheet({
           before: format.period(comparativePeriod(period)),
         })}
       </Text>
+      {balance && <UncountedBanner balance={balance} />}
       {!business.address && (
         <Banner
           tone="warn"

@@ -3,6 +3,7 @@ import {
   stockStatement,
   sumFigures,
   totalOf,
+  uncountedAccounts,
   type ContactKind,
   type Money,
   type ReportName,
@@ -64,7 +65,7 @@ function generalNotes({ business, ownerName, t }: BankFacts): Note[] {
 function moneyNote(facts: BankFacts): Note {
   const { balance, placeName, t } = facts;
   const accounts = balance.accounts.filter((account) => account.balance !== 0);
-  const uncounted = accounts.filter(({ countedAt }) => !countedAt).map(({ id }) => placeName(id));
+  const uncounted = uncountedAccounts(balance).map(placeName);
   const rows = accounts.map((account) =>
     amountRow(placeName(account.id), [account.balance], facts),
   );
