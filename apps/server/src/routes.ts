@@ -18,6 +18,7 @@ import { refundRoutes } from './refunds/routes';
 import { reportRoutes } from './reports/routes';
 import { statementRoutes } from './reports/statement-routes';
 import { saleRoutes } from './sales/routes';
+import { shiftRoutes } from './shifts/routes';
 import { stockRoutes } from './stock/routes';
 import { syncRoutes } from './sync/routes';
 
@@ -39,6 +40,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   reworkRoutes,
   expenseRoutes,
   moneyRoutes,
+  shiftRoutes,
   reportRoutes,
   statementRoutes,
   checkRoutes,

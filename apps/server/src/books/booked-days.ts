@@ -16,6 +16,7 @@ const findNext = prepared((db, p: { businessId: string; start: number; after: Lo
   return db.selectNoFrom([
     ...BY_TIME.map((table) => least(table, 'createdAt', sql`>= ${p.start}`).as(table)),
     ...Object.entries(BY_DAY).map(([table, day]) => least(table, day, sql`> ${p.after}`).as(table)),
+    least('shifts', 'closedAt', sql`>= ${p.start}`).as('shifts'),
     least('expenses', 'lastPartOn', sql`> ${p.after} and "date" <= ${p.after}`).as('lastPart'),
   ]);
 });

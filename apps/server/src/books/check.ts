@@ -11,6 +11,7 @@ import { readBooks } from './read-books';
 import { refileBooks } from './refile';
 import { finishRework } from './rework';
 import { sumOf } from '../db/sums';
+import { checkShifts, repairShifts } from '../shifts/check-shifts';
 
 /** A line's cost and its share of the sales are frozen, and must add up to its sale's. */
 async function checkSales(db: Db, businessId: string): Promise<string[]> {
@@ -35,6 +36,7 @@ export function checkBooks(database: Database, businessId: string): Promise<stri
     return [
       ...(await checkSales(db, businessId)),
       ...(await checkLedgers(db, businessId)),
+      ...(await checkShifts(db, toBusiness(row))),
       ...(await checkTotals(db, toBusiness(row))),
     ];
   });
@@ -46,6 +48,7 @@ export async function rebuildBooks(database: Database, businessId: string): Prom
     const { business } = await beginChange(db, businessId);
     await new Marks(db, businessId, true).add(FIRST_MOMENT, 'all');
     await saveCounters(db, { ...(await loadCounters(db, businessId)), reworkFrom: 0 });
+    await repairShifts(db, business);
     await rebuildLifetimeTotals(db, businessId);
     await refileBooks({ db, business });
   });

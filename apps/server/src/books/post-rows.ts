@@ -5,6 +5,8 @@ import type { MoneyCountRow, MoneyMoveRow } from '../money/tables';
 import type { RefundRow } from '../refunds/tables';
 import { storedPayments } from '../sales/stored-payments';
 import type { SaleRow } from '../sales/tables';
+import { toShift } from '../shifts/shift-store';
+import type { ShiftRow } from '../shifts/tables';
 import type { StockMoveRow } from '../stock/tables';
 import type { Sign } from './summed';
 import type { Standing, Tally } from './tally';
@@ -82,11 +84,11 @@ export function postMove(tally: Tally, row: MoveSums & Partial<StockMoveRow>, si
 /** An expense stands at the time when it was first entered, if that is on its date; else at noon. */
 export function postExpense(tally: Tally, row: ExpenseRow, sign: Sign): void {
   const { timeZone } = tally.business;
-  const { id, date, enteredAt, arrival, dueDate } = row;
+  const { id, date, enteredAt, arrival, dueDate, shiftId } = row;
   const enteredOn = enteredAt === null ? date : dayAt(enteredAt, timeZone);
   const createdAt = enteredAt !== null && enteredOn === date ? enteredAt : noonOf(date, timeZone);
   const expense = { ...row, deleted: row.deleted === 1, equipment: row.equipment === 1, enteredOn };
-  tally.post('expense', expense, { createdAt, arrival }, { recordId: id, dueDate }, sign);
+  tally.post('expense', expense, { createdAt, arrival, shiftId }, { recordId: id, dueDate }, sign);
 }
 
 export function postMoneyMove(tally: Tally, row: MoneyMoveRow, sign: Sign): void {
@@ -98,4 +100,12 @@ export function postMoneyCount(tally: Tally, row: MoneyCountRow, sign: Sign): vo
   const flags = { isFirst: row.isFirst === 1, asLoss: row.asLoss === 1 };
   const count = { ...row, ...flags, cancelled: row.cancelledAt !== null };
   tally.post('moneyCount', count, row, { recordId: row.id }, sign);
+}
+
+/** A shift stands where it closed. */
+export function postShift(tally: Tally, row: ShiftRow, sign: Sign): void {
+  const { id, closedAt: createdAt, closeArrival: arrival } = row;
+  if (createdAt === null) return;
+  const { difference = null } = toShift(row);
+  tally.post('shift', { difference }, { createdAt, arrival }, { recordId: id }, sign);
 }

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
+import { findClosedShifts } from '../shifts/list-shifts';
 import { spanOf, type Span } from './paging';
 import {
   MOVE_AMOUNTS,
@@ -12,6 +13,7 @@ import {
   postMove,
   postRefund,
   postSale,
+  postShift,
   SALE_AMOUNTS,
 } from './post-rows';
 import { Tally } from './tally';
@@ -130,5 +132,6 @@ export async function recountDay(
   for (const row of await findExpenses(db, { ...scope, day })) postExpense(tally, row, 1);
   for (const row of await findMoneyMoves(db, scope)) postMoneyMove(tally, row, 1);
   for (const row of await findMoneyCounts(db, scope)) postMoneyCount(tally, row, 1);
+  for (const row of await findClosedShifts(db, scope)) postShift(tally, row, 1);
   return tally;
 }

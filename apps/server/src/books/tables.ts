@@ -15,6 +15,7 @@ import type { RefundTables } from '../refunds/tables';
 import type { ItemTotalTables } from '../item-totals/tables';
 import type { MoneyTables } from '../money/tables';
 import type { SaleTables } from '../sales/tables';
+import type { ShiftTables } from '../shifts/tables';
 import type { StockTables } from '../stock/tables';
 
 export interface BooksRow {
@@ -62,6 +63,7 @@ export interface BookTables
     SaleTables,
     ExpenseTables,
     MoneyTables,
+    ShiftTables,
     ItemTotalTables,
     LedgerTables,
     RefundTables {

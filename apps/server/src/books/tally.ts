@@ -1,4 +1,5 @@
 import {
+  DRAWER_ACCOUNT,
   familyOf,
   isContactKind,
   isListedAccount,
@@ -6,6 +7,7 @@ import {
   TAKINGS_AMOUNTS,
   type Account,
   type DayTotal,
+  type InShift,
   type LocalDate,
   type PostedRecords,
   type PostedRecordType,
@@ -42,6 +44,7 @@ export class Tally {
   readonly totals = new Summed<TotalKey, 'amount'>(['amount']);
   readonly takings = new Summed<TakingsKey, TakingsAmount>(TAKINGS_AMOUNTS);
   readonly postings = new Summed<PostingKey, 'amount'>(['amount']);
+  readonly shiftCash = new Summed<{ id: string }, 'amount'>(['amount']);
   /** A count of the account that stands after one of these must be worked again. */
   readonly moneyChanges: MoneyChange[] = [];
   private latest = { at: NaN, day: '' };
@@ -56,12 +59,12 @@ export class Tally {
   post<Type extends PostedRecordType>(
     type: Type,
     record: PostedRecords[Type],
-    standing: Standing,
+    standing: Standing & InShift,
     listing: Listing | null,
     sign: Sign,
   ): Posting[] {
     const postings = postingsOf(type, record);
-    const { arrival } = standing;
+    const { arrival, shiftId } = standing;
     for (const { topic, account, other, amount, day: partDay } of postings) {
       const createdAt = partDay ? dayStart(partDay, this.business.timeZone) : standing.createdAt;
       if (this.window && (createdAt < this.window.start || createdAt >= this.window.end)) continue;
@@ -69,6 +72,8 @@ export class Tally {
       const family = familyOf(account);
       if (family === 'money')
         this.moneyChanges.push({ account, createdAt, arrival, amount: sign * amount });
+      if (shiftId && account === DRAWER_ACCOUNT)
+        this.shiftCash.add(shiftId, { id: shiftId }, { amount }, sign);
       if (!listing || !isListedAccount(account)) continue;
       const { recordId, settles = '' } = listing;
       const terms = { dueDate: (isContactKind(family) && listing.dueDate) || '', settles };

@@ -12,4 +12,5 @@ export const TABLES_WITH_MONEY: (keyof Tables)[] = [
   'expenses',
   'moneyMoves',
   'moneyCounts',
+  'shifts',
 ];

@@ -21,9 +21,10 @@ async function updateBusiness(
     throw new RuleError('currency_fixed', 'currency');
   }
   const taxIncluded = toFlag(payload.taxIncluded ?? business.taxIncluded);
+  const useShifts = toFlag(payload.useShifts ?? business.useShifts);
   const row = await db
     .updateTable('businesses')
-    .set({ ...payload, taxIncluded, profileChangeSeq: changeSeq })
+    .set({ ...payload, taxIncluded, useShifts, profileChangeSeq: changeSeq })
     .where('id', '=', business.id)
     .returningAll()
     .executeTakeFirstOrThrow();

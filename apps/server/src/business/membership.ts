@@ -78,6 +78,7 @@ export async function createBusiness(
       servicePct: 0,
       cashStep: NO_MONEY,
       scaleLabel: '',
+      useShifts: 0,
       receiptFooter: '',
       address: '',
       phone: '',

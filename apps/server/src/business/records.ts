@@ -15,6 +15,7 @@ export function toBusiness(row: BusinessRow): Business {
     servicePct: row.servicePct,
     cashStep: row.cashStep,
     scaleLabel: row.scaleLabel,
+    useShifts: row.useShifts === 1,
     timeZone: row.timeZone,
     receiptFooter: row.receiptFooter,
     photoKey: row.photoKey,

@@ -11,6 +11,7 @@ export interface BusinessRow {
   servicePct: number;
   cashStep: Money;
   scaleLabel: string;
+  useShifts: Flag;
   timeZone: string;
   receiptFooter: string;
   photoKey: string | null;

@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
+import { floatFindings } from '../shifts/findings';
 import { belowCost, belowZero, withoutCost, type Finder } from './item-findings';
 import { findMarks } from './marks';
 import { restoreFindings } from './restore-findings';
@@ -53,6 +54,7 @@ const FINDERS: [kind: CheckKind, find: Finder][] = [
   ['belowCost', belowCost],
   ['belowZero', belowZero],
   ['oddDelivery', oddDeliveries],
+  ['oddFloat', (db, { id }, now) => floatFindings(db, id, now)],
   ['restored', (db, { id }) => restoreFindings(db, id)],
 ];
 

@@ -41,6 +41,10 @@ const LISTS = {
   [`/money-moves?${PERIOD}`]: 'moneyMovesByTime',
   [`/money-counts?${PERIOD}`]: 'moneyCountsByTime',
   [`/sales?${PERIOD}&paymentMethod=credit`]: 'salesWithPayments',
+  [`/sales?shiftId=${ID}`]: 'salesByShift',
+  [`/shifts?${PERIOD}`]: 'shiftsByTime',
+  [`/reports/shifts?${PERIOD}`]: 'shiftsByClose',
+  '/shifts/:shift': 'salesByShift',
   [`/attendance?${PERIOD}`]: 'attendance_businessId_date',
 };
 
@@ -71,6 +75,7 @@ const HISTORY = [
   'postings',
   'moneyMoves',
   'moneyCounts',
+  'shifts',
   'acceptedItems',
   'changeMarks',
 ];
@@ -90,7 +95,12 @@ function wholeHistoryReads(plans) {
 describe.skipIf(POSTGRES_URL)('on SQLite', () => {
   let server, shop;
   const read = (url) =>
-    plansOf(server.storage, () => shop.owner.request('GET', url.replace(':flour', shop.flour.id)));
+    plansOf(server.storage, () =>
+      shop.owner.request(
+        'GET',
+        url.replace(':flour', shop.flour.id).replace(':shift', shop.shiftId),
+      ),
+    );
 
   beforeAll(async () => {
     server = await startServer();

@@ -6,7 +6,7 @@ import type { ExpenseRow } from './tables';
 export const findExpenses = findsById('expenses');
 
 export function toExpense(row: ExpenseRow): Expense {
-  const { id, businessId, date, category, amount, note, memberId } = row;
+  const { id, businessId, date, category, amount, note, memberId, shiftId } = row;
   const { paidFrom, dueDate, covers, months, endedOn } = row;
   const flags = { equipment: row.equipment === 1, deleted: row.deleted === 1 };
   const terms = {
@@ -15,6 +15,7 @@ export function toExpense(row: ExpenseRow): Expense {
     covers,
     months,
     endedOn,
+    shiftId,
     enteredAt: toIsoOrNull(row.enteredAt),
   };
   return { id, businessId, date, category, amount, note, memberId, ...terms, ...flags, leftOut: 0 };

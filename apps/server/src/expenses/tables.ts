@@ -12,6 +12,7 @@ export interface ExpenseRow extends Omit<ExpenseFields, 'equipment'> {
   equipment: Flag;
   /** Null unless it is spread. */
   lastPartOn: LocalDate | null;
+  shiftId: string | null;
   memberId: string;
   deleted: Flag;
   changeSeq: number;

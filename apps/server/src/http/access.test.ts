@@ -15,7 +15,7 @@ const MANAGERS = (other = 200) => [401, 403, 200, 200, 403, other];
 const OWNER = (ok = 200, other = ok) => [401, 403, 403, ok, 403, other];
 const OUR_RECORD = [401, 200, 200, 200, 403, 404];
 
-const OWNERS_FIELDS = /cost"|CostPer|cogs|payNote/i;
+const OWNERS_FIELDS = /cost"|CostPer|cogs|payNote|"expected"|"difference"/i;
 const PERIOD = '?from=2026-01-01&to=2026-01-31';
 const profile = { name: 'Toko', type: 'retail', taxRatePct: 0, timeZone: 'UTC' };
 const unknown = () => ({ identity: newIdentity(), password: PASSWORD });
@@ -69,6 +69,9 @@ const ROUTES = {
   'GET /reports/cash': [MANAGERS(), { query: PERIOD }],
   'GET /reports/months': [MANAGERS(), { query: '?to=2026-01-31' }],
   'GET /reports/tax': [MANAGERS(), { query: '?year=2026' }],
+  'GET /shifts': [MEMBERS()],
+  'GET /shifts/:id': [MANAGERS(404), { url: () => `/shifts/${shop.shiftId}` }],
+  'GET /reports/shifts': [MANAGERS(), { query: PERIOD }],
   'GET /debts': [MANAGERS()],
   'GET /postings': [MANAGERS(), { query: '?place=cash' }],
   'GET /money-moves': [MANAGERS()],
@@ -107,6 +110,8 @@ const ITEMS = {
   'money.move': [401, 200, 200, 200, 403, 422],
   'money.count': MANAGERS(422),
   'money.cancel': MANAGERS(422),
+  'shift.open': MEMBERS(),
+  'shift.close': [401, 200, 200, 200, 403, 422],
   'check.mark': OWNER(),
   'attendance.clock_in': MEMBERS(),
   'attendance.clock_out': MEMBERS(),
@@ -154,7 +159,7 @@ test.each(Object.entries(ROUTES))(
 
 test("the owner's till token sends only the kinds that a cashier may", async () => {
   const kinds = Object.keys(ITEMS);
-  const results = await till.push(kinds.map((kind) => till.item(kind, {})));
+  const results = await till.push(kinds.map((kind) => till.item(kind, { id: randomUUID() })));
   expect(kinds.filter((_, index) => results[index].status === 403)).toEqual(
     kinds.filter((kind) => ITEMS[kind][1] === 403),
   );

@@ -1,10 +1,13 @@
-import { NO_MONEY, RuleError } from '@cashier/core';
+import { isDrawerMove, NO_MONEY, RuleError, shiftIdAfter } from '@cashier/core';
 import { nextArrival, repost } from '../books/change-books';
 import { postMoneyCount, postMoneyMove } from '../books/post-rows';
 import type { Handlers, Item, Push } from '../changes/push-context';
+import { dropCheck } from '../checks/raise';
 import type { RowFinder } from '../db/find-by-id';
 import { toFlag } from '../db/values';
 import { cancelRefund } from '../refunds/cancel-refunds';
+import { checkTakenCash } from '../shifts/findings';
+import { isHeldToOwnDrawer, requireOwnShift } from '../shifts/own-drawer';
 import { checkPlace } from './places';
 import { findMoneyCounts, findMoneyMoves, writeMoneyCounts, writeMoneyMoves } from './record-store';
 import { saveAccount, saveContact } from './save-lists';
@@ -22,6 +25,7 @@ const moves: Store<MoneyMoveRow> = {
   async save(push, before, after) {
     await writeMoneyMoves(push.db, [after]);
     await repost(push, postMoneyMove, before, after);
+    if (before) await dropCheck(push.db, push.business.id, { kind: 'ownerTook', key: before.id });
   },
 };
 
@@ -88,11 +92,18 @@ async function record<Row extends MoneyRecordRow>(
 }
 
 async function moveMoney(push: Push, item: Item<'money.move'>): Promise<void> {
-  const { from, to, amount, fee, note, dueDate } = item.payload;
+  const { payload, createdAt } = item;
+  const { id, from, to, amount, fee, note, dueDate, replaces } = payload;
+  const found = await findMoneyMoves(push.db, push.business.id, replaces ? [id, replaces] : [id]);
+  if (found.some((move) => move.id === id)) return;
+  if (isDrawerMove(payload) && isHeldToOwnDrawer(push))
+    await requireOwnShift(push, payload, createdAt);
   await checkPlace(push, from, 'from');
   await checkPlace(push, to, 'to');
   const rest = { fee: fee ?? NO_MONEY, note: note ?? '', dueDate: dueDate ?? null };
-  await record(push, [moves, counts], item, { from, to, amount, ...rest });
+  const shiftId = shiftIdAfter(payload, found[0]);
+  await record(push, [moves, counts], item, { from, to, amount, shiftId, ...rest });
+  await checkTakenCash(push, item);
 }
 
 async function countMoney(push: Push, item: Item<'money.count'>): Promise<void> {

@@ -21,7 +21,7 @@ import { plainSalesOf } from '../books/plain-sales';
 import { balanceAfter } from '../books/running-balance';
 import type { Db } from '../db/database';
 import { listDays } from './list-days';
-import { describePostings, type FoundPosting } from './posting-records';
+import { describePostings, oneForEachRecord, type FoundPosting } from './posting-records';
 
 interface Selection {
   accounts: readonly Account[];
@@ -81,17 +81,6 @@ async function findPostings(
     found.push(...rows);
   }
   return oneForEachRecord(found);
-}
-
-function oneForEachRecord(found: FoundPosting[]): FoundPosting[] {
-  const merged: FoundPosting[] = [];
-  for (const row of found.sort((a, b) => b.createdAt - a.createdAt || b.arrival - a.arrival)) {
-    const last = merged.at(-1);
-    const isSame = last?.createdAt === row.createdAt && last.recordId === row.recordId;
-    if (isSame) last.amount = sumFigures(last.amount, row.amount);
-    else merged.push(row);
-  }
-  return merged;
 }
 
 /** The records behind a place or a figure, newest first. */

@@ -14,6 +14,7 @@ const settings = { seed: 20260116, numRuns, endOnFailure: true };
 const timeout = 60_000 + numRuns * 10_000;
 
 const day = (index: number) => shiftDate(FIRST_DAY, index);
+const byId = (a, b) => a.id.localeCompare(b.id);
 const byPlace = (a, b) => a.place.localeCompare(b.place);
 
 async function expectPaperToAgree(shop: Bookkeeper, paper: PaperMoney, from: string, to: string) {
@@ -62,6 +63,9 @@ async function expectFiguresToTrace(
   ];
   for (const [filter, amount] of traced)
     expect(totalOf(await postings(filter), 'amount'), filter).toBe(amount);
+  const byCashier = await shop.list(`/reports/shifts?from=${from}&to=${to}`);
+  const ofShifts = (await postings('account=cashDifference')).filter(({ shift }) => shift);
+  expect(totalOf(byCashier, 'difference') + totalOf(ofShifts, 'amount')).toBe(0);
   expect(totalOf(report.days, 'expenses')).toBe(report.expenses);
   expect(totalOf(report.paymentBreakdown, 'amount')).toBe(report.collected);
   expect(totalOf(report.cashiers, 'sales')).toBe(report.sales);
@@ -87,6 +91,8 @@ it(
         await expectPaperToAgree(shop, paper, day(from!), day(to!));
       }
       await expectFiguresToTrace(shop, paper, places, day(first), day(first + length));
+      const closed = (await shop.list('/shifts')).filter(({ closedAt }) => closedAt);
+      expect(closed.sort(byId)).toMatchObject(paper.shifts().sort(byId));
       expect(await checkBooks(server.database, shop.client.business.id)).toEqual([]);
     };
     await fc.assert(

@@ -1,15 +1,22 @@
-import { groupBy, placeOf, type ListedPosting, type PostedRecordType } from '@cashier/core';
+import {
+  groupBy,
+  placeOf,
+  sumFigures,
+  type ListedPosting,
+  type PostedRecordType,
+} from '@cashier/core';
 import type { PostingRow } from '../books/tables';
 import type { Db } from '../db/database';
 import { findsById, type RowFinder } from '../db/find-by-id';
 import { toIso } from '../db/values';
 import { findExpenses, toExpense } from '../expenses/records';
+import { findShifts, toShift } from '../shifts/shift-store';
 import { findMoneyCounts, findMoneyMoves } from './record-store';
 import { toMoneyCount, toMoneyMove } from './records';
 
 export type FoundPosting = Omit<PostingRow, 'businessId' | 'account' | 'topic'>;
 
-type About = Pick<ListedPosting, 'kind' | 'sale' | 'expense' | 'move' | 'count'>;
+type About = Pick<ListedPosting, 'kind' | 'sale' | 'expense' | 'move' | 'count' | 'shift'>;
 
 /** Says what some records of one type are, by the id that finds each. */
 type Describer = (
@@ -37,10 +44,23 @@ const DESCRIBERS: Record<PostedRecordType, Describer> = {
     kind: 'money.count',
     count: toMoneyCount(row),
   })),
+  shift: describer(findShifts, (row) => ({ kind: 'shift.close', shift: toShift(row) })),
 };
 
 const idToFind = ({ type, recordId, settles }: FoundPosting): string =>
   type === 'refund' ? settles : recordId;
+
+/** Newest first. */
+export function oneForEachRecord<Found extends FoundPosting>(found: Found[]): Found[] {
+  const merged: Found[] = [];
+  for (const row of found.sort((a, b) => b.createdAt - a.createdAt || b.arrival - a.arrival)) {
+    const last = merged.at(-1);
+    const isSame = last?.createdAt === row.createdAt && last.recordId === row.recordId;
+    if (isSame) last.amount = sumFigures(last.amount, row.amount);
+    else merged.push(row);
+  }
+  return merged;
+}
 
 /** Each posting with enough of its record to name it and open it. */
 export async function describePostings(

@@ -14,8 +14,8 @@ function toMoneyRecord(row: MoneyRecordRow) {
 }
 
 export function toMoneyMove(row: MoneyMoveRow): MoneyMove {
-  const { from, to, amount, fee, note, dueDate } = row;
-  return { ...toMoneyRecord(row), from, to, amount, fee, note, dueDate };
+  const { from, to, amount, fee, note, dueDate, shiftId } = row;
+  return { ...toMoneyRecord(row), from, to, amount, fee, note, dueDate, shiftId };
 }
 
 export function toMoneyCount(row: MoneyCountRow): MoneyCount {

@@ -39,6 +39,7 @@ export interface MoneyMoveRow extends MoneyRecordRow {
   fee: Money;
   note: string;
   dueDate: LocalDate | null;
+  shiftId: string | null;
 }
 
 export interface MoneyCountRow extends MoneyRecordRow {

@@ -84,6 +84,7 @@ export function toRefund({ refund, lines }: StoredRefund): Refund {
     lines: lines.map(({ lineId, qty, restock, sales, cost }) => {
       return { lineId, qty: fromMicros(qty), restock: restock === 1, sales, cost };
     }),
+    shiftId: refund.shiftId,
     reason: refund.reason,
     cancelled: refund.cancelled === 1,
     cancelReason: refund.cancelReason,

@@ -55,6 +55,7 @@ function filtered(all: Sales, query: SalesQuery): Sales {
   const { prefix, serial } = saleNumberKey(query.number ?? '');
   let sales = query.numberPart ? withNumberPart(all, query.numberPart) : all;
   if (query.memberId) sales = sales.where('memberId', '=', query.memberId);
+  if (query.shiftId) sales = sales.where('shiftId', '=', query.shiftId);
   if (query.status)
     sales = sales.where('voidedAt', query.status === 'voided' ? 'is not' : 'is', null);
   const having = query.having === 'correction' ? 'costCorrection' : query.having;

@@ -95,6 +95,7 @@ function rowsOf(push: Push, { payload }: SaleItem, { createdAt, arrival }: Momen
     payments: paymentsToStore(paymentsOf(payload)),
     customerId: payload.customerId ?? null,
     dueDate: payload.dueDate ?? null,
+    shiftId: payload.shiftId ?? null,
     tendered: payload.tendered,
     lineCount: lines.length,
     cogs: NO_MONEY,

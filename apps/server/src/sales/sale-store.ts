@@ -68,6 +68,7 @@ function toSale(sale: SaleRow, lines: readonly SaleLineRow[], refunds: Refund[])
     payments: storedPayments(sale),
     customerId: sale.customerId,
     dueDate: sale.dueDate,
+    shiftId: sale.shiftId,
     tendered: sale.tendered,
     change: subtractMoney(sale.tendered, sale.total),
     status: sale.voidedAt === null ? 'completed' : 'voided',

@@ -24,6 +24,7 @@ export interface SaleRow {
   payments: string | null;
   customerId: string | null;
   dueDate: string | null;
+  shiftId: string | null;
   tendered: Money;
   lineCount: number;
   /** Frozen when the sale was recorded. */

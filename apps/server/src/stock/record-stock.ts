@@ -8,6 +8,8 @@ import {
   ownTimeOf,
   productsOf,
   RuleError,
+  shiftIdAfter,
+  type InShift,
   type Moment,
   type StockEntry,
   type StockRecordKind,
@@ -20,7 +22,7 @@ import { reverseMoves, reverseReplacedMoves, type Undoing } from '../ledger/undo
 import { workLedgers } from '../ledger/work-ledgers';
 import { checkPlace } from '../money/places';
 import { findFirstPricedDelivery, findMovesAt } from './move-store';
-import { findRecords, insertRecords, NOT_CANCELLED } from './record-store';
+import { entryOf, findRecords, insertRecords, NOT_CANCELLED } from './record-store';
 import type { StockMoveRow, StockRecordRow } from './tables';
 import { costingOfEntry, workStockRecord } from './work-stock-record';
 
@@ -113,6 +115,11 @@ async function addRecord(pass: LedgerPass, push: Push, entry: StockEntry, entere
   const payload = { ...entry.payload, outcome: undefined };
   if (await findRecord(pass, payload.id)) return;
   const replaced = await recordToReplace(pass, entry);
+  const shiftId = shiftIdAfter(
+    payload as InShift,
+    replaced && (entryOf(replaced).payload as InShift),
+  );
+  if (shiftId) Object.assign(payload, { shiftId });
   const ownTime = ownTimeOf(entry);
   const time = ownTime
     ? Math.min(Date.parse(ownTime), push.now)

@@ -8,6 +8,7 @@ import { refundHandlers } from '../refunds/handlers';
 import { saleHandlers } from '../sales/handlers';
 import { stockHandlers } from '../stock/handlers';
 import type { Handlers } from '../changes/push-context';
+import { shiftHandlers } from '../shifts/handlers';
 
 export const HANDLERS: Required<Handlers> = {
   ...attendanceHandlers,
@@ -19,4 +20,5 @@ export const HANDLERS: Required<Handlers> = {
   ...refundHandlers,
   ...expenseHandlers,
   ...moneyHandlers,
+  ...shiftHandlers,
 };

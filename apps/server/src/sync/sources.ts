@@ -6,6 +6,7 @@ import { moneySources } from '../money/sources';
 import { saleSources } from '../sales/sources';
 import { stockSources } from '../stock/sources';
 import type { PullSources } from '../changes/pull-source';
+import { shiftSources } from '../shifts/sources';
 
 export const SOURCES: Required<PullSources> = {
   ...attendanceSources,
@@ -15,4 +16,5 @@ export const SOURCES: Required<PullSources> = {
   ...stockSources,
   ...expenseSources,
   ...moneySources,
+  ...shiftSources,
 };

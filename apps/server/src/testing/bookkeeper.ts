@@ -37,13 +37,14 @@ export interface SaleTerms {
   payments?: { method: string; amount: number; accountId?: string; fee?: number }[];
   customerId?: string;
   dueDate?: string;
+  shiftId?: string;
   tendered?: number;
 }
 
 /** The payload of a `sale.create` whose arithmetic is right. */
 export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
   const { number = 'A-0001', discount = 0, taxRatePct = 0, taxIncluded, servicePct } = terms;
-  const { rounding, payments, customerId, dueDate } = terms;
+  const { rounding, payments, customerId, dueDate, shiftId } = terms;
   const lines = sold.map(([{ id, name, price, isBundle }, qty, unitPrice = price, fields]) => {
     const item = isBundle ? { bundleId: id } : { productId: id };
     const tierApplied = unitPrice < price;
@@ -55,7 +56,17 @@ export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
   const { tendered = total, paymentMethod = payments ? mainMethod(payments as any) : 'cash' } =
     terms;
   const paid = { paymentMethod, payments, tendered, change: tendered - total, customerId, dueDate };
-  return { id: randomUUID(), number, lines, ...totals, ...charges, rounding, total, ...paid };
+  return {
+    id: randomUUID(),
+    number,
+    lines,
+    ...totals,
+    ...charges,
+    rounding,
+    total,
+    ...paid,
+    shiftId,
+  };
 }
 
 export const recipeOf = (...lines: [Sellable, number][]) =>

@@ -28,12 +28,16 @@ class Sheet {
   places = new Map<string, number>();
   unpaid = new Map<string, { id: string; amount: number; dueDate?: string }[]>();
   counted = new Set<string>();
+  /** What each shift's records have brought into its drawer. */
+  drawers = new Map<string, number>();
   costs: { day: string; covers: Covers; amount: number }[] = [];
   coveringParts: Sheet['costs'] = [];
 
   /** Money arrives in a place; with a negative amount, it leaves. */
   put(place: string, amount: number, flow: Activity, debt: any = {}): void {
     if (isMoney(place)) this.sums[flow] += amount;
+    if (place === 'cash')
+      this.drawers.set(debt.shiftId, (this.drawers.get(debt.shiftId) ?? 0) + amount);
     if (place === 'owner' && amount > 0) this.sums.drawings += amount;
     else if (place === 'owner' || place === 'opening') this.sums.capital -= amount;
     else if (place === 'income') this.sums.otherIncome -= amount;
@@ -68,6 +72,7 @@ class Sheet {
 /** Each method takes the payload of a record as it should have been entered. */
 export class PaperMoney {
   private readonly events: { at: number; happen: (sheet: Sheet) => void }[] = [];
+  private readonly closes: { at: number; id: string; float: number; counted: number }[] = [];
 
   sell(at: number, sale: any, costs: Record<Covers, number>): void {
     this.on(at, (sheet) => {
@@ -156,6 +161,21 @@ export class PaperMoney {
     });
   }
 
+  close(at: number, { id, float, counted }: any): void {
+    this.closes.push({ at, id, float, counted });
+  }
+
+  /** A record counts for its shift whenever it stands. */
+  shifts() {
+    const sheet = new Sheet();
+    for (const { happen } of this.events) happen(sheet);
+    return this.closes.map(({ at, id, float, counted }) => {
+      const expected = float + (sheet.drawers.get(id) ?? 0);
+      const closedAt = new Date(at).toISOString();
+      return { id, closedAt, float, counted, expected, difference: counted - expected };
+    });
+  }
+
   /** The statements of a period, in the shape that the API has them. */
   statements(from: string, to: string) {
     const [before, after] = [
@@ -211,7 +231,16 @@ export class PaperMoney {
 
   private sheetAt(end: number): Sheet {
     const sheet = new Sheet();
-    const events = this.events.filter(({ at }) => at < end).sort((a, b) => a.at - b.at);
+    const closes = this.shifts().map(({ closedAt, difference }) => ({
+      at: Date.parse(closedAt),
+      happen() {
+        sheet.put('cash', difference, 'operating');
+        sheet.put('loss', -difference, 'operating');
+      },
+    }));
+    const events = [...this.events, ...closes]
+      .filter(({ at }) => at < end)
+      .sort((a, b) => a.at - b.at);
     for (const { happen } of events) happen(sheet);
     for (const kind of ['extra', 'goods']) {
       const parts = sheet.coveringParts.filter(({ covers }) => covers === kind);

@@ -32,7 +32,7 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
     await shop.contact('supplier', 'Toko'),
     await shop.contact('lender', 'BRI'),
   ];
-  const payers = [...accounts, ...contacts, 'owner', 'opening'];
+  const payers = [...accounts, 'cash', 'cash', ...contacts, 'owner', 'opening'];
   const flour = await shop.product({}, start);
   const costs = { goods: upTo(9_000), extra: upTo(3_000) };
   const dish = await shop.product(
@@ -42,6 +42,9 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
   const costOf = (qty: number) => ({ goods: qty * costs.goods, extra: qty * costs.extra });
 
   const paper = new PaperMoney();
+  // The last never opens, and the one before it never closes.
+  const shiftIds = Array.from({ length: 6 }, () => randomUUID());
+  const inShift = () => ({ shiftId: random() < 0.7 ? oneOf(shiftIds) : null });
   const usedDates = new Set<string>();
   const dueAfter = (at: number) => sometimes(shiftDate(dayOf(at), upTo(20)));
 
@@ -56,6 +59,7 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
     const inCash = {
       ...salePayloadOf(lines, { ...charges, rounding, discount: sometimes(upTo(900)) }),
       rounding,
+      ...inShift(),
     };
     const method = oneOf(['card', 'transfer', 'ewallet', 'credit', 'credit']);
     const cash = rounding || random() < 0.4 ? upTo(inCash.total - 1) : 0;
@@ -88,7 +92,14 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
         amount: upTo(Math.floor(sale.total / 2)),
         method: oneOf(['cash', 'transfer', 'credit']),
       };
-      const refund = { id: randomUUID(), saleId: sale.id, lines, ...given, reason: 'Retur' };
+      const refund = {
+        id: randomUUID(),
+        saleId: sale.id,
+        lines,
+        ...given,
+        ...inShift(),
+        reason: 'Retur',
+      };
       book.refund(at, refund, sale, before, costOf(lines[0]!.restock ? 1 : 0));
       before += refund.amount;
       made.push(['sale.refund', refund, at]);
@@ -105,7 +116,7 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
       const months = sometimes(upTo(14)) ?? null;
       return {
         ...{ category: oneOf(['Sewa', 'Gaji', 'Pasar']), amount: upTo(200_000), months },
-        ...{ paidFrom: oneOf(payers), dueDate: dueAfter(at) ?? null },
+        ...{ paidFrom: oneOf(payers), dueDate: dueAfter(at) ?? null, ...inShift() },
         covers: oneOf([null, null, 'extra', 'goods']),
         equipment: months !== null && random() < 0.4,
         endedOn: (months && sometimes(shiftDate(date, upTo(90)))) ?? null,
@@ -127,7 +138,7 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
     const mistake = { ...payload, ...wrong, id: randomUUID() };
     const corrected: Step[] = [
       [kind, mistake, at],
-      [kind, { ...payload, replaces: mistake.id }, now],
+      [kind, { ...payload, shiftId: undefined, replaces: mistake.id }, now],
     ];
     return sometimes(corrected) ?? [[kind, payload, at]];
   }
@@ -142,6 +153,7 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
       amount: 500 + upTo(90_000),
       fee: sometimes(upTo(500)) ?? 0,
       dueDate: dueAfter(at),
+      ...inShift(),
     };
     book.move(at, moved);
     return maybeMistyped('money.move', moved, { from: 'income', amount: 7_000 }, at);
@@ -167,9 +179,22 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
       totalCost: qty * 1_000,
       paidFrom: oneOf(payers),
       dueDate: dueAfter(at),
+      ...inShift(),
     };
     book.buy(at, purchase);
     return maybeMistyped('stock.in', purchase, { totalCost: 7, paidFrom: oneOf(payers) }, at);
+  }
+
+  function runShift(id: string, index: number): Step[] {
+    const openedAt = start + upTo((DAYS - 5) * 24) * 60 * MINUTE - 30 * MINUTE - index;
+    const closedAt = openedAt + upTo(30) * 60 * MINUTE;
+    const [float, counted] = [upTo(200_000), upTo(400_000)];
+    const opening: Step = ['shift.open', { id, float }, openedAt];
+    if (index === shiftIds.length - 2) return [opening];
+    paper.close(closedAt, { id, float, counted });
+    const mistyped = sometimes<Step>(['shift.close', { id, counted: 7 }, closedAt]);
+    const right: Step = ['shift.close', { id, counted }, mistyped ? now : closedAt];
+    return mistyped ? [opening, mistyped, right] : [opening, right];
   }
 
   const UNDOING = {
@@ -186,6 +211,8 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
     const [kind, { id }] = deed === sell ? mistaken[0]! : mistaken.at(-1)!;
     return [...mistaken, [UNDOING[kind.split('.')[0] as 'sale'], { id, reason: 'Salah' }, now]];
   });
+
+  chains.push(...shiftIds.slice(0, -1).map(runShift));
 
   const items = [];
   for (let left = chains; left.length > 0; left = left.filter((chain) => chain.length > 0)) {

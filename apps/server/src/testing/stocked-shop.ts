@@ -47,6 +47,8 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
   const customer = `customer:${customerId}`;
   await books.moveMoney('opening', customer, 7000, { dueDate: today });
   await books.countMoney(accountId, 9000);
+  const shiftId = await books.record('shift.open', { float: 50_000 });
+  await books.sell([[flour, 1]], { shiftId });
   await manager.apply('attendance.clock_in', {
     offline: false,
     photoKey: await addPhoto(manager, 'selfie'),
@@ -127,6 +129,14 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
       id: await books.moveMoney('owner', 'cash', 1),
       reason: 'Mistyped',
     }),
+    'shift.open': () => ({ ...id(), float: 200_000, deviceId: device.id }),
+    'shift.close': async (sender) => ({
+      id: await bookkeeper(isStaff(sender) ? sender : cashier).record('shift.open', {
+        float: 200_000,
+      }),
+      counted: 195_000,
+      note: 'Short',
+    }),
     'check.mark': () => ({ ids: [`saleLate/${saleId}`], mark: 'seen' }),
     'attendance.clock_in': () => ({ offline: true }),
     'attendance.clock_out': async (sender) => (await clockIn(sender), { offline: false }),
@@ -155,6 +165,7 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
     flour,
     deliveryId,
     saleId,
+    shiftId,
     photoKey,
     device,
     payloads,

@@ -1,7 +1,8 @@
 import { placeKindOf, type PlaceKind } from '../money/places';
 import { subtractMoney } from '../numbers/money';
+import { DRAWER_ACCOUNT } from '../shifts/drawer';
 import { accountOf } from './accounts';
-import type { PostedMoneyCount, PostedMoneyMove } from './posted-records';
+import type { PostedMoneyCount, PostedMoneyMove, PostedShift } from './posted-records';
 import type { Topic } from './topics';
 import { transfer, type RecordPosting } from './transfer';
 
@@ -44,4 +45,9 @@ export function moneyCountPostings(count: PostedMoneyCount): RecordPosting[] {
   const later = count.asLoss ? 'cashDifference' : ownersSide;
   const other = count.isFirst ? 'opening' : later;
   return transfer(other, accountOf(count.accountId, 'to'), other, count.difference);
+}
+
+/** The float was the shop's cash already, so only what the count finds is posted. */
+export function shiftPostings({ difference }: PostedShift): RecordPosting[] {
+  return difference ? transfer('cashDifference', DRAWER_ACCOUNT, 'cashDifference', difference) : [];
 }

@@ -65,6 +65,11 @@ export interface PostedMoneyCount {
   asLoss: boolean;
 }
 
+export interface PostedShift {
+  /** Null while it is open. */
+  difference: Money | null;
+}
+
 export interface PostedRecords extends Record<PostedRecordType, object> {
   sale: PostedSale;
   refund: PostedRefund;
@@ -72,4 +77,5 @@ export interface PostedRecords extends Record<PostedRecordType, object> {
   expense: PostedExpense;
   moneyMove: PostedMoneyMove;
   moneyCount: PostedMoneyCount;
+  shift: PostedShift;
 }

@@ -1,6 +1,6 @@
 import type { PostedRecordType } from '../changes/kind';
 import { expensePostings } from './expense-postings';
-import { moneyCountPostings, moneyMovePostings } from './money-postings';
+import { moneyCountPostings, moneyMovePostings, shiftPostings } from './money-postings';
 import type { PostedRecords } from './posted-records';
 import { movePostings, refundPostings, salePostings } from './trade-postings';
 import type { RecordPosting } from './transfer';
@@ -12,6 +12,7 @@ const RULES: { [Type in PostedRecordType]: (record: PostedRecords[Type]) => Reco
   expense: expensePostings,
   moneyMove: moneyMovePostings,
   moneyCount: moneyCountPostings,
+  shift: shiftPostings,
 };
 
 /**

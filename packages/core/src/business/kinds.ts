@@ -26,6 +26,7 @@ export const businessFields = z.object({
   servicePct: percentField,
   cashStep: moneyField.refine((step) => step <= LIMITS.cashStep, refusedAs('cash_step_too_large')),
   scaleLabel: scaleLabelField,
+  useShifts: z.boolean(),
   timeZone: timeZoneField,
   receiptFooter: noteField,
   photoKey: nameField.nullable(),

@@ -27,6 +27,7 @@ export const businessSchema = z.object({
   /** Cash is rounded to a multiple of this, unless it is 0. */
   cashStep: moneyFigure,
   scaleLabel: text,
+  useShifts: z.boolean(),
   timeZone: text,
   receiptFooter: text,
   /** The logo on its receipts. */
@@ -72,6 +73,7 @@ export const businessTable = syncedTable(businessSchema, {
     servicePct: 'seeShop',
     cashStep: 'seeShop',
     scaleLabel: 'seeShop',
+    useShifts: 'seeShop',
     timeZone: 'seeShop',
     receiptFooter: 'seeShop',
     photoKey: 'seeShop',

@@ -11,6 +11,9 @@ const GRANTS = {
   clockIn: ROLES,
   /** Adding a customer, and taking their instalment or deposit. */
   collectDebts: ROLES,
+  /** One's own, with its cash in and out. */
+  runShift: ROLES,
+  manageShifts: MANAGERS,
   seeAllSales: MANAGERS,
   seeAllAttendance: MANAGERS,
   /** Costs, stock history, expenses, reports and exports. */

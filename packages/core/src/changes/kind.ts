@@ -4,7 +4,7 @@ import { idField, reasonField } from '../input/fields';
 
 /** The records that have postings. */
 export type PostedRecordType =
-  'sale' | 'refund' | 'stockMove' | 'expense' | 'moneyMove' | 'moneyCount';
+  'sale' | 'refund' | 'stockMove' | 'expense' | 'moneyMove' | 'moneyCount' | 'shift';
 
 type RecordKey = string | null | undefined;
 

@@ -74,6 +74,23 @@ export const CHECK_KINDS = {
     { ...saleFacts, difference: moneyFigure, charged: charges, listed: charges },
     { inDoubt: ({ difference }) => difference, mark: 'seen' },
   ),
+  oddFloat: checkKind(
+    {
+      shiftId: text,
+      memberId: text,
+      float: moneyFigure,
+      lastShiftId: text,
+      /** The last shift's count, and the cash that was recorded as moved since. */
+      counted: moneyFigure,
+      moved: moneyFigure,
+      unexplained: moneyFigure,
+    },
+    { inDoubt: ({ unexplained }) => unexplained, mark: 'seen' },
+  ),
+  ownerTook: checkKind(
+    { shiftId: text, memberId: text, amount: moneyFigure, note: text },
+    { inDoubt: ({ amount }) => amount, mark: 'seen' },
+  ),
   dateUnknown: checkKind(sentFacts, { inDoubt: ({ total = 0 }) => total, mark: 'seen' }),
   rescued: checkKind(
     { ...sentFacts, rescuedBy: text },

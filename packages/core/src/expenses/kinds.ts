@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { itemKind, itsId, keepsMeaning, noRecord, noRecords } from '../changes/kind';
 import { idField } from '../input/fields';
 import { recordOfPlace } from '../money/places';
+import { isDrawerExpense } from '../shifts/drawer';
 import { expensePayload } from './saves';
 
 export const expenseKinds = {
   'expense.save': itemKind(expensePayload, {
-    needs: 'recordExpenses',
+    needs: { of: (expense) => (isDrawerExpense(expense) ? 'runShift' : 'recordExpenses') },
     changes: itsId,
-    refersTo: ({ paidFrom }) => [recordOfPlace(paidFrom)],
+    refersTo: ({ paidFrom, shiftId }) => [recordOfPlace(paidFrom), shiftId],
     undoes: noRecord,
     redefines: keepsMeaning,
     paid: false,

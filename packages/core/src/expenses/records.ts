@@ -24,6 +24,7 @@ export const expenseSchema = z.object({
   equipment: z.boolean(),
   /** The day on which all that was left of a spread expense fell. */
   endedOn: text.nullable(),
+  shiftId: text.nullish(),
   memberId: text,
   /** When it was first saved. Release 0.1.0 did not keep that. */
   enteredAt: text.nullish(),
@@ -55,6 +56,7 @@ export const expenseTable = syncedTable(expenseSchema, {
     months: 'seeBooks',
     equipment: 'seeBooks',
     endedOn: 'seeBooks',
+    shiftId: 'seeBooks',
     memberId: 'seeBooks',
     enteredAt: 'seeBooks',
     deleted: 'seeBooks',

@@ -36,6 +36,7 @@ export const expenseFields = z.object({
 export const expensePayload = expenseFields.partial().extend({
   id: idField,
   paidFrom: paidFromField.nullish(),
+  shiftId: idField.nullish(),
   /** As 0.1.0 sent it: paid on top of `amount`, for extra costs. */
   leftOut: moneyField.optional(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Permission } from '../business/roles';
 import { itemKind, itsId, keepsMeaning, noRecord, noRecords, undoPayload } from '../changes/kind';
 import {
   dateField,
@@ -9,6 +10,7 @@ import {
   positiveMoneyField,
   refusedAs,
 } from '../input/fields';
+import { isDrawerMove } from '../shifts/drawer';
 import { accountField, placeField, recordOfPlace } from './places';
 import { isCollection } from './records';
 import { contactFields, moneyAccountFields } from './saves';
@@ -26,7 +28,7 @@ export const moneyMoveFields = z.object({
 });
 
 const movePayload = moneyMoveFields
-  .extend(recordFields)
+  .extend({ ...recordFields, shiftId: idField.nullish() })
   .refine(({ from, to }) => from !== to, { ...refusedAs('same_place'), path: ['to'] })
   .refine(({ amount, fee }) => (fee ?? 0) <= amount, {
     ...refusedAs('fee_above_payment'),
@@ -40,9 +42,11 @@ const countPayload = z.object({
   asLoss: z.boolean().nullish(),
 });
 
-function isTillMove(move: z.output<typeof movePayload>, createdAt?: string): boolean {
+function neededToMove(move: z.output<typeof movePayload>, createdAt?: string): Permission {
   const isDated = Boolean(move.at) && Date.parse(move.at ?? '') !== Date.parse(createdAt ?? '');
-  return isCollection(move) && !isDated && !move.replaces && !move.fee;
+  if (isDated || move.replaces || move.fee) return 'recordMoney';
+  if (isCollection(move)) return 'collectDebts';
+  return isDrawerMove(move) ? 'runShift' : 'recordMoney';
 }
 
 export const moneyKinds = {
@@ -68,11 +72,14 @@ export const moneyKinds = {
     posts: [],
   }),
   'money.move': itemKind(movePayload, {
-    needs: {
-      of: (move, createdAt) => (isTillMove(move, createdAt) ? 'collectDebts' : 'recordMoney'),
-    },
+    needs: { of: neededToMove },
     changes: itsId,
-    refersTo: ({ from, to, replaces }) => [recordOfPlace(from), recordOfPlace(to), replaces],
+    refersTo: (move) => [
+      recordOfPlace(move.from),
+      recordOfPlace(move.to),
+      move.replaces,
+      isDrawerMove(move) ? move.shiftId : null,
+    ],
     undoes: ({ replaces }) => replaces,
     redefines: keepsMeaning,
     paid: false,

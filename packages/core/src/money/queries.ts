@@ -4,6 +4,7 @@ import { ACTIVITIES, CASH_SOURCES } from '../books/topics';
 import { expenseSchema } from '../expenses/records';
 import { dateField, moneyFigure, nameField, refusedAs } from '../input/fields';
 import { cursorField, datedListQuery } from '../input/queries';
+import { shiftSchema } from '../shifts/records';
 import { placeField } from './places';
 import { moneyCountSchema, moneyMoveSchema } from './records';
 
@@ -59,6 +60,7 @@ export const postingSchema = z.object({
   expense: expenseSchema.optional(),
   move: moneyMoveSchema.optional(),
   count: moneyCountSchema.optional(),
+  shift: shiftSchema.optional(),
 });
 
 export type DebtsQuery = z.infer<typeof debtsQuery>;

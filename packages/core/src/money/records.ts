@@ -67,6 +67,7 @@ export const moneyMoveSchema = moneyRecordSchema.extend({
   fee: moneyFigure,
   note: text,
   dueDate: text.nullable(),
+  shiftId: text.nullish(),
 });
 
 export const moneyCountSchema = moneyRecordSchema.extend({
@@ -87,7 +88,7 @@ export type MoneyAccount = z.infer<typeof moneyAccountSchema>;
 export type MoneyMove = z.infer<typeof moneyMoveSchema>;
 export type MoneyCount = z.infer<typeof moneyCountSchema>;
 
-/** A customer pays an instalment or a deposit: the one move that a cashier may make. */
+/** A customer pays an instalment or a deposit: a move that any cashier may make. */
 export function isCollection({ from, to }: Pick<MoneyMove, 'from' | 'to'>): boolean {
   return placeKindOf(from) === 'customer' && placeKindOf(to) === 'money';
 }
@@ -149,6 +150,7 @@ export const moneyMoveTable = syncedTable(moneyMoveSchema, {
     fee: 'seeShop',
     note: 'seeShop',
     dueDate: 'seeShop',
+    shiftId: 'seeShop',
   },
 });
 

@@ -28,6 +28,7 @@ export const refundSchema = z.object({
   rounding: moneyFigure,
   method: z.enum(PAYMENT_METHODS),
   accountId: text.nullable(),
+  shiftId: text.nullish(),
   reason: text,
   /** Also where its sale is voided. */
   cancelled: z.boolean(),
@@ -57,6 +58,7 @@ export const REFUND_FIELDS = {
   rounding: 'seeShop',
   method: 'seeShop',
   accountId: 'seeShop',
+  shiftId: 'seeShop',
   reason: 'seeShop',
   cancelled: 'seeShop',
   cancelReason: 'seeShop',

@@ -59,6 +59,7 @@ const saleFields = z.object({
   change: moneyField,
   customerId: idField.nullish(),
   dueDate: dateField.nullish(),
+  shiftId: idField.nullish(),
 });
 
 export type SalePayload = z.infer<typeof saleFields>;

@@ -6,6 +6,7 @@ import { PAYMENT_METHODS } from './records';
 export const salesQuery = datedListQuery.safeExtend({
   memberId: idField.optional(),
   itemId: idField.optional(),
+  shiftId: idField.optional(),
   paymentMethod: z.enum(PAYMENT_METHODS).optional(),
   status: z.enum(['completed', 'voided']).optional(),
   number: shortTextField.optional(),

@@ -59,6 +59,7 @@ export const saleSchema = z.object({
   change: moneyFigure,
   customerId: text.nullable(),
   dueDate: text.nullable(),
+  shiftId: text.nullish(),
   /** `pending_sync` exists only on the device that has not sent the sale yet. */
   status: z.enum(['pending_sync', 'completed', 'voided']),
   voidReason: text.nullable(),
@@ -102,6 +103,7 @@ export const saleTable = syncedTable(saleSchema, {
     change: 'seeShop',
     customerId: 'seeShop',
     dueDate: 'seeShop',
+    shiftId: 'seeShop',
     status: 'seeShop',
     voidReason: 'seeShop',
     voidedAt: 'seeShop',

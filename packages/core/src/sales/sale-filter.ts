@@ -20,6 +20,7 @@ export function matchesSalesQuery(
     (!from || day >= from) &&
     (!to || day <= to) &&
     (!memberId || sale.memberId === memberId) &&
+    (!query.shiftId || sale.shiftId === query.shiftId) &&
     (!paymentMethod || sale.payments.some(({ method }) => method === paymentMethod)) &&
     (!status || sale.status === status) &&
     (!having || Boolean(sale[having === 'correction' ? 'costCorrection' : having])) &&

@@ -27,6 +27,7 @@ export function saleRecordOf(
     payments: paymentsOf(payload),
     customerId: payload.customerId ?? null,
     dueDate: payload.dueDate ?? null,
+    shiftId: payload.shiftId ?? null,
     businessId,
     memberId,
     createdAt,

@@ -10,6 +10,7 @@ import { parseOrRefuse } from '../input/fields';
 import { moneyKinds } from '../money/kinds';
 import { refundKinds } from '../refunds/kinds';
 import { saleKinds } from '../sales/kinds';
+import { shiftKinds } from '../shifts/kinds';
 import { stockKinds } from '../stock/kinds';
 
 /** Every kind of outbox item. The server and the app each have tables that must name them all. */
@@ -21,6 +22,7 @@ export const ITEM_KINDS = {
   ...refundKinds,
   ...expenseKinds,
   ...moneyKinds,
+  ...shiftKinds,
   ...checkItemKinds,
   ...attendanceKinds,
 };

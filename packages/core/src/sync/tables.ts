@@ -13,6 +13,7 @@ import {
   moneyMoveTable,
 } from '../money/records';
 import { saleTable } from '../sales/records';
+import { shiftTable } from '../shifts/records';
 import { stockRecordTable } from '../stock/records';
 
 const TABLES = {
@@ -30,6 +31,7 @@ const TABLES = {
   coversAnswers: coversAnswerTable,
   moneyMoves: moneyMoveTable,
   moneyCounts: moneyCountTable,
+  shifts: shiftTable,
   attendance: attendanceTable,
 };
 

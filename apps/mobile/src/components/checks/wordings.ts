@@ -1,4 +1,5 @@
 import type { Charges, Check, CheckKind } from '@cashier/core';
+import { shiftCheckWordings } from '@/components/shifts/check-wordings';
 import { syncCheckWordings } from '@/components/sync/check-wordings';
 import { records } from '@/stores/records';
 import type { Navigation, Wording, Words } from './wording';
@@ -97,6 +98,7 @@ const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
         arrived: format.date(format.dayOf(facts.receivedAt)),
       }),
   },
+  ...shiftCheckWordings,
   ...syncCheckWordings,
 };
 

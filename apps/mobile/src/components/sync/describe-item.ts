@@ -96,6 +96,16 @@ const WORDINGS: Wordings = {
     figure: ({ counted }, format) => format.money(counted),
   },
   'money.cancel': { icon: 'arrow-undo-outline', name: ({ reason }) => reason, figure: null },
+  'shift.open': {
+    icon: 'lock-open-outline',
+    name: null,
+    figure: ({ float }, format) => format.money(float),
+  },
+  'shift.close': {
+    icon: 'lock-closed-outline',
+    name: null,
+    figure: ({ counted }, format) => format.money(counted),
+  },
   'check.mark': { icon: 'checkmark-done-outline', name: null, figure: null },
   'attendance.clock_in': { icon: 'log-in-outline', name: null, figure: null },
   'attendance.clock_out': { icon: 'log-out-outline', name: null, figure: null },

@@ -3,10 +3,11 @@ import type {
   BalanceSheet,
   Business,
   CashFlow,
+  CashierDifference,
+  changePasswordBody,
   Check,
   ChecksQuery,
   CheckSummary,
-  changePasswordBody,
   createBusinessBody,
   Debt,
   DebtsQuery,
@@ -20,8 +21,8 @@ import type {
   ItemStock,
   joinBody,
   ListedPosting,
-  LocalDate,
   ListedRefund,
+  LocalDate,
   Membership,
   MoneyCount,
   MoneyMove,
@@ -36,14 +37,17 @@ import type {
   PushItem,
   PushReply,
   PushResult,
-  RescueItem,
   RecoverableSession,
   recoverBody,
   Report,
+  RescueItem,
   Rework,
   Sale,
   SalesQuery,
   Session,
+  Shift,
+  ShiftReport,
+  ShiftsQuery,
   signInBody,
   signUpBody,
   StockMove,
@@ -115,6 +119,9 @@ export interface Api {
   postings(query: PostingsQuery): Promise<Page<ListedPosting>>;
   moneyMoves(query: PeriodListQuery): Promise<Page<MoneyMove>>;
   moneyCounts(query: PeriodListQuery): Promise<Page<MoneyCount>>;
+  shifts(query: ShiftsQuery): Promise<Page<Shift>>;
+  shiftReport(id: string): Promise<ShiftReport>;
+  cashierDifferences(period: Period): Promise<Page<CashierDifference>>;
   itemSales(query: PeriodListQuery): Promise<Page<ItemSales>>;
   stockReport(query: StockReportQuery): Promise<Page<ItemStock>>;
   refunds(query: PeriodListQuery): Promise<Page<ListedRefund>>;

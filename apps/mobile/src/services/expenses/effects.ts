@@ -1,4 +1,9 @@
-import { coversAnswerIn, expenseCategoryKey, savedExpenseFields } from '@cashier/core';
+import {
+  coversAnswerIn,
+  expenseCategoryKey,
+  savedExpenseFields,
+  shiftIdAfter,
+} from '@cashier/core';
 import { book } from '../money/book';
 import { expenseBooking } from '../money/bookings';
 import type { Effects } from '../records/effect';
@@ -7,7 +12,10 @@ export const expenseEffects: Effects<'expense.save' | 'expense.delete'> = {
   'expense.save'({ payload, businessId, memberId, createdAt }, { draft, utcOffsetMinutes }) {
     const current = draft.get('expenses', payload.id);
     const first = { id: payload.id, businessId, memberId, deleted: false };
-    const fields = savedExpenseFields(current, payload);
+    const fields = {
+      ...savedExpenseFields(current, payload),
+      shiftId: shiftIdAfter(payload, current),
+    };
     const saved = { ...(current ?? { ...first, enteredAt: createdAt }), ...fields };
     draft.put('expenses', saved);
     if (current) book(draft, expenseBooking(current, utcOffsetMinutes), -1);

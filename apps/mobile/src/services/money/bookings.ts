@@ -8,18 +8,20 @@ import {
   postingsOf,
   purchaseTotal,
   type Expense,
+  type InShift,
   type ListedPosting,
   type MoneyCount,
   type MoneyMove,
   type RecordPosting,
   type Refund,
   type Sale,
-  type UtcOffsetMinutes,
+  type Shift,
   type StockRecord,
+  type UtcOffsetMinutes,
 } from '@cashier/core';
 
 /** A record on this device, named as the server's list of postings names it, with all of its own. */
-export interface Booking extends Omit<ListedPosting, 'amount' | 'balanceAfter' | 'other'> {
+export interface Booking extends Omit<ListedPosting, 'amount' | 'balanceAfter' | 'other'>, InShift {
   postings: RecordPosting[];
 }
 
@@ -36,13 +38,22 @@ export function saleBooking(sale: Sale): Booking {
     dueDate,
     sale: { id, number },
     postings,
+    shiftId: sale.shiftId,
   };
 }
 
 export function refundBooking({ id, number, customerId }: Sale, refund: Refund): Booking {
   const postings = postingsOf('refund', { ...refund, ...NO_COSTS, customerId });
   const { id: recordId, createdAt: at } = refund;
-  return { recordId, kind: 'sale.refund', at, dueDate: null, sale: { id, number }, postings };
+  return {
+    recordId,
+    kind: 'sale.refund',
+    at,
+    dueDate: null,
+    sale: { id, number },
+    postings,
+    shiftId: refund.shiftId,
+  };
 }
 
 /** Undefined for a stock record that nothing pays for. */
@@ -53,10 +64,17 @@ export function deliveryBooking(record: StockRecord): Booking | undefined {
     ? deliveryValue(single.qty, deliveryCostOf(single))
     : purchase && purchaseTotal(purchase);
   if (!paid || bookedValue === undefined) return undefined;
-  const { paidFrom = null, dueDate = null } = paid;
+  const { paidFrom = null, dueDate = null, shiftId } = paid;
   const values = { bookedValue, unentered: NO_MONEY, difference: NO_MONEY, extraCost: NO_MONEY };
   const postings = postingsOf('stockMove', { term: 'purchases', ...values, paidFrom });
-  return { recordId: record.id, kind: record.kind, at: record.createdAt, dueDate, postings };
+  return {
+    recordId: record.id,
+    kind: record.kind,
+    at: record.createdAt,
+    dueDate,
+    postings,
+    shiftId,
+  };
 }
 
 export function expenseTime(
@@ -71,7 +89,15 @@ export function expenseBooking(expense: Expense, utcOffsetMinutes: UtcOffsetMinu
   const { id, date, dueDate } = expense;
   const at = expenseTime(expense, utcOffsetMinutes);
   const postings = postingsOf('expense', { ...expense, enteredOn: date });
-  return { recordId: id, kind: 'expense.save', at, dueDate, expense, postings };
+  return {
+    recordId: id,
+    kind: 'expense.save',
+    at,
+    dueDate,
+    expense,
+    postings,
+    shiftId: expense.shiftId,
+  };
 }
 
 export function moveBooking(move: MoneyMove): Booking {
@@ -82,6 +108,7 @@ export function moveBooking(move: MoneyMove): Booking {
     at,
     dueDate,
     move,
+    shiftId: move.shiftId,
     postings: postingsOf('moneyMove', move),
   };
 }
@@ -90,4 +117,17 @@ export function countBooking(count: MoneyCount): Booking {
   const found = { ...count, difference: count.difference ?? NO_MONEY };
   const postings = postingsOf('moneyCount', found);
   return { recordId: count.id, kind: 'money.count', at: count.at, dueDate: null, count, postings };
+}
+
+export function shiftBooking(shift: Shift): Booking {
+  const { id, openedAt, closedAt, difference = null } = shift;
+  const postings = postingsOf('shift', { difference });
+  return {
+    recordId: id,
+    kind: 'shift.close',
+    at: closedAt ?? openedAt,
+    dueDate: null,
+    shift,
+    postings,
+  };
 }

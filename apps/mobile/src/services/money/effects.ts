@@ -3,6 +3,7 @@ import {
   RuleError,
   savedAccountFields,
   savedContactFields,
+  shiftIdAfter,
   sumFigures,
   type MoneyCount,
   type MoneyMove,
@@ -73,7 +74,11 @@ export const moneyEffects: Effects<MoneyKind> = {
     // A pull may have brought the move that another tab has just sent.
     if (draft.get('moneyMoves', id)) return;
     const rest = { fee: fee ?? NO_MONEY, note: note ?? '', dueDate: dueDate ?? null };
-    const move = { ...begin(draft, 'moneyMoves', item), from, to, amount, ...rest };
+    const shiftId = shiftIdAfter(
+      item.payload,
+      draft.get('moneyMoves', item.payload.replaces ?? ''),
+    );
+    const move = { ...begin(draft, 'moneyMoves', item), from, to, amount, shiftId, ...rest };
     draft.put('moneyMoves', move);
     book(draft, moveBooking(move), 1);
   },

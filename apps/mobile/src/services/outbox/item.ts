@@ -45,6 +45,8 @@ const stampSchema = z.object({
   memberId: z.string(),
   /** On what is paid: who that member is, for a rescue to a server that has lost them. */
   seller: z.object({ displayName: z.string(), identity: z.string() }).optional(),
+  /** A till token could send its kind, but not this item. */
+  needsPassword: z.boolean().optional(),
   businessId: z.string(),
   attempts: z.int(),
   lastError: failureSchema.nullable(),

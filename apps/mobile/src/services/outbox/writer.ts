@@ -22,6 +22,7 @@ import { refusalOf } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
 import { dropUnsentPhotos, unsentPhotoName } from '../media/photo-names';
 import { keyOf } from '../records/tables';
+import { intoShift, isBeyondOwnShift } from '../shifts/open-shift';
 import { refuseAsFull } from '../storage/storage';
 import { takeTurns } from '../turns';
 import {
@@ -96,8 +97,12 @@ export function createWriter(device: DeviceData): Writer {
     // Stored as it must be sent after a restart; only a first attempt goes as online.
     if ('offline' in payload) payload.offline = true;
     await device.historyLoaded();
-    const item = { ...stamp(author, await installation.takeStamp()), kind, payload } as ChangeItem;
-    if (!isAllHeld(seen)) item.seen = seen;
+    const made = { ...stamp(author, await installation.takeStamp()), kind, payload } as ChangeItem;
+    const item = intoShift(device, isAllHeld(seen) ? made : { ...made, seen });
+    if (isBeyondOwnShift(device, item)) {
+      authorWho('manageShifts');
+      item.needsPassword = true;
+    }
     view.check(item);
     await outbox.append(item);
     if (kind !== 'attendance.photo' && 'photoKey' in payload && payload.photoKey !== undefined) {
@@ -116,12 +121,12 @@ export function createWriter(device: DeviceData): Writer {
     const checked = parseOrRefuse(salePayload, { ...cart, number: '-' });
     if (!(await wasSold(checked.id))) {
       const { number, ...dated } = await installation.takeSaleNumber(author.businessId, checked.id);
-      const item: ChangeItem<'sale.create'> = {
+      const item = intoShift<ChangeItem<'sale.create'>>(device, {
         ...stamp(author, dated, checked.id),
         seller: sellerOf(device),
         kind: 'sale.create',
         payload: { ...checked, number },
-      };
+      });
       if (await outbox.append(item)) return saleRecordOf(item.payload, item);
     }
     const earlier = view.records.sales.get(checked.id);

@@ -9,6 +9,7 @@ import { moneyEffects } from '../money/effects';
 import type { EffectContext, Effects } from './effect';
 import { refundEffects } from '../refunds/effects';
 import { saleEffects } from '../sales/effects';
+import { shiftEffects } from '../shifts/effects';
 import { stockEffects } from '../stock/effects';
 
 const EFFECTS: Effects<ItemKind> = {
@@ -19,6 +20,7 @@ const EFFECTS: Effects<ItemKind> = {
   ...refundEffects,
   ...expenseEffects,
   ...moneyEffects,
+  ...shiftEffects,
   ...checkEffects,
   ...attendanceEffects,
 };

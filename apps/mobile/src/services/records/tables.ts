@@ -10,8 +10,10 @@ import {
 export type Rows = { [Name in TableName]: Map<string, Row<Name>> };
 export type RowRef = readonly [table: TableName, key: string];
 
-/** The tables that the till can open without. */
-export const HISTORY_TABLES = TABLE_NAMES.filter((name) => SYNCED_TABLES[name].dayOf !== null);
+/** The tables that the till can open without. The first sale must know the open shift. */
+export const HISTORY_TABLES = TABLE_NAMES.filter(
+  (name) => SYNCED_TABLES[name].dayOf !== null && name !== 'shifts',
+);
 
 export const emptyRows = (): Rows => byTable<Rows>(() => new Map());
 

@@ -64,6 +64,7 @@ export const refundEffects: Effects<'sale.refund'> = {
     const refund: Refund = {
       ...{ id, saleId, memberId: item.memberId, createdAt, amount, ...parts, method, accountId },
       lines: lines.map((line, index) => ({ ...line, sales: lineSales[index] ?? NO_MONEY })),
+      shiftId: item.payload.shiftId ?? null,
       reason,
       cancelled: false,
       cancelReason: null,

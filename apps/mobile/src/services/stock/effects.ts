@@ -7,8 +7,10 @@ import {
   productsOf,
   roundAverage,
   RuleError,
+  shiftIdAfter,
   toMicros,
   type Average,
+  type InShift,
   type Outcome,
   type Product,
   type Quantity,
@@ -115,6 +117,7 @@ function recordStock(item: ChangeItem<StockRecordKind>, context: EffectContext):
   const { outcome, ...payload } = entry.payload;
   const { id, replaces, correctionReason = '' } = payload;
   const undoes = replaces ? draft.get('stockRecords', replaces) : undefined;
+  const shiftId = shiftIdAfter(payload as InShift, undoes?.payload as InShift | undefined);
   const ownTime = ownTimeOf(entry);
   const record: StockRecord = {
     id,
@@ -122,7 +125,7 @@ function recordStock(item: ChangeItem<StockRecordKind>, context: EffectContext):
     memberId: item.memberId,
     createdAt: ownTime ?? undoes?.createdAt ?? item.createdAt,
     enteredAt: item.createdAt,
-    payload,
+    payload: shiftId ? { ...payload, shiftId } : payload,
     cancelledAt: null,
     cancelledBy: null,
     cancelReason: null,

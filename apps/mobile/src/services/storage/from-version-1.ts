@@ -14,6 +14,7 @@ const ROWS = {
     servicePct: 0,
     cashStep: 0,
     scaleLabel: '',
+    useShifts: false,
     photoKey: null,
     address: '',
     phone: '',

@@ -10,6 +10,7 @@ import { up as checks } from './007-checks';
 import { up as money } from './008-money';
 import { up as hosting } from './009-hosting';
 import { up as selling } from './010-selling';
+import { up as shifts } from './011-shifts';
 
 /** In order of name. A released migration never changes. */
 export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) =>
   '008-money': money,
   '009-hosting': hosting,
   '010-selling': selling,
+  '011-shifts': shifts,
 };
