@@ -33,8 +33,9 @@ export function aReport(
   const totals: any = {
     ...period,
     openingStock: 0,
+    days: [{ day, sales: -sold.sales, cogs: sold.cogs, expenses: rent.amount }],
     takings: saleTakings(sale, postings, 2).map((takings) => ({ ...takings, memberId: 'cashier' })),
-    totals: [...postings, ...postingsOf('expense', rent)].map((posting) => ({ ...posting, day })),
+    totals: [...postings, ...postingsOf('expense', rent)],
   };
   const before = postingsOf('sale', aSale({ sales: 80_000, cogs: 30_000 }));
   return {

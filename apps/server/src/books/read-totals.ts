@@ -5,11 +5,14 @@ import {
   coveredSoFar,
   COVERING,
   COVERS,
+  hasMembers,
+  LISTED_FIGURES,
   monthOf,
   NO_MONEY,
   shiftDate,
   sumFigures,
   type Account,
+  type AccountFamily,
   type Balance,
   type Coverage,
   type DayTotal,
@@ -18,7 +21,7 @@ import {
 } from '@cashier/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import { asFigures, groupTotal, rowTotal } from '../db/exact-sums';
+import { asFigures, groupTotal, rowTotal, totalWhere } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
 import { balanceOf, isInFamily, postedBalances } from './balances';
 
@@ -72,60 +75,101 @@ export async function loadBalances(db: Db, businessId: string, on: LocalDate): P
   return [...(await postedBalances(db, businessId, on)), ...covered];
 }
 
-const dayTotalsWhere = (condition: RawBuilder<boolean>) =>
-  prepared((db, p: Period & { businessId: string }) =>
-    db
-      .selectFrom('dayTotals')
+const isOneOf = (accounts: readonly string[]) =>
+  sql<boolean>`"account" in (${sql.join(accounts.map(sql.lit))})`;
+
+type Within = Period & { businessId: string };
+
+const totalsIn = (db: Db, p: Within) =>
+  db
+    .selectFrom('dayTotals')
+    .where('businessId', '=', p.businessId)
+    .where('day', '>=', p.from)
+    .where('day', '<=', p.to);
+
+const dailyWhere = (condition: RawBuilder<boolean>) =>
+  prepared((db, p: Within) =>
+    totalsIn(db, p)
       .select(['day', 'account', 'topic', rowTotal.as('amount')])
-      .where('businessId', '=', p.businessId)
-      .where('day', '>=', p.from)
-      .where('day', '<=', p.to)
       .where(condition)
       .orderBy('day'),
   );
 
-const PLACES = sql.join(['money', ...CONTACT_KINDS].map(isInFamily), sql` or `);
+const NO_PLACE = sql<boolean>`not (${sql.join(['money', ...CONTACT_KINDS].map(isInFamily), sql` or `)})`;
+
+/** Each sum has the first of its days. */
+const summedBy = (...spans: RawBuilder<string>[]) =>
+  prepared((db, p: Within) =>
+    totalsIn(db, p)
+      .select([sql<LocalDate>`min("day")`.as('day'), 'account', 'topic', groupTotal.as('amount')])
+      .where(NO_PLACE)
+      .groupBy([...spans, 'topic', 'account']),
+  );
 
 const READERS = {
-  all: dayTotalsWhere(sql`true`),
-  money: dayTotalsWhere(sql`substr("account", 1, 6) = 'money:'`),
-  /** All but the money accounts and the debts. */
-  trade: dayTotalsWhere(sql`not (${PLACES})`),
+  /** These three are in order of day. */
+  daily: dailyWhere(sql`true`),
+  dailyMoney: dailyWhere(sql`substr("account", 1, 6) = 'money:'`),
+  dailyUnrecorded: dailyWhere(isOneOf(LISTED_FIGURES.unrecorded)),
+  /** These two leave out the money accounts and the debts. */
+  monthly: summedBy(sql`substr("day", 1, 7)`),
+  whole: summedBy(),
 };
 
-/** The stored totals of a period, in order of day. */
+type TotalsKind = keyof typeof READERS;
+
+/** The stored totals of a period. */
 export async function postedTotals(
   db: Db,
   businessId: string,
   { from, to }: Period,
-  accounts: keyof typeof READERS,
+  kind: TotalsKind,
 ): Promise<DayTotal[]> {
-  return asFigures(await READERS[accounts](db, { businessId, from, to }));
+  return asFigures(await READERS[kind](db, { businessId, from, to }));
 }
 
-/** Adds what expenses cover to totals that begin on `from`. */
-export async function withCovered(
+/** What expenses cover on each day of a period, and on a part of the next whose totals are given. */
+export async function loadCovered(
   db: Db,
   businessId: string,
-  from: LocalDate,
-  totals: DayTotal[],
+  period: Period,
+  nextDay: readonly DayTotal[] = [],
 ): Promise<DayTotal[]> {
-  const covered = coveredByDay(await loadCoverages(db, businessId, shiftDate(from, -1)), totals);
-  return covered.length > 0
-    ? [...totals, ...covered].sort((a, b) => compareText(a.day, b.day))
-    : totals;
+  const before = await loadCoverages(db, businessId, shiftDate(period.from, -1));
+  if (before.length === 0) return [];
+  return coveredByDay(before, [
+    ...(await postedTotals(db, businessId, period, 'dailyUnrecorded')),
+    ...nextDay,
+  ]);
 }
 
+/** In order of day. */
 export async function loadTotals(
   db: Db,
   businessId: string,
   period: Period,
-  accounts: 'all' | 'trade',
+  kind: TotalsKind,
 ): Promise<DayTotal[]> {
-  return withCovered(
-    db,
-    businessId,
-    period.from,
-    await postedTotals(db, businessId, period, accounts),
+  const totals = [
+    ...(await postedTotals(db, businessId, period, kind)),
+    ...(await loadCovered(db, businessId, period)),
+  ];
+  return totals.sort((a, b) => compareText(a.day, b.day));
+}
+
+/** For each day that has any, the sum of some families of accounts. A debit is positive. */
+export function dailySumsOf<Name extends string>(figures: Record<Name, readonly AccountFamily[]>) {
+  const sums = Object.entries<readonly AccountFamily[]>(figures).map(([name, families]) => {
+    const isCounted = sql.join(
+      [isOneOf(families), ...families.filter(hasMembers).map(isInFamily)],
+      sql` or `,
+    );
+    return totalWhere(isCounted).as(name);
+  });
+  return prepared((db, p: Within) =>
+    totalsIn(db, p)
+      .select(['day', ...sums])
+      .groupBy('day')
+      .$castTo<{ day: LocalDate } & Record<Name, number>>(),
   );
 }

@@ -27,6 +27,10 @@ const whole = (billions: string, amount: string): RawBuilder<number> =>
 export const rowTotal = whole('"billions"', '"amount"');
 export const groupTotal = whole('coalesce(sum("billions"), 0)', 'coalesce(sum("amount"), 0)');
 
+export function totalWhere(condition: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`coalesce(sum(${rowTotal}) filter (where ${condition}), 0)`;
+}
+
 export function asFigures<Row extends { amount: number }>(
   rows: Row[],
 ): (Row & { amount: Money })[] {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { expenseCategoryKey } from '@cashier/core';
 import { expect, it } from 'vitest';
 import { bookkeeper } from '../testing/bookkeeper';
 import { testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
+import { STORED_ANSWERS, storedClient, storedServer } from '../testing/stored-shop';
 
 const newShop = async () => bookkeeper(await openShop(await testServer()));
 
@@ -55,4 +57,22 @@ it('takes what 0.1.0 left out of an expense as a part that covers extra costs', 
     { amount: 800, covers: null },
     { id, amount: 1_000, covers: 'extra' },
   ]);
+});
+
+it('turns what a stored expense left out into one that covers extra costs', async () => {
+  const owner = storedClient(await storedServer(), 'owner');
+  const stored = STORED_ANSWERS.stored.expenses.filter(({ leftOut }) => leftOut > 0);
+  const covering = (await bookkeeper(owner).list('/expenses')).filter(({ covers }) => covers);
+  expect(stored).not.toEqual([]);
+  expect(covering).toMatchObject(
+    stored.map(({ id, amount, leftOut }) => ({
+      id,
+      amount: amount + leftOut,
+      covers: 'extra',
+      paidFrom: 'owner',
+    })),
+  );
+  expect((await owner.pull()).coversAnswers).toContainEqual(
+    expect.objectContaining({ id: expenseCategoryKey(stored[0].category), covers: 'extra' }),
+  );
 });

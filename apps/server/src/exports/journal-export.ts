@@ -37,7 +37,7 @@ export async function loadJournal(
   return journalEntries({
     from: period.from,
     opening: await loadBalances(db, businessId, shiftDate(period.from, -1)),
-    totals: await loadTotals(db, businessId, period, 'all'),
+    totals: await loadTotals(db, businessId, period, 'daily'),
     names: new Map([
       ...distinctNames(await loadNames(db, businessId, 'contacts')),
       ...distinctNames(await loadNames(db, businessId, 'moneyAccounts')),

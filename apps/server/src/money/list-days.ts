@@ -25,7 +25,7 @@ export async function listDays(
   now: number,
 ): Promise<Page<ListedPosting>> {
   const last = cursor ? decodeCursor(z.iso.date(), cursor) : (to ?? dayAt(now, timeZone));
-  const totals = await loadTotals(db, id, { from, to: last }, 'trade');
+  const totals = await loadTotals(db, id, { from, to: last }, 'dailyUnrecorded');
   const own = totals.filter(({ account }) => accounts.includes(account));
   const days = [...sumsBy(own, ({ day }) => day)].filter(([, amount]) => amount !== 0).reverse();
   const [nextDay] = days[PAGE_SIZE] ?? [];

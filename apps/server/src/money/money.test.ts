@@ -73,6 +73,21 @@ describe('money and debts', () => {
     expect(await shop.list('/sales?paymentMethod=cash')).toHaveLength(1);
   });
 
+  it('books what the household takes as drawings, not as a cost', async () => {
+    const rice = await shop.product();
+    await shop.stockIn(rice, 10, 6_000);
+    await shop.sell([[rice, 5]]);
+    await shop.moveMoney('cash', 'owner', 30_000);
+    await shop.record('stock.out', { productId: rice.id, qty: 2, use: 'owner' });
+    expect((await shop.report()).profit).toBe(20_000);
+    expect(await shop.balance()).toMatchObject({ drawings: 42_000, money: 20_000, stock: 18_000 });
+    expect(await shop.list('/postings?place=owner')).toMatchObject([
+      { kind: 'stock.out', amount: 12_000, balanceAfter: -18_000 },
+      { kind: 'money.move', amount: 30_000 },
+      { kind: 'stock.in', amount: -60_000 },
+    ]);
+  });
+
   it("spreads a year's rent", async () => {
     await spend(10_000_000, { months: 12 });
     expect((await shop.report(...JANUARY)).expenses).toBe(833_333);
@@ -179,6 +194,16 @@ describe('money and debts', () => {
     ]);
     await shop.voidSale(sale);
     expect((await shop.report()).expenses).toBe(2_000_000);
+  });
+
+  it('counts goods once where their deliveries are entered as expenses', async () => {
+    await shop.sell([[await shop.product({ purchaseCost: 6_000 }), 100]]);
+    await spend(600_000, { category: 'Pasar', covers: 'goods' });
+    expect(await shop.report()).toMatchObject({
+      netProfit: 400_000,
+      stockValuation: 0,
+      belowZero: [{ qty: -100 }],
+    });
   });
 
   it('compares a running month with as much of the last one', async () => {

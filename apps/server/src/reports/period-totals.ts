@@ -1,5 +1,7 @@
 import {
+  DAY_FIGURES,
   matchingDayBefore,
+  postedFigures,
   previousPeriod,
   profitFigures,
   shiftDate,
@@ -13,7 +15,7 @@ import {
 } from '@cashier/core';
 import { sql } from 'kysely';
 import { balanceOf } from '../books/balances';
-import { loadTotals, postedTotals, withCovered } from '../books/read-totals';
+import { dailySumsOf, loadCovered, loadTotals, postedTotals } from '../books/read-totals';
 import { recountDay } from '../books/recount';
 import { instantOn, wallClockIn } from '../business/time-zone';
 import type { Db } from '../db/database';
@@ -35,16 +37,26 @@ const sumTakings = prepared((db, p: Period & { businessId: string }) =>
     .groupBy(['memberId', 'method']),
 );
 
+const sumDays = dailySumsOf(DAY_FIGURES);
+
 export async function loadPeriodTotals(
   db: Db,
   businessId: string,
   { from, to }: Period,
 ): Promise<PeriodTotals> {
+  const covered = await loadCovered(db, businessId, { from, to });
+  const coveredDays = covered.map((total) => ({
+    day: total.day,
+    sales: 0,
+    cogs: 0,
+    expenses: postedFigures([total]).expenses,
+  }));
   return {
     from,
     to,
     openingStock: await balanceOf(db, businessId, ['stock'], shiftDate(from, -1)),
-    totals: await loadTotals(db, businessId, { from, to }, 'trade'),
+    totals: [...(await postedTotals(db, businessId, { from, to }, 'whole')), ...covered],
+    days: [...(await sumDays(db, { businessId, from, to })), ...coveredDays],
     takings: await sumTakings(db, { businessId, from, to }),
   };
 }
@@ -61,26 +73,18 @@ export async function loadPreviousProfit(
   const lastDay = matchingDayBefore(period, today);
   if (lastDay === null) {
     return {
-      ...profitFigures(whole, await loadTotals(db, business.id, whole, 'trade')),
+      ...profitFigures(whole, await loadTotals(db, business.id, whole, 'whole')),
       until: null,
     };
   }
   const until = instantOn(lastDay, time, business.timeZone) + (now % 1000);
-  const { from } = whole;
-  const earlier = await postedTotals(
-    db,
-    business.id,
-    { from, to: shiftDate(lastDay, -1) },
-    'trade',
-  );
-  const last = (await recountDay(db, business, lastDay, until + 1)).totals.rows();
+  const earlier = { from: whole.from, to: shiftDate(lastDay, -1) };
+  const counted = (await recountDay(db, business, lastDay, until + 1)).totals.rows();
+  const last = counted.map((row) => ({ ...row, amount: sumFigures(Number(row.amount)) }));
   const totals = [
-    ...earlier,
-    ...last.map((row) => ({ ...row, amount: sumFigures(Number(row.amount)) })),
+    ...(await postedTotals(db, business.id, earlier, 'whole')),
+    ...last,
+    ...(await loadCovered(db, business.id, earlier, last)),
   ];
-  const profit = profitFigures(
-    { from, to: lastDay },
-    await withCovered(db, business.id, from, totals),
-  );
-  return { ...profit, until: toIso(until) };
+  return { ...profitFigures({ from: whole.from, to: lastDay }, totals), until: toIso(until) };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EXPORT_FILES, LIMITS, SINCE_THE_START } from '@cashier/core';
 import { describe, expect, it } from 'vitest';
 import { checkBooks } from '../books/check';
@@ -42,6 +43,30 @@ it('gives a day the 25 hours that it has when the clocks go back', async () => {
   expect(days.map(({ sales }) => sales)).toEqual([0, 10_000, 20_000, 10_000]);
   expect(await shop.list('/sales?from=2025-10-26&to=2025-10-26')).toHaveLength(2);
 });
+
+it.each([2, 510])(
+  'lists what was below zero on a day, when %i products have moved since',
+  async (moved) => {
+    const shop = await newShop();
+    const { client } = shop;
+    const products = Array.from({ length: moved }, (_, index) => ({
+      id: randomUUID(),
+      name: `P${index}`,
+      price: 1,
+    }));
+    await pushAll(
+      client,
+      products.map((product) => client.item('product.save', product)),
+    );
+    await shop.sell([[products[0]!, 3]], { at: '2026-01-10T03:00:00Z' });
+    await shop.stockIn(products[0]!, 9, 1, '2026-01-12T03:00:00Z');
+    await shop.sell(products.map((product) => [product, 1]));
+    const belowZero = async (day: string) => (await shop.report(`2026-01-${day}`)).belowZero;
+    expect([await belowZero('09'), await belowZero('12')]).toEqual([[], []]);
+    expect(await belowZero('11')).toEqual([{ id: products[0]!.id, name: 'P0', qty: -3 }]);
+    expect(await belowZero('15')).toHaveLength(moved - 1);
+  },
+);
 
 describe('at the limits of exact numbers', () => {
   async function expectBooksToWork(shop: Bookkeeper) {

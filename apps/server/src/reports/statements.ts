@@ -58,7 +58,7 @@ export async function loadBalanceSheet(
 }
 
 export async function loadCashFlow(db: Db, { id }: Business, period: Period): Promise<CashFlow> {
-  return cashFlowFigures(period, await postedTotals(db, id, period, 'money'), {
+  return cashFlowFigures(period, await postedTotals(db, id, period, 'dailyMoney'), {
     before: balanceFigures(await loadBalances(db, id, shiftDate(period.from, -1))),
     after: balanceFigures(await loadBalances(db, id, period.to)),
   });
@@ -66,7 +66,7 @@ export async function loadCashFlow(db: Db, { id }: Business, period: Period): Pr
 
 export async function loadMonths(db: Db, { id }: Business, to: LocalDate): Promise<Months> {
   const period = twelveMonthsTo(to);
-  return { months: monthFigures(period, await loadTotals(db, id, period, 'trade')) };
+  return { months: monthFigures(period, await loadTotals(db, id, period, 'monthly')) };
 }
 
 export async function loadTaxYear(db: Db, business: Business, year: number): Promise<TaxYear> {

@@ -36,6 +36,8 @@ const findStockOf = preparedIn((db, ids: string[], p: { businessId: string; end:
   stockBefore(db, p).where('id', 'in', ids),
 );
 
+const MOST_TO_LOOK_UP = 500;
+
 /** Each product that has ever been below zero, with one step on the index for each. */
 const findEverShort = prepared((db, p: { businessId: string }) => {
   const firstAfter = (id: unknown) => sql`(select min("productId") from "stockMoves"
@@ -50,6 +52,16 @@ const findEverShort = prepared((db, p: { businessId: string }) => {
     .select('id')
     .where('id', 'is not', null);
 });
+
+/** Only these can have been below zero at `end`. For today they are few. */
+const findShortOrMoved = prepared((db, p: { businessId: string; end: number }) =>
+  db
+    .selectFrom('stockLevels')
+    .select('id')
+    .where('businessId', '=', p.businessId)
+    .where((eb) => eb.or([eb('qtyAfter', '<', sql.lit(0)), eb('lastMoveAt', '>=', p.end)]))
+    .limit(sql.lit(MOST_TO_LOOK_UP + 1)),
+);
 
 const findNames = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
@@ -95,8 +107,15 @@ export async function loadStockBelowZero(
   { id: businessId, timeZone }: Business,
   date: LocalDate,
 ): Promise<ItemStock[]> {
-  const ids = (await findEverShort(db, { businessId })).map(({ id }) => id);
-  const rows = await findStockOf(db, ids, { businessId, end: dayEnd(date, timeZone) });
+  const end = dayEnd(date, timeZone);
+  const recent = await findShortOrMoved(db, { businessId, end });
+  const suspects =
+    recent.length > MOST_TO_LOOK_UP ? await findEverShort(db, { businessId }) : recent;
+  const rows = await findStockOf(
+    db,
+    suspects.map(({ id }) => id),
+    { businessId, end },
+  );
   return withNames(
     db,
     businessId,

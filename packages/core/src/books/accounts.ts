@@ -80,6 +80,8 @@ export const LISTED_FIGURES = {
   taxSettled: ['taxSettled'],
 } as const satisfies Record<string, Account[]>;
 
+export const hasMembers = (family: AccountFamily): boolean => family in FAMILIES;
+
 export function familyOf(account: Account): AccountFamily {
   const colon = account.indexOf(':');
   return (colon < 0 ? account : account.slice(0, colon)) as AccountFamily;

@@ -43,6 +43,13 @@ export function sidesOf(
 
 export const SALES_ACCOUNTS = ['sales', 'discounts', 'refunds', 'service', 'rounding'] as const;
 
+/** The figures that a report has for each day, and the accounts of each. */
+export const DAY_FIGURES = {
+  sales: SALES_ACCOUNTS,
+  cogs: ['cogs', 'costCorrections'],
+  expenses: ['expense', ...EXPENSE_SOURCES],
+} as const;
+
 export const PROFIT_FIGURES = [
   /** The items' prices, before discounts and without any tax. */
   'grossSales',
@@ -75,8 +82,8 @@ export type PostedFigures = Record<(typeof PROFIT_FIGURES)[number], Money>;
 export function postedFigures(postings: readonly Balance[]): PostedFigures {
   const { debit, credit } = sidesOf(postings);
   const sales = credit(...SALES_ACCOUNTS);
-  const cogs = debit('cogs', 'costCorrections');
-  const expenses = debit('expense', ...EXPENSE_SOURCES);
+  const cogs = debit(...DAY_FIGURES.cogs);
+  const expenses = debit(...DAY_FIGURES.expenses);
   const netProfit = sumFigures(sales, -cogs, -expenses);
   const profitAfterStock = sumFigures(netProfit, credit('stockCounts', 'costDifferences'));
   return {

@@ -1,11 +1,18 @@
 import { EXPENSE_SOURCES, familyOf, memberOfFamily } from '../books/accounts';
 import type { Takings, TakingsAmount } from '../books/takings';
-import { postedFigures, stockChange, sumsBy, type Balance, type DayTotal } from '../books/totals';
+import {
+  postedFigures,
+  stockChange,
+  sumsBy,
+  type Balance,
+  type DAY_FIGURES,
+} from '../books/totals';
+import type { Posting } from '../books/transfer';
 import { compareText } from '../collections/compare-text';
 import { groupBy } from '../collections/group-by';
 import { sumFigures, type Money } from '../numbers/money';
 import { PAYMENT_METHODS } from '../sales/records';
-import { datesIn, type Period } from '../time/periods';
+import { datesIn, type LocalDate, type Period } from '../time/periods';
 import type { ItemSales, Profit, Report } from './schemas';
 
 type MemberTakings = Takings & { memberId: string };
@@ -13,7 +20,9 @@ type MemberTakings = Takings & { memberId: string };
 /** Everything that a period's report is derived from. */
 export interface PeriodTotals extends Period {
   openingStock: Money;
-  totals: readonly DayTotal[];
+  totals: readonly Posting[];
+  /** The debits of `DAY_FIGURES`. A day may have any number of entries. */
+  days: readonly ({ day: LocalDate } & Record<keyof typeof DAY_FIGURES, number>)[];
   takings: readonly MemberTakings[];
 }
 
@@ -69,10 +78,16 @@ function cashiers(takings: readonly MemberTakings[]): Report['cashiers'] {
 }
 
 function days(period: PeriodTotals): Report['days'] {
-  const byDay = groupBy(period.totals, 'day');
+  const byDay = groupBy(period.days, 'day');
   return datesIn(period).map((date) => {
-    const { sales, cogs, expenses } = postedFigures(byDay.get(date) ?? []);
-    return { date, sales, cogs, expenses };
+    const debit = (name: keyof typeof DAY_FIGURES): Money =>
+      sumFigures(...(byDay.get(date) ?? []).map((sums) => sums[name]));
+    return {
+      date,
+      sales: sumFigures(-debit('sales')),
+      cogs: debit('cogs'),
+      expenses: debit('expenses'),
+    };
   });
 }
 
