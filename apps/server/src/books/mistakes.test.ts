@@ -42,6 +42,8 @@ describe('a wrong delivery', () => {
     });
     expect((await shop.client.pullFrom(cursor)).changes.sales).toMatchObject([corrected]);
     expect(await shop.list('/sales?having=correction')).toMatchObject([{ id: sale }]);
+    const cashier = await addStaff(shop.client, 'cashier');
+    expect((await cashier.request('GET', '/sales?having=correction')).status).toBe(403);
     expect(await shop.report('2026-01-13')).toMatchObject({
       cogs: 24_000,
       costCorrections: -216_000,

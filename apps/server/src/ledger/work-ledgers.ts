@@ -29,7 +29,7 @@ export async function closePass(pass: LedgerPass): Promise<void> {
   await storeLevels(pass);
   await pass.rollups.write(db);
   const isLeft = marks.mayHaveAny;
-  const from = Math.min(counters.reworkFrom ?? Infinity, marks.earliestAdded);
+  const from = Math.min(counters.reworkFrom ?? pass.change.now, marks.earliestAdded);
   counters.reworkFrom = isLeft ? from : null;
   if (isLeft) counters.reworkTo = Math.max(counters.reworkTo, pass.change.now);
   await saveCounters(db, counters);

@@ -42,6 +42,9 @@ export function saleRoutes(app: App, { database, clock }: Services): void {
     },
     async (request) => {
       const { business, member } = membershipOf(request);
+      if (request.query.having === 'correction' && !can(member.role, 'seeBooks')) {
+        throw new Refusal('forbidden');
+      }
       const span = spanOf(request.query, business.timeZone);
       span.start = Math.max(span.start, oldestVisible({ business, member }, clock()));
       const { items, next } = await readerFor({ business, member }).read((db) =>
