@@ -63,8 +63,8 @@ const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
         paid: format.money(facts.paid),
         expected: format.money(facts.expected),
       }),
-    fix: ({ facts: { productId } }, navigation) =>
-      navigation.navigate('StockHistory', { productId }),
+    fix: ({ facts: { recordId } }, navigation) =>
+      navigation.navigate('StockRecord', { id: recordId }),
   },
   salePrice: {
     ...ofSale,
