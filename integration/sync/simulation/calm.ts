@@ -49,5 +49,7 @@ export async function calmDown(world: World): Promise<void> {
   for (let round = 0; round < 2; round++) {
     for (const till of world.tills) for (const user of till.staff) await syncAs(world, till, user);
   }
+  // A report waits for the rework, which may change what a till has just pulled.
+  await world.owner.get('/reports/balance');
   for (const { phone } of world.tills) await phone.sync();
 }

@@ -4,6 +4,7 @@ import { keyOf } from '@/services/records/tables';
 import { checkBooks } from '../../../apps/server/src/books/check';
 import { checksOf, idsOf, MINUTE } from '../support/shop';
 import { wrongClockOf } from './mishaps';
+import { confirmedShifts } from './shifts';
 import { OPENING_STOCK, type World } from './world';
 
 const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
@@ -73,7 +74,9 @@ export async function expectEveryChange(world: World): Promise<void> {
   const spent = world.payloadsOf('expense.save').filter(({ id }) => !deleted.includes(id));
   expect(await owner.get('/reports?from=2026-01-01&to=2026-03-31')).toMatchObject({
     collected: sum(sales.map(({ total }) => total)) - sum(refunds.map(({ amount }) => amount)),
-    expenses: sum(spent.map(({ amount }) => amount)),
+    expenses:
+      sum(spent.map(({ amount }) => amount)) -
+      sum(confirmedShifts(world).map(({ difference }) => difference ?? 0)),
   });
   expect([await checksOf(owner, 'notRestored'), await checksOf(owner, 'standIn')]).toEqual([
     [],

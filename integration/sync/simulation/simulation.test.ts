@@ -8,6 +8,7 @@ import {
   expectTillsEqualServer,
 } from './expectations';
 import { disturbNetwork, MISHAPS, step } from './mishaps';
+import { expectEachShift } from './shifts';
 import { World } from './world';
 
 // A seed signs in some fifty times, which at Argon2's real cost would be half of its work.
@@ -37,6 +38,7 @@ test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
     const books = await salesInBooks(world.owner);
     expectEachSaleOnce(world, books);
     await expectDatesKnownOrListed(world, books);
+    await expectEachShift(world);
     await expectEveryChange(world);
     await expectTillsEqualServer(world);
     count('confirmed sales', world.confirmed.size);

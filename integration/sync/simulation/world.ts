@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ItemKind } from '@cashier/core';
 import { ignoreExpected } from '@/services/failure';
 import type { PaidCart } from '@/services/outbox/writer';
+import { openShiftOf } from '@/services/shifts/open-shift';
 import type { Client } from '../../../apps/server/src/testing/client';
 import { startMemoryServer, type MemoryServer } from '../support/memory-server';
 import { cartOf, phoneOf, type Phone, type Sellable } from '../support/phone';
@@ -25,6 +26,7 @@ export interface ConfirmedSale {
   number: string;
   memberId: string;
   soldAt: number;
+  shiftId: string | undefined;
 }
 
 /** A shop with three tills, and a plain account of what their screens have confirmed. */
@@ -38,7 +40,7 @@ export class World {
   menu!: (Sellable & { takes: [productId: string, qty: number] })[];
   readonly confirmed = new Map<string, ConfirmedSale>();
   /** Every other change that a screen has confirmed, in the order in which they were made. */
-  readonly changes: { kind: ItemKind; payload: any }[] = [];
+  readonly changes: { kind: ItemKind; payload: any; shiftId: string | undefined }[] = [];
   backup: Buffer | undefined;
   /** How far the server's clock is from the true time. */
   serverSkewMs = 0;
@@ -111,8 +113,9 @@ export class World {
     kind: Exclude<ItemKind, 'sale.create'>,
     payload: object,
   ): Promise<void> {
+    const shiftId = openShiftOf(phone.app)?.id;
     await phone.app.submit(kind, payload as never);
-    this.changes.push({ kind, payload });
+    this.changes.push({ kind, payload, shiftId });
   }
 
   private newCart({ phone: { records } }: Till): PaidCart | undefined {
@@ -137,7 +140,8 @@ export class World {
     const sale = cart && (await till.phone.app.recordSale(cart).catch(ignoreExpected));
     if (!cart || !sale) return;
     const { number, memberId } = sale;
-    this.confirmed.set(sale.id, { cart, number, memberId, soldAt: this.trueTime });
+    const shiftId = sale.shiftId ?? undefined;
+    this.confirmed.set(sale.id, { cart, number, memberId, shiftId, soldAt: this.trueTime });
     till.unconfirmed = undefined;
   }
 }

@@ -13,6 +13,7 @@ import { moneyRoutes } from '@/screens/money/routes';
 import { reportsRoutes } from '@/screens/reports/routes';
 import { salesRoutes } from '@/screens/sales/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
+import { shiftsRoutes } from '@/screens/shifts/routes';
 import { stockRoutes } from '@/screens/stock/routes';
 import { syncRoutes } from '@/screens/sync/routes';
 import { useMe } from '@/stores/session';
@@ -31,6 +32,7 @@ const DETAIL_ROUTES = Object.entries({
   ...reportsRoutes,
   ...salesRoutes,
   ...settingsRoutes,
+  ...shiftsRoutes,
   ...stockRoutes,
   ...syncRoutes,
 });

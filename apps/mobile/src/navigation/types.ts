@@ -14,6 +14,7 @@ import type { MoneyParams } from '@/screens/money/params';
 import type { ReportsParams } from '@/screens/reports/params';
 import type { SalesParams } from '@/screens/sales/params';
 import type { SettingsParams } from '@/screens/settings/params';
+import type { ShiftsParams } from '@/screens/shifts/params';
 import type { StockParams } from '@/screens/stock/params';
 import type { SyncParams } from '@/screens/sync/params';
 
@@ -34,6 +35,7 @@ export type DetailParams = AttendanceParams &
   ReportsParams &
   SalesParams &
   SettingsParams &
+  ShiftsParams &
   StockParams &
   SyncParams;
 export type AppParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & DetailParams;

@@ -9,7 +9,10 @@ export const expenseKinds = {
   'expense.save': itemKind(expensePayload, {
     needs: { of: (expense) => (isDrawerExpense(expense) ? 'runShift' : 'recordExpenses') },
     changes: itsId,
-    refersTo: ({ paidFrom, shiftId }) => [recordOfPlace(paidFrom), shiftId],
+    refersTo: (expense) => [
+      recordOfPlace(expense.paidFrom),
+      isDrawerExpense(expense) ? expense.shiftId : null,
+    ],
     undoes: noRecord,
     redefines: keepsMeaning,
     paid: false,

@@ -8,6 +8,7 @@ import {
 } from '@cashier/core';
 import { useTranslation } from 'react-i18next';
 import { categoryIcon } from '@/components/expenses/category-icon';
+import { useMemberName } from '@/hooks/business/use-member-name';
 import { useLanguage } from '@/hooks/language/use-language';
 import { usePlaceName } from '@/hooks/money/use-place-name';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -20,7 +21,7 @@ interface About extends Look {
   open?: () => void;
 }
 
-type Described = Pick<Entry, 'kind' | 'recordId' | 'sale' | 'expense' | 'move' | 'count'>;
+type Described = Pick<Entry, 'kind' | 'recordId' | 'sale' | 'expense' | 'move' | 'count' | 'shift'>;
 
 /** Names and opens the record behind a posting. `within` is the place that needs no naming. */
 export function useEntryAbout(): (entry: Described, within?: Place) => About {
@@ -28,6 +29,7 @@ export function useEntryAbout(): (entry: Described, within?: Place) => About {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const placeName = usePlaceName();
+  const memberName = useMemberName();
 
   function partiesOf(move: MoneyMove, within?: Place): string {
     const hasName = (place: Place): boolean =>
@@ -38,7 +40,7 @@ export function useEntryAbout(): (entry: Described, within?: Place) => About {
       .join(' → ');
   }
 
-  return ({ kind, recordId, sale, expense, move, count }, within) => {
+  return ({ kind, recordId, sale, expense, move, count, shift }, within) => {
     if (sale) {
       const isRefund = kind === 'sale.refund';
       return {
@@ -64,6 +66,15 @@ export function useEntryAbout(): (entry: Described, within?: Place) => About {
         title: t(`money.acts.${actOf(move)}.name`),
         note: [partiesOf(move, within), move.note].filter(Boolean).join(' · '),
         open: () => navigation.navigate('MoneyRecord', { move }),
+      };
+    }
+    if (shift) {
+      return {
+        icon: 'lock-closed-outline',
+        tone: 'warn',
+        title: t('shifts.entry'),
+        note: memberName(shift.memberId),
+        open: () => navigation.navigate('ShiftReport', { shiftId: shift.id }),
       };
     }
     if (count) {

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chart, useMeasuredWidth } from '@/components/charts/chart';
 import { cashChart, FLOW_COLORS } from '@/components/charts/report-charts';
+import { DifferencesCard } from '@/components/shifts/differences-card';
 import { Card, Divider, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useCashFlow } from '@/hooks/reports/use-statements';
@@ -99,6 +100,7 @@ export function MoneySection({ report }: { report: Report }): ReactElement {
           )}
           {report.paymentBreakdown.length > 0 && <PaymentsCard report={report} />}
           {report.cashiers.length > 0 && <CashiersCard report={report} />}
+          <DifferencesCard period={report} />
         </>
       }
     />

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChecksCard } from '@/components/checks/checks-card';
 import { ProfitDoubt } from '@/components/checks/profit-doubt';
+import { DifferencesCard } from '@/components/shifts/differences-card';
 import { Card, EmptyState, ListRow } from '@/components/ui';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
@@ -72,6 +73,7 @@ function ProfitSection({ report, isAll }: { report: Report; isAll: boolean }): R
     cashiers: isAll && report.cashiers.length > 0 && (
       <CashiersCard key="cashiers" report={report} />
     ),
+    differences: isAll && <DifferencesCard key="differences" period={report} />,
     statements: isAll && <StatementsLink key="statements" report={report} />,
   } satisfies Record<string, ReactNode>;
   return (
@@ -80,7 +82,7 @@ function ProfitSection({ report, isAll }: { report: Report; isAll: boolean }): R
       <ProfitDoubt report={report} />
       {useIsWide() ? (
         <Columns
-          left={[cards.profit, cards.spending, cards.stock, cards.cashiers]}
+          left={[cards.profit, cards.spending, cards.stock, cards.cashiers, cards.differences]}
           right={[cards.checks, cards.timeline, cards.best, cards.payments, cards.statements]}
         />
       ) : (

@@ -1,27 +1,28 @@
-import type { Check, Money } from '@cashier/core';
-import type { Navigation, Wording, Words } from '@/components/checks/wording';
+import { sumFigures, type Check } from '@cashier/core';
+import type { Wording, Words } from '@/components/checks/wording';
 
 type ShiftCheckKind = 'oddFloat' | 'ownerTook';
 
-const ofShift = {
-  name: ({ at, facts }: Check<ShiftCheckKind>, { format, memberName }: Words) =>
-    `${memberName(facts.memberId)} · ${format.dateTime(at, 'short')}`,
-  fix: ({ facts }: Check<ShiftCheckKind>, navigation: Navigation) => void [facts, navigation],
-};
+const name = ({ at, facts }: Check<ShiftCheckKind>, { format, memberName }: Words): string =>
+  `${memberName(facts.memberId)} · ${format.dateTime(at, 'short')}`;
 
 export const shiftCheckWordings: { [Kind in ShiftCheckKind]: Wording<Check<Kind>> } = {
   oddFloat: {
-    ...ofShift,
     icon: 'cash-outline',
+    name,
     detail: ({ facts }, { t, format }) =>
       t('checks.kinds.oddFloat.detail', {
         float: format.money(facts.float),
-        left: format.money((facts.counted + facts.moved) as Money),
+        left: format.money(sumFigures(facts.counted, facts.moved)),
       }),
+    fix: ({ facts }, navigation) =>
+      navigation.navigate('ShiftReport', { shiftId: facts.shiftId, gap: facts }),
   },
   ownerTook: {
-    ...ofShift,
     icon: 'hand-left-outline',
+    name,
     detail: ({ facts }, { t }) => facts.note || t('checks.kinds.ownerTook.detail'),
+    fix: ({ facts: { shiftId } }, navigation) =>
+      navigation.navigate('ShiftEntries', { shiftId, term: 'cashOut' }),
   },
 };

@@ -15,6 +15,7 @@ import reports from './reports.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
+import shifts from './shifts.json';
 import stock from './stock.json';
 import sync from './sync.json';
 
@@ -40,6 +41,7 @@ export const english = {
   sales,
   scanner,
   settings,
+  shifts,
   stock,
   sync,
 };

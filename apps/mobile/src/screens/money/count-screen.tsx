@@ -1,4 +1,4 @@
-import { accountField, moneyField, NO_MONEY, sumFigures } from '@cashier/core';
+import { accountField, DRAWER, moneyField, NO_MONEY, sumFigures } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/language/use-format';
 import { useAccounts } from '@/hooks/money/use-accounts';
 import type { DetailProps } from '@/navigation/types';
 import { newId, submit } from '@/stores/outbox';
+import { useIsAnyShiftOpen } from '@/stores/shifts';
 
 const schema = z.object({
   accountId: accountField,
@@ -36,6 +37,7 @@ export function CountScreen({ route, navigation }: DetailProps<'MoneyCount'>): R
     ? sumFigures(replaces.counted, -(replaces.difference ?? 0))
     : (account?.balance ?? NO_MONEY);
   const difference = counted === null ? undefined : sumFigures(counted, -held);
+  const isInUse = useIsAnyShiftOpen() && chosen.value === DRAWER && !replaces;
   const isFirst = replaces ? replaces.isFirst : !account?.countedAt;
   const side = (difference ?? 0) < 0 ? 'short' : 'over';
 
@@ -53,6 +55,7 @@ export function CountScreen({ route, navigation }: DetailProps<'MoneyCount'>): R
       title={t('money.acts.count.title')}
       subtitle={replaces && `${t('money.record.correcting')} · ${account?.label}`}
       form={form}
+      submitDisabled={isInUse}
       onSubmit={save}
     >
       <Card>
@@ -63,7 +66,9 @@ export function CountScreen({ route, navigation }: DetailProps<'MoneyCount'>): R
             onChange={chosen.onChange}
           />
         )}
+        {isInUse && <Banner tone="warn" message={t('shifts.noCount')} />}
         <MoneyField
+          editable={!isInUse}
           control={control}
           name="counted"
           label={t(replaces ? 'money.count.counted' : 'money.count.now')}

@@ -102,6 +102,14 @@ export function SellingSettingsScreen({
         />
         {typed && <Example terms={typed} />}
       </Card>
+      <Card>
+        <SwitchField
+          control={control}
+          name="useShifts"
+          label={t('shifts.setting')}
+          hint={t('shifts.settingHint')}
+        />
+      </Card>
       <ScaleCard form={form} />
     </FormScreen>
   );

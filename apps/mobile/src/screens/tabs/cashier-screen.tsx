@@ -14,12 +14,15 @@ import { dropQuestions } from '@/components/sales/cashier/ring-up';
 import { Scanners } from '@/components/sales/cashier/scanners';
 import { ShelfView } from '@/components/sales/cashier/shelf-view';
 import { TillSearch } from '@/components/sales/cashier/till-search';
+import { DrawerButton } from '@/components/shifts/drawer-button';
+import { OpenShiftDialog } from '@/components/shifts/open-shift-dialog';
 import { dismissToast, IconButton } from '@/components/ui';
 import { usePhoto } from '@/hooks/media/use-photo';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
 import { currentBill, dropCartIfSold } from '@/stores/cart';
-import { useBusiness } from '@/stores/session';
+import { useBusiness, useCan } from '@/stores/session';
+import { openShift } from '@/stores/shifts';
 
 const PANEL_WIDTH = 376;
 
@@ -33,16 +36,25 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
   const [open, setOpen] = useState<'cart' | 'held' | 'camera'>();
   const [editing, setEditing] = useState<CartEdit>();
   const [repricedAt, setRepricedAt] = useState<'resuming' | 'paying'>();
+  const [needsShift, setNeedsShift] = useState(false);
+  const maySkipShift = useCan('manageShifts');
+  const business = useBusiness();
   const isCartOpen = open === 'cart' && !isWide;
 
   useEffect(() => void dropCartIfSold().catch(showFailure), []);
   // Fetched now, so that a receipt has the logo offline.
-  usePhoto(useBusiness());
+  usePhoto(business);
 
   const close = (): void => setOpen(undefined);
 
   function pay(): void {
     if (isRepriced()) return setRepricedAt('paying');
+    if (business.useShifts && !openShift()) return setNeedsShift(true);
+    openPayment();
+  }
+
+  function openPayment(): void {
+    setNeedsShift(false);
     close();
     dismissToast();
     search.setState('');
@@ -64,6 +76,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
       title={t('common.tabs.Cashier')}
       actions={
         <>
+          <DrawerButton />
           <HeldCartsButton onPress={() => setOpen('held')} />
           <IconButton
             variant="onGradient"
@@ -101,6 +114,13 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
             if (repricedAt === 'paying') pay();
           }}
           onClose={() => setRepricedAt(undefined)}
+        />
+      )}
+      {needsShift && (
+        <OpenShiftDialog
+          onOpened={openPayment}
+          onSkip={maySkipShift ? openPayment : undefined}
+          onClose={() => setNeedsShift(false)}
         />
       )}
       <Scanners isCameraOpen={open === 'camera'} onCloseCamera={close} />

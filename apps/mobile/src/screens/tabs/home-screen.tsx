@@ -13,6 +13,7 @@ import { Shortcuts } from '@/components/dashboard/shortcuts';
 import { TodayCard } from '@/components/dashboard/today-card';
 import { WeekCard } from '@/components/dashboard/week-card';
 import { ScrollScreen } from '@/components/layout';
+import { DrawerCard } from '@/components/shifts/drawer-card';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useUsesMoney } from '@/hooks/reports/use-statements';
@@ -31,6 +32,7 @@ function Cards({ hasProducts }: { hasProducts: boolean }): ReactElement {
     <View className="gap-4 md:flex-row md:flex-wrap md:items-start">
       <View className={column}>
         <TodayCard />
+        <DrawerCard />
         {hasWeek && <WeekCard />}
       </View>
       {usesMoney && (

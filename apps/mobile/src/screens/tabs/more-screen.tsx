@@ -7,6 +7,7 @@ import type { Tone } from '@/constants/theme';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { DetailParams } from '@/navigation/types';
 import { useBusiness, useMe } from '@/stores/session';
+import { useHasShifts } from '@/stores/shifts';
 
 interface Entry {
   route: keyof DetailParams;
@@ -36,6 +37,7 @@ const GROUPS = [
   {
     name: 'team',
     entries: [
+      { route: 'Drawer', icon: 'lock-open-outline', tone: 'warn' },
       { route: 'Attendance', icon: 'time-outline', tone: 'good' },
       { route: 'Employees', icon: 'people-outline', tone: 'accent', needs: 'manageBusiness' },
     ],
@@ -54,7 +56,9 @@ export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { displayName, role } = useMe();
   const business = useBusiness();
-  const isAllowed = ({ needs }: Entry): boolean => !needs || can(role, needs);
+  const hasShifts = useHasShifts();
+  const isAllowed = ({ route, needs }: Entry): boolean =>
+    (!needs || can(role, needs)) && (route !== 'Drawer' || hasShifts);
 
   return (
     <ScrollScreen title={t('common.tabs.More')}>

@@ -7,6 +7,7 @@ import {
   type ListedPosting,
   type Money,
   type Place,
+  type Sale,
   type UtcOffsetMinutes,
 } from '@cashier/core';
 import type { Overlay } from '../records/overlay';
@@ -18,36 +19,39 @@ import {
   moveBooking,
   refundBooking,
   saleBooking,
+  shiftBooking,
   type Booking,
 } from './bookings';
 
 /** One record in the history of an account or a debt. A debit is positive. */
 export type Entry = Omit<ListedPosting, 'other'>;
 
-interface OnDevice {
+export interface OnDevice {
   records: Records;
   overlay: Overlay;
   utcOffsetMinutes: UtcOffsetMinutes;
 }
 
-/** Sales are many, so beside the server's list only those with unsent changes are worked. */
-function heldBookings(
-  { records, overlay, utcOffsetMinutes }: OnDevice,
-  withSentSales: boolean,
+/** Sales are many, so only the wanted ones are worked. */
+export function heldBookings(
+  { records, utcOffsetMinutes }: OnDevice,
+  isWanted: (sale: Sale) => boolean,
 ): Booking[] {
-  const isUnsent = ({ id }: { id: string }): boolean => overlay.stateOf(id) !== undefined;
-  const sales = records.sales
-    .list()
-    .filter((sale) => withSentSales || isUnsent(sale) || sale.refunds.some(isUnsent));
+  const sales = records.sales.list().filter(isWanted);
   return [
     ...sales.flatMap((sale) => [
       saleBooking(sale),
       ...sale.refunds.map((refund) => refundBooking(sale, refund)),
     ]),
     ...records.expenses.list().map((expense) => expenseBooking(expense, utcOffsetMinutes)),
-    ...records.stockRecords.list().flatMap((record) => deliveryBooking(record) ?? []),
+    ...records.stockRecords.list().flatMap((record) => {
+      const booking = deliveryBooking(record);
+      if (!booking) return [];
+      return record.cancelledAt ? { ...booking, postings: [] } : booking;
+    }),
     ...records.moneyMoves.list().map(moveBooking),
     ...records.moneyCounts.list().map(countBooking),
+    ...records.shifts.list().map(shiftBooking),
   ];
 }
 
@@ -80,7 +84,11 @@ export function entriesOf(
   onDevice: OnDevice,
   read: { items: readonly ListedPosting[]; hasMore: boolean } | undefined,
 ): Entry[] {
-  const bookings = heldBookings(onDevice, !read);
+  const isUnsent = ({ id }: { id: string }): boolean => onDevice.overlay.stateOf(id) !== undefined;
+  const bookings = heldBookings(
+    onDevice,
+    (sale) => !read || isUnsent(sale) || sale.refunds.some(isUnsent),
+  );
   const own = bookings.flatMap((booking) => entryIn(place, booking));
   if (!read) return own.sort(byTime).reverse();
 

@@ -9,9 +9,10 @@ import {
   type InShift,
   type LocalDate,
   type Shift,
+  type UtcOffsetMinutes,
 } from '@cashier/core';
 import type { DeviceData } from '../device-data';
-import type { ChangeItem } from '../outbox/item';
+import type { ChangeItem, OutboxItem } from '../outbox/item';
 
 /** One device is one drawer. Whoever is at it sells into the shift that is open there. */
 export function openShiftOf({ installation, view }: DeviceData): Shift | undefined {
@@ -89,4 +90,15 @@ export function isBeyondOwnShift(device: DeviceData, item: ChangeItem): boolean 
   const today = localDateAt(createdAt, device.cache.head().utcOffsetMinutes);
   const isNew = !expenseBefore(device, item);
   return !(isNew && item.payload.date === today && isInOwn(item.payload));
+}
+
+/** An expense from the drawer is of the day on which it was entered, also once that is put right. */
+export function onItsNewDay(
+  before: OutboxItem,
+  item: OutboxItem,
+  utcOffset: UtcOffsetMinutes,
+): OutboxItem {
+  if (item.kind !== 'expense.save' || !isDrawerExpense(item.payload)) return item;
+  if (item.payload.date !== localDateAt(before.createdAt, utcOffset)) return item;
+  return { ...item, payload: { ...item.payload, date: localDateAt(item.createdAt, utcOffset) } };
 }

@@ -9,6 +9,7 @@ import {
 } from '../devices/clock';
 import { ignoreExpected } from '../failure';
 import type { OutboxItem } from '../outbox/item';
+import { onItsNewDay } from '../shifts/open-shift';
 
 export interface Timekeeper {
   /** Follows the server's time unless that has jumped, and dates unsent items again if ours has. */
@@ -18,7 +19,7 @@ export interface Timekeeper {
   isInDoubt(item: OutboxItem): boolean;
 }
 
-export function createTimekeeper({ installation, outbox, ports }: DeviceData): Timekeeper {
+export function createTimekeeper({ cache, installation, outbox, ports }: DeviceData): Timekeeper {
   let verdict: ReturnType<typeof judgeServerTime> = 'believed';
   /** A full disk has kept the items from being dated again. */
   let isUncorrected = false;
@@ -32,7 +33,12 @@ export function createTimekeeper({ installation, outbox, ports }: DeviceData): T
     if (!next) return;
     if (showsJump(state, own, time)) {
       isUncorrected = true;
-      await outbox.put(outbox.unsent().map((item) => redated(item, state, own, time)));
+      const { utcOffsetMinutes } = cache.head();
+      await outbox.put(
+        outbox
+          .unsent()
+          .map((item) => onItsNewDay(item, redated(item, state, own, time), utcOffsetMinutes)),
+      );
     }
     await installation.setClock(next);
     isUncorrected = false;

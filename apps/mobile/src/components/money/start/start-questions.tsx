@@ -1,4 +1,4 @@
-import { contactPlace } from '@cashier/core';
+import { contactPlace, DRAWER } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -9,6 +9,7 @@ import { useAccounts } from '@/hooks/money/use-accounts';
 import { askToDiscard } from '@/hooks/ui/use-discard-guard';
 import { useMoneyHabits } from '@/stores/money-habits';
 import { newId, submit } from '@/stores/outbox';
+import { useIsAnyShiftOpen } from '@/stores/shifts';
 import { OldDebts } from './old-debts';
 import { startSchema } from './start-schema';
 
@@ -16,9 +17,10 @@ import { startSchema } from './start-schema';
 export function StartQuestions({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const all = useAccounts();
+  const isDrawerInUse = useIsAnyShiftOpen();
   const [accounts] = useState(() =>
     all
-      .filter(({ archived }) => !archived)
+      .filter(({ id, archived }) => !archived && !(isDrawerInUse && id === DRAWER))
       .map(({ id, label }) => ({ accountId: id, label, recordId: newId() })),
   );
   const form = useZodForm(startSchema, {
@@ -65,6 +67,7 @@ export function StartQuestions({ onDone }: { onDone: () => void }): ReactElement
             label={label}
           />
         ))}
+        {isDrawerInUse && <Banner tone="neutral" message={t('shifts.noCount')} />}
       </Card>
       <OldDebts control={form.control} />
       <Banner tone="neutral" message={t('money.start.rest')} />

@@ -92,10 +92,11 @@ function CashierChips({ filter: { memberId }, onChange }: FilterProps): ReactEle
 /** What the screen that opened this one narrowed it by. A tap takes one off. */
 function OtherChips({ filter, onChange }: FilterProps): ReactElement | null {
   const { t } = useTranslation();
-  const { paymentMethod, status, having, itemId } = filter;
+  const { paymentMethod, status, having, itemId, shiftId } = filter;
   const product = useProduct(itemId);
   const bundle = useBundle(itemId);
   const labels = Object.entries({
+    shiftId: shiftId && t('shifts.oneShift'),
     paymentMethod: paymentMethod && t(`common.paymentMethods.${paymentMethod}`),
     status: status && t(`sales.status.${status}`),
     having: having && t(having === 'tax' ? 'sales.history.withTax' : 'sales.history.withDiscount'),

@@ -9,18 +9,21 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { haptics } from '@/services/haptics';
 import { submit } from '@/stores/outbox';
 import { useReadOnly, useToday } from '@/stores/session';
+import { useShift } from '@/stores/shifts';
 
 function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const { names, isChecking, couldNotCheck } = useCountedSince(sale);
+  const isInClosedShift = Boolean(useShift(sale.shiftId)?.closedAt);
   const day = format.dayOf(sale.createdAt);
   const when = { date: format.date(day), month: format.date(day, 'month') };
   const earlier = day < monthOf(today).from ? 'earlierMonth' : 'earlierDay';
   return (
     <>
       {day < today && <Banner tone="warn" message={t(`sales.void.${earlier}`, when)} />}
+      {isInClosedShift && <Banner tone="warn" message={t('shifts.voidWarning')} />}
       {standingRefunds(sale).length > 0 && (
         <Banner tone="warn" message={t('sales.void.withRefunds')} />
       )}
@@ -40,7 +43,8 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
   const navigation = useAppNavigation();
   const [asking, setAsking] = useState<'money' | 'reason'>();
   // Its takings have been counted, so money that goes back now belongs to today.
-  const isPast = format.dayOf(sale.createdAt) < useToday();
+  const isInClosedShift = Boolean(useShift(sale.shiftId)?.closedAt);
+  const isPast = format.dayOf(sale.createdAt) < useToday() || isInClosedShift;
 
   async function voidSale(reason: string): Promise<void> {
     await submit('sale.void', { id: sale.id, reason }, { sales: [sale] });

@@ -12,7 +12,7 @@ import { z } from 'zod';
 const USUAL_SCALE: ScaleFormat = { prefix: '20', itemDigits: 5, valueDigits: 5, carries: 'weight' };
 
 export const sellingForm = businessFields
-  .pick({ taxRatePct: true, taxIncluded: true, servicePct: true, cashStep: true })
+  .pick({ taxRatePct: true, taxIncluded: true, servicePct: true, cashStep: true, useShifts: true })
   .extend({
     hasScale: z.boolean(),
     prefix: z.string().trim(),
@@ -32,24 +32,25 @@ export const sellingForm = businessFields
 export type SellingValues = z.output<typeof sellingForm>;
 type SellingSettings = Pick<
   Business,
-  'taxRatePct' | 'taxIncluded' | 'servicePct' | 'cashStep' | 'scaleLabel'
+  'taxRatePct' | 'taxIncluded' | 'servicePct' | 'cashStep' | 'scaleLabel' | 'useShifts'
 >;
 
 export function sellingValuesOf(shop: SellingSettings): SellingValues {
-  const { taxRatePct, taxIncluded, servicePct, cashStep } = shop;
+  const { taxRatePct, taxIncluded, servicePct, cashStep, useShifts } = shop;
   const scale = scaleFormatOf(shop.scaleLabel);
   return {
     taxRatePct,
     taxIncluded,
     servicePct,
     cashStep,
+    useShifts,
     hasScale: Boolean(scale),
     ...(scale ?? USUAL_SCALE),
   };
 }
 
 export function sellingSettingsOf(values: SellingValues): SellingSettings {
-  const { taxRatePct, taxIncluded, servicePct, cashStep } = values;
+  const { taxRatePct, taxIncluded, servicePct, cashStep, useShifts } = values;
   const scaleLabel = values.hasScale ? scaleLayoutOf(values) : '';
-  return { taxRatePct, taxIncluded, servicePct, cashStep, scaleLabel };
+  return { taxRatePct, taxIncluded, servicePct, cashStep, useShifts, scaleLabel };
 }
