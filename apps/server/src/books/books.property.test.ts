@@ -15,6 +15,7 @@ import { randomTrade, sendDeeds, shuffled, withMistakes } from '../testing/rando
 import type { PaperBooks } from '../testing/paper-books';
 import { testServer, type TestServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
+import { workSlowly } from '../testing/slow-worker';
 import { tradeScript, type Deed } from '../testing/trade-script';
 import { checkBooks } from './check';
 
@@ -147,7 +148,14 @@ async function expectPaperBooks(
   server.advance(120_000); // stays within the limit on sign-ups
   const owner = await openShop(server);
   const shop = bookkeeper(owner);
-  await sendDeeds([owner, await addStaff(owner, 'manager')], seed, deeds);
+  // In half the shops every push meets a rework that is under way.
+  const lag = (marks: number) => workSlowly(server, owner.business.id, marks);
+  await sendDeeds(
+    [owner, await addStaff(owner, 'manager')],
+    seed,
+    deeds,
+    seed % 2 ? lag : undefined,
+  );
   for (const each of [daysBetween(0, 6), period]) await expectToAgree(shop, paper, each);
   expect(byId((await owner.pull()).products)).toMatchObject(byId(paper.levels()));
   expect(await checkBooks(server.database, owner.business.id)).toEqual([]);

@@ -11,6 +11,7 @@ export async function sendDeeds(
   staff: Client[],
   seed: number,
   deeds: readonly Deed[],
+  afterPush?: (upToTwenty: number) => Promise<void>,
 ): Promise<void> {
   const { upTo, oneOf } = dice(seed);
   for (const left = [...deeds]; left.length > 0;) {
@@ -22,6 +23,7 @@ export async function sendDeeds(
       sender,
       some.map(({ kind, payload, at }) => sender.item(kind, payload, at)),
     );
+    await afterPush?.(upTo(20));
   }
 }
 

@@ -81,7 +81,9 @@ export function tradeScript(seed: number, steps: number, tidy = false) {
       perQty: oneOf([1, 1, 3, 0.7]),
       recipe: parts.map((ingredientId) => ({ ingredientId, qty: amount(1500) })),
     }).filter(() => isNew || random() < 0.6);
-    const toggles = id === soda && !costsFrom ? sometimes(random() < 0.5, 0.7) : undefined;
+    // The past of its tracking can change only for what is never received or counted.
+    const toggles =
+      id === delivery || (id === soda && !costsFrom) ? sometimes(random() < 0.5, 0.7) : undefined;
     const trackStock = isNew ? stocked.includes(id) : toggles;
     return send(
       'product.save',
@@ -200,7 +202,7 @@ export function tradeScript(seed: number, steps: number, tidy = false) {
   for (const productId of tidy ? stocked : [])
     send('stock.in', { productId, qty: 5000, unitCost: upTo(9_000) });
   const opening = deeds.length;
-  const editAny = () => edit(oneOf([...products, soda, combo]));
+  const editAny = () => edit(oneOf([...products, soda, delivery, combo]));
   const everyday = [
     ...Array(9).fill(sell),
     ...Array(4).fill(() => move()),
