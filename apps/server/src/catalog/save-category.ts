@@ -5,12 +5,12 @@ import type { Item, Push } from '../changes/push-context';
 const findCategory = prepared((db, p: { businessId: string; id: string }) =>
   db
     .selectFrom('categories')
-    .select('sortOrder')
+    .select(['sortOrder', 'archived'])
     .where('businessId', '=', p.businessId)
     .where('id', '=', p.id),
 );
 
-const writeCategories = insertOrReplace('categories', ['id'], ['name', 'sortOrder', 'changeSeq']);
+const writeCategories = insertOrReplace('categories', ['id'], ['name', 'sortOrder', 'archived', 'changeSeq']);
 
 export async function categoryExists({ db, business }: Push, id: string): Promise<boolean> {
   return (await findCategory(db, { businessId: business.id, id })).length > 0;
@@ -21,5 +21,6 @@ export async function saveCategory(push: Push, { payload }: Item<'category.save'
   const key = { businessId: business.id, id: payload.id };
   const [current] = await findCategory(db, key);
   const sortOrder = payload.sortOrder ?? current?.sortOrder ?? 0;
-  await writeCategories(db, [{ ...key, name: payload.name, sortOrder, changeSeq }]);
+  const archived = (payload.archived ?? current?.archived) ? 1 : 0;
+  await writeCategories(db, [{ ...key, name: payload.name, sortOrder, archived, changeSeq }]);
 }

@@ -58,8 +58,8 @@ function editTimes(versions: readonly Version[] = []): Record<string, string> {
 
 const categories: PullSource<'categories'> = async (window) => {
   const { rows, next } = await changedRows(window, 'categories');
-  const records = rows.map(({ id, businessId, name, sortOrder }) => {
-    return { id, businessId, name, sortOrder };
+  const records = rows.map(({ id, businessId, name, sortOrder, archived }) => {
+    return { id, businessId, name, sortOrder, archived: archived === 1 };
   });
   return { records, next };
 };

@@ -8,6 +8,7 @@ export interface CategoryRow {
   id: string;
   name: string;
   sortOrder: number;
+  archived: Flag;
   changeSeq: number;
 }
 

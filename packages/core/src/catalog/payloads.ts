@@ -46,6 +46,7 @@ export const categoryPayload = z.object({
   id: idField,
   name: nameField,
   sortOrder: z.int32().optional(),
+  archived: z.boolean().optional(),
 });
 
 export const productFields = z.object({

@@ -13,6 +13,7 @@ export const categorySchema = z.object({
   businessId: text,
   name: text,
   sortOrder: z.number(),
+  archived: z.boolean(),
 });
 
 const packSchema = z.object({
@@ -100,6 +101,7 @@ export const categoryTable = syncedTable(categorySchema, {
     businessId: 'seeShop',
     name: 'seeShop',
     sortOrder: 'seeShop',
+    archived: 'seeShop',
   },
 });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextField, useSubmit, useZodForm, WORDED } from '@/components/form';
 import { Banner, Dialog } from '@/components/ui';
+import { inCategoryOrder } from '@/services/catalog/categories';
 import { newId, submit as send } from '@/stores/outbox';
 import { useCategories } from '@/stores/records';
 
@@ -18,7 +19,7 @@ interface CategoryDialogProps {
 
 export function CategoryDialog({ category, onSaved, onClose }: CategoryDialogProps): ReactElement {
   const { t } = useTranslation();
-  const others = useCategories().filter(({ id }) => id !== category?.id);
+  const others = inCategoryOrder(useCategories()).filter(({ id }) => id !== category?.id);
   const form = useZodForm(categoryForm, { name: category?.name ?? '' });
   const { submit, busy, error } = useSubmit(form, async ({ name }) => {
     if (others.some((other) => searchKey(other.name) === searchKey(name))) {

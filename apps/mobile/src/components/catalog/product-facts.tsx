@@ -33,7 +33,7 @@ export function ProductSummary({ product }: FactsProps): ReactElement {
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{product.name}</Text>
           <Text variant="small" tone="faint">
-            {category ? `${category.name} · ${kind}` : kind}
+            {category && !category.archived ? `${category.name} · ${kind}` : kind}
           </Text>
           {product.sellable ? (
             <Text tabular variant="title" tone="primary">

@@ -38,6 +38,9 @@ function CategoryField(): ReactElement {
   const { control, setValue } = useDraftForm();
   const [isAdding, setAdding] = useState(false);
   const categories = inCategoryOrder(useCategories());
+  const chosen = useWatch({ control, name: 'categoryId' });
+  // One that has been deleted counts as none.
+  const none = categories.some(({ id }) => id === chosen) ? null : chosen;
   return (
     <View>
       <ChoiceField
@@ -45,7 +48,7 @@ function CategoryField(): ReactElement {
         name="categoryId"
         label={t('catalog.form.category')}
         options={[
-          { value: null, label: t('catalog.form.noCategory') },
+          { value: none, label: t('catalog.form.noCategory') },
           ...categories.map(({ id, name }) => ({ value: id, label: name })),
         ]}
       />

@@ -9,12 +9,14 @@ import { useFormat } from '@/hooks/language/use-format';
 interface TallyFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   product: Pick<Product, 'unit' | 'packs'>;
+  onBlur?: () => void;
 }
 
 /** A field for each of a product's packs, so that nobody multiplies at the shelf. */
 export function PackTallyFields<Values extends FieldValues, Output>({
   control,
   product: { unit, packs },
+  onBlur,
 }: TallyFieldsProps<Values, Output>): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -27,6 +29,7 @@ export function PackTallyFields<Values extends FieldValues, Output>({
           control={control}
           name={`packs.${index}` as FieldPath<Values>}
           unit={name}
+          onBlur={onBlur}
           label={t('stock.count.packs', { name, qty: format.quantity(unitSize, unit) })}
           className="min-w-32 flex-1"
         />

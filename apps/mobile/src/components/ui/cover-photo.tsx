@@ -6,6 +6,9 @@ export interface CoverPhotoProps {
   uri: string;
 }
 
+// A transparent picture was drawn for a white page, in dark mode too.
+const ON_WHITE = [StyleSheet.absoluteFill, { backgroundColor: 'white' }];
+
 /** Fills its parent. A reused tile never shows the last product's photo while the next one loads. */
 export function CoverPhoto({ uri }: CoverPhotoProps): ReactElement {
   return (
@@ -14,7 +17,7 @@ export function CoverPhoto({ uri }: CoverPhotoProps): ReactElement {
       recyclingKey={uri}
       contentFit="cover"
       accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
+      style={ON_WHITE}
     />
   );
 }

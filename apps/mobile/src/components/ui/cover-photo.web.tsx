@@ -9,7 +9,7 @@ export function CoverPhoto({ uri }: CoverPhotoProps): ReactElement {
       alt=""
       decoding="async"
       draggable={false}
-      className="h-full w-full rounded-[inherit] object-cover"
+      className="h-full w-full rounded-[inherit] bg-white object-cover"
     />
   );
 }

@@ -8,6 +8,9 @@ export type StockParams = {
   StockOut: EntryParams;
   StockCount: EntryParams;
   Batch: EntryParams;
+  CountSheet: undefined;
+  CountReview: undefined;
+  ShoppingList: undefined;
   Purchases: undefined;
   Purchase: { corrected?: StockRecord } | undefined;
   StockRecord: { id: string };

@@ -1,8 +1,11 @@
 import type { RouteTable } from '@/navigation/types';
 import { BatchScreen } from './batch-screen';
+import { CountReviewScreen } from './count-review-screen';
+import { CountSheetScreen } from './count-sheet-screen';
 import type { StockParams } from './params';
 import { PurchaseScreen } from './purchase-screen';
 import { PurchasesScreen } from './purchases-screen';
+import { ShoppingListScreen } from './shopping-list-screen';
 import { StockCountScreen } from './stock-count-screen';
 import { StockHistoryScreen } from './stock-history-screen';
 import { StockInScreen } from './stock-in-screen';
@@ -16,6 +19,9 @@ export const stockRoutes: RouteTable<StockParams> = {
   StockOut: { screen: StockOutScreen, permission: 'moveStock' },
   StockCount: { screen: StockCountScreen, permission: 'moveStock' },
   Batch: { screen: BatchScreen, permission: 'moveStock' },
+  CountSheet: { screen: CountSheetScreen, permission: 'moveStock' },
+  CountReview: { screen: CountReviewScreen, permission: 'moveStock' },
+  ShoppingList: { screen: ShoppingListScreen, permission: 'seeBooks' },
   Purchases: { screen: PurchasesScreen, permission: 'seeBooks' },
   Purchase: { screen: PurchaseScreen, permission: 'moveStock' },
   StockRecord: { screen: StockRecordScreen, permission: 'seeBooks' },

@@ -10,6 +10,7 @@ import {
 } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionTiles } from '@/components/catalog/action-tiles';
 import { Screen } from '@/components/layout';
 import { LevelRow } from '@/components/stock/level-row';
 import {
@@ -61,6 +62,13 @@ export function StockScreen({ navigation }: DetailProps<'Stock'>): ReactElement 
           />
         </Card>
       )}
+      <ActionTiles
+        tiles={[
+          seesBooks && { label: t('purchases.title'), icon: 'document-text-outline', tone: 'good', onPress: () => navigation.navigate('Purchases') },
+          mayMove && { label: t('stock.sheet.title'), icon: 'clipboard-outline', tone: 'warn', onPress: () => navigation.navigate('CountSheet') },
+          seesBooks && { label: t('stock.shopping.title'), icon: 'cart-outline', tone: 'accent', onPress: () => navigation.navigate('ShoppingList') },
+        ]}
+      />
       <ChipRow>
         {FILTER_NAMES.map((name) => (
           <Chip

@@ -33,10 +33,10 @@ export function deriveAverageCosts(draft: Draft): void {
 }
 
 export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.save'> = {
-  'category.save'({ payload: { id, name, sortOrder }, businessId }, { draft }) {
+  'category.save'({ payload: { id, name, sortOrder, archived }, businessId }, { draft }) {
     const current = draft.get('categories', id);
     const order = sortOrder ?? current?.sortOrder ?? 0;
-    draft.put('categories', { id, businessId, name, sortOrder: order });
+    draft.put('categories', { id, businessId, name, sortOrder: order, archived: archived ?? current?.archived ?? false });
   },
 
   'product.save'({ payload, businessId, createdAt }, { draft }) {

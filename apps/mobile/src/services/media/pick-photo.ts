@@ -16,7 +16,7 @@ async function shrunk(
   shape?: PhotoShape,
 ): Promise<PickedPhoto | undefined> {
   const [asset] = assets ?? [];
-  return asset && { uri: await shrinkPhoto(asset.uri, shape) };
+  return asset && { uri: await shrinkPhoto(asset.uri, shape, asset.mimeType) };
 }
 
 /** A shrunk photo from the gallery or the camera; undefined if the user backs out. */

@@ -24,7 +24,7 @@ const ROWS = {
 
   members: unchanged,
 
-  categories: unchanged,
+  categories: (row) => ({ ...row, archived: false }),
 
   products: (row) => ({
     ...row,

@@ -15,6 +15,7 @@ const RECIPE_DEPTH = 10;
 
 const ZERO = 'bigint not null default 0';
 const NEW_COLUMNS = {
+  categories: { archived: 'bigint not null default 0' },
   books: { reworkFrom: 'bigint', reworkTo: ZERO },
   staleBooks: { refiledTo: 'text' },
   items: { wasSold: ZERO },
