@@ -247,7 +247,16 @@ const photoWidth = (page: Page) =>
     .locator('img')
     .evaluate((image: HTMLImageElement) => image.naturalWidth);
 
-test('a photo added offline is shrunk, reaches another device, and is kept there', async ({
+const photoColour = (page: Page) =>
+  row(page, 'Teh')
+    .locator('img')
+    .evaluate((image: HTMLImageElement) => {
+      const canvas = new OffscreenCanvas(1, 1).getContext('2d')!;
+      canvas.drawImage(image, 0, 0);
+      return [...canvas.getImageData(0, 0, 1, 1).data];
+    });
+
+test('a clear photo added offline is shrunk on white, reaches another device, and is kept there', async ({
   openDevice,
   shop,
 }) => {
@@ -258,11 +267,13 @@ test('a photo added offline is shrunk, reaches another device, and is kept there
   await page.context().setOffline(true);
   await choosePhoto(page, 'teh.png', 'image/png', Buffer.from('not a picture'));
   await expect(shown(page, /not a picture that can be opened/)).toBeVisible();
-  await choosePhoto(page, 'teh.png', 'image/png', await page.screenshot());
+  const blank = await page.context().newPage();
+  await choosePhoto(page, 'teh.png', 'image/png', await blank.screenshot({ omitBackground: true }));
   await expect(shown(page, /not a picture that can be opened/)).toBeHidden();
   await save(page);
   await tap(page, 'Back');
   await expect.poll(() => photoWidth(page)).toBe(800);
+  expect(await photoColour(page)).toEqual([255, 255, 255, 255]);
 
   await page.context().setOffline(false);
   await expect.poll(() => shop.product(id)).toMatchObject({ photoKey: expect.any(String) });

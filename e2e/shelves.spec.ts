@@ -84,7 +84,7 @@ test('a count sheet is scanned and typed while the shop sells', async ({ openDev
   await page.reload();
   await openSheet();
   await tap(page, 'Review 2 products');
-  await expect(shown(page, "Records 10, counted 9")).toBeVisible();
+  await expect(shown(page, 'Records 10, counted 9')).toBeVisible();
   await expect(figure(page, 'count-missing')).toContainText('Rp27,000');
   await save(page, 'Save the count');
   await expect.poll(() => shop.product(tea.id)).toMatchObject({ stockQty: 5 });

@@ -79,11 +79,15 @@ test('a count made offline is listed, stands over a late invoice, and is correct
 
   await tap(page, 'Stock in');
   await fill(page, { 'Quantity received': '4', 'Unit cost': '6000' });
+  await page.getByLabel('Delivery date').fill('');
   await page.getByLabel('Delivery date').fill(shiftDate(today(), 2));
   await tap(page, 'Save');
   await expect(shown(page, 'Choose today or an earlier day.')).toBeVisible();
   await page.getByLabel('Delivery date').fill(shiftDate(today(), -2));
-  await save(page);
+  await tap(page, 'Save');
+  await expect(page.getByRole('radio', { name: /^This delivery/ })).toBeChecked();
+  await expect(page.getByRole('dialog')).toContainText('8 → 8 pcs');
+  await save(page, 'Save it so');
   await expect(move(page, 'Left 4 pcs')).toBeVisible();
   await expectStock(page, '8 pcs');
 

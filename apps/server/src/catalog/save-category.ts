@@ -10,7 +10,11 @@ const findCategory = prepared((db, p: { businessId: string; id: string }) =>
     .where('id', '=', p.id),
 );
 
-const writeCategories = insertOrReplace('categories', ['id'], ['name', 'sortOrder', 'archived', 'changeSeq']);
+const writeCategories = insertOrReplace(
+  'categories',
+  ['id'],
+  ['name', 'sortOrder', 'archived', 'changeSeq'],
+);
 
 export async function categoryExists({ db, business }: Push, id: string): Promise<boolean> {
   return (await findCategory(db, { businessId: business.id, id })).length > 0;

@@ -1,8 +1,15 @@
-import { SINCE_THE_START, startOfLocalDate, type LocalDate, type PastDoubt } from '@cashier/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import {
+  dateField,
+  SINCE_THE_START,
+  startOfLocalDate,
+  type LocalDate,
+  type PastDoubt,
+} from '@cashier/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateInput, Dialog, RadioList } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useAsking } from '@/hooks/ui/use-asking';
 import { useToday } from '@/stores/session';
 
 type Since = 'now' | 'lastEdit' | 'start' | 'day';
@@ -26,7 +33,8 @@ function PastDialog({
   const today = useToday();
   const [since, setSince] = useState<Since>(hadNoCost ? 'start' : 'now');
   const [day, setDay] = useState<LocalDate>(today);
-  const dayError = day === '' || day > today ? t('stock.in.future') : undefined;
+  const dayError =
+    !dateField.safeParse(day).success || day > today ? t('stock.in.future') : undefined;
   const when = lastEditAt && format.dateTime(lastEditAt, 'short');
   const offered: Since[] = ['now', ...(when ? ['lastEdit' as const] : []), 'start', 'day'];
 
@@ -82,16 +90,6 @@ export function usePastQuestion(): [
   ReactElement | undefined,
   (asked: Question) => Promise<Answer>,
 ] {
-  const [open, setOpen] = useState<Question & { resolve: (answer: Answer) => void }>();
-  useEffect(() => () => open?.resolve(undefined), [open]);
-
-  function answer(given: Answer): void {
-    open?.resolve(given);
-    setOpen(undefined);
-  }
-
-  return [
-    open && <PastDialog {...open} answer={answer} />,
-    (asked) => new Promise((resolve) => setOpen({ ...asked, resolve })),
-  ];
+  const { question, ask, answer } = useAsking<Question, Answer>();
+  return [question && <PastDialog {...question} answer={answer} />, ask];
 }

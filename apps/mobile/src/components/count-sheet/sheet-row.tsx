@@ -8,6 +8,7 @@ import { Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { tallyFields, type Tally } from '@/services/stock/tallies';
 import { noteCount, tallyOf, useCountSheet } from '@/stores/count-sheet';
+import { useToday } from '@/stores/session';
 
 interface SheetRowProps {
   product: Product;
@@ -19,6 +20,7 @@ interface SheetRowProps {
 export function SheetRow({ product, focusers, onNext }: SheetRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const { id, name, unit, packs } = product;
   const counted = useCountSheet(({ lines }) => lines[id]);
   const { loose, packs: typedPacks } = tallyOf(product);
@@ -48,7 +50,10 @@ export function SheetRow({ product, focusers, onNext }: SheetRowProps): ReactEle
             {counted
               ? t('stock.sheet.countedAt', {
                   qty: format.quantity(counted.countedQty as Quantity, unit),
-                  time: format.time(counted.at),
+                  time:
+                    format.dayOf(counted.at) === today
+                      ? format.time(counted.at)
+                      : format.dateTime(counted.at, 'short'),
                 })
               : t('stock.sheet.recorded', { qty: format.quantity(product.stockQty, unit) })}
           </Text>

@@ -1,5 +1,5 @@
 import { dateField, noteField, type StockEntry, type StockRecord } from '@cashier/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,10 +8,11 @@ import { FormScreen } from '@/components/layout';
 import { Banner, Card, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { StockEntryPlan } from '@/hooks/stock/use-stock-entry';
+import { useAsking } from '@/hooks/ui/use-asking';
 import { describeError } from '@/language/describe-error';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useReadOnly, useToday } from '@/stores/session';
-import { EntryQuestions } from './entry-questions';
+import { EntryQuestions, EntryQuestionsDialog } from './entry-questions';
 
 /** What the form of every stock record has. */
 export const entryFields = z.object({ date: dateField, correctionReason: noteField });
@@ -24,6 +25,7 @@ export function useEntryDefaults(corrected: StockRecord | undefined): EntryField
 
 interface EntryFormProps<Values extends FieldValues, Output> {
   title: string;
+  subtitle?: string;
   form: UseFormReturn<Values, unknown, Output>;
   kind: StockEntry['kind'];
   corrected: StockRecord | undefined;
@@ -41,6 +43,7 @@ interface EntryFormProps<Values extends FieldValues, Output> {
 
 /** Saves a stock record, or corrects one in a single step. */
 export function EntryForm<Values extends FieldValues, Output extends EntryFields>({
+  subtitle,
   form,
   kind,
   corrected,
@@ -57,6 +60,10 @@ export function EntryForm<Values extends FieldValues, Output extends EntryFields
   const today = useToday();
   const navigation = useAppNavigation();
   const when = corrected && format.dateTime(corrected.createdAt);
+  const asking = useAsking<true, boolean>();
+  // An answer in the dialog changes the plan while the save waits.
+  const latestPlan = useRef(plan);
+  useEffect(() => void (latestPlan.current = plan));
 
   async function save(values: Output): Promise<void> {
     if (values.date > today) {
@@ -64,9 +71,13 @@ export function EntryForm<Values extends FieldValues, Output extends EntryFields
       return form.setError('date' as FieldPath<Values>, error);
     }
     if (mayRecord && !(await mayRecord(values))) return;
+    if (plan.isUnanswered && !(await asking.ask(true))) return;
     const entry = entryOf(values);
     const correctionReason = values.correctionReason || undefined;
-    await plan.save({ ...entry, payload: { ...entry.payload, correctionReason } } as StockEntry);
+    await latestPlan.current.save({
+      ...entry,
+      payload: { ...entry.payload, correctionReason },
+    } as StockEntry);
     toast(t(corrected ? 'stock.correct.done' : 'stock.saved'));
     // The record is in, so the form must close whatever follows: a second Save would enter it twice.
     await Promise.resolve(onSaved?.(values)).catch((error) =>
@@ -78,14 +89,18 @@ export function EntryForm<Values extends FieldValues, Output extends EntryFields
   return (
     <FormScreen
       {...screen}
-      subtitle={corrected && t('stock.correct.subtitle')}
+      subtitle={corrected ? t('stock.correct.subtitle') : subtitle}
       form={form}
       onSubmit={save}
       submitDisabled={useReadOnly()}
     >
       {corrected && <Banner message={t('stock.correct.message', { when })} />}
       {children}
-      <EntryQuestions kind={kind} plan={plan} />
+      {asking.question ? (
+        <EntryQuestionsDialog kind={kind} plan={plan} onAnswer={asking.answer} />
+      ) : (
+        <EntryQuestions kind={kind} plan={plan} />
+      )}
       {result}
       {plan.results && plan.isEstimate && (
         <Banner tone="warn" message={t('stock.result.estimate')} />

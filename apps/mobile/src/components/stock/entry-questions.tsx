@@ -1,88 +1,131 @@
 import { negateQuantity, type StockRecordKind } from '@cashier/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, RadioList } from '@/components/ui';
+import { Box, Card, Dialog, RadioList, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { StockEntryPlan } from '@/hooks/stock/use-stock-entry';
+import { StockChanges } from './stock-changes';
 
 const MOST_NAMED = 3;
+
+const GOODS: Partial<Record<StockRecordKind, 'out' | 'batch'>> = {
+  'stock.out': 'out',
+  'stock.produce': 'batch',
+};
 
 function shortList(names: readonly string[]): string {
   const distinct = [...new Set(names)];
   return distinct.slice(0, MOST_NAMED).join(', ') + (distinct.length > MOST_NAMED ? ', …' : '');
 }
 
-const LOOK = { icon: 'help-outline', iconTone: 'warn', edge: 'warn' } as const;
+interface Question {
+  title: string;
+  facts: string;
+  answers: ReactNode;
+}
 
 interface QuestionsProps {
   kind: StockRecordKind;
   plan: StockEntryPlan;
 }
 
-function OrderQuestion({ kind, plan: { order } }: QuestionsProps): ReactElement | null {
+/** What must be known to put a record in its place. Most records raise neither question. */
+function useQuestions({ kind, plan: { order, missing } }: QuestionsProps): Question[] {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!order) return null;
-  const { counts, asDated, answer, setAnswer } = order;
-  const facts = {
-    names: shortList(counts.map(({ name }) => name)),
-    when: format.dateTime(counts.at(asDated === 'before' ? -1 : 0)?.at ?? '', 'short'),
-  };
-  const title = t('stock.order.title');
-  return (
-    <Card
-      {...LOOK}
-      title={title}
-      subtitle={t(asDated === 'before' ? 'stock.order.counted' : 'stock.order.surplus', facts)}
-    >
-      <RadioList<typeof answer>
-        label={title}
-        value={answer}
-        onChange={setAnswer}
-        options={[
-          {
-            value: 'before',
-            label: t(
-              `stock.order.first.${kind === 'stock.out' ? 'out' : kind === 'stock.produce' ? 'batch' : 'delivery'}`,
-            ),
-            note: t('stock.order.beforeNote'),
-          },
-          { value: 'after', label: t('stock.order.count'), note: t('stock.order.afterNote') },
-        ]}
-      />
-    </Card>
-  );
-}
-
-function MissingQuestion({ plan: { missing } }: QuestionsProps): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!missing) return null;
-  const amounts = missing.products.map(
-    ({ name, stockQty, unit }) => `${format.quantity(negateQuantity(stockQty), unit)} ${name}`,
-  );
-  const title = t('stock.missing.title');
-  return (
-    <Card {...LOOK} title={title} subtitle={t('stock.missing.sold', { goods: shortList(amounts) })}>
+  const questions: Question[] = [];
+  if (order) {
+    const isSurplus = order.asDated === 'after';
+    const title = t('stock.order.title');
+    const facts = t(isSurplus ? 'stock.order.surplus' : 'stock.order.counted', {
+      names: shortList(order.counts.map(({ name }) => name)),
+      when: format.dateTime(order.counts.at(isSurplus ? 0 : -1)?.at ?? '', 'short'),
+    });
+    const goods = t(`stock.order.first.${GOODS[kind] ?? 'delivery'}`);
+    const options = [
+      { value: 'before', label: goods, note: t('stock.order.beforeNote') },
+      { value: 'after', label: t('stock.order.count'), note: t('stock.order.afterNote') },
+    ] as const;
+    const answers = (
+      <RadioList label={title} value={order.answer} onChange={order.setAnswer} options={options} />
+    );
+    questions.push({ title, facts, answers });
+  }
+  if (missing) {
+    const title = t('stock.missing.title');
+    const amounts = missing.products.map(
+      ({ name, stockQty, unit }) => `${name} (${format.quantity(negateQuantity(stockQty), unit)})`,
+    );
+    const options = [
+      { value: true, label: t('stock.missing.yes'), note: t('stock.missing.yesNote') },
+      { value: false, label: t('stock.missing.no'), note: t('stock.missing.noNote') },
+    ];
+    const answers = (
       <RadioList
         label={title}
         value={missing.answer}
         onChange={missing.setAnswer}
-        options={[
-          { value: true, label: t('stock.missing.yes'), note: t('stock.missing.yesNote') },
-          { value: false, label: t('stock.missing.no'), note: t('stock.missing.noNote') },
-        ]}
+        options={options}
       />
-    </Card>
-  );
+    );
+    questions.push({
+      title,
+      facts: t('stock.missing.sold', { goods: shortList(amounts) }),
+      answers,
+    });
+  }
+  return questions;
 }
 
-/** What must be known to put a record in its place. Most records raise neither question. */
 export function EntryQuestions(props: QuestionsProps): ReactElement {
   return (
     <>
-      <OrderQuestion {...props} />
-      <MissingQuestion {...props} />
+      {useQuestions(props).map(({ title, facts, answers }) => (
+        <Card
+          key={title}
+          icon="help-outline"
+          iconTone="warn"
+          edge="warn"
+          title={title}
+          subtitle={facts}
+        >
+          {answers}
+        </Card>
+      ))}
     </>
+  );
+}
+
+/** For questions that were passed over: on a phone they stand below the edge of the screen. */
+export function EntryQuestionsDialog({
+  onAnswer,
+  ...props
+}: QuestionsProps & { onAnswer: (saves: boolean) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [first, second] = useQuestions(props);
+  const { results } = props.plan;
+  return (
+    <Dialog
+      visible
+      tone="warn"
+      icon="help-outline"
+      title={first?.title ?? t('stock.result.qty')}
+      message={first?.facts}
+      action={{ label: t('stock.saveSo'), onPress: () => onAnswer(true) }}
+      closeLabel={t('common.discard.cancel')}
+      onClose={() => onAnswer(false)}
+    >
+      {first?.answers}
+      {second && (
+        <Box className="gap-2">
+          <Text weight="semibold">{second.title}</Text>
+          <Text variant="small" tone="second">
+            {second.facts}
+          </Text>
+          {second.answers}
+        </Box>
+      )}
+      {results && <StockChanges results={results} most={MOST_NAMED} />}
+    </Dialog>
   );
 }

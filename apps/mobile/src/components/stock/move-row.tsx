@@ -61,7 +61,7 @@ export function MoveRow({ move, namesProduct, amount, onPress }: MoveRowProps): 
         {facts.filter(Boolean).join(' · ')}
       </Text>
       {paid && (
-        <Text variant="small" tone={cancelled ? 'faint' : 'second'}>
+        <Text variant="caption" weight="regular" tone={cancelled ? 'faint' : 'second'}>
           {t('stock.history.paid', {
             each: costText.perUnit(paid.each, unit),
             total: format.money(paid.total),

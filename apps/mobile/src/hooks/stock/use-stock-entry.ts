@@ -1,6 +1,6 @@
 import {
+  dateField,
   doubtAboutOrder,
-  NO_QUANTITY,
   previewOf,
   timeOfEntry,
   withOwnTime,
@@ -18,14 +18,12 @@ import { useMinute } from '@/hooks/attendance/use-minute';
 import { useFormat } from '@/hooks/language/use-format';
 import { usePlaceName } from '@/hooks/money/use-place-name';
 import { outcomeOf, productsChangedBy, resultsOf, type Results } from '@/services/stock/changes';
+import { AT_THE_END, countToZero, holesIn, lastCountsOf } from '@/services/stock/placing';
 import { newId, submit } from '@/stores/outbox';
 import { useBalances } from '@/stores/records';
 import { now, useToday } from '@/stores/session';
 import { useStockBook } from './use-stock-book';
 import { useTrails } from './use-trails';
-
-/** Later than any move, and still a date. */
-const AT_THE_END = 8e15;
 
 interface EntryDraft {
   kind: StockRecordKind;
@@ -48,6 +46,8 @@ export interface StockEntryPlan {
   order?: OrderDoubt & Asked<'before' | 'after'>;
   /** The products that a delivery finds below zero, and whether it brought the missing units. */
   missing?: { products: Product[] } & Asked<boolean>;
+  /** A question stands at its likely answer, which the user may not have seen. */
+  isUnanswered: boolean;
   save: (entry: StockEntry) => Promise<void>;
 }
 
@@ -64,7 +64,7 @@ function useMoneyCounts(entry: StockEntry | undefined): KnownCount[] {
 }
 
 /** Places a record that is being typed among the others, and works out what it will leave. */
-export function useStockEntry({ kind, entry, date, corrected }: EntryDraft): StockEntryPlan {
+export function useStockEntry({ kind, entry, corrected, ...typed }: EntryDraft): StockEntryPlan {
   const { t } = useTranslation();
   const { utcOffsetMinutes } = useFormat();
   const book = useStockBook();
@@ -72,79 +72,54 @@ export function useStockEntry({ kind, entry, date, corrected }: EntryDraft): Sto
   const moneyCounts = useMoneyCounts(entry);
   const [chosenOrder, setOrder] = useState<{ date: LocalDate; side: 'before' | 'after' }>();
   const [chosenFill, setFills] = useState<boolean>();
-
-  const resultsAt = (trails: Parameters<typeof resultsOf>[1], adds: StockEntry[], time?: number) =>
-    resultsOf(book, trails, { adds, at: time ?? AT_THE_END, undoes: corrected });
   const adds = entry ? [entry] : [];
-  const ids = previewOf(() => productsChangedBy(book, { adds, undoes: corrected })) ?? [];
-  const asTyped = previewOf(() => resultsOf(book, new Map(), { adds, at: AT_THE_END }));
 
+  const date = dateField.safeParse(typed.date).data ?? today;
   const correctedAt = corrected?.createdAt;
   const dated = timeOfEntry({ kind, date, today, utcOffsetMinutes, correctedAt });
   const keepsPlace = correctedAt !== undefined && dated === Date.parse(correctedAt);
-  const stockCounts = [...(asTyped ?? [])].flatMap(([id, { added }]): KnownCount[] => {
-    const { name = '', lastCount } = book.product(id) ?? {};
-    const delivered = added && added.step.change > 0 ? added.step.change : undefined;
-    return lastCount ? [{ ...lastCount, name, delivered }] : [];
-  });
-  const mayAskOrder = !keepsPlace && kind !== 'stock.adjust';
-  const doubt = mayAskOrder && doubtAboutOrder(dated, minute, [...stockCounts, ...moneyCounts]);
-  const side = doubt && (chosenOrder?.date === date ? chosenOrder.side : doubt.asDated);
-  const at = doubt && side ? doubt.times[side] : dated;
+  const counts =
+    keepsPlace || kind === 'stock.adjust' ? [] : lastCountsOf(book, adds).concat(moneyCounts);
+  const doubt = doubtAboutOrder(dated, minute, counts);
+  const chosenSide = chosenOrder?.date === date ? chosenOrder.side : undefined;
+  const at = doubt ? doubt.times[chosenSide ?? doubt.asDated] : dated;
 
+  const ids = previewOf(() => productsChangedBy(book, { adds, undoes: corrected })) ?? [];
   const { trails, isEstimate } = useTrails(book, ids, at, corrected);
-  const plain = entry && previewOf(() => resultsAt(trails, adds, at));
-  const holes = [...(plain ?? [])].flatMap(([id, { added }]) => {
-    const product = book.product(id);
-    const isHole = isDelivery(kind) && !keepsPlace && added && added.found.qty < 0;
-    if (!product || !isHole) return [];
-    return {
-      product: { ...product, stockQty: added.found.qty },
-      isFilled: added.step.after.qty >= 0,
-    };
-  });
+  const resultsWith = (entries: StockEntry[], end = AT_THE_END): Results =>
+    resultsOf(book, trails, { adds: entries, at: at ?? end, undoes: corrected });
+  const plain = entry && previewOf(() => resultsWith(adds));
+  const holes = plain && isDelivery(kind) && !keepsPlace ? holesIn(book, plain) : [];
   const fills = chosenFill ?? holes.every(({ isFilled }) => isFilled);
-  const zeroCounts = (fills ? [] : holes).map(({ product }): StockEntry => {
-    const count = { productId: product.id, countedQty: NO_QUANTITY };
-    return {
-      kind: 'stock.adjust',
-      payload: { id: '', ...count, reason: t('stock.missing.reason') },
-    };
-  });
+  const zeroed = fills ? [] : holes.map(({ product }) => product.id);
+  const zeroCounts = zeroed.map((id) => countToZero(id, t('stock.missing.reason')));
 
   async function save(saved: StockEntry): Promise<void> {
-    const reachesBack = at !== undefined || corrected !== undefined;
     const time = keepsPlace ? undefined : (at ?? (corrected && now()));
-    const timed = (each: StockEntry) => withOwnTime(each, time).payload;
-    const counted = resultsOf(book, trails, { adds: zeroCounts, at: at ?? AT_THE_END });
-    const results = resultsOf(book, trails, {
-      adds: [...zeroCounts, saved],
-      at: at ?? now(),
-      undoes: corrected,
-    });
-    for (const count of zeroCounts) {
-      const own = [...counted].filter(
-        ([id]) => 'productId' in count.payload && id === count.payload.productId,
-      );
-      const outcome = reachesBack ? outcomeOf(book, new Map(own)) : undefined;
-      await submit(count.kind, { ...timed(count), id: newId(), outcome });
+    const outcomeBy = (results: Results, earlier?: Results) =>
+      at !== undefined || corrected ? outcomeOf(book, results, earlier) : undefined;
+    const counted = resultsOf(book, trails, { adds: zeroCounts, at: at ?? now() });
+    const outcome = outcomeBy(resultsWith([...zeroCounts, saved], now()), counted);
+    const zeroings = outcomeBy(counted);
+    for (const [index, count] of zeroCounts.entries()) {
+      const own = zeroings?.filter(({ productId }) => productId === zeroed[index]);
+      await submit(count.kind, { ...withOwnTime(count, time).payload, id: newId(), outcome: own });
     }
-    const outcome = reachesBack ? outcomeOf(book, results, counted) : undefined;
-    const payload = { ...timed(saved), id: newId(), replaces: corrected?.id, outcome };
-    await submit(saved.kind, payload, corrected && { stockRecords: [corrected] });
+    const payload = { ...withOwnTime(saved, time).payload, id: newId(), replaces: corrected?.id };
+    await submit(saved.kind, { ...payload, outcome }, corrected && { stockRecords: [corrected] });
   }
 
+  const products = holes.map(({ product }) => product);
   return {
-    results: fills ? plain : previewOf(() => resultsAt(trails, [...zeroCounts, ...adds], at)),
+    results: fills ? plain : previewOf(() => resultsWith([...zeroCounts, ...adds])),
     isEstimate,
-    order:
-      doubt && side
-        ? { ...doubt, answer: side, setAnswer: (chosen) => setOrder({ date, side: chosen }) }
-        : undefined,
-    missing:
-      holes.length > 0
-        ? { products: holes.map(({ product }) => product), answer: fills, setAnswer: setFills }
-        : undefined,
+    order: doubt && {
+      ...doubt,
+      answer: chosenSide ?? doubt.asDated,
+      setAnswer: (side) => setOrder({ date, side }),
+    },
+    missing: holes[0] && { products, answer: fills, setAnswer: setFills },
+    isUnanswered: Boolean((doubt && !chosenSide) || (holes[0] && chosenFill === undefined)),
     save,
   };
 }

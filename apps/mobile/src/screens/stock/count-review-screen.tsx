@@ -42,7 +42,10 @@ function Summary({ differences }: { differences: Difference[] }): ReactElement {
           />
         );
       })}
-      <FigureRow label={t('stock.sheet.agreeing')} value={t('catalog.count', { count: agreeing })} />
+      <FigureRow
+        label={t('stock.sheet.agreeing')}
+        value={t('catalog.count', { count: agreeing })}
+      />
       <Text variant="small" tone="faint">
         {t('stock.sheet.onlyCounted')}
       </Text>
@@ -103,7 +106,10 @@ export function CountReviewScreen({ navigation }: DetailProps<'CountReview'>): R
   }
 
   async function discard(): Promise<void> {
-    const question = { title: t('stock.sheet.discardAsk'), confirmLabel: t('common.discard.confirm') };
+    const question = {
+      title: t('stock.sheet.discardAsk'),
+      confirmLabel: t('common.discard.confirm'),
+    };
     if (!(await confirm({ tone: 'bad', ...question }))) return;
     clearSheet();
     navigation.goBack();

@@ -48,12 +48,15 @@ export function CountSheetScreen({ navigation }: DetailProps<'CountSheet'>): Rea
   const [focusers] = useState(() => new Map<string, () => void>());
   const isInFront = useIsFocused();
 
-  const tracked = useProductListings().filter(({ trackStock, archived }) => trackStock && !archived);
+  const tracked = useProductListings().filter(
+    ({ trackStock, archived }) => trackStock && !archived,
+  );
   const onSheet = tracked.filter((product) => !categoryId || product.categoryId === categoryId);
   const done = useCountSheet(({ lines }) => onSheet.filter(({ id }) => lines[id]).length);
   const found = searchIndex(indexByName(typed ? tracked : onSheet), typed).map(({ id }) => id);
   // What was scanned last comes to the top, where its count can be typed over.
-  const ids = scan && !typed ? [scan.productId, ...found.filter((id) => id !== scan.productId)] : found;
+  const ids =
+    scan && !typed ? [scan.productId, ...found.filter((id) => id !== scan.productId)] : found;
 
   function countByCode(code: string): void {
     const scanned = stockOfCode(code);

@@ -3,6 +3,7 @@ import {
   payloadOf,
   previewOf,
   purchasedGoods,
+  totalOf,
   type StockEntry,
   type StockRecord,
 } from '@cashier/core';
@@ -17,6 +18,7 @@ import { TotalsCard } from '@/components/purchases/totals-card';
 import { EntryForm, useEntryDefaults } from '@/components/stock/entry-form';
 import { StockChanges } from '@/components/stock/stock-changes';
 import { Banner, Card, confirm } from '@/components/ui';
+import { useFormat } from '@/hooks/language/use-format';
 import { useDeliveryCheck } from '@/hooks/stock/use-delivery-check';
 import { useStockEntry } from '@/hooks/stock/use-stock-entry';
 import type { DetailProps } from '@/navigation/types';
@@ -43,6 +45,7 @@ interface PurchaseFormProps {
 
 function PurchaseForm({ corrected, onStartAgain }: PurchaseFormProps): ReactElement {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const checkCosts = useDeliveryCheck();
   const [begun] = useState(() => (corrected ? null : usePurchaseDraft.getState().draft));
   const form = useZodForm(purchaseForm, {
@@ -89,6 +92,10 @@ function PurchaseForm({ corrected, onStartAgain }: PurchaseFormProps): ReactElem
     <FormProvider {...form}>
       <EntryForm
         title={t(corrected ? 'purchases.one' : 'purchases.new')}
+        subtitle={
+          goods[0] &&
+          `${t('catalog.count', { count: goods.length })} · ${money(totalOf(goods, 'value'))}`
+        }
         isKept={!corrected}
         onSaved={finish}
         {...{ form, kind, corrected, plan, entryOf, mayRecord }}

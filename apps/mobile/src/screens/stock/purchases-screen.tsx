@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useOverlay } from '@/stores/overlay';
 import { usePurchaseDraft } from '@/stores/purchase-draft';
 import { useContact } from '@/stores/records';
+import { useToday } from '@/stores/session';
 
 const kind = 'stock.purchase';
 
@@ -20,12 +21,14 @@ function PurchaseRow({ record }: { record: StockRecord }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const today = useToday();
   const purchase = payloadOf(record, kind);
   const supplier = useContact(purchase?.supplierId);
   if (!purchase) return null;
   const { id, createdAt, cancelledAt } = record;
+  const day = format.dayOf(createdAt);
   const facts = [
-    format.date(format.dayOf(createdAt)),
+    format.date(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
     t('catalog.count', { count: purchase.lines.length }),
     purchase.reference,
   ];

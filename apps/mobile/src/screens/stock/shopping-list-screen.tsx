@@ -14,7 +14,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout';
 import { ShoppingRow } from '@/components/stock/shopping-row';
-import { Button, Card, EmptyState, FieldFrame, FigureRow, List, SegmentedControl, toast } from '@/components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  FieldFrame,
+  FigureRow,
+  List,
+  SegmentedControl,
+  toast,
+} from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useFormat } from '@/hooks/language/use-format';
 import { useStockBook } from '@/hooks/stock/use-stock-book';
@@ -50,7 +59,8 @@ export function ShoppingListScreen({ navigation }: DetailProps<'ShoppingList'>):
   async function share(): Promise<void> {
     const heading = `${t('stock.shopping.title')}: ${business.name}, ${format.date(today)}`;
     const rows = wanted.map(
-      ({ product, count, unit }) => `- ${product.name}: ${format.quantity(count as Quantity, unit.name)}`,
+      ({ product, count, unit }) =>
+        `- ${product.name}: ${format.quantity(count as Quantity, unit.name)}`,
     );
     if ((await shareText([heading, ...rows].join('\n'))) === 'copied') toast(t('common.copied'));
   }
@@ -75,7 +85,10 @@ export function ShoppingListScreen({ navigation }: DetailProps<'ShoppingList'>):
           label={label}
           value={days}
           onChange={setDays}
-          options={SPANS.map((value) => ({ value, label: t('stock.shopping.days', { days: value }) }))}
+          options={SPANS.map((value) => ({
+            value,
+            label: t('stock.shopping.days', { days: value }),
+          }))}
         />
       </FieldFrame>
       {wanted.length > 0 && (
@@ -113,7 +126,9 @@ export function ShoppingListScreen({ navigation }: DetailProps<'ShoppingList'>):
           />
         )}
         header={header}
-        empty={<EmptyState tone="good" icon="checkmark-circle-outline" title={t('stock.noneLow')} />}
+        empty={
+          <EmptyState tone="good" icon="checkmark-circle-outline" title={t('stock.noneLow')} />
+        }
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { payloadOf, type StockRecord } from '@cashier/core';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout';
 import { PurchaseFacts } from '@/components/purchases/purchase-facts';
@@ -45,6 +45,15 @@ export function StockRecordScreen({ navigation, route }: DetailProps<'StockRecor
     enabled: !held,
   });
   const record = held ?? read.data;
+
+  // Whoever has just corrected it expects to see the new one.
+  const [standingId, setStandingId] = useState<string>();
+  if (record && !record.cancelledAt && standingId !== id) setStandingId(id);
+  const successor = standingId === id ? record?.replacedBy : undefined;
+  useEffect(() => {
+    if (successor) navigation.setParams({ id: successor });
+  }, [navigation, successor]);
+
   if (!record) {
     return (
       <ScrollScreen title={t('stock.title')}>

@@ -64,9 +64,24 @@ export function StockScreen({ navigation }: DetailProps<'Stock'>): ReactElement 
       )}
       <ActionTiles
         tiles={[
-          seesBooks && { label: t('purchases.title'), icon: 'document-text-outline', tone: 'good', onPress: () => navigation.navigate('Purchases') },
-          mayMove && { label: t('stock.sheet.title'), icon: 'clipboard-outline', tone: 'warn', onPress: () => navigation.navigate('CountSheet') },
-          seesBooks && { label: t('stock.shopping.title'), icon: 'cart-outline', tone: 'accent', onPress: () => navigation.navigate('ShoppingList') },
+          seesBooks && {
+            label: t('purchases.title'),
+            icon: 'document-text-outline',
+            tone: 'good',
+            onPress: () => navigation.navigate('Purchases'),
+          },
+          mayMove && {
+            label: t('stock.sheet.title'),
+            icon: 'clipboard-outline',
+            tone: 'warn',
+            onPress: () => navigation.navigate('CountSheet'),
+          },
+          seesBooks && {
+            label: t('stock.shopping.title'),
+            icon: 'cart-outline',
+            tone: 'accent',
+            onPress: () => navigation.navigate('ShoppingList'),
+          },
         ]}
       />
       <ChipRow>

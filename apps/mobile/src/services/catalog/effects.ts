@@ -36,7 +36,13 @@ export const catalogEffects: Effects<'category.save' | 'product.save' | 'bundle.
   'category.save'({ payload: { id, name, sortOrder, archived }, businessId }, { draft }) {
     const current = draft.get('categories', id);
     const order = sortOrder ?? current?.sortOrder ?? 0;
-    draft.put('categories', { id, businessId, name, sortOrder: order, archived: archived ?? current?.archived ?? false });
+    draft.put('categories', {
+      id,
+      businessId,
+      name,
+      sortOrder: order,
+      archived: archived ?? current?.archived ?? false,
+    });
   },
 
   'product.save'({ payload, businessId, createdAt }, { draft }) {

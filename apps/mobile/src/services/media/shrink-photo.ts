@@ -12,7 +12,11 @@ const JPEG_QUALITY = 0.7;
 export type PhotoShape = keyof typeof SHAPES;
 
 /** A small copy of the image, without its location tags. Rejects if it is no image. */
-export async function shrinkPhoto(uri: string, shape: PhotoShape = 'photo', mimeType = ''): Promise<string> {
+export async function shrinkPhoto(
+  uri: string,
+  shape: PhotoShape = 'photo',
+  mimeType = '',
+): Promise<string> {
   const { longestSide, format: usual } = SHAPES[shape];
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();

@@ -19,8 +19,13 @@ export function usedSince(book: StockBook, since: string): Map<string, Quantity>
   const costing = costingOver(book.product);
   const batches = book
     .stockRecords()
-    .filter(({ kind, cancelledAt, createdAt }) => kind === 'stock.produce' && !cancelledAt && createdAt >= since);
-  for (const { productId, entry } of batches.flatMap((batch) => movesOfEntry(entryOfRecord(batch), costing))) {
+    .filter(
+      ({ kind, cancelledAt, createdAt }) =>
+        kind === 'stock.produce' && !cancelledAt && createdAt >= since,
+    );
+  for (const { productId, entry } of batches.flatMap((batch) =>
+    movesOfEntry(entryOfRecord(batch), costing),
+  )) {
     if (entry.effect !== 'issue') continue;
     const before = used.get(productId) ?? NO_QUANTITY;
     used.set(productId, cappedQuantity(toMicros(before) + toMicros(entry.qty)));
