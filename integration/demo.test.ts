@@ -26,5 +26,11 @@ it('enters a café whose accounts sign in and whose books are sound', async () =
   expect(report.count).toBeGreaterThan(250);
   expect(report.stockBridge.production).toBeGreaterThan(0);
   expect(report.stockBridge.counts).toBeLessThan(0);
+  const { accounts: held, ...balance } = await owner.get('/reports/balance');
+  expect(held.filter((account) => account.balance < 0 || !account.countedAt)).toEqual([]);
+  for (const line of ['prepaid', 'equipment', 'payables', 'loans', 'deposits', 'tax']) {
+    expect(balance[line], line).toBeGreaterThan(0);
+  }
+  expect((await owner.get('/checks/summary')).groups).toEqual([]);
   expect(await checkBooks(server.database, owner.session.member!.businessId)).toEqual([]);
 });

@@ -94,9 +94,9 @@ export const MENU: MenuItem[] = [
   },
 ];
 
-export const MONTHLY_EXPENSES = [
-  { dayOfMonth: 1, category: 'Sewa', amount: 4_500_000, note: 'Sewa ruko' },
-  { dayOfMonth: 5, category: 'Listrik dan air', amount: 1_350_000, note: '' },
-  { dayOfMonth: 10, category: 'Pulsa dan internet', amount: 350_000, note: '' },
-  { dayOfMonth: 25, category: 'Gaji', amount: 9_600_000, note: 'Tiga karyawan' },
+/** Whatever is not named here comes from the wholesaler. Without `termDays` it is paid in cash. */
+export const SUPPLIERS: { name: string; termDays?: number; sells?: string[] }[] = [
+  { name: 'Sangrai Gayo', termDays: 14, sells: ['Biji Kopi', 'Daun Teh', 'Bubuk Cokelat'] },
+  { name: 'Pasar Pagi', sells: ['Telur', 'Ayam Fillet', 'Pisang', 'Gula Aren'] },
+  { name: 'Grosir Makmur', termDays: 7 },
 ];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { datesIn, shiftDate, type PushItem, type Role } from '@cashier/core';
+import { datesIn, shiftDate, type Check, type Page, type PushItem, type Role } from '@cashier/core';
 import { millisecondsInHour } from 'date-fns/constants';
 import { dayAt, dayStart } from '../../apps/server/src/business/time-zone';
 import { pushAll, seededRandom } from '../../apps/server/src/testing/bookkeeper';
@@ -7,7 +7,9 @@ import type { Client } from '../../apps/server/src/testing/client';
 import { httpTarget } from '../../apps/server/src/testing/http-target';
 import { addStaff, PASSWORD, signUp } from '../../apps/server/src/testing/shop';
 import { Cafe } from './cafe';
-import { TAX_RATE_PCT, tradingDay, type Job } from './trading-day';
+import type { Job } from './day';
+import { Purse } from './purse';
+import { TAX_RATE_PCT, tradingDay } from './trading-day';
 
 const TIME_ZONE = 'Asia/Jakarta';
 
@@ -35,6 +37,15 @@ async function openTill(client: Client): Promise<() => string> {
   return () => `${prefix}-${String(++serial).padStart(4, '0')}`;
 }
 
+/** The past is entered all at once, so the server lists its sales as having arrived late. */
+async function markLateSalesSeen(owner: Client): Promise<void> {
+  for (;;) {
+    const { items }: Page<Check> = await owner.get('/checks?kind=saleLate');
+    if (items.length === 0) return;
+    await owner.apply('check.mark', { ids: items.map(({ id }) => id), mark: 'seen' });
+  }
+}
+
 /**
  * Opens a café on the server at `url`, and enters its trade up to now through the API.
  * `tag` goes into each identity, for a second café on one server.
@@ -43,7 +54,7 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
   const owner = await signUp(httpTarget(url), `pemilik${tag}@example.com`, 'Pemilik');
   const profile = { name: 'Kedai Kopi Senja', type: 'restaurant', taxRatePct: TAX_RATE_PCT };
   await owner.post('/business', { ...profile, timeZone: TIME_ZONE });
-  await owner.apply('business.update', { receiptFooter: 'Terima kasih, sampai jumpa lagi!' });
+  await owner.apply('business.update', { address: 'Jl. Melati 12, Yogyakarta', receiptFooter: 'Terima kasih, sampai jumpa lagi!' });
   const staff = await hireStaff(owner, tag);
   const tills = { morning: await openTill(staff.morning), evening: await openTill(staff.evening) };
   const nextNumber = (job: Job): string => (job === 'morning' ? tills.morning : tills.evening)();
@@ -51,11 +62,11 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
   const now = Date.now();
   const to = dayAt(now, TIME_ZONE);
   const from = shiftDate(to, 1 - days);
-  const cafe = new Cafe();
+  const [cafe, purse] = [new Cafe(), new Purse()];
   const opening = dayStart(from, TIME_ZONE);
   await pushAll(
     owner,
-    cafe.catalogue().map((action) => owner.item(...action, opening)),
+    [...cafe.catalogue(), ...purse.lists()].map((action) => owner.item(...action, opening)),
   );
 
   const random = seededRandom(1);
@@ -65,8 +76,10 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
     const turns: { by: Job; items: PushItem[] }[] = [];
     for (const deed of tradingDay({
       cafe,
+      purse,
       date,
       progress: index / days,
+      daysLeft: days - 1 - index,
       until,
       random,
       nextNumber,
@@ -77,6 +90,8 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
     }
     for (const { by, items } of turns) await pushAll(staff[by], items);
   }
+
+  await markLateSalesSeen(owner);
 
   const employees = Object.values(staff).map(({ member, session }) => {
     return { role: member.role, identity: session.user.identity };

@@ -1,55 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { priceForQuantity, type LocalDate, type Money, type Quantity } from '@cashier/core';
+import { priceForQuantity, shiftDate, type Money, type Quantity } from '@cashier/core';
 import { salePayloadOf, type Line } from '../../apps/server/src/testing/bookkeeper';
-import type { Action, Cafe, Entry } from './cafe';
-import { MONTHLY_EXPENSES, type Parts } from './menu';
+import type { Action, Entry } from './cafe';
+import { pick, weekdayOf, type Day, type Deed, type Job } from './day';
+import { SUPPLIERS, type Parts } from './menu';
+import { countDrawer, morningMoney, paymentTerms } from './money-day';
+import type { Person } from './purse';
 
 export const TAX_RATE_PCT = 10;
-
-export type Job = 'manager' | 'morning' | 'evening';
-
-export interface Deed {
-  by: Job;
-  /** On the café's clock, such as 7.5 for half past seven. */
-  hour: number;
-  action: Action;
-}
-
-export interface Day {
-  cafe: Cafe;
-  date: LocalDate;
-  /** From 0 on the first day to 1 on the last: custom and prices both grow. */
-  progress: number;
-  /** The hour that the day has reached. */
-  until: number;
-  random: () => number;
-  nextNumber: (till: Job) => string;
-}
 
 type Order = [Entry, number][];
 
 const BUSY_HOURS = [7, 8, 8, 8, 9, 9, 10, 11, 12, 12, 12, 13, 14, 15, 16, 16, 17, 18, 19, 19, 20];
-const METHODS = [
-  'cash',
-  'cash',
-  'cash',
-  'cash',
-  'ewallet',
-  'ewallet',
-  'ewallet',
-  'ewallet',
-  'card',
-  'card',
-  'transfer',
-];
 const DAYS_OF_STOCK = 5;
 
-const weekdayOf = (date: LocalDate): number => new Date(date).getUTCDay();
 const partsOf = (entry: Entry): Parts => entry.bundle ?? { [entry.name]: 1 };
-
-function pick<Choice>({ random }: Day, choices: readonly Choice[]): Choice {
-  return choices[Math.floor(random() * choices.length)] as Choice;
-}
 
 function ordersOf(day: Day): Order[] {
   const menu = day.cafe.entries.flatMap((entry) => Array<Entry>(entry.appeal ?? 0).fill(entry));
@@ -61,6 +26,22 @@ function ordersOf(day: Day): Order[] {
       const isBulk = entry.tiers && day.random() < 0.08;
       return [entry, isBulk ? 6 : pick(day, [1, 1, 1, 1, 2])];
     });
+  });
+}
+
+function invoicesFor(day: Day, goods: readonly { entry: Entry; qty: number }[]): Action[] {
+  const supplierOf = ({ name }: Entry) => SUPPLIERS.find(({ sells }) => sells?.includes(name) ?? true);
+  return SUPPLIERS.flatMap((supplier): Action[] => {
+    const lines = goods
+      .filter(({ entry }) => supplierOf(entry) === supplier)
+      .map(({ entry: { id, cost = 0 }, qty }) => {
+        const price = cost * (0.96 + 0.06 * day.progress + 0.05 * day.random());
+        return { productId: id, qty, totalCost: Math.round(price / 100) * 100 * qty };
+      });
+    const [name, termDays] = [supplier.name as Person, supplier.termDays];
+    const terms = termDays ? { paidFrom: day.purse.placeOf(name), dueDate: shiftDate(day.date, termDays) } : { paidFrom: 'cash' };
+    const invoice = { id: randomUUID(), supplierId: day.purse.idOf(name), lines, ...terms };
+    return lines.length > 0 ? [['stock.purchase', invoice]] : [];
   });
 }
 
@@ -77,26 +58,20 @@ function restock(day: Day, orders: readonly Order[]): Deed[] {
     .map((entry) => ({ entry, qty: toGet(entry, toSell.get(entry.id) ?? 0, 1) }));
   const toBake = cafe.takenBy(batches.map(({ entry, qty }) => [entry.recipe ?? {}, qty]));
 
-  const deeds: Deed[] = [];
-  function receive(kind: Action[0], hour: number, productId: string, qty: number, cost = {}): void {
-    if (qty <= 0) return;
-    cafe.shelve(productId, qty);
-    deeds.push({
-      by: 'manager',
-      hour,
-      action: [kind, { id: randomUUID(), productId, qty, ...cost }],
-    });
-  }
-  for (const entry of cafe.stocked) {
-    if (entry.cost === undefined) continue;
+  const bought = cafe.stocked.flatMap((entry) => {
     const needed = (toSell.get(entry.id) ?? 0) + (toBake.get(entry.id) ?? 0);
-    const price = entry.cost * (0.96 + 0.06 * day.progress + 0.05 * day.random());
-    const unitCost = Math.round(price / 100) * 100;
-    receive('stock.in', 6, entry.id, toGet(entry, needed, DAYS_OF_STOCK), { unitCost });
-  }
-  for (const { entry, qty } of batches) receive('stock.produce', 6.5, entry.id, qty);
+    return entry.cost === undefined ? [] : { entry, qty: toGet(entry, needed, DAYS_OF_STOCK) };
+  });
+  for (const { entry, qty } of [...bought, ...batches]) cafe.shelve(entry.id, qty);
   for (const [id, qty] of toBake) cafe.shelve(id, -qty);
-  return deeds;
+  const isSome = ({ qty }: { qty: number }): boolean => qty > 0;
+  return [
+    ...invoicesFor(day, bought.filter(isSome)).map((action): Deed => ({ by: 'manager', hour: 6, action })),
+    ...batches.filter(isSome).map(({ entry, qty }): Deed => {
+      const batch = { id: randomUUID(), productId: entry.id, qty };
+      return { by: 'manager', hour: 6.5, action: ['stock.produce', batch] };
+    }),
+  ];
 }
 
 function sell(day: Day, order: Order, hour: number): Deed[] {
@@ -106,13 +81,10 @@ function sell(day: Day, order: Order, hour: number): Deed[] {
     const unitPrice: Money = priceForQuantity(prices, qty as Quantity).unitPrice;
     return [{ id, name, price, isBundle: bundle !== undefined }, qty, unitPrice];
   });
-  const paymentMethod = pick(day, METHODS);
   const discount = day.random() < 0.07 ? 5_000 : 0;
-  const terms = { number: day.nextNumber(by), paymentMethod, discount, taxRatePct: TAX_RATE_PCT };
+  const terms = { number: day.nextNumber(by), discount, taxRatePct: TAX_RATE_PCT };
   const { total } = salePayloadOf(lines, terms);
-  const note = pick(day, [100, 10_000, 50_000]);
-  const tendered = paymentMethod === 'cash' ? Math.ceil(total / note) * note : total;
-  const sale = salePayloadOf(lines, { ...terms, tendered });
+  const sale = salePayloadOf(lines, { ...terms, ...paymentTerms(day, total) });
 
   const deeds: Deed[] = [{ by, hour, action: ['sale.create', sale] }];
   if (day.random() < 0.006) {
@@ -137,15 +109,6 @@ function countFreshGoods({ cafe, date, random }: Day): Deed[] {
   });
 }
 
-function payBills({ date }: Day): Deed[] {
-  const bills = MONTHLY_EXPENSES.filter(({ dayOfMonth }) => dayOfMonth === Number(date.slice(8)));
-  const gas = { category: 'Gas', amount: 210_000, note: 'Tabung 12 kg' };
-  return [...bills, ...(weekdayOf(date) === 2 ? [gas] : [])].map(({ category, amount, note }) => {
-    const expense = { id: randomUUID(), date, category, amount, note };
-    return { by: 'manager', hour: 7, action: ['expense.save', expense] };
-  });
-}
-
 function workShift({ random }: Day, by: Job, start: number): Deed[] {
   const stamp = { offline: true };
   return [
@@ -159,13 +122,16 @@ export function tradingDay(day: Day): Deed[] {
   const orders = ordersOf(day);
   const hours = orders.map(() => pick(day, BUSY_HOURS) + day.random()).sort((a, b) => a - b);
   const deeds = [
+    ...morningMoney(day),
     ...restock(day, orders),
     ...orders.flatMap((order, index) => sell(day, order, hours[index] ?? 0)),
     ...countFreshGoods(day),
-    ...payBills(day),
     ...workShift(day, 'manager', 6),
     ...workShift(day, 'morning', 7),
     ...workShift(day, 'evening', 14),
   ];
-  return deeds.filter(({ hour }) => hour <= day.until).sort((a, b) => a.hour - b.hour);
+  day.purse.follow(deeds.map(({ action }) => action), day.date);
+  const counts = countDrawer(day);
+  day.purse.follow(counts.map(({ action }) => action), day.date);
+  return [...deeds, ...counts].filter(({ hour }) => hour <= day.until).sort((a, b) => a.hour - b.hour);
 }
