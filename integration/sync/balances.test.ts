@@ -25,9 +25,11 @@ test.each([1, 2, 3])(
     const { server, owner, phone, tea, places } = await shopWithDebts();
     const { records, app } = phone;
     const random = seededRandom(seed);
-    const pick = <Choice>(choices: readonly Choice[]) => choices[Math.floor(random() * choices.length)]!;
+    const pick = <Choice>(choices: readonly Choice[]) =>
+      choices[Math.floor(random() * choices.length)]!;
     const amount = () => 1000 * (1 + Math.floor(random() * 90));
-    const standing = (table: 'moneyMoves' | 'moneyCounts') => records[table].list().filter(({ cancelled }) => !cancelled) as any[];
+    const standing = (table: 'moneyMoves' | 'moneyCounts') =>
+      records[table].list().filter(({ cancelled }) => !cancelled) as any[];
     const submit = (kind: any, fields: object) => app.submit(kind, { id: randomUUID(), ...fields });
     const payer = () => pick(['cash', 'bank', 'owner', places[3]]);
 
@@ -36,30 +38,56 @@ test.each([1, 2, 3])(
       return { from, to: pick([...places, 'owner', 'tax'].filter((place) => place !== from)) };
     }
     const earlier = () => new Date(server.now - Math.floor(random() * 30 * HOUR)).toISOString();
-    const ifAny = (rows: readonly any[], act: (row: any) => unknown) => rows.length > 0 && act(pick(rows));
+    const ifAny = (rows: readonly any[], act: (row: any) => unknown) =>
+      rows.length > 0 && act(pick(rows));
     const acts = [
       () => phone.sell(tea, 1),
       () => submit('money.move', { ...ends(), amount: amount(), fee: pick([0, 500]) }),
       () => submit('money.move', { ...ends(), amount: amount(), at: earlier() }),
       () => submit('money.count', { accountId: pick(['cash', 'bank']), counted: amount() }),
-      () => submit('stock.in', { productId: tea.id, qty: 2, totalCost: amount(), paidFrom: payer() }),
+      () =>
+        submit('stock.in', { productId: tea.id, qty: 2, totalCost: amount(), paidFrom: payer() }),
       () => {
         const date = shiftDate(localDateAt(server.now, JAKARTA), pick([0, -1]));
-        return submit('expense.save', { date, category: 'Gas', amount: amount(), paidFrom: payer(), months: pick([null, 3]) });
+        return submit('expense.save', {
+          date,
+          category: 'Gas',
+          amount: amount(),
+          paidFrom: payer(),
+          months: pick([null, 3]),
+        });
       },
-      () => ifAny(records.expenses.list(), ({ id }) => submit('expense.save', { id, amount: amount(), paidFrom: payer() })),
+      () =>
+        ifAny(records.expenses.list(), ({ id }) =>
+          submit('expense.save', { id, amount: amount(), paidFrom: payer() }),
+        ),
       () => ifAny(records.expenses.list(), ({ id }) => submit('expense.delete', { id })),
-      () => ifAny(standing('moneyMoves'), ({ id }) => submit('money.move', { ...ends(), amount: amount(), replaces: id })),
-      () => ifAny(standing('moneyCounts'), ({ id, accountId }) => submit('money.count', { accountId, counted: amount(), replaces: id })),
-      () => ifAny([...standing('moneyMoves'), ...standing('moneyCounts')], ({ id }) => submit('money.cancel', { id, reason: 'Salah' })),
+      () =>
+        ifAny(standing('moneyMoves'), ({ id }) =>
+          submit('money.move', { ...ends(), amount: amount(), replaces: id }),
+        ),
+      () =>
+        ifAny(standing('moneyCounts'), ({ id, accountId }) =>
+          submit('money.count', { accountId, counted: amount(), replaces: id }),
+        ),
+      () =>
+        ifAny([...standing('moneyMoves'), ...standing('moneyCounts')], ({ id }) =>
+          submit('money.cancel', { id, reason: 'Salah' }),
+        ),
       () => ifAny(records.sales.list(), ({ id }) => submit('sale.void', { id, reason: 'Batal' })),
     ];
 
-    const listed = () => Promise.all(places.map(async (place) => (await owner.get(`/postings?place=${place}`)).items));
-    const figuresOf = (entries: any[]) => entries.flatMap(({ recordId, amount, balanceAfter }) => (amount ? [{ recordId, amount, balanceAfter }] : []));
+    const listed = () =>
+      Promise.all(places.map(async (place) => (await owner.get(`/postings?place=${place}`)).items));
+    const figuresOf = (entries: any[]) =>
+      entries.flatMap(({ recordId, amount, balanceAfter }) =>
+        amount ? [{ recordId, amount, balanceAfter }] : [],
+      );
     const balances = () => [
       records.balances.list(),
-      records.contacts.list().map(({ owes, owed }) => [owes, owed?.supplier?.balance ?? 0, owed?.lender?.balance ?? 0]),
+      records.contacts
+        .list()
+        .map(({ owes, owed }) => [owes, owed?.supplier?.balance ?? 0, owed?.lender?.balance ?? 0]),
     ];
 
     for (let round = 0; round < 8; round++) {
@@ -69,7 +97,9 @@ test.each([1, 2, 3])(
         await pick(acts)();
       }
       const onDevice = { records, overlay: app.view.overlay(), utcOffsetMinutes: JAKARTA };
-      const entries = places.map((place, index) => entriesOf(place, onDevice, { items: stale[index], hasMore: false }));
+      const entries = places.map((place, index) =>
+        entriesOf(place, onDevice, { items: stale[index], hasMore: false }),
+      );
       const predicted = balances();
 
       await phone.sync();
@@ -84,7 +114,8 @@ test('a debt that is cancelled offline takes its own due date with it', async ()
   const { phone, places } = await shopWithDebts();
   const supplier = places[3]!;
   const [early, late] = [randomUUID(), randomUUID()];
-  const bill = (id: string, amount: number, dueDate: string) => phone.app.submit('money.move', { id, from: supplier, to: 'opening', amount, dueDate } as any);
+  const bill = (id: string, amount: number, dueDate: string) =>
+    phone.app.submit('money.move', { id, from: supplier, to: 'opening', amount, dueDate } as any);
   await bill(early, 30_000, '2026-01-20');
   await bill(late, 20_000, '2026-02-20');
   await phone.sync();

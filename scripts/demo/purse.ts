@@ -12,7 +12,12 @@ import {
 import type { Action } from './cafe';
 
 export const QRIS_FEE_PCT = 0.7;
-export const DELIVERY_APP = { id: randomUUID(), name: 'Pesan Antar', method: 'ewallet', feePct: 20 };
+export const DELIVERY_APP = {
+  id: randomUUID(),
+  name: 'Pesan Antar',
+  method: 'ewallet',
+  feePct: 20,
+};
 
 const PEOPLE = {
   'Kantor Notaris': 'customer',
@@ -52,7 +57,10 @@ export class Purse {
     return [
       ['account.save', { id: 'ewallet', feePct: QRIS_FEE_PCT }],
       ['account.save', DELIVERY_APP],
-      ...Object.entries(PEOPLE).map(([name, kind]): Action => ['contact.save', { id: this.ids.get(name), name, kind }]),
+      ...Object.entries(PEOPLE).map(([name, kind]): Action => [
+        'contact.save',
+        { id: this.ids.get(name), name, kind },
+      ]),
     ];
   }
 

@@ -54,7 +54,10 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
   const owner = await signUp(httpTarget(url), `pemilik${tag}@example.com`, 'Pemilik');
   const profile = { name: 'Kedai Kopi Senja', type: 'restaurant', taxRatePct: TAX_RATE_PCT };
   await owner.post('/business', { ...profile, timeZone: TIME_ZONE });
-  await owner.apply('business.update', { address: 'Jl. Melati 12, Yogyakarta', receiptFooter: 'Terima kasih, sampai jumpa lagi!' });
+  await owner.apply('business.update', {
+    address: 'Jl. Melati 12, Yogyakarta',
+    receiptFooter: 'Terima kasih, sampai jumpa lagi!',
+  });
   const staff = await hireStaff(owner, tag);
   const tills = { morning: await openTill(staff.morning), evening: await openTill(staff.evening) };
   const nextNumber = (job: Job): string => (job === 'morning' ? tills.morning : tills.evening)();

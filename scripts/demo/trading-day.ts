@@ -30,7 +30,8 @@ function ordersOf(day: Day): Order[] {
 }
 
 function invoicesFor(day: Day, goods: readonly { entry: Entry; qty: number }[]): Action[] {
-  const supplierOf = ({ name }: Entry) => SUPPLIERS.find(({ sells }) => sells?.includes(name) ?? true);
+  const supplierOf = ({ name }: Entry) =>
+    SUPPLIERS.find(({ sells }) => sells?.includes(name) ?? true);
   return SUPPLIERS.flatMap((supplier): Action[] => {
     const lines = goods
       .filter(({ entry }) => supplierOf(entry) === supplier)
@@ -39,7 +40,9 @@ function invoicesFor(day: Day, goods: readonly { entry: Entry; qty: number }[]):
         return { productId: id, qty, totalCost: Math.round(price / 100) * 100 * qty };
       });
     const [name, termDays] = [supplier.name as Person, supplier.termDays];
-    const terms = termDays ? { paidFrom: day.purse.placeOf(name), dueDate: shiftDate(day.date, termDays) } : { paidFrom: 'cash' };
+    const terms = termDays
+      ? { paidFrom: day.purse.placeOf(name), dueDate: shiftDate(day.date, termDays) }
+      : { paidFrom: 'cash' };
     const invoice = { id: randomUUID(), supplierId: day.purse.idOf(name), lines, ...terms };
     return lines.length > 0 ? [['stock.purchase', invoice]] : [];
   });
@@ -66,7 +69,11 @@ function restock(day: Day, orders: readonly Order[]): Deed[] {
   for (const [id, qty] of toBake) cafe.shelve(id, -qty);
   const isSome = ({ qty }: { qty: number }): boolean => qty > 0;
   return [
-    ...invoicesFor(day, bought.filter(isSome)).map((action): Deed => ({ by: 'manager', hour: 6, action })),
+    ...invoicesFor(day, bought.filter(isSome)).map((action): Deed => ({
+      by: 'manager',
+      hour: 6,
+      action,
+    })),
     ...batches.filter(isSome).map(({ entry, qty }): Deed => {
       const batch = { id: randomUUID(), productId: entry.id, qty };
       return { by: 'manager', hour: 6.5, action: ['stock.produce', batch] };
@@ -130,8 +137,16 @@ export function tradingDay(day: Day): Deed[] {
     ...workShift(day, 'morning', 7),
     ...workShift(day, 'evening', 14),
   ];
-  day.purse.follow(deeds.map(({ action }) => action), day.date);
+  day.purse.follow(
+    deeds.map(({ action }) => action),
+    day.date,
+  );
   const counts = countDrawer(day);
-  day.purse.follow(counts.map(({ action }) => action), day.date);
-  return [...deeds, ...counts].filter(({ hour }) => hour <= day.until).sort((a, b) => a.hour - b.hour);
+  day.purse.follow(
+    counts.map(({ action }) => action),
+    day.date,
+  );
+  return [...deeds, ...counts]
+    .filter(({ hour }) => hour <= day.until)
+    .sort((a, b) => a.hour - b.hour);
 }

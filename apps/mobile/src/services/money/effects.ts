@@ -7,6 +7,7 @@ import {
   sumFigures,
   type MoneyCount,
   type MoneyMove,
+  type PlaceBalance,
 } from '@cashier/core';
 import type { ChangeItem } from '../outbox/item';
 import type { Draft } from '../records/draft';
@@ -16,6 +17,13 @@ import { book, heldCounts } from './book';
 import { countBooking, moveBooking } from './bookings';
 
 type MoneyKind = 'contact.save' | 'account.save' | 'money.move' | 'money.count' | 'money.cancel';
+
+/** A new account has no balance yet, and nor has a device that was updated while offline. */
+function openBalance(draft: Draft, id: string, businessId: string): PlaceBalance {
+  const held = draft.get('balances', id) ?? { id, businessId, balance: NO_MONEY, countedAt: null };
+  draft.put('balances', held);
+  return held;
+}
 
 /** The device may not hold the count before one that is cancelled. The next pull tells. */
 function noteLatestCount(draft: Draft, { accountId, at }: MoneyCount): void {
@@ -65,8 +73,7 @@ export const moneyEffects: Effects<MoneyKind> = {
   'account.save'({ payload, businessId }, { draft }) {
     const fields = savedAccountFields(draft.get('accounts', payload.id), payload);
     draft.put('accounts', { id: payload.id, businessId, ...fields });
-    if (draft.get('balances', payload.id)) return;
-    draft.put('balances', { id: payload.id, businessId, balance: NO_MONEY, countedAt: null });
+    openBalance(draft, payload.id, businessId);
   },
 
   'money.move'(item, { draft }) {
@@ -87,11 +94,9 @@ export const moneyEffects: Effects<MoneyKind> = {
     const { id, accountId, counted, asLoss, replaces } = item.payload;
     if (draft.get('moneyCounts', id)) return;
     const replaced = draft.get('moneyCounts', replaces ?? '');
-    const held = replaced
-      ? replaced.counted - (replaced.difference ?? 0)
-      : draft.get('balances', accountId)?.balance;
-    const difference = held === undefined ? null : sumFigures(counted, -held);
-    const isFirst = replaced?.isFirst ?? !draft.get('balances', accountId)?.countedAt;
+    const { balance, countedAt } = openBalance(draft, accountId, item.businessId);
+    const held = replaced ? replaced.counted - (replaced.difference ?? 0) : balance;
+    const [difference, isFirst] = [sumFigures(counted, -held), replaced?.isFirst ?? !countedAt];
     const found = { accountId, counted, asLoss: Boolean(asLoss), isFirst, difference };
     const count = { ...begin(draft, 'moneyCounts', item), ...found };
     draft.put('moneyCounts', count);
