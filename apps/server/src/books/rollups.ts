@@ -1,8 +1,9 @@
 import type { Db } from '../db/database';
+import { noteCorrections, noteOf } from '../item-totals/corrections';
 import { openDays } from '../item-totals/store';
 import { utcDayStart } from '../item-totals/utc-spans';
 import type { StoredRefund } from '../refunds/tables';
-import type { SaleRow } from '../sales/tables';
+import type { SaleRow, StoredSale } from '../sales/tables';
 import type { StockMoveRow } from '../stock/tables';
 import { postMove, postRefund, postSale } from './post-rows';
 import type { Sign } from './summed';
@@ -13,6 +14,7 @@ import { writeTally } from './write-tally';
 export class Rollups {
   private readonly tally: Tally;
   private readonly itemDays = new Set<number>();
+  private readonly itemNotes = new Map<number, string>();
 
   constructor({ businessId }: { businessId: string }, timeZone: string) {
     this.tally = new Tally({ id: businessId, timeZone });
@@ -21,6 +23,17 @@ export class Rollups {
   addSale(sale: SaleRow, sign: Sign = 1): void {
     postSale(this.tally, sale, sign);
     this.itemDays.add(utcDayStart(sale.createdAt));
+  }
+
+  /** For a sale of which only the cost has changed. */
+  correctSale(stored: StoredSale, { sale, lines }: StoredSale): void {
+    postSale(this.tally, stored.sale, -1);
+    postSale(this.tally, sale, 1);
+    const day = utcDayStart(sale.createdAt);
+    const notes = lines.map((line, index) => noteOf(stored.lines[index] ?? line, line));
+    if (notes.includes(null)) this.itemDays.add(day);
+    else if (notes.some(Boolean))
+      this.itemNotes.set(day, (this.itemNotes.get(day) ?? '') + notes.join(''));
   }
 
   /** `sale` is as it stood before the void. */
@@ -40,6 +53,7 @@ export class Rollups {
 
   async write(db: Db): Promise<void> {
     await writeTally(db, this.tally);
+    await noteCorrections(db, this.tally.business.id, this.itemNotes);
     await openDays(db, this.tally.business.id, this.itemDays);
   }
 }

@@ -80,13 +80,18 @@ export async function openDaysIn(db: Db, businessId: string, span: Span): Promis
 }
 
 const insertOpenDays = bulkInsert('openItemDays', (insert) =>
-  insert.onConflict((conflict) => conflict.doNothing()),
+  insert.onConflict((conflict) =>
+    conflict
+      .columns(['businessId', 'start'])
+      .doUpdateSet({ corrections: null })
+      .where('openItemDays.corrections', 'is not', null),
+  ),
 );
 
-/** All that a sale, a void or a correction does to the items' totals. */
+/** All that a sale, a void or a refund does to the items' totals. */
 export function openDays(db: Db, businessId: string, starts: Iterable<number>): Promise<void> {
   return insertOpenDays(
     db,
-    [...starts].map((start) => ({ businessId, start })),
+    [...starts].map((start) => ({ businessId, start, corrections: null })),
   );
 }

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
+import { amountsNoted } from './corrections';
 import { ItemSums } from './item-sums';
 import { addLines, findBlocks, numberedSums, openDaysIn } from './store';
 import { utcDay, utcMonthAt } from './utc-spans';
@@ -17,6 +18,14 @@ const findOldestOpen = prepared((db, p: { businessId: string }) =>
     .where('businessId', '=', p.businessId)
     .orderBy('start')
     .limit(sql.lit(2)),
+);
+
+const closeDay = prepared((db, p: { businessId: string; start: number }) =>
+  db
+    .deleteFrom('openItemDays')
+    .where('businessId', '=', p.businessId)
+    .where('start', '=', p.start)
+    .returning('corrections'),
 );
 
 /** The oldest open day, unless it is the only one: the latest stays open, since sales go on. */
@@ -37,18 +46,18 @@ export async function sumOfDays(
   return sums;
 }
 
-/** Writes a day's block from its lines, and its month's once that has no open day left. */
+/** Brings a day's block up to date, and its month's once that has no open day left. */
 async function sumDay(db: Db, businessId: string, start: number): Promise<void> {
   const sums = await numberedSums(db, businessId);
   const numbered = sums.ids.length;
-  await addLines(db, businessId, utcDay(start), sums);
+  const [open] = await closeDay(db, { businessId, start });
+  if (open?.corrections) {
+    const blocks = await findBlocks(db, { businessId, span: 'day', ...utcDay(start) });
+    for (const block of blocks) sums.addBlock(block.sums);
+    for (const amounts of amountsNoted(open.corrections)) sums.add(amounts);
+  } else await addLines(db, businessId, utcDay(start), sums);
   if (sums.ids.length > numbered) await writeNumbers(db, [{ businessId, ids: sums.ids.join(' ') }]);
   await writeBlocks(db, [{ businessId, span: 'day', start, sums: sums.toBlock() }]);
-  await db
-    .deleteFrom('openItemDays')
-    .where('businessId', '=', businessId)
-    .where('start', '=', start)
-    .execute();
 
   const month = utcMonthAt(start);
   if ((await openDaysIn(db, businessId, month)).length > 0) return;

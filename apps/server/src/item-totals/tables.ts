@@ -12,5 +12,10 @@ export interface ItemTotalTables {
   /** The ids that the blocks' numbers stand for, with spaces between. It only grows. */
   itemNumbers: { businessId: string; ids: string };
   /** A UTC day whose lines have changed since it was summed. Its month's block is out of date too. */
-  openItemDays: { businessId: string; start: number };
+  openItemDays: {
+    businessId: string;
+    start: number;
+    /** Set while nothing has changed but these costs. */
+    corrections: string | null;
+  };
 }

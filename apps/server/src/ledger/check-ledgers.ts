@@ -1,5 +1,6 @@
 import { EMPTY_STOCK, type Moment } from '@cashier/core';
 import { DAWN_OF_TIME } from '../books/counters';
+import { Dependents } from '../catalog/dependents';
 import { CatalogTimeline } from '../catalog/timeline';
 import type { Db } from '../db/database';
 import { isSameRefund } from '../refunds/refund-store';
@@ -17,6 +18,7 @@ const NO_MOVES: Standing = { state: EMPTY_STOCK, lastMove: null };
 /** Keeps every ledger in memory, from nothing, and counts where the stored results differ. */
 class LedgerCheck implements Ledgers {
   readonly catalog: CatalogTimeline;
+  readonly dependents: Dependents;
   readonly ends = new Map<string, Standing>();
   readonly wrongMoves = new Map<string, number>();
   wrongSales = 0;
@@ -27,6 +29,7 @@ class LedgerCheck implements Ledgers {
     readonly businessId: string,
   ) {
     this.catalog = new CatalogTimeline(db, businessId, DAWN_OF_TIME);
+    this.dependents = new Dependents(db, businessId);
   }
 
   async before(productId: string): Promise<Standing> {

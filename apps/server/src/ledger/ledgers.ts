@@ -1,4 +1,5 @@
 import type { Moment, StockState } from '@cashier/core';
+import type { Dependents } from '../catalog/dependents';
 import type { CatalogTimeline } from '../catalog/timeline';
 import type { Db } from '../db/database';
 import type { StoredRefund } from '../refunds/tables';
@@ -24,6 +25,7 @@ export interface Ledgers {
   readonly db: Db;
   readonly businessId: string;
   readonly catalog: CatalogTimeline;
+  readonly dependents: Dependents;
   before(productId: string, at: Moment): Promise<Standing>;
   putMove(change: MoveChange): Promise<void>;
   putSale(stored: StoredSale, worked: StoredSale): Promise<void>;

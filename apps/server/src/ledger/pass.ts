@@ -117,9 +117,7 @@ export class LedgerPass implements Ledgers {
   }
 
   async putSale(stored: StoredSale, worked: StoredSale): Promise<void> {
-    if (!(await storeSaleCosts(this.change, stored, worked))) return;
-    this.rollups.addSale(stored.sale, -1);
-    this.rollups.addSale(worked.sale);
+    if (await storeSaleCosts(this.change, stored, worked)) this.rollups.correctSale(stored, worked);
   }
 
   async putRefund(stored: StoredRefund, worked: StoredRefund): Promise<void> {

@@ -1,14 +1,18 @@
 import {
+  addMoney,
   fromMicros,
+  LIMITS,
   movesOfSale,
   negateMoney,
-  NO_MONEY,
   ONE_UNIT,
   subtractMoney,
   sumCosts,
+  sumMoney,
+  totalOf,
   type Average,
   type Cost,
   type Moment,
+  type Money,
   type Usage,
 } from '@cashier/core';
 import { costingAt, type CostingAt } from '../ledger/costing-at';
@@ -16,7 +20,7 @@ import type { Ledgers } from '../ledger/ledgers';
 import { placeMoves } from '../ledger/place-moves';
 import type { MoveSource, StockMoveRow } from '../stock/tables';
 import { findLines } from './sale-store';
-import type { SaleLineRow, SaleRow } from './tables';
+import type { SaleLineRow, SaleRow, StoredSale } from './tables';
 
 type SoldLine = Pick<SaleLineRow, 'itemId' | 'isBundle' | 'qty' | 'unitSize'>;
 
@@ -75,38 +79,62 @@ export async function carryQuantities(
   return true;
 }
 
+const costOfLine = (line: SaleLineRow): Money => addMoney(line.lineCost, line.costCorrection);
+
+function withCosts({ sale, lines }: StoredSale, costs: ReadonlyMap<SaleLineRow, Cost | undefined>) {
+  const corrected = lines.map((line) => {
+    const cost = costs.get(line);
+    return cost ? { ...line, costCorrection: subtractMoney(cost.total, line.lineCost) } : line;
+  });
+  return {
+    sale: { ...sale, costCorrection: totalOf(corrected, 'costCorrection') },
+    lines: corrected,
+  };
+}
+
+/**
+ * Where only the averages of some products have changed, costs just the lines that hold them.
+ * Answers false for a sale at the limit on cost, whose lines all depend on one another.
+ */
+async function recostLines(
+  ledgers: Ledgers,
+  stored: StoredSale,
+  moves: readonly StockMoveRow[],
+  changed: ReadonlySet<string>,
+): Promise<boolean> {
+  const users = new Set(await ledgers.dependents.of([...changed]));
+  const lines = stored.lines.filter(({ itemId }) => users.has(itemId));
+  await ledgers.catalog.load(lines.map(({ itemId }) => itemId));
+  const isChanged = ({ productId }: { productId: string }): boolean => changed.has(productId);
+  const averages = averagesOf(moves.filter((move) => !isChanged(move)));
+  const { costs, costing } = await costLines(ledgers, stored.sale, lines, averages);
+  const worked = withCosts(stored, new Map(lines.map((line, index) => [line, costs[index]])));
+  if ([stored, worked].some((each) => sumMoney(each.lines.map(costOfLine)) >= LIMITS.cost))
+    return false;
+
+  const planned = movesOfSale(sumCosts(costs)).filter(isChanged);
+  await placeMoves(ledgers, sourceOfSale(stored.sale), planned, moves.filter(isChanged), costing);
+  await ledgers.putSale(stored, worked);
+  return true;
+}
+
 /** Costs a sale again. What differs from its frozen cost is its correction. */
 export async function workSale(
   ledgers: Ledgers,
   sale: SaleRow,
-  storedMoves: readonly StockMoveRow[],
+  moves: readonly StockMoveRow[],
   changed?: ReadonlySet<string>,
 ): Promise<void> {
   if (sale.voidedAt !== null) return;
   const lines = await findLines(ledgers.db, [sale.arrival], { businessId: sale.businessId });
-  const productIds = storedMoves.map(({ productId }) => productId);
+  const stored = { sale, lines };
+  if (changed && (await recostLines(ledgers, stored, moves, changed))) return;
+
+  const productIds = moves.map(({ productId }) => productId);
   await ledgers.catalog.load([...lines.map(({ itemId }) => itemId), ...productIds]);
-  const settled = changed ? storedMoves.filter(({ productId }) => !changed.has(productId)) : [];
-  const { costs, costing } = await costLines(ledgers, sale, lines, averagesOf(settled));
+  const { costs, costing } = await costLines(ledgers, sale, lines);
   const cost = sumCosts(costs);
-
-  const values = new Map(cost.takes.map(({ productId, value }) => [productId, value]));
-  const kept = new Set(
-    settled
-      .filter((move) => values.get(move.productId) === 0 - move.bookedValue)
-      .map((move) => move.productId),
-  );
-  const isOpen = ({ productId }: { productId: string }): boolean => !kept.has(productId);
-  const planned = movesOfSale(cost).filter(isOpen);
-  await placeMoves(ledgers, sourceOfSale(sale), planned, storedMoves.filter(isOpen), costing);
-
-  const costCorrection = subtractMoney(cost.total, sale.cogs);
-  const corrected = lines.map((line, index) => ({
-    ...line,
-    costCorrection: subtractMoney(costs[index]?.total ?? NO_MONEY, line.lineCost),
-  }));
-  await ledgers.putSale(
-    { sale, lines },
-    { sale: { ...sale, costCorrection, extraCost: cost.extraCost }, lines: corrected },
-  );
+  await placeMoves(ledgers, sourceOfSale(sale), movesOfSale(cost), moves, costing);
+  const worked = withCosts(stored, new Map(lines.map((line, index) => [line, costs[index]])));
+  await ledgers.putSale(stored, { ...worked, sale: { ...worked.sale, extraCost: cost.extraCost } });
 }

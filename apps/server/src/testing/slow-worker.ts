@@ -1,5 +1,6 @@
 import { DAWN_OF_TIME, loadCounters } from '../books/counters';
 import { beginChange } from '../changes/change-counter';
+import { sumSomeDays } from '../item-totals/sum-days';
 import { catchUp } from '../ledger/catch-up';
 import { LedgerPass } from '../ledger/pass';
 import { closePass } from '../ledger/work-ledgers';
@@ -14,5 +15,6 @@ export function workSlowly(server: TestServer, businessId: string, marks: number
     await catchUp(pass, () => marks-- > 0);
     pass.marks.mayHaveAny = true;
     await closePass(pass);
+    await sumSomeDays(db, businessId, () => true);
   });
 }

@@ -18,6 +18,7 @@ const NEW_COLUMNS = {
   categories: { archived: 'bigint not null default 0' },
   books: { reworkFrom: 'bigint', reworkTo: ZERO },
   staleBooks: { refiledTo: 'text' },
+  openItemDays: { corrections: 'text' },
   items: { wasSold: ZERO },
   stockLevels: { shortfall: ZERO, countLoss: ZERO },
   sales: { costCorrection: ZERO, refundCount: ZERO },
