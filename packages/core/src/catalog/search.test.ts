@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { indexByName, searchIndex, searchKey } from './search';
+import { searchIndex } from './search';
+import { indexByName, searchKey } from './search-index';
 
 test('a search ignores case, accents and spare spaces', () => {
   expect(searchKey('  Café   CRÈME ')).toBe('cafe creme');

@@ -1,4 +1,5 @@
 import { barcodeKey } from '../catalog/barcodes';
+import { memoizeByObject } from '../collections/memoize';
 import { multiplyMoney, toMoney, type Money } from '../numbers/money';
 import {
   fromMicros,
@@ -38,14 +39,7 @@ function indexCodes(shelf: Shelf): CodeIndex {
   return index;
 }
 
-const indexes = new WeakMap<Shelf, CodeIndex>();
-
-/** Built once for each shelf. Call it while the till is idle, so that the first scan need not. */
-export function codeIndexOf(shelf: Shelf): CodeIndex {
-  const index = indexes.get(shelf) ?? indexCodes(shelf);
-  indexes.set(shelf, index);
-  return index;
-}
+export const codeIndexOf = memoizeByObject(indexCodes);
 
 const GRAMS_IN = new Map([...['g', 'gr', 'gram'].map((unit) => [unit, 1] as const), ['ons', 100]]);
 

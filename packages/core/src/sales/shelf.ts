@@ -1,5 +1,6 @@
 import type { Bundle, Choice, Pack, Product } from '../catalog/records';
-import { indexByName, searchIndex, type Indexed } from '../catalog/search';
+import { searchIndex } from '../catalog/search';
+import { indexByName, type Indexed } from '../catalog/search-index';
 import { LIMITS } from '../input/limits';
 import { exactAmount, roundAmount, type Money } from '../numbers/money';
 import { ONE_UNIT } from '../numbers/quantity';

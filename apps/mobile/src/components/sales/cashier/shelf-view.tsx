@@ -1,4 +1,4 @@
-import { codeIndexOf, searchShelf } from '@cashier/core';
+import { codeIndexOf, searchShelf, vocabularyOf } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -11,7 +11,7 @@ import { ItemGrid } from './item-grid';
 import { SectionChips } from './section-chips';
 import type { Search } from './till-search';
 
-/** The codes are indexed once the till has been drawn, and before the first scan. */
+/** Codes and words are indexed once the till has been drawn, and before they are first needed. */
 const INDEX_AFTER_MS = 100;
 
 export function ShelfView({ search, width }: { search: Search; width: number }): ReactElement {
@@ -25,8 +25,11 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
   const section = typed.trim() === '' && chosen && shelf.sections.has(chosen) ? chosen : undefined;
   const items = searchShelf(shelf, typed, section);
   useEffect(() => {
-    const timer = setTimeout(() => codeIndexOf(shelf), INDEX_AFTER_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => codeIndexOf(shelf), INDEX_AFTER_MS),
+      setTimeout(() => vocabularyOf(shelf.forSale), 2 * INDEX_AFTER_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [shelf]);
 
   if (shelf.forSale.length === 0) {

@@ -11,16 +11,29 @@ const tapOf = ({ clientX, clientY, timeStamp }: MouseEvent): Tap => {
 const isStillThere = ({ control, x, y }: ControlTap): boolean =>
   control.contains(document.elementFromPoint(x, y));
 
-/** Keeps what has appeared under the finger from lighting up or taking the focus, until it is safe. */
-function coverOnceReplaced(tap: ControlTap): void {
-  const msLeft = tap.atMs + DOUBLE_TAP.ms - performance.now();
-  if (msLeft <= 0) return;
-  if (isStillThere(tap)) return void requestAnimationFrame(() => coverOnceReplaced(tap));
+function cover({ x, y }: Tap, forMs: number): void {
   const { reach } = DOUBLE_TAP;
-  const cover = document.body.appendChild(document.createElement('div'));
-  cover.style.cssText = `position: fixed; z-index: 100000; touch-action: manipulation;
-    left: ${tap.x - reach}px; top: ${tap.y - reach}px; width: ${2 * reach}px; height: ${2 * reach}px`;
-  setTimeout(() => cover.remove(), msLeft);
+  const patch = document.body.appendChild(document.createElement('div'));
+  patch.style.cssText = `position: fixed; z-index: 100000; touch-action: manipulation;
+    left: ${x - reach}px; top: ${y - reach}px; width: ${2 * reach}px; height: ${2 * reach}px`;
+  setTimeout(() => patch.remove(), forMs);
+}
+
+/** Keeps what appears under the finger from lighting up or taking the focus, until it is safe. */
+function coverOnceReplaced(tap: ControlTap): void {
+  const msLeft = (): number => tap.atMs + DOUBLE_TAP.ms - performance.now();
+  let frame = 0;
+  // Looked at just before a frame, whose layout the browser has to work out anyway.
+  const changes = new MutationObserver(() => {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(() => {
+      if (msLeft() <= 0 || isStillThere(tap)) return;
+      changes.disconnect();
+      cover(tap, msLeft());
+    });
+  });
+  changes.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class', 'style'] });
+  setTimeout(() => changes.disconnect(), msLeft());
 }
 
 /** In a browser `guardDoubleTaps` has stopped such a tap before any control hears of it. */
@@ -47,7 +60,7 @@ export function guardDoubleTaps(): () => void {
     } else if (event.type === 'click') {
       const tap = { ...tapOf(event), control: event.target.closest(CONTROLS) ?? event.target };
       last = tap;
-      requestAnimationFrame(() => coverOnceReplaced(tap));
+      coverOnceReplaced(tap);
     }
   }
 
