@@ -45,6 +45,10 @@ test('a grocery scans cartons and weights, and no scan is lost or taken for typi
   await expect(receipt).toContainText('3 pcs × Rp3,500');
   await expect(receipt).toContainText('1 dus × Rp120,000');
   await expect.poll(() => shop.product(noodles.id)).toMatchObject({ stockQty: 37 });
+
+  await Promise.all(['1001', '1001', '14006381333938'].map((code) => scan(page, code)));
+  await expect(page.getByTestId('cart-total')).toHaveText('Rp127,000');
+  await expect(page.getByTestId('cart-total')).toBeVisible();
 });
 
 test('a café sells choices with a note, and a job at an open price', async ({

@@ -47,7 +47,7 @@ export async function expectEveryChange(world: World): Promise<void> {
     const sold = sales.map(({ id: saleId, lines: [line] }) => {
       const kept = line!.qty - refunds.filter((refund) => refund.saleId === saleId).length;
       const { takes } = menu.find(({ id }) => id === (line!.productId ?? line!.bundleId))!;
-      return takes[0] === productId ? kept * takes[1] : 0;
+      return takes[0] === productId ? kept * takes[1] * (line!.unitSize ?? 1) : 0;
     });
     const opening = productId === world.teaId ? OPENING_STOCK : 0;
     const stockQty = opening + sum(delivered.map(({ qty }) => qty)) - sum(sold);

@@ -29,6 +29,12 @@ export interface ConfirmedSale {
   shiftId: string | undefined;
 }
 
+const TERMS = [
+  { taxRatePct: 0 },
+  { taxRatePct: 11, unitSize: 6 },
+  { taxRatePct: 10, taxIncluded: true, servicePct: 5, rounding: -35 },
+];
+
 /** A shop with three tills, and a plain account of what their screens have confirmed. */
 export class World {
   readonly chance: Chance;
@@ -124,7 +130,7 @@ export class World {
       ({ id }) => records.products.get(id) ?? records.bundles.get(id),
     );
     if (offered.length === 0) return undefined;
-    const cart = cartOf(chance.pick(offered), 1 + chance.below(3));
+    const cart = cartOf(chance.pick(offered), 1 + chance.below(3), chance.pick(TERMS));
     const customerId = this.pickShown(this.idsOf('contact.save'), records.contacts);
     if (!customerId || chance.below(3) > 0) return cart;
     const payments = [

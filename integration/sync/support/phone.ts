@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saleTotals, type Quantity, type Sale } from '@cashier/core';
+import { saleTotals, type Charges, type Quantity, type Sale } from '@cashier/core';
 import { createDevice, type Device } from '@/services/device';
 import type { PaidCart } from '@/services/outbox/writer';
 import { memoryPhotoFiles, memorySecrets } from '@/testing/memory-ports';
@@ -14,7 +14,11 @@ export interface Sellable {
   items?: readonly unknown[];
 }
 
-export function cartOf(item: Sellable, qty = 1): PaidCart {
+const PLAIN = { taxRatePct: 0 };
+
+type Terms = Charges & { rounding?: number; unitSize?: number };
+
+export function cartOf(item: Sellable, qty = 1, { unitSize, ...charges }: Terms = PLAIN): PaidCart {
   const line = {
     id: randomUUID(),
     [item.items ? 'bundleId' : 'productId']: item.id,
@@ -22,10 +26,12 @@ export function cartOf(item: Sellable, qty = 1): PaidCart {
     qty: qty as Quantity,
     unitPrice: item.price as never,
     tierApplied: false,
+    unitSize,
   };
-  const totals = saleTotals([line], null, { taxRatePct: 0 });
-  const payment = { paymentMethod: 'cash', tendered: totals.total, change: 0 } as const;
-  return { id: randomUUID(), lines: [line], taxRatePct: 0, ...totals, ...payment };
+  const totals = saleTotals([line], null, charges);
+  const total = totals.total + (charges.rounding ?? 0);
+  const payment = { paymentMethod: 'cash', tendered: total, change: 0 } as const;
+  return { id: randomUUID(), lines: [line], ...charges, ...totals, total, ...payment };
 }
 
 /** The app's real data layer on a disk, a clock and a network that a test controls. */

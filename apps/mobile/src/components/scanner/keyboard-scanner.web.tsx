@@ -17,10 +17,12 @@ function remember(field: Field): () => void {
   };
 }
 
+// It outlives the listener, since the screen may change in the middle of a code.
+const press = collectKeystrokes<(() => void) | undefined>();
+
 /** Hears every key of the page. What a scanner has typed into a field is taken out of it again. */
 export function KeyboardScanner({ onCode, isKnown }: ScanListener): ReactElement | null {
   useEffect(() => {
-    const press = collectKeystrokes<(() => void) | undefined>();
     function onKeyDown(event: KeyboardEvent): void {
       // A browser's autofill sends events without a key.
       if (!event.key) return;

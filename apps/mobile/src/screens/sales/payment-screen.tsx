@@ -40,7 +40,7 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   // One more item for this customer, or the first of the next one's.
   function onCode(code: string): void {
     if (!sale && paying.parts.length > 0) return toast(t('sales.split.noScan'), 'warn');
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     ringUpCode(code);
   }
   useScans({ onCode, isKnown: isKnownCode }, useIsFocused());
