@@ -14,7 +14,13 @@ function nearly(texts: string[], word: string): number[] {
     intraRules: (part) => {
       const allowed = /\d/.test(part) ? 0 : slips;
       const intraSlice: [number, number] = [word.length >= 5 ? 0 : 1, Infinity];
-      return { intraSlice, intraIns: allowed, intraSub: allowed, intraTrn: allowed, intraDel: allowed };
+      return {
+        intraSlice,
+        intraIns: allowed,
+        intraSub: allowed,
+        intraTrn: allowed,
+        intraDel: allowed,
+      };
     },
   });
   return search.filter(texts, word) ?? [];
@@ -45,11 +51,16 @@ export function misspelt<Item>(index: readonly Indexed<Item>[], words: string[])
   const first = words.find((word) => word.length >= 4 && /^[a-z]/.test(word));
   if (first === undefined) return [];
   const vocabulary = vocabularyOf(index);
-  const places = new Set(nearly(vocabulary.words, first).flatMap((at) => vocabulary.places[at] ?? []));
+  const places = new Set(
+    nearly(vocabulary.words, first).flatMap((at) => vocabulary.places[at] ?? []),
+  );
   let found = [...places].sort((a, b) => a - b).flatMap((at) => index[at] ?? []);
   for (const word of words.filter((other) => other !== first)) {
     const among = found;
-    found = nearly(among.map((entry) => entry.words), word).flatMap((at) => among[at] ?? []);
+    found = nearly(
+      among.map((entry) => entry.words),
+      word,
+    ).flatMap((at) => among[at] ?? []);
   }
   return found.map(({ item }) => item);
 }

@@ -47,7 +47,8 @@ export interface Indexed<Item> {
 }
 
 /** A scanner may give a barcode with one more zero before it. */
-const codesOf = ({ sku, barcode }: Searchable): string => `${sku ?? ''}${barcode ? `|0${barcode}` : ''}`;
+const codesOf = ({ sku, barcode }: Searchable): string =>
+  `${sku ?? ''}${barcode ? `|0${barcode}` : ''}`;
 
 /** Items in order of name, each with the text that a search looks through. */
 export function indexByName<Item extends Searchable>(
@@ -58,7 +59,18 @@ export function indexByName<Item extends Searchable>(
   const sorted = items
     .map((item, at) => ({ item, words: words[at]?.trim() ?? '' }))
     .sort((a, b) => compareText(a.words, b.words));
-  const joined = eachOf(sorted.map((entry) => entry.words), withoutSpaces);
-  const codes = eachOf(sorted.map(({ item }) => codesOf(item)), (text) => withoutSpaces(searchWordsOf(text)));
-  return sorted.map(({ item, words }, at) => ({ item, words, joined: joined[at] ?? '', codes: codes[at] ?? '' }));
+  const joined = eachOf(
+    sorted.map((entry) => entry.words),
+    withoutSpaces,
+  );
+  const codes = eachOf(
+    sorted.map(({ item }) => codesOf(item)),
+    (text) => withoutSpaces(searchWordsOf(text)),
+  );
+  return sorted.map(({ item, words }, at) => ({
+    item,
+    words,
+    joined: joined[at] ?? '',
+    codes: codes[at] ?? '',
+  }));
 }

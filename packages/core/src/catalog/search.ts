@@ -16,7 +16,10 @@ function hasAll(text: string, words: readonly string[]): boolean {
  * The likeliest first: the name itself, names that start so, names with every word, those that have
  * them without their spaces or in a code, and last those that are a slip of the finger away.
  */
-export function searchIndex<Item extends Searchable>(index: readonly Indexed<Item>[], typed: string): Item[] {
+export function searchIndex<Item extends Searchable>(
+  index: readonly Indexed<Item>[],
+  typed: string,
+): Item[] {
   const phrase = searchWordsOf(typed);
   if (phrase === '') {
     const items = index.map(({ item }) => item);

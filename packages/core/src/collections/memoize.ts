@@ -8,7 +8,9 @@ export function memoizeById<T>(compute: (id: string) => T): (id: string) => T {
 }
 
 /** Works once for each object, and forgets the result with the object. */
-export function memoizeByObject<Key extends object, Value>(work: (key: Key) => Value): (key: Key) => Value {
+export function memoizeByObject<Key extends object, Value>(
+  work: (key: Key) => Value,
+): (key: Key) => Value {
   const known = new WeakMap<Key, Value>();
   return (key) => {
     const value = known.get(key) ?? work(key);

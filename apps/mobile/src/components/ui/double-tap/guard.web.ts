@@ -32,7 +32,11 @@ function coverOnceReplaced(tap: ControlTap): void {
       cover(tap, msLeft());
     });
   });
-  changes.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class', 'style'] });
+  changes.observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['class', 'style'],
+  });
   setTimeout(() => changes.disconnect(), msLeft());
 }
 
