@@ -28,6 +28,7 @@ test('after a restore over a damaged database, the owner says who still works he
 
   await owner.reload();
   await signIn(owner, shop.owner);
+  await expect(shown(owner, 'See what came back')).toBeVisible();
   await tap(owner, 'Confirm your staff');
   const answer = (name: string, choice: string) =>
     owner.getByRole('radiogroup', { name }).getByRole('radio', { name: choice }).click();

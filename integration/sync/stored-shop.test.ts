@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { TABLE_NAMES } from '@cashier/core';
 import { expect, test } from 'vitest';
+import { emptyRows } from '@/services/records/tables';
 import { STORED_TILLS } from '@/services/sales/tills';
+import { itemsLostByServer } from '@/services/sync/requeue';
 import { checkBooks } from '../../apps/server/src/books/check';
 import type { Target } from '../../apps/server/src/testing/client';
 import { answersOf, factsOf } from '../../apps/server/src/testing/stored-books';
@@ -12,7 +15,7 @@ import {
 } from '../../apps/server/src/testing/stored-shop';
 import tablet from './fixtures/shop-device-0.1.0.json';
 import { Phone } from './support/phone';
-import { HOUR } from './support/shop';
+import { HOUR, idsOf } from './support/shop';
 
 // The stored shop's tablet. Its owner is signed in, and a cashier and a manager have left items.
 const { owner, manager } = STORED_SHOP.accounts;
@@ -75,6 +78,22 @@ test('every unsent item arrives as it would have in 0.1.0, under its own member'
   const photographed = [...answers.products, ...answers.attendance].filter((row) => row.photoKey);
   expect(photographed).toHaveLength(5);
   expect(await checkBooks(server.database, owner.businessId)).toEqual([]);
+});
+
+test('every sale that it had sent can be sent again to a server that has lost it', async () => {
+  const { server, phone } = await storedTablet();
+  const { app } = await phone.restart();
+  const sent = [...app.cache.rows().sales.values()];
+  const seller = { ...app.cache.head().holder!, id: sent[0]!.memberId };
+  const own = sent.filter(({ memberId }) => memberId === seller.id);
+  const lost = itemsLostByServer(app, seller, emptyRows(), '2026-01-15');
+
+  expect(idsOf(lost)).toEqual(expect.arrayContaining(idsOf(own)));
+  const afresh = lost
+    .filter(({ kind }) => kind === 'sale.create')
+    .map((item) => ({ ...item, id: randomUUID(), payload: { ...item.payload, id: randomUUID() } }));
+  const results = await storedClient(server, 'owner').push(afresh);
+  expect(results.filter(({ status }) => status !== 200)).toEqual([]);
 });
 
 test('killed at any of its first writes, with a second tab open, it loses nothing', async () => {

@@ -18,13 +18,19 @@ import type { DetailProps } from '@/navigation/types';
 import { changedFields } from '@/services/records/changed-fields';
 import { rememberPaidFrom, usualPaidFrom } from '@/stores/money-habits';
 import { newId, submit } from '@/stores/outbox';
+import { useOverlay } from '@/stores/overlay';
 import { today, useReadOnly } from '@/stores/session';
 
 export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseForm'>): ReactElement {
   const { t } = useTranslation();
   const nameOf = useMemberName();
   const isReadOnly = useReadOnly();
-  const expense = route.params?.expense;
+  const { over } = useOverlay();
+  // A report hands over the server's record, which lacks this device's unsent edits.
+  const [expense] = useState(() => {
+    const given = route.params?.expense;
+    return given && (over('expenses', [given]).find(({ id }) => id === given.id) ?? given);
+  });
   const seen = expense && { expenses: [expense] };
   const [id] = useState(() => expense?.id ?? newId());
   const form = useZodForm(expenseFormSchema, {

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { device } from '@/stores/device';
 import { newId, submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
 import { api } from '@/stores/session';
@@ -33,6 +34,20 @@ it('totals a typed category with the ready one that it spells', async () => {
   await type('Category name', ' SEWA ');
   await press('button', 'Save');
   expect(await screen.findByTestId('month-totals')).toHaveTextContent(/Rp20,000RentRp20,000$/);
+});
+
+it('keeps the edit of an old expense that a report opens, and sends only that', async () => {
+  const id = newId();
+  await act(() => submit('expense.save', { id, date: '2025-03-03', category: 'Gas', amount: 900 }));
+  const expense = records.expenses.get(id);
+  await act(() => device.outbox.remove(device.outbox.items().map((item) => item.id)));
+  await renderScreen('ExpenseForm', { expense });
+  await type('Amount', '700');
+  await press('button', 'Save');
+
+  await renderScreen('ExpenseForm', { expense });
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('700');
+  expect(device.outbox.items().map(({ payload }) => payload)).toEqual([{ id, amount: 700 }]);
 });
 
 it('warns that stock would be counted twice', async () => {

@@ -14,6 +14,7 @@ import { TodayCard } from '@/components/dashboard/today-card';
 import { WeekCard } from '@/components/dashboard/week-card';
 import { ScrollScreen } from '@/components/layout';
 import { DrawerCard } from '@/components/shifts/drawer-card';
+import { RestoredBanner } from '@/components/sync/restored-banner';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useUsesMoney } from '@/hooks/reports/use-statements';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={syncNow}
     >
       <Text variant="heading">{t('home.greeting', { name: me.displayName })}</Text>
+      {isOpenTab && <RestoredBanner />}
       <ConfirmStaffBanner />
       <NewReleaseBanner />
       {hasProducts ? <Shortcuts /> : <FirstProductCard />}
