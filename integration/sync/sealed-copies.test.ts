@@ -183,6 +183,17 @@ test('a device keeps its copies for seven days', async () => {
   expect(kept.map(({ id }) => id)).toEqual([recent.id]);
 });
 
+test('a clock far ahead drops no copy, even when the disk has no room to correct it', async () => {
+  const { phone, tea } = await shopWithPhone('cashier');
+  const sale = await phone.sell(tea);
+  await phone.sync();
+  phone.clockErrorMs = 30 * DAY;
+  phone.disk.fill();
+  await phone.sync();
+
+  expect(phone.disk.text('copies/')).toContain(sale.id);
+});
+
 test('the copies take a bounded room, and the oldest give way', async () => {
   const { server, owner, phone } = await shopWithPhone();
   const { copies } = phone.app;

@@ -117,6 +117,7 @@ test('a sale writes that sale, and its sync only the chunks that it touches', as
     'copies',
     'cache/head',
     'cache/rows/products',
+    'cache/rows/balances',
     'cache/rows/sales',
     'cache/head',
     'outbox',

@@ -3,7 +3,7 @@ import { buildApp } from '../../../apps/server/src/app';
 import { NO_ACCESS, readAccess } from '../../../apps/server/src/backup/access';
 import { settleRestore } from '../../../apps/server/src/backup/finish-restore';
 import { transact, type Database } from '../../../apps/server/src/db/database';
-import { MIGRATIONS } from '../../../apps/server/src/db/migrations';
+import { migrate } from '../../../apps/server/src/db/migrate';
 import { withCachedStatements } from '../../../apps/server/src/db/sqlite';
 import { TestServer } from '../../../apps/server/src/testing/server';
 
@@ -20,7 +20,6 @@ export class MemoryServer extends TestServer {
   override async start(backup?: Buffer): Promise<void> {
     this.connection = new Sqlite(backup ?? ':memory:');
     const db = withCachedStatements(this.connection);
-    if (!backup) for (const up of Object.values(MIGRATIONS)) await up(db as never, 'sqlite');
     const inTransaction: Database['write'] = (work) => transact(db, 'begin', work);
     this.database = {
       engine: 'sqlite',
@@ -30,6 +29,7 @@ export class MemoryServer extends TestServer {
       scrub: async () => undefined,
       close: () => db.destroy(),
     };
+    await migrate(this.database);
     this.app = await buildApp({
       database: this.database,
       clock: this.clock,

@@ -7,9 +7,9 @@ import { acceptedAmong, noteAccepted } from './accepted-items';
 import { factsOf } from './findings';
 import { beginIntake, keyOfCopy, rulesOf, type Intake, type Sender } from './intake';
 import { applyItems } from './push-items';
-import { copiesAfter, type KeptCopy } from './recent-copies';
+import { copiesAfter } from './recent-copies';
 import { appliedTo, noteReturned, waitingAfter, waitingFor } from './returned-copies';
-import type { Copy } from './seals';
+import type { Copy, KeptCopy } from './seals';
 import { authorOrStandIn, makeStandIns } from './stand-ins';
 import { wholeOrNot } from './whole-or-not';
 

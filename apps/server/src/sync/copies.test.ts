@@ -71,6 +71,19 @@ test('a seal shows nothing, and opens only unchanged and for its own business', 
   expect([await giveBack(cashier, [seal, seal]), await giveBack(cashier, [seal])]).toEqual([1, 0]);
 });
 
+test('a device that has returned a seal and not stored it gets it again', async () => {
+  const { cashier, flour, restoreIt } = await backedUpShop();
+  const item = cashier.item('sale.create', salePayloadOf([[flour, 1]]));
+  const [{ seal }] = await cashier.push([item]);
+  await restoreIt();
+  await giveBack(cashier, [seal]);
+
+  expect(await cashier.push([item])).toMatchObject([{ status: 200, seal }]);
+  expect((await cashier.post('/sync/pull', { unsent: [item.id] })).copies).toEqual([
+    { id: item.id, seal },
+  ]);
+});
+
 test('a repeat of an item gets the seal of what was accepted, whatever it carries', async () => {
   const { owner, cashier, flour, restoreIt } = await backedUpShop();
   const sale = salePayloadOf([[flour, 9]]);

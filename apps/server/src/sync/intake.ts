@@ -17,8 +17,8 @@ import type { Clock } from '../http/services';
 import { clockFindings } from './findings';
 import { openItemOrder, type ItemOrder } from './item-order';
 import { latestTimeOf, type CheckedItem } from './push-items';
-import { keepCopies, type KeptCopy } from './recent-copies';
-import type { Author, Copy, Sealer } from './seals';
+import { keepCopies } from './recent-copies';
+import type { Author, Copy, KeptCopy, Sealer } from './seals';
 
 export interface Sender {
   caller: Member;

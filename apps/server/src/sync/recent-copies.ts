@@ -4,14 +4,10 @@ import type { Push } from '../changes/push-context';
 import type { Db } from '../db/database';
 import { bulkInsert, preparedIn } from '../db/prepared';
 import type { AcceptedItem } from './accepted-items';
+import { findReturned } from './returned-copies';
+import type { KeptCopy } from './seals';
 
 const KEPT_MS = milliseconds({ days: RECENT_DAYS });
-
-export interface KeptCopy extends SealedCopy {
-  /** The record that its item changes. */
-  key: string;
-  order: number;
-}
 
 const insertCopies = bulkInsert('recentCopies');
 
@@ -36,6 +32,7 @@ export async function keepCopies(
   await insertCopies(db, [{ ...row, expiresAt: now + KEPT_MS, copies: JSON.stringify(kept) }]);
 }
 
+/** The seals that the server still has of these items, whether they were pushed or returned. */
 export async function copiesOf(
   db: Db,
   businessId: string,
@@ -43,7 +40,9 @@ export async function copiesOf(
 ): Promise<SealedCopy[]> {
   const wanted = new Set(items.map(({ id }) => id));
   const changes = new Set(items.flatMap(({ changeSeq }) => changeSeq ?? []));
-  return unpack(await selectCopies(db, [...changes], { businessId }))
+  const pushed = unpack(await selectCopies(db, [...changes], { businessId }));
+  const returned = await findReturned(db, [...wanted], { businessId });
+  return [...pushed, ...returned]
     .filter(({ id }) => wanted.has(id))
     .map(({ id, seal }) => ({ id, seal }));
 }

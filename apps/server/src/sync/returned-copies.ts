@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { prepared, preparedIn } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
 import { acceptedAmong } from './accepted-items';
-import type { KeptCopy } from './recent-copies';
+import type { KeptCopy } from './seals';
 
 /** Long enough for a device that was away to bring what these wait for. */
 const KEPT_MS = milliseconds({ days: 30 });
@@ -30,7 +30,7 @@ const selectBy = (column: 'id' | 'key') =>
       .where('businessId', '=', businessId)
       .where(column, 'in', values),
   );
-const selectById = selectBy('id');
+export const findReturned = selectBy('id');
 const selectByKey = selectBy('key');
 
 export function noteReturned(
@@ -51,12 +51,12 @@ export async function waitingFor(
   const ids = (await selectWaiting(db, { businessId }))
     .filter(({ waitsFor }) => (JSON.parse(waitsFor ?? '') as string[]).some((key) => keys.has(key)))
     .map(({ id }) => id);
-  return selectById(db, ids, { businessId });
+  return findReturned(db, ids, { businessId });
 }
 
 export async function waitingAfter(db: Db, businessId: string, order: number): Promise<Returned[]> {
   const ids = (await selectWaiting(db, { businessId })).map(({ id }) => id);
-  return (await selectById(db, ids, { businessId })).filter((copy) => copy.order > order);
+  return (await findReturned(db, ids, { businessId })).filter((copy) => copy.order > order);
 }
 
 export async function appliedTo(db: Db, businessId: string, key: string): Promise<Returned[]> {
@@ -68,6 +68,6 @@ export async function appliedTo(db: Db, businessId: string, key: string): Promis
 export async function lostAmong(db: Db, businessId: string, ids: string[]): Promise<string[]> {
   const accepted = new Set((await acceptedAmong(db, businessId, ids)).map(({ id }) => id));
   const missing = ids.filter((id) => !accepted.has(id));
-  const returned = new Set((await selectById(db, missing, { businessId })).map(({ id }) => id));
+  const returned = new Set((await findReturned(db, missing, { businessId })).map(({ id }) => id));
   return missing.filter((id) => !returned.has(id));
 }

@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
-import type { Finding, ItemKind, Member } from '@cashier/core';
+import type { Finding, ItemKind, Member, SealedCopy } from '@cashier/core';
 import { signingSecret } from '../auth/tokens';
 import type { Item } from '../changes/push-context';
 import type { Db } from '../db/database';
@@ -22,6 +22,12 @@ export interface Copy extends Item<ItemKind> {
   order: number;
   /** What the owner was told of its arrival. */
   findings: Finding[];
+}
+
+export interface KeptCopy extends SealedCopy {
+  /** The record that its item changes. */
+  key: string;
+  order: number;
 }
 
 /** A seal shows nothing, and opens only unchanged and for the business that it was made for. */

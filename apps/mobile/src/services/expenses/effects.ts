@@ -11,7 +11,7 @@ import type { Effects } from '../records/effect';
 export const expenseEffects: Effects<'expense.save' | 'expense.delete'> = {
   'expense.save'({ payload, businessId, memberId, createdAt }, { draft, utcOffsetMinutes }) {
     const current = draft.get('expenses', payload.id);
-    const first = { id: payload.id, businessId, memberId, deleted: false };
+    const first = { id: payload.id, businessId, memberId, deleted: false, leftOut: 0 as const };
     const fields = {
       ...savedExpenseFields(current, payload),
       shiftId: shiftIdAfter(payload, current),

@@ -32,7 +32,8 @@ export interface Copies {
   /** Oldest first. */
   of(businessId: string): Promise<SealedCopy[]>;
   dropBusiness(businessId: string): Promise<void>;
-  dropOld(): Promise<void>;
+  /** `time` is one that has surely come, which the device's own may not be. */
+  dropOld(time: number): Promise<void>;
 }
 
 /** A key says when its chunk was opened, and how many chunks' room its one large copy takes. */
@@ -63,14 +64,14 @@ export function createCopies({ storage, newId }: Ports, now: () => number): Copi
   const remove = (keys: readonly string[]): Promise<unknown> =>
     storage.write(keys.map((key) => [key, null])).catch(refuseAsFull);
 
-  async function dropOld(): Promise<void> {
-    if (Math.abs(now() - sweptAt) < OPEN_MS) return;
-    sweptAt = now();
+  async function dropOld(time: number): Promise<void> {
+    if (Math.abs(time - sweptAt) < OPEN_MS) return;
+    sweptAt = time;
     const chunks = (await storage.keys(PREFIX)).map(readKey);
     let used = 0;
     const old = chunks
       .sort((a, b) => b.openedAt - a.openedAt)
-      .filter(({ openedAt, room }) => (used += room) > MOST_CHUNKS || now() - openedAt > KEPT_MS);
+      .filter(({ openedAt, room }) => (used += room) > MOST_CHUNKS || time - openedAt > KEPT_MS);
     if (old.length > 0) await remove(old.map(({ key }) => key));
   }
 
@@ -110,6 +111,6 @@ export function createCopies({ storage, newId }: Ports, now: () => number): Copi
         await remove(await storage.keys(`${PREFIX}${businessId}/`));
       }),
 
-    dropOld: () => inTurn(dropOld),
+    dropOld: (time) => inTurn(() => dropOld(time)),
   };
 }

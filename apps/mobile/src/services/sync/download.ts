@@ -24,6 +24,7 @@ interface Pages {
 export interface Download extends Pages {
   utcOffsetMinutes: UtcOffsetMinutes;
   /** By the earlier of the two clocks, since records are dropped by it. */
+  now: number;
   today: LocalDate;
   /** Those of the items asked about that the rows include. */
   accepted: ReadonlySet<string>;
@@ -64,6 +65,7 @@ export function createDownloader(
       return {
         ...pages,
         utcOffsetMinutes,
+        now,
         today,
         accepted: new Set(page.accepted),
         copies: page.copies,

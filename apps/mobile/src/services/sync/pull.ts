@@ -113,7 +113,7 @@ export function createPuller(device: DeviceData, time: Timekeeper): Pull {
     }
 
     await saveCacheThenClearSettled(device).catch(ignoreExpected);
-    await copies.dropOld().catch(ignoreExpected);
+    await copies.dropOld(download.now).catch(ignoreExpected);
     if (roleChanged) await dropPrivateData(device);
     if (me.role !== member.role || !member.active) await signIns.setMember(signIn, me);
     return { changed, isReset, supplied };
