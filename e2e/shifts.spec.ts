@@ -64,12 +64,13 @@ test('two cashiers and a manager share one drawer for a day, half of it offline'
     await tap(page, 'Back');
   });
 
-  await test.step('the next cashier works offline, and mistypes his count', async () => {
+  await test.step('the next cashier works offline, and mistypes both counts', async () => {
     await handOver(page, budi);
     await expect(shown(page, 'None is open on this device')).toBeVisible();
+    await expect(front(page, 'today')).not.toContainText('in cash');
     await page.context().setOffline(true);
     await tap(page, 'Open a shift');
-    await fill(page, 'Float', '280000');
+    await fill(page, 'Float', '28000');
     await tap(page, 'Open');
     await ringUp(page, { Nasi: 1 });
     await tap(page, 'Shifts');
@@ -81,12 +82,15 @@ test('two cashiers and a manager share one drawer for a day, half of it offline'
     await tap(page, 'Back');
   });
 
-  await test.step('the manager corrects it offline, and traces the other shift', async () => {
+  await test.step('the manager corrects them offline, and traces the other shift', async () => {
     await handOver(page, manager);
     await openFromMore(page, 'Shifts');
-    await expect(row(page, 'Budi')).toContainText('Rp207,000 short');
+    await expect(row(page, 'Budi')).toContainText('Rp45,000 over');
     await page.context().setOffline(true);
     await row(page, 'Budi').click();
+    await tap(page, /^Float/);
+    await fill(page, 'Float', '280,000');
+    await tap(page, 'Save');
     await tap(page, 'Correct or explain');
     await fill(page, 'Cash in the drawer', '230,000');
     await tap(page, 'Save');

@@ -27,7 +27,7 @@ test("a manager's offline report and balance are what the server then has", asyn
   phone.network.offline = true;
   const add = (kind, fields) => (server.advance(MINUTE), submit(phone, kind, fields));
   await phone.sell(tea);
-  const id = await open(phone);
+  const id = await open(phone, 10_000);
   const [sale, mistake] = [await phone.sell(tea, 5), await phone.sell(tea, 2)];
   await add('sale.void', { id: mistake.id, reason: 'Salah' });
   const lines = [{ lineId: sale.lines[0]!.id, qty: 1, restock: false }];
@@ -46,6 +46,7 @@ test("a manager's offline report and balance are what the server then has", asyn
   await add('money.move', taken);
   const misdated = await add('money.move', taken);
   await add('shift.close', { id, counted: 107_000 });
+  await add('shift.float', { id, float: 100_000 });
   await add('stock.in', { ...delivery, totalCost: 7_000, replaces });
   await add('money.move', {
     ...taken,

@@ -111,6 +111,7 @@ const ITEMS = {
   'money.count': MANAGERS(422),
   'money.cancel': MANAGERS(422),
   'shift.open': MEMBERS(),
+  'shift.float': MANAGERS(422),
   'shift.close': [401, 200, 200, 200, 403, 422],
   'check.mark': OWNER(),
   'attendance.clock_in': MEMBERS(),

@@ -12,14 +12,24 @@ const findShiftCash = findsById('shiftCash');
 export const writeShifts = insertOrReplace(
   'shifts',
   ['id'],
-  ['counts', 'closedAt', 'closeArrival', 'counted', 'changeSeq'],
+  ['float', 'expected', 'counts', 'closedAt', 'closeArrival', 'counted', 'changeSeq'],
 );
 
 export function toShift(row: ShiftRow): Shift {
-  const { id, businessId, memberId, deviceId, float, counted } = row;
+  const { id, businessId, memberId, deviceId, float, firstFloat, counted } = row;
   const times = { openedAt: toIso(row.createdAt), closedAt: toIsoOrNull(row.closedAt) };
   const counts = JSON.parse(row.counts) as ShiftCount[];
-  const shift = { id, businessId, memberId, deviceId, ...times, float, counted, counts };
+  const shift = {
+    id,
+    businessId,
+    memberId,
+    deviceId,
+    ...times,
+    float,
+    firstFloat,
+    counted,
+    counts,
+  };
   return withExpected(shift, row.expected);
 }
 

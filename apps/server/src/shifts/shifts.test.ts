@@ -158,6 +158,20 @@ test('a cashier counts their own drawer once, and a manager corrects it in its p
   expect((await shop.books.report()).expenses).toBe(0);
 });
 
+test('a mistyped float is corrected after the close, and leaves no difference', async () => {
+  const { manager, ani, shiftId: id, ...shop } = await openDrawer(20_000);
+  await ani.apply('shift.close', { id, counted: 200_000 });
+  await manager.apply('shift.float', { id, float: 200_000 });
+  await ani.apply('shift.open', { id, float: 20_000 });
+  expect((await shop.report()).shift).toMatchObject({
+    float: 200_000,
+    firstFloat: 20_000,
+    difference: 0,
+  });
+  expect((await shop.books.report()).expenses).toBe(0);
+  await shop.expectSoundBooks();
+});
+
 test("a cashier's work offline is kept where a manager closed the shift meanwhile", async () => {
   const { server, manager, ani, till, shiftId: id, ice, ...shop } = await openDrawer();
   await manager.apply('shift.close', { id, counted: 185_000 });

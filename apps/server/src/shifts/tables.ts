@@ -10,6 +10,7 @@ export interface ShiftRow {
   memberId: string;
   deviceId: string | null;
   float: Money;
+  firstFloat: Money;
   /** In JSON. The next three follow from them. */
   counts: string;
   closedAt: number | null;

@@ -189,12 +189,15 @@ export async function randomMoney(owner: Client, seed: number, steps: number) {
     const openedAt = start + upTo((DAYS - 5) * 24) * 60 * MINUTE - 30 * MINUTE - index;
     const closedAt = openedAt + upTo(30) * 60 * MINUTE;
     const [float, counted] = [upTo(200_000), upTo(400_000)];
-    const opening: Step = ['shift.open', { id, float }, openedAt];
-    if (index === shiftIds.length - 2) return [opening];
+    const opening = sometimes<Step[]>([
+      ['shift.open', { id, float: 3 }, openedAt],
+      ['shift.float', { id, float }, now],
+    ]) ?? [['shift.open', { id, float }, openedAt]];
+    if (index === shiftIds.length - 2) return opening;
     paper.close(closedAt, { id, float, counted });
     const mistyped = sometimes<Step>(['shift.close', { id, counted: 7 }, closedAt]);
     const right: Step = ['shift.close', { id, counted }, mistyped ? now : closedAt];
-    return mistyped ? [opening, mistyped, right] : [opening, right];
+    return mistyped ? [...opening, mistyped, right] : [...opening, right];
   }
 
   const UNDOING = {

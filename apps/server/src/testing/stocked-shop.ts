@@ -130,6 +130,7 @@ export async function stockedShop(server: Target, name = 'Warung Kopi') {
       reason: 'Mistyped',
     }),
     'shift.open': () => ({ ...id(), float: 200_000, deviceId: device.id }),
+    'shift.float': () => ({ id: shiftId, float: 60_000 }),
     'shift.close': async (sender) => ({
       id: await bookkeeper(isStaff(sender) ? sender : cashier).record('shift.open', {
         float: 200_000,

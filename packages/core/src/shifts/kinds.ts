@@ -15,6 +15,15 @@ export const shiftKinds = {
     paid: false,
     posts: [],
   }),
+  'shift.float': itemKind(openPayload.omit({ deviceId: true }), {
+    needs: 'manageShifts',
+    changes: itsId,
+    refersTo: noRecords,
+    undoes: noRecord,
+    redefines: keepsMeaning,
+    paid: false,
+    posts: ['shift'],
+  }),
   'shift.close': itemKind(closePayload, {
     needs: 'runShift',
     changes: itsId,

@@ -25,6 +25,8 @@ export const shiftSchema = z.object({
   openedAt: text,
   closedAt: text.nullable(),
   float: moneyFigure,
+  /** As it was entered, before any correction. */
+  firstFloat: moneyFigure,
   counted: moneyFigure.nullable(),
   /** Every count that was entered, in order of arrival. */
   counts: z.array(shiftCountSchema),
@@ -50,6 +52,7 @@ export const shiftTable = syncedTable(shiftSchema, {
     openedAt: 'seeShop',
     closedAt: 'seeShop',
     float: 'seeShop',
+    firstFloat: 'seeShop',
     counted: 'seeShop',
     counts: {
       memberId: 'seeShop',

@@ -10,6 +10,7 @@ import { useReport } from '@/hooks/reports/use-report';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { useSales } from '@/stores/records';
 import { useCan, useToday } from '@/stores/session';
+import { useHasShifts } from '@/stores/shifts';
 
 export function TodayCard(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +19,8 @@ export function TodayCard(): ReactElement {
   const openTab = useOpenTab();
   const today = useToday();
   const seesBooks = useCan('seeBooks');
+  // The cash taken is most of what a drawer should hold.
+  const countsBlind = useHasShifts() && !seesBooks;
   const isToday = ({ createdAt }: { createdAt: string }): boolean =>
     format.dayOf(createdAt) === today;
   const sales = useSales();
@@ -43,12 +46,14 @@ export function TodayCard(): ReactElement {
         <Text tabular variant="display" testID="today-total">
           {format.money(takings.collected)}
         </Text>
-        <Text variant="small" tone="faint">
-          {t(takings.tax > 0 ? 'home.today.includes' : 'home.today.cash', {
-            tax: format.money(takings.tax),
-            cash: format.money(takings.cash),
-          })}
-        </Text>
+        {!countsBlind && (
+          <Text variant="small" tone="faint">
+            {t(takings.tax > 0 ? 'home.today.includes' : 'home.today.cash', {
+              tax: format.money(takings.tax),
+              cash: format.money(takings.cash),
+            })}
+          </Text>
+        )}
       </Pressable>
       <View>
         <Divider />

@@ -1,12 +1,13 @@
 import type { Shift } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FigureRow, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useFormat } from '@/hooks/language/use-format';
 import { useMayRun } from '@/hooks/shifts/use-may-run';
 import { useBusiness, useReadOnly, useToday } from '@/stores/session';
 import { useOpenShift } from '@/stores/shifts';
+import { FloatRow } from './float-row';
 import { OpenShiftDialog } from './open-shift-dialog';
 import { ShiftActions } from './shift-actions';
 
@@ -46,7 +47,7 @@ function OpenDrawer({ shift }: { shift: Shift }): ReactElement {
     >
       {useMayRun(shift) ? (
         <>
-          <FigureRow label={t('shifts.float')} value={format.money(shift.float)} />
+          <FloatRow shift={shift} />
           <ShiftActions shift={shift} />
         </>
       ) : (

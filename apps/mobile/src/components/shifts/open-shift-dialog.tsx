@@ -1,15 +1,11 @@
-import { moneyField } from '@cashier/core';
+import type { Money } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { MoneyField, useSubmit, useZodForm } from '@/components/form';
-import { useFocusOnOpen } from '@/components/sales/cart/use-focus-on-open';
-import { Banner, Button, Dialog, toast } from '@/components/ui';
+import { Button, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { newId, submit } from '@/stores/outbox';
 import { deviceId } from '@/stores/shifts';
-
-const schema = z.object({ float: moneyField });
+import { FloatDialog } from './float-dialog';
 
 interface OpenShiftDialogProps {
   onOpened: () => void;
@@ -23,32 +19,25 @@ export function OpenShiftDialog({ onOpened, onSkip, onClose }: OpenShiftDialogPr
   const { t } = useTranslation();
   const format = useFormat();
   const [id] = useState(newId);
-  const form = useZodForm(schema, { float: null });
-  useFocusOnOpen(form.setFocus, 'float');
-  const opening = useSubmit(form, async ({ float }) => {
+
+  async function open(float: Money): Promise<void> {
     await submit('shift.open', { id, float, deviceId: deviceId() });
     toast(t('shifts.open.done', { amount: format.money(float) }));
     onOpened();
-  });
+  }
+
   return (
-    <Dialog
-      visible
-      icon="lock-open-outline"
+    <FloatDialog
       title={t('shifts.open.title')}
       message={t('shifts.open.message')}
-      action={{ label: t('shifts.open.confirm'), busy: opening.busy, onPress: opening.submit }}
+      float={null}
+      confirmLabel={t('shifts.open.confirm')}
+      onConfirm={open}
       onClose={onClose}
     >
-      <MoneyField
-        control={form.control}
-        name="float"
-        label={t('shifts.float')}
-        onSubmitEditing={opening.submit}
-      />
-      {opening.error && <Banner tone="bad" message={opening.error} />}
       {onSkip && (
         <Button variant="plain" size="small" label={t('shifts.open.skip')} onPress={onSkip} />
       )}
-    </Dialog>
+    </FloatDialog>
   );
 }

@@ -20,6 +20,7 @@ import {
   takingsLines,
   type ShiftLine,
 } from '@/services/shifts/report-lines';
+import { FloatRow } from './float-row';
 import { ShiftActions } from './shift-actions';
 import { differenceTone } from './shift-row';
 
@@ -68,7 +69,10 @@ export function ReportCards({ report }: { report: ShiftReport }): ReactElement {
         icon="cash-outline"
         iconTone="good"
       >
-        <Lines shiftId={id} lines={drawerLines(report, words)} />
+        <Box>
+          <FloatRow shift={shift} />
+          <Lines shiftId={id} lines={drawerLines(report, words)} />
+        </Box>
         <Divider />
         <Lines shiftId={id} lines={outcomeLines(report, words)} totalTone={tone} />
         {Boolean(difference) && (

@@ -101,6 +101,11 @@ const WORDINGS: Wordings = {
     name: null,
     figure: ({ float }, format) => format.money(float),
   },
+  'shift.float': {
+    icon: 'create-outline',
+    name: null,
+    figure: ({ float }, format) => format.money(float),
+  },
   'shift.close': {
     icon: 'lock-closed-outline',
     name: null,

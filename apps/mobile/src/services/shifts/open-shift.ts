@@ -1,4 +1,5 @@
 import {
+  can,
   isDrawerExpense,
   isDrawerMove,
   isOwnFirstCount,
@@ -83,7 +84,9 @@ export function isBeyondOwnShift(device: DeviceData, item: ChangeItem): boolean 
 
   if (item.kind === 'shift.close') {
     const shift = shifts.get(item.payload.id);
-    return !shift || shift.closedAt !== null || !isOwnFirstCount(shift, memberId);
+    const isManager = can(device.cache.head().holder?.role ?? 'cashier', 'manageShifts');
+    const corrects = isManager && Boolean(shift?.closedAt);
+    return !shift || corrects || !isOwnFirstCount(shift, memberId);
   }
   if (item.kind === 'money.move') return isDrawerMove(item.payload) && !isInOwn(item.payload);
   if (item.kind !== 'expense.save' || !isDrawerExpense(item.payload)) return false;

@@ -44,15 +44,11 @@ export function takingsLines(
   ];
 }
 
-/** They add up to what was expected. */
-export function drawerLines(
-  report: ShiftReport,
-  { t, format }: Words,
-): [ShiftLine, ...ShiftLine[]] {
+/** With the float, they add up to what was expected. */
+export function drawerLines(report: ShiftReport, { t, format }: Words): ShiftLine[] {
   const { float, expected = float } = report.shift;
   const unlisted = sumFigures(expected, -float, -drawerChangeOf(report));
   return [
-    { label: t('shifts.float'), value: format.money(float) },
     {
       label: t('shifts.report.cashSales'),
       value: format.money(report.cashSales),
@@ -92,7 +88,7 @@ export function shiftReceipt(
   nameOf: (memberId: string) => string,
 ): Receipt {
   const { t, format, cashier } = context;
-  const { openedAt, closedAt, counts } = report.shift;
+  const { openedAt, closedAt, float, counts } = report.shift;
   const section = (name: string, [first, ...rest]: [ShiftLine, ...ShiftLine[]]) => {
     return { name, details: '', label: first.label, value: first.value, addOns: rest };
   };
@@ -115,7 +111,10 @@ export function shiftReceipt(
     ],
     lines: [
       section(t('shifts.report.takings'), takingsLines(report, context)),
-      section(t('shifts.report.drawer'), drawerLines(report, context)),
+      section(t('shifts.report.drawer'), [
+        { label: t('shifts.float'), value: format.money(float) },
+        ...drawerLines(report, context),
+      ]),
     ],
     totals: outcomeLines(report, context),
     footer: remarks.join('\n'),

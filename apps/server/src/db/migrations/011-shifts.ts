@@ -27,6 +27,7 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     memberId: 'text',
     deviceId: 'text?',
     float: 'bigint',
+    firstFloat: 'bigint',
     counts: 'text',
     closedAt: 'bigint?',
     closeArrival: 'bigint',
