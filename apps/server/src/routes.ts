@@ -12,6 +12,7 @@ import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './http/health';
 import { openApiRoutes } from './http/openapi';
 import type { App, Services } from './http/services';
+import { importRoutes } from './imports/routes';
 import { mediaRoutes } from './media/routes';
 import { moneyRoutes } from './money/routes';
 import { refundRoutes } from './refunds/routes';
@@ -45,4 +46,5 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   statementRoutes,
   checkRoutes,
   exportRoutes,
+  importRoutes,
 ];

@@ -10,6 +10,7 @@ import { catalogRoutes } from '@/screens/catalog/routes';
 import { checksRoutes } from '@/screens/checks/routes';
 import { expensesRoutes } from '@/screens/expenses/routes';
 import { moneyRoutes } from '@/screens/money/routes';
+import { importsRoutes } from '@/screens/imports/routes';
 import { reportsRoutes } from '@/screens/reports/routes';
 import { salesRoutes } from '@/screens/sales/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
@@ -29,6 +30,7 @@ const DETAIL_ROUTES = Object.entries({
   ...checksRoutes,
   ...expensesRoutes,
   ...moneyRoutes,
+  ...importsRoutes,
   ...reportsRoutes,
   ...salesRoutes,
   ...settingsRoutes,

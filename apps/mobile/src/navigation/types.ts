@@ -11,6 +11,7 @@ import type { CatalogParams } from '@/screens/catalog/params';
 import type { ChecksParams } from '@/screens/checks/params';
 import type { ExpensesParams } from '@/screens/expenses/params';
 import type { MoneyParams } from '@/screens/money/params';
+import type { ImportsParams } from '@/screens/imports/params';
 import type { ReportsParams } from '@/screens/reports/params';
 import type { SalesParams } from '@/screens/sales/params';
 import type { SettingsParams } from '@/screens/settings/params';
@@ -32,6 +33,7 @@ export type DetailParams = AttendanceParams &
   ChecksParams &
   ExpensesParams &
   MoneyParams &
+  ImportsParams &
   ReportsParams &
   SalesParams &
   SettingsParams &

@@ -37,5 +37,5 @@ export interface Host extends Pick<Ports, 'newId' | 'defaultServerAddress'> {
   /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
   offerFile(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Asks the user for a file. Undefined if they pick none. */
-  pickFile(): Promise<Blob | undefined>;
+  pickFile(): Promise<(Blob & { name: string }) | undefined>;
 }

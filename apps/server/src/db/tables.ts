@@ -5,6 +5,7 @@ import type { BookTables } from '../books/tables';
 import type { BusinessTables } from '../business/tables';
 import type { CheckTables } from '../checks/tables';
 import type { DeviceTables } from '../devices/tables';
+import type { ImportTables } from '../imports/tables';
 import type { MediaTables } from '../media/tables';
 import type { ChangeTables } from '../changes/tables';
 
@@ -14,6 +15,7 @@ type PlatformTables = AuthTables &
   BusinessTables &
   CheckTables &
   DeviceTables &
+  ImportTables &
   MediaTables &
   ChangeTables & {
     /** What the server keeps about itself. */

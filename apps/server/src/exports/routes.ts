@@ -1,8 +1,17 @@
-import { EXPORT_FILES, exportQuery, mediaTypeOf } from '@cashier/core';
+import {
+  EXPORT_FILES,
+  exportQuery,
+  mediaTypeOf,
+  languageQuery,
+  WORKBOOK_TYPE,
+} from '@cashier/core';
 import { settledBooks } from '../books/read-books';
 import { membershipOf } from '../http/access';
+import { languageOf } from '../http/language';
 import type { App, Services } from '../http/services';
 import { EXPORTS } from './files';
+import { productSheets } from './products-export';
+import { workbookFile } from './xlsx';
 
 export function exportRoutes(app: App, { database, clock }: Services): void {
   for (const file of EXPORT_FILES) {
@@ -14,8 +23,7 @@ export function exportRoutes(app: App, { database, clock }: Services): void {
         schema: { summary: `Download a period's ${file}`, querystring: exportQuery },
       },
       (request, reply) => {
-        const preferred = /^id\b/i.test(request.headers['accept-language'] ?? '') ? 'id' : 'en';
-        const { from, to, language = preferred } = request.query;
+        const { from, to, language = languageOf(request) } = request.query;
         const { business } = membershipOf(request);
         const scope = {
           database: settledBooks(database, business.id),
@@ -31,4 +39,24 @@ export function exportRoutes(app: App, { database, clock }: Services): void {
       },
     );
   }
+
+  app.get(
+    '/exports/products.xlsx',
+    {
+      config: { access: 'seeBooks' },
+      schema: {
+        summary: 'Download the catalogue, as the import reads it',
+        querystring: languageQuery,
+      },
+    },
+    (request, reply) => {
+      const { business } = membershipOf(request);
+      const { language = languageOf(request) } = request.query;
+      const sheets = productSheets(settledBooks(database, business.id), business, language);
+      return reply
+        .type(WORKBOOK_TYPE)
+        .header('content-disposition', 'attachment; filename="products.xlsx"')
+        .send(workbookFile(business.currency, sheets));
+    },
+  );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EXPORT_FILES, ITEM_KINDS, tillTokensOf } from '@cashier/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Client } from '../testing/client';
+import { importForm } from '../testing/imports';
 import { photoForm } from '../testing/photos';
 import { startServer } from '../testing/server';
 import { addStaff, newIdentity, openShop, PASSWORD } from '../testing/shop';
@@ -77,6 +78,9 @@ const ROUTES = {
   'GET /money-moves': [MANAGERS()],
   'GET /money-counts': [MANAGERS()],
   ...Object.fromEntries(EXPORT_FILES.map(exportOf)),
+  'GET /exports/products.xlsx': [MANAGERS()],
+  'POST /imports/products': [OWNER(), { body: () => importForm('Name,Price\nTeh,5000') }],
+  'GET /imports/progress': [OWNER()],
   'DELETE /business': [OWNER(409), { body: unknown }],
   'POST /business/deletion': [OWNER()],
   'DELETE /business/deletion': [OWNER()],

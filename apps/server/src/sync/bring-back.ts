@@ -11,7 +11,7 @@ import { copiesAfter } from './recent-copies';
 import { appliedTo, noteReturned, waitingAfter, waitingFor } from './returned-copies';
 import type { Copy, KeptCopy } from './seals';
 import { authorOrStandIn, makeStandIns } from './stand-ins';
-import { wholeOrNot } from './whole-or-not';
+import { wholeOrNot } from '../changes/whole-or-not';
 
 type Opened = Copy & { seal: string };
 

@@ -7,7 +7,7 @@ import { dateFindings } from './findings';
 import { beginIntake, type Intake, type Sender } from './intake';
 import { applyItems, checkItem, type CheckedItem } from './push-items';
 import { copiesOf } from './recent-copies';
-import { wholeOrNot } from './whole-or-not';
+import { wholeOrNot } from '../changes/whole-or-not';
 
 /** An item that passed its checks, and the answer that it gets unless its handler refuses. */
 interface Waiting {

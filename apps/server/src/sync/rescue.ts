@@ -9,7 +9,7 @@ import { beginIntake, rulesOf, type Intake, type Sender } from './intake';
 import { earlierSeals } from './push';
 import { applyItems, checkItem } from './push-items';
 import { authorOrStandIn, makeStandIns } from './stand-ins';
-import { wholeOrNot } from './whole-or-not';
+import { wholeOrNot } from '../changes/whole-or-not';
 
 type Sent = Pick<RescueItem, 'id' | 'seller' | 'names'>;
 

@@ -21,7 +21,9 @@ export function mediaTypeOf(file: ExportFile): string {
   return file.endsWith('.csv') ? 'text/csv' : 'text/plain';
 }
 
+export const languageQuery = z.object({ language: z.enum(LANGUAGES).optional() });
+
 /** Only the workbook has a language: programs read the other files. */
-export const exportQuery = periodQuery.safeExtend({ language: z.enum(LANGUAGES).optional() });
+export const exportQuery = periodQuery.safeExtend(languageQuery.shape);
 
 export type ExportQuery = z.infer<typeof exportQuery>;

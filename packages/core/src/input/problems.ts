@@ -111,6 +111,28 @@ export const PROBLEMS = {
   unknown_shift: 'This shift does not exist.',
   one_selector_needed: 'Give one of place, account, category, flow and source.',
 
+  unreadable_sheet:
+    'This file cannot be read. Save it as XLSX or CSV, without a password, and try again.',
+  unclosed_quote: 'A quotation mark opens in row {{row}} and never closes.',
+  empty_sheet: 'This file has no rows.',
+  too_many_rows: 'An import has at most 50,000 rows.',
+  columns_not_found:
+    'No columns for the name and the price were found. Choose them from the headings.',
+  decimal_mark_needed:
+    'Row {{row}} has {{text}}, and the file does not show whether that mark is for decimals or thousands.',
+  row_too_wide:
+    'This row has more cells than there are headings. A separator may be inside a name or a number.',
+  price_rounded: 'The price was rounded.',
+  price_is_zero: 'The price is 0.',
+  cell_left_out: '“{{text}}” was not understood, and is left out.',
+  stock_below_zero: 'The stock is below zero, and is left out.',
+  code_ruined: 'A spreadsheet has shortened this code to {{text}}, so it is left out.',
+  name_shared: 'Another product has this name.',
+  barcode_shared: 'Another product has this barcode.',
+  sku_shared: 'Another product has this SKU.',
+  stock_kept: 'It has stock records, so its stock stays as it is. Count it to change that.',
+  stays_archived: 'This product is archived, and stays so.',
+
   // These arise on the device alone.
   offline: 'The server cannot be reached. Check the connection.',
   timeout: 'The server took too long to answer.',
@@ -131,6 +153,10 @@ export function toProblemCode(message: string): ProblemCode {
   return Object.hasOwn(PROBLEMS, message) ? (message as ProblemCode) : 'invalid';
 }
 
+export function wordProblem(code: ProblemCode, values?: ProblemValues): string {
+  return PROBLEMS[code].replace(/{{(\w+)}}/g, (_, name: string) => values?.[name] ?? '');
+}
+
 /** Input that a rule refuses. The server answers 422; a form shows it beside `field`. */
 export class RuleError extends Error {
   readonly code: ProblemCode;
@@ -138,7 +164,7 @@ export class RuleError extends Error {
   readonly values: ProblemValues | undefined;
 
   constructor(code: ProblemCode, field?: string, values?: ProblemValues) {
-    super(PROBLEMS[code].replace(/{{(\w+)}}/g, (_, name: string) => values?.[name] ?? ''));
+    super(wordProblem(code, values));
     this.name = 'RuleError';
     this.code = code;
     this.field = field;

@@ -16,6 +16,8 @@ export const REFUSALS = {
   server_too_old: [409, 'The server is too old for this app. Update the server.'],
   business_in_use: [409, 'This business has employees, products or records, so it is not empty.'],
   body_too_large: [413, 'This request is too large. A push is at most 8 MB, other JSON 64 KB.'],
+  import_too_large: [413, 'An import is at most 20 MB, and 200 MB unpacked.'],
+  import_overtaken: [409, 'Another import began meanwhile. Try again once it has ended.'],
   photo_too_large: [413, `A photo is at most ${LIMITS.photoBytes / MEGABYTE} MB.`],
   photo_quota: [413, "This business's space for photos is full. The server's host can raise it."],
   not_an_image: [415, 'A photo must be a JPEG, PNG or WebP image.'],

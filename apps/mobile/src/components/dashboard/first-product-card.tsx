@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState } from '@/components/ui';
+import { Button, Card, EmptyState } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCan } from '@/stores/session';
 
@@ -18,6 +18,14 @@ export function FirstProductCard(): ReactElement {
         message={t(canAdd ? 'home.empty.owner' : 'home.empty.staff')}
         action={canAdd ? { label: t('home.empty.add'), icon: 'add', onPress: add } : undefined}
       />
+      {canAdd && (
+        <Button
+          variant="plain"
+          icon="document-text-outline"
+          label={t('imports.fromHome')}
+          onPress={() => navigation.navigate('ImportProducts')}
+        />
+      )}
     </Card>
   );
 }

@@ -16,6 +16,7 @@ export { Input, type InputProps } from './input';
 export { List } from './list';
 export { Logo } from './logo';
 export { Pressable } from './pressable';
+export { ProgressBar } from './progress-bar';
 export { RadioList } from './radio-list';
 export { Divider, FigureRow, ListRow, RowGroup, SectionTitle } from './rows';
 export { SearchField } from './search-field';

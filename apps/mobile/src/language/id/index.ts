@@ -8,6 +8,7 @@ import common from './common.json';
 import deletion from './deletion.json';
 import expenses from './expenses.json';
 import home from './home.json';
+import imports from './imports.json';
 import money from './money.json';
 import problems from './problems.json';
 import purchases from './purchases.json';
@@ -30,6 +31,7 @@ export const indonesian = {
   deletion,
   expenses,
   home,
+  imports,
   money,
   purchases,
   reports: { ...reports, names: reportNamesIn('id') },

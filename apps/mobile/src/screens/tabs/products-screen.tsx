@@ -71,7 +71,19 @@ export function ProductsScreen({ navigation, route }: TabProps<'Products'>): Rea
     <Screen
       title={t('common.tabs.Products')}
       subtitle={t('catalog.count', { count: products.filter(({ archived }) => !archived).length })}
-      actions={mayEdit && <IconButton variant="onGradient" icon="add" {...add} />}
+      actions={
+        mayEdit && (
+          <>
+            <IconButton
+              variant="onGradient"
+              icon="document-text-outline"
+              label={t('imports.title')}
+              onPress={() => navigation.navigate('ImportProducts')}
+            />
+            <IconButton variant="onGradient" icon="add" {...add} />
+          </>
+        )
+      }
       search={
         <SearchField
           placeholder={t('catalog.search')}

@@ -14,6 +14,9 @@ import type {
   Expense,
   ExpensesQuery,
   ExportFile,
+  ImportOptions,
+  ImportResult,
+  Language,
   ExportQuery,
   Invitation,
   invitationBody,
@@ -128,5 +131,12 @@ export interface Api {
   rework(): Promise<Rework>;
   checks(query: ChecksQuery): Promise<Page<Check>>;
   checkSummary(): Promise<CheckSummary>;
+  /** Without `apply` nothing is stored. */
+  importProducts(
+    file: Blob,
+    options: ImportOptions & { apply: boolean; language: Language },
+  ): Promise<ImportResult>;
+  importProgress(): Promise<number | null>;
+  exportProducts(language: Language): Promise<Uint8Array<ArrayBuffer>>;
   exportFile(file: ExportFile, query: ExportQuery): Promise<Uint8Array<ArrayBuffer>>;
 }

@@ -8,6 +8,8 @@ import {
   checkSummarySchema,
   debtSchema,
   expenseSchema,
+  importProgressSchema,
+  importResultSchema,
   invitationSchema,
   itemIdsBody,
   itemSalesSchema,
@@ -41,7 +43,7 @@ import { jsonOf, readAttachment, readImage, readNothing } from './answers';
 import type { HttpRequest, Send } from './http';
 
 const PHOTO_TIMEOUT_MS = 90_000;
-const EXPORT_TIMEOUT_MS = 600_000;
+const FILE_TIMEOUT_MS = 600_000;
 
 const businessReply = z.object({ business: businessSchema });
 const pullOfAnyVersion = pullReplySchema.or(
@@ -59,6 +61,14 @@ export function createHttpApi(send: Send): Api {
     send({ method, path, body, read: readNothing });
   const deletion = (method: 'POST' | 'DELETE') =>
     send({ method, path: '/business/deletion', read: jsonOf(businessReply) });
+  const download = (file: string, query: object) =>
+    send({
+      method: 'GET',
+      path: `/exports/${file}`,
+      query,
+      timeoutMs: FILE_TIMEOUT_MS,
+      read: readAttachment,
+    });
 
   return {
     signUp: (body) => auth('sign-up', body, jsonOf(recoverableSessionSchema)),
@@ -143,13 +153,23 @@ export function createHttpApi(send: Send): Api {
     rework: () => get('/rework', {}, reworkSchema),
     checks: (query) => get('/checks', query, pageOf(checkSchema)),
     checkSummary: () => get('/checks/summary', {}, checkSummarySchema),
-    exportFile: (file, { from, to, language }) =>
-      send({
-        method: 'GET',
-        path: `/exports/${file}`,
-        query: { from, to, language },
-        timeoutMs: EXPORT_TIMEOUT_MS,
-        read: readAttachment,
-      }),
+    importProducts(file, { apply, columns, decimalMark, language }) {
+      const body = new FormData();
+      body.append('apply', String(apply));
+      if (columns) body.append('columns', JSON.stringify(columns));
+      if (decimalMark) body.append('decimalMark', decimalMark);
+      body.append('file', file);
+      return send({
+        method: 'POST',
+        path: '/imports/products',
+        body,
+        headers: { 'Accept-Language': language },
+        timeoutMs: FILE_TIMEOUT_MS,
+        read: jsonOf(importResultSchema),
+      });
+    },
+    importProgress: async () => (await get('/imports/progress', {}, importProgressSchema)).progress,
+    exportProducts: (language) => download('products.xlsx', { language }),
+    exportFile: (file, { from, to, language }) => download(file, { from, to, language }),
   };
 }

@@ -90,7 +90,7 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
       const signIn = signInOf();
       if (!signIn) throw refusalOf('unauthorized');
       const member = signIn.member && { 'X-Member-Id': signIn.member.id };
-      const headers = { 'X-Device-Id': deviceId(), ...member };
+      const headers = { ...request.headers, 'X-Device-Id': deviceId(), ...member };
       return credentialsOf(signIn).send({ ...request, headers });
     };
   }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/language/use-format';
+import { Text } from './text';
+
+/** On a banner's tint. `progress` is from 0 to 1. */
+export function ProgressBar({
+  label,
+  progress,
+}: {
+  label: string;
+  progress: number;
+}): ReactElement {
+  const format = useFormat();
+  const percent = Math.floor(progress * 100);
+  return (
+    <View className="flex-row items-center gap-3 pt-1.5">
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-2 flex-1 overflow-hidden rounded-full bg-card"
+      >
+        <View className="h-2 rounded-full bg-primary-ink" style={{ width: `${percent}%` }} />
+      </View>
+      <Text tabular variant="small" weight="semibold" tone="primary">
+        {format.percent(percent)}
+      </Text>
+    </View>
+  );
+}

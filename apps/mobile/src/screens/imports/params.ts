@@ -1,0 +1,3 @@
+export type ImportsParams = {
+  ImportProducts: undefined;
+};

@@ -1,0 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Stepwise } from '@cashier/core';
+
+/** A sale that arrives meanwhile waits for no more than this. */
+const TURN_MS = 4;
+
+export async function givingWay<Result>(work: Stepwise<Result>): Promise<Result> {
+  let turnEnd = performance.now() + TURN_MS;
+  for (let step = work.next(); ; step = work.next()) {
+    if (step.done) return step.value;
+    if (performance.now() < turnEnd) continue;
+    await setImmediate();
+    turnEnd = performance.now() + TURN_MS;
+  }
+}
