@@ -2,6 +2,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app';
 import { openDatabase } from '../db/open';
+import { loadWorkbookLibrary } from '../exports/xlsx';
 import type { Settings } from './settings';
 
 /** How long requests that are under way get to finish. */
@@ -21,6 +22,8 @@ export async function serve(settings: Settings): Promise<void> {
   try {
     const log = { level: logLevel, stream: process.stderr };
     const app = await buildApp({ ...settings, storage: settings, database, clock: Date.now, log });
+    // Now, so that no sale waits for it later.
+    await loadWorkbookLibrary();
     const stopped = stopSignal();
     await app.listen({ host, port });
     const address = app.server.address() as AddressInfo;

@@ -23,6 +23,9 @@ const ROWS_IN_A_SHEET = 1_000_000;
 /** A sale that arrives meanwhile waits for no more than these. */
 const ROWS_AT_A_TIME = 100;
 
+/** Loading it holds the process for a good part of a second, which only a server need spend. */
+export const loadWorkbookLibrary = () => import('exceljs');
+
 function valueOf(cell: Cell | null, currency: string): CellValue {
   if (!cell || cell.value === null || cell.value === '') return null;
   if (cell.kind === 'money') return Number(toMajorUnits(cell.value, currency));
@@ -35,8 +38,7 @@ async function writeSheets(
   currency: string,
   sheets: AsyncIterable<Sheet>,
 ): Promise<void> {
-  // It is large and seldom needed, so the server starts without it.
-  const { default: excel } = await import('exceljs');
+  const { default: excel } = await loadWorkbookLibrary();
   const workbook = new excel.stream.xlsx.WorkbookWriter({ stream: output, useStyles: true });
   const decimals = '0'.repeat(currencyDigits(currency));
   const moneyFormat = `#,##0${decimals && '.'}${decimals}`;

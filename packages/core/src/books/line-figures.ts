@@ -21,14 +21,9 @@ type Summed = 'grossSales' | 'itemSales' | 'sales' | 'collected' | 'voided';
 export type LineFigures = Record<Shared | Summed, Money> & { line: SaleLine };
 
 /** Without its cost, since each line has its own. */
-function asCompleted(sale: Sale): PostedSale {
-  return {
-    ...sale,
-    isVoided: false,
-    cogs: NO_MONEY,
-    costCorrection: NO_MONEY,
-    extraCost: NO_MONEY,
-  };
+function asCompleted({ payments, customerId, discount, service, rounding, tax }: Sale): PostedSale {
+  const [cogs, costCorrection, extraCost] = [NO_MONEY, NO_MONEY, NO_MONEY];
+  return { isVoided: false, payments, customerId, discount, service, rounding, tax, cogs, costCorrection, extraCost };
 }
 
 /** What a sale posts, shared over its lines to the exact unit. A voided one has only `voided`. */

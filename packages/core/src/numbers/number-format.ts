@@ -33,7 +33,8 @@ export function formatMoney(amount: Money, currency: string, language: Language)
 
 /** `30000`, `2.50`: major units for a program to read. */
 export function toMajorUnits(amount: Money, currency: string): string {
-  return writeScaled(amount, currencyDigits(currency), '', '.');
+  const digits = currencyDigits(currency);
+  return digits === 0 ? String(amount) : writeScaled(amount, digits, '', '.');
 }
 
 /** `1.250,5` */
