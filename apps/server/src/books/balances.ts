@@ -1,4 +1,11 @@
-import { sumFigures, type Account, type Balance, type LocalDate, type Money } from '@cashier/core';
+import {
+  CONTACT_KINDS,
+  sumFigures,
+  type Account,
+  type Balance,
+  type LocalDate,
+  type Money,
+} from '@cashier/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { asFigures, groupTotal } from '../db/exact-sums';
@@ -17,12 +24,27 @@ const upTo = ({ businessId, on }: OnDate, condition: RawBuilder<boolean>) =>
     select "account", -"billions", -"amount" from "dayTotals"
     where "businessId" = ${businessId} and "day" > ${on} and ${condition})`.as('parts');
 
-const findAll = prepared((db, p: OnDate) =>
+const byAccount = (db: Db, p: OnDate) =>
   db
     .selectFrom(upTo(p, sql`true`))
     .select(['account', groupTotal.as('amount')])
-    .groupBy('account'),
-);
+    .groupBy('account');
+
+/** Of thousands of contacts, a statement needs only the sum on each side of each kind. */
+const pooled = (db: Db, p: OnDate) => {
+  const kinds = CONTACT_KINDS.map(
+    (kind) => sql`when ${isInFamily(kind)} then ${sql.lit(`${kind}:`)}`,
+  );
+  const pool = sql<Account>`case ${sql.join(kinds, sql` `)} else "account" end`;
+  return db
+    .selectFrom(byAccount(db, p).as('each'))
+    .select([pool.as('account'), sql<number>`sum("amount")`.as('amount')])
+    .groupBy([pool, sql`"amount" > 0`]);
+};
+
+const FINDERS = { each: prepared(byAccount), pooled: prepared(pooled) };
+
+export type Contacts = keyof typeof FINDERS;
 
 const sumSome = preparedIn((db, accounts: Account[], p: OnDate) =>
   db.selectFrom(upTo(p, sql`"account" in (${sql.join(accounts)})`)).select(groupTotal.as('amount')),
@@ -33,8 +55,9 @@ export async function postedBalances(
   db: Db,
   businessId: string,
   on: LocalDate,
+  contacts: Contacts = 'each',
 ): Promise<Balance[]> {
-  return asFigures(await findAll(db, { businessId, on }));
+  return asFigures(await FINDERS[contacts](db, { businessId, on }));
 }
 
 export async function balanceOf(

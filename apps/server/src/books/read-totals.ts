@@ -23,7 +23,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { asFigures, groupTotal, rowTotal, totalWhere } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
-import { balanceOf, isInFamily, postedBalances } from './balances';
+import { balanceOf, isInFamily, postedBalances, type Contacts } from './balances';
 
 // The books as statements read them: the stored totals, with what expenses cover worked in.
 
@@ -70,9 +70,14 @@ async function loadCoverages(db: Db, businessId: string, on: LocalDate): Promise
 }
 
 /** Every account's balance at the end of a date. An account may have more than one entry. */
-export async function loadBalances(db: Db, businessId: string, on: LocalDate): Promise<Balance[]> {
+export async function loadBalances(
+  db: Db,
+  businessId: string,
+  on: LocalDate,
+  contacts: Contacts,
+): Promise<Balance[]> {
   const covered = coveredSoFar(await loadCoverages(db, businessId, on));
-  return [...(await postedBalances(db, businessId, on)), ...covered];
+  return [...(await postedBalances(db, businessId, on, contacts)), ...covered];
 }
 
 const isOneOf = (accounts: readonly string[]) =>

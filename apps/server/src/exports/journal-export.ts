@@ -36,7 +36,7 @@ export async function loadJournal(
 ): Promise<Iterable<JournalEntry>> {
   return journalEntries({
     from: period.from,
-    opening: await loadBalances(db, businessId, shiftDate(period.from, -1)),
+    opening: await loadBalances(db, businessId, shiftDate(period.from, -1), 'each'),
     totals: await loadTotals(db, businessId, period, 'daily'),
     names: new Map([
       ...distinctNames(await loadNames(db, businessId, 'contacts')),

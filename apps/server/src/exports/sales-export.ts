@@ -4,7 +4,6 @@ import {
   lineFigures,
   NO_MONEY,
   refundLineFigures,
-  type LineFigures,
   type Moment,
   type Sale,
   type SoldRow,
@@ -66,12 +65,6 @@ function aboutOf(
   };
 }
 
-const itemOf = ({ line }: LineFigures) => ({
-  item: line.name,
-  unit: line.unit ?? '',
-  unitPrice: line.unitPrice,
-});
-
 /** A voided sale shows only under `voided`, so that every column adds up. */
 const readSales: Reader = async (db, after, words, timeZone) => {
   const { sales } = fitPage(await findSalesAfter(db, after), AT_A_TIME);
@@ -85,7 +78,7 @@ const readSales: Reader = async (db, after, words, timeZone) => {
     };
     return lineFigures(sale).map((figures) => {
       const amount = sale.status === 'voided' ? NO_MONEY : lineAmount(figures.line);
-      return Object.assign(figures, about, itemOf(figures), { qty: figures.line.qty, amount });
+      return { about, figures, qty: figures.line.qty, amount };
     });
   });
   return { rows, last: sales.at(-1) };
@@ -111,7 +104,7 @@ const readRefunds: Reader = async (db, after, words, timeZone) => {
     };
     return refundLineFigures(sale, refund).map((figures) => {
       const amount = addMoney(figures.itemSales, sale.taxIncluded ? figures.tax : NO_MONEY);
-      return { ...figures, ...about, ...itemOf(figures), amount };
+      return { about, figures, qty: figures.qty, amount };
     });
   });
   return { rows, last: found.at(-1) };

@@ -41,7 +41,7 @@ export async function loadBalanceSheet(
   business: Business,
   on: LocalDate,
 ): Promise<BalanceSheet> {
-  const balances = await loadBalances(db, business.id, on);
+  const balances = await loadBalances(db, business.id, on, 'pooled');
   const saved = await loadNames(db, business.id, 'moneyAccounts');
   const end = dayEnd(on, business.timeZone);
   const accounts: BalanceSheet['accounts'] = [];
@@ -59,8 +59,8 @@ export async function loadBalanceSheet(
 
 export async function loadCashFlow(db: Db, { id }: Business, period: Period): Promise<CashFlow> {
   return cashFlowFigures(period, await postedTotals(db, id, period, 'dailyMoney'), {
-    before: balanceFigures(await loadBalances(db, id, shiftDate(period.from, -1))),
-    after: balanceFigures(await loadBalances(db, id, period.to)),
+    before: balanceFigures(await loadBalances(db, id, shiftDate(period.from, -1), 'pooled')),
+    after: balanceFigures(await loadBalances(db, id, period.to, 'pooled')),
   });
 }
 

@@ -23,7 +23,18 @@ export type LineFigures = Record<Shared | Summed, Money> & { line: SaleLine };
 /** Without its cost, since each line has its own. */
 function asCompleted({ payments, customerId, discount, service, rounding, tax }: Sale): PostedSale {
   const [cogs, costCorrection, extraCost] = [NO_MONEY, NO_MONEY, NO_MONEY];
-  return { isVoided: false, payments, customerId, discount, service, rounding, tax, cogs, costCorrection, extraCost };
+  return {
+    isVoided: false,
+    payments,
+    customerId,
+    discount,
+    service,
+    rounding,
+    tax,
+    cogs,
+    costCorrection,
+    extraCost,
+  };
 }
 
 /** What a sale posts, shared over its lines to the exact unit. A voided one has only `voided`. */

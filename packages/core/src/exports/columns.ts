@@ -31,33 +31,42 @@ function columnsOf<Row>() {
 type About = 'date' | 'time' | 'number' | 'cashier' | 'payment' | 'status' | 'reason' | 'customer';
 
 /** A line of a sale, or with every figure negative a line of a refund. */
-export type SoldRow = Omit<LineFigures, 'line'> &
-  Record<About | 'item' | 'unit', string> & { qty: Quantity; unitPrice: Money; amount: Money };
+export interface SoldRow {
+  about: Record<About, string>;
+  figures: LineFigures;
+  qty: Quantity;
+  amount: Money;
+}
 
-const sold = columnsOf<SoldRow>();
+const about = (field: About, name: ReportName, heading: string = field): Column<SoldRow> =>
+  column(name, heading, 'text', (row: SoldRow) => row.about[field]);
+const figure = (
+  name: Exclude<keyof LineFigures, 'line'> & ReportName,
+  heading: string = name,
+): Column<SoldRow> => column(name, heading, 'money', (row: SoldRow) => row.figures[name]);
 
-export const SOLD_COLUMNS = [
-  sold.date('date', 'date'),
-  sold.text('time', 'time'),
-  sold.text('number', 'saleNumber'),
-  sold.text('cashier', 'cashier'),
-  sold.text('payment', 'payment'),
-  sold.text('status', 'status'),
-  sold.text('item', 'item'),
-  sold.quantity('qty', 'qty'),
-  sold.money('unitPrice', 'unitPrice', 'unit price'),
-  sold.money('amount', 'lineAmount'),
-  sold.money('discounts', 'discounts', 'discount'),
-  sold.money('sales', 'sales'),
-  sold.money('tax', 'tax'),
-  sold.money('collected', 'collected'),
-  sold.money('cogs', 'cogs'),
-  sold.money('voided', 'voided'),
-  sold.text('reason', 'reason', 'void reason'),
-  sold.text('unit', 'unit'),
-  sold.money('service', 'service'),
-  sold.money('rounding', 'rounding'),
-  sold.text('customer', 'customer'),
+export const SOLD_COLUMNS: Column<SoldRow>[] = [
+  column('date', 'date', 'date', (row: SoldRow) => row.about.date),
+  about('time', 'time'),
+  about('number', 'saleNumber'),
+  about('cashier', 'cashier'),
+  about('payment', 'payment'),
+  about('status', 'status'),
+  column('item', 'item', 'text', (row: SoldRow) => row.figures.line.name),
+  column('qty', 'qty', 'quantity', (row: SoldRow) => row.qty),
+  column('unitPrice', 'unit price', 'money', (row: SoldRow) => row.figures.line.unitPrice),
+  column('lineAmount', 'amount', 'money', (row: SoldRow) => row.amount),
+  figure('discounts', 'discount'),
+  figure('sales'),
+  figure('tax'),
+  figure('collected'),
+  figure('cogs'),
+  figure('voided'),
+  about('reason', 'reason', 'void reason'),
+  column('unit', 'unit', 'text', (row: SoldRow) => row.figures.line.unit ?? ''),
+  figure('service'),
+  figure('rounding'),
+  about('customer', 'customer'),
 ];
 
 const spent = columnsOf<Expense>();
