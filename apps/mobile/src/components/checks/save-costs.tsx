@@ -1,9 +1,11 @@
 import {
   addMoney,
+  averageOf,
   checkIdOf,
   costedQty,
   marginAtCost,
   parseMoney,
+  setPriceOf,
   SINCE_THE_START,
   type Money,
   type Product,
@@ -12,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button, confirm, toast } from '@/components/ui';
+import { useCostCheck, type CheckedCost } from '@/hooks/catalog/use-cost-check';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import { setMarks } from '@/stores/checks';
@@ -37,6 +40,13 @@ function saveCost({ product, cost }: Cost): Promise<void> {
   });
 }
 
+/** One that is above its price has a question of its own. */
+function toCheck({ product, cost }: Cost): CheckedCost[] {
+  if ((marginAtCost(product, cost)?.profit ?? 0) < 0) return [];
+  const { name, unit } = product;
+  return [{ name, unit, cost: averageOf(cost, costedQty(product)), price: setPriceOf(product) }];
+}
+
 interface SaveCostsProps {
   typed: TypedCosts;
   onSaving: (isSaving: boolean) => void;
@@ -46,6 +56,7 @@ interface SaveCostsProps {
 export function SaveCosts({ typed, onSaving, onSaved }: SaveCostsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const checkCosts = useCostCheck();
   const saving = useAction();
   const count = useStore(typed.store, (all) => Object.keys(all).length);
 
@@ -84,7 +95,7 @@ export function SaveCosts({ typed, onSaving, onSaved }: SaveCostsProps): ReactEl
       }
       costs.push({ product, cost: read.value });
     }
-    if (!(await confirmOdd(costs))) return;
+    if (!(await confirmOdd(costs)) || !(await checkCosts(costs.flatMap(toCheck)))) return;
     onSaving(true);
     await saveEach(costs).finally(() => onSaving(false));
     toast(t('checks.costs.saved', { count: costs.length }));
