@@ -61,7 +61,9 @@ test('an owner keeps money and debts offline, puts a slip right, and a cashier c
     });
   expect((await shop.report()).expenses).toBe(100_000 + 2_500 + 5_000);
 
-  const till = await openDevice(await shop.hire('cashier'));
+  const till = await openDevice(await shop.hire('cashier'), {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await openTab(till, 'More');
   await expect(row(till, 'Money')).toBeHidden();
   await row(till, 'Debts').click();
@@ -72,6 +74,10 @@ test('an owner keeps money and debts offline, puts a slip right, and a cashier c
   await save(till);
   await expect(leadFigure(till)).toHaveText('Rp50,000');
   await expectAccessible(till);
+  await tap(till, 'Remind: Budi');
+  await expect
+    .poll(() => till.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/^Hello Budi, this is Kedai Kopi.*Rp50,000/);
 
   await expect(leadFigure(page)).toHaveText('Rp335,000');
   await expect(entries(page).first()).toContainText(/Budi.*\+Rp40,000Rp335,000/);
@@ -83,4 +89,10 @@ test('an owner keeps money and debts offline, puts a slip right, and a cashier c
   await expect(leadFigure(till)).toHaveText('Rp90,000');
   const { items } = await shop.owner.get(`/money-moves?from=${today()}&to=${today()}`);
   expect(items.filter(({ cancelled }) => cancelled)).toHaveLength(2);
+
+  const tea = await shop.addProduct({ name: 'Teh', price: 5_000, trackStock: false });
+  for (let sold = 0; sold < 3; sold++) await shop.sell([[tea, 1]]);
+  await expect(entries(page).first()).toContainText(/3 sales.*\+Rp15,000Rp310,000/);
+  await entries(page).first().click();
+  await expect(entries(page).filter({ hasText: 'Sale' })).toHaveCount(3);
 });

@@ -20,7 +20,6 @@ export function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
     : payer;
   const way = wayOf(expense);
   const terms = [
-    paidFrom !== 'owner' && paid,
     way !== 'once' && t(`expenses.spread.${way}Note`, { months }),
     endedOn && t('expenses.spread.endedNote', { date: format.date(endedOn) }),
   ].filter(Boolean);
@@ -34,7 +33,9 @@ export function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
       onPress={() => navigation.navigate('ExpenseForm', { expense })}
     >
       <Text variant="small" tone="faint" numberOfLines={2}>
-        {[format.date(expense.date, 'short'), expense.note].filter(Boolean).join(' · ')}
+        {[format.date(expense.date, 'short'), paidFrom !== 'owner' && paid, expense.note]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
       {terms.length > 0 && (
         <Text variant="small" tone="faint">

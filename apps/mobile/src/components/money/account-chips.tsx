@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, FieldFrame } from '@/components/ui';
 import { useAccounts } from '@/hooks/money/use-accounts';
-import { accountIcon } from './account-icon';
 
 interface AccountChipsProps {
   label: string;
@@ -30,19 +29,17 @@ export function AccountChips({
   const options = [
     ...useAccounts()
       .filter(({ id, archived }) => !archived || id === value)
-      .map((account) => ({ id: account.id, label: account.label, icon: accountIcon(account) })),
-    ...(withOwner
-      ? [{ id: 'owner', label: t('money.paidFrom.owner'), icon: 'person-outline' as const }]
-      : []),
+      .map(({ id, label }) => ({ id, label })),
+    ...(withOwner ? [{ id: 'owner', label: t('money.paidFrom.owner') }] : []),
   ];
   return (
     <FieldFrame {...frame}>
       <View role="radiogroup" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
-        {options.map(({ id, ...look }) => (
+        {options.map(({ id, label }) => (
           <Chip
             key={id}
             role="radio"
-            {...look}
+            label={label}
             selected={id === value}
             onPress={() => onChange(id)}
           />

@@ -23,9 +23,10 @@ export function DueDateInput({
 }: DueDateInputProps): ReactElement {
   const { t } = useTranslation();
   const label = t('money.due.label');
+  const isOther = value !== null && TERMS_IN_DAYS.every((days) => value !== shiftDate(day, days));
   return (
     <FieldFrame label={label} className="gap-0">
-      <ChipRow>
+      <ChipRow wrap>
         <Chip
           label={t('money.due.none')}
           selected={value === null}
@@ -39,6 +40,12 @@ export function DueDateInput({
             onPress={() => onChange(shiftDate(day, days))}
           />
         ))}
+        <Chip
+          icon="calendar-outline"
+          label={t('money.due.other')}
+          selected={isOther}
+          onPress={() => isOther || onChange(day)}
+        />
       </ChipRow>
       {value !== null && (
         <DateInput hideLabel label={label} value={value} onChange={onChange} {...input} />

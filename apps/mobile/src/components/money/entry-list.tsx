@@ -1,7 +1,7 @@
 import { placeKindOf, totalOf, type LocalDate, type Place } from '@cashier/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Box, Card, EmptyState, List, SectionTitle } from '@/components/ui';
+import { Banner, Box, Button, Card, EmptyState, List, SectionTitle } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useEntries } from '@/hooks/money/use-entries';
 import type { Entry } from '@/services/money/entries';
@@ -9,6 +9,8 @@ import { useCan } from '@/stores/session';
 import { EntryRow } from './entry-row';
 
 const FEWEST_FOLDED = 3;
+/** Folded sales never fill the screen, so past this many entries a page is read only when asked for. */
+const MOST_READ_UNASKED = 300;
 
 interface Run {
   day: LocalDate;
@@ -33,8 +35,9 @@ export function EntryList({ place, header }: { place: Place; header: ReactNode }
   const { t } = useTranslation();
   const format = useFormat();
   const seesAll = useCan('seeBooks');
-  const { items, isPending, isPartial, isLoadingMore, error, loadMore, refetch } =
+  const { items, isPending, isPartial, isLoadingMore, hasMore, error, loadMore, refetch } =
     useEntries(place);
+  const readsUnasked = items.length < MOST_READ_UNASKED;
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const staysFolded = ({ entries }: Run): boolean =>
     placeKindOf(place) === 'money' &&
@@ -93,7 +96,14 @@ export function EntryList({ place, header }: { place: Place; header: ReactNode }
       loading={isPending || isLoadingMore}
       error={isPartial ? undefined : error}
       onRetry={refetch}
-      onEndReached={loadMore}
+      onEndReached={readsUnasked ? loadMore : undefined}
+      footer={
+        hasMore &&
+        !readsUnasked &&
+        !isLoadingMore && (
+          <Button variant="tinted" label={t('money.entries.earlier')} onPress={loadMore} />
+        )
+      }
       onRefresh={seesAll ? refetch : undefined}
     />
   );

@@ -70,7 +70,6 @@ export function PaidFromField<Values extends FieldValues, Output>({
       >
         <Chip
           role="radio"
-          icon="time-outline"
           label={t('money.paidFrom.owed')}
           selected={isOwed}
           onPress={() => isOwed || (supplierId ? owe(supplierId) : setFinding(true))}
@@ -78,7 +77,6 @@ export function PaidFromField<Values extends FieldValues, Output>({
         {(offersOpening || kind === 'opening') && (
           <Chip
             role="radio"
-            icon="flag-outline"
             label={t('money.paidFrom.opening')}
             selected={kind === 'opening'}
             onPress={() => pay('opening')}

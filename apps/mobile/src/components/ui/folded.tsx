@@ -10,7 +10,7 @@ interface FoldedProps {
   summary?: string;
   /** They hold something unusual, or an error. */
   isForcedOpen?: boolean;
-  /** Its one field has the same label. */
+  /** Its fields' own labels say enough. */
   hideTitleWhenOpen?: boolean;
   children: ReactNode;
 }

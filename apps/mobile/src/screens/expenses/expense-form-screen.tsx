@@ -106,9 +106,9 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
       </Card>
       <CoversCard form={form} expense={expense} />
       <Card>
-        <PaidFromField control={control} day={date} offersOpening={months !== null} />
-        <Divider />
         <SpreadFields form={form} canEnd={Boolean(expense?.months)} />
+        <Divider />
+        <PaidFromField control={control} day={date} offersOpening={months !== null} />
       </Card>
       <Card>
         <DateFields form={form} expense={expense} />

@@ -5,6 +5,7 @@ import {
   overdueOn,
   placeKindOf,
   recordOfPlace,
+  sumFigures,
   type Money,
   type MoneyAct,
 } from '@cashier/core';
@@ -40,7 +41,7 @@ export function AmountField({
   const format = useFormat();
   const today = useToday();
   const { form, act, outcomes } = move;
-  const amount = useWatch({ control: form.control, name: 'amount' });
+  const [amount, fee] = useWatch({ control: form.control, name: ['amount', 'fee'] });
   const debt = outcomes.find(({ place }) => placeKindOf(place) !== 'money');
   const kind = placeKindOf(debt?.place ?? '');
   const contact = useContact(recordOfPlace(debt?.place));
@@ -50,8 +51,11 @@ export function AmountField({
     offers.push([t('money.move.all'), negateMoney(debt.before)]);
   if (debt && contact && isContactKind(kind) && LESSEN_A_DEBT.includes(act)) {
     const overdue = overdueOn(today, debtOf(contact, kind).due);
-    offers.push([t('money.move.all'), debt.before]);
-    if (overdue < debt.before) offers.push([t('money.due.overdue'), overdue]);
+    // What the shop pays must also hold the interest or fee, which never reaches the debt.
+    const withFee = (part: Money): Money =>
+      part > 0 && kind !== 'customer' ? sumFigures(part, fee ?? 0) : part;
+    offers.push([t('money.move.all'), withFee(debt.before)]);
+    if (overdue < debt.before) offers.push([t('money.due.overdue'), withFee(overdue)]);
   }
   const shown = offers.filter(([, offered]) => offered > 0);
   return (

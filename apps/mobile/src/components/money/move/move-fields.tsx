@@ -26,7 +26,7 @@ export function MoveFields({ move, hasPerson, onSubmit }: MoveFieldsProps): Reac
   const { form, act, rules, count, outcomes } = move;
   const { control } = form;
   const dueDate = useBoundField({ control, name: 'dueDate' });
-  const [date, fee, note] = useWatch({ control, name: ['date', 'fee', 'note'] });
+  const [amount, date, fee, note] = useWatch({ control, name: ['amount', 'date', 'fee', 'note'] });
   const { errors } = useFormState({ control });
   const ends = (['from', 'to'] as const).map((name) => ({
     name,
@@ -69,6 +69,7 @@ export function MoveFields({ move, hasPerson, onSubmit }: MoveFieldsProps): Reac
         />
       )}
       <Folded
+        hideTitleWhenOpen
         title={t('money.move.more')}
         summary={t(isManager ? 'money.move.dateAndNote' : 'money.move.noteAlone')}
         isForcedOpen={isUnusual || Boolean(errors.date)}
@@ -86,7 +87,7 @@ export function MoveFields({ move, hasPerson, onSubmit }: MoveFieldsProps): Reac
         {!leadsWithFee && feeField}
         {!leadsWithNote && noteField}
       </Folded>
-      <OutcomeRows outcomes={outcomes} />
+      <OutcomeRows outcomes={outcomes} hasAmount={Boolean(amount)} />
     </>
   );
 }

@@ -8,7 +8,10 @@ import { sideOfDebt, sizeOf } from '../debt-words';
 import type { MoveForm } from './use-move-form';
 
 /** What the accounts and debts will stand at once the move is saved. */
-export function OutcomeRows({ outcomes }: Pick<MoveForm, 'outcomes'>): ReactElement | null {
+export function OutcomeRows({
+  outcomes,
+  hasAmount,
+}: Pick<MoveForm, 'outcomes'> & { hasAmount: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const placeName = usePlaceName();
@@ -16,7 +19,7 @@ export function OutcomeRows({ outcomes }: Pick<MoveForm, 'outcomes'>): ReactElem
   return (
     <Box className="gap-2 rounded bg-primary-tint p-3" testID="outcome">
       <Text variant="caption" weight="semibold" tone="primary">
-        {t('money.move.after')}
+        {t(hasAmount ? 'money.move.after' : 'money.move.now')}
       </Text>
       {outcomes.map(({ place, after }) => {
         const kind = placeKindOf(place);
