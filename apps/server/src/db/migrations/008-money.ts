@@ -1,5 +1,6 @@
-import { sql, type Kysely, type SqlBool } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Engine } from '../database';
+import { businessIndexes, type Index } from './business-indexes';
 import { businessTable, type Columns } from './business-table';
 
 const ADDED_COLUMNS = {
@@ -65,8 +66,6 @@ const PULLED_TABLES: Record<string, Columns> = {
 
 const IN_TIME = ['createdAt', 'arrival'];
 
-type Index = [table: string, name: string, columns: string[], where?: string];
-
 const INDEXES: Index[] = [
   ...Object.keys(PULLED_TABLES).map((table): Index => [table, 'ByChange', ['changeSeq', 'id']]),
   ['moneyMoves', 'ByTime', IN_TIME],
@@ -103,12 +102,6 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     dueDate: 'text',
     amount: 'bigint',
   });
-  for (const [table, name, columns, where] of INDEXES) {
-    const index = db.schema
-      .createIndex(table + name)
-      .on(table)
-      .columns(['businessId', ...columns]);
-    await (where ? index.where(sql.raw<SqlBool>(where)) : index).execute();
-  }
+  await businessIndexes(db, INDEXES);
   await convertLeftOut(db);
 }

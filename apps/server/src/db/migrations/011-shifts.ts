@@ -1,10 +1,11 @@
-import { sql, type Kysely, type SqlBool } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Engine } from '../database';
+import { businessIndexes, type Index } from './business-indexes';
 import { businessTable } from './business-table';
 
 const IN_SHIFT = '"shiftId" is not null';
 
-const INDEXES: [table: string, name: string, columns: string[], where?: string][] = [
+const INDEXES: Index[] = [
   ['shifts', 'ByChange', ['changeSeq', 'id']],
   ['shifts', 'ByTime', ['createdAt', 'arrival']],
   ['shifts', 'ByClose', ['closedAt']],
@@ -40,11 +41,5 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     billions: 'bigint',
     amount: 'bigint',
   });
-  for (const [table, name, columns, where] of INDEXES) {
-    const index = db.schema
-      .createIndex(table + name)
-      .on(table)
-      .columns(['businessId', ...columns]);
-    await (where ? index.where(sql.raw<SqlBool>(where)) : index).execute();
-  }
+  await businessIndexes(db, INDEXES);
 }
