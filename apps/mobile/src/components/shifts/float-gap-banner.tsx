@@ -14,13 +14,15 @@ export function FloatGapBanner({
 }: {
   shift: Shift;
   gap: CheckFacts<'oddFloat'>;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { run, busy } = useAction();
   const [id] = useState(newId);
-  const side = gap.unexplained < 0 ? 'less' : 'more';
-  const amount = sumFigures(Math.abs(gap.unexplained));
+  // The float may have been corrected on this screen since the entry was read.
+  const unexplained = sumFigures(gap.unexplained, shift.float, -gap.float);
+  const side = unexplained < 0 ? 'less' : 'more';
+  const amount = sumFigures(Math.abs(unexplained));
   const shown = { amount: useFormat().money(amount) };
 
   async function record(): Promise<void> {
@@ -30,6 +32,7 @@ export function FloatGapBanner({
     navigation.goBack();
   }
 
+  if (unexplained === 0) return null;
   return (
     <Banner tone="warn" message={t(`shifts.gap.${side}.message`, shown)}>
       <Box className="gap-1 pt-2">
