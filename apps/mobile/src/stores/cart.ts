@@ -1,5 +1,6 @@
 import {
   billOf,
+  earlierCharges,
   EMPTY_CART,
   NO_TERMS,
   outlivesItsLines,
@@ -8,6 +9,7 @@ import {
   RuleError,
   saleOfBill,
   withAdded,
+  withChargesSeen,
   withPricesKept,
   withPricesSeen,
   withReplaced,
@@ -89,7 +91,8 @@ function changeLines(itemId: string, change: (cart: Cart) => Cart, mayGrow: bool
     stockTakenBy(after.sold);
   }
   const awaitsAnswer = repricedLines(before).some(({ item }) => item.id === itemId);
-  const cart = awaitsAnswer ? changed : withPricesSeen(changed, after, itemId);
+  const priced = awaitsAnswer ? changed : withPricesSeen(changed, after, itemId);
+  const cart = priced.quotedCharges ? priced : withChargesSeen(priced, after);
   const endedDiscount = outlivesItsLines(cart, before, after);
   saveCart(endedDiscount ? { ...cart, discount: null } : cart);
   return { endedDiscount };
@@ -104,9 +107,17 @@ export function replaceLine(line: Order, next: Order & { qty: Quantity }): CartC
   return changeLines(line.itemId, (cart) => withReplaced(cart, line, next), next.qty > 0);
 }
 
-/** The answer to a change of prices since the lines were rung up. */
+/** A price, the tax or the service has changed since the cart in hand was rung up. */
+export function isRepriced(): boolean {
+  const bill = currentBill();
+  return repricedLines(bill).length > 0 || earlierCharges(till().cart, bill) !== undefined;
+}
+
+/** Earlier prices can be kept. Tax and service are always the shop's present ones. */
 export function answerRepricing(prices: 'new' | 'earlier'): void {
-  saveCart((prices === 'new' ? withPricesSeen : withPricesKept)(till().cart, currentBill()));
+  const bill = currentBill();
+  const cart = (prices === 'new' ? withPricesSeen : withPricesKept)(till().cart, bill);
+  saveCart(withChargesSeen(cart, bill));
 }
 
 export function setDiscount(discount: Discount | null): void {

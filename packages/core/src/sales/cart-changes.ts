@@ -1,12 +1,27 @@
 import { NO_MONEY, toMoney } from '../numbers/money';
 import type { Bill, BillLine } from './bill';
 import { withReplaced, type Cart } from './cart';
+import type { Charges } from './pricing';
 
 /** The lines whose price is no longer the one that the cashier saw. */
 export function repricedLines({ lines }: Bill): BillLine[] {
   return lines.filter(
     ({ cartLine: { quoted }, priceOfOne }) => (quoted ?? priceOfOne) !== priceOfOne,
   );
+}
+
+/** The tax and service that the cart was rung up with, if the shop's are now different. */
+export function earlierCharges({ quotedCharges }: Cart, bill: Bill): Charges | undefined {
+  if (!quotedCharges) return undefined;
+  const { taxRatePct, taxIncluded, servicePct } = quotedCharges;
+  const isTaxedAlike =
+    taxRatePct === bill.taxRatePct && (taxRatePct === 0 || taxIncluded === bill.taxIncluded);
+  return isTaxedAlike && servicePct === bill.servicePct ? undefined : quotedCharges;
+}
+
+export function withChargesSeen(cart: Cart, { taxRatePct, taxIncluded, servicePct }: Bill): Cart {
+  if (cart.lines.length === 0) return cart;
+  return { ...cart, quotedCharges: { taxRatePct, taxIncluded, servicePct } };
 }
 
 /** Notes the prices of one item's lines as seen, or with no item, of all. `bill` is the cart's. */

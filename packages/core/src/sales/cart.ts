@@ -30,6 +30,10 @@ export const cartSchema = z.object({
       z.object({ kind: z.literal('percent'), percent: percentField }),
     ])
     .nullable(),
+  /** The shop's tax and service when the cashier last saw them, so that a change can be told. */
+  quotedCharges: z
+    .object({ taxRatePct: percentField, taxIncluded: z.boolean(), servicePct: percentField })
+    .optional(),
 });
 
 export type Cart = z.infer<typeof cartSchema>;

@@ -1,6 +1,7 @@
-import type { Charges, Check, CheckKind } from '@cashier/core';
+import type { Check, CheckKind } from '@cashier/core';
 import { shiftCheckWordings } from '@/components/shifts/check-wordings';
 import { syncCheckWordings } from '@/components/sync/check-wordings';
+import { chargesText } from '@/services/sales/charges-text';
 import { records } from '@/stores/records';
 import type { Navigation, Wording, Words } from './wording';
 
@@ -12,16 +13,6 @@ const ofSale = {
 };
 
 const itsName = ({ facts }: { facts: { name: string } }): string => facts.name;
-
-function chargesText(
-  { taxRatePct, taxIncluded, servicePct }: Charges,
-  { t, format }: Words,
-): string {
-  const rate = format.percent(taxRatePct);
-  const tax = t(`checks.kinds.saleTax.${taxIncluded ? 'included' : 'added'}`, { rate });
-  if (!servicePct) return tax;
-  return t('checks.kinds.saleTax.withService', { tax, rate: format.percent(servicePct) });
-}
 
 const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
   noCost: {

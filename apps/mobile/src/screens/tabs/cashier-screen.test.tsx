@@ -73,6 +73,21 @@ test('a new price that arrives during payment does not change what is paid', asy
   expect(records.sales.list()).toMatchObject([{ total: 10_000 }]);
 });
 
+test('a tax that has changed since the cart was rung up is told before it is paid', async () => {
+  await openTill();
+  await press(/^Teh/);
+  await act(() => submit('business.update', { taxRatePct: 10 }));
+  await press(/^Teh/);
+  await press('Pay');
+  expect(screen.getByText(/10% tax, not 0% tax. The new total is Rp22,000/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Keep the earlier prices' })).toBeNull();
+
+  await press('Use the new prices');
+  await press('Confirm');
+  await screen.findByTestId('receipt');
+  expect(records.sales.list()).toMatchObject([{ total: 22_000 }]);
+});
+
 test('a cart that was paid just before the app closed is not offered again', async () => {
   await openTestShop({ products: [teh] });
   addToCart({ itemId: teh.id }, 1);

@@ -1,4 +1,3 @@
-import { repricedLines } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -20,13 +19,11 @@ import { dismissToast, IconButton } from '@/components/ui';
 import { usePhoto } from '@/hooks/media/use-photo';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
-import { currentBill, dropCartIfSold } from '@/stores/cart';
+import { dropCartIfSold, isRepriced } from '@/stores/cart';
 import { useBusiness, useCan } from '@/stores/session';
 import { openShift } from '@/stores/shifts';
 
 const PANEL_WIDTH = 376;
-
-const isRepriced = (): boolean => repricedLines(currentBill()).length > 0;
 
 export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
-import { keyOfLine, repricedLines } from '@cashier/core';
+import { earlierCharges, keyOfLine, repricedLines } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Button, Dialog, FigureRow } from '@/components/ui';
+import { Banner, Box, Button, Dialog, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { answerRepricing, useOpenBill } from '@/stores/cart';
+import { chargesText } from '@/services/sales/charges-text';
+import { answerRepricing, useOpenBill, useOpenCart } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
 
 interface RepricingDialogProps {
@@ -11,11 +12,14 @@ interface RepricingDialogProps {
   onClose: () => void;
 }
 
-/** The owner has changed a price since the cart was rung up. */
+/** The owner has changed a price, the tax or the service since the cart was rung up. */
 export function RepricingDialog({ onAnswered, onClose }: RepricingDialogProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const lines = repricedLines(useOpenBill());
+  const cart = useOpenCart((open) => open);
+  const bill = useOpenBill();
+  const lines = repricedLines(bill);
+  const charges = earlierCharges(cart, bill);
 
   function answer(prices: 'new' | 'earlier'): void {
     answerRepricing(prices);
@@ -29,7 +33,7 @@ export function RepricingDialog({ onAnswered, onClose }: RepricingDialogProps): 
       tone="warn"
       icon="pricetags-outline"
       title={t('sales.repriced.title')}
-      message={t('sales.repriced.message')}
+      message={lines.length > 0 ? t('sales.repriced.message') : undefined}
       onClose={onClose}
     >
       {lines.map((line) => (
@@ -42,13 +46,25 @@ export function RepricingDialog({ onAnswered, onClose }: RepricingDialogProps): 
           value={format.money(line.priceOfOne)}
         />
       ))}
+      {charges && (
+        <Banner
+          tone="warn"
+          message={t('sales.repriced.charges', {
+            now: chargesText(bill, { t, format }),
+            before: chargesText(charges, { t, format }),
+            total: format.money(bill.total),
+          })}
+        />
+      )}
       <Box className="-mb-2 gap-2">
         <Button label={t('sales.repriced.useNew')} onPress={() => answer('new')} />
-        <Button
-          variant="tinted"
-          label={t('sales.repriced.keep')}
-          onPress={() => answer('earlier')}
-        />
+        {lines.length > 0 && (
+          <Button
+            variant="tinted"
+            label={t('sales.repriced.keep')}
+            onPress={() => answer('earlier')}
+          />
+        )}
       </Box>
     </Dialog>
   );
