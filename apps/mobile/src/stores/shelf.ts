@@ -1,13 +1,22 @@
-import { shelfOf, type Shelf } from '@cashier/core';
+import { shelfOf, type BundleListing, type Shelf } from '@cashier/core';
+import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
 import { device } from './device';
 import { records } from './records';
 
 const latestShelfOf = memoizeOne(shelfOf);
+const whileEqual = memoizeOne((listings: BundleListing[]) => listings, isEqual);
+
+/** A bundle's record also changes at its first sale, which must not hold up Confirm. */
+const listingsOf = memoizeOne((bundles: readonly BundleListing[]) =>
+  whileEqual(
+    bundles.map(({ id, name, price, photoKey, archived }) => ({ id, name, price, photoKey, archived })),
+  ),
+);
 
 /** Built again only when the catalogue is edited: a sale does not change it. */
 export const currentShelf = (): Shelf =>
-  latestShelfOf(records.productListings.list(), records.bundles.list());
+  latestShelfOf(records.productListings.list(), listingsOf(records.bundles.list()));
 
 export const useShelf = (): Shelf => useSyncExternalStore(device.view.onChange, currentShelf);

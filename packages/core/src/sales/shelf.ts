@@ -32,6 +32,8 @@ export interface ShelfItem {
 type Listing = Omit<ShelfItem, 'isBundle' | 'isForSale' | 'pack' | 'packs'> &
   Pick<Product, 'sellable' | 'packs'>;
 
+export type BundleListing = Pick<Bundle, 'id' | 'name' | 'price' | 'photoKey' | 'archived'>;
+
 export interface Shelf {
   /** Archived items too, since a cart may still hold one. */
   byId: ReadonlyMap<string, ShelfItem>;
@@ -96,14 +98,14 @@ function itemOfProduct(product: Listing): ShelfItem {
   return item;
 }
 
-function itemOfBundle(bundle: Bundle): ShelfItem {
+function itemOfBundle(bundle: BundleListing): ShelfItem {
   const { archived } = bundle;
   return { ...plainItem(bundle), isBundle: true, isForSale: !archived, archived };
 }
 
 const fullName = ({ name, pack }: ShelfItem): string => (pack ? `${name} ${pack.name}` : name);
 
-export function shelfOf(products: readonly Listing[], bundles: readonly Bundle[]): Shelf {
+export function shelfOf(products: readonly Listing[], bundles: readonly BundleListing[]): Shelf {
   const items = [...products.map(itemOfProduct), ...bundles.map(itemOfBundle)];
   const pricedPacks = items
     .flatMap(({ packs }) => packs)

@@ -4,6 +4,7 @@ import { saleOfBill } from '@cashier/core';
 import { addToCart, clearCart, currentBill, holdCart, setDiscount } from '@/stores/cart';
 import { newId, recordSale, submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
+import { currentShelf } from '@/stores/shelf';
 import { renderScreen } from '@/testing/render';
 import { aProduct, openTestShop } from '@/testing/test-shop';
 
@@ -95,6 +96,22 @@ test('a cart that was paid just before the app closed is not offered again', asy
   await recordSale(saleOfBill(bill, { rest: { method: 'card' } }, newId));
   await renderScreen('Cashier');
   await waitFor(() => expect(total()).toHaveTextContent('Rp0'));
+});
+
+test('the first sale of a bundle does not build the shelf again, and a new price does', async () => {
+  await openTestShop({ products: [teh] });
+  clearCart();
+  const id = newId();
+  const items = [{ productId: teh.id, qty: 2 }];
+  await submit('bundle.save', { id, name: 'Dua teh', price: 18_000, items });
+  addToCart({ itemId: id }, 1);
+  const shelf = currentShelf();
+  await recordSale(saleOfBill(currentBill(), { rest: { method: 'card' } }, newId));
+  expect(records.bundles.get(id).wasSold).toBe(true);
+  expect(currentShelf()).toBe(shelf);
+
+  await submit('bundle.save', { id, price: 17_000 });
+  expect(currentShelf().byId.get(id).price).toBe(17_000);
 });
 
 test('a code that two products share asks which', async () => {
