@@ -43,7 +43,9 @@ export const syncCheckWordings: { [Kind in SyncCheck]: Wording<Check<Kind>> } = 
       if (itemKind === 'product.save') navigation.navigate('ProductForm', { productId: recordId });
       else if (itemKind === 'bundle.save')
         navigation.navigate('BundleForm', { bundleId: recordId });
-      else navigation.navigate('Transactions');
+      else if (itemKind === 'account.save')
+        navigation.navigate('MoneyAccountForm', { accountId: recordId });
+      else navigation.navigate('ContactForm', { kind: 'customer', contactId: recordId });
     },
   },
   restored: {
