@@ -2,9 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton, Input, Text } from '@/components/ui';
+import { IconButton, Text } from '@/components/ui';
 import { Overlay } from '@/components/ui/overlay';
 import { ScannerCamera } from './scanner-camera';
+import { TypedCode } from './typed-code';
 
 interface ScannerModalProps {
   visible: boolean;
@@ -23,12 +24,6 @@ function Scanner({ onCode, onClose, children }: Omit<ScannerModalProps, 'visible
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [torch, setTorch] = useState(false);
-  const [typed, setTyped] = useState('');
-
-  function submitTyped(): void {
-    if (typed.trim()) onCode(typed.trim());
-    setTyped('');
-  }
 
   return (
     <Overlay label={t('scanner.title')} onClose={onClose}>
@@ -49,21 +44,7 @@ function Scanner({ onCode, onClose, children }: Omit<ScannerModalProps, 'visible
         <View className="rounded-t-xl bg-card" style={{ paddingBottom: bottom }}>
           <View className="w-full max-w-form gap-3 self-center p-4">
             {children}
-            <View className="flex-row items-end gap-2">
-              <Input
-                label={t('scanner.typeIt')}
-                icon="barcode-outline"
-                autoCapitalize="none"
-                autoCorrect={false}
-                submitBehavior="submit"
-                blurOnSubmit={false}
-                value={typed}
-                onChangeText={setTyped}
-                onSubmitEditing={submitTyped}
-                className="flex-1"
-              />
-              <Button label={t('scanner.enter')} onPress={submitTyped} />
-            </View>
+            <TypedCode onCode={onCode} />
           </View>
         </View>
       </View>

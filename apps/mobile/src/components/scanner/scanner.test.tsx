@@ -4,6 +4,7 @@ import { AppState, Linking, TextInput } from 'react-native';
 import { renderPart } from '@/testing/render';
 import { KeyboardScanner } from './keyboard-scanner';
 import { ScannerCamera } from './scanner-camera';
+import { TypedCode } from './typed-code';
 
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
@@ -36,6 +37,21 @@ test.each([false, true])('codes never join (JavaScript is behind: %s)', async (i
   const onCode = jest.fn();
   await renderPart(<KeyboardScanner onCode={onCode} />);
   scanIntoField(codes, isBehind);
+
+  expect(onCode.mock.calls.flat()).toEqual(codes);
+});
+
+test.each([false, true])('nor do those typed under the camera (it is emptied: %s)', async (isEmptied) => {
+  const codes = ['8991002101234', '8991002101234', 'A-1', 'A-12'];
+  const onCode = jest.fn();
+  await renderPart(<TypedCode onCode={onCode} />);
+  const field = screen.getByLabelText('Or type the code');
+  let text = '';
+  for (const code of codes) {
+    for (const key of code) fireEvent.changeText(field, (text += key));
+    fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+    if (isEmptied) text = '';
+  }
 
   expect(onCode.mock.calls.flat()).toEqual(codes);
 });

@@ -21,6 +21,8 @@ export interface InputProps extends FieldFrameProps, TextInputProps {
   /** Shown over the text while it is not being edited, such as an amount with its thousands. */
   restingText?: string;
   disabled?: boolean;
+  /** It is for codes, so a scan into it is not handed to the screen behind. */
+  keepsScans?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -36,6 +38,7 @@ export function Input({
   trailing,
   restingText,
   disabled,
+  keepsScans,
   onFocus,
   onBlur,
   onSubmitEditing,
@@ -65,7 +68,7 @@ export function Input({
             }}
             onSubmitEditing={(event) => {
               const text = event?.nativeEvent.text ?? '';
-              if (!tookScanFrom(text, props.onChangeText)) onSubmitEditing?.(event);
+              if (keepsScans || !tookScanFrom(text, props.onChangeText)) onSubmitEditing?.(event);
             }}
             textAlignVertical={props.multiline ? 'top' : 'center'}
             className={clsx(
