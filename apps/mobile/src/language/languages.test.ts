@@ -1,6 +1,7 @@
 import { LIMITS } from '@cashier/core';
 import { expect, test } from 'vitest';
 import { english } from './en';
+import { i18n } from './i18n';
 import { indonesian } from './id';
 
 function flatten(texts, prefix = ''): [string, string][] {
@@ -39,4 +40,12 @@ test('every English plural has both of its forms', () => {
 test('no text is empty', () => {
   const empty = [...flatten(english), ...flatten(indonesian)].filter(([, text]) => !text.trim());
   expect(empty).toEqual([]);
+});
+
+test.each([
+  ['id', 'imports.apply', { count: 3000 }, 'Impor 3.000 produk'],
+  ['en', 'stock.sheet.progress', { done: 1200, total: 3000 }, '1,200 of 3,000 counted'],
+  ['en', 'imports.notes.row', { row: 1200 }, 'Row 1200'],
+])('counts are grouped, and other numbers are not: %s %s', (lng, key, values, text) => {
+  expect(i18n.t(key, { lng, ...values })).toBe(text);
 });

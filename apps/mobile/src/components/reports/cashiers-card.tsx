@@ -26,7 +26,7 @@ export function CashiersCard({ report }: { report: Report }): ReactElement {
                 {nameOf(memberId)}
               </Text>
               <Text variant="caption" tone="faint">
-                {t('reports.saleCount', { count, number: format.count(count) })}
+                {t('reports.saleCount', { count })}
               </Text>
             </View>
             {CASHIER_COLUMNS.map(({ name, cellOf, term, paymentMethod }) => (

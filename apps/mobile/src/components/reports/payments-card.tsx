@@ -40,7 +40,7 @@ export function PaymentsCard({ report }: { report: Report }): ReactElement {
             key={method}
             color={METHOD_COLORS[method]}
             label={t(`common.paymentMethods.${method}`)}
-            note={`${format.percent(sharePercent(amount, report.collected) ?? 0)} · ${t('reports.saleCount', { count, number: format.count(count) })}`}
+            note={`${format.percent(sharePercent(amount, report.collected) ?? 0)} · ${t('reports.saleCount', { count })}`}
             value={format.money(amount)}
             onPress={() => openFigure({ of: 'sales', term: 'collected', paymentMethod: method })}
           />

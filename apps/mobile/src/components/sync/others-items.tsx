@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, ListRow } from '@/components/ui';
-import { useFormat } from '@/hooks/language/use-format';
 import type { OthersItems } from '@/services/sync/status';
 import { useMember } from '@/stores/records';
 import { useSync } from '@/stores/sync';
@@ -9,14 +8,13 @@ import { useOthersItems } from '@/stores/sync-review';
 
 function OthersRow({ memberId, name, count }: OthersItems): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const displayName = useMember(memberId)?.displayName ?? name;
   return (
     <ListRow
       icon={memberId ? 'person-outline' : 'storefront-outline'}
       tone="warn"
       title={memberId ? displayName || t('sync.formerEmployee') : t('sync.others.anotherShop')}
-      subtitle={t('sync.others.count', { count, number: format.count(count) })}
+      subtitle={t('sync.others.count', { count })}
     />
   );
 }

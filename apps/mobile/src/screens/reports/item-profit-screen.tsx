@@ -29,7 +29,7 @@ export function ItemProfitScreen({ route }: DetailProps<'ItemProfit'>): ReactEle
   const totals = items.length > 0 && (
     <>
       <Text variant="small" weight="semibold">
-        {t('reports.items.total', { count: items.length, number: format.count(items.length) })}
+        {t('reports.items.total', { count: items.length })}
       </Text>
       <ItemColumns figures={{ sales: totalOf(items, 'sales'), cogs: totalOf(items, 'cogs') }} />
     </>

@@ -82,7 +82,6 @@ export function TracedList({
             testID="figure-sum"
             label={t(hasMore ? 'reports.figure.sumSoFar' : 'reports.figure.sum', {
               count: items.length,
-              number: format.count(items.length),
             })}
             note={addsUp ? t('reports.figure.addsUp') : undefined}
             value={format.money(sum)}
