@@ -1,6 +1,7 @@
-import type { Check, CheckFacts, ItemKind } from '@cashier/core';
-import type { Wording, Words } from '@/components/checks/wording';
+import { can, type Check, type CheckFacts, type ItemKind } from '@cashier/core';
+import type { Navigation, Wording, Words } from '@/components/checks/wording';
 import { describeFailure } from '@/language/describe-error';
+import { device } from '@/stores/device';
 
 type SyncCheck = 'dateUnknown' | 'serverClock' | 'rescued' | 'standIn' | 'restored' | 'notRestored';
 type ItemFacts = { facts: CheckFacts<'dateUnknown'> };
@@ -13,6 +14,25 @@ const ofItem: Pick<Wording<ItemFacts>, 'name' | 'fix'> = {
       ? navigation.navigate('SaleDetail', { saleId })
       : navigation.navigate('Tabs', { screen: 'Reports' }),
 };
+
+/** On its form, or for a role that may not edit it, where it is shown. */
+function openStandIn({ facts: { itemKind, recordId: id } }: Check<'standIn'>, navigation: Navigation): void {
+  const role = device.session.getState().member?.role ?? 'cashier';
+  const editsCatalog = can(role, 'editCatalog');
+  switch (itemKind) {
+    case 'product.save':
+      return navigation.navigate(editsCatalog ? 'ProductForm' : 'ProductDetail', { productId: id });
+    case 'bundle.save':
+      if (editsCatalog) return navigation.navigate('BundleForm', { bundleId: id });
+      return navigation.navigate('Bundles');
+    case 'account.save': {
+      const screen = can(role, 'editMoneyAccounts') ? 'MoneyAccountForm' : 'MoneyAccount';
+      return navigation.navigate(screen, { accountId: id });
+    }
+    default:
+      return navigation.navigate('ContactForm', { kind: 'customer', contactId: id });
+  }
+}
 
 /** The things to check that syncing finds. */
 export const syncCheckWordings: { [Kind in SyncCheck]: Wording<Check<Kind>> } = {
@@ -39,14 +59,7 @@ export const syncCheckWordings: { [Kind in SyncCheck]: Wording<Check<Kind>> } = 
         kind: t(`sync.kinds.${facts.itemKind as ItemKind}`),
         date: format.date(format.dayOf(at)),
       }),
-    fix({ facts: { itemKind, recordId } }, navigation) {
-      if (itemKind === 'product.save') navigation.navigate('ProductForm', { productId: recordId });
-      else if (itemKind === 'bundle.save')
-        navigation.navigate('BundleForm', { bundleId: recordId });
-      else if (itemKind === 'account.save')
-        navigation.navigate('MoneyAccountForm', { accountId: recordId });
-      else navigation.navigate('ContactForm', { kind: 'customer', contactId: recordId });
-    },
+    fix: openStandIn,
   },
   restored: {
     icon: 'server-outline',
