@@ -13,6 +13,7 @@ import { FormScreen } from '@/components/layout';
 import { PaidFromField } from '@/components/money/paid-from-field';
 import { Button, Card, confirm, Divider, toast } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
+import { useFormat } from '@/hooks/language/use-format';
 import { describeError } from '@/language/describe-error';
 import type { DetailProps } from '@/navigation/types';
 import { changedFields } from '@/services/records/changed-fields';
@@ -23,6 +24,7 @@ import { today, useReadOnly } from '@/stores/session';
 
 export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseForm'>): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const nameOf = useMemberName();
   const isReadOnly = useReadOnly();
   const { over } = useOverlay();
@@ -61,12 +63,22 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
     else navigation.goBack();
   }
 
+  const confirmFuture = (day: LocalDate): Promise<boolean> =>
+    confirm({
+      tone: 'warn',
+      title: t('catalog.doubts.title'),
+      message: t('expenses.future', { date: format.date(day, 'long') }),
+      confirmLabel: t('catalog.doubts.confirm'),
+      cancelLabel: t('catalog.doubts.change'),
+    });
+
   async function save(fields: z.output<typeof expenseFormSchema>): Promise<void> {
     const patch = changedFields<typeof fields>(expense, fields);
     // An account would hold less than is in it until that day.
     const leavesLater = fields.date > today() && placeKindOf(fields.paidFrom) === 'money';
     if (leavesLater && (patch.date ?? patch.paidFrom))
       throw new RuleError('paid_in_future', 'date');
+    if (patch.date && patch.date > today() && !(await confirmFuture(patch.date))) return;
     await submit('expense.save', { id, ...patch }, seen);
     if (!expense) rememberPaidFrom(fields.paidFrom);
     toast(t('expenses.saved'));

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { DateInput } from '@/components/ui/date-input';
 import { device } from '@/stores/device';
 import { newId, submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
@@ -48,6 +49,18 @@ it('keeps the edit of an old expense that a report opens, and sends only that', 
   await renderScreen('ExpenseForm', { expense });
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('700');
   expect(device.outbox.items().map(({ payload }) => payload)).toEqual([{ id, amount: 700 }]);
+});
+
+it('questions a date in the future', async () => {
+  await startExpense('15,000');
+  await press('radio', 'Rent');
+  await act(async () => screen.UNSAFE_getByType(DateInput).props.onChange('2099-03-01'));
+  await press('button', 'Save');
+  expect(await screen.findByText(/1 March 2099 has not come yet/)).toBeOnTheScreen();
+  expect(records.expenses.list()).toEqual([]);
+
+  await press('button', 'Yes, save it');
+  expect(records.expenses.list()).toMatchObject([{ date: '2099-03-01' }]);
 });
 
 it('warns that stock would be counted twice', async () => {
