@@ -105,6 +105,7 @@ test('a wrong recipe is put right from the start, and sizes are added to it', as
   await openProduct(page, 'Kopi');
   await tap(page, 'Edit product');
   await fill(page, { 'Quantity of Biji': '0.018' });
+  await tap(page, /^Packs, choices and more/);
   await row(page, 'Choices and add-ons').click();
   await tap(page, 'Add a choice');
   await fill(page, { 'Choice name': 'Ukuran', 'Option 1': 'Kecil' });

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '@/components/form';
-import { Card, Icon, ListRow, RowGroup, SwitchRow } from '@/components/ui';
+import { Card, Folded, Icon, ListRow, RowGroup, SwitchRow } from '@/components/ui';
+import { useProductListings, type ProductListing } from '@/stores/records';
 import { ChoicesCard } from './choices-card';
 import { useDraftForm } from './draft';
 import { newPack, PacksCard } from './packs-card';
@@ -15,6 +16,9 @@ const EXTRAS = {
   till: { icon: 'star-outline', tone: 'warn' },
 } as const;
 type Extra = keyof typeof EXTRAS;
+
+const usesExtras = ({ packs, choices, favourite, openPrice }: ProductListing): boolean =>
+  packs.length > 0 || choices.length > 0 || favourite || openPrice;
 
 function TillCard(): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +50,7 @@ function TillCard(): ReactElement {
   );
 }
 
-/** What few products need. Each is a single row until it is used. */
+/** What few products need. Each is a row until it is used, and in a shop that uses none, all are one. */
 export function ExtraCards({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useDraftForm();
@@ -54,6 +58,7 @@ export function ExtraCards({ id }: { id: string }): ReactElement {
     control,
     name: ['packs', 'choices', 'sellable', 'favourite', 'openPrice'],
   });
+  const isInUse = useProductListings().some(usesExtras);
   const [unfolded, setUnfolded] = useState<Extra[]>(favourite || openPrice ? ['till'] : []);
   const shows = {
     packs: packs.length > 0,
@@ -75,7 +80,8 @@ export function ExtraCards({ id }: { id: string }): ReactElement {
       {shows.choices && <ChoicesCard id={id} />}
       {shows.till && <TillCard />}
       {offered.length > 0 && (
-        <RowGroup>
+        <Folded hideTitleWhenOpen title={t('catalog.form.extras')} isForcedOpen={isInUse}>
+<RowGroup>
           {offered.map((extra) => (
             <ListRow
               key={extra}
@@ -86,7 +92,7 @@ export function ExtraCards({ id }: { id: string }): ReactElement {
               onPress={() => unfold(extra)}
             />
           ))}
-        </RowGroup>
+        </RowGroup></Folded>
       )}
     </>
   );

@@ -41,7 +41,7 @@ function PurchaseCostFields({ saved }: Pick<PriceCardProps, 'saved'>): ReactElem
         label={t('catalog.form.purchaseCost')}
         hint={hint()}
       />
-      <PerQtyField of="cost" />
+      {(cost !== 0 || perQty !== 1) && <PerQtyField of="cost" />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Badge, Card, ListRow, RowGroup, Thumbnail, type IconName } from '@/comp
 import type { Tone } from '@/constants/theme';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { DetailParams } from '@/navigation/types';
+import { useContacts, useProductListings } from '@/stores/records';
 import { useBusiness, useMe } from '@/stores/session';
 import { useHasShifts } from '@/stores/shifts';
 
@@ -56,9 +57,15 @@ export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { displayName, role } = useMe();
   const business = useBusiness();
-  const hasShifts = useHasShifts();
+  // These show once the shop has a use for them.
+  const isInUse: Partial<Record<Entry['route'], boolean>> = {
+    Purchases: useProductListings().some(({ trackStock }) => trackStock),
+    Debts: useContacts().length > 0,
+    Drawer: useHasShifts(),
+  };
   const isAllowed = ({ route, needs }: Entry): boolean =>
-    (!needs || can(role, needs)) && (route !== 'Drawer' || hasShifts);
+    (!needs || can(role, needs)) && (isInUse[route] ?? true);
+  const groups = GROUPS.map(({ name, entries }) => ({ name, entries: [...entries].filter(isAllowed) })).filter(({ entries }) => entries.length > 0);
 
   return (
     <ScrollScreen title={t('common.tabs.More')}>
@@ -70,9 +77,9 @@ export function MoreScreen(): ReactElement {
           trailing={<Badge tone="primary" label={t(`common.roles.${role}`)} />}
         />
       </Card>
-      {GROUPS.map(({ name, entries }) => (
+      {groups.map(({ name, entries }) => (
         <RowGroup key={name} title={t(`common.more.${name}`)}>
-          {[...entries].filter(isAllowed).map(({ route, icon, tone }) => (
+          {entries.map(({ route, icon, tone }) => (
             <ListRow
               key={route}
               icon={icon}
