@@ -28,11 +28,14 @@ const counts: FormatterModule = {
 
 export const i18n = createInstance();
 
-void i18n.use(counts).use(initReactI18next).init({
-  resources: { en: { translation: english }, id: { translation: indonesian } },
-  lng: 'en',
-  fallbackLng: 'en',
-  initAsync: false,
-  // React shows text as text. Whatever builds HTML escapes what it inserts.
-  interpolation: { escapeValue: false, alwaysFormat: true },
-});
+void i18n
+  .use(counts)
+  .use(initReactI18next)
+  .init({
+    resources: { en: { translation: english }, id: { translation: indonesian } },
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // React shows text as text. Whatever builds HTML escapes what it inserts.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });

@@ -11,7 +11,13 @@ const whileEqual = memoizeOne((listings: BundleListing[]) => listings, isEqual);
 /** A bundle's record also changes at its first sale, which must not hold up Confirm. */
 const listingsOf = memoizeOne((bundles: readonly BundleListing[]) =>
   whileEqual(
-    bundles.map(({ id, name, price, photoKey, archived }) => ({ id, name, price, photoKey, archived })),
+    bundles.map(({ id, name, price, photoKey, archived }) => ({
+      id,
+      name,
+      price,
+      photoKey,
+      archived,
+    })),
   ),
 );
 

@@ -81,18 +81,19 @@ export function ExtraCards({ id }: { id: string }): ReactElement {
       {shows.till && <TillCard />}
       {offered.length > 0 && (
         <Folded hideTitleWhenOpen title={t('catalog.form.extras')} isForcedOpen={isInUse}>
-<RowGroup>
-          {offered.map((extra) => (
-            <ListRow
-              key={extra}
-              {...EXTRAS[extra]}
-              title={t(`catalog.${extra}.title`)}
-              subtitle={t(`catalog.${extra}.subtitle`)}
-              trailing={<Icon name="add" color="primary-ink" />}
-              onPress={() => unfold(extra)}
-            />
-          ))}
-        </RowGroup></Folded>
+          <RowGroup>
+            {offered.map((extra) => (
+              <ListRow
+                key={extra}
+                {...EXTRAS[extra]}
+                title={t(`catalog.${extra}.title`)}
+                subtitle={t(`catalog.${extra}.subtitle`)}
+                trailing={<Icon name="add" color="primary-ink" />}
+                onPress={() => unfold(extra)}
+              />
+            ))}
+          </RowGroup>
+        </Folded>
       )}
     </>
   );

@@ -41,20 +41,23 @@ test.each([false, true])('codes never join (JavaScript is behind: %s)', async (i
   expect(onCode.mock.calls.flat()).toEqual(codes);
 });
 
-test.each([false, true])('nor do those typed under the camera (it is emptied: %s)', async (isEmptied) => {
-  const codes = ['8991002101234', '8991002101234', 'A-1', 'A-12'];
-  const onCode = jest.fn();
-  await renderPart(<TypedCode onCode={onCode} />);
-  const field = screen.getByLabelText('Or type the code');
-  let text = '';
-  for (const code of codes) {
-    for (const key of code) fireEvent.changeText(field, (text += key));
-    fireEvent(field, 'submitEditing', { nativeEvent: { text } });
-    if (isEmptied) text = '';
-  }
+test.each([false, true])(
+  'nor do those typed under the camera (it is emptied: %s)',
+  async (isEmptied) => {
+    const codes = ['8991002101234', '8991002101234', 'A-1', 'A-12'];
+    const onCode = jest.fn();
+    await renderPart(<TypedCode onCode={onCode} />);
+    const field = screen.getByLabelText('Or type the code');
+    let text = '';
+    for (const code of codes) {
+      for (const key of code) fireEvent.changeText(field, (text += key));
+      fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+      if (isEmptied) text = '';
+    }
 
-  expect(onCode.mock.calls.flat()).toEqual(codes);
-});
+    expect(onCode.mock.calls.flat()).toEqual(codes);
+  },
+);
 
 test('a refused camera offers the settings, and starts once it is allowed there', async () => {
   await renderPart(<ScannerCamera torch={false} onCode={jest.fn()} />);

@@ -16,7 +16,10 @@ const ofItem: Pick<Wording<ItemFacts>, 'name' | 'fix'> = {
 };
 
 /** On its form, or for a role that may not edit it, where it is shown. */
-function openStandIn({ facts: { itemKind, recordId: id } }: Check<'standIn'>, navigation: Navigation): void {
+function openStandIn(
+  { facts: { itemKind, recordId: id } }: Check<'standIn'>,
+  navigation: Navigation,
+): void {
   const role = device.session.getState().member?.role ?? 'cashier';
   const editsCatalog = can(role, 'editCatalog');
   switch (itemKind) {

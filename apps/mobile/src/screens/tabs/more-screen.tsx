@@ -65,7 +65,10 @@ export function MoreScreen(): ReactElement {
   };
   const isAllowed = ({ route, needs }: Entry): boolean =>
     (!needs || can(role, needs)) && (isInUse[route] ?? true);
-  const groups = GROUPS.map(({ name, entries }) => ({ name, entries: [...entries].filter(isAllowed) })).filter(({ entries }) => entries.length > 0);
+  const groups = GROUPS.map(({ name, entries }) => ({
+    name,
+    entries: [...entries].filter(isAllowed),
+  })).filter(({ entries }) => entries.length > 0);
 
   return (
     <ScrollScreen title={t('common.tabs.More')}>

@@ -36,7 +36,7 @@ export interface Attempts {
   onFlagged(listener: (item: FlaggedItem) => void): () => void;
 }
 
-export function pauseAfter(attempts: number): number {
+function pauseAfter(attempts: number): number {
   return Math.min(FIRST_PAUSE_MS * 2 ** Math.max(0, attempts - 1), LONGEST_PAUSE_MS);
 }
 

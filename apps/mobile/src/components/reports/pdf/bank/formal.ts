@@ -28,7 +28,7 @@ export function formalName(term: keyof typeof REPORT_NAMES, { t }: Wording): str
 }
 
 /** As statements write it: without the currency, what is taken off in brackets, and nothing as a dash. */
-export function formalAmount(amount: Money | null, { format }: Wording): string {
+function formalAmount(amount: Money | null, { format }: Wording): string {
   if (amount === null) return '';
   if (amount === 0) return '–';
   const digits = format.amount(Math.abs(amount) as Money);
