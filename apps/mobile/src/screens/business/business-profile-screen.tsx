@@ -16,8 +16,15 @@ import { useProductListings } from '@/stores/records';
 import { useBusiness, useReadOnly } from '@/stores/session';
 
 const profileForm = businessFields
-  .omit({ taxIncluded: true, servicePct: true, cashStep: true, scaleLabel: true, photoKey: true })
-  .omit({ finalTaxPct: true, finalTaxThreshold: true })
+  .pick({
+    name: true,
+    type: true,
+    address: true,
+    phone: true,
+    receiptFooter: true,
+    taxRatePct: true,
+    currency: true,
+  })
   .extend({ timeZone: typedTimeZoneField, photo: z.string().nullable() });
 
 export function BusinessProfileScreen({
