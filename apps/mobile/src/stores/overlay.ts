@@ -3,8 +3,6 @@ import type { SendState } from '@/services/records/layers';
 import type { Overlay } from '@/services/records/overlay';
 import { device } from './device';
 
-export type { SendState };
-
 const { onChange, overlay } = device.view;
 
 /** What every list and detail that reads from the server shows its answer through. */

@@ -1,9 +1,10 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Pressable, Text } from '@/components/ui';
 import { TONES } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
+import { useHasLasted } from '@/hooks/ui/use-has-lasted';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSync } from '@/stores/sync';
 import { useNotedUnreadable } from '@/stores/sync-review';
@@ -11,19 +12,6 @@ import { STATE_LOOKS, syncStateOf } from './sync-state';
 
 /** A sale is usually sent well within this, and the badge should not blink for each one. */
 const QUIET_MS = 2000;
-
-function useHasLasted(condition: boolean): boolean {
-  const [hasLasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setLasted(true), QUIET_MS);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [condition]);
-  return condition && hasLasted;
-}
 
 /** Absent while all is well. It leads to the review screen. */
 export function SyncBadge(): ReactElement | null {
@@ -34,7 +22,7 @@ export function SyncBadge(): ReactElement | null {
   const noted = useNotedUnreadable(({ count }) => count);
   const state = useSync((status) => syncStateOf(status, noted));
   const waiting = useSync((status) => status.waiting);
-  const isSlow = useHasLasted(state !== 'synced');
+  const isSlow = useHasLasted(state !== 'synced', QUIET_MS);
   if (isReviewing || state === 'synced' || (state === 'waiting' && !isSlow)) return null;
 
   const { icon, tone } = STATE_LOOKS[state];

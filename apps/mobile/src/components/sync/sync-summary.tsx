@@ -9,8 +9,7 @@ import { STATE_LOOKS, syncStateOf } from './sync-state';
 
 function Progress({ done, total }: { done: number; total: number }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const label = t('sync.progress', { done: format.count(done), total: format.count(total) });
+  const label = t('sync.progress', { done, total });
   return (
     <View className="gap-1.5">
       <View

@@ -1,7 +1,7 @@
 export { Badge } from './badge';
 export { Banner } from './banner';
 export { Box } from './box';
-export { Button, IconButton, type ButtonProps, type ButtonVariant } from './button';
+export { Button, IconButton } from './button';
 export { Card } from './card';
 export { Chip } from './chip';
 export { ChipRow } from './chip-row';
@@ -24,6 +24,6 @@ export { SegmentedControl, type Option } from './segmented-control';
 export { Sheet } from './sheet';
 export { EmptyState, LoadingState, RetryState } from './states';
 export { SwitchRow } from './switch-row';
-export { Text, type TextProps, type TextTone } from './text';
+export { Text, type TextTone } from './text';
 export { Thumbnail, type ThumbnailProps } from './thumbnail';
 export { dismissToast, toast } from './toast';

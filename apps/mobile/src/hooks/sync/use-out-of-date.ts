@@ -1,23 +1,11 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { use, useEffect, useState } from 'react';
+import { use, useEffect } from 'react';
+import { useHasLasted } from '@/hooks/ui/use-has-lasted';
 import { countOutOfDate } from '@/stores/out-of-date';
 import { useSync } from '@/stores/sync';
 
 /** An answer that is renewed sooner than this needs no word. */
 const PATIENCE_MS = 1000;
-
-function useHasLasted(isTrue: boolean): boolean {
-  const [hasLasted, setHasLasted] = useState(false);
-  useEffect(() => {
-    if (!isTrue) return;
-    const timer = setTimeout(() => setHasLasted(true), PATIENCE_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasLasted(false);
-    };
-  }, [isTrue]);
-  return isTrue && hasLasted;
-}
 
 /** Whether an answer on show is slow to be renewed, failed to be, or would not hear of a change. */
 export function useIsOutOfDate(
@@ -25,7 +13,7 @@ export function useIsOutOfDate(
   { isFetching, isError }: { isFetching: boolean; isError: boolean },
 ): boolean {
   const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
-  const isSlow = useHasLasted(isShown && isFetching);
+  const isSlow = useHasLasted(isShown && isFetching, PATIENCE_MS);
   return isShown && (isSlow || isError || isCutOff);
 }
 

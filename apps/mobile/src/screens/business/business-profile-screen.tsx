@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PhotoField } from '@/components/catalog/photo-field';
 import { ChoiceField, PercentField, TextField, useZodForm } from '@/components/form';
-import { changedValues } from '@/components/form/changed-values';
 import { FormScreen } from '@/components/layout';
 import { TimeZoneField, typedTimeZoneField } from '@/components/settings/time-zone-field';
 import { Card, confirm, toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
 import { KEPT_PHOTO } from '@/services/catalog/edits';
+import { changedFields } from '@/services/records/changed-fields';
 import { attachPhoto, submit } from '@/stores/outbox';
 import { useProductListings } from '@/stores/records';
 import { useBusiness, useReadOnly } from '@/stores/session';
@@ -61,7 +61,7 @@ export function BusinessProfileScreen({
     });
 
   async function save({ photo, ...values }: z.output<typeof profileForm>): Promise<void> {
-    const changes = changedValues(values, opened);
+    const changes = changedFields<Partial<typeof values>>(opened, values);
     if (changes.timeZone && !(await confirmNewZone())) return;
     await submit('business.update', photo === null ? { ...changes, photoKey: null } : changes);
     if (photo) await attachPhoto({ type: 'business', id: opened.id }, photo);

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { JobFields, typedShiftField } from '@/components/business/job-fields';
 import { SwitchField, TextField, useZodForm } from '@/components/form';
-import { changedValues } from '@/components/form/changed-values';
 import { FormScreen, ScrollScreen } from '@/components/layout';
 import { Card, confirm, EmptyState, toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
+import { changedFields } from '@/services/records/changed-fields';
 import { submit } from '@/stores/outbox';
 import { useMember } from '@/stores/records';
 import { useReadOnly } from '@/stores/session';
@@ -54,7 +54,7 @@ function EmployeeForm({ member, onSaved }: { member: Member; onSaved: () => void
     });
 
   async function save(values: z.output<typeof employeeForm>): Promise<void> {
-    const changes = changedValues(values, opened);
+    const changes = changedFields<Partial<typeof values>>(opened, values);
     if (changes.active === false && !(await confirmDeactivating())) return;
     await submit('member.update', { id, ...changes });
     toast(t('common.saved'));

@@ -1,4 +1,4 @@
 import { printing } from './platform';
 
-export { html, type Html, type HtmlValue } from './html';
+export { html, type Html } from './html';
 export const { printHtml, shareHtmlAsPdf, canChoosePrinter, choosePrinter } = printing;
