@@ -23,7 +23,11 @@ export function refileBooks({ db, business }: { db: Db; business: Business }): P
 
 /** Brings one day's totals in line with its records. Records may arrive between two days. */
 async function refileDay(db: Db, business: Business, day: LocalDate): Promise<void> {
-  await reworkDues(db, business.id, await writeTotals(db, await lackingOn(db, business, day)));
+  const lacking = await lackingOn(db, business, day);
+  // A record that moves to another day changes a balance twice, and none of its posting rows.
+  const rebalanced = lacking.totals.rows().map(({ account }) => account);
+  const reposted = await writeTotals(db, lacking);
+  await reworkDues(db, business.id, [...new Set([...rebalanced, ...reposted])]);
   await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
 }
 

@@ -362,3 +362,14 @@ describe('a cashier', () => {
     }
   });
 });
+
+it('keeps a debt overdue when a change of time zone moves it to the next day', async () => {
+  const supplier = await shop.contact('supplier');
+  const late = { at: '2026-01-10T16:00:00Z', dueDate: '2026-01-12' };
+  await shop.moveMoney(supplier, 'opening', 30_000, late);
+  const bill = { date: '2026-01-10', category: 'Gas', amount: 5000, paidFrom: supplier };
+  await shop.record('expense.save', bill);
+  await shop.client.apply('business.update', { timeZone: 'Asia/Jayapura' });
+
+  expect(await shop.list('/debts')).toMatchObject([{ balance: 35_000, overdue: 30_000 }]);
+});
