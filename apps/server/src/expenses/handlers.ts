@@ -91,7 +91,7 @@ async function saveExpense(push: Push, item: Item<'expense.save'>): Promise<void
   const [answer] = await findAnswers(db, business.id, isUnasked ? [categoryKey] : []);
   const first = current ?? {
     arrival: await nextArrival(push),
-    enteredAt: createdAt,
+    enteredAt: payload.enteredAt ? Math.min(Date.parse(payload.enteredAt), createdAt) : createdAt,
     memberId: member.id,
     deleted: 0,
   };

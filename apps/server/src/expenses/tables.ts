@@ -5,7 +5,7 @@ export interface ExpenseRow extends Omit<ExpenseFields, 'equipment'> {
   businessId: string;
   id: string;
   arrival: number;
-  /** Its first `createdAt`. Release 0.1.0 did not keep that. */
+  /** Its first `createdAt`, or an earlier time that it gave. Release 0.1.0 did not keep that. */
   enteredAt: number | null;
   /** The category whatever its letter case and spacing. */
   categoryKey: string;

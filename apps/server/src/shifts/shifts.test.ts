@@ -272,3 +272,18 @@ test('a damaged drawer total is found and rebuilt', async () => {
   expect((await shop.report()).shift.difference).toBe(-1_000);
   await shop.expectSoundBooks();
 });
+
+test('a forgotten expense stands at the close, so a count of cash since then holds', async () => {
+  const { server, ani, books, shiftId, ice, statusOf, ...shop } = await openDrawer();
+  const enteredAt = new Date(server.now).toISOString();
+  expect(await statusOf(ani, 'expense.save', { ...ice, enteredAt })).toBe(403);
+  await ani.apply('shift.close', { id: shiftId, counted: 185_000 });
+  server.advance(HOUR);
+  await books.countMoney('cash', 185_000);
+  server.advance(HOUR);
+  await books.record('expense.save', { ...ice, enteredAt });
+
+  expect((await shop.report()).shift.difference).toBe(0);
+  expect((await books.balance()).money).toBe(185_000);
+  await shop.expectSoundBooks();
+});

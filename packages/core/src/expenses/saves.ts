@@ -3,6 +3,7 @@ import { carriedFields } from '../catalog/saves';
 import {
   dateField,
   idField,
+  instantField,
   moneyField,
   nameField,
   noteField,
@@ -37,6 +38,8 @@ export const expensePayload = expenseFields.partial().extend({
   id: idField,
   paidFrom: paidFromField.nullish(),
   shiftId: idField.nullish(),
+  /** A new one counts as entered then, as one that was forgotten until its shift had closed. */
+  enteredAt: instantField.nullish(),
   /** As 0.1.0 sent it: paid on top of `amount`, for extra costs. */
   leftOut: moneyField.optional(),
 });

@@ -67,7 +67,7 @@ export function DrawerCashScreen({ route, navigation }: DetailProps<'DrawerCash'
       const date = closedAt ? format.dayOf(closedAt) : today();
       await submit(
         'expense.save',
-        { ...entry, date, category: categoryName(category), paidFrom: DRAWER },
+        { ...entry, date, category: categoryName(category), paidFrom: DRAWER, enteredAt: closedAt },
         seen,
       );
     } else {
