@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase, sqliteFile } from '../db/open';
 import { bookkeeper } from '../testing/bookkeeper';
 import { testServer } from '../testing/server';
-import { openShop } from '../testing/shop';
+import { addStaff, openShop, PASSWORD } from '../testing/shop';
 import { stockedShop } from '../testing/stocked-shop';
 import { POSTGRES_URL, tempStorage } from '../testing/storage';
 import { loadStoredDatabase, STORED_SHOP, storedServer } from '../testing/stored-shop';
@@ -112,6 +112,23 @@ describe.skipIf(POSTGRES_URL)('on SQLite', () => {
     await expect(openDatabase(storage)).rejects.toThrow("twice the database's size free");
     expect(namesOf(backupsIn(storage))).toEqual(['daily-2026-01-03.backup']);
     expect(countIn(sqliteFile(storage.dataDir), 'kysely_migration')).toBe(2);
+  });
+
+  test('a deleted account leaves the backups, also where it had moved on from a shop', async () => {
+    const server = await testServer({ dailyBackups: 2 });
+    const [first, second] = [await openShop(server), await openShop(server)];
+    const leaver = await addStaff(first, 'cashier', { displayName: 'Sari Pindah' });
+    await first.apply('member.update', { id: leaver.member.id, active: false });
+    const { identity } = leaver.session.user;
+    const invitation = { identity, displayName: 'Sari', role: 'cashier' };
+    await leaver.post('/business/join', await second.post('/business/invitations', invitation));
+    await backedUpAtStart(server);
+    await leaver.request('DELETE', '/account', { password: PASSWORD });
+    server.advance(DAY);
+    await backedUpAtStart(server);
+
+    const backups = backupsIn(server.storage);
+    expect(holding(server.storage, 'Sari Pindah').filter((path) => backups.includes(path))).toEqual([]);
   });
 
   test("a purge reaches 0.1.0's backup, and removes a copy that is too damaged", async () => {

@@ -14,14 +14,19 @@ type IsDeleted = (id: string) => boolean;
 
 const BUSINESS_TABLES = `select tables.name from sqlite_schema tables, pragma_table_info(tables.name) columns
   where tables.type = 'table' and columns.name = 'businessId'`;
-const MEMBERS = `select id from members where userId = ?`;
+const ACCOUNT_COLUMNS = `select name from pragma_table_info('members')
+  where name in ('userId', 'formerUserId')`;
 
 // A copy may be of any version, so these name only what every version has.
-const USER_REMOVAL = [
-  `delete from photos where purpose = 'selfie' and memberId in (${MEMBERS})`,
-  `update attendance set photoKey = null where memberId in (${MEMBERS})`,
-  `update members set userId = null, identity = null, displayName = '', payNote = '', active = 0
-   where userId = ?`,
+const memberRemoval = (column: string): string[] => [
+  `delete from photos where purpose = 'selfie'
+   and memberId in (select id from members where ${column} = ?)`,
+  `update attendance set photoKey = null
+   where memberId in (select id from members where ${column} = ?)`,
+  `update members set ${column} = null, identity = null, displayName = '', payNote = '', active = 0
+   where ${column} = ?`,
+];
+const ACCOUNT_REMOVAL = [
   'delete from invitations where identity = (select identity from users where id = ?)',
   'delete from sessions where userId = ?',
   'delete from users where id = ?',
@@ -36,9 +41,10 @@ function removalsFrom(copy: Sqlite.Database, isDeleted: IsDeleted): Statement[] 
     ),
     'delete from businesses where id = ?',
   ];
+  const userRemoval = [...firstColumn(copy, ACCOUNT_COLUMNS).flatMap(memberRemoval), ...ACCOUNT_REMOVAL];
   return [
     ...deletedIn('businesses').flatMap((id) => businessRemoval.map((sql): Statement => [sql, id])),
-    ...deletedIn('users').flatMap((id) => USER_REMOVAL.map((sql): Statement => [sql, id])),
+    ...deletedIn('users').flatMap((id) => userRemoval.map((sql): Statement => [sql, id])),
   ];
 }
 
