@@ -32,7 +32,9 @@ export function spanOf({ from, to }: { from?: LocalDate; to?: LocalDate }, timeZ
 /** The rows of `table` that are left for a newest-first list, as one range of an index. */
 export function leftInSpan(table: string, span: Span, cursor?: string): RawBuilder<boolean> {
   const place = cursor ? decodeCursor(placeSchema, cursor) : undefined;
-  const [before, arrival] = place && place[0] < span.end ? place : [span.end, 0];
+  // A replaced stock record has a negative arrival.
+  const end = [span.end, Number.MIN_SAFE_INTEGER];
+  const [before, arrival] = place && place[0] < span.end ? place : end;
   const time = sql.id(table, 'createdAt');
   return sql`${time} >= ${span.start}
     and (${time}, ${sql.id(table, 'arrival')}) < (${before}, ${arrival})`;

@@ -66,3 +66,14 @@ it('refuses an invoice that cannot be right, and names the field', async () => {
   expect(await refusalOf({ supplierId: randomUUID() })).toMatchObject({ field: 'supplierId' });
   expect(await shop.list('/stock-moves')).toHaveLength(2);
 });
+
+it('a corrected delivery from the stroke of midnight is listed on its own day', async () => {
+  const books = bookkeeper(await openShop(await testServer()));
+  const rice = await books.product();
+  const typo = await books.stockIn(rice, 10, 60_000, undefined, '2026-01-13T17:00:00Z');
+  await books.replace(typo, rice, 10, 6000);
+  const listedOn = (day) => books.list(`/stock-records?kind=stock.in&from=${day}&to=${day}`);
+
+  expect(await listedOn('2026-01-13')).toEqual([]);
+  expect(await listedOn('2026-01-14')).toHaveLength(2);
+});
