@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { RowChanges } from '@cashier/core';
+import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
 import { bulkInsert } from '../db/prepared';
 import { Refusal } from '../http/refusal';
@@ -15,9 +16,16 @@ const insertSlices = bulkInsert('importSlices');
 
 type Claim = Omit<ImportRow, 'sliceCount'>;
 
+/** A list can take minutes to send and read, in which its business may have been given up. */
+async function requireWritable(db: Db, { businessId }: Claim): Promise<void> {
+  const { business } = await beginChange(db, businessId);
+  if (business.deletionRequestedAt) throw new Refusal('read_only');
+}
+
 /** Takes the place of an import that was never bound, such as one that a crash cut short. */
 export function claimImport(database: Database, claim: Claim): Promise<void> {
   return database.write(async (db) => {
+    await requireWritable(db, claim);
     const claimed = await db
       .insertInto('imports')
       .values({ ...claim, sliceCount: null })
@@ -65,7 +73,10 @@ export async function stageImport(
     });
     await setImmediate();
   }
-  await database.write((db) => holdClaim(db, claim, sliceCount));
+  await database.write(async (db) => {
+    await requireWritable(db, claim);
+    await holdClaim(db, claim, sliceCount);
+  });
 }
 
 export async function importProgress(db: Db, businessId: string): Promise<number | null> {
