@@ -10,7 +10,7 @@ import {
 } from '@cashier/core';
 import { findMember } from '../business/records';
 import { dayAt, wallClockIn } from '../business/time-zone';
-import { requireOwnSelfie } from '../media/photos';
+import { findPhoto, requireOwnSelfie } from '../media/photos';
 import type { Handlers, Item, Push } from '../changes/push-context';
 import { clockInsAround, dayOf, saveDay } from './records';
 
@@ -32,10 +32,19 @@ async function shiftStartAt({ db, business, member }: Push, at: number): Promise
   return (inForce ?? terms.find(({ shiftStart }) => shiftStart))?.shiftStart ?? null;
 }
 
+/** A restore cannot bring a photo back, and the clock-in matters more. */
+async function selfieOf(
+  { db, member, isReturned }: Push,
+  key?: string | null,
+): Promise<string | null> {
+  if (!key || (isReturned && !(await findPhoto(db, member, key)))) return null;
+  await requireOwnSelfie(db, member, key);
+  return key;
+}
+
 async function clockIn(push: Push, item: Item<'attendance.clock_in'>): Promise<void> {
-  const { db, business, member } = push;
-  const { payload } = item;
-  if (payload.photoKey) await requireOwnSelfie(db, member, payload.photoKey);
+  const { business, member } = push;
+  const payload = { ...item.payload, photoKey: await selfieOf(push, item.payload.photoKey) };
   const at = timeOf(push, item);
   const shiftStart = await shiftStartAt(push, at);
   const { date, status } = workdayOf(wallClockIn(at, business.timeZone), shiftStart);

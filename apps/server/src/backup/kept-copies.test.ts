@@ -128,7 +128,9 @@ describe.skipIf(POSTGRES_URL)('on SQLite', () => {
     await backedUpAtStart(server);
 
     const backups = backupsIn(server.storage);
-    expect(holding(server.storage, 'Sari Pindah').filter((path) => backups.includes(path))).toEqual([]);
+    expect(holding(server.storage, 'Sari Pindah').filter((path) => backups.includes(path))).toEqual(
+      [],
+    );
   });
 
   test("a purge reaches 0.1.0's backup, and removes a copy that is too damaged", async () => {

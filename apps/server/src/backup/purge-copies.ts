@@ -41,7 +41,10 @@ function removalsFrom(copy: Sqlite.Database, isDeleted: IsDeleted): Statement[] 
     ),
     'delete from businesses where id = ?',
   ];
-  const userRemoval = [...firstColumn(copy, ACCOUNT_COLUMNS).flatMap(memberRemoval), ...ACCOUNT_REMOVAL];
+  const userRemoval = [
+    ...firstColumn(copy, ACCOUNT_COLUMNS).flatMap(memberRemoval),
+    ...ACCOUNT_REMOVAL,
+  ];
   return [
     ...deletedIn('businesses').flatMap((id) => businessRemoval.map((sql): Statement => [sql, id])),
     ...deletedIn('users').flatMap((id) => userRemoval.map((sql): Statement => [sql, id])),

@@ -7,6 +7,7 @@ import { saveProducts } from '../catalog/save-product';
 import { beginChange } from '../changes/change-counter';
 import type { Push } from '../changes/push-context';
 import { wholeOrNot } from '../changes/whole-or-not';
+import { overStandIns } from '../changes/yielding';
 import type { Database, Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { recordStock } from '../stock/record-stock';
@@ -21,10 +22,8 @@ async function applyRows(push: Push, rows: readonly RowChanges[], reason: string
     payload,
   });
   for (const { category } of rows) if (category) await saveCategory(push, itemOf(category));
-  await saveProducts(
-    push,
-    rows.flatMap(({ product }) => (product ? [itemOf(product)] : [])),
-  );
+  const saves = rows.flatMap(({ product }) => (product ? [itemOf(product)] : []));
+  await saveProducts(push, await overStandIns(push, 'product.save', saves));
   const counts = rows.flatMap(({ openingStock }) =>
     openingStock ? [itemOf({ id: randomUUID(), reason, ...openingStock })] : [],
   );

@@ -310,11 +310,18 @@ test('after a stop, an import that was bound is finished and one that was not le
 
 test('an import is not bound once the deletion of its business has been asked for', async () => {
   const owner = await openShop(server);
-  const claim = { businessId: owner.business.id, id: randomUUID(), memberId: owner.member.id, reason: 'Imported' };
+  const claim = {
+    businessId: owner.business.id,
+    id: randomUUID(),
+    memberId: owner.member.id,
+    reason: 'Imported',
+  };
   await claimImport(server.database, claim);
   await owner.post('/business/deletion');
   const changes = [{ product: { id: randomUUID(), name: 'Teh', price: 5000 } }];
 
-  await expect(stageImport(server.database, claim, changes)).rejects.toMatchObject({ code: 'read_only' });
+  await expect(stageImport(server.database, claim, changes)).rejects.toMatchObject({
+    code: 'read_only',
+  });
   await expect(claimImport(server.database, claim)).rejects.toMatchObject({ code: 'read_only' });
 });

@@ -46,6 +46,9 @@ export async function loadCatalog(db: Db, businessId: string): Promise<KnownCata
     products.push(...page.products);
     after = page.next;
   }
+  const standIns = db.selectFrom('standIns').select('id').where('businessId', '=', businessId);
+  const madeUp = new Set((await standIns.execute()).map(({ id }) => id));
+  for (const product of products) product.isStandIn = madeUp.has(product.id);
   const categories = await db
     .selectFrom('categories')
     .select(['id', 'name', 'sortOrder'])

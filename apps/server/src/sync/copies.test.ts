@@ -5,6 +5,8 @@ import { expect, test, vi } from 'vitest';
 import { backUp, restore } from '../backup/backups';
 import { checkBooks } from '../books/check';
 import { salePayloadOf } from '../testing/bookkeeper';
+import { sendList } from '../testing/imports';
+import { addPhoto } from '../testing/photos';
 import { testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
 import { stockedShop } from '../testing/stocked-shop';
@@ -98,4 +100,37 @@ test('a repeat of an item gets the seal of what was accepted, whatever it carrie
     total: sale.total,
     memberId: cashier.member.id,
   });
+});
+
+test('a clock-in comes back without the selfie that went with the backup', async () => {
+  const { owner, cashier, today, restoreIt } = await backedUpShop();
+  const photoKey = await addPhoto(cashier, 'selfie');
+  const { seal } = await cashier.send('attendance.clock_in', { offline: false, photoKey });
+  await restoreIt();
+
+  expect(await giveBack(owner, [seal])).toBe(1);
+  expect((await cashier.get(`/attendance?from=${today}&to=${today}`)).items).toMatchObject([
+    { status: 'present', photoKey: null },
+  ]);
+});
+
+test('a lost import, sent again, takes the place of the stand-ins for what it sold', async () => {
+  const { server, owner, cashier, books, restoreIt } = await backedUpShop();
+  const list = 'Nama;Barcode;Harga Beli;Harga Jual;Stok\nTeh Botol;8990001;3000;5000;24';
+  const teas = async () => (await owner.pull()).products.filter(({ name }) => name === 'Teh Botol');
+  await sendList(owner, list);
+  const [tea] = await teas();
+  const { seal } = await cashier.send('sale.create', salePayloadOf([[tea, 2]]));
+  const { cogs } = await books.report();
+  await restoreIt();
+  await giveBack(cashier, [seal]);
+  server.advance(1000);
+
+  expect((await sendList(owner, list)).body).toMatchObject({ created: 1, notes: [] });
+  expect(await teas()).toMatchObject([
+    { id: tea.id, archived: false, trackStock: true, barcode: '8990001', stockQty: 24 },
+  ]);
+  expect((await books.report()).cogs).toBe(cogs);
+  expect((await owner.get('/checks?kind=standIn')).items).toEqual([]);
+  expect(await checkBooks(server.database, owner.business.id)).toEqual([]);
 });

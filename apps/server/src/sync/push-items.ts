@@ -12,7 +12,7 @@ import {
 } from '@cashier/core';
 import { Refusal } from '../http/refusal';
 import { HANDLERS } from './handlers';
-import { overStandIns } from './yielding';
+import { overStandIns } from '../changes/yielding';
 import type { Handler, Item, Push } from '../changes/push-context';
 
 export interface CheckedItem extends Item<ItemKind> {

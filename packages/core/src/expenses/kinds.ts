@@ -7,7 +7,10 @@ import { expensePayload } from './saves';
 
 export const expenseKinds = {
   'expense.save': itemKind(expensePayload, {
-    needs: { of: (expense) => (isDrawerExpense(expense) && !expense.enteredAt ? 'runShift' : 'recordExpenses') },
+    needs: {
+      of: (expense) =>
+        isDrawerExpense(expense) && !expense.enteredAt ? 'runShift' : 'recordExpenses',
+    },
     changes: itsId,
     refersTo: (expense) => [
       recordOfPlace(expense.paidFrom),

@@ -9,6 +9,8 @@ export interface KnownProduct extends ProductFields {
   stockQty: Quantity;
   hasMoves: boolean;
   hasReceived: boolean;
+  /** It was made up for a sale whose product the server lacked, as after a restore. */
+  isStandIn?: boolean;
 }
 
 type Either = ListedProduct | KnownProduct;

@@ -70,7 +70,9 @@ export function* planImport(
     yield;
   }
 
-  function planRow(row: ListedProduct, known: KnownProduct | undefined): void {
+  function planRow(row: ListedProduct, match: KnownProduct | undefined): void {
+    // A stand-in gives the new product its id, and so its sales.
+    const known = match?.isStandIn ? undefined : match;
     const note = (code: ProblemCode): void => void notes.push(noteOn(row, code));
     const categoryKey = wordKey(row.category ?? '');
     const movesCategory = categoryKey && categoryKey !== categoryKeys.get(known?.categoryId ?? '');
@@ -97,7 +99,7 @@ export function* planImport(
 
     counts[known ? 'updated' : 'created']++;
     if (!known && !row.cost) counts.withoutCost++;
-    const id = known?.id ?? newId();
+    const id = match?.id ?? newId();
     const change: RowChanges = {};
     if (categoryId && row.category && !categoryIds.has(categoryKey)) {
       categoryIds.set(categoryKey, categoryId);

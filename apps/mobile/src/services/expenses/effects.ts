@@ -16,7 +16,10 @@ export const expenseEffects: Effects<'expense.save' | 'expense.delete'> = {
       ...savedExpenseFields(current, payload),
       shiftId: shiftIdAfter(payload, current),
     };
-    const saved = { ...(current ?? { ...first, enteredAt: payload.enteredAt ?? createdAt }), ...fields };
+    const saved = {
+      ...(current ?? { ...first, enteredAt: payload.enteredAt ?? createdAt }),
+      ...fields,
+    };
     draft.put('expenses', saved);
     if (current) book(draft, expenseBooking(current, utcOffsetMinutes), -1);
     book(draft, expenseBooking(saved, utcOffsetMinutes), 1);

@@ -1,5 +1,5 @@
 import { SINCE_THE_START, type ItemKind, type Payload } from '@cashier/core';
-import type { Item, Push } from '../changes/push-context';
+import type { Item, Push } from './push-context';
 import { dropCheck } from '../checks/raise';
 import { preparedIn } from '../db/prepared';
 
@@ -28,15 +28,15 @@ const selectStandIns = preparedIn((db, ids: string[], { businessId }: { business
 );
 
 /** The items, with each that brings the real record of a stand-in made to take its place whole. */
-export async function overStandIns(
+export async function overStandIns<Kind extends ItemKind>(
   { db, business }: Push,
-  kind: ItemKind,
-  items: Item<ItemKind>[],
-): Promise<Item<ItemKind>[]> {
-  const yieldTo = YIELDS[kind] as ((save: unknown) => Payload<ItemKind> | undefined) | undefined;
+  kind: Kind,
+  items: Item<Kind>[],
+): Promise<Item<Kind>[]> {
+  const yieldTo = YIELDS[kind] as ((save: unknown) => Payload<Kind> | undefined) | undefined;
   if (!yieldTo) return items;
   const businessId = business.id;
-  const idOf = ({ payload }: Item<ItemKind>): string => (payload as { id: string }).id;
+  const idOf = ({ payload }: Item<Kind>): string => (payload as { id: string }).id;
   const saves = [...items];
   for (const { id } of await selectStandIns(db, items.map(idOf), { businessId })) {
     const real = items.find((item) => idOf(item) === id && yieldTo(item.payload));
