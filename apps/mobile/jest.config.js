@@ -13,7 +13,7 @@ const project = (platform) => {
     ],
     // These are published only as ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@sentry|'),
+      pattern.replace('(?!(', '(?!(@noble|@sentry|'),
     ),
   };
 };

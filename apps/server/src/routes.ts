@@ -15,6 +15,7 @@ import type { App, Services } from './http/services';
 import { importRoutes } from './imports/routes';
 import { mediaRoutes } from './media/routes';
 import { moneyRoutes } from './money/routes';
+import { pinRoutes } from './pins/routes';
 import { refundRoutes } from './refunds/routes';
 import { reportRoutes } from './reports/routes';
 import { statementRoutes } from './reports/statement-routes';
@@ -42,6 +43,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   expenseRoutes,
   moneyRoutes,
   shiftRoutes,
+  pinRoutes,
   reportRoutes,
   statementRoutes,
   checkRoutes,

@@ -21,7 +21,8 @@ async function takeBack({ owner, server }: World, user: Client): Promise<void> {
 async function syncAs(world: World, till: Till, user: Client): Promise<void> {
   const { phone } = till;
   await phone.sync();
-  if (phone.session.member?.id !== user.member.id) await phone.signIn(user).catch(ignoreExpected);
+  const { member, byPin } = phone.session;
+  if (member?.id !== user.member.id || byPin) await phone.signIn(user).catch(ignoreExpected);
   if (till.unconfirmed) await world.sell(till);
   await phone.app.sync.retryAll();
 }

@@ -2,6 +2,7 @@ import { ignoreExpected } from '@/services/failure';
 import type { Client } from '../../../apps/server/src/testing/client';
 import { dropConnection, refuse, type Meddler } from '../support/fake-network';
 import { addStaff, DAY, HOUR, MINUTE, SECOND } from '../support/shop';
+import { PIN_WORK } from './pins';
 import { SHIFT_WORK } from './shifts';
 import { TRADE, type Step } from './trade';
 import type { Till, World } from './world';
@@ -40,6 +41,7 @@ export const wrongClockOf = ({ seed }: World) => (['server', 'phones', 'none'] a
 const STEPS: Record<string, [weight: number, Step]> = {
   ...TRADE,
   ...SHIFT_WORK,
+  ...PIN_WORK,
   sync: [36, ({ phone }) => phone.tick()],
   signal: [5, ({ phone }, { chance }) => (phone.network.offline = chance.below(3) === 0)],
   restart: [3, ({ phone }) => phone.kill()],
@@ -92,6 +94,7 @@ export const MISHAPS = [
   ...Object.keys(NETWORK),
   ...Object.keys(STEPS),
   'shift closed offline',
+  ...[2, 3].map((till) => `PIN offline at till ${till}`),
   ...['readable', 'unreadable', 'by hand'].map((how) => `restore: ${how}`),
   ...['server', 'phones'].map((wrong) => `wrong clock: ${wrong}`),
 ];

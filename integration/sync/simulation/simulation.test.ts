@@ -8,6 +8,7 @@ import {
   expectTillsEqualServer,
 } from './expectations';
 import { disturbNetwork, MISHAPS, step } from './mishaps';
+import { setPins } from './pins';
 import { expectEachShift } from './shifts';
 import { World } from './world';
 
@@ -31,6 +32,7 @@ test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
     const world = new World(seed);
     await world.open();
     onTestFinished(() => world.server.close());
+    if (seed % 2 === 1) await setPins(world);
     for (const till of world.tills) disturbNetwork(world, till);
     for (let taken = 0; taken < STEPS; taken++) await step(world);
     await calmDown(world);

@@ -80,7 +80,7 @@ export class World {
     const cashier = await addStaff(owner, 'cashier');
     this.server.advance(MINUTE);
     this.tills = [];
-    for (const staff of [[owner], [manager], [cashier, manager]]) {
+    for (const staff of [[owner], [manager, cashier], [cashier, manager]]) {
       this.tills.push({ phone: await phoneOf(staff[0]!), staff, skewMs: 0 });
     }
   }

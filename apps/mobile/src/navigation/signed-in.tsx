@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { DeletionBanner } from '@/components/deletion/deletion-banner';
 import { ShellContext } from '@/components/layout/shell';
+import { ApprovalHost } from '@/components/pins/approval-host';
 import { SyncBadge } from '@/components/sync/sync-badge';
 import { attendanceRoutes } from '@/screens/attendance/routes';
 import { businessRoutes } from '@/screens/business/routes';
@@ -11,6 +12,7 @@ import { checksRoutes } from '@/screens/checks/routes';
 import { expensesRoutes } from '@/screens/expenses/routes';
 import { moneyRoutes } from '@/screens/money/routes';
 import { importsRoutes } from '@/screens/imports/routes';
+import { pinsRoutes } from '@/screens/pins/routes';
 import { reportsRoutes } from '@/screens/reports/routes';
 import { salesRoutes } from '@/screens/sales/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
@@ -31,6 +33,7 @@ const DETAIL_ROUTES = Object.entries({
   ...expensesRoutes,
   ...moneyRoutes,
   ...importsRoutes,
+  ...pinsRoutes,
   ...reportsRoutes,
   ...salesRoutes,
   ...settingsRoutes,
@@ -62,6 +65,7 @@ export function SignedIn(): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      <ApprovalHost />
     </ShellContext>
   );
 }

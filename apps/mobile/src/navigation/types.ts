@@ -12,6 +12,7 @@ import type { ChecksParams } from '@/screens/checks/params';
 import type { ExpensesParams } from '@/screens/expenses/params';
 import type { MoneyParams } from '@/screens/money/params';
 import type { ImportsParams } from '@/screens/imports/params';
+import type { PinsParams } from '@/screens/pins/params';
 import type { ReportsParams } from '@/screens/reports/params';
 import type { SalesParams } from '@/screens/sales/params';
 import type { SettingsParams } from '@/screens/settings/params';
@@ -34,6 +35,7 @@ export type DetailParams = AttendanceParams &
   ExpensesParams &
   MoneyParams &
   ImportsParams &
+  PinsParams &
   ReportsParams &
   SalesParams &
   SettingsParams &

@@ -4,6 +4,7 @@ import type { Ports } from './ports';
 import { createActions, type SessionActions } from './auth/actions';
 import { keepSession, type SessionKeeper } from './auth/session';
 import { createUpkeep } from './auth/upkeep';
+import { createPinKeeper, type PinKeeper } from './pins/pins';
 import { createSync, type Sync } from './sync/sync';
 
 export interface Device extends DeviceData, Writer, SessionActions {
@@ -11,6 +12,7 @@ export interface Device extends DeviceData, Writer, SessionActions {
   open(): Promise<void>;
   session: SessionKeeper['state'];
   sync: Sync;
+  pins: PinKeeper;
 }
 
 /** The app's whole data layer. It starts no timer: its owner decides when to sync. */
@@ -19,13 +21,15 @@ export function createDevice(ports: Ports): Device {
   const { signIns, cache, installation, outbox, values, view } = data;
   const session = keepSession(data);
   const sync = createSync(data, createUpkeep(data, session.settled));
+  const pins = createPinKeeper(data);
 
   return {
     ...data,
     ...createWriter(data),
-    ...createActions(data, session, sync),
+    ...createActions(data, session, sync, pins),
     session: session.state,
     sync,
+    pins,
     async open() {
       await Promise.all([installation.load(), signIns.load(), values.load(), cache.loadCatalog()]);
       view.refresh();

@@ -27,6 +27,7 @@ import { STORED_TILLS, type Till } from '@/services/sales/tills';
 import { device } from './device';
 import { newId, recordSale, wasSold } from './outbox';
 import { createPersistedStore } from './persisted';
+import { billApprovals } from './pins';
 import { stockTakenBy } from './records';
 import { now, useBusiness } from './session';
 import { currentShelf, useShelf } from './shelf';
@@ -159,7 +160,9 @@ function forgetSold(saleId: string): void {
 
 /** The cart is emptied only once the sale is stored. */
 export async function payBill(bill: Bill, tender: Tender): Promise<Sale> {
-  const sale = await recordSale(saleOfBill(bill, tender, newId));
+  const approval = billApprovals.get(bill.saleId);
+  const sale = await recordSale({ ...saleOfBill(bill, tender, newId), approval });
+  billApprovals.delete(bill.saleId);
   forgetSold(bill.saleId);
   return sale;
 }

@@ -18,7 +18,7 @@ export type { Phase, SessionState } from '@/services/auth/session';
 export const { api } = device.signIns;
 export const { invite, withdrawInvitation, changePassword } = api;
 export const { canSetServerAddress } = host;
-export const { now } = device.installation;
+export const { now, id: deviceId } = device.installation;
 export const {
   signUp,
   signIn,

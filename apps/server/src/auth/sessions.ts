@@ -8,11 +8,18 @@ import { Refusal } from '../http/refusal';
 import { readToken, signToken, TOKEN_LIFE_MS, type SessionClaims } from './tokens';
 
 const selectSession = prepared((db, { id }: { id: string }) =>
-  db.selectFrom('sessions').select('userId').where('id', '=', id),
+  db.selectFrom('sessions').select(['userId', 'deviceId']).where('id', '=', id),
 );
 
-export async function userIdOfSession(db: Db, id: string): Promise<string | undefined> {
-  return (await selectSession(db, { id }))[0]?.userId;
+export async function findSession(
+  db: Db,
+  id: string,
+): Promise<{ userId: string; deviceId?: string | null } | undefined> {
+  return (await selectSession(db, { id }))[0];
+}
+
+export async function placeSession(db: Db, id: string, deviceId: string): Promise<void> {
+  await db.updateTable('sessions').set({ deviceId }).where('id', '=', id).execute();
 }
 
 async function issue(

@@ -13,6 +13,8 @@ export interface AuthTables {
     userId: string;
     /** That of the newest refresh token used. Older ones no longer work. */
     generation: number;
+    /** The first device that used it, so that the owner can sign that one out. */
+    deviceId?: string | null;
     expiresAt: number;
   };
   attempts: { key: string; count: number; expiresAt: number };

@@ -10,6 +10,7 @@ const ACCESS_TABLES = [
   'members',
   'memberTerms',
   'invitations',
+  'enrolments',
   'purgedBusinesses',
   'removedUsers',
   'restores',

@@ -94,6 +94,8 @@ export async function carryAccess(db: Db, kept: Access, now: number): Promise<vo
   await addRows(db, 'members', members);
   await addRows(db, 'memberTerms', ofCarried(kept.memberTerms));
   await addRows(db, 'restores', ofCarried(kept.restores));
+  await db.deleteFrom('enrolments').execute();
+  await addRows(db, 'enrolments', ofCarried(kept.enrolments));
   await db.deleteFrom('invitations').execute();
   await addRows(db, 'invitations', ofCarried(kept.invitations));
 }

@@ -79,6 +79,7 @@ export async function createBusiness(
       cashStep: NO_MONEY,
       scaleLabel: '',
       useShifts: 0,
+      discountLimitPct: null,
       receiptFooter: '',
       address: '',
       phone: '',

@@ -16,6 +16,7 @@ export function toBusiness(row: BusinessRow): Business {
     cashStep: row.cashStep,
     scaleLabel: row.scaleLabel,
     useShifts: row.useShifts === 1,
+    discountLimitPct: row.discountLimitPct,
     timeZone: row.timeZone,
     receiptFooter: row.receiptFooter,
     photoKey: row.photoKey,

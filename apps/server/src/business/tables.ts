@@ -12,6 +12,7 @@ export interface BusinessRow {
   cashStep: Money;
   scaleLabel: string;
   useShifts: Flag;
+  discountLimitPct: number | null;
   timeZone: string;
   receiptFooter: string;
   photoKey: string | null;

@@ -3,6 +3,7 @@ import {
   chargeDifference,
   chargesOf,
   itemIdOfLine,
+  passesDiscountLimit,
   priceDifference,
   type Charges,
   type CheckFacts,
@@ -12,6 +13,7 @@ import {
 import type { Item, Push } from '../changes/push-context';
 import { preparedIn } from '../db/prepared';
 import { toIso } from '../db/values';
+import { leftUnapproved, type ApprovableFinding } from '../pins/approved-sales';
 import { loadPastPrices } from './past-prices';
 import { raiseChecks } from './raise';
 
@@ -46,16 +48,26 @@ function lateSales(push: Push, sales: readonly Sale[]): Finding[] {
     });
 }
 
+function largeDiscounts(push: Push, sales: readonly Sale[]): ApprovableFinding[] {
+  const limitPct = push.business.discountLimitPct;
+  return sales.flatMap((sale): ApprovableFinding[] => {
+    if (limitPct === null || !passesDiscountLimit(sale.payload, limitPct)) return [];
+    const { subtotal, discount } = sale.payload;
+    const { facts, ...when } = about(push, sale);
+    return [{ kind: 'saleDiscount', ...when, facts: { ...facts, subtotal, discount, limitPct } }];
+  });
+}
+
 // The past is looked up only for a sale that is not at today's prices, which is rare.
 
-async function otherPrices(push: Push, sales: readonly Sale[]): Promise<Finding[]> {
+async function otherPrices(push: Push, sales: readonly Sale[]): Promise<ApprovableFinding[]> {
   const { db, business } = push;
   const rows = await findFields(db, [...new Set(itemIdsOf(sales))], { businessId: business.id });
   const lists = new Map(rows.map(({ id, fields }) => [id, JSON.parse(fields) as PriceList]));
   const odd = sales.filter(({ payload }) => priceDifference(payload.lines, (id) => lists.get(id)));
   const listAt = await loadPastPrices<PriceList>(db, business.id, itemIdsOf(odd), earliestOf(odd));
 
-  return odd.flatMap((sale): Finding[] => {
+  return odd.flatMap((sale): ApprovableFinding[] => {
     const listOf = (id: string) => listAt(id, sale.createdAt) ?? lists.get(id);
     const differs = priceDifference(sale.payload.lines, listOf);
     const { facts, ...when } = about(push, sale);
@@ -82,9 +94,10 @@ async function otherCharges(push: Push, sales: readonly Sale[]): Promise<Finding
 /** A paid sale is never refused, so what is odd about a cashier's is shown to the owner. */
 export async function checkCashierSales(push: Push, sales: readonly Sale[]): Promise<void> {
   if (push.member.role !== 'cashier') return;
+  const approvable = [...(await otherPrices(push, sales)), ...largeDiscounts(push, sales)];
   await raiseChecks(push.db, push.business.id, [
     ...lateSales(push, sales),
-    ...(await otherPrices(push, sales)),
+    ...(await leftUnapproved(push, sales, approvable)),
     ...(await otherCharges(push, sales)),
   ]);
 }

@@ -7,6 +7,7 @@ import type { CheckTables } from '../checks/tables';
 import type { DeviceTables } from '../devices/tables';
 import type { ImportTables } from '../imports/tables';
 import type { MediaTables } from '../media/tables';
+import type { PinTables } from '../pins/tables';
 import type { ChangeTables } from '../changes/tables';
 
 type PlatformTables = AuthTables &
@@ -17,6 +18,7 @@ type PlatformTables = AuthTables &
   DeviceTables &
   ImportTables &
   MediaTables &
+  PinTables &
   ChangeTables & {
     /** What the server keeps about itself. */
     settings: { name: 'signingSecret' | 'scrubDue' | 'pendingRestore'; value: string };

@@ -1,8 +1,9 @@
-import { idField } from '@cashier/core';
+import { idField, listedDeviceSchema, pageOf } from '@cashier/core';
 import { z } from 'zod';
 import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { registerDevice } from './devices';
+import { listDevices, signOutDevice } from './sign-ins';
 
 export function deviceRoutes(app: App, { database, clock }: Services): void {
   app.post(
@@ -23,6 +24,38 @@ export function deviceRoutes(app: App, { database, clock }: Services): void {
         now: clock(),
       };
       return { prefix: await registerDevice(database.db, visit) };
+    },
+  );
+
+  app.get(
+    '/devices',
+    {
+      config: { access: 'manageBusiness' },
+      schema: {
+        summary: "List the shop's devices, and who is signed in on each",
+        response: { 200: pageOf(listedDeviceSchema) },
+      },
+    },
+    async (request) => {
+      const { id } = membershipOf(request).business;
+      return { items: await database.read((db) => listDevices(db, id, clock())), next: null };
+    },
+  );
+
+  app.delete(
+    '/devices/:id/sign-ins',
+    {
+      config: { access: 'manageBusiness', whileReadOnly: true },
+      schema: {
+        summary: 'Sign everyone out of a device',
+        params: z.object({ id: idField }),
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      const { id } = membershipOf(request).business;
+      await database.write((db) => signOutDevice(db, id, request.params.id));
+      return reply.status(204).send();
     },
   );
 }

@@ -44,6 +44,16 @@ const ROUTES = {
     { body: () => ({ password: PASSWORD, newPassword: PASSWORD }) },
   ],
   'POST /devices': [MEMBERS(), { body: () => ({ id: randomUUID() }) }],
+  'GET /devices': [OWNER()],
+  'DELETE /devices/:id/sign-ins': [
+    OWNER(204, 404),
+    { url: () => `/devices/${shop.device.id}/sign-ins` },
+  ],
+  'POST /approvals/enrolments': [
+    [401, 403, 204, 204, 403, 204],
+    { body: () => ({ deviceId: randomUUID(), key: randomUUID() }) },
+  ],
+  'GET /approvals': [OWNER()],
   'POST /media': [MEMBERS(201), { body: () => photoForm('selfie') }],
   'GET /media/:photoKey': [OUR_RECORD, { url: () => `/media/${shop.photoKey}` }],
   'POST /sync/push': [MEMBERS(), { body: () => ({ items: [] }) }],

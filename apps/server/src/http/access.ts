@@ -1,6 +1,13 @@
-import { can, TILL_ROLE, type Member, type Membership, type Permission } from '@cashier/core';
+import {
+  can,
+  idField,
+  TILL_ROLE,
+  type Member,
+  type Membership,
+  type Permission,
+} from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
-import { userIdOfSession } from '../auth/sessions';
+import { findSession, placeSession } from '../auth/sessions';
 import { readToken } from '../auth/tokens';
 import {
   findBusiness,
@@ -37,6 +44,11 @@ declare module 'fastify' {
   }
 }
 
+export function deviceIdOf(request: FastifyRequest): string | undefined {
+  const header = request.headers['x-device-id'];
+  return header ? idField.safeParse(header).data : undefined;
+}
+
 function activeMember(row: MemberRow | undefined): Member {
   if (!row?.active) throw new Refusal('forbidden');
   return toMember(row);
@@ -60,8 +72,16 @@ async function admit(
 
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const claims = bearer && readToken(request.server.jwt, bearer, 'access', clock());
-  const userId = claims && (await userIdOfSession(db, claims.sid));
-  if (!claims || !userId) throw new Refusal('unauthorized');
+  const session = claims && (await findSession(db, claims.sid));
+  if (!claims || !session) throw new Refusal('unauthorized');
+  const { userId } = session;
+  const newDeviceId = session.deviceId ? undefined : deviceIdOf(request);
+  if (newDeviceId) {
+    // A full disk must not stop a device from reading.
+    await placeSession(db, claims.sid, newDeviceId).catch((err: unknown) =>
+      request.log.warn({ err }, "A sign-in's device was not stored."),
+    );
+  }
   request.caller = { userId, sessionId: claims.sid };
   if (access === 'user' && !claims.isTill) return;
   if (access === 'user') throw new Refusal('forbidden');

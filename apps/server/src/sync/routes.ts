@@ -12,12 +12,12 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { toIso } from '../db/values';
 import { noteSync } from '../devices/devices';
-import { membershipOf } from '../http/access';
+import { deviceIdOf, membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { pull } from './pull';
 import { applyPush } from './push';
 import { recoveryRoutes } from './recovery-routes';
-import { deviceIdOf, sendersOf } from './sender';
+import { sendersOf } from './sender';
 
 export function syncRoutes(app: App, services: Services): void {
   const { database, clock } = services;

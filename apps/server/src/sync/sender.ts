@@ -1,14 +1,8 @@
-import { idField } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
-import { membershipOf } from '../http/access';
+import { deviceIdOf, membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import type { Sender } from './intake';
 import { loadSealer, type Sealer } from './seals';
-
-export function deviceIdOf(request: FastifyRequest): string | undefined {
-  const header = request.headers['x-device-id'];
-  return header ? idField.safeParse(header).data : undefined;
-}
 
 export type SenderOf = (request: FastifyRequest) => Sender;
 

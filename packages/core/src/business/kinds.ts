@@ -27,6 +27,7 @@ export const businessFields = z.object({
   cashStep: moneyField.refine((step) => step <= LIMITS.cashStep, refusedAs('cash_step_too_large')),
   scaleLabel: scaleLabelField,
   useShifts: z.boolean(),
+  discountLimitPct: percentField.nullable(),
   timeZone: timeZoneField,
   receiptFooter: noteField,
   photoKey: nameField.nullable(),

@@ -28,6 +28,8 @@ export const businessSchema = z.object({
   cashStep: moneyFigure,
   scaleLabel: text,
   useShifts: z.boolean(),
+  /** A cashier's discount above this share of the subtotal needs approval. Null for no limit. */
+  discountLimitPct: z.number().nullable(),
   timeZone: text,
   receiptFooter: text,
   /** The logo on its receipts. */
@@ -74,6 +76,7 @@ export const businessTable = syncedTable(businessSchema, {
     cashStep: 'seeShop',
     scaleLabel: 'seeShop',
     useShifts: 'seeShop',
+    discountLimitPct: 'seeShop',
     timeZone: 'seeShop',
     receiptFooter: 'seeShop',
     photoKey: 'seeShop',

@@ -10,8 +10,14 @@ type RecordKey = string | null | undefined;
 
 /** All that core must be told of a kind of outbox item. Nothing here has a default. */
 export interface KindRules<Payload> {
-  /** It may depend on what the item does. `createdAt` is unknown until it is queued. */
-  needs: Permission | { of(payload: Payload, createdAt?: string): Permission };
+  /**
+   * It may depend on what the item does; `createdAt` is unknown until it is queued. Anyone who
+   * sells may send an item that is `unlessApproved` with an approval, which its handler checks.
+   */
+  needs:
+    | Permission
+    | { unlessApproved: Permission }
+    | { of(payload: Payload, createdAt?: string): Permission };
   /** The record that it changes. Changes to one record reach the server in order. */
   changes(payload: Payload): RecordKey;
   /** The other records that must exist before it makes sense. */

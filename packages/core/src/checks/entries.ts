@@ -70,6 +70,10 @@ export const CHECK_KINDS = {
     },
     { inDoubt: ({ difference }) => difference, mark: 'seen' },
   ),
+  saleDiscount: checkKind(
+    { ...saleFacts, subtotal: moneyFigure, discount: moneyFigure, limitPct: z.number() },
+    { inDoubt: ({ discount }) => discount, mark: 'seen' },
+  ),
   saleTax: checkKind(
     { ...saleFacts, difference: moneyFigure, charged: charges, listed: charges },
     { inDoubt: ({ difference }) => difference, mark: 'seen' },

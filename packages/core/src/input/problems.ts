@@ -142,6 +142,12 @@ export const PROBLEMS = {
   server_closed: 'This server takes no new businesses.',
   invalid_server_address: 'Enter an address such as https://shop.example.com.',
   insecure_server_address: "Use https://, unless the server is on the shop's own network.",
+  pin_digits: 'A PIN is 4 digits.',
+  pins_differ: 'The two PINs are not the same.',
+  wrong_pin: 'Wrong PIN. Tries left: {{left}}.',
+  pin_locked: 'This PIN no longer works here. Sign in with the password.',
+  approval_needed: 'A manager must approve this.',
+  approval_refused: 'The approval is not from an active manager with a PIN on that device.',
   photo_missing: 'This photo is no longer on the device.',
 } as const;
 

@@ -11,6 +11,7 @@ import {
 } from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { accountField, recordOfPlace } from '../money/places';
+import { approvalField } from '../pins/approvals';
 import { PAYMENT_METHODS } from '../sales/methods';
 import { goesToAccount } from '../sales/payments';
 
@@ -28,6 +29,7 @@ const refundPayload = z
     accountId: accountField.nullish(),
     reason: reasonField,
     shiftId: idField.nullish(),
+    approval: approvalField.nullish(),
   })
   .refine(({ method, accountId }) => !accountId || goesToAccount(method), {
     ...refusedAs('no_account_or_fee'),
@@ -36,7 +38,7 @@ const refundPayload = z
 
 export const refundKinds = {
   'sale.refund': itemKind(refundPayload, {
-    needs: 'voidSale',
+    needs: { unlessApproved: 'voidSale' },
     changes: itsId,
     refersTo: ({ saleId, accountId }) => [saleId, recordOfPlace(accountId)],
     undoes: noRecord,

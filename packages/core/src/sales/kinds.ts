@@ -1,5 +1,6 @@
 import { itemKind, itsId, keepsMeaning, noRecord, noRecords, undoPayload } from '../changes/kind';
 import { recordOfPlace } from '../money/places';
+import { approvalField } from '../pins/approvals';
 import { paymentsPayload } from './corrected-payments';
 import { salePayload } from './payloads';
 
@@ -29,8 +30,8 @@ export const saleKinds = {
     paid: false,
     posts: ['sale'],
   }),
-  'sale.void': itemKind(undoPayload, {
-    needs: 'voidSale',
+  'sale.void': itemKind(undoPayload.extend({ approval: approvalField.nullish() }), {
+    needs: { unlessApproved: 'voidSale' },
     changes: itsId,
     refersTo: noRecords,
     undoes: itsId,

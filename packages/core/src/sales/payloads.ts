@@ -15,6 +15,7 @@ import {
 } from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { RuleError } from '../input/problems';
+import { approvalField } from '../pins/approvals';
 import { checkPayments, mainMethod, paymentsField, paymentsOf } from './payments';
 import { changeDue, saleTotals, stockQtyOf } from './pricing';
 import { PAYMENT_METHODS } from './records';
@@ -60,6 +61,8 @@ const saleFields = z.object({
   customerId: idField.nullish(),
   dueDate: dateField.nullish(),
   shiftId: idField.nullish(),
+  // One that cannot be read is no reason to refuse a paid sale.
+  approval: approvalField.nullish().catch(undefined),
 });
 
 export type SalePayload = z.infer<typeof saleFields>;

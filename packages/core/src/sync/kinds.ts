@@ -8,6 +8,7 @@ import { checkItemKinds } from '../checks/kinds';
 import { expenseKinds } from '../expenses/kinds';
 import { parseOrRefuse } from '../input/fields';
 import { moneyKinds } from '../money/kinds';
+import { claimsApproval } from '../pins/approvals';
 import { refundKinds } from '../refunds/kinds';
 import { saleKinds } from '../sales/kinds';
 import { shiftKinds } from '../shifts/kinds';
@@ -42,7 +43,8 @@ export function permissionFor(item: {
   createdAt?: string;
 }): Permission {
   const { needs, payload } = ITEM_KINDS[item.kind] as KindRules<unknown> & { payload: z.ZodType };
-  return typeof needs === 'string'
-    ? needs
-    : needs.of(parseOrRefuse(payload, item.payload), item.createdAt);
+  if (typeof needs === 'string') return needs;
+  if ('unlessApproved' in needs)
+    return claimsApproval(item.payload) ? 'sell' : needs.unlessApproved;
+  return needs.of(parseOrRefuse(payload, item.payload), item.createdAt);
 }

@@ -71,6 +71,16 @@ const WORDINGS: { [Kind in CheckKind]: Wording<Check<Kind>> } = {
         )
         .join('\n'),
   },
+  saleDiscount: {
+    ...ofSale,
+    icon: 'pricetags-outline',
+    detail: ({ facts }, { t, format }) =>
+      t('pins.approve.discount', {
+        discount: format.money(facts.discount),
+        subtotal: format.money(facts.subtotal),
+        limit: format.percent(facts.limitPct),
+      }),
+  },
   saleTax: {
     ...ofSale,
     icon: 'calculator-outline',

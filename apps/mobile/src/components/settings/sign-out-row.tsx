@@ -1,25 +1,42 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Dialog, ListRow } from '@/components/ui';
 import { useAction } from '@/hooks/ui/use-action';
 import { useOwnUnsent } from '@/stores/own-unsent';
+import { usePinHolders } from '@/stores/pins';
 import { signOut, useSession } from '@/stores/session';
 import { syncNow, useSync, useUnsentCount } from '@/stores/sync';
+
+export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
+  const held = useOwnUnsent('needingPassword');
+  const count = useUnsentCount() - held;
+  const hasPins = usePinHolders().length > 0;
+  const { run, busy } = useAction();
+  useEffect(() => void syncNow(), []);
+
+  return (
+    <Dialog
+      visible
+      icon="log-out-outline"
+      tone={isCutOff || count + held > 0 ? 'warn' : 'primary'}
+      title={t('settings.signOut.title')}
+      message={t(hasPins ? 'pins.signOut' : 'settings.signOut.plain')}
+      action={{ label: t('auth.signOut'), busy, onPress: () => run(signOut) }}
+      onClose={onClose}
+    >
+      {isCutOff && !hasPins && <Banner tone="warn" message={t('settings.signOut.offline')} />}
+      {held > 0 && <Banner tone="warn" message={t('settings.signOut.held', { count: held })} />}
+      {count > 0 && <Banner tone="warn" message={t('settings.signOut.unsent', { count })} />}
+    </Dialog>
+  );
+}
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const identity = useSession(({ user }) => user?.identity);
-  const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
-  const held = useOwnUnsent('needingPassword');
-  const count = useUnsentCount() - held;
   const [isAsking, setAsking] = useState(false);
-  const { run, busy } = useAction();
-
-  function ask(): void {
-    setAsking(true);
-    void syncNow();
-  }
-
   return (
     <>
       <ListRow
@@ -27,21 +44,9 @@ export function SignOutRow(): ReactElement {
         tone="neutral"
         title={t('auth.signOut')}
         subtitle={identity}
-        onPress={ask}
+        onPress={() => setAsking(true)}
       />
-      <Dialog
-        visible={isAsking}
-        icon="log-out-outline"
-        tone={isCutOff || count + held > 0 ? 'warn' : 'primary'}
-        title={t('settings.signOut.title')}
-        message={t('settings.signOut.plain')}
-        action={{ label: t('auth.signOut'), busy, onPress: () => run(signOut) }}
-        onClose={() => setAsking(false)}
-      >
-        {isCutOff && <Banner tone="warn" message={t('settings.signOut.offline')} />}
-        {held > 0 && <Banner tone="warn" message={t('settings.signOut.held', { count: held })} />}
-        {count > 0 && <Banner tone="warn" message={t('settings.signOut.unsent', { count })} />}
-      </Dialog>
+      {isAsking && <SignOutDialog onClose={() => setAsking(false)} />}
     </>
   );
 }

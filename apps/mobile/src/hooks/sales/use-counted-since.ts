@@ -4,6 +4,7 @@ import type { Api } from '@/services/api/api';
 import { countedSince } from '@/services/stock/unsent-moves';
 import { useOverlay } from '@/stores/overlay';
 import { records, stockTakenBy } from '@/stores/records';
+import { useCan } from '@/stores/session';
 import { useFormat } from '@/hooks/language/use-format';
 import { useServerRead } from '@/hooks/sync/use-server';
 
@@ -18,6 +19,7 @@ export interface CountedSince {
 export function useCountedSince(sale: Sale): CountedSince {
   const from = useFormat().dayOf(sale.createdAt);
   const [productIds] = useState(() => [...stockTakenBy(sale.lines).keys()]);
+  const enabled = useCan('seeBooks');
   const { listed, stateOf } = useOverlay();
 
   async function readCounts(api: Api): Promise<StockMove[]> {
@@ -27,7 +29,11 @@ export function useCountedSince(sale: Sale): CountedSince {
     return pages.flatMap(({ items }) => items);
   }
 
-  const { data = [], isPending, isError } = useServerRead(['counted since', sale.id], readCounts);
+  const {
+    data = [],
+    isPending,
+    isError,
+  } = useServerRead(['counted since', sale.id], readCounts, { enabled });
   const moves = listed('stockMoves', data).filter(
     (move) => move.qtyAfter !== undefined || stateOf(move.refId) !== 'refused',
   );
@@ -36,7 +42,7 @@ export function useCountedSince(sale: Sale): CountedSince {
     names: productIds
       .filter((id) => counted.includes(id))
       .map((id) => records.products.get(id)?.name ?? ''),
-    isChecking: isPending && productIds.length > 0,
+    isChecking: enabled && isPending && productIds.length > 0,
     couldNotCheck: isError,
   };
 }

@@ -10,6 +10,7 @@ import expenses from './expenses.json';
 import home from './home.json';
 import imports from './imports.json';
 import money from './money.json';
+import pins from './pins.json';
 import problems from './problems.json';
 import purchases from './purchases.json';
 import reports from './reports.json';
@@ -38,6 +39,7 @@ export const english = {
   home,
   imports,
   money,
+  pins,
   purchases,
   reports: { ...reports, names: reportNamesIn('en') },
   sales,

@@ -10,6 +10,7 @@ import expenses from './expenses.json';
 import home from './home.json';
 import imports from './imports.json';
 import money from './money.json';
+import pins from './pins.json';
 import problems from './problems.json';
 import purchases from './purchases.json';
 import reports from './reports.json';
@@ -33,6 +34,7 @@ export const indonesian = {
   home,
   imports,
   money,
+  pins,
   purchases,
   reports: { ...reports, names: reportNamesIn('id') },
   sales,

@@ -28,6 +28,7 @@ import type { DetailProps } from '@/navigation/types';
 import { haptics } from '@/services/haptics';
 
 import { newId, submit } from '@/stores/outbox';
+import { approvalIfNeeded } from '@/stores/pins';
 import { useContact, useSale, useSavedAccounts } from '@/stores/records';
 
 /** An option that cost nothing has no row: it follows its line. */
@@ -68,7 +69,13 @@ export function RefundScreen({ navigation, route }: DetailProps<'Refund'>): Reac
     if (isTooMany) throw new RuleError('refund_above_sold');
     const id = newId();
     const paid = { amount: amount ?? proposed, method: means.method, accountId: means.account?.id };
-    await submit('sale.refund', { id, saleId: sale.id, lines, reason, ...paid }, { sales: [sale] });
+    const about = { number: sale.number, amount: format.money(paid.amount) };
+    const approval = await approvalIfNeeded(
+      { kind: 'sale.refund', id },
+      t('pins.approve.refund', about),
+    );
+    const payload = { id, saleId: sale.id, lines, reason, ...paid, approval };
+    await submit('sale.refund', payload, { sales: [sale] });
     haptics.success();
     navigation.replace('RefundDetail', { saleId: sale.id, refundId: id, isNew: true });
   }

@@ -13,7 +13,7 @@ export const salesRoutes: RouteTable<SalesParams> = {
   Transactions: { screen: TransactionsScreen },
   SaleDetail: { screen: SaleDetailScreen },
   SalePayments: { screen: SalePaymentsScreen, permission: 'recordMoney' },
-  Refund: { screen: RefundScreen, permission: 'voidSale' },
+  Refund: { screen: RefundScreen },
   RefundDetail: { screen: RefundDetailScreen },
   SellingSettings: { screen: SellingSettingsScreen, permission: 'manageBusiness' },
 };

@@ -109,6 +109,12 @@ export function SellingSettingsScreen({
           label={t('shifts.setting')}
           hint={t('shifts.settingHint')}
         />
+        <PercentField
+          control={control}
+          name="discountLimitPct"
+          label={t('pins.limit')}
+          hint={t('pins.limitHint')}
+        />
       </Card>
       <ScaleCard form={form} />
     </FormScreen>

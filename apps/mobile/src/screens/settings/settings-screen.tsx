@@ -5,17 +5,19 @@ import { DeleteAccountRow } from '@/components/deletion/delete-account-row';
 import { DeleteBusinessRow } from '@/components/deletion/delete-business-row';
 import { LeaveBusinessRow } from '@/components/deletion/leave-business-row';
 import { ScrollScreen } from '@/components/layout';
+import { PasswordRow } from '@/components/pins/password-row';
 import { PrinterCard } from '@/components/settings/printer-card';
 import { RecoveryCodeRow } from '@/components/settings/recovery-code-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { Card, ListRow, RowGroup } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
 import { useMembers, useProducts } from '@/stores/records';
-import { useCan } from '@/stores/session';
+import { useCan, useSession } from '@/stores/session';
 
 export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const isOwner = useCan('manageBusiness');
+  const byPin = useSession((session) => session.byPin);
   const [members, products] = [useMembers(), useProducts()];
   const looksEmpty = members.length === 1 && products.length === 0;
   return (
@@ -35,23 +37,50 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
             subtitle={t('sales.settings.help')}
             onPress={() => navigation.navigate('SellingSettings')}
           />
+          <ListRow
+            icon="phone-portrait-outline"
+            tone="accent"
+            title={t('pins.devices.title')}
+            subtitle={t('pins.devices.help')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            tone="warn"
+            title={t('pins.list.title')}
+            subtitle={t('pins.list.help')}
+            onPress={() => navigation.navigate('Approvals')}
+          />
         </RowGroup>
       )}
       <PrinterCard />
       <Card icon="language-outline" iconTone="good" title={t('common.language')}>
         <LanguageSwitch />
       </Card>
-      <RowGroup title={t('settings.account')}>
-        <ListRow
-          icon="lock-closed-outline"
-          title={t('settings.password.title')}
-          onPress={() => navigation.navigate('ChangePassword')}
-        />
-        <RecoveryCodeRow />
-        <SignOutRow />
-        {isOwner && looksEmpty && <LeaveBusinessRow />}
-        {isOwner ? <DeleteBusinessRow /> : <DeleteAccountRow />}
-      </RowGroup>
+      {byPin ? (
+        <RowGroup title={t('settings.account')}>
+          <PasswordRow />
+          <SignOutRow />
+        </RowGroup>
+      ) : (
+        <RowGroup title={t('settings.account')}>
+          <ListRow
+            icon="keypad-outline"
+            title={t('pins.own.title')}
+            subtitle={t('pins.own.help')}
+            onPress={() => navigation.navigate('Pin')}
+          />
+          <ListRow
+            icon="lock-closed-outline"
+            title={t('settings.password.title')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <RecoveryCodeRow />
+          <SignOutRow />
+          {isOwner && looksEmpty && <LeaveBusinessRow />}
+          {isOwner ? <DeleteBusinessRow /> : <DeleteAccountRow />}
+        </RowGroup>
+      )}
     </ScrollScreen>
   );
 }

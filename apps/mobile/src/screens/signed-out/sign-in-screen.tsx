@@ -6,6 +6,7 @@ import { AuthPage } from '@/components/auth/auth-page';
 import { IdentityField } from '@/components/auth/identity-field';
 import { ServerSetting } from '@/components/auth/server-setting';
 import { PasswordField, useSubmit, useZodForm } from '@/components/form';
+import { PinSignIn } from '@/components/pins/pin-sign-in';
 import { WaitingBanner } from '@/components/sync/others-items';
 import { Banner, Button } from '@/components/ui';
 import type { SignedOutParams } from '@/navigation/types';
@@ -35,6 +36,7 @@ export function SignInScreen({
     >
       {expired && <Banner tone="warn" message={t('auth.signIn.expired')} />}
       <WaitingBanner />
+      <PinSignIn />
       <IdentityField
         control={form.control}
         name="identity"

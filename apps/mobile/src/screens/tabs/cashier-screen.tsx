@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createStore } from 'zustand';
 import { Screen } from '@/components/layout';
+import { SwitchButton } from '@/components/pins/switch-button';
 import { showFailure } from '@/components/sales/cart/cart-actions';
 import { CartBar } from '@/components/sales/cart/cart-bar';
 import type { CartEdit } from '@/components/sales/cart/cart-dialog';
@@ -15,11 +16,12 @@ import { ShelfView } from '@/components/sales/cashier/shelf-view';
 import { TillSearch } from '@/components/sales/cashier/till-search';
 import { DrawerButton } from '@/components/shifts/drawer-button';
 import { OpenShiftDialog } from '@/components/shifts/open-shift-dialog';
-import { dismissToast, IconButton } from '@/components/ui';
+import { Box, dismissToast, IconButton } from '@/components/ui';
 import { usePhoto } from '@/hooks/media/use-photo';
+import { useBillApproval } from '@/hooks/pins/use-bill-approval';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
-import { dropCartIfSold, isRepriced } from '@/stores/cart';
+import { currentBill, dropCartIfSold, isRepriced } from '@/stores/cart';
 import { useBusiness, useCan } from '@/stores/session';
 import { openShift } from '@/stores/shifts';
 
@@ -36,6 +38,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
   const [needsShift, setNeedsShift] = useState(false);
   const maySkipShift = useCan('manageShifts');
   const business = useBusiness();
+  const approveBill = useBillApproval();
   const isCartOpen = open === 'cart' && !isWide;
 
   useEffect(() => void dropCartIfSold().catch(showFailure), []);
@@ -46,6 +49,12 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
 
   function pay(): void {
     if (isRepriced()) return setRepricedAt('paying');
+    const asking = approveBill(currentBill());
+    if (asking) void asking.then((mayPay) => mayPay && payInShift());
+    else payInShift();
+  }
+
+  function payInShift(): void {
     if (business.useShifts && !openShift()) return setNeedsShift(true);
     openPayment();
   }
@@ -83,7 +92,14 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
           />
         </>
       }
-      search={<TillSearch search={search} onOpenCamera={openCamera} />}
+      search={
+        <Box className="flex-row items-center gap-2">
+          <Box className="flex-1">
+            <TillSearch search={search} onOpenCamera={openCamera} />
+          </Box>
+          <SwitchButton />
+        </Box>
+      }
       footer={!isWide && <CartBar onOpen={() => setOpen('cart')} onPay={pay} />}
     >
       <View className="flex-1 flex-row">

@@ -2,12 +2,13 @@ import { can, type Permission } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout';
+import { PasswordRow } from '@/components/pins/password-row';
 import { Badge, Card, ListRow, RowGroup, Thumbnail, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { DetailParams } from '@/navigation/types';
 import { useContacts, useProductListings } from '@/stores/records';
-import { useBusiness, useMe } from '@/stores/session';
+import { useBusiness, useMe, useSession } from '@/stores/session';
 import { useHasShifts } from '@/stores/shifts';
 
 interface Entry {
@@ -63,6 +64,7 @@ export function MoreScreen(): ReactElement {
     Debts: useContacts().length > 0,
     Drawer: useHasShifts(),
   };
+  const byPin = useSession((session) => session.byPin);
   const isAllowed = ({ route, needs }: Entry): boolean =>
     (!needs || can(role, needs)) && (isInUse[route] ?? true);
   const groups = GROUPS.map(({ name, entries }) => ({
@@ -77,8 +79,11 @@ export function MoreScreen(): ReactElement {
           leading={<Thumbnail round name={displayName} />}
           title={displayName}
           subtitle={business.name}
-          trailing={<Badge tone="primary" label={t(`common.roles.${role}`)} />}
+          trailing={
+            <Badge tone="primary" label={t(byPin ? 'pins.byPin' : `common.roles.${role}`)} />
+          }
         />
+        {byPin && <PasswordRow />}
       </Card>
       {groups.map(({ name, entries }) => (
         <RowGroup key={name} title={t(`common.more.${name}`)}>

@@ -11,6 +11,7 @@ import type {
   createBusinessBody,
   Debt,
   DebtsQuery,
+  Enrolment,
   Expense,
   ExpensesQuery,
   ExportFile,
@@ -23,6 +24,8 @@ import type {
   ItemSales,
   ItemStock,
   joinBody,
+  ListedApproval,
+  ListedDevice,
   ListedPosting,
   ListedRefund,
   LocalDate,
@@ -94,6 +97,10 @@ export interface Api {
   cancelDeletion(): Promise<{ business: Business }>;
   wasPurged(businessId: string): Promise<boolean>;
   registerDevice(id: string): Promise<{ prefix: string }>;
+  devices(): Promise<Page<ListedDevice>>;
+  signOutDevice(id: string): Promise<void>;
+  enrol(body: Enrolment): Promise<void>;
+  approvals(cursor?: string): Promise<Page<ListedApproval>>;
 
   uploadPhoto(purpose: PhotoPurpose, file: Blob): Promise<{ photoKey: string }>;
   photo(photoKey: string): Promise<Uint8Array<ArrayBuffer>>;

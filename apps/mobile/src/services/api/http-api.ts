@@ -14,6 +14,8 @@ import {
   itemIdsBody,
   itemSalesSchema,
   itemStockSchema,
+  listedApprovalSchema,
+  listedDeviceSchema,
   listedRefundSchema,
   membershipSchema,
   moneyCountSchema,
@@ -95,6 +97,10 @@ export function createHttpApi(send: Send): Api {
       return (await send({ method: 'GET', path, anonymous: true, read })).purged;
     },
     registerDevice: (id) => post('/devices', { id }, z.object({ prefix: z.string() })),
+    devices: () => get('/devices', {}, pageOf(listedDeviceSchema)),
+    signOutDevice: (id) => command('DELETE', `/devices/${encodeURIComponent(id)}/sign-ins`),
+    enrol: (body) => command('POST', '/approvals/enrolments', body),
+    approvals: (cursor) => get('/approvals', { cursor }, pageOf(listedApprovalSchema)),
 
     uploadPhoto(purpose, file) {
       const body = new FormData();

@@ -10,6 +10,7 @@ import type {
 import { parseServerAddress } from '../api/server-address';
 import { ApiError, ignoreExpected, toFailure } from '../failure';
 import type { DeviceData } from '../device-data';
+import type { PinKeeper } from '../pins/pins';
 import type { Sync } from '../sync/sync';
 import type { SessionKeeper } from './session';
 
@@ -17,6 +18,8 @@ export interface SessionActions {
   signUp(body: SignUpBody): Promise<void>;
   /** Resolves once the member's shop is on the device. */
   signIn(body: SignInBody): Promise<void>;
+  /** Puts the member at the till with a cashier's rights. Works offline. */
+  takeOver(memberId: string, pin: string): Promise<void>;
   recover(body: RecoverBody): Promise<void>;
   renewRecoveryCode(body: PasswordBody): Promise<void>;
   dismissRecoveryCode(): Promise<void>;
@@ -40,6 +43,7 @@ export function createActions(
   device: DeviceData,
   session: SessionKeeper,
   sync: Sync,
+  pins: PinKeeper,
 ): SessionActions {
   const { signIns, cache, view } = device;
   const { api } = signIns;
@@ -98,6 +102,14 @@ export function createActions(
   return {
     signUp: async (body) => enter(await api.signUp(body)),
     signIn: async (body) => enter(await api.signIn(body)),
+    async takeOver(memberId, pin) {
+      await pins.check(memberId, pin);
+      const signIn = signIns.signInOf(memberId);
+      if (!signIn) throw new RuleError('pin_locked');
+      await signIns.enterByPin(signIn);
+      await session.settled();
+      if (session.state.getState().phase === 'signed_out') await download();
+    },
     recover: async (body) => enter(await api.recover(body)),
     renewRecoveryCode: async (body) =>
       session.holdRecoveryCode((await api.renewRecoveryCode(body)).recoveryCode),

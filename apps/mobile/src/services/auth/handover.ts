@@ -66,13 +66,15 @@ export async function emptyCache(
   view.refresh();
 }
 
-/** Ends each sign-in that was kept for an outbox which the server has now taken. */
+/** Ends each sign-in that was kept for an outbox which the server has now taken, and has no PIN. */
 export async function endEmptiedSignIns(device: DeviceData): Promise<void> {
   const { signIns, cache, outbox, view } = device;
   for (const signIn of signIns.leaving()) {
     const memberId = signIn.member?.id ?? '';
     const isTheirLast = signIns.signInOf(memberId)?.id === signIn.id;
+    const isKeptForPin = isTheirLast && memberId in signIns.pins();
     const items = outbox.items().filter((item) => isTheirLast && item.memberId === memberId);
+    if (isKeptForPin && items.length === 0) continue;
     if (items.some(({ id }) => !outbox.isAccepted(id))) continue;
     // While the cache is somebody's, their pull settles these.
     const isOurs = items[0]?.businessId === cache.head().holder?.businessId;
@@ -85,6 +87,6 @@ export async function endEmptiedSignIns(device: DeviceData): Promise<void> {
     outbox.settle(items.map(({ id }) => id));
     view.refresh();
     await saveCacheThenClearSettled(device);
-    await signIns.end(signIn).catch(ignoreExpected);
+    if (!isKeptForPin) await signIns.end(signIn).catch(ignoreExpected);
   }
 }

@@ -1,10 +1,12 @@
 import type { Business, Member, User, UtcOffsetMinutes } from '@cashier/core';
+import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreExpected } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
+import { cutCacheFor, tillHolderOf } from '../pins/shared-till';
 import { takeTurns } from '../turns';
 import { cacheFitsSignIn, dropPrivateData, emptyCache } from './handover';
-import type { SignIn } from './sign-ins';
+import { asAdmitted, type SignIn } from './sign-ins';
 
 const RECOVERY_CODE_KEY = 'recovery-code';
 
@@ -14,6 +16,8 @@ export interface SessionState {
   phase: Phase;
   user: User | null;
   member: Member | null;
+  /** The member has only a cashier's rights, until they give their password. */
+  byPin: boolean;
   business: Business | null;
   utcOffsetMinutes: UtcOffsetMinutes;
   /** The business is waiting to be deleted. */
@@ -45,6 +49,9 @@ function phaseOf(signIn: SignIn | null, business: Business | undefined): Phase {
   return business ? 'ready' : 'signed_out';
 }
 
+// The same object each time, or every sale would redraw all that shows the member.
+const admitted = memoizeOne(asAdmitted<Member>);
+
 function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
   const { signIns, cache, view } = device;
   const signIn = signIns.current();
@@ -54,7 +61,11 @@ function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
   return {
     phase: phaseOf(signIn, business),
     user: signIn?.user ?? null,
-    member: account && business ? (view.records.members.get(account.id) ?? account) : null,
+    member:
+      signIn && account && business
+        ? admitted(signIn, view.records.members.get(account.id) ?? account)
+        : null,
+    byPin: Boolean(signIn?.byPin),
     business: business ?? null,
     utcOffsetMinutes,
     unconfirmed: Boolean(account?.unconfirmed),
@@ -79,7 +90,9 @@ export function keepSession(device: DeviceData): SessionKeeper {
     inTurn(async () => {
       if (cacheFitsSignIn(device)) return publish();
       await device.historyLoaded();
-      await emptyCache(device, signIns.current()?.member);
+      const tillHolder = tillHolderOf(device);
+      if (tillHolder) cutCacheFor(device, tillHolder);
+      else await emptyCache(device, signIns.current()?.member);
       publish();
       // The tab where it happened has done the rest, and may have stored a new shop since.
       if (outside) return;

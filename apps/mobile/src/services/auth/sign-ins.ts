@@ -1,4 +1,4 @@
-import { memberSchema, userSchema, type Member, type Session } from '@cashier/core';
+import { memberSchema, TILL_ROLE, userSchema, type Member, type Session } from '@cashier/core';
 import { z } from 'zod';
 import type { Api } from '../api/api';
 import { sendTo, type Send } from '../api/http';
@@ -9,6 +9,7 @@ import type { OutboxItem } from '../outbox/item';
 import type { Ports } from '../ports';
 import { createSharedRecord } from '../storage/shared-record';
 import { SIGN_IN_STEPS } from '../storage/steps';
+import { refuseAsFull } from '../storage/storage';
 import { isTillItem } from './till';
 import { createCredentials, type Credentials } from './tokens';
 
@@ -18,24 +19,41 @@ const signInSchema = z.object({
   server: z.string(),
   user: userSchema,
   member: memberSchema.omit({ identity: true, payNote: true }).nullable(),
+  /** Opened with a PIN: it has only a till token, and its member counts as a cashier. */
+  byPin: z.boolean().optional(),
 });
+
+const pinSchema = z.object({ wrong: z.int(), approves: z.boolean() });
 
 const signInsSchema = z.object({
   serverAddress: z.string().nullable(),
   current: signInSchema.nullable(),
   /** The last sign-in ran out, and nobody has signed in since. */
   expired: z.boolean(),
-  /** Signed out, and kept with only a till token, to empty their outboxes. */
+  /** Signed out, and kept with only a till token, for an outbox or a PIN. */
   leaving: z.array(signInSchema),
+  /** By member, for as long as they have a sign-in here. What checks a PIN is with the tokens. */
+  pins: z.record(z.string(), pinSchema).optional(),
 });
 
 export type SignIn = z.infer<typeof signInSchema>;
+export type Pins = Record<string, z.infer<typeof pinSchema>>;
 type Stored = z.infer<typeof signInsSchema>;
 
 export type SignIns = ReturnType<typeof createSignIns>;
 
 const withCurrentLeaving = ({ current, leaving }: Stored): SignIn[] =>
   current ? [...leaving, current] : leaving;
+
+export const pinSecretKey = (memberId: string): string => `pin.${memberId}`;
+
+/** The member with the role that this sign-in gives them. */
+export function asAdmitted<Row extends Pick<Member, 'role'>>(signIn: SignIn, member: Row): Row {
+  return signIn.byPin ? { ...member, role: TILL_ROLE } : member;
+}
+
+const withTillTokens = (stored: Stored): SignIn[] =>
+  stored.current?.byPin ? withCurrentLeaving(stored) : stored.leaving;
 
 /** Who is signed in on this device, and an `Api` for each of them. */
 export function createSignIns(ports: Ports, deviceId: () => string) {
@@ -70,14 +88,31 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
     }));
     await credentialsOf(signIn).forget();
     credentials.delete(signIn.id);
+    if (signIn.member && !signInOf(signIn.member.id)) await removePin(signIn.member.id);
   }
+
+  const pins = (): Pins => record.get().pins ?? {};
+  const changePins = (next: (pins: Pins) => Pins): Promise<void> =>
+    change((stored) => ({ pins: next(stored.pins ?? {}) }));
+
+  async function removePin(memberId: string): Promise<void> {
+    if (!pins()[memberId]) return;
+    await changePins(({ [memberId]: removed, ...others }) => others);
+    await ports.secrets.remove(pinSecretKey(memberId)).catch(refuseAsFull);
+  }
+
+  const setWrongPins = (memberId: string, count: (wrong: number) => number): Promise<void> =>
+    changePins((all) => {
+      const pin = all[memberId];
+      return pin ? { ...all, [memberId]: { ...pin, wrong: count(pin.wrong) } } : all;
+    });
 
   function credentialsOf(signIn: SignIn): Credentials {
     const send = sendTo(signIn.server, ports);
     const found =
       credentials.get(signIn.id) ??
       createCredentials(ports.secrets, signIn.id, send, {
-        isAway: () => record.get().leaving.some(({ id }) => id === signIn.id),
+        isAway: () => withTillTokens(record.get()).some(({ id }) => id === signIn.id),
         onExpired: () => forget(signIn, true),
       });
     credentials.set(signIn.id, found);
@@ -96,7 +131,7 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
   }
 
   async function keepOnlyTillTokens(): Promise<void> {
-    for (const signIn of record.get().leaving) {
+    for (const signIn of withTillTokens(record.get())) {
       await credentialsOf(signIn).keepOnlyTillToken().catch(ignoreExpected);
     }
   }
@@ -105,7 +140,7 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
     await change((stored) => ({
       current: next,
       expired: false,
-      leaving: withCurrentLeaving(stored),
+      leaving: withCurrentLeaving(stored).filter(({ id }) => id !== next?.id),
     }));
     await keepOnlyTillTokens();
   }
@@ -115,7 +150,9 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
 
   function signInFor(item: OutboxItem): SignIn | undefined {
     const signIn = signInOf(item.memberId);
-    const maySend = signIn?.id === current()?.id ? signIn?.member?.active : isTillItem(item);
+    const isHere = signIn?.id === current()?.id;
+    if (isHere && !signIn?.member?.active) return undefined;
+    const maySend = (isHere && !signIn?.byPin) || isTillItem(item);
     return maySend ? signIn : undefined;
   }
 
@@ -144,6 +181,7 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
       const signIn = { id: ports.newId(), server: serverAddress(), user, member };
       await credentialsOf(signIn).save(session);
       await replaceCurrent(signIn);
+      if (member && pins()[member.id]?.wrong) await setWrongPins(member.id, () => 0);
       // The shop has moved. Tokens never follow it, and the old address would hold up each sync.
       const hasMoved = ({ server, member: theirs }: SignIn): boolean =>
         server !== signIn.server && member !== null && theirs?.businessId === member.businessId;
@@ -151,8 +189,18 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
     },
     setMember: (signIn: SignIn, member: Member | null): Promise<void> =>
       change(({ current }) =>
-        current?.id === signIn.id ? { current: { ...current, member } } : {},
+        current?.id === signIn.id
+          ? { current: { ...current, member: member && asAdmitted(current, member) } }
+          : {},
       ),
+    enterByPin(signIn: SignIn): Promise<void> {
+      const next = { ...signIn, byPin: true };
+      return replaceCurrent({ ...next, member: next.member && asAdmitted(next, next.member) });
+    },
+    pins,
+    changePins,
+    setWrongPins,
+    removePin,
     leave: (): Promise<void> => replaceCurrent(null),
     async end(signIn: SignIn): Promise<void> {
       await credentialsOf(signIn).revoke();

@@ -1,4 +1,4 @@
-import { tillTokensOf, tokensSchema, type Session, type Tokens } from '@cashier/core';
+import { tillTokenOf, tillTokensOf, tokensSchema, type Session, type Tokens } from '@cashier/core';
 import type { Send } from '../api/http';
 import { createHttpApi } from '../api/http-api';
 import { ApiError, refusalOf } from '../failure';
@@ -8,7 +8,7 @@ import { refuseAsFull } from '../storage/storage';
 import { takeTurns } from '../turns';
 
 interface Holder {
-  /** Signed out, so that only a till token may be stored. */
+  /** Signed out or at the till by PIN, so that only a till token may be stored or sent. */
   isAway(): boolean;
   onExpired(): Promise<void>;
 }
@@ -86,7 +86,10 @@ export function createCredentials(
       const sendWith = ({ accessToken }: Tokens) =>
         send({
           ...request,
-          headers: { ...request.headers, Authorization: `Bearer ${accessToken}` },
+          headers: {
+            ...request.headers,
+            Authorization: `Bearer ${isAway() ? tillTokenOf(accessToken) : accessToken}`,
+          },
         });
       try {
         return await sendWith((await stored()) ?? (await expire()));

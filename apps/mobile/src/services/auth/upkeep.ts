@@ -2,6 +2,7 @@ import { milliseconds } from 'date-fns';
 import { createPurgeWatch } from '../deletion/purged';
 import type { DeviceData } from '../device-data';
 import { ApiError, ignoreExpected, isUnreachable } from '../failure';
+import { createPinRenewal } from '../pins/renewal';
 import { endEmptiedSignIns } from './handover';
 
 const ASK_AGAIN_MS = milliseconds({ minutes: 1 });
@@ -14,6 +15,7 @@ export function createUpkeep(device: DeviceData, settled: () => Promise<void>): 
   const { signIns, ports } = device;
   const dropPurged = createPurgeWatch(device);
   let askedAt = 0;
+  const renewPinSignIns = createPinRenewal(device);
 
   /** A 403 may be a proxy's, so the sign-in is renewed, which says how its member stands. */
   async function learnStanding(): Promise<void> {
@@ -32,6 +34,7 @@ export function createUpkeep(device: DeviceData, settled: () => Promise<void>): 
     if (isUnreachable(failure)) return;
     const isShutOut = failure instanceof ApiError && failure.status === 403;
     if (isShutOut) await learnStanding().catch(ignoreExpected);
+    await renewPinSignIns();
     await settled();
     await dropPurged().catch(ignoreExpected);
     await endEmptiedSignIns(device).catch(ignoreExpected);

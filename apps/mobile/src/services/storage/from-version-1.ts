@@ -15,6 +15,7 @@ const ROWS = {
     cashStep: 0,
     scaleLabel: '',
     useShifts: false,
+    discountLimitPct: null,
     photoKey: null,
     address: '',
     phone: '',

@@ -13,6 +13,7 @@ import type { Timekeeper } from './timekeeper';
 
 interface Pages {
   signInId: string;
+  byPin: boolean | undefined;
   /** The cache's cursor when the first page was asked for. */
   since: string | null;
   cursor: string | null;
@@ -45,9 +46,16 @@ export function createDownloader(
   return async (signIn, outbox) => {
     const since = cache.head().cursor;
     let pages =
-      kept?.signInId === signIn.id && kept.since === since
+      kept?.signInId === signIn.id && kept.byPin === signIn.byPin && kept.since === since
         ? kept
-        : { signInId: signIn.id, since, cursor: since, isReset: since === null, rows: emptyRows() };
+        : {
+            signInId: signIn.id,
+            byPin: signIn.byPin,
+            since,
+            cursor: since,
+            isReset: since === null,
+            rows: emptyRows(),
+          };
     for (;;) {
       const page = await signIns.apiOf(signIn).pull(pages.cursor, outbox);
       const { changes, cursor, serverTime } = page;

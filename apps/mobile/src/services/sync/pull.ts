@@ -14,7 +14,7 @@ import { hasRecord } from '../outbox/dependencies';
 import { OUTBOX_KINDS, type OutboxItem } from '../outbox/item';
 import type { Cache } from '../records/cache';
 import type { Rows } from '../records/tables';
-import type { SignIn } from '../auth/sign-ins';
+import { asAdmitted, type SignIn } from '../auth/sign-ins';
 import { dropPrivateData } from '../auth/handover';
 import { createDownloader, type Download } from './download';
 import { itemsLostByServer } from './requeue';
@@ -80,10 +80,13 @@ export function createPuller(device: DeviceData, time: Timekeeper): Pull {
       download = await downloadFor(signIn, outboxIds);
     }
     const { since, cursor, isReset, rows, utcOffsetMinutes, today } = download;
-    const me = rows.members.get(member.id) ?? cache.rows().members.get(member.id) ?? member;
+    const row = rows.members.get(member.id) ?? cache.rows().members.get(member.id);
+    const me = asAdmitted(signIn, row ?? member);
     const holder = { id: me.id, businessId, role: me.role };
     const isCurrent = (): boolean =>
-      signIns.current()?.id === signIn.id && cache.head().cursor === since;
+      signIns.current()?.id === signIn.id &&
+      signIns.current()?.byPin === signIn.byPin &&
+      cache.head().cursor === since;
 
     if (isReset && isCurrent()) await outbox.put(itemsLostByServer(device, holder, rows, today));
     // A restored server may have forgotten this device's prefix, and give it to another.

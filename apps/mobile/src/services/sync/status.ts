@@ -1,5 +1,6 @@
 import { can, groupBy } from '@cashier/core';
 import type { Outdated } from '../api/versions';
+import { isTillItem } from '../auth/till';
 import { heldItemsOver } from '../outbox/dependencies';
 import { isFlagged, isPaid, type OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
@@ -35,15 +36,16 @@ export interface ReviewEntry {
 }
 
 /** A member's own unsent items; for a manager, everyone's in the business. */
-export function reviewableItems({ cache, outbox }: DeviceData): OutboxItem[] {
+export function reviewableItems({ cache, outbox, signIns }: DeviceData): OutboxItem[] {
   const { holder } = cache.head();
   if (!holder) return [];
   const seesAll = can(holder.role, 'reviewOutboxes');
+  // What they entered with their password may show a cost.
+  const isOwn = (item: OutboxItem): boolean =>
+    item.memberId === holder.id && (!signIns.current()?.byPin || isTillItem(item));
   return outbox
     .unsent()
-    .filter((item) =>
-      seesAll ? item.businessId === holder.businessId : item.memberId === holder.id,
-    );
+    .filter((item) => (seesAll ? item.businessId === holder.businessId : isOwn(item)));
 }
 
 export function countsOf(

@@ -11,6 +11,7 @@ import { up as money } from './008-money';
 import { up as hosting } from './009-hosting';
 import { up as selling } from './010-selling';
 import { up as shifts } from './011-shifts';
+import { up as pins } from './012-pins';
 import { up as imports } from './013-imports';
 
 /** In order of name. A released migration never changes. */
@@ -26,5 +27,6 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) =>
   '009-hosting': hosting,
   '010-selling': selling,
   '011-shifts': shifts,
+  '012-pins': pins,
   '013-imports': imports,
 };

@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Button } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useCanWithApproval } from '@/stores/pins';
 import { useCan, useReadOnly } from '@/stores/session';
 import { VoidButton } from './void-button';
 
-/** The ways to put a sale right. Absent for a cashier, and once the sale is voided. */
+/** The ways to put a sale right. A cashier has them only where a manager's PIN can approve. */
 export function SaleActions({ sale }: { sale: Sale }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isReadOnly = useReadOnly();
-  if (!useCan('voidSale') || sale.status === 'voided') return null;
+  const mayCorrect = useCan('recordMoney');
+  if (!useCanWithApproval('voidSale') || sale.status === 'voided') return null;
   return (
     <Box className="gap-2">
       {hasRefundableLines(sale) && (
@@ -23,13 +25,15 @@ export function SaleActions({ sale }: { sale: Sale }): ReactElement | null {
           onPress={() => navigation.navigate('Refund', { sale })}
         />
       )}
-      <Button
-        variant="tinted"
-        icon="swap-horizontal-outline"
-        label={t('sales.correct.open')}
-        disabled={isReadOnly}
-        onPress={() => navigation.navigate('SalePayments', { sale })}
-      />
+      {mayCorrect && (
+        <Button
+          variant="tinted"
+          icon="swap-horizontal-outline"
+          label={t('sales.correct.open')}
+          disabled={isReadOnly}
+          onPress={() => navigation.navigate('SalePayments', { sale })}
+        />
+      )}
       <VoidButton sale={sale} />
     </Box>
   );

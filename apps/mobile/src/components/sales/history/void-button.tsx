@@ -8,6 +8,7 @@ import { useCountedSince } from '@/hooks/sales/use-counted-since';
 import { useAppNavigation } from '@/navigation/hooks';
 import { haptics } from '@/services/haptics';
 import { submit } from '@/stores/outbox';
+import { approvalIfNeeded } from '@/stores/pins';
 import { useReadOnly, useToday } from '@/stores/session';
 import { useShift } from '@/stores/shifts';
 
@@ -47,9 +48,12 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
   const isPast = format.dayOf(sale.createdAt) < useToday() || isInClosedShift;
 
   async function voidSale(reason: string): Promise<void> {
-    await submit('sale.void', { id: sale.id, reason }, { sales: [sale] });
+    const { id, number } = sale;
+    const asked = t('pins.approve.void', { number, amount: format.money(sale.total) });
+    const approval = await approvalIfNeeded({ kind: 'sale.void', id }, asked);
+    await submit('sale.void', { id, reason, approval }, { sales: [sale] });
     haptics.success();
-    toast(t('sales.void.done', { number: sale.number }));
+    toast(t('sales.void.done', { number }));
   }
 
   return (

@@ -16,7 +16,7 @@ import { MoneyField, QuantityField, TextField, useSubmit, useZodForm } from '@/c
 import { Banner, Box, Button, Sheet } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { addToCart, replaceLine } from '@/stores/cart';
-import { useCan } from '@/stores/session';
+import { useCanWithApproval } from '@/stores/pins';
 import { useShelf } from '@/stores/shelf';
 import { tellOf } from '../cart/cart-actions';
 import { useFocusOnOpen } from '../cart/use-focus-on-open';
@@ -37,7 +37,7 @@ export function LineSheet({ item: opened, line, isInCart, onClose }: LineSheetPr
   const { t } = useTranslation();
   const format = useFormat();
   const { byId } = useShelf();
-  const mayChangePrice = useCan('changePrice');
+  const mayChangePrice = useCanWithApproval('changePrice');
   const [item, setItem] = useState(opened);
   const product = byId.get(item.id) ?? item;
   const choices = choicesOf(item, byId);

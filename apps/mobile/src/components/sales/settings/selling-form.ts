@@ -12,7 +12,14 @@ import { z } from 'zod';
 const USUAL_SCALE: ScaleFormat = { prefix: '20', itemDigits: 5, valueDigits: 5, carries: 'weight' };
 
 export const sellingForm = businessFields
-  .pick({ taxRatePct: true, taxIncluded: true, servicePct: true, cashStep: true, useShifts: true })
+  .pick({
+    taxRatePct: true,
+    taxIncluded: true,
+    servicePct: true,
+    cashStep: true,
+    useShifts: true,
+    discountLimitPct: true,
+  })
   .extend({
     hasScale: z.boolean(),
     prefix: z.string().trim(),
@@ -32,11 +39,17 @@ export const sellingForm = businessFields
 export type SellingValues = z.output<typeof sellingForm>;
 type SellingSettings = Pick<
   Business,
-  'taxRatePct' | 'taxIncluded' | 'servicePct' | 'cashStep' | 'scaleLabel' | 'useShifts'
+  | 'taxRatePct'
+  | 'taxIncluded'
+  | 'servicePct'
+  | 'cashStep'
+  | 'scaleLabel'
+  | 'useShifts'
+  | 'discountLimitPct'
 >;
 
 export function sellingValuesOf(shop: SellingSettings): SellingValues {
-  const { taxRatePct, taxIncluded, servicePct, cashStep, useShifts } = shop;
+  const { taxRatePct, taxIncluded, servicePct, cashStep, useShifts, discountLimitPct } = shop;
   const scale = scaleFormatOf(shop.scaleLabel);
   return {
     taxRatePct,
@@ -44,13 +57,14 @@ export function sellingValuesOf(shop: SellingSettings): SellingValues {
     servicePct,
     cashStep,
     useShifts,
+    discountLimitPct,
     hasScale: Boolean(scale),
     ...(scale ?? USUAL_SCALE),
   };
 }
 
 export function sellingSettingsOf(values: SellingValues): SellingSettings {
-  const { taxRatePct, taxIncluded, servicePct, cashStep, useShifts } = values;
+  const { taxRatePct, taxIncluded, servicePct, cashStep, useShifts, discountLimitPct } = values;
   const scaleLabel = values.hasScale ? scaleLayoutOf(values) : '';
-  return { taxRatePct, taxIncluded, servicePct, cashStep, useShifts, scaleLabel };
+  return { taxRatePct, taxIncluded, servicePct, cashStep, useShifts, discountLimitPct, scaleLabel };
 }

@@ -1,0 +1,5 @@
+export type PinsParams = {
+  Pin: undefined;
+  Approvals: undefined;
+  Devices: undefined;
+};

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { idField, moneyFigure, nameField } from '../input/fields';
+import type { Money } from '../numbers/money';
+
+export const APPROVED_ACTS = ['void', 'refund', 'price', 'discount'] as const;
+export type ApprovedAct = (typeof APPROVED_ACTS)[number];
+
+/** The record that a manager agrees to. */
+export interface Approvable {
+  kind: 'sale.create' | 'sale.void' | 'sale.refund';
+  id: string;
+}
+
+/** `proof` is the HMAC-SHA256, in hex, of `approvalText` under the key that `by` enrolled there. */
+export const approvalField = z.object({ by: idField, deviceId: idField, proof: nameField });
+export type Approval = z.infer<typeof approvalField>;
+
+export const approvalText = ({ kind, id }: Approvable): string => `${kind} ${id}`;
+
+export const enrolmentBody = z.object({ deviceId: idField, key: idField });
+export type Enrolment = z.infer<typeof enrolmentBody>;
+
+export const claimsApproval = (payload: unknown): boolean =>
+  Boolean((payload as { approval?: unknown } | null | undefined)?.approval);
+
+export const listedApprovalSchema = z.object({
+  id: z.string(),
+  act: z.enum(APPROVED_ACTS),
+  createdAt: z.string(),
+  saleId: z.string(),
+  number: z.string(),
+  /** What was voided, given back, taken off, or charged otherwise. */
+  amount: moneyFigure,
+  memberId: z.string(),
+  approvedBy: z.string(),
+  deviceId: z.string(),
+  devicePrefix: z.string().nullable(),
+});
+export type ListedApproval = z.infer<typeof listedApprovalSchema>;
+
+/** The limit is rounded as a discount is, so one typed as the limit's percentage is within it. */
+export function passesDiscountLimit(
+  { subtotal, discount }: { subtotal: Money; discount: Money },
+  limitPct: number | null,
+): boolean {
+  if (limitPct === null || discount === 0) return false;
+  const hundredths = BigInt(Math.round(limitPct * 100));
+  return BigInt(discount) > (BigInt(subtotal) * hundredths + 5000n) / 10_000n;
+}
