@@ -4,7 +4,7 @@ import { NO_ACCESS, readAccess } from '../../../apps/server/src/backup/access';
 import { settleRestore } from '../../../apps/server/src/backup/finish-restore';
 import { transact, type Database } from '../../../apps/server/src/db/database';
 import { migrate } from '../../../apps/server/src/db/migrate';
-import { withCachedStatements } from '../../../apps/server/src/db/sqlite';
+import { withCachedStatements } from '../../../apps/server/src/db/sqlite-statements';
 import { TestServer } from '../../../apps/server/src/testing/server';
 
 const NO_FOLDER = { dataDir: '', remove: async () => undefined };

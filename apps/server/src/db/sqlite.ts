@@ -1,9 +1,7 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { execute, transact, type Database, type Db, type Work } from './database';
+import { withCachedStatements } from './sqlite-statements';
 
-const CACHED_STATEMENTS = 500;
 const IDLE_READERS = 2;
 const PAGE_CACHE_KIB = 8192;
 
@@ -18,18 +16,6 @@ function connect(file: string): Sqlite.Database {
   connection.pragma('secure_delete = ON');
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   return connection;
-}
-
-export function withCachedStatements(connection: Sqlite.Database): Db {
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: CACHED_STATEMENTS,
-    memoMethod: (sql) => connection.prepare(sql),
-  });
-  const database = {
-    prepare: (sql: string) => statements.memo(sql),
-    close: () => connection.close(),
-  };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
 /** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
