@@ -1,4 +1,5 @@
 import type { Database, Work } from '../db/database';
+import { givingWayBetweenStatements } from '../db/giving-way';
 import { finishRework, isBehind } from './rework';
 
 /** As `database.read`, in a snapshot whose figures all follow from its records. It waits for one. */
@@ -9,7 +10,9 @@ export async function readBooks<T>(
 ): Promise<T> {
   for (;;) {
     const read = await database.read(async (db) =>
-      (await isBehind(db, businessId)) ? undefined : { result: await work(db) },
+      (await isBehind(db, businessId))
+        ? undefined
+        : { result: await work(givingWayBetweenStatements(db)) },
     );
     if (read) return read.result;
     await finishRework(database, businessId);

@@ -35,13 +35,13 @@ async function refileDay(db: Db, business: Business, day: LocalDate): Promise<vo
 export async function refileSome(
   db: Db,
   business: Business,
-  hasTime: () => boolean,
+  hasTime: () => Promise<boolean>,
 ): Promise<void> {
   const businessId = business.id;
   const [stale] = await findStale(db, { businessId });
   if (!stale) return;
   let { refiledTo } = stale;
-  while (hasTime()) {
+  while (await hasTime()) {
     refiledTo = await nextBookedDay(db, business, refiledTo);
     if (refiledTo === null) {
       await db.deleteFrom('staleBooks').where('businessId', '=', businessId).execute();

@@ -3,6 +3,7 @@ import type { Rework } from '@cashier/core';
 import { sql } from 'kysely';
 import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
+import { TURN_MS } from '../db/giving-way';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import { nextDayToSum, sumSomeDays } from '../item-totals/sum-days';
@@ -13,10 +14,8 @@ import { closePass } from '../ledger/work-ledgers';
 import { DAWN_OF_TIME, loadCounters } from './counters';
 import { refileSome, refileProgress } from './refile';
 
-/** A request waits for the rest of a turn, and for the slice's commit. */
-const TURN_MS = 2;
-/** While no request comes, a slice takes more turns, since a commit costs as much as one. */
-const TURNS_IN_A_SLICE = 12;
+/** While no request comes, a slice takes many turns, since a commit costs as much as one. */
+const SLICE_MS = 24;
 
 const findBehind = prepared((db, p: { businessId: string }) =>
   db
@@ -54,11 +53,20 @@ export function makeWay(database: Database): void {
   workerOf(database).requests++;
 }
 
-/** Allows one step, and further ones for the length of a turn. */
-function turn(): () => boolean {
-  const end = performance.now() + TURN_MS;
-  let steps = 0;
-  return () => steps++ === 0 || performance.now() < end;
+/** Allows one step, and further ones until the slice is over or a request has come. */
+function sliceOf(worker: Worker): () => Promise<boolean> {
+  const { requests } = worker;
+  const end = performance.now() + SLICE_MS;
+  let turnEnd: number | undefined;
+  return async () => {
+    if (turnEnd !== undefined) {
+      if (performance.now() < turnEnd) return true;
+      await setImmediate();
+      if (worker.requests !== requests || performance.now() >= end) return false;
+    }
+    turnEnd = performance.now() + TURN_MS;
+    return true;
+  };
 }
 
 /**
@@ -68,18 +76,11 @@ function turn(): () => boolean {
 export function workSlice(database: Database, businessId: string): Promise<void> {
   return database.write(async (db) => {
     const change = await beginChange(db, businessId);
-    const worker = workerOf(database);
-    const { requests } = worker;
+    const hasTime = sliceOf(workerOf(database));
     const counters = await loadCounters(db, businessId);
     const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);
     pass.marks.mayHaveAny = true;
-    let hasTime = turn();
     await catchUp(pass, hasTime);
-    for (let turns = 1; turns < TURNS_IN_A_SLICE && pass.marks.mayHaveAny; turns++) {
-      await setImmediate();
-      if (worker.requests !== requests) break;
-      await catchUp(pass, (hasTime = turn()));
-    }
     await closePass(pass);
     if (pass.marks.mayHaveAny) return;
     await refileSome(db, change.business, hasTime);

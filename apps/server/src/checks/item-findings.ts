@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   isBelowCost,
   monthOf,
@@ -38,7 +37,6 @@ export const belowCost: Finder = async (db, business, at) => {
   const today = dayAt(at, business.timeZone);
   const findings: Finding[] = [];
   for (const period of [monthOf(today), monthOf(today, -1)]) {
-    await setImmediate();
     const items = (await loadItemFigures(db, business, period)).filter(isBelowCost);
     for (const { id, name, qty, sales, cogs } of await withNames(db, business.id, items)) {
       const facts = { itemId: id, name, qty, sales, cogs, ...period };

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   fromMicros,
   oddDelivery,
@@ -81,6 +80,5 @@ export async function oddDeliveries(
     const last = deliveries[DELIVERIES_AT_A_TIME - 1];
     if (!last) return findings;
     after = { since: last.createdAt, arrival: last.arrival, productId: last.productId };
-    await setImmediate();
   }
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   checkIdOf,
   toCheck,
@@ -67,8 +66,6 @@ async function workedFindings(
   let findings: Finding[] = [];
   for (const [kind, find] of FINDERS) {
     if (only && kind !== only) continue;
-    // SQLite answers without ever waiting, so a sale gets its turn only here.
-    await setImmediate();
     findings = findings.concat(await find(db, business, now));
   }
   const idOf = ({ kind, key }: Finding): string => checkIdOf(kind, key);

@@ -19,6 +19,10 @@ export class ItemSums {
     this.sums = new Float64Array(ids.length * AMOUNTS);
   }
 
+  clear(): void {
+    this.sums.fill(0);
+  }
+
   add(sold: ItemAmounts): void {
     const at = this.numberOf(sold.id) * AMOUNTS;
     ITEM_AMOUNTS.forEach((name, index) => this.addAt(at + index, sold[name]));

@@ -47,8 +47,8 @@ export async function sumOfDays(
 }
 
 /** Brings a day's block up to date, and its month's once that has no open day left. */
-async function sumDay(db: Db, businessId: string, start: number): Promise<void> {
-  const sums = await numberedSums(db, businessId);
+async function sumDay(db: Db, businessId: string, start: number, sums: ItemSums): Promise<void> {
+  sums.clear();
   const numbered = sums.ids.length;
   const [open] = await closeDay(db, { businessId, start });
   if (open?.corrections) {
@@ -68,10 +68,12 @@ async function sumDay(db: Db, businessId: string, start: number): Promise<void> 
 export async function sumSomeDays(
   db: Db,
   businessId: string,
-  hasTime: () => boolean,
+  hasTime: () => Promise<boolean>,
 ): Promise<void> {
-  for (let day; (day = await nextDayToSum(db, businessId)) !== undefined && hasTime();) {
-    await sumDay(db, businessId, day);
+  // One for all the days, since reading a large catalogue's numbering takes longer than most.
+  let sums: ItemSums | undefined;
+  for (let day; (day = await nextDayToSum(db, businessId)) !== undefined && (await hasTime());) {
+    await sumDay(db, businessId, day, (sums ??= await numberedSums(db, businessId)));
   }
 }
 

@@ -31,11 +31,12 @@ async function workMarked(pass: LedgerPass, at: Moment): Promise<void> {
  */
 export async function catchUp(
   pass: LedgerPass,
-  mayGoOn: () => boolean,
+  mayGoOn: () => boolean | Promise<boolean>,
   until = LAST_MOMENT,
 ): Promise<void> {
   pass.followed = new Set();
-  for (let at; (at = await pass.marks.first()) && compareMoments(at, until) < 0 && mayGoOn();) {
+  for (let at; (at = await pass.marks.first()) && compareMoments(at, until) < 0;) {
+    if (!(await mayGoOn())) break;
     pass.catalog.reachBack();
     await pass.flushed();
     await workMarked(pass, at);

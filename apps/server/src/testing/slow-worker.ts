@@ -15,6 +15,6 @@ export function workSlowly(server: TestServer, businessId: string, marks: number
     await catchUp(pass, () => marks-- > 0);
     pass.marks.mayHaveAny = true;
     await closePass(pass);
-    await sumSomeDays(db, businessId, () => true);
+    await sumSomeDays(db, businessId, async () => true);
   });
 }
