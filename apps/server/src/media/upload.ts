@@ -6,7 +6,7 @@ import { fileField, readFileForm } from '../http/file-form';
 import { Refusal } from '../http/refusal';
 import type { PhotoRow } from './tables';
 
-export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 const formSchema = z.object({
   purpose: z.enum(['product', 'selfie']),

@@ -6,13 +6,13 @@ import { Refusal } from '../http/refusal';
 import { findContacts, findMoneyAccounts } from './places';
 import { toMoneyAccount } from './records';
 
-export const writeContacts = insertOrReplace(
+const writeContacts = insertOrReplace(
   'contacts',
   ['id'],
   ['name', 'phone', 'kind', 'archived', 'wasCustomer', 'changeSeq'],
 );
 
-export const writeMoneyAccounts = insertOrReplace(
+const writeMoneyAccounts = insertOrReplace(
   'moneyAccounts',
   ['id'],
   ['name', 'method', 'feePct', 'archived', 'changeSeq'],

@@ -12,7 +12,6 @@ export const COST_FIELDS = [
   'extraCostPerUnit',
 ] as const satisfies (keyof CostMakeup)[];
 
-export type CostField = (typeof COST_FIELDS)[number];
 export type ItemMakeup = CostMakeup | { items: BundleItem[] };
 
 /** Records and edits stand in order of time, then of arrival. */

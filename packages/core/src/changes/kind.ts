@@ -40,7 +40,6 @@ export function itemKind<Schema extends z.ZodType>(
 }
 
 export const itsId = ({ id }: { id: string }): string => id;
-export const itsProduct = ({ productId }: { productId: string }): string[] => [productId];
 export const noRecord = (): null => null;
 export const keepsMeaning = (): boolean => false;
 export const noRecords = (): never[] => [];
