@@ -45,6 +45,7 @@ export function ensureWebBuild() {
   rmSync(STAMP, { force: true });
   // Metro's cache keeps the settings that it inlined.
   run(`npx expo export --platform web${sameSettings ? '' : ' --clear'}`, APP);
+  run('node scripts/finish-web-build.js');
   mkdirSync(path.dirname(STAMP), { recursive: true });
   writeFileSync(STAMP, JSON.stringify(inputs));
 }

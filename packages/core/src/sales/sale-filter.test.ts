@@ -3,7 +3,7 @@ import { matchesSalesQuery } from './sale-filter';
 
 const sale = {
   ...{ number: 'A-0012', memberId: 'morning', createdAt: '2026-01-31T17:00:00.000Z' },
-  ...{ paymentMethod: 'cash', status: 'completed', discount: 500, tax: 0 },
+  ...{ payments: [{ method: 'cash' }], status: 'completed', discount: 500, tax: 0 },
   lines: [{ productId: 'tea' }, { productId: null, bundleId: 'set' }],
 };
 
