@@ -21,7 +21,7 @@ export function ChecksCard(): ReactElement | null {
         icon="search-outline"
         tone="warn"
         title={t('checks.title')}
-        subtitle={t(`checks.kinds.${kind}.title`, { count, number: format.count(count) })}
+        subtitle={t(`checks.kinds.${kind}.title`, { count })}
         trailing={
           <Badge tone="warn" label={format.count(groups.reduce((sum, g) => sum + g.count, 0))} />
         }

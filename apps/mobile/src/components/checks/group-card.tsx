@@ -12,13 +12,12 @@ export function GroupCard({ group }: { group: CheckGroup }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const { kind, count, inDoubt, first } = group;
-  const number = format.count(count);
   return (
     <Card
       flush
       icon={wordingOf(kind).icon}
       iconTone="warn"
-      title={t(`checks.kinds.${kind}.title`, { count, number })}
+      title={t(`checks.kinds.${kind}.title`, { count })}
       subtitle={inDoubt > 0 ? t('checks.inDoubt', { amount: format.money(inDoubt) }) : undefined}
     >
       <Text variant="small" tone="second" className="px-4 pb-3">
@@ -35,7 +34,7 @@ export function GroupCard({ group }: { group: CheckGroup }): ReactElement {
           <Divider />
           <Button
             variant="plain"
-            label={t('checks.seeAll', { number })}
+            label={t('checks.seeAll', { count })}
             onPress={() =>
               kind === 'noCost'
                 ? navigation.navigate('FillCosts')

@@ -70,7 +70,7 @@ export const syncCheckWordings: { [Kind in SyncCheck]: Wording<Check<Kind>> } = 
     detail: ({ facts: { backupAt, broughtBack, silentDevices } }, { t, format }) =>
       [
         backupAt && t('checks.kinds.restored.backup', { time: format.dateTime(backupAt) }),
-        t('checks.kinds.restored.broughtBack', { number: format.count(broughtBack) }),
+        t('checks.kinds.restored.broughtBack', { count: broughtBack }),
         silentDevices.length > 0 &&
           t('checks.kinds.restored.silent', { prefixes: silentDevices.join(', ') }),
       ]

@@ -8,21 +8,19 @@ import { Screen } from '@/components/layout';
 import { Button, Card, confirm, List, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useChecksOf } from '@/hooks/checks/use-checks';
-import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import type { DetailProps } from '@/navigation/types';
 import { markChecks } from '@/stores/checks';
 
 export function ChecksOfKindScreen({ route }: DetailProps<'ChecksOfKind'>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { kind } = route.params;
   const { items, isPending, error, refetch } = useChecksOf(kind);
   const mayMark = useMayWrite('manageBusiness');
   const marking = useAction();
   const undoBar = useUndoBar();
   const count = items.length;
-  const heading = t(`checks.kinds.${kind}.title`, { count, number: format.count(count) });
+  const heading = t(`checks.kinds.${kind}.title`, { count });
 
   async function markAll(): Promise<void> {
     const label = t('checks.markAll.action');

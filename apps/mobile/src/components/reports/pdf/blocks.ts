@@ -81,7 +81,7 @@ export function cautionsOf({
       const more = report[kind].length > ITEMS_NAMED ? ', …' : '.';
       const count = report[kind].length;
       const key = kind === 'withoutCost' ? 'noCost' : kind;
-      return `${t(`checks.kinds.${key}.title`, { count, number: format.count(count) })}: ${names.join(', ')}${more}`;
+      return `${t(`checks.kinds.${key}.title`, { count })}: ${names.join(', ')}${more}`;
     });
   return [
     ...(unsentCount > 0 ? [t('reports.unsynced.unsent', { count: unsentCount })] : []),
