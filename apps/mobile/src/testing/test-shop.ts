@@ -65,6 +65,7 @@ export function aProduct(fields: Partial<Record<keyof Product, unknown>> = {}): 
     packs: [],
     choices: [],
     purchaseCost: 6000,
+    perQty: 1,
     avgCost: 6000,
     extraCostPerUnit: 0,
     ...fields,

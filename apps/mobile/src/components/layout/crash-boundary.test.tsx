@@ -1,6 +1,6 @@
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@/app';
-import { currentBill, payBill, stepQuantity } from '@/stores/cart';
+import { addToCart, currentBill, payBill } from '@/stores/cart';
 import { device } from '@/stores/device';
 import { aProduct, openTestShop } from '@/testing/test-shop';
 
@@ -15,10 +15,10 @@ test('a crash shows a screen that recovers, with the cart and the outbox as they
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const product = aProduct({ price: 7000 });
   await openTestShop({ products: [product] });
-  stepQuantity(product.id, 1);
-  const sale = await payBill(currentBill(), { method: 'cash', cash: 7000 as any });
+  addToCart({ itemId: product.id }, 1);
+  const sale = await payBill(currentBill(), { rest: { method: 'cash' }, cash: 7000 as any });
   await renderAsync(<App />);
-  await act(async () => [1, 2, 3].forEach(() => stepQuantity(product.id, 1)));
+  await act(async () => [1, 2, 3].forEach(() => addToCart({ itemId: product.id }, 1)));
 
   await userEvent.press(await screen.findByRole('tab', { name: 'More' }));
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
