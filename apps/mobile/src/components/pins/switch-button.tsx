@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutDialog } from '@/components/settings/sign-out-row';
-import { Banner, Button, Pressable, Text, toast } from '@/components/ui';
+import { Banner, Button, Icon, Pressable, Text, toast } from '@/components/ui';
 import { initialsOf } from '@/components/ui/initials';
+import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { useOwnUnsent } from '@/stores/own-unsent';
 import { takeOver, usePinHolders } from '@/stores/pins';
 import { useMe, useSession } from '@/stores/session';
@@ -44,6 +45,8 @@ function SwitchDialog(props: { onSignOut: () => void; onClose: () => void }): Re
 export function SwitchButton(): ReactElement | null {
   const { t } = useTranslation();
   const { displayName } = useMe();
+  // There the header has the same initials, which open More.
+  const isWide = useIsWide();
   const [open, setOpen] = useState<'switch' | 'signOut'>();
   const close = (): void => setOpen(undefined);
   if (usePinHolders().length === 0) return null;
@@ -52,8 +55,9 @@ export function SwitchButton(): ReactElement | null {
       <Pressable
         aria-label={t('pins.switch.open', { name: displayName })}
         onPress={() => setOpen('switch')}
-        className="h-12 w-12 items-center justify-center rounded-full bg-card active:opacity-70"
+        className="h-12 min-w-12 flex-row items-center justify-center gap-1 rounded-full bg-card px-3 active:opacity-70"
       >
+        {isWide && <Icon name="swap-horizontal" color="primary-ink" />}
         <Text weight="bold" tone="primary" allowFontScaling={false}>
           {initialsOf(displayName)}
         </Text>
