@@ -29,6 +29,10 @@ export async function saveMember(db: Db, member: MemberRow, since: number): Prom
 /** Parts the member from their account, which is then free to belong to another business. */
 export async function releaseMember(db: Db, member: MemberRow, now: number): Promise<void> {
   const { changeSeq } = await beginChange(db, member.businessId);
+  await db
+    .deleteFrom('enrolments')
+    .where((row) => row.and({ businessId: member.businessId, memberId: member.id }))
+    .execute();
   const parted = { userId: null, identity: null, formerUserId: member.userId };
   await saveMember(db, { ...member, ...parted, active: 0, changeSeq }, now);
 }

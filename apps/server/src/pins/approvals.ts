@@ -44,6 +44,17 @@ export async function recordApproval(
     .execute();
 }
 
+/** A repeat changes nothing, but it is sealed too, and a restore would apply it unchecked. */
+export async function checkRepeat(
+  push: Push,
+  record: Approvable,
+  approval: Approval | null | undefined,
+): Promise<void> {
+  if (push.isReturned || can(push.member.role, 'voidSale')) return;
+  if (approval && (await isApproved(push, record, approval))) return;
+  throw new RuleError('approval_refused', 'approval');
+}
+
 /** For a void or a refund, which a cashier can send only with an approval that holds. */
 export async function takeApproval(
   push: Push,

@@ -10,7 +10,11 @@ export async function listApprovals(
   businessId: string,
   cursor: string | undefined,
 ): Promise<Page<ListedApproval>> {
-  const ours = db.selectFrom('approvals').selectAll().where('businessId', '=', businessId);
+  const ours = db
+    .selectFrom('approvals')
+    .select(['id', 'act', 'createdAt', 'saleId', 'number', 'amount'])
+    .select(['memberId', 'approvedBy', 'deviceId'])
+    .where('businessId', '=', businessId);
   const last = cursor ? await ours.where('id', '=', cursor).executeTakeFirst() : undefined;
   if (cursor && !last) return { items: [], next: null };
   const rest = last

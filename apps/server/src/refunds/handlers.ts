@@ -3,7 +3,7 @@ import type { Handlers, Item, Push } from '../changes/push-context';
 import { toFlag } from '../db/values';
 import { workLedgers } from '../ledger/work-ledgers';
 import { checkPlace } from '../money/places';
-import { takeApproval } from '../pins/approvals';
+import { checkRepeat, takeApproval } from '../pins/approvals';
 import { findSale, withLines } from '../sales/sale-store';
 import { markRefunds } from './mark-refunds';
 import { findRefund, writeRefund } from './refund-store';
@@ -14,12 +14,14 @@ async function refundSale(push: Push, { payload, createdAt }: Item<'sale.refund'
   const { db, business, member, changeSeq } = push;
   const { id, saleId, amount, method, accountId = null, shiftId = null, reason } = payload;
   const businessId = business.id;
-  if ((await findRefund(db, { businessId, id })).length > 0) return;
+  const record = { kind: 'sale.refund', id } as const;
+  const [known] = await findRefund(db, { businessId, id });
+  if (known) return checkRepeat(push, record, payload.approval);
   const [row] = await findSale(db, { businessId, id: saleId });
   const [sale] = await withLines(db, row ? [row] : []);
   if (!row || !sale) throw new RuleError('unknown_sale', 'saleId');
   const act = { act: 'refund', createdAt, saleId, number: sale.number, amount } as const;
-  await takeApproval(push, { kind: 'sale.refund', id }, payload.approval, act);
+  await takeApproval(push, record, payload.approval, act);
   checkRefund(sale, payload);
   await checkPlace(push, accountId, 'accountId');
 

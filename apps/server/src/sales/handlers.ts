@@ -2,7 +2,7 @@ import { NO_MONEY, RuleError } from '@cashier/core';
 import type { Handlers, Item, Push } from '../changes/push-context';
 import { reverseMoves } from '../ledger/undo';
 import { workLedgers } from '../ledger/work-ledgers';
-import { takeApproval } from '../pins/approvals';
+import { checkRepeat, takeApproval } from '../pins/approvals';
 import { cancelRefunds } from '../refunds/cancel-refunds';
 import { findMovesAt } from '../stock/move-store';
 import { correctPayments } from './correct-payments';
@@ -15,11 +15,12 @@ async function voidSale(push: Push, { payload, createdAt }: Item<'sale.void'>): 
   const businessId = business.id;
   const [sale] = await findSale(db, { businessId, id });
   if (!sale) throw new RuleError('unknown_sale', 'id');
-  if (sale.voidedAt !== null) return;
+  const record = { kind: 'sale.void', id } as const;
+  if (sale.voidedAt !== null) return checkRepeat(push, record, payload.approval);
 
   const at = Math.max(createdAt, sale.createdAt);
   const act = { createdAt: at, saleId: id, number: sale.number, amount: sale.total };
-  await takeApproval(push, { kind: 'sale.void', id }, payload.approval, { act: 'void', ...act });
+  await takeApproval(push, record, payload.approval, { act: 'void', ...act });
   await db
     .updateTable('sales')
     .set({ voidedAt: at, voidedBy: member.id, voidReason: reason, changeSeq })

@@ -1,9 +1,9 @@
 import { addYears, parseISO } from 'date-fns';
 import { z } from 'zod';
-import { dateField, refusedAs } from './fields';
+import { dateField, noteField, refusedAs } from './fields';
 import { LIMITS } from './limits';
 
-export const cursorField = z.string().max(LIMITS.noteLength).optional();
+export const cursorField = noteField.optional();
 
 export const datedListQuery = z
   .object({ from: dateField.optional(), to: dateField.optional(), cursor: cursorField })
