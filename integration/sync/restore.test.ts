@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { phoneOf, type Phone } from './support/phone';
+import { cartOf, phoneOf, type Phone } from './support/phone';
 import { addStaff, DAY, HOUR, idsOf, salesInBooks, shopWithPhone } from './support/shop';
 
 const dropCopies = ({ disk }: Phone) =>
@@ -111,6 +111,24 @@ test('sales that have no copy outlast a restore that shuts their cashier out for
   await owner.apply('member.update', { id: user.member.id, active: true });
   await (await phone.restart()).signIn(user);
   expect(idsOf(await salesInBooks(owner))).toEqual([sale.id]);
+});
+
+test('a rounded sale that has no copy returns after its cash was corrected to an e-wallet', async () => {
+  const { server, owner, tea } = await shopWithPhone('cashier');
+  const phone = await phoneOf(owner);
+  const backup = server.backUp();
+  const { id, total } = await phone.app.recordSale(
+    cartOf(tea, 1, { taxRatePct: 0, rounding: -35 }),
+  );
+  const payments = [{ method: 'ewallet' as const, amount: total }];
+  await phone.app.submit('sale.payments', { id, payments });
+  await phone.sync();
+  dropCopies(phone);
+
+  await server.restore(backup);
+  await (await phone.restart()).signIn(owner);
+  await phone.sync();
+  expect(await salesInBooks(owner)).toMatchObject([{ id, total, rounding: -35, payments }]);
 });
 
 test('a sealed void waits for a sale that has no copy, and is not lost to it', async () => {

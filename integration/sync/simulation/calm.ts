@@ -2,6 +2,7 @@ import { ignoreExpected } from '@/services/failure';
 import { isPaid } from '@/services/outbox/item';
 import type { Client } from '../../../apps/server/src/testing/client';
 import { signUp } from '../../../apps/server/src/testing/shop';
+import { MINUTE } from '../support/shop';
 import type { Till, World } from './world';
 
 /** Makes a member active again, or invites them again if a restore has lost their account. */
@@ -62,6 +63,8 @@ export async function calmDown(world: World): Promise<void> {
   }
   for (const user of new Set(world.tills.flatMap(({ staff }) => staff)))
     await takeBack(world, user);
+  // Signing in to a lost account has counted as wrong passwords.
+  world.server.advance(20 * MINUTE);
   for (let round = 0; round < 2; round++) {
     for (const till of world.tills) for (const user of till.staff) await syncAs(world, till, user);
   }

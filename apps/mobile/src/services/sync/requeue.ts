@@ -3,6 +3,7 @@ import {
   can,
   categoryPayload,
   localDateAt,
+  paymentsPayload,
   productPayload,
   salePayload,
   weekEnding,
@@ -18,7 +19,11 @@ import type { Rows } from '../records/tables';
 type Holder = NonNullable<Head['holder']>;
 
 // Ahead of everything in the outbox, which may void these sales or edit these products.
-const ORDER = { sales: -1, voids: 0 };
+const ORDER = { sales: -1, corrections: 0 };
+
+/** Only cash is rounded, so such a sale was rung up in cash and has been corrected since. */
+const leftCash = ({ rounding, payments }: Sale): boolean =>
+  rounding !== 0 && payments.every(({ method }) => method !== 'cash');
 
 /** What the lost sales may have sold, each after its ingredients. Photos went with the backup. */
 function lostCatalog(cached: Rows, server: Rows): Change[] {
@@ -62,6 +67,7 @@ export function itemsLostByServer(
   const { cache, installation, outbox, ports } = device;
   const { businessId } = me;
   const cached = cache.rows();
+  const now = new Date(installation.now()).toISOString();
   const item = (memberId: string, order: number, createdAt: string, change: Change): OutboxItem => {
     const id = change.kind === 'sale.create' ? change.payload.id : ports.newId();
     return { id, order, createdAt, memberId, businessId, ...UNTRIED, ...change };
@@ -76,23 +82,26 @@ export function itemsLostByServer(
 
   const lostSales = sales
     .filter((sale) => !server.sales.has(sale.id) && isOurs(sale) && !outbox.get(sale.id))
-    .map((sale) =>
-      item(sale.memberId, ORDER.sales, sale.createdAt, {
+    .flatMap((sale) => {
+      const rungUp = leftCash(sale) ? { ...sale, paymentMethod: 'cash', payments: null } : sale;
+      const made = item(sale.memberId, ORDER.sales, sale.createdAt, {
         kind: 'sale.create',
-        payload: salePayload.parse(sale),
-      }),
-    );
+        payload: salePayload.parse(rungUp),
+      });
+      if (!leftCash(sale) || !can(me.role, 'recordMoney')) return [made];
+      const payload = paymentsPayload.parse(sale);
+      return [made, item(me.id, ORDER.corrections, now, { kind: 'sale.payments', payload })];
+    });
 
   const lostVoids = sales.flatMap(({ id, voidedBy, voidedAt, voidReason }) => {
     const isLost = voidedBy === me.id && server.sales.get(id)?.status !== 'voided';
     if (!isLost || !voidedAt || !voidReason || !can(me.role, 'voidSale')) return [];
     const payload = { id, reason: voidReason };
-    return [item(me.id, ORDER.voids, voidedAt, { kind: 'sale.void', payload })];
+    return [item(me.id, ORDER.corrections, voidedAt, { kind: 'sale.void', payload })];
   });
 
   const ownsCache = cache.head().holder?.id === me.id && can(me.role, 'editCatalog');
   const catalog = ownsCache ? lostCatalog(cached, server) : [];
-  const now = new Date(installation.now()).toISOString();
   const first = ORDER.sales - catalog.length;
   return [
     ...catalog.map((change, index) => item(me.id, first + index, now, change)),
