@@ -1,4 +1,11 @@
-import { refundTakings, saleTakings, type Money, type PostedMove } from '@cashier/core';
+import {
+  NO_MONEY,
+  refundTakings,
+  saleTakings,
+  subtractMoney,
+  type Money,
+  type PostedMove,
+} from '@cashier/core';
 import { dayAt, noonOf } from '../business/time-zone';
 import type { ExpenseRow } from '../expenses/tables';
 import type { MoneyCountRow, MoneyMoveRow } from '../money/tables';
@@ -25,9 +32,8 @@ export const SALE_AMOUNTS = [
 ] as const;
 export const MOVE_AMOUNTS = ['bookedValue', 'unentered', 'difference', 'extraCost'] as const;
 
-type SaleSums = Standing &
-  Record<(typeof SALE_AMOUNTS)[number], Money> &
-  Pick<SaleRow, 'memberId' | 'paymentMethod' | 'voidedAt'>;
+type SaleAmounts = Record<(typeof SALE_AMOUNTS)[number], Money>;
+type SaleSums = Standing & SaleAmounts & Pick<SaleRow, 'memberId' | 'paymentMethod' | 'voidedAt'>;
 type MoveSums = Standing & Record<(typeof MOVE_AMOUNTS)[number], Money> & Pick<PostedMove, 'term'>;
 
 /** A sale without stored payments gets no posting rows. `count` of those may be posted as one. */
@@ -52,6 +58,24 @@ export function postSale(
   };
   const listing = id && row.payments ? { recordId: id, dueDate } : null;
   tally.take(row, saleTakings(sale, tally.post('sale', sale, row, listing, sign), count), sign);
+}
+
+const NO_AMOUNTS = Object.fromEntries(SALE_AMOUNTS.map((name) => [name, NO_MONEY])) as SaleAmounts;
+
+/** For a sale of which only the cost has changed: that change, as a sum of no sales. */
+export function postSaleCorrection(tally: Tally, stored: SaleRow, worked: SaleRow): void {
+  const { createdAt, arrival, memberId, paymentMethod, voidedAt } = stored;
+  const change = {
+    createdAt,
+    arrival,
+    memberId,
+    paymentMethod,
+    voidedAt,
+    ...NO_AMOUNTS,
+    costCorrection: subtractMoney(worked.costCorrection, stored.costCorrection),
+    extraCost: subtractMoney(worked.extraCost, stored.extraCost),
+  };
+  postSale(tally, change, 1, 0);
 }
 
 export function postRefund(tally: Tally, row: RefundRow, sign: Sign): void {

@@ -83,6 +83,9 @@ export async function loadBalances(
 const isOneOf = (accounts: readonly string[]) =>
   sql<boolean>`"account" in (${sql.join(accounts.map(sql.lit))})`;
 
+const isOfFamilies = (families: readonly AccountFamily[]) =>
+  sql<boolean>`(${sql.join([isOneOf(families), ...families.filter(hasMembers).map(isInFamily)], sql` or `)})`;
+
 type Within = Period & { businessId: string };
 
 const totalsIn = (db: Db, p: Within) =>
@@ -164,16 +167,17 @@ export async function loadTotals(
 
 /** For each day that has any, the sum of some families of accounts. A debit is positive. */
 export function dailySumsOf<Name extends string>(figures: Record<Name, readonly AccountFamily[]>) {
-  const sums = Object.entries<readonly AccountFamily[]>(figures).map(([name, families]) => {
-    const isCounted = sql.join(
-      [isOneOf(families), ...families.filter(hasMembers).map(isInFamily)],
-      sql` or `,
-    );
-    return totalWhere(isCounted).as(name);
-  });
+  const named = Object.entries<readonly AccountFamily[]>(figures);
+  const sums = named.map(([name, families]) => totalWhere(isOfFamilies(families)).as(name));
+  const isCounted = isOfFamilies(named.flatMap(([, families]) => families));
   return prepared((db, p: Within) =>
     totalsIn(db, p)
       .select(['day', ...sums])
+      // By their names the index finds these rows, among the many more of customers' debts.
+      .where(
+        sql<boolean>`"account" in (select "account" from "balances"
+          where "businessId" = ${p.businessId} and ${isCounted})`,
+      )
       .groupBy('day')
       .$castTo<{ day: LocalDate } & Record<Name, number>>(),
   );

@@ -5,7 +5,7 @@ import { utcDayStart } from '../item-totals/utc-spans';
 import type { StoredRefund } from '../refunds/tables';
 import type { SaleRow, StoredSale } from '../sales/tables';
 import type { StockMoveRow } from '../stock/tables';
-import { postMove, postRefund, postSale } from './post-rows';
+import { postMove, postRefund, postSale, postSaleCorrection } from './post-rows';
 import type { Sign } from './summed';
 import { Tally } from './tally';
 import { writeTally } from './write-tally';
@@ -27,8 +27,7 @@ export class Rollups {
 
   /** For a sale of which only the cost has changed. */
   correctSale(stored: StoredSale, { sale, lines }: StoredSale): void {
-    postSale(this.tally, stored.sale, -1);
-    postSale(this.tally, sale, 1);
+    postSaleCorrection(this.tally, stored.sale, sale);
     const day = utcDayStart(sale.createdAt);
     const notes = lines.map((line, index) => noteOf(stored.lines[index] ?? line, line));
     if (notes.includes(null)) this.itemDays.add(day);
