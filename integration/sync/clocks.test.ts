@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { Client } from '../../apps/server/src/testing/client';
 import type { MemoryServer } from './support/memory-server';
@@ -106,4 +107,20 @@ test('a time that the server replaces by one of another day is listed', async ()
   await owner.apply('product.save', { id: tea.id, name: 'Teh' }, server.now + MINUTE);
 
   expect(await checksOf(owner, 'dateUnknown')).toMatchObject([{ facts: { saleId: payload.id } }]);
+});
+
+test('a cost that is corrected while the server is a month ahead still reaches a device', async () => {
+  const { server, owner, phone, tea } = await shopWithPhone('manager');
+  const { id } = await phone.sell(tea);
+  await phone.sync();
+  const delivery = { productId: tea.id, qty: 100, unitCost: 1, deliveredAt: iso(server.now - 1) };
+
+  server.advance(30 * DAY);
+  await owner.apply('stock.in', { id: randomUUID(), ...delivery });
+  const { costCorrection } = await owner.get(`/sales/${id}`);
+  server.advance(-30 * DAY);
+  await phone.sync();
+
+  expect(costCorrection).toBeLessThan(0);
+  expect(phone.records.sales.get(id)).toMatchObject({ costCorrection });
 });

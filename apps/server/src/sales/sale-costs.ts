@@ -39,10 +39,22 @@ const writeChangeSeq = prepared((db, p: At & { changeSeq: number }) =>
   db.updateTable('sales').set({ changeSeq: p.changeSeq }).where(standing('=', p)),
 );
 
+const findLaterSale = prepared((db, at: At) =>
+  db.selectFrom('sales').select('arrival').where(standing('>', at)).limit(1),
+);
+
+/** The shop's own sales must say so too, since the server's clock may be days ahead. */
+async function isTooOldToPull({ db, now }: Stamp, sale: At): Promise<boolean> {
+  const { businessId, arrival } = sale;
+  const createdAt = sale.createdAt + PULLED_MS;
+  return createdAt < now && (await findLaterSale(db, { businessId, createdAt, arrival })).length > 0;
+}
+
 /** Has devices pull a sale again, if it is one that they keep. */
-export async function stampSale({ db, changeSeq, now }: Stamp, sale: At): Promise<void> {
+export async function stampSale(stamp: Stamp, sale: At): Promise<void> {
+  const { db, changeSeq } = stamp;
   const { businessId, createdAt, arrival } = sale;
-  if (createdAt < now - PULLED_MS) return;
+  if (await isTooOldToPull(stamp, sale)) return;
   await writeChangeSeq(db, { businessId, createdAt, arrival, changeSeq });
 }
 
