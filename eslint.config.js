@@ -35,7 +35,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       ...forbidImports({
-        regex: '^(?!\\.|zod$|date-fns$|currency-codes$|@leeoniya/ufuzzy$)|/apps/',
+        regex: '^(?!\\.|zod$|date-fns/|currency-codes$|@leeoniya/ufuzzy$)|/apps/',
         message: 'Core is pure: no app, React, database, network or Node.',
       }),
       'no-restricted-syntax': [
@@ -76,10 +76,16 @@ export default defineConfig(
             'Set keyboardShouldPersistTaps="handled", or on a phone the first tap only closes the keyboard.',
         },
       ],
-      ...forbidImports({
-        regex: '@cashier/server|/server/src|/packages/core|/integration/',
-        message: 'The app shares code with the server only through @cashier/core.',
-      }),
+      ...forbidImports(
+        {
+          regex: '@cashier/server|/server/src|/packages/core|/integration/',
+          message: 'The app shares code with the server only through @cashier/core.',
+        },
+        {
+          regex: '^date-fns$',
+          message: 'Import each function by its own path, or Metro bundles them all.',
+        },
+      ),
     },
   },
   { files: ['apps/mobile/src/**/*.tsx'], ignores: TESTS, ...i18next.configs['flat/recommended'] },

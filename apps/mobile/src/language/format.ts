@@ -12,7 +12,8 @@ import {
   type Quantity,
   type UtcOffsetMinutes,
 } from '@cashier/core';
-import { format as formatDate, parseISO } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { enGB } from 'date-fns/locale/en-GB';
 import { id } from 'date-fns/locale/id';
 

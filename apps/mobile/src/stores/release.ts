@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { create } from 'zustand';
 import { installedApp } from '@/services/platform/installed-app';
 import { device } from './device';

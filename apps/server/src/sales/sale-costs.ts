@@ -47,7 +47,9 @@ const findLaterSale = prepared((db, at: At) =>
 async function isTooOldToPull({ db, now }: Stamp, sale: At): Promise<boolean> {
   const { businessId, arrival } = sale;
   const createdAt = sale.createdAt + PULLED_MS;
-  return createdAt < now && (await findLaterSale(db, { businessId, createdAt, arrival })).length > 0;
+  return (
+    createdAt < now && (await findLaterSale(db, { businessId, createdAt, arrival })).length > 0
+  );
 }
 
 /** Has devices pull a sale again, if it is one that they keep. */

@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { RuleError } from '../input/problems';
 import type { LocalDate } from '../time/periods';
 import { attendanceKey, type Attendance } from './records';

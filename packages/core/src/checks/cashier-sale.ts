@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { LIMITS } from '../input/limits';
 import { exactAmount, roundAmount, toMoney, type Money } from '../numbers/money';
 import { MICROS_PER_UNIT, toMicros, type Quantity } from '../numbers/quantity';

@@ -1,4 +1,5 @@
-import { addYears, parseISO } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { dateField, noteField, refusedAs } from './fields';
 import { LIMITS } from './limits';

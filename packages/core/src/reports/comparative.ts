@@ -1,4 +1,6 @@
-import { addYears, differenceInCalendarMonths, parseISO } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
 import { monthOf, previousPeriod, shiftDate, toLocalDate, type Period } from '../time/periods';
 
 /**

@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { groupBy } from '../collections/group-by';
 import { sharePercent, subtractMoney, sumFigures, type Money } from '../numbers/money';
 import type { LocalDate, Period } from '../time/periods';

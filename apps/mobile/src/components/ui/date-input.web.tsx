@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FONTS } from '@/constants/theme';

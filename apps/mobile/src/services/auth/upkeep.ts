@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { createPurgeWatch } from '../deletion/purged';
 import type { DeviceData } from '../device-data';
 import { ApiError, ignoreExpected, isUnreachable } from '../failure';

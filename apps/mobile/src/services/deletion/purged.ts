@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { dropCache, dropPrivateData } from '../auth/handover';
 import type { DeviceData } from '../device-data';
 import { unsentPhotoName } from '../media/photo-names';

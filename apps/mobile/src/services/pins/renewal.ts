@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { SignIn } from '../auth/sign-ins';
 import type { DeviceData } from '../device-data';
 import { ignoreExpected } from '../failure';

@@ -1,5 +1,5 @@
 import { RECENT_DAYS, sealedCopySchema, type SealedCopy } from '@cashier/core';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { z } from 'zod';
 import type { Ports } from '../ports';
 import { decode, encode } from '../storage/format';
