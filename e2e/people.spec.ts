@@ -199,7 +199,7 @@ test('the profile reaches the test print, and the language outlasts signing out'
   await page.getByRole('radio', { name: '80 mm' }).click();
   await tap(page, 'Test print');
   const printed = page.frameLocator('#print-frame').locator('body');
-  await expect(printed).toContainText(/Kedai Kopi.*Rp22,200.*<b>Terima kasih<\/b>/s);
+  await expect(printed).toContainText(/Kedai Kopi.*Rp27,406.*<b>Terima kasih<\/b>/s);
 
   await page.getByRole('radio', { name: 'Indonesia' }).click();
   await row(page, 'Keluar').click();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { saleRecordOf } from '@cashier/core';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
 import { renderScreen } from '@/testing/render';
