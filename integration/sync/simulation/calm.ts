@@ -71,6 +71,7 @@ export async function calmDown(world: World): Promise<void> {
   for (const till of world.tills.filter(({ phone }) => phone.unsent.length > 0)) {
     await syncAs(world, till, world.owner);
     await discardOrphans(world, till);
+    await syncAs(world, till, till.staff.at(-1)!);
   }
   // A report waits for the rework, which may change what a till has just pulled.
   await world.owner.get('/reports/balance');
