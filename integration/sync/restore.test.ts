@@ -176,3 +176,23 @@ test('a sale that a full disk could not cache stays stored, and outlasts a resto
 
   expect(idsOf(await salesInBooks(owner))).toEqual([sale.id]);
 });
+
+test("a new price stands after a restore, though the lost one was taken while the server's clock was ahead", async () => {
+  const { server, owner, tea } = await shopWithPhone('cashier');
+  const phone = await phoneOf(owner);
+  const backup = server.backUp();
+  const moveServer = (ms: number) => (server.advance(ms), (phone.clockErrorMs -= ms));
+  moveServer(HOUR);
+  await owner.apply('category.save', { id: randomUUID(), name: 'Kopi' });
+  await phone.app.submit('product.save', { id: tea.id, price: 11_000 });
+  await phone.sync();
+
+  await server.restore(backup, 'by hand');
+  moveServer(-HOUR);
+  server.advance(60_000);
+  await phone.app.submit('product.save', { id: tea.id, price: 12_000 });
+  await phone.sync();
+  await (await phone.restart()).signIn(owner);
+
+  expect((await owner.pull()).products).toMatchObject([{ price: 12_000 }]);
+});

@@ -1,4 +1,4 @@
-import { isItemKind, ITEM_KINDS, keysNeededBy, parseOrRefuse } from '@cashier/core';
+import { CLOCK_SLACK_MS, isItemKind, ITEM_KINDS, keysNeededBy, parseOrRefuse } from '@cashier/core';
 import { noteUnannouncedRestore } from '../backup/restores';
 import { dropCheck, raiseChecks } from '../checks/raise';
 import type { Db } from '../db/database';
@@ -6,6 +6,7 @@ import { explain } from '../http/errors';
 import { acceptedAmong, noteAccepted } from './accepted-items';
 import { factsOf } from './findings';
 import { beginIntake, keyOfCopy, rulesOf, type Intake, type Sender } from './intake';
+import { firstOrderAt } from './item-order';
 import { applyItems } from './push-items';
 import { copiesAfter } from './recent-copies';
 import { appliedTo, noteReturned, waitingAfter, waitingFor } from './returned-copies';
@@ -37,19 +38,26 @@ async function replay(intake: Intake, copy: Copy, isReturned: boolean): Promise<
   await applyItems(push, kind, [item]);
 }
 
+/** A clock that was ahead can number a lost item after one that was made since the restore. */
+function wasOvertaken({ clock }: Intake, lost: Copy, pushed: Copy): boolean {
+  const cameLater =
+    pushed.receivedAt > lost.receivedAt || lost.receivedAt > clock() + CLOCK_SLACK_MS;
+  return pushed.order <= lost.order && pushed.createdAt > lost.createdAt && cameLater;
+}
+
 /** Devices return in any order. So that the latest edit still stands, those after this go again. */
 async function replayLater(intake: Intake, copy: Copy, recent: readonly KeptCopy[]): Promise<void> {
   const { db, business } = intake.push;
   const key = rulesOf(copy.kind).changes(copy.payload);
   if (!key) return;
   const returned = await appliedTo(db, business.id, key);
-  const later = [...returned, ...recent].filter(
-    (each) => each.key === key && each.order > copy.order,
+  const after = (kept: readonly KeptCopy[], order: number): string[] =>
+    kept.filter((each) => each.key === key && each.order > order).map(({ seal }) => seal);
+  const later = openAll(intake, after([...returned, ...recent], copy.order));
+  const overtaking = openAll(intake, after(recent, firstOrderAt(copy.createdAt))).filter((each) =>
+    wasOvertaken(intake, copy, each),
   );
-  for (const each of openAll(
-    intake,
-    later.map(({ seal }) => seal),
-  )) {
+  for (const each of [...later, ...overtaking]) {
     const isReturned = returned.some(({ id }) => id === each.id);
     await wholeOrNot(db, () => replay(intake, each, isReturned));
   }
@@ -87,7 +95,10 @@ async function bringBack(intake: Intake, copy: Opened): Promise<boolean> {
 /** Answers with the keys of the items that came back, one for each. */
 async function bringAllBack(intake: Intake, copies: readonly Opened[]): Promise<string[]> {
   const { db, business } = intake.push;
-  const recent = copies[0] ? await copiesAfter(db, business.id, copies[0].order) : [];
+  const since = Math.min(
+    ...copies.map(({ order, createdAt }) => Math.min(order, firstOrderAt(createdAt))),
+  );
+  const recent = copies.length > 0 ? await copiesAfter(db, business.id, since) : [];
   const keys: string[] = [];
   for (const copy of copies) {
     if (!(await bringBack(intake, copy))) continue;

@@ -5,6 +5,9 @@ import { prepared } from '../db/prepared';
 /** So that a long push of items with one time moves the order by no real time. */
 const PLACES_PER_MS = 1000;
 
+/** The lowest number that an item of this time can have. */
+export const firstOrderAt = (time: number): number => time * PLACES_PER_MS;
+
 const selectLast = prepared((db, { id }: { id: string }) =>
   db.selectFrom('businesses').select('lastOrder').where('id', '=', id),
 );
@@ -39,7 +42,7 @@ export async function openItemOrder(db: Db, business: Business, now: number): Pr
     latestAt,
     isClockBehind,
     next: (createdAt) =>
-      (lastOrder = Math.max(lastOrder + 1, (isClockBehind ? latestAt : createdAt) * PLACES_PER_MS)),
+      (lastOrder = Math.max(lastOrder + 1, firstOrderAt(isClockBehind ? latestAt : createdAt))),
     pass: (order) => void (lastOrder = Math.max(lastOrder, order)),
     async save() {
       if (lastOrder !== stored) await updateLast(db, { id, lastOrder });
