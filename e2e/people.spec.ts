@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readable } from '../apps/server/src/testing/readable';
 import { expectAccessible, openTab, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { openFromMore, row } from './support/more';
@@ -52,7 +53,7 @@ test('acceptance 9: a cashier has no reports or costs, on screen or by asking', 
   }
   for (const route of ['/sync/pull', `/sales/${saleId}`]) {
     expect(JSON.stringify(await shop.owner.get(route))).toMatch(/"cogs":6123/);
-    expect(JSON.stringify(await cashier.get(route))).not.toMatch(/cost|cogs/i);
+    expect(readable(JSON.stringify(await cashier.get(route)))).not.toMatch(/cost|cogs/i);
   }
 });
 

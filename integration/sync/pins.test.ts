@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { passesDiscountLimit, saleTotals, tillTokenOf } from '@cashier/core';
 import { expect, test } from 'vitest';
 import { reviewableItems } from '@/services/sync/status';
+import { readable } from '../../apps/server/src/testing/readable';
 import { cartOf, phoneOf } from './support/phone';
 import { addStaff, checksOf, HOUR, salesInBooks, shopWithPhone } from './support/shop';
 
@@ -71,7 +72,7 @@ test.each(['the cashier', 'the owner'])(
       amount: 1,
     });
     await phone.sync();
-    const stored = async () => JSON.stringify(await phone.app.ports.storage.entries(''));
+    const stored = async () => readable(JSON.stringify(await phone.app.ports.storage.entries('')));
     const SECRETS = /cost\\"|CostPer|cogs|payNote|Rahasia/i;
     expect(await stored()).toMatch(SECRETS);
 
@@ -99,7 +100,9 @@ test.each(['the cashier', 'the owner'])(
     await expectOnlyTheTill();
     const { signIns } = phone.app;
     const api = signIns.apiOf(signIns.signInOf(owner.member.id)!);
-    expect(JSON.stringify(await api.pull(null))).not.toMatch(/cost"|CostPer|cogs|payNote/i);
+    expect(readable(JSON.stringify(await api.pull(null)))).not.toMatch(
+      /cost"|CostPer|cogs|payNote/i,
+    );
     const period = { from: '2026-01-01', to: '2026-01-31' } as never;
     for (const asking of [
       () => api.report(period),

@@ -61,6 +61,7 @@ test("today's server accepts each of its unsent items", async () => {
 test('opening it writes nothing, and the next pull starts from nothing', async () => {
   const { phone } = await openStoredPhone();
 
-  expect(JSON.parse(`[${phone.disk.text().replaceAll('\n', ',')}]`)).toEqual(Object.values(store));
+  const stored = phone.disk.keys('').map((key) => JSON.parse(phone.disk.values.get(key)));
+  expect(stored).toEqual(Object.values(store));
   expect(phone.app.cache.head().cursor).toBeNull();
 });

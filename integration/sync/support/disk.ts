@@ -1,4 +1,5 @@
 import type { Storage, Write } from '@/services/storage/storage';
+import { readable } from '../../../apps/server/src/testing/readable';
 
 /** A device's storage. Like a phone's, it writes one key at a time and can stop in between. */
 export class Disk {
@@ -18,10 +19,10 @@ export class Disk {
     return [...this.values.keys()].filter((key) => key.startsWith(prefix)).sort();
   }
 
+  /** What someone who opened the storage could read there. */
   text(prefix = ''): string {
-    return this.keys(prefix)
-      .map((key) => this.values.get(key))
-      .join('\n');
+    const values = this.keys(prefix).map((key) => this.values.get(key));
+    return readable(values.join('\n'));
   }
 
   /** One run of the app, or one tab. Once it is not alive it neither writes nor hears. */

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Client } from '../testing/client';
 import { importForm } from '../testing/imports';
 import { photoForm } from '../testing/photos';
+import { readable } from '../testing/readable';
 import { startServer } from '../testing/server';
 import { addStaff, newIdentity, openShop, PASSWORD } from '../testing/shop';
 import { rowsOf, stockedShop } from '../testing/stocked-shop';
@@ -168,7 +169,7 @@ test.each(Object.entries(ROUTES))(
     const url = how.url?.() ?? pattern + (how.query ?? '');
     const { status, bytes } = await till.requestOnce(method, url, how.body?.());
     expect(status).toBe(isOwnAccount(route) ? 403 : cashiers);
-    if (url !== '/openapi.json') expect(bytes.toString()).not.toMatch(OWNERS_FIELDS);
+    if (url !== '/openapi.json') expect(readable(bytes.toString())).not.toMatch(OWNERS_FIELDS);
   },
 );
 
@@ -202,7 +203,7 @@ test.each(Object.entries(ROUTES))('who may call %s', async (route, [expected, ho
     const reply = await caller.requestOnce(method, url, how.body?.());
     statuses.push(reply.status);
     if (reply.status >= 400 || caller === outsider) expect(await ourRows()).toEqual(before);
-    const text = reply.bytes.toString();
+    const text = readable(reply.bytes.toString());
     if (caller === outsider)
       expect(text).not.toMatch(
         new RegExp(`Rahasia (flour|bread)|${shop.owner.business.id}|${shop.manager.member.id}`),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hasSaleNumberPart } from '@cashier/core';
 import { expect, it } from 'vitest';
 import { bookkeeper, pushAll, recipeOf, salePayloadOf } from '../testing/bookkeeper';
+import { readable } from '../testing/readable';
 import { testServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
 
@@ -128,7 +129,7 @@ it('shows a cashier the last seven days, and no cost anywhere', async () => {
     { items: [{ id: recent }] },
     { id: recent },
   ]);
-  expect(JSON.stringify(replies)).not.toMatch(/cost|cogs|:7777\b/i);
+  expect(readable(JSON.stringify(replies))).not.toMatch(/cost|cogs|:7777\b/i);
   expect((await cashier.request('GET', `/sales/${old}`)).status).toBe(404);
   for (const route of [
     '/reports',
