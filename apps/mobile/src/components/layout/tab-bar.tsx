@@ -7,7 +7,12 @@ import { Icon, Pressable, Text } from '@/components/ui';
 import { SHADOWS } from '@/constants/theme';
 import { haptics } from '@/services/haptics';
 
-const ICONS = { Cashier: 'cart', Products: 'cube', Reports: 'stats-chart', More: 'grid' } as const;
+const ICONS = {
+  Cashier: { active: 'cart', idle: 'cart-outline' },
+  Products: { active: 'cube', idle: 'cube-outline' },
+  Reports: { active: 'stats-chart', idle: 'stats-chart-outline' },
+  More: { active: 'grid', idle: 'grid-outline' },
+} as const;
 
 const hasButton = (name: string): name is keyof typeof ICONS => name in ICONS;
 
@@ -42,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 )}
               >
                 <Icon
-                  name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
+                  name={ICONS[name][isActive ? 'active' : 'idle']}
                   size={21}
                   color={isActive ? 'primary-ink' : 'ink-faint'}
                 />

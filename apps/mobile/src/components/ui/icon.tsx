@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { Ionicons } from '@/constants/icons';
 import { TONES, type ColorName, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { BareText } from './bare-text';

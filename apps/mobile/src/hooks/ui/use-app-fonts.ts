@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { FONT_FILES } from '@/constants/font-files';
+import { Ionicons } from '@/constants/icons';
 
 /** True once the fonts have loaded or failed: a till in the system's font still sells. */
 export function useAppFonts(): boolean {
