@@ -71,7 +71,7 @@ async function record<Row extends MoneyRecordRow>(
   const [replaced] = replaces ? await store.find(db, business.id, [replaces]) : [];
   if (replaces && !replaced) throw new RuleError('unknown_money_record', 'replaces');
   if (replaced && replaced.cancelledAt !== null)
-    throw new RuleError('already_corrected', 'replaces');
+    throw new RuleError('already_cancelled', 'replaces');
   if (replaced) await cancel(push, store, replaced, createdAt, null);
 
   const standsAt = at ? Math.min(Date.parse(at), now) : (replaced?.createdAt ?? createdAt);

@@ -261,7 +261,7 @@ describe('corrections', () => {
     server.advance(HOUR);
     await shop.moveMoney('owner', 'cash', 60_000, { replaces });
     const again = { id: randomUUID(), from: 'owner', to: 'cash', amount: 1, replaces };
-    expect((await shop.client.send('money.move', again)).error?.code).toBe('already_corrected');
+    expect((await shop.client.send('money.move', again)).error?.code).toBe('already_cancelled');
     expect(await shop.balance()).toMatchObject({
       money: 60_000,
       capitalParts: { capital: 60_000, opening: 0 },

@@ -107,7 +107,6 @@ export const PROBLEMS = {
   unknown_account: 'This money account does not exist.',
   standard_account: 'Cash, bank and e-wallet take sales, so they cannot be deleted.',
   unknown_money_record: 'This money record does not exist.',
-  already_corrected: 'This record was already cancelled or corrected.',
   unknown_shift: 'This shift does not exist.',
   one_selector_needed: 'Give one of place, account, category, flow and source.',
 

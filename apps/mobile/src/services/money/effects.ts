@@ -57,7 +57,7 @@ function begin(
 ): Pick<MoneyMove, keyof MoneyMove & keyof MoneyCount> {
   const { id, replaces = null } = payload;
   const replaced = replaces ? draft.get(table, replaces) : undefined;
-  if (replaced?.cancelled) throw new RuleError('already_corrected', 'replaces');
+  if (replaced?.cancelled) throw new RuleError('already_cancelled', 'replaces');
   if (replaced) cancel(draft, replaced.id, null);
   const at = new Date(payload.at ?? replaced?.at ?? createdAt).toISOString();
   return { id, businessId, memberId, at, replaces, cancelled: false, cancelReason: null };
