@@ -3,7 +3,7 @@ import type { MemberRow } from '../business/tables';
 import type { Db } from '../db/database';
 import { bulkInsert } from '../db/prepared';
 import type { Tables } from '../db/tables';
-import { eraseBusiness } from '../deletion/erase';
+import { eraseBusiness, requireScrub } from '../deletion/erase';
 import { wasPurged, wasRemoved } from '../deletion/purged';
 import { deleteAccount } from '../deletion/users';
 import { readAccess, type Access } from './access';
@@ -26,7 +26,9 @@ async function repeatDeletions(db: Db, kept: Access, now: number): Promise<void>
   await addRows(db, 'purgedBusinesses', kept.purgedBusinesses);
   await addRows(db, 'removedUsers', kept.removedUsers);
   for (const { id } of await db.selectFrom('businesses').select('id').execute()) {
-    if (await wasPurged(db, id)) await eraseBusiness(db, id);
+    if (!(await wasPurged(db, id))) continue;
+    await eraseBusiness(db, id);
+    await requireScrub(db);
   }
   const { users, members } = await readAccess(db);
   const memberOf = new Map(members.map((member) => [member.userId, member]));

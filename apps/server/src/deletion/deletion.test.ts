@@ -199,3 +199,13 @@ test('one who moved on keeps their name in the old business, until they delete t
   const { photos } = await rowsOf(server.database.db, owner.business.id);
   expect(photos.filter(({ memberId }) => memberId === id)).toEqual([]);
 });
+
+test('leaving an empty business removes its rows, and holds up no other shop for a rewrite', async () => {
+  const server = await testServer();
+  const owner = await openShop(server);
+  const scrub = vi.spyOn(server.database, 'scrub');
+  expect((await owner.request('DELETE', '/business', { password: PASSWORD })).status).toBe(204);
+  await purgeDue(server.database, server.now);
+  expect(Object.values(await rowsOf(server.database.db, owner.business.id)).flat()).toEqual([]);
+  expect(scrub).not.toHaveBeenCalled();
+});

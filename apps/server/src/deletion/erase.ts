@@ -18,7 +18,10 @@ export async function eraseBusiness(db: Db, businessId: string): Promise<void> {
     await sql`delete from ${sql.table(table)} where "businessId" = ${businessId}`.execute(db);
   }
   await notePurge(db, businessId);
+}
 
+/** Has the next purge rewrite the files, which holds up every business while it runs. */
+export async function requireScrub(db: Db): Promise<void> {
   const value = randomUUID();
   await db
     .insertInto('settings')

@@ -1,7 +1,7 @@
 import { DELETION_DAYS } from '@cashier/core';
 import { milliseconds } from 'date-fns';
 import type { Database, Db } from '../db/database';
-import { eraseBusiness } from './erase';
+import { eraseBusiness, requireScrub } from './erase';
 import { removeUser } from './users';
 
 const GRACE_MS = milliseconds({ days: DELETION_DAYS });
@@ -24,6 +24,7 @@ async function purgeBusiness(db: Db, businessId: string, requestedBy: number): P
     .executeTakeFirstOrThrow();
   await removeUser(db, owner);
   await eraseBusiness(db, businessId);
+  await requireScrub(db);
   return true;
 }
 
