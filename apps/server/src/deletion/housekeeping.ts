@@ -3,6 +3,7 @@ import { backUpDaily } from '../backup/kept-copies';
 import { purgeCopies } from '../backup/purge-copies';
 import { sqliteFile, type Storage } from '../db/open';
 import type { App, Services } from '../http/services';
+import { sweepPhotos } from '../media/unused-photos';
 import { purgeDue } from './purge';
 
 export interface HousekeepingOptions {
@@ -58,10 +59,11 @@ export function scheduleHousekeeping(
     return (running = running.then(() => (signal.aborted ? undefined : chore())).catch(report));
   }
 
-  /** Resolves after the purge. The work on the copies goes on beside the sales. */
+  /** Resolves after the purge. The other chores go on beside the sales. */
   function keepHouse(): Promise<void> {
     const purged = inTurn('The purge', purge);
     void inTurn('The purge of the backups', reachCopies);
+    void inTurn('The sweep of unused photos', () => sweepPhotos(database, clock(), signal));
     void inTurn('The daily backup', backUp);
     return purged;
   }

@@ -10,4 +10,6 @@ export interface PhotoRow {
 
 export interface MediaTables {
   photos: PhotoRow;
+  /** Since when nothing has shown a photo, as far as the hourly sweep has seen. */
+  unusedPhotos: { businessId: string; key: string; since: number };
 }

@@ -14,5 +14,6 @@ export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
     .addColumn('unconfirmed', 'bigint', (column) => column.notNull().defaultTo(0))
     .execute();
   await plainTable(db, engine, 'removedUsers', ['idHash'], { idHash: 'text' });
+  await businessTable(db, engine, 'unusedPhotos', ['key'], { key: 'text', since: 'bigint' });
   await sql`create index "photosBySize" on "photos" ("businessId", length("bytes"))`.execute(db);
 }
