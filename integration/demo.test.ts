@@ -26,6 +26,10 @@ it('enters a café whose accounts sign in and whose books are sound', async () =
   expect(report.count).toBeGreaterThan(250);
   expect(report.stockBridge.production).toBeGreaterThan(0);
   expect(report.stockBridge.counts).toBeLessThan(0);
+  const shifts = await owner.get(`/shifts?from=${shiftDate(today, -9)}&to=${today}`);
+  const differences = shifts.items.flatMap(({ difference }) => difference ?? []);
+  expect(differences.length).toBeGreaterThanOrEqual(18);
+  expect(Math.max(...differences.map(Math.abs))).toBeLessThanOrEqual(5_000);
   const { accounts: held, ...balance } = await owner.get('/reports/balance');
   expect(held.filter((account) => account.balance < 0 || !account.countedAt)).toEqual([]);
   for (const line of ['prepaid', 'equipment', 'payables', 'loans', 'deposits', 'tax']) {

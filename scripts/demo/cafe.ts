@@ -35,9 +35,11 @@ export class Cafe {
       if (entry.bundle)
         return ['bundle.save', { id, name, price, items: this.parts(entry.bundle) }];
       const categoryId = categories.find((category) => category.name === entry.category)?.id;
-      const use = { sellable: price > 0, isIngredient: price === 0, lowStockAt: pack };
+      const use = { sellable: 'appeal' in entry, isIngredient: price === 0, lowStockAt: pack };
+      const productIds = entry.addOns?.map((addOn) => this.named(addOn).id);
+      const choices = productIds && [{ name: 'Tambahan', min: 0, max: 2, productIds }];
       const costs = { purchaseCost: entry.cost, extraCostPerUnit: entry.extraCost };
-      const labels = { name, price, unit, barcode, tiers, categoryId };
+      const labels = { name, price, unit, barcode, tiers, choices, categoryId };
       return ['product.save', { id, ...labels, ...use, ...costs, ...this.makeupOf(id) }];
     });
     return [...categories.map((category): Action => ['category.save', category]), ...items];

@@ -2,7 +2,8 @@ import type { LocalDate } from '@cashier/core';
 import type { Action, Cafe } from './cafe';
 import type { Purse } from './purse';
 
-export type Job = 'manager' | 'morning' | 'evening';
+export type Till = 'morning' | 'evening';
+export type Job = 'manager' | Till;
 
 export interface Deed {
   by: Job;
@@ -22,7 +23,8 @@ export interface Day {
   /** The hour that the day has reached. */
   until: number;
   random: () => number;
-  nextNumber: (till: Job) => string;
+  nextNumber: (till: Till) => string;
+  shiftIds: Record<Till, string>;
 }
 
 export const weekdayOf = (date: LocalDate): number => new Date(date).getUTCDay();

@@ -16,6 +16,8 @@ export interface MenuItem {
   bundle?: Parts;
   tiers?: { minQty: number; unitPrice: number }[];
   barcode?: string;
+  /** What can be added to it. These are not sold by themselves. */
+  addOns?: string[];
   /** How often it is ordered, against the others. */
   appeal?: number;
 }
@@ -47,6 +49,8 @@ export const MENU: MenuItem[] = [
   ingredient('Tepung Terigu', 'kg', 13_000, 5),
   ingredient('Mentega', 'kg', 95_000, 1),
   { name: 'Espresso Shot', category: 'Bahan', recipe: { 'Biji Kopi': 0.018 } },
+  { name: 'Tambah Shot', price: 6_000, recipe: { 'Espresso Shot': 1 } },
+  { name: 'Tambah Gula Aren', price: 2_000, recipe: { 'Gula Aren': 0.015 } },
 
   coffee('Es Kopi Susu Aren', 22_000, 26, {
     'Espresso Shot': 1,
@@ -54,7 +58,10 @@ export const MENU: MenuItem[] = [
     'Gula Aren': 0.02,
   }),
   coffee('Americano', 18_000, 11, { 'Espresso Shot': 1 }),
-  coffee('Cappuccino', 25_000, 10, { 'Espresso Shot': 1, 'Susu Segar': 0.18 }),
+  {
+    ...coffee('Cappuccino', 25_000, 10, { 'Espresso Shot': 1, 'Susu Segar': 0.18 }),
+    addOns: ['Tambah Shot', 'Tambah Gula Aren'],
+  },
   coffee('Kopi Tubruk', 12_000, 7, { 'Biji Kopi': 0.014, 'Gula Aren': 0.01 }),
   drink('Es Teh Manis', 8_000, 13, { 'Daun Teh': 0.005, 'Gula Aren': 0.02 }),
   drink('Cokelat Panas', 23_000, 6, { 'Bubuk Cokelat': 0.03, 'Susu Segar': 0.2 }),

@@ -3,9 +3,10 @@ import { monthOf, percentOf, shiftDate, type Money, type Place } from '@cashier/
 import type { SaleTerms } from '../../apps/server/src/testing/bookkeeper';
 import type { Action } from './cafe';
 import { pick, weekdayOf, type Day, type Deed } from './day';
-import { DELIVERY_APP, QRIS_FEE_PCT, type Person } from './purse';
+import { FLOAT } from './drawer';
+import { DELIVERY_APP, QRIS_FEE_PCT, SAFE, type Person } from './purse';
 
-const FLOAT = 1_500_000;
+const KEPT_IN_SAFE = 1_500_000;
 const REGULARS: Person[] = [
   'Kantor Notaris',
   'Kantor Notaris',
@@ -27,8 +28,8 @@ const MONTHLY_BILLS = [
 
 const record = (kind: Action[0], fields: object): Action => [kind, { id: randomUUID(), ...fields }];
 const spend = (fields: object): Action => record('expense.save', fields);
-const count = (accountId: string, counted: number, asLoss = false): Action =>
-  record('money.count', { accountId, counted, asLoss });
+const count = (accountId: string, counted: number): Action =>
+  record('money.count', { accountId, counted });
 const move = (from: Place, to: Place, amount: number, rest = {}): Action[] =>
   amount > 0 ? [record('money.move', { from, to, amount, ...rest })] : [];
 const byManager = (hour: number, actions: Action[]): Deed[] =>
@@ -60,6 +61,7 @@ function openBooks({ purse, date }: Day): Action[] {
   const before = (months: number) => ({ date: monthOf(date, -months).from, paidFrom: 'opening' });
   return [
     count('cash', FLOAT),
+    count(SAFE.id, KEPT_IN_SAFE),
     count('bank', 14_000_000),
     count('ewallet', 0),
     count(DELIVERY_APP.id, 0),
@@ -107,14 +109,14 @@ function weekly({ purse, date, daysLeft }: Day): Action[] {
   };
   const byWeekday: Record<number, () => Action[]> = {
     1: () => [
-      ...move('cash', 'bank', roundDown(purse.held('cash') - FLOAT, 100_000), {
+      ...move(SAFE.id, 'bank', roundDown(purse.held(SAFE.id) - KEPT_IN_SAFE, 100_000), {
         note: 'Setor tunai',
       }),
       ...move('ewallet', 'bank', purse.held('ewallet')),
       ...move(DELIVERY_APP.id, 'bank', purse.held(DELIVERY_APP.id), { fee: 2_500 }),
     ],
     2: () => [
-      spend({ date, category: 'Gas', amount: 210_000, note: 'Tabung 12 kg', paidFrom: 'cash' }),
+      spend({ date, category: 'Gas', amount: 210_000, note: 'Tabung 12 kg', paidFrom: SAFE.id }),
     ],
     3: () => [
       spend({
@@ -130,8 +132,8 @@ function weekly({ purse, date, daysLeft }: Day): Action[] {
     5: () => [
       ...settle('Kantor Notaris', 'bank'),
       ...settle('Mbak Dewi', 'ewallet'),
-      ...settle('Pak Joko', 'cash', 0.7),
-      ...(daysLeft > 30 ? settle('Mas Bayu', 'cash') : []),
+      ...settle('Pak Joko', SAFE.id, 0.7),
+      ...(daysLeft > 30 ? settle('Mas Bayu', SAFE.id) : []),
     ],
     6: () => move('bank', 'owner', 1_500_000, { note: 'Belanja rumah' }),
   };
@@ -152,9 +154,9 @@ function once({ purse, date, daysLeft }: Day): Action[] {
       }),
     ];
   }
-  if (daysLeft === 6) return move('income', 'cash', 85_000, { note: 'Jual minyak jelantah' });
+  if (daysLeft === 6) return move('income', SAFE.id, 85_000, { note: 'Jual minyak jelantah' });
   return daysLeft === 2
-    ? move(purse.placeOf('Arisan RT 04'), 'cash', 300_000, { note: 'DP konsumsi' })
+    ? move(purse.placeOf('Arisan RT 04'), SAFE.id, 300_000, { note: 'DP konsumsi' })
     : [];
 }
 
@@ -170,12 +172,4 @@ export function morningMoney(day: Day): Deed[] {
       ...due.flatMap(({ place, amount }) => move('bank', place, amount)),
     ]),
   ];
-}
-
-/** On Sunday night the drawer is counted, and is a little off. */
-export function countDrawer({ purse, date, random }: Day): Deed[] {
-  if (weekdayOf(date) !== 0) return [];
-  return byManager(21.75, [
-    count('cash', roundDown(purse.held('cash') - 6_000 * random(), 500), true),
-  ]);
 }

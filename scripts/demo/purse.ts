@@ -18,6 +18,8 @@ export const DELIVERY_APP = {
   method: 'ewallet',
   feePct: 20,
 };
+/** Each shift's takings go here, and whatever is bought for cash is paid from it. */
+export const SAFE = { id: randomUUID(), name: 'Brankas', method: null };
 
 const PEOPLE = {
   'Kantor Notaris': 'customer',
@@ -33,7 +35,7 @@ const PEOPLE = {
 
 export type Person = keyof typeof PEOPLE;
 
-/** The café's people, and where its money should be. A debit is positive. */
+/** The café's people, and where its money should be, but for the drawer's differences. A debit is positive. */
 export class Purse {
   private readonly ids = new Map(Object.keys(PEOPLE).map((name) => [name, randomUUID()]));
   private readonly balances = new Map<Place, number>();
@@ -57,6 +59,7 @@ export class Purse {
     return [
       ['account.save', { id: 'ewallet', feePct: QRIS_FEE_PCT }],
       ['account.save', DELIVERY_APP],
+      ['account.save', SAFE],
       ...Object.entries(PEOPLE).map(([name, kind]): Action => [
         'contact.save',
         { id: this.ids.get(name), name, kind },
@@ -70,6 +73,7 @@ export class Purse {
     const voided = actions.filter(([kind]) => kind === 'sale.void').map(idOf);
     for (const [kind, payload] of actions.filter((action) => !voided.includes(idOf(action)))) {
       if (kind === 'sale.create') this.sell(payload as Payload<typeof kind>, date);
+      if (kind === 'sale.refund') this.add('cash', -(payload as Payload<typeof kind>).amount);
       if (kind === 'stock.purchase') this.buy(payload as Payload<typeof kind>);
       if (kind === 'expense.save') {
         const { paidFrom, amount = 0 } = payload as Payload<typeof kind>;

@@ -7,7 +7,7 @@ import type { Client } from '../../apps/server/src/testing/client';
 import { httpTarget } from '../../apps/server/src/testing/http-target';
 import { addStaff, PASSWORD, signUp } from '../../apps/server/src/testing/shop';
 import { Cafe } from './cafe';
-import type { Job } from './day';
+import type { Job, Till } from './day';
 import { Purse } from './purse';
 import { TAX_RATE_PCT, tradingDay } from './trading-day';
 
@@ -57,10 +57,11 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
   await owner.apply('business.update', {
     address: 'Jl. Melati 12, Yogyakarta',
     receiptFooter: 'Terima kasih, sampai jumpa lagi!',
+    useShifts: true,
   });
   const staff = await hireStaff(owner, tag);
   const tills = { morning: await openTill(staff.morning), evening: await openTill(staff.evening) };
-  const nextNumber = (job: Job): string => (job === 'morning' ? tills.morning : tills.evening)();
+  const nextNumber = (till: Till): string => tills[till]();
 
   const now = Date.now();
   const to = dayAt(now, TIME_ZONE);
@@ -86,6 +87,7 @@ export async function seedDemoCafe(url: string, { days = 90, tag = '' } = {}): P
       until,
       random,
       nextNumber,
+      shiftIds: { morning: randomUUID(), evening: randomUUID() },
     })) {
       if (turns.at(-1)?.by !== deed.by) turns.push({ by: deed.by, items: [] });
       const at = start + Math.floor(deed.hour * millisecondsInHour);

@@ -3,9 +3,10 @@ import { priceForQuantity, shiftDate, type Money, type Quantity } from '@cashier
 import { salePayloadOf, type Line } from '../../apps/server/src/testing/bookkeeper';
 import type { Action, Entry } from './cafe';
 import { pick, weekdayOf, type Day, type Deed, type Job } from './day';
+import { runDrawer } from './drawer';
 import { SUPPLIERS, type Parts } from './menu';
-import { countDrawer, morningMoney, paymentTerms } from './money-day';
-import type { Person } from './purse';
+import { morningMoney, paymentTerms } from './money-day';
+import { SAFE, type Person } from './purse';
 
 export const TAX_RATE_PCT = 10;
 
@@ -22,9 +23,11 @@ function ordersOf(day: Day): Order[] {
   const length = Math.round((32 + 12 * day.progress + 10 * day.random()) * weekendLift);
   return Array.from({ length }, () => {
     const entries = Array.from({ length: pick(day, [1, 1, 1, 2, 2, 3]) }, () => pick(day, menu));
-    return [...new Set(entries)].map((entry) => {
+    return [...new Set(entries)].flatMap((entry): Order => {
       const isBulk = entry.tiers && day.random() < 0.08;
-      return [entry, isBulk ? 6 : pick(day, [1, 1, 1, 1, 2])];
+      const qty = isBulk ? 6 : pick(day, [1, 1, 1, 1, 2]);
+      const addOns = (entry.addOns ?? []).filter(() => day.random() < 0.2);
+      return [entry, ...addOns.map((name) => day.cafe.named(name))].map((each) => [each, qty]);
     });
   });
 }
@@ -42,7 +45,7 @@ function invoicesFor(day: Day, goods: readonly { entry: Entry; qty: number }[]):
     const [name, termDays] = [supplier.name as Person, supplier.termDays];
     const terms = termDays
       ? { paidFrom: day.purse.placeOf(name), dueDate: shiftDate(day.date, termDays) }
-      : { paidFrom: 'cash' };
+      : { paidFrom: SAFE.id };
     const invoice = { id: randomUUID(), supplierId: day.purse.idOf(name), lines, ...terms };
     return lines.length > 0 ? [['stock.purchase', invoice]] : [];
   });
@@ -83,13 +86,17 @@ function restock(day: Day, orders: readonly Order[]): Deed[] {
 
 function sell(day: Day, order: Order, hour: number): Deed[] {
   const by = hour < 14 ? 'morning' : 'evening';
-  const lines = order.map(([{ id, name, price = 0, tiers, bundle }, qty]): Line => {
+  let parentId = '';
+  const lines = order.map(([{ id, name, price = 0, tiers, bundle, appeal }, qty]): Line => {
     const prices = { price, tiers } as Parameters<typeof priceForQuantity>[0];
     const unitPrice: Money = priceForQuantity(prices, qty as Quantity).unitPrice;
-    return [{ id, name, price, isBundle: bundle !== undefined }, qty, unitPrice];
+    // An add-on comes after the line that it belongs to.
+    const fields = appeal ? { id: (parentId = randomUUID()) } : { parentId };
+    return [{ id, name, price, isBundle: bundle !== undefined }, qty, unitPrice, fields];
   });
   const discount = day.random() < 0.07 ? 5_000 : 0;
-  const terms = { number: day.nextNumber(by), discount, taxRatePct: TAX_RATE_PCT };
+  const shiftId = day.shiftIds[by];
+  const terms = { number: day.nextNumber(by), shiftId, discount, taxRatePct: TAX_RATE_PCT };
   const { total } = salePayloadOf(lines, terms);
   const sale = salePayloadOf(lines, { ...terms, ...paymentTerms(day, total) });
 
@@ -100,7 +107,13 @@ function sell(day: Day, order: Order, hour: number): Deed[] {
   }
   const takes = day.cafe.takenBy(order.map(([entry, qty]) => [partsOf(entry), qty]));
   for (const [id, qty] of takes) day.cafe.shelve(id, -qty);
-  return deeds;
+  if (sale.paymentMethod !== 'cash' || day.random() > 0.012) return deeds;
+  const refund = {
+    ...{ id: randomUUID(), saleId: sale.id, amount: total, method: 'cash', shiftId },
+    lines: sale.lines.map(({ id, qty }) => ({ lineId: id, qty, restock: false })),
+    reason: pick(day, ['Terlalu lama menunggu', 'Rasa tidak sesuai']),
+  };
+  return [...deeds, { by: 'manager', hour, action: ['sale.refund', refund] }];
 }
 
 /** On Sunday night the fresh goods are counted, and some have spoiled. */
@@ -127,11 +140,16 @@ function workShift({ random }: Day, by: Job, start: number): Deed[] {
 /** What the staff did on one day, in order. */
 export function tradingDay(day: Day): Deed[] {
   const orders = ordersOf(day);
-  const hours = orders.map(() => pick(day, BUSY_HOURS) + day.random()).sort((a, b) => a - b);
+  const hours = orders
+    .map(() => pick(day, BUSY_HOURS) + 0.01 + 0.98 * day.random())
+    .sort((a, b) => a - b);
+  const preparing = [...morningMoney(day), ...restock(day, orders)];
+  const selling = orders.flatMap((order, index) => sell(day, order, hours[index] ?? 0));
   const deeds = [
-    ...morningMoney(day),
-    ...restock(day, orders),
-    ...orders.flatMap((order, index) => sell(day, order, hours[index] ?? 0)),
+    ...preparing,
+    ...selling,
+    ...runDrawer(day, 'morning', 7, selling),
+    ...runDrawer(day, 'evening', 14, selling),
     ...countFreshGoods(day),
     ...workShift(day, 'manager', 6),
     ...workShift(day, 'morning', 7),
@@ -141,12 +159,5 @@ export function tradingDay(day: Day): Deed[] {
     deeds.map(({ action }) => action),
     day.date,
   );
-  const counts = countDrawer(day);
-  day.purse.follow(
-    counts.map(({ action }) => action),
-    day.date,
-  );
-  return [...deeds, ...counts]
-    .filter(({ hour }) => hour <= day.until)
-    .sort((a, b) => a.hour - b.hour);
+  return deeds.filter(({ hour }) => hour <= day.until).sort((a, b) => a.hour - b.hour);
 }
