@@ -75,6 +75,11 @@ export default defineConfig(
           message:
             'Set keyboardShouldPersistTaps="handled", or on a phone the first tap only closes the keyboard.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: 'A phone cannot draw text outside a Text, not even a space.',
+        },
       ],
       ...forbidImports(
         {

@@ -23,7 +23,6 @@ export function DeactivatedScreen({
       {count > 0 && <Banner tone="warn" message={t('auth.deactivated.unsent', { count })} />}
       {state === 'deactivated' && (
         <>
-          {' '}
           <Button
             icon="ticket-outline"
             label={t('auth.deactivated.toJoin')}
