@@ -21,7 +21,7 @@ export interface Till {
   skewMs: number;
 }
 
-export interface ConfirmedSale {
+interface ConfirmedSale {
   cart: PaidCart;
   number: string;
   memberId: string;

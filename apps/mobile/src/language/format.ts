@@ -41,7 +41,7 @@ const DATE_PATTERNS = {
 export type DateStyle = keyof typeof DATE_PATTERNS;
 type Instant = string | number;
 
-export interface FormatSettings {
+interface FormatSettings {
   language: Language;
   currency: string;
   utcOffsetMinutes: UtcOffsetMinutes;

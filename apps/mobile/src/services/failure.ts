@@ -11,7 +11,7 @@ import {
  * `offline` and `timeout`: no answer came. `server`: a 5xx, or an answer that is not our
  * server's. `refused`: any other refusal. `signed_out`: the sign-in has ended.
  */
-export type ApiErrorReason = 'offline' | 'timeout' | 'server' | 'refused' | 'signed_out';
+type ApiErrorReason = 'offline' | 'timeout' | 'server' | 'refused' | 'signed_out';
 
 export class ApiError extends Error {
   readonly reason: ApiErrorReason;

@@ -1,4 +1,4 @@
-export interface Listeners<Event> {
+interface Listeners<Event> {
   /** Returns the function that stops listening. */
   add(listener: (event: Event) => void): () => void;
   emit(event: Event): void;

@@ -1,4 +1,4 @@
-export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in the order given. */
 export function takeTurns(): InTurn {

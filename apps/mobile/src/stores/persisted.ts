@@ -3,7 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { ValueSpec } from '@/services/storage/values';
 import { device } from './device';
 
-export type PersistedStore<Data> = UseBoundStore<StoreApi<Data>> & {
+type PersistedStore<Data> = UseBoundStore<StoreApi<Data>> & {
   /** Waits for the latest change to be stored, and rejects if that failed. */
   saved(): Promise<void>;
 };

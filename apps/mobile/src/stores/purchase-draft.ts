@@ -25,7 +25,7 @@ const draft = z.object({
   dueDate: text.nullable().optional(),
 });
 
-export type DraftedLine = z.infer<typeof line>;
+type DraftedLine = z.infer<typeof line>;
 export type PurchaseDraft = z.infer<typeof draft>;
 
 /** The purchase that is being typed, as far as it has come. */

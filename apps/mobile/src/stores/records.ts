@@ -13,6 +13,7 @@ import {
   type Product,
   type Quantity,
   type Sale,
+  type Shift,
   type StockRecord,
 } from '@cashier/core';
 import { useSyncExternalStore } from 'react';
@@ -48,6 +49,8 @@ export const useContacts = (): readonly Contact[] => useList(records.contacts);
 /** Only those that were saved: core's `allMoneyAccounts` adds the standard ones. */
 export const useSavedAccounts = (): readonly MoneyAccount[] => useList(records.accounts);
 export const useBalances = (): readonly PlaceBalance[] => useList(records.balances);
+/** Those of every device that are open, or closed in the last 7 days. */
+export const useShifts = (): readonly Shift[] => useList(records.shifts);
 export const useAttendance = (): readonly Attendance[] => useList(records.attendance);
 
 export const useProduct = (id: Id): Product | undefined => useRow(records.products, id);
@@ -55,6 +58,7 @@ export const useBundle = (id: Id): Bundle | undefined => useRow(records.bundles,
 export const useCategory = (id: Id): Category | undefined => useRow(records.categories, id);
 export const useMember = (id: Id): Member | undefined => useRow(records.members, id);
 export const useSale = (id: Id): Sale | undefined => useRow(records.sales, id);
+export const useShift = (id: Id): Shift | undefined => useRow(records.shifts, id);
 export const useContact = (id: Id): Contact | undefined => useRow(records.contacts, id);
 export const useCoversAnswer = (categoryKey: string): CoversAnswer | undefined =>
   useRow(records.coversAnswers, categoryKey);

@@ -13,8 +13,6 @@ import { host } from '@/services/platform/host';
 import type { SessionState } from '@/services/auth/session';
 import { device } from './device';
 
-export type { Phase, SessionState } from '@/services/auth/session';
-
 export const { api } = device.signIns;
 export const { invite, withdrawInvitation, changePassword } = api;
 export const { canSetServerAddress } = host;

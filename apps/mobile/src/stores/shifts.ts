@@ -8,18 +8,10 @@ import { useBusiness } from './session';
 
 const { onChange, records } = device.view;
 
-export const deviceId = device.installation.id;
 export const openShift = (): Shift | undefined => openShiftOf(device);
 
 /** The one on this device, whoever opened it. */
 export const useOpenShift = (): Shift | undefined => useSyncExternalStore(onChange, openShift);
-
-/** Those of every device that are open, or closed in the last 7 days. */
-export const useShifts = (): readonly Shift[] =>
-  useSyncExternalStore(onChange, records.shifts.list);
-
-export const useShift = (id: string | null | undefined): Shift | undefined =>
-  useSyncExternalStore(onChange, () => (id ? records.shifts.get(id) : undefined));
 
 export const useIsAnyShiftOpen = (): boolean =>
   useSyncExternalStore(onChange, () => records.shifts.list().some(({ closedAt }) => !closedAt));
@@ -38,7 +30,7 @@ const slipSchema = z.object({
   amount: moneyFigure,
 });
 
-export type Slip = z.infer<typeof slipSchema>;
+type Slip = z.infer<typeof slipSchema>;
 
 /** A cashier pulls no expenses, so the device notes the cash in and out that they enter. */
 export const useSlips = createPersistedStore<{ slips: Slip[] }>({

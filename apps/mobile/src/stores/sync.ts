@@ -9,6 +9,8 @@ export function useSync<Slice>(select: (status: SyncStatus) => Slice): Slice {
   return useStore(device.sync.status, select);
 }
 
+export const useIsCutOff = (): boolean => useSync(({ online, reachable }) => !online || !reachable);
+
 /** How many changes to this business the device has yet to send, whoever made them. */
 export function useUnsentCount(kinds?: readonly ItemKind[]): number {
   return useSync(() => {

@@ -1,4 +1,5 @@
 import type { Quantity } from '../numbers/quantity';
+import { besideCount, type SideOfCount } from '../time/beside-count';
 import { localDateAt, shiftDate, startOfLocalDate, type LocalDate } from '../time/periods';
 import type { UtcOffsetMinutes } from '../time/utc-offset';
 import type { LastCount, StockRecordKind } from './records';
@@ -43,8 +44,8 @@ export interface KnownCount extends Partial<LastCount> {
 export interface OrderDoubt {
   /** The earliest first. */
   counts: KnownCount[];
-  times: Record<'before' | 'after', number | undefined>;
-  asDated: 'before' | 'after';
+  times: Record<SideOfCount, number | undefined>;
+  asDated: SideOfCount;
 }
 
 function explainsSurplus({ at, change, isOpening, delivered }: KnownCount, time: number): boolean {
@@ -58,14 +59,15 @@ export function doubtAboutOrder(
   now: number,
   known: readonly KnownCount[],
 ): OrderDoubt | undefined {
-  const timeOf = (count: KnownCount | undefined): number => Date.parse(count?.at ?? '');
+  const timeOf = (count: KnownCount): number => Date.parse(count.at);
   const inOrder = [...known].sort((a, b) => timeOf(a) - timeOf(b));
-  const later = inOrder.filter((count) => at !== undefined && timeOf(count) > at);
-  if (later.length > 0) {
-    const times = { before: at, after: timeOf(later.at(-1)) + 1 };
-    return { counts: later, times, asDated: 'before' };
+  const last = inOrder.at(-1);
+  if (last && at !== undefined && timeOf(last) > at) {
+    const times = { before: at, after: besideCount(at, 'after', last.at) };
+    return { counts: inOrder.filter((count) => timeOf(count) > at), times, asDated: 'before' };
   }
   const counts = inOrder.filter((count) => explainsSurplus(count, at ?? now));
-  if (counts.length === 0) return undefined;
-  return { counts, times: { before: timeOf(counts[0]) - 1, after: at }, asDated: 'after' };
+  if (!counts[0]) return undefined;
+  const before = besideCount(at ?? now, 'before', counts[0].at);
+  return { counts, times: { before, after: at }, asDated: 'after' };
 }

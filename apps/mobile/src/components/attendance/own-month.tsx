@@ -1,22 +1,14 @@
 import { monthOf, type LocalDate } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  Card,
-  EmptyState,
-  IconButton,
-  ListRow,
-  LoadingState,
-  RowGroup,
-  Text,
-} from '@/components/ui';
+import { MonthStepper } from '@/components/reports/stepper';
+import { PartialBanner } from '@/components/sync/partial-banner';
+import { Card, EmptyState, ListRow, LoadingState, RowGroup } from '@/components/ui';
 import { useAttendanceIn } from '@/hooks/attendance/use-attendance-in';
 import { useFormat } from '@/hooks/language/use-format';
 import { today, useMe } from '@/stores/session';
 import { ClockTimes, StatusBadge } from './day-parts';
 import { DaySheet } from './day-sheet';
-import { PartialBanner } from './partial-banner';
 import { StatusCounts } from './status-counts';
 
 /** A cashier's own days, which are all that the server gives them. */
@@ -32,26 +24,10 @@ export function OwnMonth(): ReactElement {
   return (
     <>
       <Card>
-        <View className="flex-row items-center gap-2">
-          <IconButton
-            variant="tinted"
-            icon="chevron-back"
-            label={t('attendance.previousMonth')}
-            onPress={() => setMonth(monthOf(month.from, -1))}
-          />
-          <Text weight="semibold" className="flex-1 text-center">
-            {format.date(month.from, 'month')}
-          </Text>
-          <IconButton
-            variant="tinted"
-            icon="chevron-forward"
-            label={t('attendance.nextMonth')}
-            onPress={() => setMonth(monthOf(month.from, 1))}
-          />
-        </View>
+        <MonthStepper month={month} onChange={setMonth} />
         <StatusCounts days={days} />
       </Card>
-      {isPartial && <PartialBanner onRetry={refetch} />}
+      {isPartial && <PartialBanner message={t('attendance.partial')} onRetry={refetch} />}
       {days.length > 0 && (
         <RowGroup>
           {days.map((day) => (

@@ -2,6 +2,7 @@ import { dateField, shiftDate } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PartialBanner } from '@/components/sync/partial-banner';
 import {
   Card,
   DateInput,
@@ -19,7 +20,6 @@ import { useMembers } from '@/stores/records';
 import { today } from '@/stores/session';
 import { ClockTimes, StatusBadge } from './day-parts';
 import { DaySheet } from './day-sheet';
-import { PartialBanner } from './partial-banner';
 import { StatusCounts } from './status-counts';
 
 /** The daily grid. Days to come are there too, for marking leave ahead. */
@@ -66,7 +66,7 @@ export function TeamDay(): ReactElement {
         </View>
         <StatusCounts days={days} />
       </Card>
-      {isPartial && <PartialBanner onRetry={refetch} />}
+      {isPartial && <PartialBanner message={t('attendance.partial')} onRetry={refetch} />}
       {isLoading ? (
         <LoadingState />
       ) : (

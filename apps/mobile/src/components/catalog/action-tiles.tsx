@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Text, TintedIcon, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 
-export interface ActionTile {
+interface ActionTile {
   label: string;
   icon: IconName;
   tone: Tone;

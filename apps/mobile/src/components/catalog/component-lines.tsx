@@ -17,7 +17,7 @@ import { Badge, Divider, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useProduct } from '@/stores/records';
 
-export interface DraftLine {
+interface DraftLine {
   productId: string;
   qty: number | null;
 }

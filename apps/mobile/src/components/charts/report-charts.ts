@@ -61,7 +61,7 @@ function shortAmount(amount: number, { t, format }: Wording): string {
   return scale ? t(`reports.scale.${scale}`, { number }) : number;
 }
 
-export interface Timeline {
+interface Timeline {
   grain: Grain;
   buckets: Bucket[];
 }

@@ -2,6 +2,7 @@ import { needsRestocking, stockLevel } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/ui';
+import { firstFew } from '@/language/first-few';
 import { useOpenTab } from '@/navigation/hooks';
 import { useProducts } from '@/stores/records';
 
@@ -11,8 +12,10 @@ export function RestockCard(): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const low = useProducts().filter((item) => !item.archived && needsRestocking(stockLevel(item)));
-  const names = low.slice(0, NAMES_SHOWN).map(({ name }) => name);
-  if (low.length > NAMES_SHOWN) names.push('…');
+  const names = firstFew(
+    low.map(({ name }) => name),
+    NAMES_SHOWN,
+  );
 
   return (
     <Card flush edge={low.length > 0 ? 'warn' : 'good'}>

@@ -1,24 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordDialog } from '@/components/auth/password-dialog';
-import { Banner, ListRow, toast } from '@/components/ui';
+import { Banner, DialogRow, toast } from '@/components/ui';
 import { useOwnUnsent } from '@/stores/own-unsent';
 import { deleteAccount } from '@/stores/session';
 
 export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation();
-  const [isAsking, setAsking] = useState(false);
   return (
-    <>
-      <ListRow
-        icon="trash-outline"
-        tone="bad"
-        title={t('deletion.title')}
-        subtitle={t('deletion.account.help')}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && <DeleteAccountDialog onClose={() => setAsking(false)} />}
-    </>
+    <DialogRow
+      icon="trash-outline"
+      tone="bad"
+      title={t('deletion.title')}
+      subtitle={t('deletion.account.help')}
+    >
+      {(onClose) => <DeleteAccountDialog onClose={onClose} />}
+    </DialogRow>
   );
 }
 

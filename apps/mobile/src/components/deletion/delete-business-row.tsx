@@ -1,29 +1,27 @@
 import { DELETION_DAYS } from '@cashier/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordDialog } from '@/components/auth/password-dialog';
-import { ListRow } from '@/components/ui';
+import { DialogRow } from '@/components/ui';
 import { requestDeletion, useBusiness, useReadOnly } from '@/stores/session';
 
 export function DeleteBusinessRow(): ReactElement {
   const { t } = useTranslation();
   const { name } = useBusiness();
   const isRequested = useReadOnly();
-  const [isAsking, setAsking] = useState(false);
   return (
-    <>
-      <ListRow
-        icon="trash-outline"
-        tone="bad"
-        title={t('deletion.title')}
-        subtitle={
-          isRequested
-            ? t('deletion.business.requested')
-            : t('deletion.business.help', { days: DELETION_DAYS })
-        }
-        onPress={isRequested ? undefined : () => setAsking(true)}
-      />
-      {isAsking && (
+    <DialogRow
+      icon="trash-outline"
+      tone="bad"
+      title={t('deletion.title')}
+      subtitle={
+        isRequested
+          ? t('deletion.business.requested')
+          : t('deletion.business.help', { days: DELETION_DAYS })
+      }
+      disabled={isRequested}
+    >
+      {(onClose) => (
         <PasswordDialog
           tone="bad"
           icon="trash-outline"
@@ -31,9 +29,9 @@ export function DeleteBusinessRow(): ReactElement {
           message={t('deletion.business.message', { days: DELETION_DAYS })}
           confirmLabel={t('deletion.business.confirm')}
           onConfirm={requestDeletion}
-          onClose={() => setAsking(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    </DialogRow>
   );
 }

@@ -1,23 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordDialog } from '@/components/auth/password-dialog';
-import { ListRow } from '@/components/ui';
+import { DialogRow } from '@/components/ui';
 import { leaveEmptyBusiness, useBusiness } from '@/stores/session';
 
 export function LeaveBusinessRow(): ReactElement {
   const { t } = useTranslation();
   const { name } = useBusiness();
-  const [isAsking, setAsking] = useState(false);
   return (
-    <>
-      <ListRow
-        icon="exit-outline"
-        tone="warn"
-        title={t('deletion.empty.row')}
-        subtitle={t('deletion.empty.help')}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
+    <DialogRow
+      icon="exit-outline"
+      tone="warn"
+      title={t('deletion.empty.row')}
+      subtitle={t('deletion.empty.help')}
+    >
+      {(onClose) => (
         <PasswordDialog
           tone="bad"
           icon="exit-outline"
@@ -25,9 +22,9 @@ export function LeaveBusinessRow(): ReactElement {
           message={t('deletion.empty.message')}
           confirmLabel={t('deletion.empty.confirm')}
           onConfirm={leaveEmptyBusiness}
-          onClose={() => setAsking(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    </DialogRow>
   );
 }

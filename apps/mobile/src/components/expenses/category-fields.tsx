@@ -1,9 +1,8 @@
 import { expenseCategoryKey, soundsLikeStock } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { Banner, Chip, FieldFrame, Input } from '@/components/ui';
+import { Banner, Chip, ChipGroup, FieldFrame, Input } from '@/components/ui';
 import { useExpenseCategories } from '@/hooks/expenses/use-expenses';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ExpenseForm } from './expense-form';
@@ -26,11 +25,7 @@ export function CategoryFields({ control }: Pick<ExpenseForm, 'control'>): React
   return (
     <>
       <FieldFrame label={t('expenses.category')} error={isTyping ? undefined : error}>
-        <View
-          role="radiogroup"
-          aria-label={t('expenses.category')}
-          className="flex-row flex-wrap gap-x-2"
-        >
+        <ChipGroup label={t('expenses.category')}>
           {categories.map((name) => (
             <Chip
               key={name}
@@ -47,7 +42,7 @@ export function CategoryFields({ control }: Pick<ExpenseForm, 'control'>): React
             selected={isTyping}
             onPress={() => isTyping || choose('', true)}
           />
-        </View>
+        </ChipGroup>
       </FieldFrame>
       {isTyping && (
         <Input

@@ -1,9 +1,9 @@
-import { dateField, shiftDate, type Expense, type LocalDate } from '@cashier/core';
+import { countNear, dateField, shiftDate, type Expense, type LocalDate } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form';
-import { countNear, CountOrder } from '@/components/money/count-order';
+import { CountOrder } from '@/components/money/count-order';
 import { useFormat } from '@/hooks/language/use-format';
 import { expenseTime } from '@/services/money/bookings';
 import { useBalances } from '@/stores/records';
@@ -28,7 +28,9 @@ export function DateFields({
   const [typed, paidFrom] = useWatch({ control, name: ['date', 'paidFrom'] });
   const date = dateField.safeParse(typed).data ?? today;
   const isPlacedAnew = date !== expense?.date || paidFrom !== expense.paidFrom;
-  const count = isPlacedAnew ? countNear(balances, [paidFrom], date, format) : undefined;
+  const count = isPlacedAnew
+    ? countNear(balances, [paidFrom], date, format.utcOffsetMinutes)
+    : undefined;
 
   // An expense has no time of its own, so only a later date can put it after the count.
   const standsAfter = (day: LocalDate, countedAt: string): boolean =>

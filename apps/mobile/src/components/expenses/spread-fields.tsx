@@ -2,9 +2,8 @@ import { expenseFields, expenseParts, readyCategoryOf, type Expense } from '@cas
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateField, QuantityField } from '@/components/form';
-import { Banner, Chip, ChipRow, Folded, SwitchRow } from '@/components/ui';
+import { Banner, Chip, ChipGroup, Folded, SwitchRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useToday } from '@/stores/session';
 import type { ExpenseForm } from './expense-form';
@@ -67,19 +66,17 @@ export function SpreadFields({
       summary={t('expenses.spread.once')}
       isForcedOpen={way !== 'once' || readyCategoryOf(category) === 'equipment'}
     >
-      <View role="radiogroup" aria-label={title}>
-        <ChipRow wrap>
-          {(Object.keys(USUAL_MONTHS) as Way[]).map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={t(`expenses.spread.${each}`)}
-              selected={each === way}
-              onPress={() => choose(each)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <ChipGroup label={title}>
+        {(Object.keys(USUAL_MONTHS) as Way[]).map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={t(`expenses.spread.${each}`)}
+            selected={each === way}
+            onPress={() => choose(each)}
+          />
+        ))}
+      </ChipGroup>
       {way !== 'once' && (
         <>
           <QuantityField

@@ -1,8 +1,7 @@
 import type { LocalDate } from '@cashier/core';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
-import { Chip, DateInput, FieldFrame, SwitchRow, type Option } from '@/components/ui';
+import { Chip, ChipGroup, DateInput, FieldFrame, SwitchRow, type Option } from '@/components/ui';
 import { useBoundField, type BoundProps } from './use-zod-form';
 
 interface LabelledProps<Values extends FieldValues, Output> extends BoundProps<Values, Output> {
@@ -25,7 +24,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   const { value, onChange, error } = useBoundField({ control, name });
   return (
     <FieldFrame error={error} {...frame}>
-      <View role="radiogroup" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
+      <ChipGroup label={frame.label}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -37,7 +36,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }

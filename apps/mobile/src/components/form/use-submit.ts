@@ -11,7 +11,7 @@ import { toFailure } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { hasField, WORDED } from './use-zod-form';
 
-export interface Submission {
+interface Submission {
   submit: () => void;
   busy: boolean;
   /** Why the last attempt failed, when no field can say so. */

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 
 /** What every signed-in screen shows besides its own content. */
-export interface Shell {
+interface Shell {
   userName?: string;
   /** In the header. */
   badge?: ReactNode;

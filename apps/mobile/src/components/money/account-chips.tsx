@@ -1,8 +1,7 @@
 import type { Place } from '@cashier/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, FieldFrame } from '@/components/ui';
+import { Chip, ChipGroup, FieldFrame } from '@/components/ui';
 import { useAccounts } from '@/hooks/money/use-accounts';
 
 interface AccountChipsProps {
@@ -34,7 +33,7 @@ export function AccountChips({
   ];
   return (
     <FieldFrame {...frame}>
-      <View role="radiogroup" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
+      <ChipGroup label={frame.label}>
         {options.map(({ id, label }) => (
           <Chip
             key={id}
@@ -45,7 +44,7 @@ export function AccountChips({
           />
         ))}
         {children}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }

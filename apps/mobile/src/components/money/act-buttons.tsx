@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useReadOnly } from '@/stores/session';
 import { ACT_LOOKS } from './act-looks';
 
-export type OfferedAct = NamedAct | 'count' | 'expense';
+type OfferedAct = NamedAct | 'count' | 'expense';
 
 interface ActButtonsProps {
   acts: readonly OfferedAct[];

@@ -2,7 +2,7 @@ import { negateMoney, type ContactKind, type Money } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/language/format';
 
-export type DebtSide = 'open' | 'ahead' | 'settled';
+type DebtSide = 'open' | 'ahead' | 'settled';
 
 export const sideOfDebt = (balance: Money): DebtSide =>
   balance === 0 ? 'settled' : balance > 0 ? 'open' : 'ahead';

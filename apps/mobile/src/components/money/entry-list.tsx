@@ -1,6 +1,7 @@
 import { placeKindOf, totalOf, type LocalDate, type Place } from '@cashier/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PartialBanner } from '@/components/sync/partial-banner';
 import { Banner, Box, Button, Card, EmptyState, List, SectionTitle } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useEntries } from '@/hooks/money/use-entries';
@@ -80,12 +81,7 @@ export function EntryList({ place, header }: { place: Place; header: ReactNode }
         <>
           {header}
           {isPartial && seesAll && (
-            <Banner
-              tone="warn"
-              icon="cloud-offline-outline"
-              message={t('money.entries.partial')}
-              action={{ label: t('common.retry'), onPress: refetch }}
-            />
+            <PartialBanner message={t('money.entries.partial')} onRetry={refetch} />
           )}
           {!seesAll && <Banner tone="neutral" message={t('money.entries.cashiers')} />}
         </>

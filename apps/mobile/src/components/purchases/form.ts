@@ -5,7 +5,7 @@ import { purchaseFields } from '@/services/stock/purchase-form';
 
 export const purchaseForm = purchaseFields.extend(entryFields.shape);
 
-export type TypedPurchase = DraftOf<typeof purchaseForm>;
+type TypedPurchase = DraftOf<typeof purchaseForm>;
 
 export function usePurchaseForm(): UseFormReturn<TypedPurchase> {
   return useFormContext<TypedPurchase>();

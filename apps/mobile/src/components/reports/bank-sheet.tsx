@@ -1,8 +1,7 @@
 import { comparativePeriod, yearOf, type Period } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, Button, Chip, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Chip, ChipGroup, Sheet, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useFormat } from '@/hooks/language/use-format';
 import { usePlaceName } from '@/hooks/money/use-place-name';
@@ -96,11 +95,7 @@ export function BankSheet({
       <Text variant="small" tone="second">
         {t('reports.bank.holds')}
       </Text>
-      <View
-        role="radiogroup"
-        aria-label={t('reports.period.label')}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <ChipGroup label={t('reports.period.label')}>
         {choices.map(({ label }, index) => (
           <Chip
             key={index}
@@ -110,7 +105,7 @@ export function BankSheet({
             onPress={() => setChoice(index)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <Text variant="small">
         {t('reports.bank.beside', {
           period: format.period(period),

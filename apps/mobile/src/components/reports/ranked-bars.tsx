@@ -5,7 +5,7 @@ import { rankBar } from '@/components/charts/geometry';
 import { Pressable, Text } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 
-export interface RankedRow {
+interface RankedRow {
   id: string;
   label: string;
   score: number;

@@ -1,15 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Dialog, ListRow } from '@/components/ui';
+import { Banner, Dialog, DialogRow } from '@/components/ui';
 import { useAction } from '@/hooks/ui/use-action';
 import { useOwnUnsent } from '@/stores/own-unsent';
 import { usePinHolders } from '@/stores/pins';
 import { signOut, useSession } from '@/stores/session';
-import { syncNow, useSync, useUnsentCount } from '@/stores/sync';
+import { syncNow, useIsCutOff, useUnsentCount } from '@/stores/sync';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
+  const isCutOff = useIsCutOff();
   const held = useOwnUnsent('needingPassword');
   const count = useUnsentCount() - held;
   const hasPins = usePinHolders().length > 0;
@@ -36,17 +36,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const identity = useSession(({ user }) => user?.identity);
-  const [isAsking, setAsking] = useState(false);
   return (
-    <>
-      <ListRow
-        icon="log-out-outline"
-        tone="neutral"
-        title={t('auth.signOut')}
-        subtitle={identity}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && <SignOutDialog onClose={() => setAsking(false)} />}
-    </>
+    <DialogRow icon="log-out-outline" tone="neutral" title={t('auth.signOut')} subtitle={identity}>
+      {(onClose) => <SignOutDialog onClose={onClose} />}
+    </DialogRow>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { newId, submit } from '@/stores/outbox';
-import { deviceId } from '@/stores/shifts';
+import { deviceId } from '@/stores/session';
 import { FloatDialog } from './float-dialog';
 
 interface OpenShiftDialogProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Box, Card, Dialog, RadioList, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { StockEntryPlan } from '@/hooks/stock/use-stock-entry';
+import { firstFew } from '@/language/first-few';
 import { StockChanges } from './stock-changes';
 
 const MOST_NAMED = 3;
@@ -14,8 +15,7 @@ const GOODS: Partial<Record<StockRecordKind, 'out' | 'batch'>> = {
 };
 
 function shortList(names: readonly string[]): string {
-  const distinct = [...new Set(names)];
-  return distinct.slice(0, MOST_NAMED).join(', ') + (distinct.length > MOST_NAMED ? ', …' : '');
+  return firstFew([...new Set(names)], MOST_NAMED).join(', ');
 }
 
 interface Question {

@@ -13,7 +13,7 @@ function OthersRow({ memberId, name, count }: OthersItems): ReactElement {
     <ListRow
       icon={memberId ? 'person-outline' : 'storefront-outline'}
       tone="warn"
-      title={memberId ? displayName || t('sync.formerEmployee') : t('sync.others.anotherShop')}
+      title={memberId ? displayName || t('business.formerEmployee') : t('sync.others.anotherShop')}
       subtitle={t('sync.others.count', { count })}
     />
   );

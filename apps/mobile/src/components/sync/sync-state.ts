@@ -16,7 +16,7 @@ export const STATE_LOOKS = {
   synced: { icon: 'cloud-done-outline', tone: 'good' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-export type SyncState = keyof typeof STATE_LOOKS;
+type SyncState = keyof typeof STATE_LOOKS;
 
 /** The one thing most worth saying: a cause comes before the failures that it explains. */
 export function syncStateOf(status: SyncStatus, notedUnreadable: number): SyncState {

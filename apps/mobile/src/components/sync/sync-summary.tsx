@@ -1,36 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, FigureRow, Text } from '@/components/ui';
+import { Button, Card, FigureRow, ProgressBanner, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { syncNow, useSync } from '@/stores/sync';
 import { useNotedUnreadable } from '@/stores/sync-review';
 import { STATE_LOOKS, syncStateOf } from './sync-state';
-
-function Progress({ done, total }: { done: number; total: number }): ReactElement {
-  const { t } = useTranslation();
-  const label = t('sync.progress', { done, total });
-  return (
-    <View className="gap-1.5">
-      <View
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        className="h-2 overflow-hidden rounded-full bg-sunken"
-      >
-        <View
-          className="h-2 rounded-full bg-primary"
-          style={{ width: `${(100 * done) / total}%` }}
-        />
-      </View>
-      <Text tabular variant="small" tone="second">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export function SyncSummary(): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +27,12 @@ export function SyncSummary(): ReactElement {
       <Text variant="small" tone="second">
         {t(`sync.states.${state}.message`)}
       </Text>
-      {status.progress && <Progress {...status.progress} />}
+      {status.progress && (
+        <ProgressBanner
+          title={t('sync.progress', status.progress)}
+          progress={status.progress.done / status.progress.total}
+        />
+      )}
       <FigureRow label={t('sync.waitingCount')} value={format.count(status.waiting)} />
       {status.lastSyncAt !== null && (
         <FigureRow label={t('sync.lastSync')} value={format.dateTime(status.lastSyncAt, 'short')} />

@@ -30,7 +30,8 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const canDiscard = useCan('reviewOutboxes');
-  const name = (useMember(item.memberId) ?? item.seller)?.displayName || t('sync.formerEmployee');
+  const name =
+    (useMember(item.memberId) ?? item.seller)?.displayName || t('business.formerEmployee');
   const [isRetrying, setRetrying] = useState(false);
   const title = titleOf(item, t);
   const isHeld = needsSignIn || waitsFor !== undefined;

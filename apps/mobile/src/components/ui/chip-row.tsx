@@ -65,3 +65,18 @@ export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNod
     </View>
   );
 }
+
+/** Wrapping chips of the role `radio`. The label names the group for screen readers. */
+export function ChipGroup({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      {children}
+    </View>
+  );
+}

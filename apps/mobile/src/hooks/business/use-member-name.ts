@@ -6,5 +6,5 @@ export function useMemberName(): (memberId: string) => string {
   const { t } = useTranslation();
   const members = useMembers();
   return (memberId) =>
-    members.find(({ id }) => id === memberId)?.displayName || t('sync.formerEmployee');
+    members.find(({ id }) => id === memberId)?.displayName || t('business.formerEmployee');
 }

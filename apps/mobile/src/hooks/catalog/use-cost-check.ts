@@ -1,6 +1,7 @@
 import { doubtAboutCost, NO_MONEY, type Average, type Money } from '@cashier/core';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/ui';
+import { firstFew } from '@/language/first-few';
 import { useCostText } from './use-cost-text';
 
 const MOST_NAMED = 4;
@@ -35,7 +36,7 @@ export function useCostCheck(): (costs: readonly CheckedCost[]) => Promise<boole
     return confirm({
       tone: 'warn',
       title: t('catalog.doubts.title'),
-      message: [...lines.slice(0, MOST_NAMED), ...(lines[MOST_NAMED] ? ['…'] : [])].join('\n\n'),
+      message: firstFew(lines, MOST_NAMED).join('\n\n'),
       confirmLabel: t('catalog.doubts.confirm'),
       cancelLabel: t('catalog.doubts.change'),
     });

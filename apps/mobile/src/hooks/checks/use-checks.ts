@@ -13,7 +13,7 @@ import { useOverlay } from '@/stores/overlay';
 import { readAllPages } from '@/services/api/pages';
 import { useCan } from '@/stores/session';
 
-export interface Asked<Item> {
+interface Asked<Item> {
   items: Item[];
   isPending: boolean;
   error: Error | null;

@@ -6,7 +6,7 @@ import { device } from '@/stores/device';
 import { useUnsentPhoto } from '@/stores/overlay';
 import { queryClient } from '@/stores/queries';
 
-export interface PhotoSource {
+interface PhotoSource {
   uri: string;
 }
 

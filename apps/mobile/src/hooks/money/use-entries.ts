@@ -5,7 +5,7 @@ import { useOverlay } from '@/stores/overlay';
 import { records } from '@/stores/records';
 import { useCan, useUtcOffset } from '@/stores/session';
 
-export interface Entries extends ServerList<Entry> {
+interface Entries extends ServerList<Entry> {
   /** They are only this device's: the server's could not be read, or are not for this role. */
   isPartial: boolean;
 }

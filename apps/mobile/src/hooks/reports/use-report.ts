@@ -7,7 +7,7 @@ import { now } from '@/stores/session';
 import { useIsOutOfDate, useOutOfDateNotice } from '@/hooks/sync/use-out-of-date';
 import { useServerRead, type ReadOptions } from '@/hooks/sync/use-server';
 
-export interface ReportState {
+interface ReportState {
   /** The server's answer, or until there is one, the one kept for this period. */
   fetched: FetchedReport | undefined;
   /** It is not known to be current: the server is slow to renew it, or out of reach. */

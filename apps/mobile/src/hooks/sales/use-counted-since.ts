@@ -8,7 +8,7 @@ import { useCan } from '@/stores/session';
 import { useFormat } from '@/hooks/language/use-format';
 import { useServerRead } from '@/hooks/sync/use-server';
 
-export interface CountedSince {
+interface CountedSince {
   names: string[];
   isChecking: boolean;
   /** The server could not be asked, so only this device's unsent counts are known. */

@@ -13,7 +13,7 @@ import { useSale } from '@/stores/records';
 import { useCan, useToday, useUtcOffset } from '@/stores/session';
 import { useServerList, useServerRead } from '@/hooks/sync/use-server';
 
-export interface SaleHistory {
+interface SaleHistory {
   /** Newest first. */
   sales: Sale[];
   isLoading: boolean;

@@ -4,9 +4,8 @@ import isEqual from 'fast-deep-equal';
 import { useServerRead } from '@/hooks/sync/use-server';
 import { heldShiftReport } from '@/services/shifts/held-report';
 import { useOverlay } from '@/stores/overlay';
-import { records } from '@/stores/records';
+import { records, useShift } from '@/stores/records';
 import { useToday, useUtcOffset } from '@/stores/session';
-import { useShift } from '@/stores/shifts';
 import { useUnsentCount } from '@/stores/sync';
 
 interface ReadReport extends Pick<UseQueryResult, 'error' | 'refetch'> {

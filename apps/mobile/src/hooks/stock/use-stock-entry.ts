@@ -8,6 +8,7 @@ import {
   type LocalDate,
   type OrderDoubt,
   type Product,
+  type SideOfCount,
   type StockEntry,
   type StockRecord,
   type StockRecordKind,
@@ -43,7 +44,7 @@ export interface StockEntryPlan {
   results: Results | undefined;
   isEstimate: boolean;
   /** The counts that the record may have come before. */
-  order?: OrderDoubt & Asked<'before' | 'after'>;
+  order?: OrderDoubt & Asked<SideOfCount>;
   /** The products that a delivery finds below zero, and whether it brought the missing units. */
   missing?: { products: Product[] } & Asked<boolean>;
   /** A question stands at its likely answer, which the user may not have seen. */
@@ -70,7 +71,7 @@ export function useStockEntry({ kind, entry, corrected, ...typed }: EntryDraft):
   const book = useStockBook();
   const [today, minute] = [useToday(), useMinute()];
   const moneyCounts = useMoneyCounts(entry);
-  const [chosenOrder, setOrder] = useState<{ date: LocalDate; side: 'before' | 'after' }>();
+  const [chosenOrder, setOrder] = useState<{ date: LocalDate; side: SideOfCount }>();
   const [chosenFill, setFills] = useState<boolean>();
   const adds = entry ? [entry] : [];
 

@@ -10,7 +10,7 @@ import { useToday } from '@/stores/session';
 /** The server is asked about each product by itself. The device does for a long, recent invoice. */
 const MOST_ASKED = { recent: 5, older: 100 };
 
-export interface KnownTrails {
+interface KnownTrails {
   trails: Trails;
   /** The change reaches further back than the device knows, and the server has not answered. */
   isEstimate: boolean;

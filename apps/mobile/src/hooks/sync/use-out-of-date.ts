@@ -2,7 +2,7 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { useHasLasted } from '@/hooks/ui/use-has-lasted';
 import { countOutOfDate } from '@/stores/out-of-date';
-import { useSync } from '@/stores/sync';
+import { useIsCutOff } from '@/stores/sync';
 
 /** An answer that is renewed sooner than this needs no word. */
 const PATIENCE_MS = 1000;
@@ -12,7 +12,7 @@ export function useIsOutOfDate(
   isShown: boolean,
   { isFetching, isError }: { isFetching: boolean; isError: boolean },
 ): boolean {
-  const isCutOff = useSync(({ online, reachable }) => !online || !reachable);
+  const isCutOff = useIsCutOff();
   const isSlow = useHasLasted(isShown && isFetching, PATIENCE_MS);
   return isShown && (isSlow || isError || isCutOff);
 }

@@ -83,3 +83,20 @@ export function useServerList<Item>(
     refetch,
   };
 }
+
+/** What a `List` needs to load, retry and refresh the server's pages. */
+export function pagingOf({
+  isPending,
+  isLoadingMore,
+  error,
+  refetch,
+  loadMore,
+}: ServerList<unknown>) {
+  return {
+    loading: isPending || isLoadingMore,
+    error,
+    onRetry: refetch,
+    onRefresh: refetch,
+    onEndReached: loadMore,
+  };
+}

@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { PALETTES, SHADOWS, type Palette } from '@/constants/theme';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Palette;
   cardShadow: string | undefined;

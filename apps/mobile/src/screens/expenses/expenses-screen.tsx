@@ -6,7 +6,8 @@ import { ExpenseRow } from '@/components/expenses/expense-row';
 import { MonthTotals } from '@/components/expenses/month-totals';
 import { Screen } from '@/components/layout';
 import { MonthStepper } from '@/components/reports/stepper';
-import { Banner, Button, Card, EmptyState, List } from '@/components/ui';
+import { PartialBanner } from '@/components/sync/partial-banner';
+import { Button, Card, EmptyState, List } from '@/components/ui';
 import { useMonthExpenses } from '@/hooks/expenses/use-expenses';
 import type { DetailProps } from '@/navigation/types';
 import { useReadOnly, useToday } from '@/stores/session';
@@ -22,12 +23,10 @@ export function ExpensesScreen({ route, navigation }: DetailProps<'Expenses'>): 
     <>
       <MonthStepper month={month} onChange={({ from }) => navigation.setParams({ month: from })} />
       {isPartial && (
-        <Banner
-          tone="warn"
-          icon="cloud-offline-outline"
+        <PartialBanner
           title={t('expenses.partial.title')}
           message={t('expenses.partial.message')}
-          action={{ label: t('common.retry'), onPress: refetch }}
+          onRetry={refetch}
         />
       )}
       {expenses.length > 0 && !isPending && (

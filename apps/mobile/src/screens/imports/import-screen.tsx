@@ -5,7 +5,7 @@ import { ImportReview } from '@/components/imports/import-review';
 import { NotesCards } from '@/components/imports/notes-card';
 import { OutcomeCard } from '@/components/imports/outcome-card';
 import { ScrollScreen } from '@/components/layout';
-import { Banner, Button, Card, EmptyState, ListRow, ProgressBar } from '@/components/ui';
+import { Banner, Button, Card, EmptyState, ListRow, ProgressBanner } from '@/components/ui';
 import { useImport } from '@/hooks/imports/use-import';
 import { useLanguage } from '@/hooks/language/use-language';
 import { useAction } from '@/hooks/ui/use-action';
@@ -75,11 +75,12 @@ export function ImportScreen(): ReactElement {
     if (!file) return <Start onPick={pick} />;
     if (result) return <Done result={result} />;
     if (progress !== undefined) {
-      const title = t('imports.storing.title');
       return (
-        <Banner icon="sync" title={title} message={t('imports.storing.message')}>
-          <ProgressBar label={title} progress={progress} />
-        </Banner>
+        <ProgressBanner
+          title={t('imports.storing.title')}
+          message={t('imports.storing.message')}
+          progress={progress}
+        />
       );
     }
     return (

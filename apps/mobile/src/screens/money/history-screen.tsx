@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { useEntryAbout } from '@/components/money/use-entry-about';
 import { MonthStepper } from '@/components/reports/stepper';
+import { PartialBanner } from '@/components/sync/partial-banner';
 import { SendBadge } from '@/components/sync/send-badge';
-import { Badge, Banner, Card, EmptyState, List, ListRow, Text } from '@/components/ui';
+import { Badge, Card, EmptyState, List, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useServerRead } from '@/hooks/sync/use-server';
 import type { DetailProps } from '@/navigation/types';
@@ -75,14 +76,7 @@ export function HistoryScreen({ route, navigation }: DetailProps<'MoneyHistory'>
               isLast={month.to >= today}
               onChange={({ from }) => navigation.setParams({ month: from })}
             />
-            {isPartial && (
-              <Banner
-                tone="warn"
-                icon="cloud-offline-outline"
-                message={t('money.entries.partial')}
-                action={{ label: t('common.retry'), onPress: refetch }}
-              />
-            )}
+            {isPartial && <PartialBanner message={t('money.entries.partial')} onRetry={refetch} />}
           </>
         }
         empty={!isPartial && <EmptyState icon="time-outline" title={t('money.history.none')} />}

@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout';
 import { Card, EmptyState, List, ListRow } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useFormat } from '@/hooks/language/use-format';
-import { useServerList } from '@/hooks/sync/use-server';
+import { pagingOf, useServerList } from '@/hooks/sync/use-server';
 import type { DetailProps } from '@/navigation/types';
 
 export function ApprovalsScreen({ navigation }: DetailProps<'Approvals'>): ReactElement {
@@ -44,11 +44,7 @@ export function ApprovalsScreen({ navigation }: DetailProps<'Approvals'>): React
             message={t('pins.list.noneHint')}
           />
         }
-        loading={read.isPending || read.isLoadingMore}
-        error={read.error}
-        onRetry={read.refetch}
-        onEndReached={read.loadMore}
-        onRefresh={read.refetch}
+        {...pagingOf(read)}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout';
 import { Button, Card, confirm, EmptyState, List, Text, toast } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useFormat } from '@/hooks/language/use-format';
-import { useServerList } from '@/hooks/sync/use-server';
+import { pagingOf, useServerList } from '@/hooks/sync/use-server';
 import { useAction } from '@/hooks/ui/use-action';
 import { api, deviceId } from '@/stores/session';
 
@@ -67,10 +67,7 @@ export function DevicesScreen(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={(device) => <DeviceCard device={device} onSignedOut={read.refetch} />}
         empty={<EmptyState icon="phone-portrait-outline" title={t('pins.devices.none')} />}
-        loading={read.isPending}
-        error={read.error}
-        onRetry={read.refetch}
-        onRefresh={read.refetch}
+        {...pagingOf(read)}
       />
     </Screen>
   );

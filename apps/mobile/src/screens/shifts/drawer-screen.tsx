@@ -8,8 +8,9 @@ import { SendBadge } from '@/components/sync/send-badge';
 import { Banner, ListRow, RowGroup, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useShifts } from '@/stores/records';
 import { useBusiness, useCan } from '@/stores/session';
-import { useOpenShift, useShifts, useSlips } from '@/stores/shifts';
+import { useOpenShift, useSlips } from '@/stores/shifts';
 import { syncNow } from '@/stores/sync';
 
 const LATEST_SHOWN = 5;

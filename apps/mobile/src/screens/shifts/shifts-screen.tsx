@@ -6,7 +6,7 @@ import { ShiftRow } from '@/components/shifts/shift-row';
 import { Card, EmptyState, List } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useFormat } from '@/hooks/language/use-format';
-import { useServerList } from '@/hooks/sync/use-server';
+import { pagingOf, useServerList } from '@/hooks/sync/use-server';
 import type { DetailProps } from '@/navigation/types';
 import { useOverlay } from '@/stores/overlay';
 
@@ -49,11 +49,7 @@ export function ShiftsScreen({ route }: DetailProps<'Shifts'>): ReactElement {
             message={t('shifts.list.noneHint')}
           />
         }
-        loading={read.isPending || read.isLoadingMore}
-        error={read.error}
-        onRetry={read.refetch}
-        onEndReached={read.loadMore}
-        onRefresh={read.refetch}
+        {...pagingOf(read)}
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { SendBadge } from '@/components/sync/send-badge';
 import { Badge, Button, Card, EmptyState, List, ListRow } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useFormat } from '@/hooks/language/use-format';
-import { useServerList } from '@/hooks/sync/use-server';
+import { pagingOf, useServerList } from '@/hooks/sync/use-server';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useOverlay } from '@/stores/overlay';
 import { usePurchaseDraft } from '@/stores/purchase-draft';
@@ -85,11 +85,7 @@ export function PurchasesScreen(): ReactElement {
             message={t('purchases.empty.message')}
           />
         }
-        loading={sent.isPending || sent.isLoadingMore}
-        error={sent.error}
-        onRetry={sent.refetch}
-        onRefresh={sent.refetch}
-        onEndReached={sent.loadMore}
+        {...pagingOf(sent)}
       />
     </Screen>
   );

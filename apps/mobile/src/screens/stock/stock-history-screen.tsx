@@ -9,6 +9,7 @@ import { StockFacts } from '@/components/stock/stock-facts';
 import { Card, Chip, ChipRow, EmptyState, List } from '@/components/ui';
 import { useProductLookup } from '@/hooks/catalog/use-product-lookup';
 import { useStockHistory } from '@/hooks/stock/use-stock-history';
+import { pagingOf } from '@/hooks/sync/use-server';
 import type { DetailProps } from '@/navigation/types';
 
 // Sales soon bury the moves that someone may need to correct.
@@ -62,11 +63,7 @@ export function StockHistoryScreen({ route }: DetailProps<'StockHistory'>): Reac
             message={t('stock.history.empty.message')}
           />
         }
-        loading={history.isPending || history.isLoadingMore}
-        error={history.error}
-        onRetry={history.refetch}
-        onRefresh={history.refetch}
-        onEndReached={history.loadMore}
+        {...pagingOf(history)}
       />
       {opened && <MoveSheet product={product} move={opened} onClose={() => setOpenId(undefined)} />}
     </Screen>

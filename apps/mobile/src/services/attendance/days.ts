@@ -6,6 +6,7 @@ import {
   type Period,
 } from '@cashier/core';
 import type { Api } from '../api/api';
+import { readAllPages } from '../api/pages';
 import type { Overlay } from '../records/overlay';
 
 export interface MemberDay {
@@ -13,15 +14,8 @@ export interface MemberDay {
   day: Attendance | undefined;
 }
 
-export async function readAttendance(api: Api, period: Period): Promise<Attendance[]> {
-  const days: Attendance[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.attendance({ ...period, cursor });
-    days.push(...page.items);
-    cursor = page.next ?? undefined;
-  } while (cursor);
-  return days;
+export function readAttendance(api: Api, period: Period): Promise<Attendance[]> {
+  return readAllPages((cursor) => api.attendance({ ...period, cursor }));
 }
 
 /** Newest first. A day whose mark was removed shows only if the server counts it as an absence. */

@@ -37,7 +37,7 @@ const signInsSchema = z.object({
 });
 
 export type SignIn = z.infer<typeof signInSchema>;
-export type Pins = Record<string, z.infer<typeof pinSchema>>;
+type Pins = Record<string, z.infer<typeof pinSchema>>;
 type Stored = z.infer<typeof signInsSchema>;
 
 export type SignIns = ReturnType<typeof createSignIns>;

@@ -44,7 +44,7 @@ export const choiceForm = z.object({
     .overwrite((options) => options.filter((typed) => !isBlank(typed))),
 });
 
-export type ChoiceValues = z.output<typeof choiceForm>;
+type ChoiceValues = z.output<typeof choiceForm>;
 
 /** Undefined for limits that only the API can set, which stay as they are. */
 export function ruleOf(limits: Record<'min' | 'max', number | null>): Rule | undefined {

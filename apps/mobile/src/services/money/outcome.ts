@@ -11,7 +11,7 @@ import type { Records } from '../records/view';
 import { book } from './book';
 import type { Booking } from './bookings';
 
-export type Change = Pick<Booking, 'postings' | 'at' | 'dueDate'>;
+type Change = Pick<Booking, 'postings' | 'at' | 'dueDate'>;
 
 /** What an account holds, or a debt on its usual side; undefined where the device is not told. */
 function standingOf(rows: RowSource, place: Place): Money | undefined {

@@ -17,7 +17,7 @@ export function recordsReferredToBy({ kind, payload, memberId }: OutboxItem): st
 export const hasRecord = (rows: Rows, key: string): boolean =>
   TABLE_NAMES.some((table) => rows[table].has(key));
 
-export interface HeldItems {
+interface HeldItems {
   hold(item: OutboxItem): void;
   /** The held item that this later one must wait for. */
   blockerOf(item: OutboxItem): OutboxItem | undefined;

@@ -1,9 +1,7 @@
 import { TABLE_NAMES, TILL_ROLE, visibleRow } from '@cashier/core';
 import { businessOf, type DeviceData } from '../device-data';
-import type { Head } from '../records/cache';
+import type { Holder } from '../records/cache';
 import { emptyRows, putRow } from '../records/tables';
-
-type Holder = NonNullable<Head['holder']>;
 
 /** Holds the records between two people, so that the next PIN finds the catalogue offline. */
 const NOBODY = '';

@@ -27,7 +27,8 @@ const headSchema = z.object({
   settled: z.array(z.string()).optional(),
 });
 
-export type Head = z.infer<typeof headSchema>;
+type Head = z.infer<typeof headSchema>;
+export type Holder = NonNullable<Head['holder']>;
 
 export interface Cache {
   loadCatalog(): Promise<void>;

@@ -19,7 +19,7 @@ interface Chunk {
   length: number;
 }
 
-export interface Chunks {
+interface Chunks {
   /** Notes a chunk that was read from storage. */
   adopt(table: TableName, storageKey: string, rows: readonly Row[], length: number): void;
   put(table: TableName, row: Row): void;

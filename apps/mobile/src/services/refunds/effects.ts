@@ -13,7 +13,7 @@ import { book } from '../money/book';
 import { refundBooking } from '../money/bookings';
 import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
-import { shiftStock } from '../stock/effects';
+import { shiftStock, stockBookOf } from '../stock/effects';
 import { listTakes } from '../stock/unsent-moves';
 
 /** By today's recipes. The server puts back what the sale itself took. */
@@ -22,10 +22,7 @@ function restockedBy(draft: Draft, sale: Sale, refund: Refund): Map<string, Quan
     const back = refund.lines.find(({ lineId, restock }) => restock && lineId === line.id);
     return back ? [{ ...line, qty: back.qty }] : [];
   });
-  return takesOfLines(
-    { product: (id) => draft.get('products', id), bundle: (id) => draft.get('bundles', id) },
-    lines,
-  );
+  return takesOfLines(stockBookOf(draft), lines);
 }
 
 function apply(draft: Draft, sale: Sale, refund: Refund, sign: 1 | -1): void {

@@ -1,26 +1,12 @@
-import {
-  correctedPayments,
-  itemIdOfLine,
-  saleRecordOf,
-  type Quantity,
-  type Sale,
-} from '@cashier/core';
+import { correctedPayments, itemIdOfLine, saleRecordOf } from '@cashier/core';
 import { takesOfLines } from '../catalog/lookups';
 import { noteSold } from '../catalog/note-sold';
 import { book } from '../money/book';
 import { saleBooking } from '../money/bookings';
-import type { Draft } from '../records/draft';
 import type { Effects } from '../records/effect';
 import { withoutRefunds } from '../refunds/effects';
-import { shiftStock } from '../stock/effects';
+import { shiftStock, stockBookOf } from '../stock/effects';
 import { countedSince, listTakes } from '../stock/unsent-moves';
-
-function takesOf(draft: Draft, sale: Sale): Map<string, Quantity> {
-  return takesOfLines(
-    { product: (id) => draft.get('products', id), bundle: (id) => draft.get('bundles', id) },
-    sale.lines,
-  );
-}
 
 export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'> = {
   'sale.create'(item, context) {
@@ -31,7 +17,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     draft.put('sales', sale);
     book(draft, saleBooking(sale), 1);
     noteSold(draft, sale.lines.map(itemIdOfLine));
-    const takes = takesOf(draft, sale);
+    const takes = takesOfLines(stockBookOf(draft), sale.lines);
     listTakes(item, context, takes, { type: 'sale' });
     if (!isUndone(sale.id)) shiftStock(draft, takes, 'out');
   },
@@ -52,7 +38,7 @@ export const saleEffects: Effects<'sale.create' | 'sale.payments' | 'sale.void'>
     draft.put('sales', { ...withoutRefunds(draft, sale, reason), ...voided, status: 'voided' });
     book(draft, saleBooking(sale), -1);
     if (sale.status !== 'completed') return;
-    const takes = takesOf(draft, sale);
+    const takes = takesOfLines(stockBookOf(draft), sale.lines);
     for (const id of countedSince(listedSoFar('stockMoves'), sale.createdAt)) takes.delete(id);
     shiftStock(draft, takes, 'back');
   },

@@ -6,17 +6,11 @@ import {
   type UtcOffsetMinutes,
 } from '@cashier/core';
 import type { Api } from '../api/api';
+import { readAllPages } from '../api/pages';
 import { trailOfMoves, type Trails } from './past-moves';
 
-async function movesSince(api: Api, productId: string, from: LocalDate): Promise<StockMove[]> {
-  const moves: StockMove[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.stockMoves({ productId, from, without: 'sales', cursor });
-    moves.push(...page.items);
-    cursor = page.next ?? undefined;
-  } while (cursor);
-  return moves;
+function movesSince(api: Api, productId: string, from: LocalDate): Promise<StockMove[]> {
+  return readAllPages((cursor) => api.stockMoves({ productId, from, without: 'sales', cursor }));
 }
 
 /** The days at whose start the stock must be known, for a change at these times. */

@@ -4,7 +4,8 @@
 type Fields = Record<string, unknown>;
 type Upgrade = (stored: Fields) => Fields;
 
-const unchanged: Upgrade = (stored) => stored;
+/** The version rises all the same, so that 0.1.0 leaves alone what it would misread. */
+export const unchanged: Upgrade = (stored) => stored;
 
 /** Enough to show a cached row until the next pull brings the server's own. */
 const ROWS = {
@@ -69,11 +70,6 @@ const ROWS = {
   attendance: (row) => ({ ...row, marked: row.clockIn === null }),
 } satisfies Record<string, Upgrade>;
 
-/** By kind of item. A kind that is not here keeps its payload. */
-const PAYLOADS: Partial<Record<string, Upgrade>> = {};
-
-const cart: Upgrade = unchanged;
-
 export const rowsFromVersion1 =
   (table: string) =>
   (rows: Fields[]): Fields[] =>
@@ -81,29 +77,3 @@ export const rowsFromVersion1 =
 
 /** Without a cursor the next pull brings everything, with the new tables and fields. */
 export const cacheHeadFromVersion1: Upgrade = (head) => ({ ...head, cursor: null });
-
-export function outboxItemFromVersion1(item: { kind: string; payload: Fields }): Fields {
-  return { ...item, payload: (PAYLOADS[item.kind] ?? unchanged)(item.payload) };
-}
-
-interface SignIn {
-  member: Fields | null;
-}
-
-function signIn(stored: SignIn): Fields {
-  return { ...stored, member: stored.member && ROWS.members(stored.member) };
-}
-
-export function signInsFromVersion1(stored: { current: SignIn | null; leaving: SignIn[] }): Fields {
-  const { current, leaving } = stored;
-  return { ...stored, current: current && signIn(current), leaving: leaving.map(signIn) };
-}
-
-export function tillsFromVersion1(tills: Record<string, { cart: Fields; held: Fields[] }>): Fields {
-  return Object.fromEntries(
-    Object.entries(tills).map(([businessId, till]) => [
-      businessId,
-      { cart: cart(till.cart), held: till.held.map(cart) },
-    ]),
-  );
-}

@@ -4,7 +4,7 @@ import { takeTurns } from '../turns';
 import { decode, encode, keepUnreadable, type Steps } from './format';
 import { refuseAsFull, type Storage, type Write } from './storage';
 
-export interface SharedRecord<Data> {
+interface SharedRecord<Data> {
   load(): Promise<void>;
   get(): Data;
   /** `change` sees the stored value, and runs again if another tab wrote in between. */

@@ -1,17 +1,11 @@
 import type { TableName } from '@cashier/core';
 import type { Steps } from './format';
-import {
-  cacheHeadFromVersion1,
-  outboxItemFromVersion1,
-  rowsFromVersion1,
-  signInsFromVersion1,
-  tillsFromVersion1,
-} from './from-version-1';
+import { cacheHeadFromVersion1, rowsFromVersion1, unchanged } from './from-version-1';
 
 // A released step never changes: a new shape adds a step to the end of its list.
 
 export const rowStepsOf = (table: TableName): Steps => [rowsFromVersion1(table)];
 export const CACHE_HEAD_STEPS: Steps = [cacheHeadFromVersion1];
-export const OUTBOX_ITEM_STEPS: Steps = [outboxItemFromVersion1];
-export const SIGN_IN_STEPS: Steps = [signInsFromVersion1];
-export const TILL_STEPS: Steps = [tillsFromVersion1];
+export const OUTBOX_ITEM_STEPS: Steps = [unchanged];
+export const SIGN_IN_STEPS: Steps = [unchanged];
+export const TILL_STEPS: Steps = [unchanged];

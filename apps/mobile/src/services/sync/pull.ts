@@ -28,7 +28,7 @@ interface Pulled {
   supplied: OutboxItem[];
 }
 
-export type Pull = (signIn: SignIn, member: Member) => Promise<Pulled>;
+type Pull = (signIn: SignIn, member: Member) => Promise<Pulled>;
 
 function isSupplied(item: OutboxItem, cached: Rows, { rows, since, isReset }: Download): boolean {
   const wasRestored = isReset && since !== null;

@@ -12,7 +12,7 @@ const LARGEST_BATCH = 200;
 const PROMPT_MS = 15_000;
 
 /** Tries each item that is due once. `onSent` hears how many more the server has taken. */
-export type Push = (onSent: (count: number) => void) => Promise<void>;
+type Push = (onSent: (count: number) => void) => Promise<void>;
 
 /** A judged item is set aside. One that got no answer keeps its place, and the rest stay behind. */
 const isSetAside = (item: OutboxItem): boolean =>

@@ -13,10 +13,8 @@ import {
 } from '@cashier/core';
 import { UNTRIED, type Change, type OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
-import type { Head } from '../records/cache';
+import type { Holder } from '../records/cache';
 import type { Rows } from '../records/tables';
-
-type Holder = NonNullable<Head['holder']>;
 
 // Ahead of everything in the outbox, which may void these sales or edit these products.
 const ORDER = { sales: -1, corrections: 0 };

@@ -1,6 +1,8 @@
 import {
   actOf,
   actRulesOf,
+  besideCount,
+  countNear,
   dateField,
   isContactKind,
   MONEY_ACTS,
@@ -15,6 +17,7 @@ import {
   type MoneyAct,
   type MoneyMove,
   type NamedAct,
+  type NearCount,
   type Place,
   type PlaceKind,
 } from '@cashier/core';
@@ -31,7 +34,6 @@ import { rememberPaidFrom, usualPaidFrom } from '@/stores/money-habits';
 import { newId, submit } from '@/stores/outbox';
 import { records, useBalances, useContacts } from '@/stores/records';
 import { now, today } from '@/stores/session';
-import { besideCount, countNear, type NearCount } from '../count-order';
 
 const schema = moneyMoveFields.extend({ date: dateField, isAfterCount: z.boolean().nullable() });
 
@@ -88,9 +90,13 @@ export function useMoveForm(subject: MoveSubject): MoveForm {
   const present = new Date(now()).toISOString();
   const onDate = date < today() ? noonOn(date, format.utcOffsetMinutes) : present;
   const near =
-    date === firstDate ? undefined : countNear(balances, Object.values(ends), date, format);
+    date === firstDate
+      ? undefined
+      : countNear(balances, Object.values(ends), date, format.utcOffsetMinutes);
   const count = near && { ...near, isAfter: typed.isAfterCount ?? onDate >= near.countedAt };
-  const at = date === firstDate ? undefined : count ? besideCount(onDate, count) : onDate;
+  const side = count?.isAfter ? 'after' : 'before';
+  const placed = count ? besideCount(Date.parse(onDate), side, count.countedAt) : onDate;
+  const at = date === firstDate ? undefined : new Date(placed).toISOString();
 
   const figures = { amount: toMoney(typed.amount ?? 0), fee: toMoney(typed.fee ?? 0) };
   const postings = postingsOf('moneyMove', { ...ends, ...figures, cancelled: false });

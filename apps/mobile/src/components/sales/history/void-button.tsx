@@ -9,8 +9,8 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { haptics } from '@/services/haptics';
 import { submit } from '@/stores/outbox';
 import { approvalIfNeeded } from '@/stores/pins';
+import { useShift } from '@/stores/records';
 import { useReadOnly, useToday } from '@/stores/session';
-import { useShift } from '@/stores/shifts';
 
 function VoidWarnings({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
