@@ -54,7 +54,8 @@ export function makeWay(database: Database): void {
 }
 
 /** Allows one step, and further ones until the slice is over or a request has come. */
-function sliceOf(worker: Worker): () => Promise<boolean> {
+export function sliceOf(database: Database): () => Promise<boolean> {
+  const worker = workerOf(database);
   const { requests } = worker;
   const end = performance.now() + SLICE_MS;
   let turnEnd: number | undefined;
@@ -76,7 +77,7 @@ function sliceOf(worker: Worker): () => Promise<boolean> {
 export function workSlice(database: Database, businessId: string): Promise<void> {
   return database.write(async (db) => {
     const change = await beginChange(db, businessId);
-    const hasTime = sliceOf(workerOf(database));
+    const hasTime = sliceOf(database);
     const counters = await loadCounters(db, businessId);
     const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);
     pass.marks.mayHaveAny = true;

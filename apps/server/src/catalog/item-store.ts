@@ -9,31 +9,13 @@ import {
   type Version,
 } from '@cashier/core';
 import { DAWN_OF_TIME } from '../books/counters';
-import { keepPastPrices } from '../checks/past-prices';
-import { bulkInsert, prepared, preparedIn } from '../db/prepared';
-import { insertOrReplace } from '../db/upsert';
+import { preparedIn } from '../db/prepared';
 import { FIRST_MOMENT } from '../ledger/moments';
 import type { LedgerPass } from '../ledger/pass';
 import type { StockLevelRow } from '../stock/tables';
-import type { ItemRow, ItemType } from './tables';
+import type { ItemEdits } from './item-edits';
+import type { ItemType } from './tables';
 import { partsOf } from './timeline';
-
-type ItemKey = { businessId: string; id: string };
-
-const findItem = prepared((db, p: ItemKey) =>
-  db.selectFrom('items').selectAll().where('businessId', '=', p.businessId).where('id', '=', p.id),
-);
-
-const writeItems = insertOrReplace(
-  'items',
-  ['id'],
-  ['name', 'fields', 'costedFrom', 'updatedAt', 'changeSeq'],
-);
-
-const deleteVersions = prepared((db, p: ItemKey) =>
-  db.deleteFrom('itemVersions').where('businessId', '=', p.businessId).where('itemId', '=', p.id),
-);
-const insertVersions = bulkInsert('itemVersions');
 
 const setSold = preparedIn((db, ids: string[], p: { businessId: string; changeSeq: number }) =>
   db
@@ -43,25 +25,11 @@ const setSold = preparedIn((db, ids: string[], p: { businessId: string; changeSe
     .where('id', 'in', ids),
 );
 
-/** The item that a save changes, or undefined for a new one. */
-export async function itemToSave(
-  { db, businessId, catalog }: LedgerPass,
-  kind: ItemType,
-  id: string,
-): Promise<ItemRow | undefined> {
-  const [item] = await findItem(db, { businessId, id });
-  if (item && item.kind !== kind) throw new RuleError('id_taken', 'id');
-  if (item) await catalog.load([id]);
-  return item;
-}
-
 export interface Edit {
   id: string;
   kind: ItemType;
   at: number;
   fields: ItemMakeup & { name: string };
-  /** Undefined for a new item. */
-  current: ItemRow | undefined;
   /** With `costsFrom`: that time, and the fields that hold from it. */
   correction?: { from: string; fields: Partial<ItemMakeup> };
   /** For a new product. */
@@ -99,9 +67,13 @@ function revise(pass: LedgerPass, before: Version[], edit: Edit, updatedAt: numb
  * Stores an edit, and answers how it changed the versions of an existing item, if at all.
  * Edits never overtake one another, so the catalogue at any time is one that really existed.
  */
-export async function storeItem(pass: LedgerPass, edit: Edit): Promise<Revision | undefined> {
+export async function storeItem(
+  pass: LedgerPass,
+  edits: ItemEdits,
+  edit: Edit,
+): Promise<Revision | undefined> {
   const { id, kind, fields } = edit;
-  const { db, businessId, catalog, counters } = pass;
+  const { businessId, catalog, counters } = pass;
   const updatedAt = Math.max(edit.at, counters.lastEditAt);
   counters.lastEditAt = updatedAt;
 
@@ -110,30 +82,13 @@ export async function storeItem(pass: LedgerPass, edit: Edit): Promise<Revision 
   const { versions, from } = loaded
     ? revise(pass, before, edit, updatedAt)
     : { versions: before, from: undefined };
-  if (!loaded || from) {
-    if (loaded) await deleteVersions(db, { businessId, id });
-    const rows = versions.map(({ createdAt, arrival, makeup }) => {
-      return {
-        businessId,
-        itemId: id,
-        createdAt,
-        arrival,
-        makeup: JSON.stringify(makeupOf(makeup)),
-      };
-    });
-    await insertVersions(db, rows);
-    await pass.dependents.add(id, partsOf(fields));
-  }
+  const isRevised = !loaded || from !== undefined;
+  if (isRevised) await pass.dependents.add(id, partsOf(fields));
   const costedFrom = versions.at(-1)?.createdAt ?? DAWN_OF_TIME;
   const saved = { name: fields.name, fields: JSON.stringify(fields), costedFrom, updatedAt };
   const { changeSeq } = pass.change;
-  if (edit.current) {
-    await keepPastPrices(pass.change, id, updatedAt, {
-      before: edit.current.fields,
-      after: saved.fields,
-    });
-  }
-  await writeItems(db, [{ businessId, id, kind, ...saved, wasSold: 0, changeSeq }]);
+  const row = { businessId, id, kind, ...saved, wasSold: 0, changeSeq } as const;
+  edits.put(row, isRevised ? versions : undefined);
   catalog.items.set(id, {
     kind,
     wasSold: false,

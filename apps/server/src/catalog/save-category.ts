@@ -1,14 +1,8 @@
-import { insertOrReplace } from '../db/upsert';
-import { prepared } from '../db/prepared';
 import type { Item, Push } from '../changes/push-context';
+import { findsById } from '../db/find-by-id';
+import { insertOrReplace } from '../db/upsert';
 
-const findCategory = prepared((db, p: { businessId: string; id: string }) =>
-  db
-    .selectFrom('categories')
-    .select(['sortOrder', 'archived'])
-    .where('businessId', '=', p.businessId)
-    .where('id', '=', p.id),
-);
+export const findCategories = findsById('categories');
 
 const writeCategories = insertOrReplace(
   'categories',
@@ -16,14 +10,10 @@ const writeCategories = insertOrReplace(
   ['name', 'sortOrder', 'archived', 'changeSeq'],
 );
 
-export async function categoryExists({ db, business }: Push, id: string): Promise<boolean> {
-  return (await findCategory(db, { businessId: business.id, id })).length > 0;
-}
-
 export async function saveCategory(push: Push, { payload }: Item<'category.save'>): Promise<void> {
   const { db, business, changeSeq } = push;
   const key = { businessId: business.id, id: payload.id };
-  const [current] = await findCategory(db, key);
+  const [current] = await findCategories(db, business.id, [payload.id]);
   const sortOrder = payload.sortOrder ?? current?.sortOrder ?? 0;
   const archived = (payload.archived ?? current?.archived) ? 1 : 0;
   await writeCategories(db, [{ ...key, name: payload.name, sortOrder, archived, changeSeq }]);

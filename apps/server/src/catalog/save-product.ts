@@ -20,10 +20,20 @@ import { findLastCount } from '../stock/move-store';
 import { stateColumns } from '../stock/stock-state';
 import type { StockLevelRow } from '../stock/tables';
 import { followRevision, followTracking } from './follow-revision';
-import { checkProductsExist, itemToSave, storeItem } from './item-store';
-import { categoryExists } from './save-category';
+import { ItemEdits } from './item-edits';
+import { checkProductsExist, storeItem } from './item-store';
+import { findCategories } from './save-category';
 
 type Patch = Payload<'product.save'>;
+
+/** What the saves of one run share. */
+interface Run {
+  pass: LedgerPass;
+  edits: ItemEdits;
+  memberId: string;
+  /** Of those that the saves name, the ones that exist. */
+  categoryIds: ReadonlySet<string>;
+}
 
 const FIELD_NAMES = productFields.keyof().options;
 
@@ -65,8 +75,8 @@ async function checkRecipesFrom(pass: LedgerPass, id: string, from: Moment): Pro
   }
 }
 
-async function checkReferences(pass: LedgerPass, push: Push, patch: Patch): Promise<void> {
-  if (patch.categoryId && !(await categoryExists(push, patch.categoryId))) {
+async function checkReferences({ pass, categoryIds }: Run, patch: Patch): Promise<void> {
+  if (patch.categoryId && !categoryIds.has(patch.categoryId)) {
     throw new RuleError('unknown_category', 'categoryId');
   }
   for (const [choice, { productIds }] of (patch.choices ?? []).entries()) {
@@ -76,14 +86,11 @@ async function checkReferences(pass: LedgerPass, push: Push, patch: Patch): Prom
   await checkProductsExist(pass, ingredientIds, (index) => `recipe.${index}.ingredientId`);
 }
 
-async function saveProduct(
-  pass: LedgerPass,
-  push: Push,
-  item: Item<'product.save'>,
-): Promise<void> {
+async function saveProduct(run: Run, item: Item<'product.save'>): Promise<void> {
+  const { pass, edits, memberId } = run;
   const { payload: patch, createdAt: at } = item;
   const { id, costsFrom } = patch;
-  const row = await itemToSave(pass, 'product', id);
+  const row = edits.current('product', id);
   const level = row ? pass.ledgerOf(id).level : emptyLevel(pass, id);
   const current = row && {
     ...(JSON.parse(row.fields) as ProductFields),
@@ -97,28 +104,34 @@ async function saveProduct(
   const corrected = row && costsFrom ? await correctedFields(pass, patch, fields) : undefined;
   const correction = costsFrom && corrected ? { from: costsFrom, fields: corrected } : undefined;
 
-  const revision = await storeItem(pass, {
-    id,
-    kind: 'product',
-    at,
-    fields,
-    current: row,
-    correction,
-    level,
-  });
-  await checkReferences(pass, push, patch);
+  const edit = { id, kind: 'product', at, fields, correction, level } as const;
+  const revision = await storeItem(pass, edits, edit);
+  await checkReferences(run, patch);
   if (patch.recipe?.length) await checkRecipesFrom(pass, id, revision?.from ?? LAST_MOMENT);
   pass.touched.add(id);
   if (!row || revision) pass.recosted.add(id);
   if (!revision) return;
   await followRevision(pass, id, revision);
   if (corrected?.trackStock !== undefined || current?.trackStock !== fields.trackStock) {
-    await followTracking(pass, id, revision, { memberId: push.member.id, enteredAt: at });
+    await followTracking(pass, id, revision, { memberId, enteredAt: at });
   }
 }
 
-export function saveProducts(push: Push, items: Item<'product.save'>[]): Promise<void> {
-  return workLedgers(push, async (pass) => {
-    for (const item of items) await saveProduct(pass, push, item);
+export async function saveProductsIn(
+  pass: LedgerPass,
+  { member }: Push,
+  items: readonly Item<'product.save'>[],
+): Promise<void> {
+  const ids = items.map(({ payload }) => payload.id);
+  const named = new Set(items.flatMap(({ payload }) => payload.categoryId ?? []));
+  const categories = await findCategories(pass.db, pass.businessId, [...named]);
+  const categoryIds = new Set(categories.map(({ id }) => id));
+  await ItemEdits.of(pass, ids, async (edits) => {
+    const run = { pass, edits, memberId: member.id, categoryIds };
+    for (const item of items) await saveProduct(run, item);
   });
+}
+
+export function saveProducts(push: Push, items: Item<'product.save'>[]): Promise<void> {
+  return workLedgers(push, (pass) => saveProductsIn(pass, push, items));
 }

@@ -17,31 +17,40 @@ const findPast = preparedIn((db, ids: string[], p: { businessId: string; since: 
     .orderBy('until'),
 );
 
-async function keep(
-  { db, business }: Pick<Push, 'db' | 'business'>,
-  ofId: string,
-  until: number,
-  [before, after]: object[],
-): Promise<void> {
+/** No row where an edit has left the prices as they were. */
+function endedBy(businessId: string, ofId: string, until: number, [before, after]: object[]) {
   const prices = JSON.stringify(before);
-  if (prices === JSON.stringify(after)) return;
-  await insertPast(db, [{ businessId: business.id, ofId, until, prices }]);
+  return prices === JSON.stringify(after) ? [] : [{ businessId, ofId, until, prices }];
 }
 
-/** Keeps the prices that an edit of an item ends, to judge a sale from before it. */
+/** An item's fields before and after an edit, as JSON. */
+export interface PriceEdit {
+  itemId: string;
+  editedAt: number;
+  before: string;
+  after: string;
+}
+
+/** Keeps the prices that edits of items end, to judge a sale from before them. */
 export function keepPastPrices(
-  push: Pick<Push, 'db' | 'business'>,
-  itemId: string,
-  editedAt: number,
-  fields: { before: string; after: string },
+  { db, business }: Pick<Push, 'db' | 'business'>,
+  edits: readonly PriceEdit[],
 ): Promise<void> {
-  const lists = [fields.before, fields.after].map((text) => JSON.parse(text) as PriceList);
-  return keep(push, itemId, editedAt, lists.map(priceListOf));
+  const ended = edits.flatMap(({ itemId, editedAt, before, after }) => {
+    const lists = [before, after].map((text) => priceListOf(JSON.parse(text) as PriceList));
+    return endedBy(business.id, itemId, editedAt, lists);
+  });
+  return insertPast(db, ended);
 }
 
-/** The same for the shop's tax and service. `push` still has the business as it was. */
-export function keepPastCharges(push: Push, editedAt: number, after: Charges): Promise<void> {
-  return keep(push, push.business.id, editedAt, [push.business, after].map(chargesOf));
+/** The same for the shop's tax and service. `business` is still as it was. */
+export function keepPastCharges(
+  { db, business }: Push,
+  editedAt: number,
+  after: Charges,
+): Promise<void> {
+  const charges = [business, after].map(chargesOf);
+  return insertPast(db, endedBy(business.id, business.id, editedAt, charges));
 }
 
 /** What stood at a time from `since` on, or undefined where that is what stands today. */

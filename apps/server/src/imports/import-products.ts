@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   headingsByField,
   planImport,
@@ -11,6 +10,7 @@ import {
   type SheetRows,
 } from '@cashier/core';
 import { fileTypeFromBuffer } from 'file-type';
+import { v7 as orderedId } from 'uuid';
 import { readBooks } from '../books/read-books';
 import type { Services } from '../http/services';
 import { finishImport } from './apply';
@@ -54,7 +54,7 @@ async function prepareImport(
   const { layout, list } = await readList(request, business.currency);
   const claim = {
     businessId: business.id,
-    id: randomUUID(),
+    id: orderedId(),
     memberId: member.id,
     reason: request.reason,
   };
@@ -62,7 +62,8 @@ async function prepareImport(
   // Before the catalogue is read, so that two imports at once cannot both add the same product.
   if (request.apply) await claimImport(database, claim);
   const catalog = await readBooks(database, business.id, (db) => loadCatalog(db, business.id));
-  const { changes, outcome } = await givingWay(planImport(list, catalog, randomUUID));
+  // Random ids would each land on another page of every index, and all those must be written.
+  const { changes, outcome } = await givingWay(planImport(list, catalog, orderedId));
   if (request.apply) await stageImport(database, claim, changes);
   return {
     columns: headingsByField(layout),

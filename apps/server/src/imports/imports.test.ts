@@ -233,6 +233,43 @@ test.each(['en', 'id'])(
   },
 );
 
+test('a first cost and stock reach products that were sold without them', async () => {
+  const owner = await openShop(server);
+  await imported(owner, 'Name,Price\nKopi,5000\nTeh,4000');
+  const [coffee, tea] = await productsOf(owner);
+  await bookkeeper(owner).sell([
+    [coffee, 2],
+    [tea, 1],
+  ]);
+  await imported(owner, 'Name,Price,Cost,Stock\nKopi,6000,3000,10\nGula,900,700,5\nTeh,4000,1000,');
+  expect(await owner.get(REPORT)).toMatchObject({ cogs: 7000, profit: 7000 });
+  expect(await productsOf(owner)).toMatchObject([
+    { stockQty: 5, avgCost: 700 },
+    { stockQty: 10, avgCost: 3000, price: 6000 },
+    { stockQty: -1, avgCost: 1000 },
+  ]);
+  expect(await checkBooks(server.database, owner.business.id)).toEqual([]);
+});
+
+test('a row that an edit has overtaken is left out, and the rest of its slice is applied', async () => {
+  const owner = await openShop(server);
+  const tiers = [{ minQty: 5, unitPrice: 900 }];
+  const candle = await bookkeeper(owner).product({ name: 'Lilin', price: 1000, tiers });
+  const [businessId, id, categoryId] = [owner.business.id, randomUUID(), randomUUID()];
+  const claim = { businessId, id: randomUUID(), memberId: owner.member.id, reason: 'Imported' };
+  await claimImport(server.database, claim);
+  await stageImport(server.database, claim, [
+    { category: { id: categoryId, name: 'Rak' }, product: { id: candle.id, price: 800 } },
+    {
+      product: { id, name: 'Teh', price: 5000, categoryId },
+      openingStock: { productId: id, countedQty: 3 },
+    },
+  ]);
+  await imported(owner, 'Name,Price\nTeh,5000', {});
+  expect(await productsOf(owner)).toMatchObject([{ price: 1000 }, { stockQty: 3, categoryId }]);
+  expect(await checkBooks(server.database, businessId)).toEqual([]);
+});
+
 /** A zip of one entry of zeros, which states the given size. */
 function zipOfZeros(size, statedSize) {
   const zeros = Buffer.alloc(size);

@@ -1,15 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
 import type { RowChanges } from '@cashier/core';
+import { sql } from 'kysely';
 import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
-import { bulkInsert } from '../db/prepared';
+import { bulkInsert, prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import type { ImportRow } from './tables';
 
 // An import is whole or nothing, yet one transaction would hold up every till. So its rows are
 // first stored aside, one write then binds it, and from there it is applied whatever happens.
 
-const ROWS_IN_A_SLICE = 25;
+const ROWS_IN_A_SLICE = 32;
 const SLICES_IN_A_WRITE = 40;
 
 const insertSlices = bulkInsert('importSlices');
@@ -80,20 +81,26 @@ export async function stageImport(
 }
 
 export async function importProgress(db: Db, businessId: string): Promise<number | null> {
-  const next = await nextSlice(db, businessId);
+  const [next] = await nextSlice(db, { businessId });
   return next ? next.position / next.sliceCount : null;
 }
 
 /** The first slice that is left of a bound import. */
-export function nextSlice(db: Db, businessId: string) {
-  return db
+export const nextSlice = prepared((db, p: { businessId: string }) =>
+  db
     .selectFrom('importSlices')
     .innerJoin('imports', 'imports.businessId', 'importSlices.businessId')
     .select(['position', 'changes', 'memberId', 'reason', 'sliceCount'])
-    .where('importSlices.businessId', '=', businessId)
+    .where('importSlices.businessId', '=', p.businessId)
     .where('sliceCount', 'is not', null)
     .$narrowType<{ sliceCount: number }>()
     .orderBy('position')
-    .limit(1)
-    .executeTakeFirst();
-}
+    .limit(sql.lit(1)),
+);
+
+export const dropSlice = prepared((db, p: { businessId: string; position: number }) =>
+  db
+    .deleteFrom('importSlices')
+    .where('businessId', '=', p.businessId)
+    .where('position', '=', p.position),
+);

@@ -1,8 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Stepwise } from '@cashier/core';
-
-/** A sale that arrives meanwhile waits for no more than this. */
-const TURN_MS = 4;
+import { TURN_MS } from '../db/giving-way';
 
 export async function givingWay<Result>(work: Stepwise<Result>): Promise<Result> {
   let turnEnd = performance.now() + TURN_MS;

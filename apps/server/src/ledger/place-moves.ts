@@ -83,7 +83,8 @@ export async function placeMoves(
   planned: readonly PlannedMove[],
   storedMoves: readonly StockMoveRow[],
   costing: Pick<Costing, 'average'>,
-): Promise<void> {
+): Promise<StockMoveRow[]> {
+  const placed: StockMoveRow[] = [];
   const left = new Map(storedMoves.map((move) => [move.productId, move]));
   for (const plan of planned) {
     const stored = left.get(plan.productId);
@@ -92,8 +93,10 @@ export async function placeMoves(
     const id = plan.productId === source.productId ? source.refId : keptId;
     const worked = rowOf(source, plan, await stepOf(ledgers, source, plan, costing), id);
     await ledgers.putMove({ stored, worked });
+    placed.push(worked);
   }
   for (const stored of left.values()) await ledgers.putMove({ stored });
+  return placed;
 }
 
 /** A cancelled move, or the one that reverses it: it keeps its quantity, and changes nothing. */

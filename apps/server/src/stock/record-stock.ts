@@ -71,7 +71,6 @@ async function markCancelled(
 async function checkEntry(pass: LedgerPass, entry: StockEntry, at: Moment, enteredAt: number) {
   const { catalog } = pass;
   const productIds = productsOf(entry);
-  await catalog.load(productIds);
   const earliest = { ...at, createdAt: Math.min(at.createdAt, enteredAt) };
   productIds.forEach((id, index) => {
     const field = entry.kind === 'stock.purchase' ? `lines.${index}.productId` : 'productId';
@@ -110,10 +109,10 @@ async function recordToReplace(pass: LedgerPass, { kind, payload }: StockEntry) 
   return record;
 }
 
+/** Works a new record where it stands, and answers the row that is to be stored. */
 async function addRecord(pass: LedgerPass, push: Push, entry: StockEntry, enteredAt: number) {
   const { businessId } = pass;
-  const payload = { ...entry.payload, outcome: undefined };
-  if (await findRecord(pass, payload.id)) return;
+  const payload = Object.assign({}, entry.payload, { outcome: undefined });
   const replaced = await recordToReplace(pass, entry);
   const shiftId = shiftIdAfter(
     payload as InShift,
@@ -137,39 +136,61 @@ async function addRecord(pass: LedgerPass, push: Push, entry: StockEntry, entere
   const aside = takesPlace && { createdAt: time, arrival: -pass.newMoment(time).arrival };
   if (replaced) await markCancelled(pass, replaced, undoing, { ...aside, replacedBy: payload.id });
 
-  const facts = {
+  const record: StockRecordRow = {
+    businessId,
+    createdAt: at.createdAt,
+    arrival: at.arrival,
     id: payload.id,
     kind: entry.kind,
     memberId,
     enteredAt,
     changeSeq: pass.change.changeSeq,
-  };
-  const record = {
-    businessId,
-    ...at,
-    ...facts,
     payload: JSON.stringify(payload),
     ...NOT_CANCELLED,
   };
-  await insertRecords(pass.db, [record]);
-  if (replaced && !aside) await reverseMoves(pass, oldMoves, undoing);
-  await pass.flushed();
-  await workStockRecord(pass, record, aside ? oldMoves : []);
+  if (replaced && !aside) {
+    await reverseMoves(pass, oldMoves, undoing);
+    await pass.flushed();
+  }
+  const moves = await workStockRecord(pass, record, aside ? oldMoves : []);
   if (aside) await reverseReplacedMoves(pass, oldMoves, undoing, aside);
 
-  const moves = await movesOf(pass, record);
   checkResults(moves);
   await followFirstCosts(pass, [...oldMoves, ...moves]);
+  return record;
 }
 
 /** Stores each record and works it where it stands, unless its id is in the books already. */
+export async function recordStockIn<Kind extends StockRecordKind>(
+  pass: LedgerPass,
+  push: Push,
+  kind: Kind,
+  items: readonly Item<Kind>[],
+): Promise<void> {
+  const { db, businessId } = pass;
+  const entries = items.map(({ payload, createdAt }) => {
+    return { entry: { kind, payload } as StockEntry, createdAt };
+  });
+  const ids = entries.map(({ entry }) => entry.payload.id);
+  const known = new Set((await findRecords(db, ids, { businessId })).map(({ id }) => id));
+  const productIds = entries.flatMap(({ entry }) => productsOf(entry));
+  await pass.catalog.load(productIds);
+  // One query now spares one for each product whose average changes.
+  await pass.dependents.of(productIds);
+
+  const unwritten: StockRecordRow[] = [];
+  for (const { entry, createdAt } of entries) {
+    if (known.has(entry.payload.id)) continue;
+    known.add(entry.payload.id);
+    if (entry.payload.replaces) await insertRecords(db, unwritten.splice(0));
+    unwritten.push(await addRecord(pass, push, entry, createdAt));
+  }
+  await insertRecords(db, unwritten);
+}
+
 export function recordStock<Kind extends StockRecordKind>(kind: Kind) {
   return (push: Push, items: Item<Kind>[]): Promise<void> =>
-    workLedgers(push, async (pass) => {
-      for (const { payload, createdAt } of items) {
-        await addRecord(pass, push, { kind, payload } as StockEntry, createdAt);
-      }
-    });
+    workLedgers(push, (pass) => recordStockIn(pass, push, kind, items));
 }
 
 export function cancelStock(push: Push, items: Item<'stock.cancel'>[]): Promise<void> {

@@ -41,12 +41,13 @@ function sourceOf(record: StockRecordRow, { kind, payload }: StockEntry): MoveSo
   return { ...source, productId: payload.productId, reason: reasonOf(payload) };
 }
 
+/** Answers the moves that the record now has. */
 export async function workStockRecord(
   ledgers: Ledgers,
   record: StockRecordRow,
   stored: readonly StockMoveRow[],
-): Promise<void> {
-  if (record.cancelledAt !== null) return;
+): Promise<StockMoveRow[]> {
+  if (record.cancelledAt !== null) return [];
   const entry = entryOf(record);
   const productIds = productsOf(entry);
   await ledgers.catalog.load(productIds);
@@ -56,5 +57,5 @@ export async function workStockRecord(
   const closing = async () =>
     (await ledgers.before(productId, record)).lastMove ? [closingMove(productId)] : [];
   const planned = record.kind === 'close' ? await closing() : movesOfEntry(entry, costing);
-  await placeMoves(ledgers, sourceOf(record, entry), planned, stored, costing);
+  return placeMoves(ledgers, sourceOf(record, entry), planned, stored, costing);
 }

@@ -29,8 +29,9 @@ const NEW_PRODUCT: Omit<ProductFields, 'name' | 'price'> = {
 
 /** The fields that a save carries; one set to `undefined` is not carried. */
 export function carriedFields<Fields extends object>(patch: Partial<Fields>): Partial<Fields> {
-  const entries = Object.entries(patch).filter(([, value]) => value !== undefined);
-  return Object.fromEntries(entries) as Partial<Fields>;
+  const carried: Partial<Fields> = {};
+  for (const field in patch) if (patch[field] !== undefined) carried[field] = patch[field];
+  return carried;
 }
 
 function checkNamedAndPriced<Item extends Partial<Pick<ProductFields, 'name' | 'price'>>>(
@@ -45,7 +46,8 @@ export function savedProductFields(
   current: (ProductFields & { stockQty: Quantity; hasMoves: boolean }) | undefined,
   patch: Partial<ProductFields> & { unitWasWrong?: boolean },
 ): ProductFields {
-  const saved = { ...NEW_PRODUCT, ...current, ...carriedFields(patch) };
+  // Spreads are several times slower here, which an import of 50,000 rows feels.
+  const saved = Object.assign({}, NEW_PRODUCT, current, carriedFields(patch));
   checkNamedAndPriced(saved);
   if (current?.hasMoves && saved.unit !== current.unit && !patch.unitWasWrong)
     throw new RuleError('unit_fixed', 'unit');
@@ -59,14 +61,13 @@ export function savedProductFields(
   const gainsRecipe = saved.recipe.length > 0 && !current?.recipe.length;
   const hasStock = (current?.stockQty ?? 0) > 0;
   const stopsTracking = gainsRecipe && patch.trackStock === undefined && !hasStock;
-  return {
-    ...saved,
+  return Object.assign(saved, {
     sku: saved.sku || null,
     barcode: saved.barcode || null,
     packs: saved.packs.map((pack) => ({ ...pack, barcode: pack.barcode || null })),
     trackStock: saved.trackStock && !stopsTracking,
     tiers: [...saved.tiers].sort((a, b) => a.minQty - b.minQty),
-  };
+  });
 }
 
 /** A bundle's fields after a `bundle.save`; `current` is undefined for a new one. */

@@ -50,7 +50,7 @@ const NO = /^(n|no|t|tidak|false|salah|0)$/i;
 const SHORTENED_CODE = /^\d([.,]\d+)?e\+?\d+$/i;
 
 export function textOf(cell: SheetCell): string {
-  return String(cell).replace(/\s+/g, ' ').trim();
+  return cell === '' ? '' : String(cell).replace(/\s+/g, ' ').trim();
 }
 
 /** A cost with a fraction is kept whole, as the cost of 10, 100 or more units. */
@@ -112,8 +112,9 @@ export function readListedProduct(source: ListRow, context: RowContext): ListedP
   }
 
   function text(field: ImportField): string | undefined {
-    if (!given(field)) return undefined;
-    return nameField.safeParse(given(field)).data ?? note('cell_left_out', field);
+    const words = given(field);
+    if (!words) return undefined;
+    return nameField.safeParse(words).data ?? note('cell_left_out', field);
   }
 
   function code(field: ImportField): string | undefined {

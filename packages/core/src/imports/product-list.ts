@@ -34,8 +34,9 @@ function withUnitsApart(cellOf: ListRow['cellOf']): ListRow['cellOf'] {
   for (const [field, pattern] of Object.entries(UNIT_AFTER)) {
     const [, figure, unit = ''] =
       pattern.exec(textOf(cellOf(field as ImportField)).slice(0, 100)) ?? [];
+    if (!figure) continue;
     const rowUnit = textOf(cellOf('unit')) || parted.unit || unit;
-    if (figure && rowUnit.toLowerCase() === unit.toLowerCase())
+    if (rowUnit.toLowerCase() === unit.toLowerCase())
       Object.assign(parted, { [field]: figure, unit: rowUnit });
   }
   return (field) => parted[field] ?? cellOf(field);
@@ -43,7 +44,10 @@ function withUnitsApart(cellOf: ListRow['cellOf']): ListRow['cellOf'] {
 
 function* listRows(rows: SheetRows, layout: Layout): Generator<ListRow & { cells: Cells }> {
   const { columns, headings, headerRow, furtherVariants } = layout;
-  const at = (cells: Cells, field: ImportField): SheetCell => cells[columns[field] ?? -1] ?? '';
+  function at(cells: Cells, field: ImportField): SheetCell {
+    const column = columns[field];
+    return column === undefined ? '' : (cells[column] ?? '');
+  }
   let named: Cells = [];
   for (let index = headerRow + 1; index < rows.length; index++) {
     const cells = rows[index] ?? [];
