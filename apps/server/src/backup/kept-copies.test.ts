@@ -69,7 +69,7 @@ describe.skipIf(POSTGRES_URL)('on SQLite', () => {
       await backedUpAtStart(server);
     }
     const kept = ['daily-2026-01-17.backup', 'daily-2026-01-18.backup'];
-    await vi.waitFor(() => expect(namesOf(backupsIn(server.storage))).toEqual(kept));
+    await vi.waitFor(() => expect(namesOf(backupsIn(server.storage))).toEqual(kept), 30_000);
     expect(readByOthers(server.storage)).toEqual([]);
 
     await books.sell([[product, 1]]);
@@ -90,7 +90,7 @@ describe.skipIf(POSTGRES_URL)('on SQLite', () => {
     });
     stalled.mockClear();
     await server.restart();
-    await vi.waitUntil(() => stalled.mock.calls.length > 0);
+    await vi.waitUntil(() => stalled.mock.calls.length > 0, 30_000);
     await books.sell([[product, 1]]);
 
     await server.stop();

@@ -1,11 +1,10 @@
-import { shiftDate } from '@cashier/core';
-import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
-import { dayAt } from '../business/time-zone';
-import { openDatabase } from '../db/open';
+import { expect, it, vi } from 'vitest';
+import { withDatabase } from '../db/open';
 import { bookkeeper, pushAll, salePayloadOf, type Bookkeeper } from '../testing/bookkeeper';
-import { serverProcess, testStorage } from '../testing/process';
-import { testServer } from '../testing/server';
+import { runUntilKilled } from '../testing/command';
+import { holdChores, testServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
+import { workSlowly } from '../testing/slow-worker';
 import { checkBooks } from './check';
 import { isBehind, workSlice } from './rework';
 
@@ -13,13 +12,13 @@ const MINUTE = 60_000;
 const SALES = 600;
 
 /** Ten deliveries of 100 at 60,000, and then more sales than a push works by itself. */
-async function enterLongPast(shop: Bookkeeper, saleCount: number) {
-  const start = shop.client.server.now - (saleCount + 20) * MINUTE;
+async function enterLongPast(shop: Bookkeeper) {
+  const start = shop.client.server.now - (SALES + 20) * MINUTE;
   const tea = await shop.product({}, start);
   const typos: string[] = [];
   while (typos.length < 10)
     typos.push(await shop.stockIn(tea, 100, 60_000, start + typos.length * MINUTE));
-  const sales = Array.from({ length: saleCount }, (_, index) =>
+  const sales = Array.from({ length: SALES }, (_, index) =>
     shop.client.item('sale.create', salePayloadOf([[tea, 1]]), start + (10 + index) * MINUTE),
   );
   await pushAll(shop.client, sales);
@@ -36,21 +35,18 @@ async function enterLongPast(shop: Bookkeeper, saleCount: number) {
 }
 
 async function shopWithLongPast() {
-  // The worker's own timer stands still, so only the test and a report work the marks.
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  holdChores();
   const server = await testServer();
   const shop = bookkeeper(await openShop(server));
   return {
     server,
     shop,
     businessId: shop.client.business.id,
-    ...(await enterLongPast(shop, SALES)),
+    ...(await enterLongPast(shop)),
   };
 }
 
 const lately = (shop: Bookkeeper) => shop.report('2026-01-14', '2026-01-15');
-
-afterEach(() => void vi.useRealTimers());
 
 it('answers a push and a sale at once, and makes only reports wait', async () => {
   const { server, shop, tea, corrections, businessId } = await shopWithLongPast();
@@ -121,26 +117,15 @@ it('finishes by itself, with nobody asking', async () => {
   expect(await shop.stockOf(tea)).toMatchObject({ stockQty: 400, avgCost: 6_000 });
 });
 
-it('loses nothing when the server is killed in the middle', { timeout: 120_000 }, async () => {
-  const storage = await testStorage();
-  const first = await serverProcess(storage);
-  const shop = bookkeeper(await openShop(first.target));
-  const { corrections } = await enterLongPast(shop, 1_500);
+it('loses nothing when the server is killed in the middle', async () => {
+  const { server, shop, corrections, businessId } = await shopWithLongPast();
   await pushAll(shop.client, corrections);
-  const progress = async () => (await shop.client.get('/rework')).progress;
-  const begun = await progress();
-  await vi.waitUntil(async () => (await progress()) > begun, { timeout: 60_000, interval: 1 });
-  await first.stop('SIGKILL');
+  await workSlowly(server, businessId, 100);
+  await server.stop();
+  await runUntilKilled('killed-rework.ts', { ...server.storage, businessId });
 
-  const database = await openDatabase(storage);
-  onTestFinished(() => database.close());
-  const businessId = shop.client.business.id;
-  expect(await isBehind(database.db, businessId)).toBe(true);
-  shop.client.server = (await serverProcess(storage)).target;
-  const today = dayAt(Date.now(), shop.client.business.timeZone);
-  expect(await shop.report(shiftDate(today, -3), today)).toMatchObject({
-    count: 1_500,
-    cogs: 1_500 * 6_000,
-  });
-  expect(await checkBooks(database, businessId)).toEqual([]);
+  expect(await withDatabase(server.storage, ({ db }) => isBehind(db, businessId))).toBe(true);
+  await server.start();
+  expect(await lately(shop)).toMatchObject({ count: SALES, cogs: SALES * 6_000 });
+  expect(await checkBooks(server.database, businessId)).toEqual([]);
 });

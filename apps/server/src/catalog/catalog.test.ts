@@ -1,26 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { checkBooks } from '../books/check';
-import { bookkeeper, recipeOf, type Bookkeeper } from '../testing/bookkeeper';
-import { startServer, type TestServer } from '../testing/server';
-import { openShop } from '../testing/shop';
-
-let server: TestServer;
-let shop: Bookkeeper;
+import { describe, expect, it } from 'vitest';
+import { recipeOf, type Bookkeeper } from '../testing/bookkeeper';
+import { openShopForEachTest, shop } from '../testing/each-shop';
 
 const at = (time: string) => `2026-01-15T${time}:00+07:00`;
 
-beforeAll(async () => {
-  server = await startServer();
-  server.setTime(at('18:00'));
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  shop = bookkeeper(await openShop(server));
-});
-afterEach(async () => {
-  expect(await checkBooks(server.database, shop.client.business.id)).toEqual([]);
-});
+openShopForEachTest(at('18:00'));
 
 const refusalOf = async (...item: Parameters<Bookkeeper['client']['send']>) =>
   (await shop.client.send(...item)).error;

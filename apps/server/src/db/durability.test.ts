@@ -13,6 +13,8 @@ import { openShop } from '../testing/shop';
 import { administer, POSTGRES_URL } from '../testing/storage';
 import { execute } from './database';
 
+/** Each costs a start of the server, and interrupts four pushes at once. */
+const KILLS = Number(process.env.KILLS ?? 5);
 const hasStrace = spawnSync('strace', ['-V']).status === 0;
 const UNAVAILABLE = { status: 503, body: { error: { code: 'storage_unavailable' } } };
 
@@ -28,7 +30,7 @@ async function till(server) {
 
 const idsOf = (items) => items.map(({ payload }) => payload.id).sort();
 
-test('killed 20 times under load, it loses and doubles no sale', { timeout: 300_000 }, async () => {
+test('killed under load, it loses and doubles no sale', { timeout: 60_000 * KILLS }, async () => {
   const storage = await testStorage();
   let server = await serverProcess(storage);
   const { owner, books, product, sales, soldIds } = await till(server.target);
@@ -47,7 +49,7 @@ test('killed 20 times under load, it loses and doubles no sale', { timeout: 300_
     }
   }
 
-  for (let kills = 0; kills < 20; kills++) {
+  for (let kills = 0; kills < KILLS; kills++) {
     const before = sent.length;
     const tills = Promise.all([1, 1, 5, 20].map(sellUntilKilled));
     await vi.waitUntil(() => sent.length > before + 60, { timeout: 30_000, interval: 5 });

@@ -1,11 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { checkBooks } from '../books/check';
 import { bookkeeper } from '../testing/bookkeeper';
 import { bodyOf } from '../testing/client';
+import { runUntilKilled } from '../testing/command';
 import { PNG } from '../testing/photos';
 import { testStorage } from '../testing/process';
 import { PASSWORD, signUp } from '../testing/shop';
@@ -64,9 +62,7 @@ test('the upgrade signs nobody out, and lets nobody in', async () => {
 test('an upgrade that is killed halfway is made whole at the next start', async () => {
   const server = await storedServer(async (storage) => {
     loadStoredDatabase(storage);
-    const script = fileURLToPath(new URL('../testing/killed-upgrade.ts', import.meta.url));
-    const upgrade = spawn(process.execPath, ['--import', 'tsx', script, JSON.stringify(storage)]);
-    expect(await once(upgrade, 'close')).toEqual([null, 'SIGKILL']);
+    await runUntilKilled('killed-upgrade.ts', storage);
   });
   await expectWhole(server);
 });

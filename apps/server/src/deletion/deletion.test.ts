@@ -2,10 +2,10 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { milliseconds } from 'date-fns';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { salePayloadOf } from '../testing/bookkeeper';
 import { addPhoto, PNG, upload } from '../testing/photos';
-import { testServer } from '../testing/server';
+import { holdChores, testServer } from '../testing/server';
 import { openShop, PASSWORD, signUp } from '../testing/shop';
 import { rowsOf, stockedShop } from '../testing/stocked-shop';
 import { POSTGRES_URL } from '../testing/storage';
@@ -125,8 +125,7 @@ test('every table that the purge does not find by its business id is accounted f
 });
 
 test('the purge runs hourly, and a scrub that failed is done the next hour', async () => {
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-  onTestFinished(() => void vi.useRealTimers());
+  holdChores();
   const server = await testServer({ log: undefined });
   await (await openShop(server, { name: 'Kedai Lenyap' })).post('/business/deletion');
   const scrub = vi.spyOn(server.database, 'scrub').mockRejectedValueOnce(new Error('busy'));

@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import readWorkbook from 'read-excel-file/node';
 import { expect, it } from 'vitest';
 import { checkBooks } from '../books/check';
-import { bookkeeper, salePayloadOf } from '../testing/bookkeeper';
+import { bookkeeper, idOf, salePayloadOf } from '../testing/bookkeeper';
 import { expectHledgerToAgree, needHledger } from '../testing/hledger';
 import { testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
@@ -32,7 +32,7 @@ async function shopWithEverything() {
     ],
     {
       ...{ discount: 5_000, servicePct: 5, taxRatePct: 10, taxIncluded: true, rounding: 25 },
-      ...{ paymentMethod: 'ewallet', customerId: sari.split(':')[1], dueDate: '2026-01-22' },
+      ...{ paymentMethod: 'ewallet', customerId: idOf(sari), dueDate: '2026-01-22' },
       payments: [
         { method: 'ewallet', amount: 60_000, accountId, fee: 420 },
         { method: 'credit', amount: 40_000 },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { checkBooks } from '../books/check';
 import { seededRandom } from '../testing/bookkeeper';
-import { testServer } from '../testing/server';
+import { holdChores, testServer } from '../testing/server';
 import { newIdentity, PASSWORD, signUp } from '../testing/shop';
 import { rowsOf, stockedShop } from '../testing/stocked-shop';
 import { encodeCursor } from './cursor';
@@ -60,6 +60,8 @@ function spoiler(seed) {
 }
 
 test('a spoilt item of any kind is stored whole or not at all', { timeout: 180_000 }, async () => {
+  // The worker would change rows between two looks at them.
+  holdChores();
   const server = await testServer();
   const { owner, payloads, books } = await stockedShop(server);
   const { spoil } = spoiler(1);

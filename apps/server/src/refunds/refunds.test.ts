@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { proposedRefund, type Sale } from '@cashier/core';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
-import { checkBooks } from '../books/check';
-import { bookkeeper, recipeOf, type Bookkeeper } from '../testing/bookkeeper';
-import { startServer, type TestServer } from '../testing/server';
-import { addStaff, openShop } from '../testing/shop';
-
-let server: TestServer;
-let shop: Bookkeeper;
+import { expect, it } from 'vitest';
+import { idOf, recipeOf } from '../testing/bookkeeper';
+import { openShopForEachTest, shop } from '../testing/each-shop';
+import { addStaff } from '../testing/shop';
 
 const YESTERDAY = '2026-01-14T12:00:00+07:00';
 const saleOf = (id: string): Promise<Sale> => shop.client.get(`/sales/${id}`);
@@ -34,16 +30,7 @@ async function threeSoldYesterday() {
   };
 }
 
-beforeAll(async () => {
-  server = await startServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  shop = bookkeeper(await openShop(server));
-});
-afterEach(async () => {
-  expect(await checkBooks(server.database, shop.client.business.id)).toEqual([]);
-});
+openShopForEachTest();
 
 it('takes one of three back today, and leaves yesterday as it was', async () => {
   const { tea, sale } = await threeSoldYesterday();
@@ -133,8 +120,8 @@ it('is undone by its cancel, or by the void of its sale', async () => {
 });
 
 it('takes a refund as credit off what the customer owes, whoever that turns out to be', async () => {
-  const ids = [await shop.contact('customer'), await shop.contact('customer')].map(
-    (place) => place.split(':')[1],
+  const ids = [await shop.contact('customer'), await shop.contact('customer')].map((place) =>
+    idOf(place),
   );
   const sale = await shop.sell([[await shop.product(), 3]], {
     paymentMethod: 'credit',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { checkBooks } from '../books/check';
-import { bookkeeper } from '../testing/bookkeeper';
+import { bookkeeper, idOf } from '../testing/bookkeeper';
 import { testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
 
@@ -16,7 +16,7 @@ async function invoiceOnCredit() {
       { productId: coffee.id, qty: 5, totalCost: 200_000 },
     ],
     ...{ discount: 15_000, freight: 45_000, reference: 'INV-7' },
-    ...{ supplierId: supplier.split(':')[1], paidFrom: supplier, dueDate: '2026-01-14' },
+    ...{ supplierId: idOf(supplier), paidFrom: supplier, dueDate: '2026-01-14' },
   };
   const id = await shop.record('stock.purchase', invoice, '2026-01-10T03:00:00Z');
   const faults = () => checkBooks(server.database, shop.client.business.id);

@@ -72,6 +72,9 @@ export function salePayloadOf(sold: Line[], terms: SaleTerms = {}) {
 export const recipeOf = (...lines: [Sellable, number][]) =>
   lines.map(([{ id }, qty]) => ({ ingredientId: id, qty }));
 
+/** The contact whose place this is. */
+export const idOf = (place: string) => place.split(':')[1]!;
+
 /** Pushes any number of items, all of which must be accepted. */
 export async function pushAll(client: Client, items: PushItem[]): Promise<void> {
   for (let start = 0; start < items.length; start += LIMITS.pushItems) {
@@ -103,6 +106,9 @@ export function bookkeeper(client: Client) {
     async product(fields: Record<string, unknown> = {}, at?: When): Promise<Sellable> {
       const named = { name: 'Kopi', price: 10_000, ...fields };
       return { ...named, id: await record('product.save', named, at) };
+    },
+    service(price: number, fields = {}): Promise<Sellable> {
+      return this.product({ price, trackStock: false, ...fields });
     },
     async bundle(price: number, items: [Sellable, number][], at?: When): Promise<Sellable> {
       const fields = { items: items.map(([{ id }, qty]) => ({ productId: id, qty })) };

@@ -1,4 +1,6 @@
-import { execFile } from 'node:child_process';
+import { deepStrictEqual } from 'node:assert';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { Storage } from '../db/open';
 
@@ -12,4 +14,12 @@ export function runCommand({ dataDir, databaseUrl }: Storage, ...args: string[])
       resolve({ failed: error !== null, output: out + err }),
     );
   });
+}
+
+/** Runs a script of this folder that ends itself by SIGKILL. */
+export async function runUntilKilled(name: string, argument: object): Promise<void> {
+  const script = fileURLToPath(new URL(name, import.meta.url));
+  const args = ['--import', 'tsx', script, JSON.stringify(argument)];
+  const child = spawn(process.execPath, args, { stdio: ['ignore', 'ignore', 'inherit'] });
+  deepStrictEqual(await once(child, 'close'), [null, 'SIGKILL']);
 }

@@ -7,7 +7,7 @@ import { salePayloadOf, type Line, type Sellable } from './bookkeeper';
 import type { Client } from './client';
 
 /** Invoice lines from the UCI Online Retail data set, which is not part of this repository. */
-export const REAL_WEEK_FILE =
+const REAL_WEEK_FILE =
   process.env.REAL_WEEK_CSV ??
   fileURLToPath(new URL('../../../../../shared/data/online-retail-week.csv', import.meta.url));
 

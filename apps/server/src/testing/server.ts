@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import type { z } from 'zod';
 import { buildApp, type AppOptions } from '../app';
 import type { Database } from '../db/database';
@@ -119,4 +119,10 @@ export async function testServer(options: Options = {}): Promise<TestServer> {
   const server = await startServer(options);
   onTestFinished(() => server.close());
   return server;
+}
+
+/** Until the current test ends, a server that starts does no work unless it is asked to. */
+export function holdChores(): void {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
 }
