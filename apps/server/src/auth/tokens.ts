@@ -1,9 +1,10 @@
-import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { tillTokenOf } from '@cashier/core';
 import jwt, { type JWT } from '@fastify/jwt';
 import { milliseconds } from 'date-fns';
 import type { Db } from '../db/database';
 import type { App } from '../http/services';
+import { isSameSecret } from './secrets';
 
 export const TOKEN_LIFE_MS = {
   access: milliseconds({ minutes: 15 }),
@@ -47,8 +48,7 @@ export function signToken(signer: JWT, claims: SessionClaims, use: TokenUse, now
 /** What the server would have signed, in place of the till token that was cut from it. */
 function wholeTokenFor(signer: JWT, tillToken: string): string | undefined {
   const whole = signer.sign(signer.decode<object>(tillToken) ?? {});
-  const [expected, given] = [Buffer.from(tillTokenOf(whole)), Buffer.from(tillToken)];
-  return expected.length === given.length && timingSafeEqual(expected, given) ? whole : undefined;
+  return isSameSecret(tillTokenOf(whole), tillToken) ? whole : undefined;
 }
 
 export function readToken(

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from '../db/database';
-import { openDatabase, sqliteFile, type Storage } from '../db/open';
+import { hasDatabase, sqliteFile, withDatabase, type Storage } from '../db/open';
 import { NO_ACCESS, readAccess } from './access';
 import { finishRestore, PENDING_RESTORE, type PendingRestore } from './finish-restore';
 import { replacedDatabaseFile } from './kept-copies';
@@ -23,22 +23,18 @@ export async function backUp({ dataDir, databaseUrl }: Storage, file: string): P
   );
 }
 
-async function withDatabase<T>(
-  storage: Storage,
-  work: (database: Database) => Promise<T>,
-): Promise<T> {
-  const database = await openDatabase(storage, { backsUpFirst: false });
-  return work(database).finally(() => database.close());
-}
+/** A restore keeps its own copy of what it replaces. */
+const NO_BACKUP = { backsUpFirst: false };
 
 /** What the restored data must learn from the database that it replaces, if that can be read. */
 async function pendingRestoreOf(storage: Storage, restoredAt: number): Promise<string> {
-  const exists = storage.databaseUrl || existsSync(sqliteFile(storage.dataDir));
   const read = async (database: Database): Promise<PendingRestore['kept']> => {
     await finishRestore(database);
     return database.read(readAccess);
   };
-  const kept = exists ? await withDatabase(storage, read).catch(() => NO_ACCESS) : NO_ACCESS;
+  const kept = hasDatabase(storage)
+    ? await withDatabase(storage, read, NO_BACKUP).catch(() => NO_ACCESS)
+    : NO_ACCESS;
   return JSON.stringify({ restoredAt, kept } satisfies PendingRestore);
 }
 
@@ -70,6 +66,6 @@ export async function replaceData(storage: Storage, file: string, now: number): 
 
 export async function restore(storage: Storage, file: string, now: number): Promise<Restored> {
   const replaced = await replaceData(storage, file, now);
-  const accountsKept = await withDatabase(storage, finishRestore);
+  const accountsKept = await withDatabase(storage, finishRestore, NO_BACKUP);
   return { replaced: existsSync(replaced) ? replaced : undefined, accountsKept };
 }

@@ -1,7 +1,12 @@
-import { firstInstantOf, localDateAt, RuleError, wallClockAt, type LocalDate } from '@cashier/core';
+import {
+  firstInstantOf,
+  instantAt,
+  localDateAt,
+  RuleError,
+  wallClockAt,
+  type LocalDate,
+} from '@cashier/core';
 import { tzOffset } from '@date-fns/tz';
-
-const MINUTE_MS = 60_000;
 
 export function utcOffsetAt(instant: number, timeZone: string): number {
   return tzOffset(timeZone, new Date(instant));
@@ -27,11 +32,8 @@ export function requireTimeZone(timeZone: string): void {
   }
 }
 
-/** The instant at which the shop's clock shows `time` (`HH:mm:ss.SSS`) on a date. */
 export function instantOn(date: LocalDate, time: string, timeZone: string): number {
-  const wallClock = Date.parse(`${date}T${time}Z`);
-  const guess = wallClock - utcOffsetAt(wallClock, timeZone) * MINUTE_MS;
-  return Math.round(wallClock - utcOffsetAt(guess, timeZone) * MINUTE_MS);
+  return instantAt(date, time, (instant) => utcOffsetAt(instant, timeZone));
 }
 
 export const noonOf = (date: LocalDate, timeZone: string): number =>

@@ -1,7 +1,6 @@
 import { checkSchema, checksQuery, checkSummarySchema, groupChecks, pageOf } from '@cashier/core';
+import { bookReader } from '../books/book-reader';
 import { rankedPage } from '../books/paging';
-import { readBooks } from '../books/read-books';
-import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { loadFreeItemIds } from './marks';
 import { loadOpenChecks } from './open-checks';
@@ -9,6 +8,8 @@ import { loadOpenChecks } from './open-checks';
 const config = { access: 'seeBooks' } as const;
 
 export function checkRoutes(app: App, { database, clock }: Services): void {
+  const read = bookReader(database);
+
   app.get(
     '/checks',
     {
@@ -20,9 +21,8 @@ export function checkRoutes(app: App, { database, clock }: Services): void {
       },
     },
     async (request) => {
-      const { business } = membershipOf(request);
       const { kind, cursor } = request.query;
-      const checks = await readBooks(database, business.id, (db) =>
+      const checks = await read(request, (db, business) =>
         loadOpenChecks(db, business, clock(), kind),
       );
       return rankedPage(checks, ({ inDoubt }) => inDoubt, cursor);
@@ -38,12 +38,10 @@ export function checkRoutes(app: App, { database, clock }: Services): void {
         response: { 200: checkSummarySchema },
       },
     },
-    async (request) => {
-      const { business } = membershipOf(request);
-      return readBooks(database, business.id, async (db) => ({
+    (request) =>
+      read(request, async (db, business) => ({
         groups: groupChecks(await loadOpenChecks(db, business, clock())),
         freeItemIds: await loadFreeItemIds(db, business.id),
-      }));
-    },
+      })),
   );
 }

@@ -1,23 +1,19 @@
-import { existsSync } from 'node:fs';
 import { identityField, parseOrRefuse } from '@cashier/core';
 import { newCode } from '../auth/secrets';
 import { findUsers, newCredentials, replaceCredentials } from '../auth/users';
 import { checkBooks, rebuildBooks } from '../books/check';
 import type { Database } from '../db/database';
-import { openDatabase, sqliteFile, type Storage } from '../db/open';
+import { hasDatabase, withDatabase, type Storage } from '../db/open';
 
 const PASSWORD_GROUPS = 3;
 
-/** Opening would make an empty database, and a mistyped folder would then pass for a sound one. */
+/** A mistyped folder must not pass for a sound, empty database. */
 async function withExistingDatabase<T>(
   storage: Storage,
   work: (database: Database) => Promise<T>,
 ): Promise<T> {
-  if (!storage.databaseUrl && !existsSync(sqliteFile(storage.dataDir))) {
-    throw new Error(`There is no database in ${storage.dataDir}. Set DATA_DIR.`);
-  }
-  const database = await openDatabase(storage);
-  return work(database).finally(() => database.close());
+  if (hasDatabase(storage)) return withDatabase(storage, work);
+  throw new Error(`There is no database in ${storage.dataDir}. Set DATA_DIR.`);
 }
 
 export function resetPassword(storage: Storage, typedIdentity: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { backUpBeforeUpgrade, replacedDatabases } from '../backup/kept-copies';
 import type { Database } from './database';
@@ -39,4 +40,18 @@ export async function openDatabase(
     throw error;
   }
   return database;
+}
+
+export async function withDatabase<T>(
+  storage: Storage,
+  work: (database: Database) => Promise<T>,
+  options?: { backsUpFirst: boolean },
+): Promise<T> {
+  const database = await openDatabase(storage, options);
+  return work(database).finally(() => database.close());
+}
+
+/** False only for SQLite, where opening would make an empty one. */
+export function hasDatabase({ dataDir, databaseUrl }: Storage): boolean {
+  return Boolean(databaseUrl) || existsSync(sqliteFile(dataDir));
 }

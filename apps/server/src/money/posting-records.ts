@@ -10,6 +10,7 @@ import type { Db } from '../db/database';
 import { findsById, type RowFinder } from '../db/find-by-id';
 import { toIso } from '../db/values';
 import { findExpenses, toExpense } from '../expenses/records';
+import { findSales } from '../sales/sale-store';
 import { findShifts, toShift } from '../shifts/shift-store';
 import { findMoneyCounts, findMoneyMoves } from './record-store';
 import { toMoneyCount, toMoneyMove } from './records';
@@ -31,8 +32,6 @@ function describer<Row extends { id: string }>(
 ): Describer {
   return async (...query) => (await find(...query)).map((row) => [row.id, about(row)] as const);
 }
-
-const findSales = findsById('sales');
 
 const DESCRIBERS: Record<PostedRecordType, Describer> = {
   sale: describer(findSales, ({ id, number }) => ({ kind: 'sale.create', sale: { id, number } })),

@@ -1,9 +1,9 @@
-import { accountOf, sumFigures, type Business } from '@cashier/core';
+import { accountOf, compareMoments, sumFigures, type Business } from '@cashier/core';
 import { sql } from 'kysely';
 import { postMoneyCount } from '../books/post-rows';
 import { balanceAfter } from '../books/running-balance';
 import { Summed } from '../books/summed';
-import { Tally, type MoneyChange, type Standing } from '../books/tally';
+import { Tally, type MoneyChange } from '../books/tally';
 import { writeTotals } from '../books/write-totals';
 import { currentChange } from '../changes/current-change';
 import type { Db } from '../db/database';
@@ -14,9 +14,6 @@ import type { MoneyCountRow } from './tables';
 // A count is final: whatever changes before it changes what it found, and nothing after it.
 
 type Shop = Pick<Business, 'id' | 'timeZone'>;
-
-const inOrder = (a: Standing, b: Standing): number =>
-  a.createdAt - b.createdAt || a.arrival - b.arrival;
 
 const standingCounts = (db: Db, businessId: string) =>
   db
@@ -64,7 +61,7 @@ export async function countsAfter(
   }
   const next = netted.rows().flatMap((change) => {
     const isNext = (count: MoneyCountRow) =>
-      inOrder(count, change) > 0 && accountOf(count.accountId, 'to') === change.account;
+      compareMoments(count, change) > 0 && accountOf(count.accountId, 'to') === change.account;
     return counts.find(isNext) ?? [];
   });
   return [...new Set(next)];
@@ -86,7 +83,9 @@ export async function workCount(
 
 /** Brings what these counts found in line with the stored totals. */
 export async function settleCounts(db: Db, business: Shop, counts: MoneyCountRow[]): Promise<void> {
-  for (const count of counts.filter(({ cancelledAt }) => cancelledAt === null).sort(inOrder)) {
+  for (const count of counts
+    .filter(({ cancelledAt }) => cancelledAt === null)
+    .sort(compareMoments)) {
     const worked = await workCount(db, business, count);
     if (worked === count) continue;
     const tally = new Tally(business);

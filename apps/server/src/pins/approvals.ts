@@ -1,5 +1,6 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { approvalText, can, RuleError, type Approvable, type Approval } from '@cashier/core';
+import { isSameSecret } from '../auth/secrets';
 import { findMember } from '../business/records';
 import type { Push } from '../changes/push-context';
 import type { ApprovalRow } from './tables';
@@ -7,11 +8,7 @@ import type { ApprovalRow } from './tables';
 type Act = Pick<ApprovalRow, 'act' | 'createdAt' | 'saleId' | 'number' | 'amount'>;
 
 function isProvedBy(key: string, record: Approvable, proof: string): boolean {
-  const expected = Buffer.from(
-    createHmac('sha256', key).update(approvalText(record)).digest('hex'),
-  );
-  const given = Buffer.from(proof);
-  return expected.length === given.length && timingSafeEqual(expected, given);
+  return isSameSecret(createHmac('sha256', key).update(approvalText(record)).digest('hex'), proof);
 }
 
 /** Whether an active manager, enrolled on that device, has approved this very record. */

@@ -1,8 +1,7 @@
 import type { ListedApproval, Page } from '@cashier/core';
+import { lastBeforeMore, PAGE_SIZE } from '../books/paging';
 import type { Db } from '../db/database';
 import { toIso } from '../db/values';
-
-const PAGE_SIZE = 50;
 
 /** Newest first. The cursor is the id of the last one given. */
 export async function listApprovals(
@@ -37,5 +36,5 @@ export async function listApprovals(
     createdAt: toIso(row.createdAt),
     devicePrefix: devices.find(({ id }) => id === row.deviceId)?.prefix ?? null,
   }));
-  return { items, next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  return { items, next: lastBeforeMore(rows)?.id ?? null };
 }

@@ -1,13 +1,10 @@
 import type { ListedRefund, Page } from '@cashier/core';
 import { cursorAfter, leftInSpan, type Span } from '../books/paging';
 import type { Db } from '../db/database';
-import { findsById } from '../db/find-by-id';
-import { withLines } from '../sales/sale-store';
+import { findSales, withLines } from '../sales/sale-store';
 
 // Each comes with its whole sale, so a page is short.
 const REFUNDS_PER_PAGE = 20;
-
-const findSales = findsById('sales');
 
 /** The refunds that stand, by their own time and newest first. */
 export async function listRefunds(

@@ -1,11 +1,12 @@
 import { datedListQuery, listedRefundSchema, pageOf } from '@cashier/core';
+import { bookReader } from '../books/book-reader';
 import { spanOf } from '../books/paging';
-import { readBooks } from '../books/read-books';
-import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { listRefunds } from './list-refunds';
 
 export function refundRoutes(app: App, { database }: Services): void {
+  const read = bookReader(database);
+
   app.get(
     '/refunds',
     {
@@ -16,12 +17,9 @@ export function refundRoutes(app: App, { database }: Services): void {
         response: { 200: pageOf(listedRefundSchema) },
       },
     },
-    (request) => {
-      const { business } = membershipOf(request);
-      const span = spanOf(request.query, business.timeZone);
-      return readBooks(database, business.id, (db) =>
-        listRefunds(db, business.id, span, request.query.cursor),
-      );
-    },
+    (request) =>
+      read(request, (db, { id, timeZone }) =>
+        listRefunds(db, id, spanOf(request.query, timeZone), request.query.cursor),
+      ),
   );
 }

@@ -7,6 +7,7 @@ import {
   type SaleLine,
 } from '@cashier/core';
 import type { Db } from '../db/database';
+import { findsById } from '../db/find-by-id';
 import { prepared, preparedIn } from '../db/prepared';
 import { toIso, toIsoOrNull } from '../db/values';
 import { loadRefunds, toRefund } from '../refunds/refund-store';
@@ -16,6 +17,8 @@ import type { SaleLineRow, SaleRow } from './tables';
 export const findSale = prepared((db, p: { businessId: string; id: string }) =>
   db.selectFrom('sales').selectAll().where('businessId', '=', p.businessId).where('id', '=', p.id),
 );
+
+export const findSales = findsById('sales');
 
 export const findLines = preparedIn((db, arrivals: number[], p: { businessId: string }) =>
   db

@@ -12,14 +12,12 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { lastBeforeMore, PAGE_SIZE, spanOf } from '../books/paging';
 import type { Db } from '../db/database';
-import { findsById } from '../db/find-by-id';
 import { toIso } from '../db/values';
 import { decodeCursor, encodeCursor } from '../http/cursor';
+import { findSales } from '../sales/sale-store';
 import { NOT_A_SALE } from './move-store';
 import { findRecords, toStockRecord } from './record-store';
 import type { StockMoveRow } from './tables';
-
-const findSales = findsById('sales');
 
 const cursorSchema = z.tuple([z.int(), z.int(), z.string()]);
 

@@ -7,7 +7,7 @@ import {
   stockRecordsQuery,
 } from '@cashier/core';
 import { z } from 'zod';
-import { readBooks } from '../books/read-books';
+import { bookReader } from '../books/book-reader';
 import { membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
@@ -18,6 +18,8 @@ import { findRecords, toStockRecord } from './record-store';
 const config = { access: 'seeBooks' } as const;
 
 export function stockRoutes(app: App, { database }: Services): void {
+  const read = bookReader(database);
+
   app.get(
     '/stock-moves',
     {
@@ -28,10 +30,7 @@ export function stockRoutes(app: App, { database }: Services): void {
         response: { 200: pageOf(stockMoveSchema) },
       },
     },
-    (request) => {
-      const { business } = membershipOf(request);
-      return readBooks(database, business.id, (db) => listMoves(db, business, request.query));
-    },
+    (request) => read(request, (db, business) => listMoves(db, business, request.query)),
   );
 
   app.get(

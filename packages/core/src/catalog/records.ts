@@ -8,7 +8,7 @@ const text = z.string();
 /** When each field that bears on cost last changed. One that never did is left out. */
 const editTimes = z.record(text, text);
 
-export const categorySchema = z.object({
+const categorySchema = z.object({
   id: text,
   businessId: text,
   name: text,
@@ -33,7 +33,7 @@ const choiceSchema = z.object({
   productIds: z.array(text),
 });
 
-export const productSchema = z.object({
+const productSchema = z.object({
   id: text,
   businessId: text,
   categoryId: text.nullable(),
@@ -74,7 +74,7 @@ export const productSchema = z.object({
   extraCostPerUnit: moneyFigure.optional(),
 });
 
-export const bundleSchema = z.object({
+const bundleSchema = z.object({
   id: text,
   businessId: text,
   name: text,

@@ -34,7 +34,7 @@ export const expenseSchema = z.object({
 });
 
 /** The latest answer that anyone gave for a category. Its id is the `expenseCategoryKey`. */
-export const coversAnswerSchema = z.object({ id: text, businessId: text, covers });
+const coversAnswerSchema = z.object({ id: text, businessId: text, covers });
 
 export type Expense = z.infer<typeof expenseSchema>;
 export type CoversAnswer = z.infer<typeof coversAnswerSchema>;

@@ -11,7 +11,7 @@ const text = z.string();
 const dues = z.array(z.object({ dueDate: text, amount: moneyFigure }));
 const standing = z.object({ balance: moneyFigure, due: dues });
 
-export const contactSchema = z.object({
+const contactSchema = z.object({
   id: text,
   businessId: text,
   name: text,
@@ -28,7 +28,7 @@ export const contactSchema = z.object({
 });
 
 /** What a money account holds, or under the id `tax` the sales tax, which is below 0 while owed. */
-export const placeBalanceSchema = z.object({
+const placeBalanceSchema = z.object({
   id: text,
   businessId: text,
   balance: moneyFigure,
@@ -37,7 +37,7 @@ export const placeBalanceSchema = z.object({
 });
 
 /** An added money account, or a standard one whose name or fee was changed. */
-export const moneyAccountSchema = z.object({
+const moneyAccountSchema = z.object({
   id: text,
   businessId: text,
   /** Empty for a standard account that keeps its usual name. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idField, moneyFigure, nameField } from '../input/fields';
-import type { Money } from '../numbers/money';
+import { percentOf, type Money } from '../numbers/money';
 
-export const APPROVED_ACTS = ['void', 'refund', 'price', 'discount'] as const;
+const APPROVED_ACTS = ['void', 'refund', 'price', 'discount'] as const;
 export type ApprovedAct = (typeof APPROVED_ACTS)[number];
 
 /** The record that a manager agrees to. */
@@ -43,7 +43,5 @@ export function passesDiscountLimit(
   { subtotal, discount }: { subtotal: Money; discount: Money },
   limitPct: number | null,
 ): boolean {
-  if (limitPct === null || discount === 0) return false;
-  const hundredths = BigInt(Math.round(limitPct * 100));
-  return BigInt(discount) > (BigInt(subtotal) * hundredths + 5000n) / 10_000n;
+  return limitPct !== null && discount > percentOf(subtotal, limitPct);
 }

@@ -55,7 +55,7 @@ export function refundableQty(sale: Refunded, line: SoldLine): Quantity {
   );
 }
 
-export function refundableAmount(sale: Refunded & Pick<Sale, 'total'>): Money {
+function refundableAmount(sale: Refunded & Pick<Sale, 'total'>): Money {
   return subtractMoney(sale.total, totalOf(standingRefunds(sale), 'amount'));
 }
 

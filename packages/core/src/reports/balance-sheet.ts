@@ -5,7 +5,7 @@ import { moneyFigure as money } from '../input/fields';
 import { negateMoney, sumFigures, type Money } from '../numbers/money';
 
 /** Each is positive on its usual side. */
-export const balanceFiguresSchema = z.object({
+const balanceFiguresSchema = z.object({
   money,
   receivables: money,
   stock: money,

@@ -68,10 +68,7 @@ type Items = Shelf['byId'];
 const NO_ADD_ONS: readonly ShelfItem[] = [];
 
 /** A pack that was taken off its product since it was rung up sells as its contents. */
-export function itemOfOrder(
-  { itemId, pack }: Omit<CartLine, 'qty'>,
-  items: Items,
-): ShelfItem | undefined {
+function itemOfOrder({ itemId, pack }: Omit<CartLine, 'qty'>, items: Items): ShelfItem | undefined {
   const item = items.get(itemId);
   if (!item || !pack) return item;
   const ofSize = item.packs.filter((each) => each.pack?.unitSize === pack.unitSize);

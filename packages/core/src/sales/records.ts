@@ -9,7 +9,7 @@ export * from './methods';
 
 const text = z.string();
 
-export const saleLineSchema = z.object({
+const saleLineSchema = z.object({
   id: text,
   saleId: text,
   productId: text.nullable(),

@@ -34,7 +34,7 @@ export const pushBody = z.object({
   deviceTime: instantField.optional(),
 });
 
-export const pushResultSchema = z.object({
+const pushResultSchema = z.object({
   id: z.string(),
   status: z.literal([200, 403, 422, 500]),
   error: failureSchema.optional(),

@@ -49,10 +49,21 @@ export function startOfLocalDate(date: LocalDate, utcOffsetMinutes: UtcOffsetMin
   return new Date(firstInstantOf(date, (ms) => minutesAheadAt(ms, utcOffsetMinutes))).toISOString();
 }
 
+/** The instant at which the shop's clock shows `time` (`HH:mm`, or finer) on a date. */
+export function instantAt(
+  date: LocalDate,
+  time: string,
+  offsetAt: (instantMs: number) => number,
+): number {
+  const wallClock = Date.parse(`${date}T${time}Z`);
+  const guess = wallClock - offsetAt(wallClock) * 60_000;
+  return Math.round(wallClock - offsetAt(guess) * 60_000);
+}
+
 export function noonOn(date: LocalDate, utcOffsetMinutes: UtcOffsetMinutes): string {
-  const wallClock = Date.parse(`${date}T12:00Z`);
-  const guess = wallClock - minutesAheadAt(wallClock, utcOffsetMinutes) * 60_000;
-  return new Date(wallClock - minutesAheadAt(guess, utcOffsetMinutes) * 60_000).toISOString();
+  return new Date(
+    instantAt(date, '12:00', (ms) => minutesAheadAt(ms, utcOffsetMinutes)),
+  ).toISOString();
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {
