@@ -1,5 +1,5 @@
 import type { Business, Changes, LocalDate, Member } from '@cashier/core';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 
@@ -37,12 +37,17 @@ type StampedTable = {
   [Table in keyof Tables]: Tables[Table] extends Stamped & { businessId: string } ? Table : never;
 }[keyof Tables];
 
+interface RowPage<Table extends StampedTable> {
+  rows: Selectable<Tables[Table]>[];
+  next: Position | undefined;
+}
+
 /** One page of a table's changed rows. */
 export async function changedRows<Table extends StampedTable>(
   { db, business, since, upTo, after }: PullWindow,
   table: Table,
   condition = sql<boolean>`true`,
-): Promise<{ rows: Selectable<Tables[Table]>[]; next: Position | undefined }> {
+): Promise<RowPage<Table>> {
   const start = after
     ? sql`("changeSeq", id) > (${after[0]}, ${after[1]})`
     : sql`"changeSeq" > ${since}`;
@@ -52,4 +57,23 @@ export async function changedRows<Table extends StampedTable>(
     order by "changeSeq", id limit ${sql.lit(PULL_PAGE_ROWS)}`.execute(db);
   const last = rows[PULL_PAGE_ROWS - 1];
   return { rows, next: last && [last.changeSeq, last.id] };
+}
+
+/**
+ * As `changedRows`, of the rows that a device keeps. An index must find those, so that a first
+ * pull can start at the earliest of their changes, and pass over the history before it.
+ */
+export async function recentRows<Table extends StampedTable>(
+  window: PullWindow,
+  table: Table,
+  isRecent: RawBuilder<boolean>,
+): Promise<RowPage<Table>> {
+  // The `case` and the `+ 0` keep each search off the other's index.
+  const condition = sql<boolean>`case when ${isRecent} then true end`;
+  if (window.since > 0 || window.after) return changedRows(window, table, condition);
+  const { rows } = await sql<{ first: number | null }>`
+    select min("changeSeq" + 0) as "first" from ${sql.table(table)}
+    where "businessId" = ${window.business.id} and (${isRecent})`.execute(window.db);
+  const first = rows[0]?.first ?? window.upTo + 1;
+  return changedRows({ ...window, since: first - 1 }, table, condition);
 }

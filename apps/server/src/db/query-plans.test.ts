@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@cashier/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { plansOf } from '../testing/query-plans';
 import { startServer } from '../testing/server';
@@ -40,7 +41,9 @@ const LISTS = {
   [`/postings?${PERIOD}&flow=financing`]: 'postingsByAccount',
   [`/money-moves?${PERIOD}`]: 'moneyMovesByTime',
   [`/money-counts?${PERIOD}`]: 'moneyCountsByTime',
-  [`/sales?${PERIOD}&paymentMethod=credit`]: 'salesWithPayments',
+  ...Object.fromEntries(
+    PAYMENT_METHODS.map((method) => [`/sales?paymentMethod=${method}`, `salesPartlyBy_${method}`]),
+  ),
   [`/sales?shiftId=${ID}`]: 'salesByShift',
   [`/shifts?${PERIOD}`]: 'shiftsByTime',
   [`/reports/shifts?${PERIOD}`]: 'shiftsByClose',
@@ -117,6 +120,21 @@ describe.skipIf(POSTGRES_URL)('on SQLite', () => {
   test.each(READS)('%s reads no whole history', async (url) => {
     const plans = await plansOf(server.storage, () => shop.owner.get(url));
     expect(wholeHistoryReads(plans)).toEqual([]);
+  });
+
+  test('a first pull finds where the last week begins in each table by an index', async () => {
+    const plans = await read('/sync/pull');
+    const steps = plans.flatMap(({ sql, steps }) => (sql.includes('min("changeSeq"') ? steps : []));
+    for (const index of [
+      'stockRecordsByEntry',
+      'expensesByDate',
+      'moneyMovesByTime',
+      'moneyCountsByTime',
+      'shiftsByClose',
+      'attendance_businessId_date',
+    ]) {
+      expect(steps.join('\n')).toContain(` ${index} (businessId=? AND `);
+    }
   });
 
   test('no kind of item, nor the pull after it, reads a whole history', async () => {

@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
-import { changedRows, type PullSource, type PullSources } from '../changes/pull-source';
+import { changedRows, recentRows, type PullSource, type PullSources } from '../changes/pull-source';
 import { toExpense } from './records';
 
 /** After the first pull every change is sent: an expense may have been dated out of the week. */
 const expenses: PullSource<'expenses'> = async (window) => {
   const { since, recent } = window;
-  const wanted = since === 0 ? sql<boolean>`"date" >= ${recent.date}` : undefined;
-  const { rows, next } = await changedRows(window, 'expenses', wanted);
+  const isRecent = sql<boolean>`"date" >= ${recent.date}`;
+  const { rows, next } = await (since === 0
+    ? recentRows(window, 'expenses', isRecent)
+    : changedRows(window, 'expenses'));
   return { records: rows.map(toExpense), next };
 };
 

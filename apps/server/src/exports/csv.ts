@@ -15,6 +15,11 @@ export function csvRowOf(cells: readonly Cell[]): CsvRow {
 // A spreadsheet set to Indonesian splits at semicolons, so one can start a cell too.
 const FORMULA_AFTER_SEMICOLON = /;(?=[\s"]*[=+\-@＝＋－＠])/g;
 
+function asOneCell(text: string): string {
+  if (!/[\r\n;]/.test(text)) return text;
+  return text.replace(/[\r\n]+/g, ' ').replace(FORMULA_AFTER_SEMICOLON, ";'");
+}
+
 /** The file in pieces, one for each page of rows. It opens with a mark that says it is UTF-8. */
 export async function* csvFile(
   currency: string,
@@ -25,7 +30,7 @@ export async function* csvFile(
     record_delimiter: 'windows',
     escape_formulas: true,
     cast: {
-      string: (text) => text.replace(/[\r\n]+/g, ' ').replace(FORMULA_AFTER_SEMICOLON, ";'"),
+      string: asOneCell,
       bigint: (amount) => toMajorUnits(toMoney(amount), currency),
     },
   };

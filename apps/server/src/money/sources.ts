@@ -16,6 +16,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import {
   changedRows,
+  recentRows,
   type PullSource,
   type PullSources,
   type PullWindow,
@@ -95,9 +96,7 @@ const balances: PullSource<'balances'> = async ({ db, business: { id: businessId
   return { records };
 };
 
-/** The + 0 keeps the search on the index of changes. */
-const isRecent = ({ recent }: PullWindow): RawBuilder<boolean> =>
-  sql`"createdAt" + 0 >= ${recent.at}`;
+const isRecent = ({ recent }: PullWindow): RawBuilder<boolean> => sql`"createdAt" >= ${recent.at}`;
 
 export const moneySources = {
   contacts,
@@ -107,11 +106,11 @@ export const moneySources = {
     return { records: rows.map(toMoneyAccount), next };
   },
   async moneyMoves(window) {
-    const { rows, next } = await changedRows(window, 'moneyMoves', isRecent(window));
+    const { rows, next } = await recentRows(window, 'moneyMoves', isRecent(window));
     return { records: rows.map(toMoneyMove), next };
   },
   async moneyCounts(window) {
-    const { rows, next } = await changedRows(window, 'moneyCounts', isRecent(window));
+    const { rows, next } = await recentRows(window, 'moneyCounts', isRecent(window));
     return { records: rows.map(toMoneyCount), next };
   },
 } satisfies PullSources;

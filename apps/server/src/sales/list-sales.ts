@@ -69,13 +69,10 @@ function filtered(all: Sales, query: SalesQuery): Sales {
 /** A method finds the sales that are mainly its own, and apart from those the ones it has a part in. */
 function byMethod(sales: Sales, { paymentMethod: method }: SalesQuery): Sales[] {
   if (!method) return [sales];
-  return [
-    sales.where('paymentMethod', '=', method),
-    sales
-      .where('payments', 'like', `%"method":"${method}"%`)
-      .where('payments', 'is not', null)
-      .where('paymentMethod', '<>', method),
-  ];
+  // Written out as each method's index of split payments has it, or that would not be used.
+  const hasPart = sql<boolean>`"paymentMethod" <> ${sql.lit(method)}
+    and "payments" like ${sql.lit(`%"method":"${method}"%`)}`;
+  return [sales.where('paymentMethod', '=', method), sales.where(hasPart)];
 }
 
 export async function listSales(

@@ -100,10 +100,10 @@ export async function withLines(db: Db, sales: readonly SaleRow[]): Promise<Sale
 const LINES_PER_PAGE = 5000;
 
 /** The sales that fit on a page, of rows that were read with a limit of `size + 1`. */
-export function fitPage(
-  rows: readonly SaleRow[],
+export function fitPage<Row extends Pick<SaleRow, 'lineCount'>>(
+  rows: readonly Row[],
   size: number,
-): { sales: SaleRow[]; resumeAfter: SaleRow | undefined } {
+): { sales: Row[]; resumeAfter: Row | undefined } {
   let lines = 0;
   const sales = rows.slice(0, size).filter((sale) => (lines += sale.lineCount) <= LINES_PER_PAGE);
   return { sales, resumeAfter: sales.length < rows.length ? sales.at(-1) : undefined };

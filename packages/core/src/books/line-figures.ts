@@ -18,10 +18,27 @@ import { postedFigures } from './totals';
 type Shared = 'discounts' | 'service' | 'rounding' | 'tax' | 'cogs';
 /** `itemSales` is the item's own part of `sales`, without the service and the rounding. */
 type Summed = 'grossSales' | 'itemSales' | 'sales' | 'collected' | 'voided';
-export type LineFigures = Record<Shared | Summed, Money> & { line: SaleLine };
+
+export type FiguredLine = Pick<
+  SaleLine,
+  'name' | 'unit' | 'qty' | 'unitPrice' | 'lineCost' | 'costCorrection'
+>;
+export type LineFigures<Line = FiguredLine> = Record<Shared | Summed, Money> & { line: Line };
+
+type SaleTerms = Pick<
+  Sale,
+  'status' | 'payments' | 'customerId' | 'discount' | 'service' | 'rounding' | 'tax' | 'taxIncluded'
+>;
 
 /** Without its cost, since each line has its own. */
-function asCompleted({ payments, customerId, discount, service, rounding, tax }: Sale): PostedSale {
+function asCompleted({
+  payments,
+  customerId,
+  discount,
+  service,
+  rounding,
+  tax,
+}: SaleTerms): PostedSale {
   const [cogs, costCorrection, extraCost] = [NO_MONEY, NO_MONEY, NO_MONEY];
   return {
     isVoided: false,
@@ -38,7 +55,9 @@ function asCompleted({ payments, customerId, discount, service, rounding, tax }:
 }
 
 /** What a sale posts, shared over its lines to the exact unit. A voided one has only `voided`. */
-export function lineFigures(sale: Sale): LineFigures[] {
+export function lineFigures<Line extends FiguredLine>(
+  sale: SaleTerms & { lines: readonly Line[] },
+): LineFigures<Line>[] {
   const posted = postedFigures(postingsOf('sale', asCompleted(sale)));
   const sold = lineSales(sale);
   const shares = {

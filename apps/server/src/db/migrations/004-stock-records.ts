@@ -110,6 +110,8 @@ export async function recordsFromMoves(db: Db, engine: Engine): Promise<void> {
     const index = db.schema.createIndex(`stockRecords${name}`).on('stockRecords');
     await index.columns(['businessId', ...columns]).execute();
   }
+  await sql`create index "stockRecordsByEntry"
+    on "stockRecords" ("businessId", coalesce("cancelledAt", "enteredAt"))`.execute(db);
   await copyRecords(db);
   await addMissingCloses(db);
 }

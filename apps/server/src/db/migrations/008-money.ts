@@ -66,12 +66,21 @@ const PULLED_TABLES: Record<string, Columns> = {
 
 const IN_TIME = ['createdAt', 'arrival'];
 
+/** Only a sale that is split between methods is in one of these. */
+const PARTLY_PAID_BY = ['cash', 'card', 'transfer', 'ewallet', 'credit'].map((method): Index => [
+  'sales',
+  `PartlyBy_${method}`,
+  IN_TIME,
+  `"paymentMethod" <> '${method}' and "payments" like '%"method":"${method}"%'`,
+]);
+
 const INDEXES: Index[] = [
   ...Object.keys(PULLED_TABLES).map((table): Index => [table, 'ByChange', ['changeSeq', 'id']]),
   ['moneyMoves', 'ByTime', IN_TIME],
   ['moneyCounts', 'ByTime', IN_TIME],
   ['moneyCounts', 'ByAccount', ['accountId', ...IN_TIME]],
   ['sales', 'WithPayments', IN_TIME, '"payments" is not null'],
+  ...PARTLY_PAID_BY,
   ['stockMoves', 'BelowZero', ['productId'], '"qtyAfter" < 0'],
   ['expenses', 'ByLastPart', ['lastPartOn'], '"lastPartOn" is not null'],
 ];
