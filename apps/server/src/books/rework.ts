@@ -16,6 +16,8 @@ import { refileSome, refileProgress } from './refile';
 
 /** While no request comes, a slice takes many turns, since a commit costs as much as one. */
 const SLICE_MS = 24;
+/** On PostgreSQL that is only a few records, so a slice lasts longer after this much quiet. */
+const QUIET_MS = 250;
 
 const findBehind = prepared((db, p: { businessId: string }) =>
   db
@@ -36,34 +38,39 @@ export async function isBehind(db: Db, businessId: string): Promise<boolean> {
 
 interface Worker {
   running: Map<string, Promise<void>>;
-  requests: number;
+  lastRequestAt: number;
   isStopping: boolean;
 }
 
 const workers = new WeakMap<Database, Worker>();
 
 function workerOf(database: Database): Worker {
-  const worker = workers.get(database) ?? { running: new Map(), requests: 0, isStopping: false };
+  const worker = workers.get(database) ?? {
+    running: new Map(),
+    lastRequestAt: 0,
+    isStopping: false,
+  };
   workers.set(database, worker);
   return worker;
 }
 
 /** Ends the slice that is under way after its turn, for a request that needs the database. */
 export function makeWay(database: Database): void {
-  workerOf(database).requests++;
+  workerOf(database).lastRequestAt = performance.now();
 }
 
 /** Allows one step, and further ones until the slice is over or a request has come. */
 export function sliceOf(database: Database): () => Promise<boolean> {
   const worker = workerOf(database);
-  const { requests } = worker;
-  const end = performance.now() + SLICE_MS;
+  const { lastRequestAt } = worker;
+  const isLong = database.engine === 'postgres' && performance.now() - lastRequestAt > QUIET_MS;
+  const end = performance.now() + (isLong ? QUIET_MS : SLICE_MS);
   let turnEnd: number | undefined;
   return async () => {
     if (turnEnd !== undefined) {
       if (performance.now() < turnEnd) return true;
       await setImmediate();
-      if (worker.requests !== requests || performance.now() >= end) return false;
+      if (worker.lastRequestAt !== lastRequestAt || performance.now() >= end) return false;
     }
     turnEnd = performance.now() + TURN_MS;
     return true;
