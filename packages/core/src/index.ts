@@ -135,6 +135,7 @@ export * from './sales/sample-bill';
 export * from './sales/scale-label';
 export * from './sales/scan';
 export * from './sales/shelf';
+export * from './sales/shelf-edits';
 export * from './sales/tender';
 export * from './shifts/counting';
 export * from './shifts/drawer';

@@ -1,11 +1,14 @@
-import { shelfOf, type BundleListing, type Shelf } from '@cashier/core';
+import { shelfAfter, shelfOf, type BundleListing, type Shelf } from '@cashier/core';
 import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
 import { device } from './device';
 import { records } from './records';
 
-const latestShelfOf = memoizeOne(shelfOf);
+let latest: Shelf = shelfOf([], []);
+const latestShelfOf = memoizeOne(
+  (...catalog: Parameters<typeof shelfOf>) => (latest = shelfAfter(latest, ...catalog)),
+);
 const whileEqual = memoizeOne((listings: BundleListing[]) => listings, isEqual);
 
 /** A bundle's record also changes at its first sale, which must not hold up Confirm. */
@@ -21,7 +24,7 @@ const listingsOf = memoizeOne((bundles: readonly BundleListing[]) =>
   ),
 );
 
-/** Built again only when the catalogue is edited: a sale does not change it. */
+/** It changes only when the catalogue is edited, and not with a sale. */
 export const currentShelf = (): Shelf =>
   latestShelfOf(records.productListings.list(), listingsOf(records.bundles.list()));
 

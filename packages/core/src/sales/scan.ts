@@ -10,7 +10,7 @@ import {
 } from '../numbers/quantity';
 import { divideRounded } from '../numbers/rounding';
 import { readScaleLabel, type ScaleLabel } from './scale-label';
-import type { Shelf, ShelfItem } from './shelf';
+import type { Shelf, ShelfItem, WholeShelf } from './shelf';
 
 /** What a code stands for. Only a scale's label has another quantity than 1, or a price. */
 export interface Scanned {
@@ -19,15 +19,18 @@ export interface Scanned {
   price?: Money;
 }
 
-type CodeIndex = Map<string, Set<ShelfItem>>;
+type CodeIndex = Map<string, ShelfItem[]>;
 
 /** A scale pads its item codes with zeros, which the owner may have left off. */
 const scaleKey = (digits: string): string => `scale ${Number(digits)}`;
 
-function indexCodes(shelf: Shelf): CodeIndex {
+function indexCodes(shelf: WholeShelf): CodeIndex {
   const index: CodeIndex = new Map();
-  const put = (key: string, item: ShelfItem): unknown =>
-    index.set(key, (index.get(key) ?? new Set<ShelfItem>()).add(item));
+  function put(key: string, item: ShelfItem): void {
+    const items = index.get(key);
+    if (!items) index.set(key, [item]);
+    else if (items.at(-1) !== item) items.push(item);
+  }
   function add(item: ShelfItem): void {
     for (const code of [item.barcode, item.sku]) {
       if (code) put(barcodeKey(code), item);
@@ -39,7 +42,17 @@ function indexCodes(shelf: Shelf): CodeIndex {
   return index;
 }
 
-export const codeIndexOf = memoizeByObject(indexCodes);
+const codeIndexOf = memoizeByObject(indexCodes);
+
+function itemsUnder(key: string, shelf: Shelf): ShelfItem[] {
+  if (!('whole' in shelf)) return codeIndexOf(shelf).get(key) ?? [];
+  const { whole, edited, byId } = shelf;
+  const kept = itemsUnder(key, whole).filter(({ id }) => byId.get(id) === whole.byId.get(id));
+  return [...kept, ...itemsUnder(key, edited)];
+}
+
+/** Indexes the codes now, so that the first scan need not. */
+export const prepareCodes = (shelf: Shelf): void => void itemsUnder('', shelf);
 
 const GRAMS_IN = new Map([...['g', 'gr', 'gram'].map((unit) => [unit, 1] as const), ['ons', 100]]);
 
@@ -65,10 +78,9 @@ function ofLabel(item: ShelfItem, { carries, value }: ScaleLabel): Scanned {
 
 /** The items whose barcode, SKU or scale's label this is, whether for sale or not. */
 export function lookUpCode(shelf: Shelf, code: string, scaleLayout = ''): Scanned[] {
-  const index = codeIndexOf(shelf);
-  const items = index.get(barcodeKey(code));
-  if (items) return [...items].map((item) => ({ item, qty: ONE_UNIT }));
+  const items = itemsUnder(barcodeKey(code), shelf);
+  if (items.length > 0) return items.map((item) => ({ item, qty: ONE_UNIT }));
   const label = readScaleLabel(code.trim(), scaleLayout);
   if (!label) return [];
-  return [...(index.get(scaleKey(label.itemCode)) ?? [])].map((item) => ofLabel(item, label));
+  return itemsUnder(scaleKey(label.itemCode), shelf).map((item) => ofLabel(item, label));
 }

@@ -1,12 +1,15 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { scaleFormatOf, scaleLayoutOf } from './scale-label';
 import { lookUpCode } from './scan';
 import { BUNDLES, searchShelf, shelfOf } from './shelf';
+import { shelfAfter } from './shelf-edits';
 
 const product = (name, fields = {}) => ({
   id: name,
   name,
   sellable: true,
+  favourite: false,
   categoryId: null,
   packs: [],
   tiers: [],
@@ -102,4 +105,48 @@ test.each([
 test('a misread label is nobody’s', () => {
   const misread = labelled('200012301250').replace('125', '725');
   expect(lookUpCode(grocery, misread, '20IIIIIWWWWWC')).toEqual([]);
+});
+
+test('a shelf that is edited step by step is the one that would be built whole', () => {
+  const code = fc.constantFrom(null, '11', '22', '33');
+  const fields = fc.record({
+    name: fc.constantFrom('Teh', 'Kopi', 'Teh Manis'),
+    barcode: code,
+    sku: code,
+    price: fc.nat(3),
+    favourite: fc.boolean(),
+    archived: fc.boolean(),
+    categoryId: fc.constantFrom(null, 'drinks', 'food'),
+    packs: fc.subarray([{ name: 'dus', unitSize: 12, price: 9, barcode: '33' }]),
+  });
+  const step = fc.record({ at: fc.nat(6), fields: fc.option(fields), hasBundle: fc.boolean() });
+  const seen = (built) => ({
+    items: ['Hemat', ...Array(12).keys()].map((id) => built.byId.get(`${id}`)),
+    forSale: built.forSale,
+    sections: built.sections,
+    codes: ['11', '22', '33'].map((each) => new Set(lookUpCode(built, each))),
+  });
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 8, maxLength: 12 }), (steps) => {
+      let products = [];
+      let edited = shelfOf([], []);
+      steps.forEach(({ at, fields, hasBundle }, serial) => {
+        const saved = fields ? [product('', { ...fields, id: products[at]?.id ?? `${serial}` })] : [];
+        products = products.toSpliced(at, 1, ...saved);
+        const bundles = hasBundle ? [{ id: 'Hemat', name: 'Hemat', price: serial }] : [];
+        const whole = shelfOf(products, bundles);
+        edited = serial === 5 ? whole : shelfAfter(edited, products, bundles);
+        expect(seen(edited)).toEqual(seen(whole));
+      });
+    }),
+    { seed: 1, numRuns: 25 },
+  );
+});
+
+test('an edit leaves the other items as they were', () => {
+  const products = [product('Teh'), product('Kopi')];
+  const before = shelfOf(products, []);
+  const after = shelfAfter(before, products.with(1, product('Kopi', { price: 5 })), []);
+  expect(after.byId.get('Teh')).toBe(before.byId.get('Teh'));
+  expect(after.byId.get('Kopi').price).toBe(5);
 });

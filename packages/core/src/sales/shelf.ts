@@ -1,6 +1,8 @@
 import type { Bundle, Choice, Pack, Product } from '../catalog/records';
 import { searchIndex } from '../catalog/search';
 import { indexByName, type Indexed } from '../catalog/search-index';
+import { compareText } from '../collections/compare-text';
+import { memoizeByObject } from '../collections/memoize';
 import { LIMITS } from '../input/limits';
 import { exactAmount, roundAmount, type Money } from '../numbers/money';
 import { ONE_UNIT } from '../numbers/quantity';
@@ -34,14 +36,28 @@ type Listing = Omit<ShelfItem, 'isBundle' | 'isForSale' | 'pack' | 'packs'> &
 
 export type BundleListing = Pick<Bundle, 'id' | 'name' | 'price' | 'photoKey' | 'archived'>;
 
-export interface Shelf {
+interface ShelfContents {
   /** Archived items too, since a cart may still hold one. */
-  byId: ReadonlyMap<string, ShelfItem>;
+  byId: Pick<ReadonlyMap<string, ShelfItem>, 'get'>;
   /** Favourites first, and then by name. A pack is among them if it has a price of its own. */
   forSale: readonly Indexed<ShelfItem>[];
   /** The categories that have something for sale, and `BUNDLES` if a bundle is. */
   sections: ReadonlySet<string | null>;
 }
+
+export interface WholeShelf extends ShelfContents {
+  byId: ReadonlyMap<string, ShelfItem>;
+  products: readonly Listing[];
+  bundles: readonly BundleListing[];
+}
+
+/** The last shelf that was built whole, under a small one of what has been edited since. */
+interface PatchedShelf extends ShelfContents {
+  whole: WholeShelf;
+  edited: WholeShelf;
+}
+
+export type Shelf = WholeShelf | PatchedShelf;
 
 export const BUNDLES = 'bundles';
 
@@ -105,24 +121,29 @@ function itemOfBundle(bundle: BundleListing): ShelfItem {
 
 const fullName = ({ name, pack }: ShelfItem): string => (pack ? `${name} ${pack.name}` : name);
 
-export function shelfOf(products: readonly Listing[], bundles: readonly BundleListing[]): Shelf {
+export const inShelfOrder = (a: Indexed<ShelfItem>, b: Indexed<ShelfItem>): number =>
+  Number(b.item.favourite) - Number(a.item.favourite) ||
+  compareText(a.words, b.words) ||
+  compareText(a.item.id, b.item.id);
+
+export function sectionsOf(forSale: Shelf['forSale']): Shelf['sections'] {
+  return new Set(forSale.map(({ item }) => sectionOf(item)));
+}
+
+export function shelfOf(products: readonly Listing[], bundles: readonly BundleListing[]): WholeShelf {
   const items = [...products.map(itemOfProduct), ...bundles.map(itemOfBundle)];
   const pricedPacks = items
     .flatMap(({ packs }) => packs)
     .filter(({ pack }) => pack?.price !== null);
   const offered = items.concat(pricedPacks).filter((item) => item.isForSale);
-  const byName = indexByName(offered, fullName);
-  const forSale = byName
-    .filter(({ item }) => item.favourite)
-    .concat(byName.filter(({ item }) => !item.favourite));
-  return {
-    byId: new Map(items.map((item) => [item.id, item])),
-    forSale,
-    sections: new Set(offered.map(sectionOf)),
-  };
+  const byId = new Map(items.map((item) => [item.id, item]));
+  const forSale = indexByName(offered, fullName).sort(inShelfOrder);
+  return { byId, forSale, sections: sectionsOf(forSale), products, bundles };
 }
 
-export function searchShelf(shelf: Shelf, typed: string, section?: string): ShelfItem[] {
-  const found = searchIndex(shelf.forSale, typed);
+const allForSale = memoizeByObject(({ forSale }: Shelf) => searchIndex(forSale, ''));
+
+export function searchShelf(shelf: Shelf, typed: string, section?: string): readonly ShelfItem[] {
+  const found = typed === '' ? allForSale(shelf) : searchIndex(shelf.forSale, typed);
   return section === undefined ? found : found.filter((item) => sectionOf(item) === section);
 }

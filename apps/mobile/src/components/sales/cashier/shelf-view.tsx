@@ -1,4 +1,4 @@
-import { codeIndexOf, searchShelf, vocabularyOf } from '@cashier/core';
+import { prepareCodes, searchShelf, vocabularyOf } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -26,7 +26,7 @@ export function ShelfView({ search, width }: { search: Search; width: number }):
   const items = searchShelf(shelf, typed, section);
   useEffect(() => {
     const timers = [
-      setTimeout(() => codeIndexOf(shelf), INDEX_AFTER_MS),
+      setTimeout(() => prepareCodes(shelf), INDEX_AFTER_MS),
       setTimeout(() => vocabularyOf(shelf.forSale), 2 * INDEX_AFTER_MS),
     ];
     return () => timers.forEach(clearTimeout);
