@@ -1,5 +1,12 @@
 import type { Indexed } from '../catalog/search-index';
-import { inShelfOrder, sectionsOf, shelfOf, type Shelf, type ShelfItem, type WholeShelf } from './shelf';
+import {
+  inShelfOrder,
+  sectionsOf,
+  shelfOf,
+  type Shelf,
+  type ShelfItem,
+  type WholeShelf,
+} from './shelf';
 
 /** With more edits than this the shelf is built whole, which makes the next one quick again. */
 const MOST_PATCHED = 200;

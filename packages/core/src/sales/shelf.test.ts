@@ -131,7 +131,9 @@ test('a shelf that is edited step by step is the one that would be built whole',
       let products = [];
       let edited = shelfOf([], []);
       steps.forEach(({ at, fields, hasBundle }, serial) => {
-        const saved = fields ? [product('', { ...fields, id: products[at]?.id ?? `${serial}` })] : [];
+        const saved = fields
+          ? [product('', { ...fields, id: products[at]?.id ?? `${serial}` })]
+          : [];
         products = products.toSpliced(at, 1, ...saved);
         const bundles = hasBundle ? [{ id: 'Hemat', name: 'Hemat', price: serial }] : [];
         const whole = shelfOf(products, bundles);

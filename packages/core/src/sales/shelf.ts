@@ -130,7 +130,10 @@ export function sectionsOf(forSale: Shelf['forSale']): Shelf['sections'] {
   return new Set(forSale.map(({ item }) => sectionOf(item)));
 }
 
-export function shelfOf(products: readonly Listing[], bundles: readonly BundleListing[]): WholeShelf {
+export function shelfOf(
+  products: readonly Listing[],
+  bundles: readonly BundleListing[],
+): WholeShelf {
   const items = [...products.map(itemOfProduct), ...bundles.map(itemOfBundle)];
   const pricedPacks = items
     .flatMap(({ packs }) => packs)

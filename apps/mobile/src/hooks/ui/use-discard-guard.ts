@@ -16,12 +16,16 @@ export function askToDiscard(t: TFunction): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved changes is left, unless it is the save that leaves it. */
-export function useDiscardGuard(hasChanges: boolean, isSaving: () => boolean): void {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  isSaving: () => boolean,
+  ask: (t: TFunction) => Promise<boolean> = askToDiscard,
+): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaving() || (await askToDiscard(t))) navigation.dispatch(data.action);
+    if (isSaving() || (await ask(t))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import { BillCard } from '@/components/sales/payment/bill-card';
 import { CashEntry } from '@/components/sales/payment/cash-entry';
 import { ConfirmBar } from '@/components/sales/payment/confirm-bar';
 import { METHOD_ICONS } from '@/components/sales/payment/method-picker';
+import { PartsGuard } from '@/components/sales/payment/parts-guard';
 import { PaymentForm } from '@/components/sales/payment/payment-form';
 import { SplitButton } from '@/components/sales/payment/split-button';
 import { useTender } from '@/components/sales/payment/use-tender';
@@ -37,9 +38,11 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   // The receipt covers the form at once, and need not wait for it to be taken down.
   const hasForm = useDeferredValue(!sale);
 
+  const isPartPaid = !sale && paying.parts.length > 0;
+
   // One more item for this customer, or the first of the next one's.
   function onCode(code: string): void {
-    if (!sale && paying.parts.length > 0) return toast(t('sales.split.noScan'), 'warn');
+    if (isPartPaid) return toast(t('sales.split.noScan'), 'warn');
     if (navigation.isFocused()) navigation.goBack();
     ringUpCode(code);
   }
@@ -90,6 +93,7 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
           )}
         </PaymentForm>
       )}
+      {isPartPaid && <PartsGuard parts={paying.parts} />}
       {sale && <PaidSale sale={sale} />}
     </Screen>
   );

@@ -64,6 +64,24 @@ test('a failed write says so and keeps the cart, which can then be paid once', a
   expect(currentBill().lines).toEqual([]);
 });
 
+test('going back from a payment that is partly entered asks first', async () => {
+  await openTill();
+  await press(/^Teh/);
+  await press('Pay');
+  await press('Split the payment');
+  await fireEventAsync.changeText(screen.getByLabelText('This part'), '4000');
+  await press('Add this part');
+  await press('Back');
+  expect(await screen.findByText(/^Rp4,000 is entered as paid/)).toBeOnTheScreen();
+  await press('Carry on paying');
+  expect(screen.getByTestId('paid-part')).toBeOnTheScreen();
+
+  await press('Back');
+  await press('Drop and go back');
+  await waitFor(() => expect(screen.queryByTestId('paid-part')).toBeNull());
+  expect(total()).toHaveTextContent('Rp10,000');
+});
+
 test('a new price that arrives during payment does not change what is paid', async () => {
   await openTill();
   await press(/^Teh/);
