@@ -160,9 +160,9 @@ function forgetSold(saleId: string): void {
 
 /** The cart is emptied only once the sale is stored. */
 export async function payBill(bill: Bill, tender: Tender): Promise<Sale> {
-  const approval = billApprovals.get(bill.saleId);
+  const approval = billApprovals.get(bill);
   const sale = await recordSale({ ...saleOfBill(bill, tender, newId), approval });
-  billApprovals.delete(bill.saleId);
+  billApprovals.delete(bill);
   forgetSold(bill.saleId);
   return sale;
 }

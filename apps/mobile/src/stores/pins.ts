@@ -1,4 +1,11 @@
-import { can, RuleError, type Approvable, type Approval } from '@cashier/core';
+import {
+  approvalText,
+  can,
+  RuleError,
+  type Approvable,
+  type Approval,
+  type Bill,
+} from '@cashier/core';
 import isEqual from 'fast-deep-equal';
 import { create } from 'zustand';
 import type { PinHolder } from '@/services/pins/pins';
@@ -59,5 +66,16 @@ export async function approvalIfNeeded(
   return approval;
 }
 
-/** By the id of the sale. A cart gets a new one with each change, and so is approved as it stands. */
-export const billApprovals = new Map<string, Approval>();
+/** A cart gets a new id with each change, and so is approved as it stands. */
+export function approvableOf({ saleId: id, subtotal, discount }: Bill): Approvable {
+  return { kind: 'sale.create', id, subtotal, discount };
+}
+
+const approvedBills = new Map<string, Approval>();
+const keyOf = (bill: Bill): string => approvalText(approvableOf(bill));
+
+export const billApprovals = {
+  get: (bill: Bill): Approval | undefined => approvedBills.get(keyOf(bill)),
+  set: (bill: Bill, approval: Approval): void => void approvedBills.set(keyOf(bill), approval),
+  delete: (bill: Bill): void => void approvedBills.delete(keyOf(bill)),
+};

@@ -13,8 +13,9 @@ export async function leftUnapproved(
   const left: Finding[] = [];
   for (const finding of findings) {
     const { saleId, number } = finding.facts;
-    const approval = sales.find(({ payload }) => payload.id === saleId)?.payload.approval;
-    if (!approval || !(await isApproved(push, { kind: 'sale.create', id: saleId }, approval))) {
+    const sale = sales.find(({ payload }) => payload.id === saleId)?.payload;
+    const approval = sale?.approval;
+    if (!approval || !(await isApproved(push, { kind: 'sale.create', ...sale }, approval))) {
       left.push(finding);
       continue;
     }

@@ -14,7 +14,7 @@ async function refundSale(push: Push, { payload, createdAt }: Item<'sale.refund'
   const { db, business, member, changeSeq } = push;
   const { id, saleId, amount, method, accountId = null, shiftId = null, reason } = payload;
   const businessId = business.id;
-  const record = { kind: 'sale.refund', id } as const;
+  const record = { kind: 'sale.refund', id, saleId, amount, method } as const;
   const [known] = await findRefund(db, { businessId, id });
   if (known) return checkRepeat(push, record, payload.approval);
   const [row] = await findSale(db, { businessId, id: saleId });

@@ -5,17 +5,24 @@ import { percentOf, type Money } from '../numbers/money';
 const APPROVED_ACTS = ['void', 'refund', 'price', 'discount'] as const;
 export type ApprovedAct = (typeof APPROVED_ACTS)[number];
 
-/** The record that a manager agrees to. */
-export interface Approvable {
-  kind: 'sale.create' | 'sale.void' | 'sale.refund';
-  id: string;
-}
+/** The record that a manager agrees to, with the figures that they are shown. */
+export type Approvable = { id: string } & (
+  | { kind: 'sale.void' }
+  | { kind: 'sale.create'; subtotal: Money; discount: Money }
+  | { kind: 'sale.refund'; saleId: string; amount: Money; method: string }
+);
 
 /** `proof` is the HMAC-SHA256, in hex, of `approvalText` under the key that `by` enrolled there. */
 export const approvalField = z.object({ by: idField, deviceId: idField, proof: nameField });
 export type Approval = z.infer<typeof approvalField>;
 
-export const approvalText = ({ kind, id }: Approvable): string => `${kind} ${id}`;
+export function approvalText(record: Approvable): string {
+  const named = `${record.kind} ${record.id}`;
+  if (record.kind === 'sale.void') return named;
+  return record.kind === 'sale.create'
+    ? `${named} ${record.subtotal} ${record.discount}`
+    : `${named} ${record.saleId} ${record.amount} ${record.method}`;
+}
 
 export const enrolmentBody = z.object({ deviceId: idField, key: idField });
 export type Enrolment = z.infer<typeof enrolmentBody>;

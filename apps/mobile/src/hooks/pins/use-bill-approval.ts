@@ -2,7 +2,7 @@ import { needingApproval, type Bill } from '@cashier/core';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { askApproval, billApprovals, useCanWithApproval } from '@/stores/pins';
+import { approvableOf, askApproval, billApprovals, useCanWithApproval } from '@/stores/pins';
 import { useBusiness, useCan } from '@/stores/session';
 
 /** Gives null for a bill that needs nobody's word, or else resolves to whether it may be paid. */
@@ -14,7 +14,7 @@ export function useBillApproval(): (bill: Bill) => Promise<boolean> | null {
   const canAsk = useCanWithApproval('changePrice');
 
   return (bill) => {
-    if (isManager || billApprovals.has(bill.saleId)) return null;
+    if (isManager || billApprovals.get(bill)) return null;
     const { repriced, isDiscountLarge } = needingApproval(bill, discountLimitPct);
     if (!isDiscountLarge && !(canAsk && repriced.length > 0)) return null;
     const discount = t('pins.approve.discount', {
@@ -38,8 +38,8 @@ export function useBillApproval(): (bill: Bill) => Promise<boolean> | null {
       }),
     );
     const message = [...prices, ...(isDiscountLarge ? [discount] : [])].join('\n');
-    return askApproval({ kind: 'sale.create', id: bill.saleId }, message).then((approval) => {
-      if (approval) billApprovals.set(bill.saleId, approval);
+    return askApproval(approvableOf(bill), message).then((approval) => {
+      if (approval) billApprovals.set(bill, approval);
       return approval !== null;
     });
   };

@@ -71,7 +71,7 @@ export function RefundScreen({ navigation, route }: DetailProps<'Refund'>): Reac
     const paid = { amount: amount ?? proposed, method: means.method, accountId: means.account?.id };
     const about = { number: sale.number, amount: format.money(paid.amount) };
     const approval = await approvalIfNeeded(
-      { kind: 'sale.refund', id },
+      { kind: 'sale.refund', id, saleId: sale.id, ...paid },
       t('pins.approve.refund', about),
     );
     const payload = { id, saleId: sale.id, lines, reason, ...paid, approval };
