@@ -133,3 +133,12 @@ test("a cashier's expense that was entered on a wrong clock is dated again with 
   for (let round = 0; round < 3; round++) await phone.sync();
   expect((await owner.get('/expenses')).items).toMatchObject([{ date: today, shiftId }]);
 });
+
+test("a cashier's expense whose time only the server can replace is of the server's day", async () => {
+  const { server, owner, user, phone } = await shopWithPhone('cashier');
+  const shiftId = await open(phone);
+  await phone.sync();
+  const expense = { ...ice(phone), id: randomUUID(), date: '2026-01-17', shiftId };
+  await user.apply('expense.save', expense, server.now + 2 * DAY);
+  expect((await owner.get('/expenses')).items).toMatchObject([{ date: '2026-01-15', shiftId }]);
+});

@@ -4,12 +4,15 @@ import {
   isAllowedWhileReadOnly,
   isItemKind,
   ITEM_KINDS,
+  onDayOfEntry,
   parseOrRefuse,
   permissionFor,
   pushItemSchema,
   RuleError,
   type ItemKind,
+  type Payload,
 } from '@cashier/core';
+import { dayAt } from '../business/time-zone';
 import { Refusal } from '../http/refusal';
 import { HANDLERS } from './handlers';
 import { overStandIns } from '../changes/yielding';
@@ -31,7 +34,7 @@ export function checkItem({ business, member, now }: Push, sent: unknown): Check
   if (business.deletionRequestedAt && !isAllowedWhileReadOnly(kind, payload)) {
     throw new Refusal('read_only');
   }
-  return {
+  const item = {
     id,
     kind,
     createdAt: Math.min(Date.parse(createdAt), now),
@@ -39,6 +42,12 @@ export function checkItem({ business, member, now }: Push, sent: unknown): Check
     dateInDoubt,
     payload: parseOrRefuse(ITEM_KINDS[kind].payload, payload),
   };
+  if (kind !== 'expense.save') return item;
+  const days = {
+    was: dayAt(item.claimedAt, business.timeZone),
+    is: dayAt(item.createdAt, business.timeZone),
+  };
+  return { ...item, payload: onDayOfEntry(item.payload as Payload<'expense.save'>, days) };
 }
 
 export async function applyItems(

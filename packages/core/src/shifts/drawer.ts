@@ -28,3 +28,12 @@ export function isDrawerExpense(expense: InShift & Partial<Record<Terms, unknown
   const isPlain = !months && !equipment && !endedOn && !covers && !leftOut;
   return Boolean(shiftId) && paidFrom === DRAWER && isPlain;
 }
+
+/** An expense from the drawer is of the day on which it was entered, also once that is put right. */
+export function onDayOfEntry<
+  Expense extends Parameters<typeof isDrawerExpense>[0] & { date?: string },
+>(expense: Expense, days: { was: string; is: string }): Expense {
+  return isDrawerExpense(expense) && expense.date === days.was
+    ? { ...expense, date: days.is }
+    : expense;
+}

@@ -5,6 +5,7 @@ import {
   isOwnFirstCount,
   isOwnShiftAt,
   localDateAt,
+  onDayOfEntry,
   openShiftOn,
   type Expense,
   type InShift,
@@ -95,13 +96,16 @@ export function isBeyondOwnShift(device: DeviceData, item: ChangeItem): boolean 
   return !(isNew && item.payload.date === today && isInOwn(item.payload));
 }
 
-/** An expense from the drawer is of the day on which it was entered, also once that is put right. */
+/** An item that has been dated again, with the date in its payload too. */
 export function onItsNewDay(
   before: OutboxItem,
   item: OutboxItem,
   utcOffset: UtcOffsetMinutes,
 ): OutboxItem {
-  if (item.kind !== 'expense.save' || !isDrawerExpense(item.payload)) return item;
-  if (item.payload.date !== localDateAt(before.createdAt, utcOffset)) return item;
-  return { ...item, payload: { ...item.payload, date: localDateAt(item.createdAt, utcOffset) } };
+  if (item.kind !== 'expense.save') return item;
+  const days = {
+    was: localDateAt(before.createdAt, utcOffset),
+    is: localDateAt(item.createdAt, utcOffset),
+  };
+  return { ...item, payload: onDayOfEntry(item.payload, days) };
 }
