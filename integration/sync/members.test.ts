@@ -18,7 +18,7 @@ const lastReport = {
   name: 'report',
   schema: z.object({ cogs: z.number() }),
   scope: 'member',
-  holdsCosts: true,
+  costs: 'dropped',
 } as const;
 
 test('a new owner signs up and creates a business, even if the first reply is lost', async () => {

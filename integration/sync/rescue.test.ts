@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { syncStateOf } from '@/components/sync/sync-state';
-import { othersItems, reviewEntries } from '@/services/sync/status';
+import { canBeRescued, othersItems, reviewEntries } from '@/services/sync/status';
 import { dropConnection } from './support/fake-network';
 import { cartOf, phoneOf } from './support/phone';
 import {
@@ -49,7 +49,7 @@ test.each(['deleted their account', 'was deactivated'])(
   },
 );
 
-test('only a manager of the same business rescues, and only what was paid', async () => {
+test('only a manager of the same business rescues, and only what they could enter', async () => {
   const { server, owner, phone, tea } = await shopWithPhone();
   const cashier = await addStaff(owner, 'cashier');
   await phone.app.submit('stock.in', delivery(tea.id));
@@ -60,11 +60,59 @@ test('only a manager of the same business rescues, and only what was paid', asyn
 
   await expect((await phone.signIn(cashier)).app.sync.rescue(ids)).rejects.toThrow('forbidden');
   expect(await (await phone.signIn(await openShop(server))).app.sync.rescue(ids)).toBe(0);
-  const item = { ...owner.item('stock.in', delivery(tea.id)), seller: { id: cashier.member.id } };
-  expect((await owner.post('/sync/rescue', { items: [item] })).results).toMatchObject([
+  const manager = await addStaff(owner, 'manager');
+  const item = { ...owner.item('product.save', newCake()), seller: { id: owner.member.id } };
+  expect((await manager.post('/sync/rescue', { items: [item] })).results).toMatchObject([
     { status: 403 },
   ]);
   expect(idsOf(phone.unsent)).toEqual(ids);
+});
+
+test("a departed cashier's whole shift is rescued, and their count outranks no manager's", async () => {
+  const { server, owner, user: cashier, phone, tea } = await shopWithPhone('cashier');
+  const [shiftId, customerId] = [randomUUID(), randomUUID()];
+  const record = (kind, fields) => phone.app.submit(kind, { id: randomUUID(), ...fields });
+  await record('shift.open', { id: shiftId, float: 50_000, deviceId: phone.app.installation.id() });
+  await phone.app.submit('attendance.clock_in', { offline: true });
+  await phone.sell(tea);
+  await record('contact.save', { id: customerId, name: 'Bu Sri' });
+  await record('money.move', { from: `customer:${customerId}`, to: 'cash', amount: 20_000 });
+  await record('expense.save', {
+    date: '2026-01-15',
+    category: 'Es',
+    amount: 5000,
+    paidFrom: 'cash',
+    shiftId,
+  });
+  await record('shift.close', { id: shiftId, counted: 74_000 });
+  await cashier.request('DELETE', '/account', { password: cashier.password });
+  server.advance(DAY);
+  await phone.sync();
+  await phone.signIn(await addStaff(owner, 'manager'));
+
+  const entries = reviewEntries(phone.app);
+  expect(entries.map((entry) => canBeRescued(entry, 'manager'))).toEqual(Array(7).fill(true));
+  expect(await phone.app.sync.rescue(idsOf(phone.unsent))).toBe(7);
+  expect((await owner.get('/shifts')).items).toMatchObject([
+    {
+      memberId: cashier.member.id,
+      expected: 75_000,
+      difference: -1000,
+      counts: [{ byManager: false }],
+    },
+  ]);
+  expect(await checksOf(owner, 'rescued')).toHaveLength(7);
+});
+
+test("a deactivated manager's locked delivery is rescued at its cost", async () => {
+  const { owner, user: manager, phone, tea } = await shopWithPhone('manager');
+  await phone.app.submit('stock.in', { ...delivery(tea.id), qty: 10 });
+  await owner.apply('member.update', { id: manager.member.id, active: false });
+  await phone.sync();
+  expect(phone.unsent).toMatchObject([{ locked: expect.any(String) }]);
+  await phone.signIn(owner);
+  expect(await phone.app.sync.rescue(idsOf(phone.unsent))).toBe(1);
+  expect(phone.records.products.get(tea.id)).toMatchObject({ stockQty: 20, avgCost: 4000 });
 });
 
 test("a rescued sale's product and bundle get stand-ins, which yield to the real ones", async () => {

@@ -28,24 +28,9 @@ async function syncAs(world: World, till: Till, user: Client): Promise<void> {
   await phone.app.sync.retryAll();
 }
 
-/** Only sales are rescued. Other work of a member whom a restore has lost can only be discarded. */
-async function discardOrphans(world: World, till: Till): Promise<void> {
-  const { phone } = till;
-  const orphans = phone.unsent.filter(
-    (item) => !isPaid(item) && !phone.records.members.get(item.memberId),
-  );
-  for (const { id, kind, payload } of orphans) {
-    await phone.app.sync.discard(id);
-    const isIt = (change: World['changes'][number]) =>
-      change.kind === kind && change.payload.id === (payload as { id: string }).id;
-    world.changes.splice(world.changes.findLastIndex(isIt), 1);
-    world.note('discarded for a lost member');
-  }
-}
-
 /**
  * The faults stop. The owner goes round the tills and rescues what is stranded, and then each
- * member signs in at theirs. No sale is ever discarded.
+ * member signs in at theirs. Nothing is ever discarded.
  */
 export async function calmDown(world: World): Promise<void> {
   for (const echo of world.echoes.splice(0)) await echo();
@@ -70,7 +55,9 @@ export async function calmDown(world: World): Promise<void> {
   }
   for (const till of world.tills.filter(({ phone }) => phone.unsent.length > 0)) {
     await syncAs(world, till, world.owner);
-    await discardOrphans(world, till);
+    const { phone } = till;
+    const orphans = phone.unsent.filter(({ memberId }) => !phone.app.signIns.signInOf(memberId));
+    await phone.app.sync.rescue(orphans.map(({ id }) => id));
     await syncAs(world, till, till.staff.at(-1)!);
   }
   // A report waits for the rework, which may change what a till has just pulled.

@@ -1,3 +1,4 @@
+import { createLock } from './lock/lock';
 import { createWriter, type Writer } from './outbox/writer';
 import { createDeviceData, type DeviceData } from './device-data';
 import type { Ports } from './ports';
@@ -19,8 +20,9 @@ export interface Device extends DeviceData, Writer, SessionActions {
 export function createDevice(ports: Ports): Device {
   const data = createDeviceData(ports);
   const { signIns, cache, installation, outbox, values, view } = data;
-  const session = keepSession(data);
-  const sync = createSync(data, createUpkeep(data, session.settled));
+  const lock = createLock(data);
+  const session = keepSession(data, lock);
+  const sync = createSync(data, lock, createUpkeep(data, session.settled));
   const pins = createPinKeeper(data);
 
   return {

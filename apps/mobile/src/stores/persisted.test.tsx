@@ -3,17 +3,21 @@ import { z } from 'zod';
 import { openTestShop } from '@/testing/test-shop';
 import { createPersistedStore } from './persisted';
 
-const counter = (name: string, scope: 'device' | 'member', holdsCosts = false) =>
+const counter = (name: string, scope: 'device' | 'member', costs?: 'dropped') =>
   createPersistedStore({
     name,
     scope,
-    holdsCosts,
+    costs,
     schema: z.object({ count: z.number() }),
     initial: { count: 0 },
   });
 
 test("a change of user keeps the device's values, and neither the member's nor any cost", async () => {
-  const stores = [counter('a', 'device'), counter('b', 'member'), counter('c', 'device', true)];
+  const stores = [
+    counter('a', 'device'),
+    counter('b', 'member'),
+    counter('c', 'device', 'dropped'),
+  ];
   await openTestShop();
   for (const store of stores) store.setState({ count: 7 });
   await Promise.all(stores.map((store) => store.saved()));

@@ -11,5 +11,5 @@ export const usePhotoPicking = createPersistedStore<z.infer<typeof schema>>({
   schema,
   initial: { waiting: null },
   scope: 'member',
-  holdsCosts: true,
+  costs: 'dropped',
 });

@@ -32,7 +32,7 @@ export type PurchaseDraft = z.infer<typeof draft>;
 export const usePurchaseDraft = createPersistedStore<{ draft: PurchaseDraft | null }>({
   name: 'purchase-draft',
   scope: 'member',
-  holdsCosts: true,
+  costs: 'locked',
   schema: z.object({ draft: draft.nullable() }),
   initial: { draft: null },
 });

@@ -18,7 +18,7 @@ export const useKeptReports = createPersistedStore<{ readings: FetchedReport[] }
   schema: z.object({ readings: z.array(z.object({ report: reportSchema, readAt: z.number() })) }),
   initial: { readings: [] },
   scope: 'member',
-  holdsCosts: true,
+  costs: 'dropped',
 });
 
 export function covers({ report }: FetchedReport, { from, to }: Period): boolean {

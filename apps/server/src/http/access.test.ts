@@ -62,6 +62,7 @@ const ROUTES = {
   'POST /sync/pull': [MEMBERS(), { body: () => ({ unsent: [shop.saleId] }) }],
   'POST /sync/lost': [MEMBERS(), { body: () => ({ ids: [shop.saleId] }) }],
   'POST /sync/return': [MEMBERS(), { body: () => ({ seals: ['x'] }) }],
+  'GET /sync/lock-key': [MANAGERS()],
   'POST /sync/rescue': [MANAGERS(), { body: () => ({ items: [] }) }],
   'GET /attendance': [MEMBERS(), { query: PERIOD }],
   'GET /sales': [MEMBERS()],

@@ -1,6 +1,7 @@
 import {
   itemIdsBody,
   LIMITS,
+  lockKeySchema,
   pushReplySchema,
   rescueBody,
   returnBody,
@@ -8,7 +9,7 @@ import {
 } from '@cashier/core';
 import type { App, Services } from '../http/services';
 import { returnCopies } from './bring-back';
-import { rescueSales } from './rescue';
+import { rescueItems } from './rescue';
 import { lostAmong } from './returned-copies';
 import type { SenderOf } from './sender';
 
@@ -52,19 +53,34 @@ export function recoveryRoutes(app: App, { database }: Services, senderOf: Sende
     }),
   );
 
+  app.get(
+    '/sync/lock-key',
+    {
+      config: { access: 'seeBooks' },
+      schema: {
+        summary: "The key with which a device locks a manager's unsent costs",
+        response: { 200: lockKeySchema },
+      },
+    },
+    async (request) => {
+      const { caller, sealer } = senderOf(request);
+      return { key: sealer.lockKeyOf(caller.businessId) };
+    },
+  );
+
   app.post(
     '/sync/rescue',
     {
       config: { access: 'reviewOutboxes' },
       bodyLimit,
       schema: {
-        summary: "Book stranded sales under their sellers' names",
+        summary: "Book stranded items under their authors' names",
         body: rescueBody,
         response: { 200: pushReplySchema },
       },
     },
     async (request) => ({
-      results: await database.write((db) => rescueSales(db, senderOf(request), request.body.items)),
+      results: await database.write((db) => rescueItems(db, senderOf(request), request.body.items)),
     }),
   );
 }

@@ -34,12 +34,19 @@ export interface KeptCopy extends SealedCopy {
 export interface Sealer {
   seal(businessId: string, copy: Copy): string;
   open(businessId: string, seal: string): Copy | undefined;
+  /** For the devices of the business, in hex. It opens no seal. */
+  lockKeyOf(businessId: string): string;
 }
 
 /** The key comes from the signing secret, which every backup has. */
 export async function loadSealer(db: Db): Promise<Sealer> {
-  const key = Buffer.from(hkdfSync('sha256', await signingSecret(db), '', 'seals 1', KEY_BYTES));
+  const secret = await signingSecret(db);
+  const keyFor = (use: string): Buffer =>
+    Buffer.from(hkdfSync('sha256', secret, '', use, KEY_BYTES));
+  const key = keyFor('seals 1');
   return {
+    lockKeyOf: (businessId) => keyFor(`lock 1 ${businessId}`).toString('hex'),
+
     seal(businessId, copy) {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv(CIPHER, key, nonce).setAAD(Buffer.from(businessId));

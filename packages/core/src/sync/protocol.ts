@@ -107,3 +107,5 @@ export type PullReply = z.infer<typeof pullReplySchema>;
 export type PullRequest = z.input<typeof pullBody>;
 export type SealedCopy = z.infer<typeof sealedCopySchema>;
 export type RescueItem = z.input<typeof rescueItemSchema>;
+
+export const lockKeySchema = z.object({ key: z.string().regex(/^[\da-f]{64}$/) });

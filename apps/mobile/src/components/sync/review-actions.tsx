@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import { canBeRescued, type ReviewEntry } from '@/services/sync/status';
-import { useCan } from '@/stores/session';
+import { useMe } from '@/stores/session';
 import { retryAll } from '@/stores/sync-review';
 import { askToRescue } from './review-dialogs';
 
@@ -14,11 +14,11 @@ export function ReviewActions({
   entries: readonly ReviewEntry[];
 }): ReactElement | null {
   const { t } = useTranslation();
-  const mayRescue = useCan('reviewOutboxes');
+  const { role } = useMe();
   const [isRetrying, setRetrying] = useState(false);
   const offersRetry = isRetrying || entries.filter(({ item }) => item.refused).length > 1;
-  const sales = entries.filter((entry) => mayRescue && canBeRescued(entry));
-  if (!offersRetry && sales.length < 2) return null;
+  const stranded = entries.filter((entry) => canBeRescued(entry, role));
+  if (!offersRetry && stranded.length < 2) return null;
 
   function tryAgain(): void {
     setRetrying(true);
@@ -36,13 +36,13 @@ export function ReviewActions({
           onPress={tryAgain}
         />
       )}
-      {sales.length > 1 && (
+      {stranded.length > 1 && (
         <Button
           icon="help-buoy-outline"
           label={t('sync.rescue.all')}
           onPress={() =>
             void askToRescue(
-              sales.map(({ item }) => item.id),
+              stranded.map(({ item }) => item.id),
               t,
             )
           }

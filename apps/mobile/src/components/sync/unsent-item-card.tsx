@@ -1,3 +1,4 @@
+import { can, type Role } from '@cashier/core';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,28 +9,28 @@ import { describeFailure } from '@/language/describe-error';
 import { FLAG_AFTER_ATTEMPTS, isFlagged, waitsForRetry } from '@/services/outbox/item';
 import { canBeRescued, isStuck, type ReviewEntry } from '@/services/sync/status';
 import { useMember } from '@/stores/records';
-import { useCan } from '@/stores/session';
+import { useMe } from '@/stores/session';
 import { retry } from '@/stores/sync-review';
 import { figureOf, iconOf, titleOf } from './describe-item';
 import { askToDiscard, askToRescue } from './review-dialogs';
 
 /** What happens next, or what someone has to do. */
-function adviceOn(entry: ReviewEntry, name: string, canDiscard: boolean, t: TFunction): string {
+function adviceOn(entry: ReviewEntry, name: string, role: Role, t: TFunction): string {
   const { item, waitsFor, needsSignIn } = entry;
-  const canRescue = canDiscard && canBeRescued(entry);
+  const canRescue = canBeRescued(entry, role);
   if (needsSignIn)
     return t(`sync.advice.${canRescue ? 'signInOrRescue' : 'needsSignIn'}`, { name });
   if (waitsFor) return t('sync.advice.waitsFor', { item: titleOf(waitsFor, t) });
   if (!waitsForRetry(item)) return t('sync.advice.keepsTrying');
   if (canRescue) return t('sync.advice.retryOrRescue');
-  return t(canDiscard ? 'sync.advice.retryOrDiscard' : 'sync.advice.retryOrAsk');
+  return t(can(role, 'reviewOutboxes') ? 'sync.advice.retryOrDiscard' : 'sync.advice.retryOrAsk');
 }
 
 export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement {
   const { item, waitsFor, needsSignIn } = entry;
   const { t } = useTranslation();
   const format = useFormat();
-  const canDiscard = useCan('reviewOutboxes');
+  const { role } = useMe();
   const name =
     (useMember(item.memberId) ?? item.seller)?.displayName || t('business.formerEmployee');
   const [isRetrying, setRetrying] = useState(false);
@@ -74,7 +75,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
             </>
           )}
           <Text variant="small" tone="second">
-            {adviceOn(entry, name, canDiscard, t)}
+            {adviceOn(entry, name, role, t)}
           </Text>
           <View className="flex-row flex-wrap gap-2">
             {!isHeld && (
@@ -87,7 +88,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
                 onPress={tryAgain}
               />
             )}
-            {canDiscard && canBeRescued(entry) && (
+            {canBeRescued(entry, role) && (
               <Button
                 size="small"
                 icon="help-buoy-outline"
@@ -95,7 +96,7 @@ export function UnsentItemCard({ entry }: { entry: ReviewEntry }): ReactElement 
                 onPress={() => void askToRescue([item.id], t)}
               />
             )}
-            {canDiscard && (
+            {can(role, 'reviewOutboxes') && (
               <Button
                 size="small"
                 variant="dangerTinted"

@@ -107,6 +107,7 @@ export interface Api {
 
   push(items: readonly PushItem[], deviceTime?: string): Promise<PushReply>;
   pull(since: string | null, outbox?: Omit<PullRequest, 'since'>): Promise<PullReply>;
+  lockKey(): Promise<string>;
   lostItems(ids: readonly string[]): Promise<string[]>;
   /** Answers how many came back. */
   returnCopies(seals: readonly string[]): Promise<number>;

@@ -17,6 +17,7 @@ import {
   listedApprovalSchema,
   listedDeviceSchema,
   listedRefundSchema,
+  lockKeySchema,
   membershipSchema,
   moneyCountSchema,
   moneyMoveSchema,
@@ -128,6 +129,7 @@ export function createHttpApi(send: Send): Api {
       if (reply.apiVersion === undefined) throw serverTooOld();
       return reply;
     },
+    lockKey: async () => (await get('/sync/lock-key', {}, lockKeySchema)).key,
     lostItems: async (ids) => (await post('/sync/lost', { ids }, itemIdsBody)).ids,
     returnCopies: async (seals) =>
       (await post('/sync/return', { seals }, returnReplySchema)).broughtBack,

@@ -3,6 +3,7 @@ import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreExpected } from '../failure';
 import { businessOf, type DeviceData } from '../device-data';
+import type { Lock } from '../lock/lock';
 import { cutCacheFor, tillHolderOf } from '../pins/shared-till';
 import { takeTurns } from '../turns';
 import { cacheFitsSignIn, dropPrivateData, emptyCache } from './handover';
@@ -75,7 +76,7 @@ function derive(device: DeviceData): Omit<SessionState, 'recoveryCode'> {
   };
 }
 
-export function keepSession(device: DeviceData): SessionKeeper {
+export function keepSession(device: DeviceData, lock: Lock): SessionKeeper {
   const { signIns, cache, view } = device;
   const { secrets } = device.ports;
   const inTurn = takeTurns();
@@ -86,18 +87,23 @@ export function keepSession(device: DeviceData): SessionKeeper {
   }));
   const publish = (): void => state.setState(derive(device));
 
+  async function fitCache(outside: boolean): Promise<void> {
+    if (cacheFitsSignIn(device)) return publish();
+    await device.historyLoaded();
+    const tillHolder = tillHolderOf(device);
+    if (tillHolder) cutCacheFor(device, tillHolder);
+    else await emptyCache(device, signIns.current()?.member);
+    publish();
+    // The tab where it happened has done the rest, and may have stored a new shop since.
+    if (outside) return;
+    await cache.save().catch(ignoreExpected);
+    await dropPrivateData(device);
+  }
+
   const followSignIn = ({ outside }: { outside: boolean }): Promise<void> =>
     inTurn(async () => {
-      if (cacheFitsSignIn(device)) return publish();
-      await device.historyLoaded();
-      const tillHolder = tillHolderOf(device);
-      if (tillHolder) cutCacheFor(device, tillHolder);
-      else await emptyCache(device, signIns.current()?.member);
-      publish();
-      // The tab where it happened has done the rest, and may have stored a new shop since.
-      if (outside) return;
-      await cache.save().catch(ignoreExpected);
-      await dropPrivateData(device);
+      await fitCache(outside);
+      if (!outside) await lock.follow();
     });
 
   return {

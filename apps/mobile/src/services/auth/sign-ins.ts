@@ -151,7 +151,7 @@ export function createSignIns(ports: Ports, deviceId: () => string) {
   function signInFor(item: OutboxItem): SignIn | undefined {
     const signIn = signInOf(item.memberId);
     const isHere = signIn?.id === current()?.id;
-    if (isHere && !signIn?.member?.active) return undefined;
+    if (item.locked || (isHere && !signIn?.member?.active)) return undefined;
     const maySend = (isHere && !signIn?.byPin) || isTillItem(item);
     return maySend ? signIn : undefined;
   }

@@ -6,7 +6,7 @@ import type { Rows } from '../records/tables';
 /** Whether a till token can send the item. Any other waits for its member's password. */
 export function isTillItem(item: OutboxItem): boolean {
   if (item.kind === 'photo.upload') return item.payload.of === 'selfie';
-  return !item.needsPassword && can(TILL_ROLE, permissionFor(item));
+  return !item.needsPassword && !item.locked && can(TILL_ROLE, permissionFor(item));
 }
 
 /** The items that a till token cannot send, with those that depend on them. */

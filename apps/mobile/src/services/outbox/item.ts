@@ -47,6 +47,8 @@ const stampSchema = z.object({
   seller: z.object({ displayName: z.string(), identity: z.string() }).optional(),
   /** A till token could send its kind, but not this item. */
   needsPassword: z.boolean().optional(),
+  /** The whole item, encrypted. Its payload then has only what the till needs, and is never sent. */
+  locked: z.string().optional(),
   businessId: z.string(),
   attempts: z.int(),
   lastError: failureSchema.nullable(),

@@ -27,7 +27,9 @@ export interface Outbox {
   /** One write. False if another tab has stored an item with this id, which is then known. */
   append(item: OutboxItem): Promise<boolean>;
   put(items: readonly OutboxItem[]): Promise<void>;
-  /** Kept in memory even if the disk is full. */
+  /** Stores each item for which `change` answers another. How far it has been sent stays. */
+  rewrite(change: (item: OutboxItem) => OutboxItem): Promise<void>;
+  /** Takes only how sending has gone, and keeps that in memory even if the disk is full. */
   noteAttempts(items: readonly OutboxItem[]): Promise<void>;
   /** Takes items out of the queue. They stay stored until the cache that replaces them is. */
   settle(ids: readonly string[]): void;
@@ -141,9 +143,24 @@ export function createOutbox(storage: Storage): Outbox {
         merge(items);
       }),
 
+    rewrite: (change) =>
+      inTurn(async () => {
+        const changed = [...queue.values()]
+          .filter(({ id }) => !removedElsewhere.has(id))
+          .map(change)
+          .filter((item) => item !== queue.get(item.id));
+        if (changed.length === 0) return;
+        await storage.write(changed.map(writeOf)).catch(refuseAsFull);
+        // A pull may have settled some of them meanwhile.
+        merge(changed.filter(({ id }) => queue.has(id)));
+      }),
+
     noteAttempts: (items) =>
       inTurn(async () => {
-        const waiting = items.filter(({ id }) => queue.has(id) && !accepted.has(id));
+        const waiting = items.flatMap(({ id, attempts, lastError, refused }) => {
+          const item = queue.get(id);
+          return item && !accepted.has(id) ? { ...item, attempts, lastError, refused } : [];
+        });
         if (waiting.length === 0) return;
         const hasNewVerdict = waiting.some(({ id, refused }) => queue.get(id)?.refused !== refused);
         for (const item of waiting) queue.set(item.id, item);

@@ -9,8 +9,8 @@ export interface ValueSpec<Data> {
   steps?: Steps;
   schema: z.ZodType<Data>;
   scope: 'device' | 'member';
-  /** It is dropped with the cached records, on a change of user or role. */
-  holdsCosts?: boolean;
+  /** A cashier must not find it. `dropped` goes with the cached records; a `locked` draft is kept. */
+  costs?: 'dropped' | 'locked';
 }
 
 export interface Values {
@@ -18,6 +18,11 @@ export interface Values {
   read<Data>(spec: ValueSpec<Data>, memberId: string | undefined): Data | undefined;
   write<Data>(spec: ValueSpec<Data>, memberId: string | undefined, data: Data): Promise<void>;
   dropCosts(): Promise<void>;
+  lockDrafts(lock: (text: string) => string): Promise<void>;
+  /** One that does not open stays locked. */
+  unlockDrafts(unlock: (locked: string) => string | undefined): Promise<void>;
+  /** Those that are not locked. */
+  dropDrafts(): Promise<void>;
   /** Drops the values of every member but these. */
   dropMembersBut(memberIds: readonly string[]): Promise<void>;
   /** Values were loaded, dropped, or changed by another tab. */
@@ -25,11 +30,12 @@ export interface Values {
 }
 
 const PREFIX = 'value/';
-const COSTS_PREFIX = `${PREFIX}costs/`;
+const COSTS_PREFIXES = { dropped: `${PREFIX}costs/`, locked: `${PREFIX}drafts/` };
+const LOCKED_PREFIX = `${PREFIX}locked/`;
 
 function keyOf<Data>(spec: ValueSpec<Data>, memberId: string | undefined): string {
   const owner = spec.scope === 'member' ? (memberId ?? 'nobody') : 'device';
-  return `${spec.holdsCosts ? COSTS_PREFIX : PREFIX}${owner}/${spec.name}`;
+  return `${spec.costs ? COSTS_PREFIXES[spec.costs] : PREFIX}${owner}/${spec.name}`;
 }
 
 /** The screens' own small values, such as the cart. All are read at start-up. */
@@ -52,6 +58,26 @@ export function createValues(storage: Storage): Values {
     await storage.write(keys.map((key) => [key, null])).catch(refuseAsFull);
   }
 
+  async function move(
+    from: string,
+    to: string,
+    change: (text: string) => string | undefined,
+  ): Promise<void> {
+    const writes = [...texts].flatMap(([key, text]): Write[] => {
+      const moved = text && key.startsWith(from) && change(text);
+      return moved
+        ? [
+            [to + key.slice(from.length), moved],
+            [key, null],
+          ]
+        : [];
+    });
+    if (writes.length === 0) return;
+    await storage.write(writes).catch(refuseAsFull);
+    for (const [key, text] of writes) texts.set(key, text);
+    changes.emit();
+  }
+
   return {
     async load() {
       for (const [key, text] of await storage.entries(PREFIX)) texts.set(key, text);
@@ -62,7 +88,7 @@ export function createValues(storage: Storage): Values {
       const key = keyOf(spec, memberId);
       const text = texts.get(key);
       const data = decode(text, spec.schema, spec.steps);
-      if (text && data === undefined && !spec.holdsCosts) unreadable.set(key, text);
+      if (text && data === undefined && !spec.costs) unreadable.set(key, text);
       return data;
     },
 
@@ -76,7 +102,10 @@ export function createValues(storage: Storage): Values {
       unreadable.delete(key);
     },
 
-    dropCosts: () => drop((key) => key.startsWith(COSTS_PREFIX)),
+    dropCosts: () => drop((key) => key.startsWith(COSTS_PREFIXES.dropped)),
+    dropDrafts: () => drop((key) => key.startsWith(COSTS_PREFIXES.locked)),
+    lockDrafts: (lock) => move(COSTS_PREFIXES.locked, LOCKED_PREFIX, lock),
+    unlockDrafts: (unlock) => move(LOCKED_PREFIX, COSTS_PREFIXES.locked, unlock),
     dropMembersBut: (memberIds) =>
       drop((key) => !['device', ...memberIds].some((owner) => key.includes(`/${owner}/`))),
 

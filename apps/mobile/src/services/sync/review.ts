@@ -19,7 +19,7 @@ const salesFileSchema = z.object({ businessId: z.string(), sales: z.array(rescue
 export interface Review {
   retry(itemId: string): Promise<void>;
   retryAll(): Promise<void>;
-  /** Books paid sales under their sellers' names, and answers how many the server took. */
+  /** Books items under their authors' names, and answers how many the server took. */
   rescue(itemIds: readonly string[]): Promise<number>;
   /** The unsent sales as a file's text, for a browser whose server has moved to another address. */
   salesFile(): string;
@@ -71,7 +71,8 @@ export function createReview(
     async rescue(itemIds) {
       requireManager();
       let rescued = 0;
-      for (const batch of inBatches(among(itemIds).filter(isPaid) as ChangeItem[])) {
+      const items = among(itemIds).filter((item) => !isPhoto(item) && !item.locked);
+      for (const batch of inBatches(items as ChangeItem[])) {
         const results = await signIns.api.rescue(batch.map(toRescueItem));
         rescued += await takeResults(device, attempts, batch, results);
       }

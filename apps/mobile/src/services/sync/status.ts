@@ -1,8 +1,8 @@
-import { can, groupBy } from '@cashier/core';
+import { can, groupBy, permissionFor, type Role } from '@cashier/core';
 import type { Outdated } from '../api/versions';
 import { isTillItem } from '../auth/till';
 import { heldItemsOver } from '../outbox/dependencies';
-import { isFlagged, isPaid, type OutboxItem } from '../outbox/item';
+import { isFlagged, isPaid, isPhoto, type OutboxItem } from '../outbox/item';
 import type { DeviceData } from '../device-data';
 
 export interface SyncStatus {
@@ -42,7 +42,7 @@ export function reviewableItems({ cache, outbox, signIns }: DeviceData): OutboxI
   const seesAll = can(holder.role, 'reviewOutboxes');
   // What they entered with their password may show a cost.
   const isOwn = (item: OutboxItem): boolean =>
-    item.memberId === holder.id && (!signIns.current()?.byPin || isTillItem(item));
+    item.memberId === holder.id && !item.locked && (!signIns.current()?.byPin || isTillItem(item));
   return outbox
     .unsent()
     .filter((item) => (seesAll ? item.businessId === holder.businessId : isOwn(item)));
@@ -103,8 +103,14 @@ export function othersItems(device: DeviceData): OthersItems[] {
 export const isStuck = ({ item, waitsFor, needsSignIn }: ReviewEntry): boolean =>
   needsSignIn || waitsFor !== undefined || item.lastError !== null;
 
-/** Stuck for a cause other than the connection, which a rescue would need as well. */
-export const canBeRescued = (entry: ReviewEntry): boolean =>
-  isPaid(entry.item) &&
-  isStuck(entry) &&
-  (entry.needsSignIn || !['offline', 'timeout'].includes(entry.item.lastError?.code ?? ''));
+/**
+ * A sale that is stuck for a cause other than the connection, which a rescue would need as well.
+ * Other work only while its member has no sign-in to send it with.
+ */
+export function canBeRescued(entry: ReviewEntry, rescuer: Role): boolean {
+  const { item, needsSignIn } = entry;
+  if (isPhoto(item) || item.locked || !can(rescuer, 'reviewOutboxes')) return false;
+  if (!isPaid(item)) return needsSignIn && can(rescuer, permissionFor(item));
+  const isCutOff = ['offline', 'timeout'].includes(item.lastError?.code ?? '');
+  return isStuck(entry) && (needsSignIn || !isCutOff);
+}

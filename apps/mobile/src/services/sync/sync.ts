@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { outdatedOf } from '../api/versions';
 import { ApiError, ignoreExpected, isUnreachable } from '../failure';
 import type { DeviceData } from '../device-data';
+import type { Lock } from '../lock/lock';
 import { tidyPhotoCache } from '../media/photo-cache';
 import { uploadPhotos } from '../media/upload';
 import type { Upkeep } from '../auth/upkeep';
@@ -24,7 +25,7 @@ export interface Sync extends Review {
   onFlagged: Attempts['onFlagged'];
 }
 
-export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
+export function createSync(device: DeviceData, lock: Lock, upkeep: Upkeep): Sync {
   const { signIns, installation, outbox, ports, view } = device;
   const attempts = createAttempts(device);
   const time = createTimekeeper(device);
@@ -63,6 +64,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
 
   async function pushAndPull(): Promise<void> {
     await pushWithProgress();
+    const hasNewKey = await lock.followWithKey();
     const signIn = signIns.current();
     if (!signIn?.member) return;
     const { changed, isReset, supplied } = await pull(signIn, signIn.member);
@@ -78,7 +80,7 @@ export function createSync(device: DeviceData, upkeep: Upkeep): Sync {
     const isBack = hasFailed;
     hasFailed = false;
     if (isBack) attempts.endPauses();
-    const mayGoNow = isReset || isBack || supplied.length > 0;
+    const mayGoNow = isReset || isBack || hasNewKey || supplied.length > 0;
     if (mayGoNow && outbox.unsent().length > 0) await pushAndPull();
   }
 
