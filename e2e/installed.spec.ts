@@ -53,17 +53,15 @@ test('the web app opens with its server away, and takes a new release only when 
   }
 });
 
-test("a new shop's first steps are ticked off, and leave Home once all are done", async ({
-  shop,
-  openDevice,
-}) => {
+test("a new shop's first steps leave Home as they are done", async ({ shop, openDevice }) => {
   await shop.addProduct(TEH);
   const page = await openDevice(shop.owner);
-  await expect(shown(page, '1 of 3 done')).toBeVisible();
+  const steps = page.getByTestId('first-steps').getByRole('button', { name: /^(?!Hide)/ });
+  await expect(steps).toHaveText([/Ring up a sale/, /See what it earned/]);
   await expectAccessible(page);
   await ringUp(page, { Teh: 1 });
   await tap(page, 'Home');
-  await expect(shown(page, '2 of 3 done')).toBeVisible();
+  await expect(steps).toHaveText([/See what it earned/]);
   await tap(page, /^See what it earned/);
   await expect(shown(page, 'Rp6,000').first()).toBeVisible();
   await tap(page, 'Home');

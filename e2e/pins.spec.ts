@@ -131,6 +131,7 @@ test('two cashiers and a manager share a till by PIN for a day, half of it offli
     await expect(row(home, 'Void')).toContainText('Citra for Budi');
     await expect(row(home, 'Discount')).toContainText('30,000');
     await tap(home, 'Back');
+    await row(home, 'Password and devices').click();
     await row(home, 'Devices').click();
     await tap(home, 'Sign this device out');
     await tap(home, 'Sign out');

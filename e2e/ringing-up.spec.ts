@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { today } from './support/shop';
-import { addToCart, atTill, openCart, pay, pressPay } from './support/till';
+import { addToCart, atTill, openCart, openTransactions, pay, pressPay } from './support/till';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
@@ -142,7 +142,9 @@ test('kasbon for a new customer offline, a deposit, a split, and a correction', 
   const balance = () => shop.owner.get(`/reports/balance?on=${today()}`);
   await expect.poll(balance).toMatchObject({ receivables: 70_030, deposits: 0, money: 218_024 });
 
-  await tap(page, 'Correct how it was paid');
+  await tap(page, 'New sale');
+  await (await openTransactions(page)).first().click();
+  await tap(page, 'Correct payment');
   await choose('Card');
   await tap(page, 'Save');
   await expect(page.getByTestId('receipt')).toContainText('AntarRp60,030CardRp40,000');

@@ -38,7 +38,6 @@ function Steps({ behind }: { behind: readonly FirstStep[] }): ReactElement {
       flush
       testID="first-steps"
       title={t('home.firstSteps.title')}
-      subtitle={t('home.firstSteps.progress', { done: behind.length, total: FIRST_STEPS.length })}
       action={
         <IconButton
           icon="close"
@@ -47,21 +46,14 @@ function Steps({ behind }: { behind: readonly FirstStep[] }): ReactElement {
         />
       }
     >
-      {FIRST_STEPS.map((step) => {
-        const title = t(`home.firstSteps.${step}`);
-        return behind.includes(step) ? (
-          <ListRow
-            key={step}
-            title={title}
-            icon="checkmark"
-            tone="good"
-            value={t('home.firstSteps.done')}
-            valueTone="good"
-          />
-        ) : (
-          <ListRow key={step} title={title} icon={ICONS[step]} onPress={open[step]} />
-        );
-      })}
+      {FIRST_STEPS.filter((step) => !behind.includes(step)).map((step) => (
+        <ListRow
+          key={step}
+          title={t(`home.firstSteps.${step}`)}
+          icon={ICONS[step]}
+          onPress={open[step]}
+        />
+      ))}
     </Card>
   );
 }

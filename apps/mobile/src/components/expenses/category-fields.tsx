@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBoundField } from '@/components/form';
 import { Banner, Chip, ChipGroup, FieldFrame, Input } from '@/components/ui';
 import { useExpenseCategories } from '@/hooks/expenses/use-expenses';
+import { useTracksStock } from '@/hooks/stock/use-tracks-stock';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ExpenseForm } from './expense-form';
 
@@ -16,6 +17,7 @@ export function CategoryFields({ control }: Pick<ExpenseForm, 'control'>): React
   const [isTyping, setTyping] = useState(false);
   const categories = useExpenseCategories(saved);
   const isStock = soundsLikeStock(category);
+  const mayBeStock = useTracksStock() && (isTyping || category === '');
 
   function choose(chosen: string, typing: boolean): void {
     setTyping(typing);
@@ -53,7 +55,7 @@ export function CategoryFields({ control }: Pick<ExpenseForm, 'control'>): React
           error={error}
         />
       )}
-      {(isStock || isTyping || category === '') && (
+      {(isStock || mayBeStock) && (
         <Banner
           tone={isStock ? 'warn' : 'neutral'}
           icon="cube-outline"

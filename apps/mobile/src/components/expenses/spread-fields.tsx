@@ -1,4 +1,4 @@
-import { expenseFields, expenseParts, readyCategoryOf, type Expense } from '@cashier/core';
+import { expenseFields, expenseParts, type Expense } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,16 +38,18 @@ interface SpreadFieldsProps {
   form: ExpenseForm;
   /** It has been saved before, and so may have come to an end. */
   canEnd: boolean;
+  isOpen: boolean;
 }
 
 /** Whether an expense counts at once, or month by month. */
 export function SpreadFields({
   form: { control, setValue, getValues },
   canEnd,
+  isOpen,
 }: SpreadFieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [category, date, endedOn] = useWatch({ control, name: ['category', 'date', 'endedOn'] });
+  const [date, endedOn] = useWatch({ control, name: ['date', 'endedOn'] });
   const [way, setWay] = useState(() => wayOf(getValues()));
   const edited = { shouldDirty: true };
 
@@ -64,7 +66,7 @@ export function SpreadFields({
     <Folded
       title={title}
       summary={t('expenses.spread.once')}
-      isForcedOpen={way !== 'once' || readyCategoryOf(category) === 'equipment'}
+      isForcedOpen={isOpen || way !== 'once'}
     >
       <ChipGroup label={title}>
         {(Object.keys(USUAL_MONTHS) as Way[]).map((each) => (

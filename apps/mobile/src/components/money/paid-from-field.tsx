@@ -12,7 +12,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBoundField } from '@/components/form';
 import { Chip, Folded } from '@/components/ui';
-import { useBalances } from '@/stores/records';
+import { useHasCountedMoney } from '@/hooks/money/use-accounts';
 import { today } from '@/stores/session';
 import { AccountChips } from './account-chips';
 import { ContactInput } from './contact-input';
@@ -28,6 +28,8 @@ interface PaidFromFieldProps<Values extends FieldValues, Output> {
   supplierId?: string | null;
   /** It may have been paid before these books began. */
   offersOpening?: boolean;
+  /** The form folds it away itself. */
+  isOpen?: boolean;
 }
 
 /** What paid for something, or whom it is owed to and by when. */
@@ -36,6 +38,7 @@ export function PaidFromField<Values extends FieldValues, Output>({
   day,
   supplierId,
   offersOpening,
+  isOpen,
 }: PaidFromFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const paidFrom = useBoundField({ control, name: 'paidFrom' as FieldPath<Values> });
@@ -44,8 +47,8 @@ export function PaidFromField<Values extends FieldValues, Output>({
   const kind = placeKindOf(place);
   const isOwed = isContactKind(kind);
   const [isFinding, setFinding] = useState(false);
-  const hasCounted = useBalances().some(({ countedAt }) => countedAt !== null);
-  const [isFolded] = useState(place === 'owner' && !hasCounted);
+  const hasCounted = useHasCountedMoney();
+  const [isFolded] = useState(!isOpen && place === 'owner' && !hasCounted);
 
   function pay(from: Place): void {
     paidFrom.onChange(from);

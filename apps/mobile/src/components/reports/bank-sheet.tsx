@@ -72,7 +72,7 @@ export function BankSheet({
 
   function addAddress(): void {
     onClose();
-    navigation.navigate('BusinessProfile');
+    navigation.navigate('BusinessProfile', { forAddress: true });
   }
 
   return (

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Banner, ListRow, Sheet, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useMemberName } from '@/hooks/business/use-member-name';
+import { useUsesMoney } from '@/hooks/reports/use-statements';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { describeError } from '@/language/describe-error';
 import { shareHtmlAsPdf } from '@/services/printing';
@@ -39,6 +40,7 @@ export function ExportSheet({
   const business = useBusiness();
   const nameOf = useMemberName();
   const unsentCount = useUnsentBookCount();
+  const usesMoney = useUsesMoney();
   const [underWay, setUnderWay] = useState<ExportFile | 'pdf'>();
   const [failure, setFailure] = useState<string>();
   const [isForBank, setForBank] = useState(false);
@@ -85,13 +87,15 @@ export function ExportSheet({
           subtitle={t('reports.export.pdf.holds')}
           {...row('pdf')}
         />
-        <ListRow
-          icon="business-outline"
-          tone="accent"
-          title={t('reports.bank.title')}
-          subtitle={t('reports.bank.hint')}
-          onPress={() => setForBank(true)}
-        />
+        {usesMoney && (
+          <ListRow
+            icon="business-outline"
+            tone="accent"
+            title={t('reports.bank.title')}
+            subtitle={t('reports.bank.hint')}
+            onPress={() => setForBank(true)}
+          />
+        )}
         {EXPORT_FILES.map((file) => (
           <ListRow
             key={file}

@@ -5,6 +5,7 @@ import { ChecksCard } from '@/components/checks/checks-card';
 import { ProfitDoubt } from '@/components/checks/profit-doubt';
 import { DifferencesCard } from '@/components/shifts/differences-card';
 import { Card, EmptyState, ListRow } from '@/components/ui';
+import { useTracksStock } from '@/hooks/stock/use-tracks-stock';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { BestSellersCard } from './best-sellers-card';
@@ -58,6 +59,7 @@ function StatementsLink({ report: { from, to } }: { report: Report }): ReactElem
 /** With `isAll`, the whole report of a shop that keeps no money accounts or debts. */
 function ProfitSection({ report, isAll }: { report: Report; isAll: boolean }): ReactElement {
   const hasSales = report.count + report.refunds.count > 0;
+  const hasStock = useTracksStock() || Object.values(report.stockBridge).some(Boolean);
   const cards = {
     checks: <ChecksCard key="checks" />,
     timeline: hasSales ? (
@@ -69,7 +71,7 @@ function ProfitSection({ report, isAll }: { report: Report; isAll: boolean }): R
     best: hasSales && <BestSellersCard key="best" report={report} />,
     payments: isAll && hasSales && <PaymentsCard key="payments" report={report} />,
     spending: <SpendingCard key="spending" report={report} />,
-    stock: isAll && <StockCard key="stock" report={report} />,
+    stock: isAll && hasStock && <StockCard key="stock" report={report} />,
     cashiers: isAll && report.cashiers.length > 0 && (
       <CashiersCard key="cashiers" report={report} />
     ),

@@ -26,3 +26,6 @@ export function useAccounts(): ShownAccount[] {
     label: moneyAccountName(account, language),
   }));
 }
+
+export const useHasCountedMoney = (): boolean =>
+  useBalances().some(({ countedAt }) => countedAt !== null);

@@ -7,7 +7,7 @@ import { PhotoField } from '@/components/catalog/photo-field';
 import { ChoiceField, PercentField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { TimeZoneField, typedTimeZoneField } from '@/components/settings/time-zone-field';
-import { Card, confirm, toast } from '@/components/ui';
+import { Card, confirm, Folded, toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
 import { KEPT_PHOTO } from '@/services/catalog/edits';
 import { changedFields } from '@/services/records/changed-fields';
@@ -29,6 +29,7 @@ const profileForm = businessFields
 
 export function BusinessProfileScreen({
   navigation,
+  route,
 }: DetailProps<'BusinessProfile'>): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useReadOnly();
@@ -47,6 +48,9 @@ export function BusinessProfileScreen({
     photo: KEPT_PHOTO,
   });
   const { control } = form;
+  const hasHeading = Boolean(
+    opened.address || opened.phone || opened.photoKey || route.params?.forAddress,
+  );
   const types = BUSINESS_TYPES.map((value) => ({
     value,
     label: t(`common.businessTypes.${value}`),
@@ -89,23 +93,8 @@ export function BusinessProfileScreen({
           label={t('auth.business.type')}
           options={types}
         />
-        <TextField
-          multiline
-          control={control}
-          name="address"
-          label={t('settings.profile.address')}
-        />
-        <TextField
-          control={control}
-          name="phone"
-          label={t('settings.profile.phone')}
-          inputMode="tel"
-        />
       </Card>
       <Card title={t('settings.profile.receipt')} icon="receipt-outline" iconTone="accent">
-        <FormProvider {...form}>
-          <PhotoField shape="logo" saved={opened} />
-        </FormProvider>
         <TextField
           multiline
           control={control}
@@ -113,6 +102,23 @@ export function BusinessProfileScreen({
           label={t('settings.profile.footer')}
           placeholder={t('settings.profile.footerExample')}
         />
+        <Folded hideTitleWhenOpen title={t('settings.profile.heading')} isForcedOpen={hasHeading}>
+          <TextField
+            multiline
+            control={control}
+            name="address"
+            label={t('settings.profile.address')}
+          />
+          <TextField
+            control={control}
+            name="phone"
+            label={t('settings.profile.phone')}
+            inputMode="tel"
+          />
+          <FormProvider {...form}>
+            <PhotoField shape="logo" saved={opened} />
+          </FormProvider>
+        </Folded>
       </Card>
       <Card title={t('settings.profile.money')} icon="cash-outline" iconTone="good">
         <PercentField

@@ -3,5 +3,5 @@ export type BusinessParams = {
   EmployeeForm: { memberId: string };
   ConfirmStaff: undefined;
   Invite: undefined;
-  BusinessProfile: undefined;
+  BusinessProfile: { forAddress: true } | undefined;
 };

@@ -1,17 +1,15 @@
 import { placeKindOf, RuleError, type LocalDate } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { CategoryFields } from '@/components/expenses/category-fields';
 import { CoversCard } from '@/components/expenses/covers-card';
 import { DateFields } from '@/components/expenses/date-fields';
 import { expenseFormSchema } from '@/components/expenses/expense-form';
-import { SpreadFields } from '@/components/expenses/spread-fields';
+import { TermsCard } from '@/components/expenses/terms-card';
 import { MoneyField, TextField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
-import { PaidFromField } from '@/components/money/paid-from-field';
-import { Button, Card, confirm, Divider, toast } from '@/components/ui';
+import { Button, Card, confirm, toast } from '@/components/ui';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useFormat } from '@/hooks/language/use-format';
 import { describeError } from '@/language/describe-error';
@@ -48,7 +46,6 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
     endedOn: expense?.endedOn ?? null,
   });
   const { control } = form;
-  const [date, months] = useWatch({ control, name: ['date', 'months'] });
   const [isRemoved, setRemoved] = useState(false);
 
   // Leaving waits for the render in which the form has no changes left to ask about.
@@ -117,11 +114,7 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
         <CategoryFields control={control} />
       </Card>
       <CoversCard form={form} expense={expense} />
-      <Card>
-        <SpreadFields form={form} canEnd={Boolean(expense?.months)} />
-        <Divider />
-        <PaidFromField control={control} day={date} offersOpening={months !== null} />
-      </Card>
+      <TermsCard form={form} expense={expense} />
       <Card>
         <DateFields form={form} expense={expense} />
         <TextField multiline control={control} name="note" label={t('expenses.note')} />

@@ -51,6 +51,13 @@ it('keeps the edit of an old expense that a report opens, and sends only that', 
   expect(device.outbox.items().map(({ payload }) => payload)).toEqual([{ id, amount: 700 }]);
 });
 
+it('says nothing of stock, accounts or months to a shop with none, until it asks', async () => {
+  await startExpense('15,000');
+  expect(screen.queryByText(/Stock in|Paid with|Counts against profit/)).toBeNull();
+  await press('button', /Owed, or over months/);
+  expect(screen.getAllByRole('radio', { name: /^(Not paid yet|Over months)$/ })).toHaveLength(2);
+});
+
 it('questions a date in the future', async () => {
   await startExpense('15,000');
   await press('radio', 'Rent');

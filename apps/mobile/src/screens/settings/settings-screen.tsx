@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageSwitch } from '@/components/auth/language-switch';
 import { DeleteAccountRow } from '@/components/deletion/delete-account-row';
@@ -9,7 +9,7 @@ import { PasswordRow } from '@/components/pins/password-row';
 import { PrinterCard } from '@/components/settings/printer-card';
 import { RecoveryCodeRow } from '@/components/settings/recovery-code-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
-import { Card, ListRow, RowGroup } from '@/components/ui';
+import { Card, Icon, ListRow, RowGroup } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
 import { useMembers, useProducts } from '@/stores/records';
 import { useCan, useSession } from '@/stores/session';
@@ -19,7 +19,9 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
   const isOwner = useCan('manageBusiness');
   const byPin = useSession((session) => session.byPin);
   const [members, products] = [useMembers(), useProducts()];
-  const looksEmpty = members.length === 1 && products.length === 0;
+  const hasStaff = !isOwner || members.length > 1;
+  const looksEmpty = !hasStaff && products.length === 0;
+  const [showsSecurity, setShowsSecurity] = useState(false);
   return (
     <ScrollScreen title={t('settings.title')}>
       {isOwner && (
@@ -37,20 +39,15 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
             subtitle={t('sales.settings.help')}
             onPress={() => navigation.navigate('SellingSettings')}
           />
-          <ListRow
-            icon="phone-portrait-outline"
-            tone="accent"
-            title={t('pins.devices.title')}
-            subtitle={t('pins.devices.help')}
-            onPress={() => navigation.navigate('Devices')}
-          />
-          <ListRow
-            icon="shield-checkmark-outline"
-            tone="warn"
-            title={t('pins.list.title')}
-            subtitle={t('pins.list.help')}
-            onPress={() => navigation.navigate('Approvals')}
-          />
+          {hasStaff && (
+            <ListRow
+              icon="shield-checkmark-outline"
+              tone="warn"
+              title={t('pins.list.title')}
+              subtitle={t('pins.list.help')}
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
         </RowGroup>
       )}
       <PrinterCard />
@@ -64,20 +61,41 @@ export function SettingsScreen({ navigation }: DetailProps<'Settings'>): ReactEl
         </RowGroup>
       ) : (
         <RowGroup title={t('settings.account')}>
-          <ListRow
-            icon="keypad-outline"
-            title={t('pins.own.title')}
-            subtitle={t('pins.own.help')}
-            onPress={() => navigation.navigate('Pin')}
-          />
-          <ListRow
-            icon="lock-closed-outline"
-            title={t('settings.password.title')}
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
-          <RecoveryCodeRow />
+          {hasStaff && (
+            <ListRow
+              icon="keypad-outline"
+              title={t('pins.own.title')}
+              subtitle={t('pins.own.help')}
+              onPress={() => navigation.navigate('Pin')}
+            />
+          )}
+          {!showsSecurity && (
+            <ListRow
+              icon="lock-closed-outline"
+              title={t(`settings.security.${isOwner ? 'owner' : 'staff'}`)}
+              trailing={<Icon name="chevron-down" size={18} color="ink-faint" />}
+              onPress={() => setShowsSecurity(true)}
+            />
+          )}
+          {showsSecurity && (
+            <ListRow
+              icon="lock-closed-outline"
+              title={t('settings.password.title')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          )}
+          {showsSecurity && <RecoveryCodeRow />}
+          {showsSecurity && isOwner && (
+            <ListRow
+              icon="phone-portrait-outline"
+              tone="accent"
+              title={t('pins.devices.title')}
+              subtitle={t('pins.devices.help')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+          )}
           <SignOutRow />
-          {isOwner && looksEmpty && <LeaveBusinessRow />}
+          {looksEmpty && <LeaveBusinessRow />}
           {isOwner ? <DeleteBusinessRow /> : <DeleteAccountRow />}
         </RowGroup>
       )}

@@ -5,9 +5,10 @@ import { ScrollScreen } from '@/components/layout';
 import { PasswordRow } from '@/components/pins/password-row';
 import { Badge, Card, ListRow, RowGroup, Thumbnail, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { useTracksStock } from '@/hooks/stock/use-tracks-stock';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { DetailParams } from '@/navigation/types';
-import { useContacts, useProductListings } from '@/stores/records';
+import { useContacts } from '@/stores/records';
 import { useBusiness, useMe, useSession } from '@/stores/session';
 import { useHasShifts } from '@/stores/shifts';
 
@@ -58,9 +59,11 @@ export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { displayName, role } = useMe();
   const business = useBusiness();
+  const tracksStock = useTracksStock();
   // These show once the shop has a use for them.
   const isInUse: Partial<Record<Entry['route'], boolean>> = {
-    Purchases: useProductListings().some(({ trackStock }) => trackStock),
+    Stock: tracksStock,
+    Purchases: tracksStock,
     Debts: useContacts().length > 0,
     Drawer: useHasShifts(),
   };

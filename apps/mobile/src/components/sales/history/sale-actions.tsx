@@ -7,13 +7,20 @@ import { useCanWithApproval } from '@/stores/pins';
 import { useCan, useReadOnly } from '@/stores/session';
 import { VoidButton } from './void-button';
 
+interface SaleActionsProps {
+  sale: Sale;
+  /** It has just been rung up, and offers only its void. */
+  isNew?: boolean;
+}
+
 /** The ways to put a sale right. A cashier has them only where a manager's PIN can approve. */
-export function SaleActions({ sale }: { sale: Sale }): ReactElement | null {
+export function SaleActions({ sale, isNew }: SaleActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isReadOnly = useReadOnly();
   const mayCorrect = useCan('recordMoney');
   if (!useCanWithApproval('voidSale') || sale.status === 'voided') return null;
+  if (isNew) return <VoidButton sale={sale} />;
   return (
     <Box className="gap-2">
       {hasRefundableLines(sale) && (

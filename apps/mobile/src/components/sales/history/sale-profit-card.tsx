@@ -42,25 +42,27 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
   const sold = lineSales(sale);
   const sales = subtractMoney(sale.total, sale.tax);
   const profit = subtractMoney(sales, addMoney(cogs, costCorrection));
+  const isItemised = lines.length > 1 || service > 0 || rounding !== 0;
   const margin = sharePercent(profit, sales);
   return (
     <Card {...heading} testID="sale-profit">
-      {lines.map(({ id, name, ...line }, index) => {
-        const lineCost = addMoney(line.lineCost ?? NO_MONEY, line.costCorrection ?? NO_MONEY);
-        const amount = sold[index] ?? NO_MONEY;
-        return (
-          <FigureRow
-            key={id}
-            label={name}
-            note={t('sales.detail.lineCost', {
-              sales: format.money(amount),
-              cost: format.money(lineCost),
-            })}
-            value={format.money(subtractMoney(amount, lineCost))}
-            tone={amount < lineCost ? 'bad' : undefined}
-          />
-        );
-      })}
+      {isItemised &&
+        lines.map(({ id, name, ...line }, index) => {
+          const lineCost = addMoney(line.lineCost ?? NO_MONEY, line.costCorrection ?? NO_MONEY);
+          const amount = sold[index] ?? NO_MONEY;
+          return (
+            <FigureRow
+              key={id}
+              label={name}
+              note={t('sales.detail.lineCost', {
+                sales: format.money(amount),
+                cost: format.money(lineCost),
+              })}
+              value={format.money(subtractMoney(amount, lineCost))}
+              tone={amount < lineCost ? 'bad' : undefined}
+            />
+          );
+        })}
       {service > 0 && (
         <FigureRow
           label={t('sales.service', { rate: format.percent(sale.servicePct) })}
@@ -68,7 +70,7 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
         />
       )}
       {rounding !== 0 && <FigureRow label={t('sales.rounding')} value={format.money(rounding)} />}
-      <Divider />
+      {isItemised && <Divider />}
       <FigureRow label={t('sales.detail.sales')} value={format.money(sales)} />
       <FigureRow label={t('sales.detail.cogs')} value={format.money(negateMoney(cogs))} />
       {costCorrection !== 0 && (

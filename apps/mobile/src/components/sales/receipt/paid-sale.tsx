@@ -49,7 +49,7 @@ export function PaidSale({ sale }: { sale: Sale }): ReactElement {
         <Outcome sale={sale} />
         <SaleRefunds sale={sale} />
         <SaleReceipt sale={sale} />
-        <SaleActions sale={sale} />
+        <SaleActions isNew sale={sale} />
       </ScrollView>
     </Box>
   );

@@ -1,0 +1,5 @@
+import { useProductListings } from '@/stores/records';
+
+/** A shop that sells only services is shown nothing about stock that it can do without. */
+export const useTracksStock = (): boolean =>
+  useProductListings().some(({ trackStock }) => trackStock);
