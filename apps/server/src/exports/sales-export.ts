@@ -13,10 +13,9 @@ import { sql } from 'kysely';
 import { spanOf } from '../books/paging';
 import { wallClockIn } from '../business/time-zone';
 import type { Db } from '../db/database';
-import { findsById } from '../db/find-by-id';
 import { prepared, preparedIn } from '../db/prepared';
 import { standing, type At } from '../ledger/moments';
-import { fitPage, withLines } from '../sales/sale-store';
+import { findSales, fitPage, withLines } from '../sales/sale-store';
 import { storedPayments } from '../sales/stored-payments';
 import type { SaleRow } from '../sales/tables';
 import { loadWords, type ExportScope, type Pages, type Words } from './scope';
@@ -56,7 +55,6 @@ const findLines = preparedIn((db, arrivals: number[], p: { businessId: string })
 const findRefundsAfter = prepared((db, after: After) =>
   nextOf(db, 'refunds', after).select(['createdAt', 'arrival', 'id', 'memberId', 'saleId']),
 );
-const findSales = findsById('sales');
 
 interface Wording {
   words: Words;

@@ -21,7 +21,7 @@ export interface Sheet {
 /** A spreadsheet holds 1,048,576 rows, so a longer list goes on in another sheet. */
 const ROWS_IN_A_SHEET = 1_000_000;
 /** A sale that arrives meanwhile waits for no more than these. */
-const ROWS_AT_A_TIME = 100;
+const ROWS_AT_A_TIME = 50;
 
 /** Loading it holds the process for a good part of a second, which only a server need spend. */
 export const loadWorkbookLibrary = () => import('exceljs');
@@ -49,10 +49,12 @@ async function writeSheets(
   });
 
   function write(sheet: Worksheet, { cells, isBold = false }: SheetRow): void {
-    const row = sheet.addRow(cells.map((cell) => valueOf(cell, currency)));
+    const row = sheet.addRow([]);
     cells.forEach((cell, index) => {
+      const value = valueOf(cell, currency);
+      if (value === null) return;
       const kind = cell?.kind === 'money' || cell?.kind === 'date' ? cell.kind : 'other';
-      row.getCell(index + 1).style = styles[Number(isBold)]?.[kind] ?? {};
+      Object.assign(row.getCell(index + 1), { value, style: styles[Number(isBold)]?.[kind] });
     });
     row.commit();
   }

@@ -11,7 +11,7 @@ import type { ImportRow } from './tables';
 // first stored aside, one write then binds it, and from there it is applied whatever happens.
 
 const ROWS_IN_A_SLICE = 32;
-const SLICES_IN_A_WRITE = 40;
+const SLICES_IN_A_WRITE = 12;
 
 const insertSlices = bulkInsert('importSlices');
 

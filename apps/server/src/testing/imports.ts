@@ -1,4 +1,5 @@
-import type { Client, Reply } from './client';
+import type { ImportResult, Product } from '@cashier/core';
+import { bodyOf, type Client, type Reply } from './client';
 
 export function importForm(
   file: string | Uint8Array,
@@ -16,6 +17,16 @@ export function sendList(
   fields: Record<string, string> = { apply: 'true' },
 ): Promise<Reply> {
   return client.request('POST', '/imports/products', importForm(file, fields));
+}
+
+export async function imported(...request: Parameters<typeof sendList>): Promise<ImportResult> {
+  return bodyOf(await sendList(...request));
+}
+
+/** By name, then price. */
+export async function productsOf(client: Client): Promise<Product[]> {
+  const { products } = await client.pull();
+  return products.sort((a, b) => a.name.localeCompare(b.name) || a.price - b.price);
 }
 
 /** A grocery's list as Excel saves it in Indonesia, with a cost on two rows of three. */

@@ -11,7 +11,13 @@ import { addStaff, newIdentity, openShop } from './shop';
 
 /** A shop with a record of every sort, and a valid payload for each kind of item. */
 export async function stockedShop(server: Target, name = 'Warung Kopi') {
-  const owner = await openShop(server, { name });
+  return stockShop(await openShop(server, { name }));
+}
+
+/** The same, in a shop that is open already. */
+export async function stockShop(owner: Client) {
+  const { server } = owner;
+  const { name } = owner.business;
   const manager = await addStaff(owner, 'manager', { payNote: `${name} pays weekly` });
   const cashier = await addStaff(owner, 'cashier');
   const books = bookkeeper(owner);

@@ -1,7 +1,7 @@
 import { RuleError } from '../input/problems';
 import { currencyDigits, currencySymbol } from '../numbers/currency';
 import { toMajorUnits } from '../numbers/number-format';
-import { parseMoney, readsTwoWays } from '../numbers/number-input';
+import { GROUPED_NUMBER, parseMoney, PLAIN_NUMBER, readsTwoWays } from '../numbers/number-input';
 import type { SheetCell } from './columns';
 import type { DecimalMark } from './schemas';
 
@@ -9,8 +9,6 @@ import type { DecimalMark } from './schemas';
 
 const otherMark = (mark: string): DecimalMark => (mark === '.' ? ',' : '.');
 
-const PLAIN = /^(\d*)(?:([.,])(\d*))?$/;
-const GROUPED = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const MILLIONTHS = 6;
 
 function toMillionths(whole = '', decimals = ''): bigint {
@@ -63,8 +61,8 @@ export function createFigureReader(
       if (typeof cell === 'number') return;
       const { digits } = partsOf(cell);
       if (readsTwoWays(digits) && !(isMoney && isWhole)) return;
-      const grouping = GROUPED.exec(digits)?.[2];
-      const mark = grouping ? otherMark(grouping) : PLAIN.exec(digits)?.[2];
+      const grouping = GROUPED_NUMBER.exec(digits)?.[2];
+      const mark = grouping ? otherMark(grouping) : PLAIN_NUMBER.exec(digits)?.[2];
       if (mark) marks.add(mark as DecimalMark);
     },
 
@@ -78,8 +76,8 @@ export function createFigureReader(
       const { sign, digits } = partsOf(cell);
       if (!/\d/.test(digits)) return undefined;
       const isDecimal = readsTwoWays(digits) && digits.includes(decimalMarkIn(digits, figure));
-      const grouped = isDecimal ? null : GROUPED.exec(digits);
-      const match = grouped ?? PLAIN.exec(digits);
+      const grouped = isDecimal ? null : GROUPED_NUMBER.exec(digits);
+      const match = grouped ?? PLAIN_NUMBER.exec(digits);
       if (match) return sign * toMillionths(match[1]?.replace(/\D/g, ''), match[3]);
       const shorthand = isMoney ? parseMoney(cell, currency, 'id') : undefined;
       return shorthand?.ok

@@ -11,14 +11,18 @@ export type Parsed<T> = { ok: true; value: T } | { ok: false; problem: ProblemCo
 
 const refuse = (problem: ProblemCode): Parsed<never> => ({ ok: false, problem });
 
+/** Each captures the whole part, the mark that follows its first digits, and the decimals. */
+export const PLAIN_NUMBER = /^(\d*)(?:([.,])(\d*))?$/;
+export const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
 /** Reads digits with dots and commas as a whole number of `10^-places`. */
 function readScaled(typed: string, places: number, language: Language): Parsed<number> {
   const text = typed.normalize('NFKC').replace(/\s/g, '');
   if (text === '') return refuse('required');
   if (/^[-−][\d.,]/.test(text)) return refuse('negative');
 
-  const plain = /^(\d*)(?:[.,](\d*))?$/.exec(text);
-  const grouped = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/.exec(text);
+  const plain = PLAIN_NUMBER.exec(text);
+  const grouped = GROUPED_NUMBER.exec(text);
 
   // `12.000` reads both ways. The language decides, unless there can be no decimals at all.
   let isGrouped = grouped !== null;
@@ -28,7 +32,7 @@ function readScaled(typed: string, places: number, language: Language): Parsed<n
   }
   const [whole = '', decimals = ''] = isGrouped
     ? [grouped?.[1]?.replace(/[.,]/g, ''), grouped?.[3]]
-    : [plain?.[1], plain?.[2]];
+    : [plain?.[1], plain?.[3]];
   if (whole + decimals === '') return refuse('not_a_number');
   // Spare zeros are harmless in `12.000,00`, but `12.00` is more likely a mistyped 12.000.
   const spare = isGrouped || places > 0 ? /[1-9]/ : /\d/;
