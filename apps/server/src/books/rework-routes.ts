@@ -49,6 +49,8 @@ export function scheduleRework(app: App, { database }: Services): void {
   const look = (): Promise<unknown> => (looking = looking.then(takeUp).catch(failed));
 
   app.addHook('onRequest', async () => makeWay(database));
+  // Another slice may have begun while its caller was checked or its body arrived.
+  app.addHook('preHandler', async () => makeWay(database));
   app.addHook('onReady', async () => {
     await look();
     await Promise.race([

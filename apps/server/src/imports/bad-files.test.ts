@@ -45,6 +45,9 @@ test.each([
 });
 
 test('an unclosed quote is named by its row', async () => {
-  const { body } = await sendList(await openShop(server), 'List\nName,Price\nTeh,1\n"Kopi,2\nGula,3');
+  const { body } = await sendList(
+    await openShop(server),
+    'List\nName,Price\nTeh,1\n"Kopi,2\nGula,3',
+  );
   expect(body.error).toMatchObject({ code: 'unclosed_quote', values: { row: '4' } });
 });

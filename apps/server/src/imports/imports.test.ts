@@ -217,4 +217,3 @@ test.each(['en', 'id'])(
     expect((await owner.get(REPORT)).cogs).toBe(800);
   },
 );
-
