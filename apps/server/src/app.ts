@@ -49,7 +49,7 @@ export async function buildApp(options: AppOptions): Promise<App> {
   validateWithZod(app);
   app.setErrorHandler(sendError);
   logRequests(app);
-  await addSecurityHeaders(app, options.sentryDsn);
+  addSecurityHeaders(app, options.sentryDsn);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: 8192,

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { tillTokenOf } from '@cashier/core';
 import jwt, { type JWT } from '@fastify/jwt';
 import { milliseconds } from 'date-fns';
+import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import type { App } from '../http/services';
 import { isSameSecret } from './secrets';
@@ -11,6 +12,8 @@ export const TOKEN_LIFE_MS = {
   refresh: milliseconds({ days: 90 }),
 };
 
+const TOKENS_REMEMBERED = 2000;
+
 type TokenUse = keyof typeof TOKEN_LIFE_MS;
 
 export interface SessionClaims {
@@ -18,6 +21,8 @@ export interface SessionClaims {
   /** Counts the session's refreshes. */
   gen: number;
 }
+
+type VerifiedClaims = SessionClaims & { use: TokenUse; exp: number; isTill: boolean };
 
 /** Made on first start and kept in the database, so every process and every backup has it. */
 export async function signingSecret(db: Db): Promise<string> {
@@ -32,6 +37,9 @@ export async function signingSecret(db: Db): Promise<string> {
   return (await stored.executeTakeFirstOrThrow()).value;
 }
 
+/** A till sends the same token for a quarter of an hour, and its signature is checked once. */
+const verifiedBy = new WeakMap<JWT, LRUCache<string, VerifiedClaims>>();
+
 export async function registerTokens(app: App, db: Db): Promise<void> {
   await app.register(jwt, {
     secret: await signingSecret(db),
@@ -39,6 +47,7 @@ export async function registerTokens(app: App, db: Db): Promise<void> {
     // Expiry is judged in `readToken`, by the server's own clock.
     verify: { algorithms: ['HS256'], ignoreExpiration: true },
   });
+  verifiedBy.set(app.jwt, new LRUCache({ max: TOKENS_REMEMBERED }));
 }
 
 export function signToken(signer: JWT, claims: SessionClaims, use: TokenUse, now: number): string {
@@ -51,19 +60,24 @@ function wholeTokenFor(signer: JWT, tillToken: string): string | undefined {
   return isSameSecret(tillTokenOf(whole), tillToken) ? whole : undefined;
 }
 
+function verify(signer: JWT, token: string): VerifiedClaims | undefined {
+  try {
+    const isTill = tillTokenOf(token) === token;
+    const whole = isTill ? wholeTokenFor(signer, token) : token;
+    return whole ? { ...signer.verify<VerifiedClaims>(whole), isTill } : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 export function readToken(
   signer: JWT,
   token: string,
   use: TokenUse,
   now: number,
 ): (SessionClaims & { isTill: boolean }) | undefined {
-  try {
-    const isTill = tillTokenOf(token) === token;
-    const whole = isTill ? wholeTokenFor(signer, token) : token;
-    if (!whole) return undefined;
-    const claims = signer.verify<SessionClaims & { use: TokenUse; exp: number }>(whole);
-    return claims.use === use && now < claims.exp * 1000 ? { ...claims, isTill } : undefined;
-  } catch {
-    return undefined;
-  }
+  const verified = verifiedBy.get(signer);
+  const claims = verified?.get(token) ?? verify(signer, token);
+  if (claims) verified?.set(token, claims);
+  return claims?.use === use && now < claims.exp * 1000 ? claims : undefined;
 }

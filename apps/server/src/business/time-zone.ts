@@ -7,9 +7,23 @@ import {
   type LocalDate,
 } from '@cashier/core';
 import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
+
+/** Asking `Intl` is slow. By zone and UTC day; NaN for a day on which the clocks change. */
+const offsetsOfDays = new LRUCache<string, number>({ max: 5000 });
 
 export function utcOffsetAt(instant: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(instant));
+  const offsetAt = (at: number): number => tzOffset(timeZone, new Date(at));
+  const start = Math.floor(instant / millisecondsInDay) * millisecondsInDay;
+  const key = `${timeZone} ${start}`;
+  let offset = offsetsOfDays.get(key);
+  if (offset === undefined) {
+    offset = offsetAt(start);
+    if (offset !== offsetAt(start + millisecondsInDay)) offset = NaN;
+    offsetsOfDays.set(key, offset);
+  }
+  return Number.isNaN(offset) ? offsetAt(instant) : offset;
 }
 
 export function wallClockIn(instant: number, timeZone: string): string {

@@ -26,17 +26,19 @@ export async function execute(db: Db, statement: string): Promise<void> {
 }
 
 /** Kysely's own transactions cannot begin as `immediate`, which a second SQLite process needs. */
+export async function transactOn<T>(held: Db, begin: string, work: Work<T>): Promise<T> {
+  await execute(held, begin);
+  try {
+    const result = await work(held);
+    await execute(held, 'commit');
+    return result;
+  } catch (error) {
+    // After a full disk or a lost connection there is no transaction left to roll back.
+    await execute(held, 'rollback').catch(() => undefined);
+    throw error;
+  }
+}
+
 export function transact<T>(pool: Db, begin: string, work: Work<T>): Promise<T> {
-  return pool.connection().execute(async (db) => {
-    await execute(db, begin);
-    try {
-      const result = await work(db);
-      await execute(db, 'commit');
-      return result;
-    } catch (error) {
-      // After a full disk or a lost connection there is no transaction left to roll back.
-      await execute(db, 'rollback').catch(() => undefined);
-      throw error;
-    }
-  });
+  return pool.connection().execute((held) => transactOn(held, begin, work));
 }

@@ -1,31 +1,37 @@
 import Sqlite from 'better-sqlite3';
-import { execute, transact, type Database, type Db, type Work } from './database';
+import { Checkpoints } from './checkpoints';
+import { execute, transact, transactOn, type Database, type Db, type Work } from './database';
 import { withCachedStatements } from './sqlite-statements';
 
 const IDLE_READERS = 2;
-const PAGE_CACHE_KIB = 8192;
+const READER_CACHE_KIB = 8192;
+const WRITER_CACHE_KIB = 24_576;
 
-function connect(file: string): Sqlite.Database {
-  const connection = new Sqlite(file);
-  connection.pragma('journal_mode = WAL');
+const PRAGMAS = [
+  'journal_mode = WAL',
   // A WAL file reopens as NORMAL, which can lose commits in a power cut.
-  connection.pragma('synchronous = FULL');
+  'synchronous = FULL',
   // On macOS a plain fsync stops at the drive's cache.
-  connection.pragma('fullfsync = ON');
+  'fullfsync = ON',
   // Overwrites what is deleted, such as an employee's selfies.
-  connection.pragma('secure_delete = ON');
-  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  'secure_delete = ON',
+];
+
+function connect(file: string, cacheKib: number): Sqlite.Database {
+  const connection = new Sqlite(file);
+  for (const pragma of [...PRAGMAS, `cache_size = -${cacheKib}`]) connection.pragma(pragma);
   return connection;
 }
 
 /** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
 export function openSqlite(file: string): Database {
-  const writer = connect(file);
+  const writer = connect(file, WRITER_CACHE_KIB);
+  const checkpoints = new Checkpoints(writer, PRAGMAS);
   const db = withCachedStatements(writer);
   const idleReaders: Db[] = [];
 
   function openReader(): Db {
-    const reader = connect(file);
+    const reader = connect(file, READER_CACHE_KIB);
     reader.pragma('query_only = ON');
     return withCachedStatements(reader);
   }
@@ -40,20 +46,23 @@ export function openSqlite(file: string): Database {
     }
   }
 
-  /** A savepoint keeps a copy of each page that changes, in a temporary file unless told so. */
-  function writeSmall<T>(work: Work<T>): Promise<T> {
+  function write<T>(work: Work<T>, isSmall = false): Promise<T> {
     return db.connection().execute(async (held) => {
-      writer.exec('pragma temp_store = MEMORY');
+      // A savepoint keeps a copy of each page that changes, in a temporary file unless told so.
+      if (isSmall) writer.exec('pragma temp_store = MEMORY');
       try {
-        return await transact(held, 'begin immediate', work);
+        const result = await transactOn(held, 'begin immediate', work);
+        checkpoints.startIfDue();
+        return result;
       } finally {
-        writer.exec('pragma temp_store = FILE');
+        if (isSmall) writer.exec('pragma temp_store = FILE');
       }
     });
   }
 
   function scrub(): Promise<void> {
     return db.connection().execute(async (held) => {
+      await checkpoints.stop();
       await execute(held, 'vacuum');
       const busy = writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
       if (busy) throw new Error('A reader still holds the write-ahead log.');
@@ -63,14 +72,17 @@ export function openSqlite(file: string): Database {
   async function close(): Promise<void> {
     await Promise.all(idleReaders.splice(0).map((reader) => reader.destroy()));
     // Waits for a transaction that is under way.
-    await db.connection().execute(async () => writer.close());
+    await db.connection().execute(async () => {
+      await checkpoints.stop();
+      writer.close();
+    });
   }
 
   return {
     engine: 'sqlite',
     db,
     read,
-    write: (work, isSmall) => (isSmall ? writeSmall(work) : transact(db, 'begin immediate', work)),
+    write,
     scrub,
     close,
   };

@@ -1,12 +1,13 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { App } from './services';
 
 const HSTS = 'max-age=31536000';
 
 /** `sentryDsn` is the web app's: its origin is the only other one that the page may call. */
-export async function addSecurityHeaders(app: App, sentryDsn: string | undefined): Promise<void> {
+export function addSecurityHeaders(app: App, sentryDsn: string | undefined): void {
   const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would work the policy out again for every request.
+  const setHeaders = helmet({
     // Helmet's default policy upgrades requests to HTTPS, which breaks a plain-HTTP shop network.
     contentSecurityPolicy: {
       useDefaults: false,
@@ -38,6 +39,6 @@ export async function addSecurityHeaders(app: App, sentryDsn: string | undefined
       reply.header('strict-transport-security', HSTS);
       reply.header('cross-origin-opener-policy', 'same-origin');
     }
-    done();
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

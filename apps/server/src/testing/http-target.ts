@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
-import { buffer } from 'node:stream/consumers';
 import type { Target } from './client';
 
 async function encode(body: unknown): Promise<[type: string, content: string | Buffer]> {
@@ -21,7 +20,11 @@ export function httpTarget(address: string): Target {
       const sent = request(address + url, { method, headers: { ...type, ...headers } });
       sent.end(content);
       const [reply] = (await once(sent, 'response')) as [IncomingMessage];
-      const bytes = await buffer(reply);
+      // `buffer` of `node:stream/consumers` goes through a Blob, which a benchmark would time.
+      const chunks: Buffer[] = [];
+      reply.on('data', (chunk: Buffer) => chunks.push(chunk));
+      await once(reply, 'end');
+      const bytes = Buffer.concat(chunks);
       const isJson = reply.headers['content-type']?.startsWith('application/json');
       const text = bytes.toString();
       const status = reply.statusCode ?? 0;

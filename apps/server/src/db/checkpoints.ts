@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import type Sqlite from 'better-sqlite3';
+
+/** SQLite's own threshold. */
+const PAGES_TO_COPY = 1000;
+/**
+ * The log starts again only when all of it is copied, which writes without a pause never allow.
+ * At this length the writer copies the last of it itself.
+ */
+const MOST_PAGES_IN_LOG = 12_000;
+
+/**
+ * Copies the write-ahead log into the database on another thread. Left to SQLite, a sale does that
+ * inside its commit and takes four times as long. A commit is on disk either way.
+ */
+export class Checkpoints {
+  private thread: Worker | undefined;
+  private copying: Promise<unknown> | undefined;
+  private readonly measureLog: Sqlite.Statement<[], { log: number; checkpointed: number }>;
+
+  constructor(
+    private readonly writer: Sqlite.Database,
+    private readonly pragmas: readonly string[],
+  ) {
+    writer.pragma(`wal_autocheckpoint = ${MOST_PAGES_IN_LOG}`);
+    this.measureLog = writer.prepare('pragma wal_checkpoint(NOOP)');
+  }
+
+  /** Between two transactions of the writer. */
+  startIfDue(): void {
+    if (this.copying) return;
+    const { log = 0, checkpointed = 0 } = this.measureLog.get() ?? {};
+    if (log - checkpointed < PAGES_TO_COPY) return;
+    const workerData = { file: this.writer.name, pragmas: this.pragmas };
+    this.thread ??= new Worker(new URL('checkpoint-thread.js', import.meta.url), {
+      workerData,
+      execArgv: [],
+    });
+    this.thread.postMessage('copy');
+    this.copying = once(this.thread, 'message')
+      // A full disk ends the thread. The log keeps everything, and the next commit tries again.
+      .catch(() => (this.thread = undefined))
+      .finally(() => (this.copying = undefined));
+  }
+
+  /** Ends the thread once it has finished. The next checkpoint starts another. */
+  async stop(): Promise<void> {
+    await this.copying;
+    const { thread } = this;
+    if (!thread) return;
+    this.thread = undefined;
+    thread.postMessage('close');
+    await once(thread, 'exit');
+  }
+}
