@@ -95,6 +95,9 @@ const totalsIn = (db: Db, p: Within) =>
     .where('day', '>=', p.from)
     .where('day', '<=', p.to);
 
+/** Customers' debts are most of the rows. As it is written here, an index leaves them out. */
+const NO_CUSTOMER = sql<boolean>`substr("account", 1, 9) <> 'customer:'`;
+
 const dailyWhere = (condition: RawBuilder<boolean>) =>
   prepared((db, p: Within) =>
     totalsIn(db, p)
@@ -103,7 +106,7 @@ const dailyWhere = (condition: RawBuilder<boolean>) =>
       .orderBy('day'),
   );
 
-const NO_PLACE = sql<boolean>`not (${sql.join(['money', ...CONTACT_KINDS].map(isInFamily), sql` or `)})`;
+const NO_PLACE = sql<boolean>`${NO_CUSTOMER} and not (${sql.join(['money', ...CONTACT_KINDS].map(isInFamily), sql` or `)})`;
 
 /** Each sum has the first of its days. */
 const summedBy = (...spans: RawBuilder<string>[]) =>
@@ -117,8 +120,8 @@ const summedBy = (...spans: RawBuilder<string>[]) =>
 const READERS = {
   /** These three are in order of day. */
   daily: dailyWhere(sql`true`),
-  dailyMoney: dailyWhere(sql`substr("account", 1, 6) = 'money:'`),
-  dailyUnrecorded: dailyWhere(isOneOf(LISTED_FIGURES.unrecorded)),
+  dailyMoney: dailyWhere(sql`${NO_CUSTOMER} and substr("account", 1, 6) = 'money:'`),
+  dailyUnrecorded: dailyWhere(sql`${NO_CUSTOMER} and ${isOneOf(LISTED_FIGURES.unrecorded)}`),
   /** These two leave out the money accounts and the debts. */
   monthly: summedBy(sql`substr("day", 1, 7)`),
   whole: summedBy(),
@@ -173,11 +176,8 @@ export function dailySumsOf<Name extends string>(figures: Record<Name, readonly 
   return prepared((db, p: Within) =>
     totalsIn(db, p)
       .select(['day', ...sums])
-      // By their names the index finds these rows, among the many more of customers' debts.
-      .where(
-        sql<boolean>`"account" in (select "account" from "balances"
-          where "businessId" = ${p.businessId} and ${isCounted})`,
-      )
+      .where(NO_CUSTOMER)
+      .where(isCounted)
       .groupBy('day')
       .$castTo<{ day: LocalDate } & Record<Name, number>>(),
   );

@@ -48,6 +48,8 @@ const LISTS = {
   [`/shifts?${PERIOD}`]: 'shiftsByTime',
   [`/reports/shifts?${PERIOD}`]: 'shiftsByClose',
   '/shifts/:shift': 'salesByShift',
+  [`/reports?${PERIOD}`]: 'dayTotalsButCustomers',
+  '/reports?from=2026-01-01&to=2026-01-02': 'stockMovesOutOfShortage',
   [`/attendance?${PERIOD}`]: 'attendance_businessId_date',
 };
 

@@ -5,6 +5,7 @@ export type ItemAmounts = Record<(typeof ITEM_AMOUNTS)[number], number> & { id: 
 
 const AMOUNTS = ITEM_AMOUNTS.length;
 const BLOCK_ENTRY = 1 + AMOUNTS;
+const FLOAT_BYTES = Float64Array.BYTES_PER_ELEMENT;
 
 /**
  * What items sold, added up in one flat array: a year of a large catalogue is some 100,000 entries.
@@ -29,12 +30,15 @@ export class ItemSums {
   }
 
   addBlock(block: Uint8Array): void {
-    // A copy, since the bytes that a driver gives need not start on a multiple of 8.
-    const entries = new Float64Array(new Uint8Array(block).buffer);
-    for (let entry = 0; entry < entries.length; entry += BLOCK_ENTRY) {
-      const at = (entries[entry] ?? 0) * AMOUNTS;
-      for (let index = 0; index < AMOUNTS; index++)
-        this.addAt(at + index, entries[entry + 1 + index] ?? 0);
+    // A view that needs no alignment, since a driver's bytes may start anywhere.
+    const entries = new DataView(block.buffer, block.byteOffset, block.byteLength);
+    const { sums } = this;
+    for (let entry = 0; entry < block.byteLength; entry += BLOCK_ENTRY * FLOAT_BYTES) {
+      const at = entries.getFloat64(entry, true) * AMOUNTS;
+      for (let index = 0; index < AMOUNTS; index++) {
+        const amount = entries.getFloat64(entry + (1 + index) * FLOAT_BYTES, true);
+        sums[at + index] = (sums[at + index] ?? 0) + amount;
+      }
     }
   }
 

@@ -32,36 +32,18 @@ const stockBefore = (db: Db, p: { businessId: string; end: number }) =>
 
 const findStock = prepared(stockBefore);
 
-const findStockOf = preparedIn((db, ids: string[], p: { businessId: string; end: number }) =>
-  stockBefore(db, p).where('id', 'in', ids),
-);
-
-const MOST_TO_LOOK_UP = 500;
-
-/** Each product that has ever been below zero, with one step on the index for each. */
-const findEverShort = prepared((db, p: { businessId: string }) => {
-  const firstAfter = (id: unknown) => sql`(select min("productId") from "stockMoves"
-    where "businessId" = ${p.businessId} and "qtyAfter" < 0 and "productId" > ${id})`;
-  return db
-    .selectFrom(
-      sql<{ id: string }>`(with recursive "short" ("id") as (
-        select ${firstAfter(sql.lit(''))}
-        union all select ${firstAfter(sql.id('short', 'id'))} from "short" where "id" is not null)
-      select "id" from "short")`.as('found'),
-    )
-    .select('id')
-    .where('id', 'is not', null);
-});
-
-/** Only these can have been below zero at `end`. For today they are few. */
-const findShortOrMoved = prepared((db, p: { businessId: string; end: number }) =>
-  db
-    .selectFrom('stockLevels')
-    .select('id')
+/** What was below zero at `end` either still is, or has been lifted out of it since. */
+const findStockMaybeShort = prepared((db, p: { businessId: string; end: number }) => {
+  const lifted = db
+    .selectFrom('stockMoves')
+    .select('productId')
     .where('businessId', '=', p.businessId)
-    .where((eb) => eb.or([eb('qtyAfter', '<', sql.lit(0)), eb('lastMoveAt', '>=', p.end)]))
-    .limit(sql.lit(MOST_TO_LOOK_UP + 1)),
-);
+    .where('createdAt', '>=', p.end)
+    .where(sql<boolean>`"qtyAfter" >= 0 and "qtyAfter" < "qty"`);
+  return stockBefore(db, p).where((eb) =>
+    eb.or([eb('qtyAfter', '<', sql.lit(0)), eb('id', 'in', lifted)]),
+  );
+});
 
 const findNames = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
@@ -107,15 +89,7 @@ export async function loadStockBelowZero(
   { id: businessId, timeZone }: Business,
   date: LocalDate,
 ): Promise<ItemStock[]> {
-  const end = dayEnd(date, timeZone);
-  const recent = await findShortOrMoved(db, { businessId, end });
-  const suspects =
-    recent.length > MOST_TO_LOOK_UP ? await findEverShort(db, { businessId }) : recent;
-  const rows = await findStockOf(
-    db,
-    suspects.map(({ id }) => id),
-    { businessId, end },
-  );
+  const rows = await findStockMaybeShort(db, { businessId, end: dayEnd(date, timeZone) });
   return withNames(
     db,
     businessId,

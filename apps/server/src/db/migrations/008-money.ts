@@ -81,7 +81,13 @@ const INDEXES: Index[] = [
   ['moneyCounts', 'ByAccount', ['accountId', ...IN_TIME]],
   ['sales', 'WithPayments', IN_TIME, '"payments" is not null'],
   ...PARTLY_PAID_BY,
-  ['stockMoves', 'BelowZero', ['productId'], '"qtyAfter" < 0'],
+  ['stockMoves', 'OutOfShortage', ['createdAt'], '"qtyAfter" >= 0 and "qtyAfter" < "qty"'],
+  [
+    'dayTotals',
+    'ButCustomers',
+    ['day', 'account', 'topic', 'billions', 'amount'],
+    `substr("account", 1, 9) <> 'customer:'`,
+  ],
   ['expenses', 'ByLastPart', ['lastPartOn'], '"lastPartOn" is not null'],
 ];
 
