@@ -45,12 +45,12 @@ export function checkBooks(database: Database, businessId: string): Promise<stri
 /** Replaces every derived figure. The records, and the costs frozen in them, stay as they are. */
 export async function rebuildBooks(database: Database, businessId: string): Promise<void> {
   await database.write(async (db) => {
-    const { business } = await beginChange(db, businessId);
+    const { business, changeSeq } = await beginChange(db, businessId);
     await new Marks(db, businessId, true).add(FIRST_MOMENT, 'all');
     await saveCounters(db, { ...(await loadCounters(db, businessId)), reworkFrom: 0 });
     await repairShifts(db, business);
     await rebuildLifetimeTotals(db, businessId);
-    await refileBooks({ db, business });
+    await refileBooks({ db, business, changeSeq });
   });
   await finishRework(database, businessId);
 }

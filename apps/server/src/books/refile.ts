@@ -1,55 +1,81 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Business, LocalDate } from '@cashier/core';
 import { differenceInCalendarDays } from 'date-fns';
+import { findBusiness, toBusiness } from '../business/records';
+import type { Change } from '../changes/change-counter';
 import type { Db } from '../db/database';
+import { TURN_MS } from '../db/giving-way';
 import { prepared } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
-import { reworkDues } from '../money/dues';
+import { debtAccountsAfter, reworkDues } from '../money/dues';
 import { settleCounts } from '../money/settle-counts';
 import { nextBookedDay } from './booked-days';
 import { findMoneyCounts, scopeOf } from './recount';
 import { lackingOn } from './stored-totals';
+import type { StaleBooksRow } from './tables';
+import type { Tally } from './tally';
 import { writeTotals } from './write-totals';
 
+const DEBTS_IN_A_STEP = 16;
+
+/** What the totals of the next days lack. */
+export interface Recount {
+  from: StaleBooksRow;
+  days: { day: LocalDate; lacking: Tally }[];
+}
+
 const findStale = prepared((db, p: { businessId: string }) =>
-  db.selectFrom('staleBooks').select('refiledTo').where('businessId', '=', p.businessId),
+  db.selectFrom('staleBooks').selectAll().where('businessId', '=', p.businessId),
 );
 
-const writeStale = insertOrReplace('staleBooks', [], ['refiledTo']);
+const writeStale = insertOrReplace('staleBooks', [], ['markedIn', 'refiledTo', 'duesTo']);
 
 /** Has all totals counted again from the records, with days cut in the business's time zone. */
-export function refileBooks({ db, business }: { db: Db; business: Business }): Promise<void> {
-  return writeStale(db, [{ businessId: business.id, refiledTo: null }]);
+export function refileBooks({ db, business, changeSeq }: Change & { db: Db }): Promise<void> {
+  const stale = { businessId: business.id, markedIn: changeSeq, refiledTo: null, duesTo: null };
+  return writeStale(db, [stale]);
 }
 
-/** Brings one day's totals in line with its records. Records may arrive between two days. */
-async function refileDay(db: Db, business: Business, day: LocalDate): Promise<void> {
-  const lacking = await lackingOn(db, business, day);
-  // A record that moves to another day changes a balance twice, and none of its posting rows.
-  const rebalanced = lacking.totals.rows().map(({ account }) => account);
-  const reposted = await writeTotals(db, lacking);
-  await reworkDues(db, business.id, [...new Set([...rebalanced, ...reposted])]);
-  await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
-}
-
-/** Goes on with a refile, a day at a time, for as long as there is time. */
-export async function refileSome(
-  db: Db,
-  business: Business,
-  hasTime: () => Promise<boolean>,
-): Promise<void> {
-  const businessId = business.id;
-  const [stale] = await findStale(db, { businessId });
-  if (!stale) return;
-  let { refiledTo } = stale;
-  while (await hasTime()) {
-    refiledTo = await nextBookedDay(db, business, refiledTo);
-    if (refiledTo === null) {
-      await db.deleteFrom('staleBooks').where('businessId', '=', businessId).execute();
-      return;
-    }
-    await refileDay(db, business, refiledTo);
+/**
+ * Counts the next day of a refile, or several quiet ones, in a snapshot that holds up no sale.
+ * What they lack stays true, since a later write changes a day's records and totals alike.
+ */
+export async function recountSome(db: Db, businessId: string): Promise<Recount | undefined> {
+  const [from] = await findStale(db, { businessId });
+  const row = from && (await findBusiness(db, businessId));
+  if (!from || !row) return undefined;
+  const business = toBusiness(row);
+  const days: Recount['days'] = [];
+  const end = performance.now() + TURN_MS;
+  let day = from.refiledTo;
+  while ((day = await nextBookedDay(db, business, day))) {
+    days.push({ day, lacking: await lackingOn(db, business, day) });
+    if (performance.now() >= end) break;
   }
-  await writeStale(db, [{ businessId, refiledTo }]);
+  return { from, days };
+}
+
+/** A record that moves to another day leaves its contact's balance wrong until both are done. */
+async function reworkSomeDues(db: Db, stale: StaleBooksRow): Promise<void> {
+  const { businessId, duesTo } = stale;
+  const accounts = await debtAccountsAfter(db, businessId, duesTo, DEBTS_IN_A_STEP);
+  await reworkDues(db, businessId, accounts);
+  const last = accounts[DEBTS_IN_A_STEP - 1];
+  if (last) await writeStale(db, [{ ...stale, duesTo: last }]);
+  else await db.deleteFrom('staleBooks').where('businessId', '=', businessId).execute();
+}
+
+/** The next step of a refile, unless it has gone on or begun again since the recount. */
+export async function refileSome(db: Db, business: Business, recount: Recount): Promise<void> {
+  const { from, days } = recount;
+  if (!isDeepStrictEqual(await findStale(db, from), [from])) return;
+  const last = days.at(-1);
+  if (!last) return reworkSomeDues(db, from);
+  for (const { day, lacking } of days) {
+    await writeTotals(db, lacking);
+    await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
+  }
+  await writeStale(db, [{ ...from, refiledTo: last.day }]);
 }
 
 /** From 0 to 1, or undefined if no refile is under way. */

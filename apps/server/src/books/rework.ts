@@ -1,9 +1,9 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { Rework } from '@cashier/core';
 import { sql } from 'kysely';
 import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
-import { TURN_MS } from '../db/giving-way';
+import { givingWayBetweenStatements, TURN_MS } from '../db/giving-way';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import { nextDayToSum, sumSomeDays } from '../item-totals/sum-days';
@@ -12,7 +12,7 @@ import { findFirstMark } from '../ledger/marks';
 import { LedgerPass } from '../ledger/pass';
 import { closePass } from '../ledger/work-ledgers';
 import { DAWN_OF_TIME, loadCounters } from './counters';
-import { refileSome, refileProgress } from './refile';
+import { recountSome, refileProgress, refileSome } from './refile';
 
 /** While no request comes, a slice takes many turns, since a commit costs as much as one. */
 const SLICE_MS = 24;
@@ -81,18 +81,21 @@ export function sliceOf(database: Database): () => Promise<boolean> {
  * One short transaction: marked records first, then the totals that are to be counted again.
  * What it does and what is left are stored together, so a crash loses at most this slice.
  */
-export function workSlice(database: Database, businessId: string): Promise<void> {
-  return database.write(async (db) => {
+export async function workSlice(database: Database, businessId: string): Promise<void> {
+  const recount = await database.read(async (db) => {
+    const [mark] = await findFirstMark(db, { businessId });
+    return mark ? undefined : recountSome(givingWayBetweenStatements(db), businessId);
+  });
+  await database.write(async (db) => {
     const change = await beginChange(db, businessId);
+    if (recount) return refileSome(db, change.business, recount);
     const hasTime = sliceOf(database);
     const counters = await loadCounters(db, businessId);
     const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);
     pass.marks.mayHaveAny = true;
     await catchUp(pass, hasTime);
     await closePass(pass);
-    if (pass.marks.mayHaveAny) return;
-    await refileSome(db, change.business, hasTime);
-    await sumSomeDays(db, businessId, hasTime);
+    if (!pass.marks.mayHaveAny) await sumSomeDays(db, businessId, hasTime);
   }, true);
 }
 
@@ -100,8 +103,7 @@ async function workToEnd(database: Database, businessId: string): Promise<void> 
   while (await isBehind(database.db, businessId)) {
     if (workerOf(database).isStopping) throw new Refusal('storage_unavailable');
     await workSlice(database, businessId);
-    // SQLite answers without ever waiting, so the worker has to make way for requests itself.
-    await setTimeout(0);
+    await database.pause();
   }
 }
 

@@ -56,6 +56,16 @@ export interface PostingRow {
   amount: Money;
 }
 
+/** Marks the books whose totals are being counted again, and says how far that is. */
+export interface StaleBooksRow {
+  businessId: string;
+  /** The change that asked for it. */
+  markedIn: number;
+  refiledTo: LocalDate | null;
+  /** After the last day, what falls due is worked again, in order of account. */
+  duesTo: Account | null;
+}
+
 export interface BookTables
   extends
     CatalogTables,
@@ -72,6 +82,5 @@ export interface BookTables
   dayTotals: DayTotalRow;
   balances: BalanceRow;
   postings: PostingRow;
-  /** Marks the books whose totals are being counted again, and the last day that is done. */
-  staleBooks: { businessId: string; refiledTo: LocalDate | null };
+  staleBooks: StaleBooksRow;
 }

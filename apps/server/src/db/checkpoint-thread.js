@@ -14,5 +14,7 @@ parentPort?.on('message', (/** @type {'copy' | 'close'} */ order) => {
     return;
   }
   connection.pragma('wal_checkpoint(PASSIVE)');
+  // The few pages that were written meanwhile would keep the log from starting again.
+  connection.pragma('wal_checkpoint(PASSIVE)');
   parentPort?.postMessage('copied');
 });

@@ -17,6 +17,7 @@ const MOST_PAGES_IN_LOG = 12_000;
 export class Checkpoints {
   private thread: Worker | undefined;
   private copying: Promise<unknown> | undefined;
+  private pagesInLog = 0;
   private readonly measureLog: Sqlite.Statement<[], { log: number; checkpointed: number }>;
 
   constructor(
@@ -29,9 +30,9 @@ export class Checkpoints {
 
   /** Between two transactions of the writer. */
   startIfDue(): void {
-    if (this.copying) return;
     const { log = 0, checkpointed = 0 } = this.measureLog.get() ?? {};
-    if (log - checkpointed < PAGES_TO_COPY) return;
+    this.pagesInLog = log;
+    if (this.copying || log - checkpointed < PAGES_TO_COPY) return;
     const workerData = { file: this.writer.name, pragmas: this.pragmas };
     this.thread ??= new Worker(new URL('checkpoint-thread.js', import.meta.url), {
       workerData,
@@ -42,6 +43,11 @@ export class Checkpoints {
       // A full disk ends the thread. The log keeps everything, and the next commit tries again.
       .catch(() => (this.thread = undefined))
       .finally(() => (this.copying = undefined));
+  }
+
+  /** For a writer that can wait, so that no sale finds the log at its full length. */
+  async letLogRestart(): Promise<void> {
+    if (this.pagesInLog > MOST_PAGES_IN_LOG / 3) await this.copying;
   }
 
   /** Ends the thread once it has finished. The next checkpoint starts another. */

@@ -16,6 +16,8 @@ export interface Database {
    * fits in memory, where SQLite can undo it faster.
    */
   write<T>(work: Work<T>, isSmall?: boolean): Promise<T>;
+  /** Long work waits for this between two writes, so that requests get their turn. */
+  pause(): Promise<void>;
   /** Rewrites the files so that deleted rows cannot be read from them. Throws if they are busy. */
   scrub(): Promise<void>;
   close(): Promise<void>;

@@ -69,6 +69,8 @@ export function openPostgres(url: string): Database {
     db,
     read: (work) => transact(readers, 'begin isolation level repeatable read read only', work),
     write: (work) => transact(db, 'begin isolation level read committed', work),
+    // Every query has let other requests in.
+    pause: async () => undefined,
     scrub: () => db.connection().execute(scrub),
     close: async () => void (await Promise.all([db.destroy(), readers.destroy()])),
   };

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Checkpoints } from './checkpoints';
 import { execute, transact, transactOn, type Database, type Db, type Work } from './database';
@@ -83,6 +84,8 @@ export function openSqlite(file: string): Database {
     db,
     read,
     write,
+    // SQLite answers without ever waiting, so nothing else would run.
+    pause: async () => void (await Promise.all([setTimeout(0), checkpoints.letLogRestart()])),
     scrub,
     close,
   };

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { RuleError, type RowChanges } from '@cashier/core';
 import { v7 as orderedId } from 'uuid';
 import { DAWN_OF_TIME, loadCounters } from '../books/counters';
@@ -99,8 +98,7 @@ export async function finishImport(
   if (!(await boundImports(database.db)).includes(businessId)) return;
   const work = (db: Db) => applySome(db, businessId, clock(), sliceOf(database));
   while (await database.write(work, true)) {
-    // SQLite answers without ever waiting, so the import has to make way for requests itself.
-    await setTimeout(0);
+    await database.pause();
     if (signal.aborted) throw new Refusal('storage_unavailable');
   }
 }

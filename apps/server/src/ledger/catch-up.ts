@@ -35,11 +35,13 @@ export async function catchUp(
   until = LAST_MOMENT,
 ): Promise<void> {
   pass.followed = new Set();
-  for (let at; (at = await pass.marks.first()) && compareMoments(at, until) < 0;) {
-    if (!(await mayGoOn())) break;
-    pass.catalog.reachBack();
-    await pass.flushed();
-    await workMarked(pass, at);
-  }
+  await pass.marks.holding(async () => {
+    for (let at; (at = await pass.marks.first()) && compareMoments(at, until) < 0;) {
+      if (!(await mayGoOn())) break;
+      pass.catalog.reachBack();
+      await pass.flushed();
+      await workMarked(pass, at);
+    }
+  });
   pass.followed = undefined;
 }

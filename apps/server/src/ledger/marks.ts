@@ -3,8 +3,11 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { bulkInsert, prepared } from '../db/prepared';
 import { findNextMove } from '../stock/move-store';
-import { standing, type At } from './moments';
+import { isUnchanged } from './ledgers';
+import { momentOf, standing, type At } from './moments';
 import type { MarkRow, MarkScope } from './tables';
+
+const MOST_HELD = 32;
 
 const firstRow = (
   db: Db,
@@ -62,6 +65,11 @@ export class Marks {
   /** The time of the earliest one that was added here. */
   earliestAdded = Infinity;
 
+  /** Most marks are worked straight after they are added, and need never be stored. */
+  private held: MarkRow[] | undefined;
+  /** While marks are held: the first stored one, null for none, undefined until it is read. */
+  private firstStored: Moment | null | undefined;
+
   constructor(
     private readonly db: Db,
     private readonly businessId: string,
@@ -75,9 +83,10 @@ export class Marks {
     scope: MarkScope = 'record',
     itemId = '',
   ): Promise<void> {
-    await insertMarks(this.db, [
-      { businessId: this.businessId, createdAt, arrival, scope, itemId },
-    ]);
+    const mark = { businessId: this.businessId, createdAt, arrival, scope, itemId };
+    if (!this.held) await insertMarks(this.db, [mark]);
+    else if (!this.held.some((other) => isUnchanged(other, mark))) this.held.push(mark);
+    if (this.held && this.held.length > MOST_HELD) await this.storeHeld();
     this.mayHaveAny = true;
     this.earliestAdded = Math.min(this.earliestAdded, createdAt);
   }
@@ -88,15 +97,37 @@ export class Marks {
     if (next) await this.add(next, scope, itemId);
   }
 
-  async first(): Promise<Moment | undefined> {
-    if (!this.mayHaveAny) return undefined;
-    const [first] = await findFirstMark(this.db, { businessId: this.businessId });
-    this.mayHaveAny = first !== undefined;
-    return first;
+  /** `first` and `take` are for `work` alone. What it leaves is stored when it ends. */
+  async holding(work: () => Promise<void>): Promise<void> {
+    this.held = [];
+    await work();
+    await this.storeHeld();
+    this.held = undefined;
   }
 
-  /** Removes and answers all the marks of one record. */
-  take({ createdAt, arrival }: Moment): Promise<MarkRow[]> {
-    return deleteMarks(this.db, { businessId: this.businessId, createdAt, arrival });
+  async first(): Promise<Moment | undefined> {
+    if (!this.mayHaveAny) return undefined;
+    if (this.firstStored === undefined) {
+      const [stored = null] = await findFirstMark(this.db, { businessId: this.businessId });
+      this.firstStored = stored;
+    }
+    const [first] = [this.firstStored ?? [], this.held ?? []].flat().sort(compareMoments);
+    this.mayHaveAny = first !== undefined;
+    return first && momentOf(first);
+  }
+
+  /** Removes and answers all the marks of the first record. */
+  async take(at: Moment): Promise<MarkRow[]> {
+    const isHere = (mark: Moment): boolean => compareMoments(mark, at) === 0;
+    const taken = this.held?.filter(isHere) ?? [];
+    this.held = this.held?.filter((mark) => !isHere(mark));
+    if (!this.firstStored || !isHere(this.firstStored)) return taken;
+    this.firstStored = undefined;
+    return [...taken, ...(await deleteMarks(this.db, { businessId: this.businessId, ...at }))];
+  }
+
+  private async storeHeld(): Promise<void> {
+    this.firstStored = undefined;
+    await insertMarks(this.db, this.held?.splice(0) ?? []);
   }
 }

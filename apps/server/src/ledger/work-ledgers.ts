@@ -6,7 +6,7 @@ import { storeLevels } from './levels';
 import { LedgerPass, type Change } from './pass';
 
 /** A push works this many later records itself, and leaves the rest to the worker. */
-const RECORDS_IN_A_PUSH = 200;
+const RECORDS_IN_A_PUSH = 50;
 
 // By transaction, since each kind of item in a push has a pass of its own.
 const recordsWorked = new WeakMap<Db, number>();

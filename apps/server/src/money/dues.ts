@@ -11,7 +11,8 @@ import {
   type Due,
   type LocalDate,
 } from '@cashier/core';
-import { accountsIn, balanceOf } from '../books/balances';
+import { sql } from 'kysely';
+import { accountsIn, balanceOf, isInFamily } from '../books/balances';
 import { END_OF_TIME } from '../books/counters';
 import { currentChange } from '../changes/current-change';
 import type { Db } from '../db/database';
@@ -31,7 +32,8 @@ const findLatest = prepared((db, p: OfAccount & { end: number; rows: number }) =
     .where('createdAt', '<', p.end)
     .orderBy('createdAt', 'desc')
     .orderBy('arrival', 'desc')
-    .limit(p.rows),
+    // SQLite plans a statement anew each time that a bare limit is bound.
+    .limit(sql<number>`cast(${p.rows} as bigint)`),
 );
 
 const deleteDues = prepared((db, p: OfAccount) =>
@@ -103,6 +105,25 @@ export async function loadDues(
       rows.map(({ dueDate, amount }) => ({ dueDate, amount })),
     ]),
   );
+}
+
+/** The next of the contacts' accounts that have been posted to. */
+export async function debtAccountsAfter(
+  db: Db,
+  businessId: string,
+  after: Account | null,
+  count: number,
+): Promise<Account[]> {
+  const rows = await db
+    .selectFrom('balances')
+    .select('account')
+    .where('businessId', '=', businessId)
+    .where(sql<boolean>`"account" > ${after ?? ''}`)
+    .where((eb) => eb.or(CONTACT_KINDS.map(isInFamily)))
+    .orderBy('account')
+    .limit(count)
+    .execute();
+  return rows.map(({ account }) => account);
 }
 
 export async function allDebtAccounts(db: Db, businessId: string): Promise<Account[]> {

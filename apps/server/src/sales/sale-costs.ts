@@ -1,5 +1,6 @@
 import { RECENT_DAYS } from '@cashier/core';
 import { milliseconds } from 'date-fns';
+import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { isUnchanged } from '../ledger/ledgers';
@@ -39,17 +40,25 @@ const writeChangeSeq = prepared((db, p: At & { changeSeq: number }) =>
   db.updateTable('sales').set({ changeSeq: p.changeSeq }).where(standing('=', p)),
 );
 
-const findLaterSale = prepared((db, at: At) =>
-  db.selectFrom('sales').select('arrival').where(standing('>', at)).limit(1),
+const findLatestSale = prepared((db, p: { businessId: string }) =>
+  db
+    .selectFrom('sales')
+    .select('createdAt')
+    .where('businessId', '=', p.businessId)
+    .orderBy('createdAt', 'desc')
+    .limit(sql.lit(1)),
 );
 
+const latestSales = new WeakMap<Stamp, number>();
+
 /** The shop's own sales must say so too, since the server's clock may be days ahead. */
-async function isTooOldToPull({ db, now }: Stamp, sale: At): Promise<boolean> {
-  const { businessId, arrival } = sale;
-  const createdAt = sale.createdAt + PULLED_MS;
-  return (
-    createdAt < now && (await findLaterSale(db, { businessId, createdAt, arrival })).length > 0
-  );
+async function isTooOldToPull(stamp: Stamp, sale: At): Promise<boolean> {
+  const keptUntil = sale.createdAt + PULLED_MS;
+  if (keptUntil >= stamp.now) return false;
+  const latest =
+    latestSales.get(stamp) ?? (await findLatestSale(stamp.db, sale))[0]?.createdAt ?? keptUntil;
+  latestSales.set(stamp, latest);
+  return keptUntil < latest;
 }
 
 /** Has devices pull a sale again, if it is one that they keep. */
