@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { EXPORT_FILES, LIMITS, SINCE_THE_START } from '@cashier/core';
 import { describe, expect, it } from 'vitest';
 import { checkBooks } from '../books/check';
