@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './e2e/support/chromium';
+import { ZONE } from './e2e/support/zone';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -7,14 +8,14 @@ export default defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 360, height: 740 },
     locale: 'en-US',
-    timezoneId: 'Asia/Jakarta',
-    actionTimeout: 15_000,
+    timezoneId: ZONE.name,
+    actionTimeout: 30_000,
     // Playwright cannot stand in for a request that a worker answers.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

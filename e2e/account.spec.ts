@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible, shown, signIn, tap } from './support/app';
+import { expectAccessible, reload, shown, signIn, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { newIdentity, PASSWORD, signUp } from './support/shop';
+import { ZONE } from './support/zone';
 
 const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -27,7 +28,7 @@ test('a new owner signs up, keeps their recovery code across a reload, and creat
   await field(page, IDENTITY).fill(` ${identity.toUpperCase()} `);
   await tap(page, 'Create account');
   const recoveryCode = await page.getByTestId('recovery-code').innerText();
-  await page.reload();
+  await reload(page);
   await expect(page.getByTestId('recovery-code')).toHaveText(recoveryCode);
   await expectAccessible(page);
   await tap(page, 'I have saved it');
@@ -47,7 +48,7 @@ test('a new owner signs up, keeps their recovery code across a reload, and creat
   await tap(page, 'Create business');
   await expect(page.getByRole('tab')).toHaveCount(4);
 
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('tab')).toHaveCount(4);
   const session = await page.request.post(`${server.url}/auth/sign-in`, {
     data: { identity, password: PASSWORD },
@@ -60,7 +61,7 @@ test('a new owner signs up, keeps their recovery code across a reload, and creat
       type: 'salon',
       currency: 'IDR',
       taxRatePct: 2.5,
-      timeZone: 'Asia/Jakarta',
+      timeZone: ZONE.name,
     },
   ]);
 });
@@ -142,7 +143,7 @@ test("the language is the device's until the user chooses another", async ({ ope
   await expect(shown(page, 'English')).toHaveCSS('color', chosenColor);
   await expect(shown(page, 'Indonesia')).not.toHaveCSS('color', chosenColor);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible, shown, signIn, tap } from './support/app';
+import { expectAccessible, front, shown, signIn, tap } from './support/app';
 import { chromiumOptions } from './support/chromium';
 import { startClockedServer } from './support/clocked-server';
 import { expect, test } from './support/fixtures';
@@ -8,7 +8,7 @@ import { openShop, today, type Account } from './support/shop';
 
 test.use({ launchOptions: chromiumOptions(['--use-fake-device-for-media-stream']) });
 
-const clockCard = (page: Page) => page.getByTestId('clock-card').filter({ visible: true });
+const clockCard = (page: Page) => front(page, 'clock-card');
 const tile = (page: Page, name: string) => page.getByRole('button').filter({ hasText: name });
 const todayOf = async (account: Account) =>
   (await account.get(`/attendance?from=${today()}&to=${today()}`)).items;
@@ -25,7 +25,7 @@ test('acceptance 10: 08:20 is late for an 08:00 shift, and no clock-in is absent
     server.setTime(time);
   }
   try {
-    const shop = await openShop(server.url);
+    const shop = await openShop(server.url, { timeZone: 'Asia/Jakarta' });
     const cashier = await shop.hire('cashier', { displayName: 'Kasir Pagi', shiftStart: '08:00' });
     await shop.hire('cashier', { displayName: 'Kasir Sore' });
 

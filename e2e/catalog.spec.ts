@@ -1,16 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible, openTab, shown, tap } from './support/app';
-import {
-  expectStock,
-  field,
-  figure,
-  fill,
-  openProduct,
-  pick,
-  row,
-  save,
-  stockIn,
-} from './support/catalog';
+import { expectAccessible, front, openTab, reload, shown, tap } from './support/app';
+import { expectStock, field, fill, openProduct, pick, row, save, stockIn } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { newIdentity, PASSWORD } from './support/shop';
 import { ringUp } from './support/till';
@@ -49,7 +39,7 @@ test('acceptance 1: a new owner adds a product and stocks it, and it outlives a 
   await expect(row(page, 'Stock in').last()).toContainText('Left 10 pcs at Rp6,000');
 
   await server.restart();
-  await page.reload();
+  await reload(page);
   for (const device of [page, await openDevice({ identity })]) {
     await openProduct(device, 'Product A');
     await expectStock(device, '10 pcs', 'Rp6,000');
@@ -69,7 +59,7 @@ test('acceptance 2: a dearer delivery moves the average cost', async ({ openDevi
   await expect(shown(page, 'Fill this in.')).toHaveCount(3);
   await pick(page, 'Choose a product', 'Product A');
   await fill(page, { 'Quantity received': '10', 'Unit cost': '8,000' });
-  await expect(figure(page, 'new-average')).toContainText('Rp7,000');
+  await expect(front(page, 'new-average')).toContainText('Rp7,000');
   await expectAccessible(page);
   await save(page);
 
@@ -94,7 +84,7 @@ test('acceptance 4: a bundle takes its components, and costs what they do', asyn
   await pick(page, 'Add an item', 'Product A');
   await pick(page, 'Add an item', 'Product C');
   await fill(page, { 'Quantity of Product A': '2' });
-  await expect(figure(page, 'component-cost')).toContainText('Rp14,500');
+  await expect(front(page, 'component-cost')).toContainText('Rp14,500');
   await expect(shown(page, 'Profit Rp7,500 each')).toBeVisible();
   await expectAccessible(page);
   await save(page);
@@ -123,7 +113,7 @@ test('acceptance 5: a recipe is costed as it is typed, and a sale takes its ingr
   await pick(page, 'Add an ingredient', 'Ingredient E');
   await tap(page, 'Typed in kg. Switch to g');
   await fill(page, { 'Quantity of Ingredient E': '200' });
-  await expect(figure(page, 'production-cost')).toContainText('Rp1,500');
+  await expect(front(page, 'production-cost')).toContainText('Rp1,500');
   await expect(shown(page, '66.7% of the cost')).toBeVisible();
   await expect(shown(page, 'Made to order')).toBeVisible();
   await expectAccessible(page);
@@ -282,7 +272,7 @@ test('a clear photo added offline is shrunk on white, reaches another device, an
   await expect.poll(() => photoWidth(second)).toBe(800);
   // The page itself comes from the server, so only its data is cut off.
   await second.route(/\/(media|sync)\//, (route) => route.abort());
-  await second.reload();
+  await reload(second);
   await openTab(second, 'Products');
   await expect.poll(() => photoWidth(second)).toBe(800);
 

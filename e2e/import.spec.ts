@@ -1,6 +1,7 @@
 import { groceryList } from '../apps/server/src/testing/imports';
 import { expectAccessible, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
+import { doubleTap } from './support/quick-input';
 import { addToCart, pay } from './support/till';
 
 test('a new shop chooses its columns, imports its list and sells from it', async ({
@@ -21,7 +22,7 @@ test('a new shop chooses its columns, imports its list and sells from it', async
   await expect(page.getByTestId('import-outcome')).toHaveText(/New products300Skipped1/);
   await expect(shown(page, 'Row 304: Cabai')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Import 300 products' }).dblclick();
+  await doubleTap(page.getByRole('button', { name: 'Import 300 products' }));
   await expect(shown(page, /^100 products have no cost/)).toBeVisible();
 
   await tap(page, 'Start selling');

@@ -1,6 +1,7 @@
 import { expectAccessible, openTab, shown, tap } from './support/app';
+import { save } from './support/catalog';
 import { expect, test } from './support/fixtures';
-import { addPerson, choose, entries, leadFigure, save, type } from './support/money';
+import { addPerson, choose, entries, leadFigure, type } from './support/money';
 import { openFromMore, row } from './support/more';
 import { today } from './support/shop';
 

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import { readable } from '../apps/server/src/testing/readable';
-import { expectAccessible, openTab, shown, tap } from './support/app';
+import { expectAccessible, openTab, reload, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { openFromMore, row } from './support/more';
+import { doubleTap } from './support/quick-input';
 import { newIdentity, PASSWORD, signUp, today } from './support/shop';
+import { ZONE } from './support/zone';
 
 const field = (page: Page, name: string | RegExp) => page.getByRole('textbox', { name });
 const answer = (page: Page, name: string) =>
@@ -72,7 +74,7 @@ test('acceptance 12: a deletion request makes the business read-only until it is
 
   const purgeDay = new Date(Date.now() + 30 * 86_400_000).toLocaleDateString('en-GB', {
     day: 'numeric',
-    timeZone: 'Asia/Jakarta',
+    timeZone: ZONE.name,
   });
   const banner = new RegExp(`^Read-only until deletion on ${purgeDay} `);
   await expect(shown(page, banner)).toBeVisible();
@@ -113,7 +115,7 @@ test('an invited employee joins with the code, and is promoted and deactivated',
   await expect(field(page, /Shift/)).toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);
   await field(page, /Shift/).fill('8.00');
-  await page.getByRole('button', { name: 'Create the invitation code' }).dblclick({ delay: 250 });
+  await doubleTap(page.getByRole('button', { name: 'Create the invitation code' }));
   const lostCode = await page.getByTestId('invitation-code').innerText();
   await expectAccessible(page);
   await tap(page, 'Done');
@@ -194,7 +196,7 @@ test('the profile reaches the test print, and the language outlasts signing out'
   await field(page, 'Time zone').fill('Asia/Jakrta');
   await tap(page, 'Save');
   await expect(field(page, 'Time zone')).toHaveAttribute('aria-invalid', 'true');
-  await tap(page, 'WIB');
+  await tap(page, ZONE.label);
   await tap(page, 'Save');
 
   await page.getByRole('radio', { name: '80 mm' }).click();
@@ -206,6 +208,6 @@ test('the profile reaches the test print, and the language outlasts signing out'
   await row(page, 'Keluar').click();
   await expectAccessible(page);
   await answer(page, 'Keluar');
-  await page.reload();
+  await reload(page);
   await expect(row(page, 'Masuk')).toBeVisible();
 });

@@ -136,9 +136,7 @@ test('two cashiers and a manager share a till by PIN for a day, half of it offli
     await tap(home, 'Sign this device out');
     await tap(home, 'Sign out');
     await expect(shown(home, 'Nobody is signed in.')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible({
-      timeout: 15_000,
-    });
+    await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
     await expect(shown(page, 'Ani')).toHaveCount(0);
   });
 });

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { backUp, restore } from '../apps/server/src/backup/backups';
 import { sqliteFile } from '../apps/server/src/db/open';
-import { expectAccessible, shown, signIn, tap } from './support/app';
+import { expectAccessible, reload, shown, signIn, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { PASSWORD } from './support/shop';
 
@@ -26,7 +26,7 @@ test('after a restore over a damaged database, the owner says who still works he
   await tap(till, 'Sign in');
   await expect(shown(till, 'Waiting for the owner')).toBeVisible();
 
-  await owner.reload();
+  await reload(owner);
   await signIn(owner, shop.owner);
   await expect(shown(owner, 'See what came back')).toBeVisible();
   await tap(owner, 'Confirm your staff');
@@ -39,9 +39,8 @@ test('after a restore over a damaged database, the owner says who still works he
   await expect(shown(owner, 'Confirm your staff')).toHaveCount(0);
 
   await expect(till.getByRole('tab').first()).toBeVisible({ timeout: 60_000 });
-  const signedIn = await manager.call('POST', '/auth/sign-in', {
-    identity: manager.identity,
-    password: PASSWORD,
-  });
-  expect(signedIn.member).toMatchObject({ active: false, unconfirmed: false });
+  const credentials = { identity: manager.identity, password: PASSWORD };
+  await expect
+    .poll(() => manager.call('POST', '/auth/sign-in', credentials))
+    .toMatchObject({ member: { active: false, unconfirmed: false } });
 });

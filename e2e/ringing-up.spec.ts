@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
 import { expectAccessible, tap } from './support/app';
+import { field } from './support/catalog';
 import { expect, test } from './support/fixtures';
+import { scan } from './support/quick-input';
 import { today } from './support/shop';
 import { addToCart, atTill, openCart, openTransactions, pay, pressPay } from './support/till';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-/** As a scanner does, with no wait between the keys. */
-const scan = (page: Page, code: string) =>
-  Promise.all([...code, 'Enter'].map((key) => page.keyboard.down(key)));
 
 test('a grocery scans cartons and weights, and no scan is lost or taken for typing', async ({
   shop,
@@ -46,7 +41,7 @@ test('a grocery scans cartons and weights, and no scan is lost or taken for typi
   await expect(receipt).toContainText('1 dus × Rp120,000');
   await expect.poll(() => shop.product(noodles.id)).toMatchObject({ stockQty: 37 });
 
-  await Promise.all(['1001', '1001', '14006381333938'].map((code) => scan(page, code)));
+  await scan(page, '1001', '1001', '14006381333938');
   await expect(page.getByTestId('cart-total')).toHaveText('Rp127,000');
   await expect(page.getByTestId('cart-total')).toBeVisible();
 });

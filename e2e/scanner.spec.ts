@@ -5,6 +5,7 @@ import { expectAccessible, openTab, tap } from './support/app';
 import { writeBarcodeVideo } from './support/barcode-video';
 import { chromiumOptions } from './support/chromium';
 import { expect, test } from './support/fixtures';
+import { scan } from './support/quick-input';
 
 const VIDEO = join(tmpdir(), `cashier-barcode-${process.pid}.y4m`);
 const TEA = { name: 'Teh Botol', price: 5000, barcode: '041234567891' };
@@ -24,6 +25,8 @@ test('the camera adds a barcode once while it is held up, and stays open', async
 }) => {
   await shop.addProduct(TEA);
   const page = await openDevice(shop.owner, { permissions: ['camera'] });
+  // Or a busy machine's long pause between two frames would pass for the code being taken away.
+  await page.clock.setFixedTime(Date.now());
   await openTab(page, 'Cashier');
   await tap(page, 'Scan barcode');
   const scanner = page.getByRole('dialog');
@@ -59,7 +62,7 @@ test('without the camera, a code is typed by hand or by a scanner', async ({
   await tap(page, 'Close');
 
   // The scan button has the focus again, and the scanner's Enter must not press it.
-  await Promise.all([...TEA.barcode, 'Enter'].map((key) => page.keyboard.down(key)));
+  await scan(page, TEA.barcode);
   await expect(page.getByRole('button', { name: /^Cart:/ })).toContainText('Rp10,000');
   await expect(scanner).toBeHidden();
 });

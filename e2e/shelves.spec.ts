@@ -1,6 +1,7 @@
-import { expectAccessible, openTab, shown, tap } from './support/app';
-import { field, figure, fill, openProduct, pick, row, save } from './support/catalog';
+import { expectAccessible, front, openTab, reload, shown, tap } from './support/app';
+import { field, fill, openProduct, pick, row, save } from './support/catalog';
 import { expect, test } from './support/fixtures';
+import { scan } from './support/quick-input';
 
 test('an invoice is typed across a reload, owed, and corrected offline', async ({
   openDevice,
@@ -35,9 +36,9 @@ test('an invoice is typed across a reload, owed, and corrected offline', async (
   await fill(page, { 'Selling price': '9000' });
   await tap(page, 'Add product');
   await fill(page, { 'Quantity of Kecap': '10', 'Cost of Kecap': '6000' });
-  await expect(figure(page, 'purchase-total')).toContainText('Rp300,000');
+  await expect(front(page, 'purchase-total')).toContainText('Rp300,000');
 
-  await page.reload();
+  await reload(page);
   await openPurchases();
   await tap(page, 'Go on with the draft');
   await expect(field(page, 'Quantity of Mi')).toHaveValue('2');
@@ -75,17 +76,18 @@ test('a count sheet is scanned and typed while the shop sells', async ({ openDev
     await tap(page, 'Count sheet');
   };
   await openSheet();
-  for (let scans = 0; scans < 2; scans++) await page.keyboard.type('8991002101234\n');
+  await expect(field(page, 'Count of Kopi')).toBeVisible();
+  await scan(page, '8991002101234', '8991002101234');
   await expect(field(page, 'Count of Kopi')).toHaveValue('2');
   await fill(page, { 'Count of Teh': '9' });
   await expectAccessible(page);
   await shop.sell([[tea, 4]]);
 
-  await page.reload();
+  await reload(page);
   await openSheet();
   await tap(page, 'Review 2 products');
   await expect(shown(page, 'Records 10, counted 9')).toBeVisible();
-  await expect(figure(page, 'count-missing')).toContainText('Rp27,000');
+  await expect(front(page, 'count-missing')).toContainText('Rp27,000');
   await save(page, 'Save the count');
   await expect.poll(() => shop.product(tea.id)).toMatchObject({ stockQty: 5 });
   expect(await shop.product(coffee.id)).toMatchObject({ stockQty: 2 });

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible, openTab, shown, signIn, tap } from './support/app';
+import { expectAccessible, front, openTab, shown, signIn, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { openFromMore, row } from './support/more';
 import { addToCart, pressPay, ringUp } from './support/till';
 
 const fill = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name }).fill(text);
-const front = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 
 async function handOver(page: Page, to: { identity: string }) {
   await page.context().setOffline(false);

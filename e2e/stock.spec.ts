@@ -1,7 +1,7 @@
 import { shiftDate } from '@cashier/core';
 import type { Page } from '@playwright/test';
-import { expectAccessible, openTab, shown, tap } from './support/app';
-import { expectStock, field, figure, fill, openProduct, row, save } from './support/catalog';
+import { expectAccessible, front, openTab, shown, tap } from './support/app';
+import { expectStock, field, fill, openProduct, row, save } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { today } from './support/shop';
 
@@ -41,7 +41,7 @@ test('a mistyped cost is queried, and can be corrected in its place or cancelled
   await tap(page, 'Correct');
   await page.getByRole('radio', { name: 'Total paid' }).click();
   await fill(page, { 'Reason for the correction': 'It was the total' });
-  await expect(figure(page, 'new-average')).toContainText('Rp7,000');
+  await expect(front(page, 'new-average')).toContainText('Rp7,000');
   await save(page);
   // Entered after the sale, the average would be 7,333.
   await expectStock(page, '15 pcs', 'Rp7,000');
@@ -51,7 +51,7 @@ test('a mistyped cost is queried, and can be corrected in its place or cancelled
 
   await cancel(page, 'Left 20 pcs at Rp7,000', 'Never delivered');
   await expectStock(page, '5 pcs', 'Rp6,000');
-  expect(await shop.report()).toMatchObject({ stockBridge: { purchases: 60_000 } });
+  await expect.poll(() => shop.report()).toMatchObject({ stockBridge: { purchases: 60_000 } });
 });
 
 test('a count made offline is listed, stands over a late invoice, and is corrected at its own time', async ({
@@ -122,7 +122,7 @@ test('a batch turns ingredients into stock, and can be corrected', async ({ open
   await fill(page, { 'Quantity made': '50' });
   await expect(shown(page, /will go below zero/)).toBeVisible();
   await fill(page, { 'Quantity made': '20' });
-  await expect(figure(page, 'batch-cost')).toContainText('Rp70,000');
+  await expect(front(page, 'batch-cost')).toContainText('Rp70,000');
   await expectAccessible(page);
   await save(page);
   await expectStock(page, '20 pcs', 'Rp3,500');

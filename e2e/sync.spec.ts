@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expectAccessible, openTab, shown, signIn, tap } from './support/app';
+import { expectAccessible, front, openTab, reload, shown, signIn, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { openFromMore } from './support/more';
 import { PASSWORD, type Shop } from './support/shop';
@@ -8,7 +8,7 @@ import { addToCart, pressPay, ringUp } from './support/till';
 
 const TEA = { name: 'Teh', price: 5000, stock: 10 };
 
-const badge = (page: Page) => page.getByTestId('sync-badge').filter({ visible: true });
+const badge = (page: Page) => front(page, 'sync-badge');
 
 async function numbersInBooks(shop: Shop): Promise<string[]> {
   const { items } = await shop.owner.get('/sales');
@@ -98,7 +98,7 @@ test('a sale outlasts an ended sign-in and a reload', async ({ shop, openDevice 
   await page.context().setOffline(false);
 
   await expect(shown(page, /^Your sign-in has run out/)).toBeVisible();
-  await page.reload();
+  await reload(page);
   expect(await numbersInBooks(shop)).toEqual([]);
   await signIn(page, cashier);
   await expect.poll(() => numbersInBooks(shop)).toEqual(['0001']);
@@ -133,7 +133,7 @@ test('a computer with no network still reaches its own server', async ({ shop, o
   await shop.addProduct(TEA);
   const page = await openDevice(shop.owner);
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  await page.reload();
+  await reload(page);
   await ringUp(page, { Teh: 1 });
 
   await expect.poll(() => numbersInBooks(shop)).toEqual(['0001']);

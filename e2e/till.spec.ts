@@ -1,5 +1,6 @@
-import { expectAccessible, openTab, shown, tap } from './support/app';
+import { expectAccessible, front, openTab, reload, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
+import { doubleTap } from './support/quick-input';
 import { openShop } from './support/shop';
 import { addToCart, atTill, openCart, pay, pressPay, tile, typeQuantity } from './support/till';
 
@@ -70,16 +71,16 @@ test('an exact sale is three taps, and a double tap presses nothing that appears
 
   // Each of these lies where a button of the next screen appears.
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
-  await tile(page, 'Teh').dblclick();
-  await button(/^Cart:/).dblclick();
-  await button('Pay').dblclick();
+  await doubleTap(tile(page, 'Teh'));
+  await doubleTap(button(/^Cart:/));
+  await doubleTap(button('Pay'));
   await button('Confirm').hover();
   await expect(page.getByTestId('receipt')).toBeHidden();
-  await button('Confirm').dblclick({ delay: 90 });
+  await doubleTap(button('Confirm'));
   await expect(shown(page, 'Completed')).toBeVisible();
-  await button('New sale').dblclick();
+  await doubleTap(button('New sale'));
   await tap(page, 'Transactions');
-  await button('Back').dblclick();
+  await doubleTap(button('Back'));
   await expect(page.getByRole('heading', { name: 'Cashier' })).toBeVisible();
 
   await expect(page.getByTestId('cart-total')).toHaveText('Rp0');
@@ -108,7 +109,7 @@ test('a weighed, discounted cart and a held one survive a reload', async ({ shop
   await expect(page.getByTestId('cart-line')).toContainText('Rp1,838');
   await tap(page, 'Close');
 
-  await page.reload();
+  await reload(page);
   await openTab(page, 'Cashier');
   await expect(page.getByTestId('cart-total')).toHaveText('Rp1,838');
   await expect(await pay(page, { method: 'Card' })).toContainText('0.175 kg × Rp10,500Rp1,838');
@@ -132,7 +133,7 @@ test('on a wide screen the cart stands beside the grid, and a scanner types', as
 
   const search = page.getByRole('textbox', { name: 'Name, SKU or barcode' });
   await search.fill('CREME bru');
-  await expect(page.getByTestId('tile').filter({ visible: true })).toHaveText([/Crème Brûlée/]);
+  await expect(front(page, 'tile')).toHaveText([/Crème Brûlée/]);
   await page.keyboard.press('Enter');
   await expect(search).not.toBeFocused();
   for (const code of ['cb-1', '0041234567891']) {

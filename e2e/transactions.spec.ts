@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { expectAccessible, openTab, shown, tap } from './support/app';
+import { expectAccessible, front, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addToCart, openTransactions, pay, ringUp, tile, voidSale } from './support/till';
+import { doubleTap } from './support/quick-input';
+import { openTransactions, ringUp, tile, voidSale } from './support/till';
 
 const TEH = { name: 'Teh', price: 10_000, purchaseCost: 6000, stock: 10 };
 
@@ -131,11 +132,11 @@ test('money that goes back for an old sale is a refund of today, which can be ca
   await page.context().setOffline(true);
   await tap(page, 'Void');
   await tap(page, 'Yes, make a refund');
-  await page.getByRole('button', { name: 'One less Teh' }).dblclick();
+  await doubleTap(page.getByRole('button', { name: 'One less Teh' }));
   await page.getByRole('textbox', { name: 'Reason' }).fill('Leaking');
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Give back Rp9,333' }).dblclick();
-  const receipt = page.getByTestId('receipt').filter({ visible: true });
+  await doubleTap(page.getByRole('button', { name: 'Give back Rp9,333' }));
+  const receipt = front(page, 'receipt');
   await expect(receipt).toContainText('SubtotalRp10,000Discount-Rp667RefundedRp9,333CashRp9,333');
 
   await page.context().setOffline(false);

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab, tap } from './app';
+import { front, openTab, tap } from './app';
 
 // The steps of the catalogue and stock screens, in English.
 
@@ -19,9 +19,6 @@ export async function save(page: Page, label = 'Save') {
 /** A row of a list, which is named by all of its text. */
 export const row = (page: Page, title: string) =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
-
-export const figure = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
 
 /** From any tab. */
 export async function openProduct(page: Page, name: string) {
@@ -43,6 +40,6 @@ export async function stockIn(page: Page, qty: string, unitCost: string) {
 }
 
 export async function expectStock(page: Page, qty: string, average?: string) {
-  await expect(figure(page, 'stock-on-hand')).toHaveText(qty);
-  if (average) await expect(figure(page, 'average-cost')).toHaveText(`Average cost${average}`);
+  await expect(front(page, 'stock-on-hand')).toHaveText(qty);
+  if (average) await expect(front(page, 'average-cost')).toHaveText(`Average cost${average}`);
 }

@@ -1,5 +1,5 @@
-import { expect, type Page } from '@playwright/test';
-import { tap } from './app';
+import type { Page } from '@playwright/test';
+import { front, tap } from './app';
 
 // The steps of keeping the books, in English.
 
@@ -18,10 +18,5 @@ export async function addPerson(page: Page, name: string) {
   await tap(page, new RegExp(`^Add “${name}”`));
 }
 
-export async function save(page: Page) {
-  await tap(page, 'Save');
-  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
-}
-
-export const leadFigure = (page: Page) => page.getByTestId('lead-figure').filter({ visible: true });
-export const entries = (page: Page) => page.getByTestId('entry').filter({ visible: true });
+export const leadFigure = (page: Page) => front(page, 'lead-figure');
+export const entries = (page: Page) => front(page, 'entry');

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { localDateAt, saleTotals } from '@cashier/core';
+import { ZONE } from './zone';
 
 export const PASSWORD = 'kopi tubruk 123';
 
 export const newIdentity = (name: string) => `${name}-${randomUUID().slice(0, 8)}@example.com`;
 
-/** Today in Jakarta, where the test shops are. */
-export const today = () => localDateAt(Date.now(), 7 * 60);
+export const today = () => localDateAt(Date.now(), ZONE.offsetMinutes);
 
 /** A signed-up user, who sets a shop up or checks it through the API. */
 export async function signUp(url: string, displayName: string, identity = newIdentity('user')) {
@@ -54,7 +54,7 @@ export async function openShop(url: string, profile: Record<string, unknown> = {
     name: 'Kedai Kopi',
     type: 'restaurant',
     taxRatePct: 0,
-    timeZone: 'Asia/Jakarta',
+    timeZone: ZONE.name,
     ...profile,
   });
   const owner = { ...account, memberId: member.id as string };
