@@ -13,12 +13,25 @@ const APP_FROM_SERVER = {
   message: 'The server shares code with the app only through @cashier/core.',
 };
 
+/** Each of these parses every imported module again, to check what `tsc` has checked. */
+const LEFT_TO_TYPESCRIPT = Object.fromEntries(
+  [
+    'no-unresolved',
+    'named',
+    'namespace',
+    'default',
+    'export',
+    'no-named-as-default',
+    'no-named-as-default-member',
+  ].map((rule) => [`import/${rule}`, 'off']),
+);
+
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'playwright-report/']),
   js.configs.recommended,
-  { files: [APP], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: [APP], extends: [expo], rules: LEFT_TO_TYPESCRIPT },
   { files: ['**/*.{ts,tsx}'], ignores: [APP], extends: [typescript.configs.recommended] },
   { ignores: [APP, 'packages/core/**'], languageOptions: { globals: globals.node } },
   {
