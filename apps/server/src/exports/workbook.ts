@@ -7,6 +7,7 @@ import {
   reportNamesIn,
   shiftDate,
   stockStatement,
+  uncountedAccounts,
   type Cell,
   type Language,
   type LocalDate,
@@ -62,6 +63,7 @@ function statementSheet(
   language: Language,
   [main, ...others]: [Statement, ...Statement[]],
   columns: { from?: LocalDate; to: LocalDate }[],
+  caution?: ReportName,
 ): Sheet {
   const names = reportNamesIn(language);
   const title = (name: ReportName): SheetRow => ({ cells: [text(names[name])], isBold: true });
@@ -82,11 +84,12 @@ function statementSheet(
     title(other.name),
     ...rowsOf(other, language),
   ]);
+  const foot = caution ? [{ cells: [] }, title(caution)] : [];
   return {
     name: names[main.name],
     head,
     widths: [48, 18, 18],
-    pages: [[...rowsOf(main, language), ...below]],
+    pages: [[...rowsOf(main, language), ...below, ...foot]],
   };
 }
 
@@ -135,6 +138,7 @@ export async function* bookSheets(
     language,
     [balanceStatement(closing, opening)],
     [{ to: closing.on }, { to: opening.on }],
+    uncountedAccounts(closing).length > 0 ? 'uncounted' : undefined,
   );
   yield statementSheet(
     scope,

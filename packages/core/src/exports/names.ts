@@ -6,6 +6,10 @@ export const WORKBOOK_NAMES = {
   stockSheet: { en: 'Stock', id: 'Stok' },
   movesSheet: { en: 'Money moved', id: 'Catatan uang' },
   debtsSheet: { en: 'Debts', id: 'Utang piutang' },
+  uncounted: {
+    en: 'Some money was never counted, so it may be too high.',
+    id: 'Ada uang yang belum pernah dihitung, jadi angkanya mungkin terlalu besar.',
+  },
   firstDay: { en: 'From', id: 'Dari tanggal' },
   lastDay: { en: 'To', id: 'Sampai tanggal' },
   time: { en: 'Time', id: 'Jam' },

@@ -2,9 +2,9 @@ import { CONTACT_KINDS, fallingDue, placeKindOf, totalOf, type Debt } from '@cas
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Divider, FigureRow, ListRow, Pressable, Text } from '@/components/ui';
+import { Badge, Button, Card, Divider, FigureRow, ListRow, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { useAccounts } from '@/hooks/money/use-accounts';
+import { useAccounts, useHasCountedMoney } from '@/hooks/money/use-accounts';
 import { useAppNavigation } from '@/navigation/hooks';
 import { datedDebts, debtTotals } from '@/services/money/contacts';
 import { useContacts } from '@/stores/records';
@@ -12,20 +12,14 @@ import { useToday } from '@/stores/session';
 
 const MOST_DUE_SHOWN = 4;
 
-export function MoneyCard(): ReactElement {
+function Balances(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
   const accounts = useAccounts();
-  const contacts = useContacts();
-  const today = useToday();
   const total = totalOf(accounts, 'balance');
-  const debts = CONTACT_KINDS.map((kind) => ({
-    kind,
-    ...debtTotals(contacts, kind, today),
-  })).filter(({ open }) => open > 0);
   return (
-    <Card title={t('home.money.title')} icon="wallet-outline" iconTone="good" testID="home-money">
+    <>
       <Pressable
         className="min-h-11 justify-center active:opacity-70"
         onPress={() => navigation.navigate('Money')}
@@ -48,16 +42,52 @@ export function MoneyCard(): ReactElement {
               onPress={() => navigation.navigate('MoneyAccount', { accountId: id })}
             />
           ))}
-        {debts.length > 0 && <Divider />}
-        {debts.map(({ kind, open }) => (
-          <FigureRow
-            key={kind}
-            label={t(`money.debts.${kind}.total`)}
-            value={format.money(open)}
-            onPress={() => navigation.navigate('Debts', { kind })}
-          />
-        ))}
       </View>
+    </>
+  );
+}
+
+/** Until a first count the balances are all the takings ever, which is not what the shop has. */
+function CountPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="tinted"
+      size="small"
+      label={t('money.start.open')}
+      onPress={() => navigation.navigate('Money')}
+    />
+  );
+}
+
+export function MoneyCard(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const hasCounted = useHasCountedMoney();
+  const contacts = useContacts();
+  const today = useToday();
+  const debts = CONTACT_KINDS.map((kind) => ({
+    kind,
+    ...debtTotals(contacts, kind, today),
+  })).filter(({ open }) => open > 0);
+  return (
+    <Card title={t('home.money.title')} icon="wallet-outline" iconTone="good" testID="home-money">
+      {hasCounted ? <Balances /> : <CountPrompt />}
+      {debts.length > 0 && (
+        <View>
+          <Divider />
+          {debts.map(({ kind, open }) => (
+            <FigureRow
+              key={kind}
+              label={t(`money.debts.${kind}.total`)}
+              value={format.money(open)}
+              onPress={() => navigation.navigate('Debts', { kind })}
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

@@ -12,16 +12,37 @@ import { Banner, Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { usePlaceName } from '@/hooks/money/use-place-name';
 import { useBalance } from '@/hooks/reports/use-statements';
+import { useAppNavigation } from '@/navigation/hooks';
 import { Awaited } from './awaited';
 import { StatementRows } from './statement-rows';
 
-export function UncountedBanner({ balance }: { balance: BalanceSheet }): ReactElement | null {
+interface UncountedBannerProps {
+  balance: BalanceSheet;
+  /** Closes the sheet that it is in. */
+  onLeave?: () => void;
+}
+
+export function UncountedBanner({ balance, onLeave }: UncountedBannerProps): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const placeName = usePlaceName();
   const names = uncountedAccounts(balance).map(placeName).join(', ');
-  return names ? (
-    <Banner tone="neutral" message={t('reports.balance.uncounted', { names })} />
-  ) : null;
+  if (!names) return null;
+
+  function openMoney(): void {
+    onLeave?.();
+    navigation.navigate('Money');
+  }
+
+  return (
+    <Banner
+      testID="uncounted"
+      tone="warn"
+      title={t('reports.balance.uncountedTitle')}
+      message={t('reports.balance.uncounted', { names })}
+      action={{ label: t('money.start.open'), onPress: openMoney }}
+    />
+  );
 }
 
 export function BalanceCard({ on }: { on: LocalDate }): ReactElement {
@@ -37,6 +58,7 @@ export function BalanceCard({ on }: { on: LocalDate }): ReactElement {
       subtitle={t('reports.figure.on', { date: format.date(on) })}
       icon="scale-outline"
     >
+      <UncountedBanner balance={balance} />
       {BALANCE_SIDES.map((side) => (
         <View key={side} className="pt-1">
           <Text variant="caption" weight="semibold" tone="primary">
@@ -48,7 +70,6 @@ export function BalanceCard({ on }: { on: LocalDate }): ReactElement {
       <Text variant="small" tone="faint">
         {t('reports.balance.check')}
       </Text>
-      <UncountedBanner balance={balance} />
     </Card>
   );
 }

@@ -112,7 +112,7 @@ export function BankSheet({
           before: format.period(comparativePeriod(period)),
         })}
       </Text>
-      {balance && <UncountedBanner balance={balance} />}
+      {balance && <UncountedBanner balance={balance} onLeave={onClose} />}
       {!business.address && (
         <Banner
           tone="warn"

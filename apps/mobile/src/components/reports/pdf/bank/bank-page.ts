@@ -3,6 +3,7 @@ import {
   balanceAmount,
   balanceSide,
   profitStatement,
+  uncountedAccounts,
   type ReportName,
 } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
@@ -30,6 +31,12 @@ function signature({ t, ownerName, readAt, format }: BankFacts): Html {
   </div>`;
 }
 
+function uncountedHtml({ balance, placeName, t }: BankFacts): Html | undefined {
+  const names = uncountedAccounts(balance).map(placeName).join(', ');
+  if (!names) return undefined;
+  return html`<p class="doubt">${t('reports.formal.uncounted', { names })}</p>`;
+}
+
 function positionPage(facts: BankFacts, notes: readonly Note[]): Html {
   const { balance, opening, t, format } = facts;
   const rows = BALANCE_SIDES.flatMap((side): Row[] => [
@@ -45,6 +52,7 @@ function positionPage(facts: BankFacts, notes: readonly Note[]): Html {
   const when = t('reports.formal.asAt', { date: format.date(balance.on, 'long') });
   return statementPage(facts, 'position', when, [
     doubtHtml(facts),
+    uncountedHtml(facts),
     html`<div class="noted">${tableHtml(headings, rows)}</div>`,
     signature(facts),
   ]);
