@@ -25,8 +25,15 @@ test('a new shop chooses its columns, imports its list and sells from it', async
   await doubleTap(page.getByRole('button', { name: 'Import 300 products' }));
   await expect(shown(page, /^100 products have no cost/)).toBeVisible();
 
+  await tap(page, 'Fill in costs');
+  await page.getByRole('textbox', { name: 'Cost of Barang 0', exact: true }).fill('900');
+  await tap(page, 'Save 1 cost');
+  await expect(shown(page, 'Barang 0')).toBeHidden();
+  await tap(page, 'Back');
+
   await tap(page, 'Start selling');
+  await addToCart(page, 'Barang 0');
   await addToCart(page, 'Barang 1');
   await pay(page);
-  await expect.poll(() => shop.report()).toMatchObject({ sales: 1375, profit: 275 });
+  await expect.poll(() => shop.report()).toMatchObject({ sales: 1250 + 1375, profit: 350 + 275 });
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { missingCosts, profitDoubt } from './missing-costs';
+import { missingCosts, needsDeliveryCorrected, profitDoubt } from './missing-costs';
 
 const doubtOf = (sales: number, uncosted: number) =>
   profitDoubt({ sales, withoutCost: [{ sales: uncosted }] } as any);
@@ -9,6 +9,15 @@ it('doubts a profit only while over 5% of the sales have no cost', () => {
   expect(doubtOf(100_000, 5001)).toEqual({ amount: 5001, percent: 5 });
   expect(doubtOf(0, 0)).toBeUndefined();
   expect(doubtOf(-2000, 3000)).toEqual({ amount: 3000, percent: 100 });
+});
+
+it.each([
+  ['opening stock', { purchaseCost: 0, lastCount: { isOpening: true } }, false],
+  ['a delivery at 0', { purchaseCost: 0, lastCount: null }, true],
+  ['stock that a typed cost did not reach', { purchaseCost: 900, lastCount: {} }, true],
+])('knows whether %s needs its delivery corrected', (_, fields, needs) => {
+  const product = { trackStock: true, hasReceived: true, ...fields };
+  expect(needsDeliveryCorrected(product as any)).toBe(needs);
 });
 
 it('asks for the costs of best sellers first, and of a dish through its ingredients', () => {

@@ -48,6 +48,12 @@ export function marginAtCost(product: Product, cost: Money): Margin | undefined 
 const hasNoCost = ({ exactAvgCost, purchaseCost, hasReceived, trackStock }: Product): boolean =>
   !exactAvgCost && (!purchaseCost || (hasReceived && trackStock));
 
+/** A typed cost reaches stock that was counted in, as an import's is, but not a delivery at 0. */
+export function needsDeliveryCorrected(product: Product): boolean {
+  const { trackStock, hasReceived, purchaseCost, lastCount } = product;
+  return trackStock && hasReceived && (Boolean(purchaseCost) || !lastCount);
+}
+
 /** The products whose cost is still to be typed, best sellers first, but for those of `firstItemId`. */
 export function missingCosts(
   catalog: { products: readonly Product[]; bundles: readonly Bundle[] },

@@ -4,6 +4,7 @@ import {
   currencyDigits,
   currencySymbol,
   marginAtCost,
+  needsDeliveryCorrected,
   parseMoney,
   type MissingCost,
   type Money,
@@ -53,8 +54,7 @@ export function CostRow({
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id, name, price, unit, sellable } = product;
-  // Once stock has come in, its deliveries say what it costs.
-  const costsByDelivery = product.trackStock && product.hasReceived;
+  const costsByDelivery = needsDeliveryCorrected(product);
   const marking = useAction();
   const text = useStore(typed.store, (all) => all[id]?.text ?? '');
   const cost = text ? parseMoney(text, format.currency, format.language) : undefined;
