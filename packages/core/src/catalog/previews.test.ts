@@ -8,7 +8,12 @@ test.each([
   [5000, 6000, -1000, -20],
   [0, 6000, -6000, null],
 ])('a price of %i on a cost of %i leaves %i', (price, cost, profit, percent) => {
-  expect(marginOf(toMoney(price), toMoney(cost))).toEqual({ profit, percent });
+  expect(marginOf(toMoney(price), toMoney(cost), { taxRatePct: 10 })).toEqual({ profit, percent });
+});
+
+test('tax that a price includes is no profit', () => {
+  const margin = marginOf(toMoney(22_000), toMoney(21_000), { taxRatePct: 10, taxIncluded: true });
+  expect(margin).toEqual({ profit: -1000, percent: -5 });
 });
 
 test.each([

@@ -1,16 +1,20 @@
 import { RuleError } from '../input/problems';
-import { sharePercent, subtractMoney, type Money } from '../numbers/money';
+import { NO_MONEY, sharePercent, subtractMoney, type Money } from '../numbers/money';
+import { taxWithin, type Charges } from '../sales/pricing';
 import type { Average } from '../stock/average';
 
 export interface Margin {
   profit: Money;
-  /** Of the price; null for something given away. */
+  /** Of the price without its tax; null for something given away. */
   percent: number | null;
 }
 
-export function marginOf(price: Money, cost: Money): Margin {
-  const profit = subtractMoney(price, cost);
-  return { profit, percent: sharePercent(profit, price) };
+/** As a report will show it: tax that the price includes is not the shop's. */
+export function marginOf(price: Money, cost: Money, charges: Charges): Margin {
+  const tax = charges.taxIncluded ? taxWithin(price, charges.taxRatePct) : NO_MONEY;
+  const sales = subtractMoney(price, tax);
+  const profit = subtractMoney(sales, cost);
+  return { profit, percent: sharePercent(profit, sales) };
 }
 
 /** Over double or under half the average: more likely a slip of the thumb than a new price. */

@@ -13,6 +13,7 @@ import {
 } from '../numbers/money';
 import type { Quantity } from '../numbers/quantity';
 import type { Report } from '../reports/schemas';
+import type { Charges } from '../sales/pricing';
 
 const HONEST_UP_TO_PERCENT = 5;
 
@@ -40,9 +41,9 @@ export function costedQty({ perQty, unit }: Product): Quantity {
 }
 
 /** The margin that a cost for `costedQty` leaves, where the product is sold at a price. */
-export function marginAtCost(product: Product, cost: Money): Margin | undefined {
+export function marginAtCost(product: Product, cost: Money, charges: Charges): Margin | undefined {
   if (!product.sellable || product.price === 0) return undefined;
-  return previewOf(() => marginOf(multiplyMoney(product.price, costedQty(product)), cost));
+  return previewOf(() => marginOf(multiplyMoney(product.price, costedQty(product)), cost, charges));
 }
 
 const hasNoCost = ({ exactAvgCost, purchaseCost, hasReceived, trackStock }: Product): boolean =>

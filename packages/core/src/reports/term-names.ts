@@ -14,7 +14,7 @@ export const TERM_NAMES = {
   profitAfterStock: { en: 'Profit after stock losses', id: 'Laba setelah selisih stok' },
   tax: { en: 'Tax collected', id: 'Pajak dipungut' },
   voided: { en: 'Voided sales', id: 'Transaksi dibatalkan' },
-  collected: { en: 'Money taken', id: 'Total pembayaran' },
+  collected: { en: 'Total payments', id: 'Total pembayaran' },
   opening: { en: 'Stock at the start', id: 'Nilai stok awal' },
   purchases: { en: 'Stock bought', id: 'Stok dibeli' },
   production: { en: 'Added by batches', id: 'Tambahan dari produksi' },

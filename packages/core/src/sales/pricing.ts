@@ -66,7 +66,7 @@ export function stockQtyOf(line: { qty: Quantity; unitSize?: Quantity | null }):
   return line.unitSize ? multiplyQuantity(line.qty, line.unitSize) : line.qty;
 }
 
-function taxWithin(amount: Money, ratePct: number): Money {
+export function taxWithin(amount: Money, ratePct: number): Money {
   const rate = BigInt(Math.round(ratePct * 100));
   return toMoney(divideRounded(BigInt(amount) * rate, 10_000n + rate));
 }

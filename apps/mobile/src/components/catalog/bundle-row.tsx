@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge, Card, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { ProductLookup } from '@/hooks/catalog/use-product-lookup';
+import { useBusiness } from '@/stores/session';
 import { ItemThumbnail } from './item-thumbnail';
 
 interface BundleRowProps {
@@ -18,8 +19,9 @@ interface BundleRowProps {
 export function BundleRow({ bundle, productOf, costing, onPress }: BundleRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const business = useBusiness();
   const cost = previewOf(() => costing?.bundleCost(bundle.items));
-  const margin = cost === undefined ? undefined : marginOf(bundle.price, cost);
+  const margin = cost === undefined ? undefined : marginOf(bundle.price, cost, business);
   const contents = bundle.items.map(
     ({ productId, qty }) => `${format.quantity(qty)} × ${productOf(productId)?.name ?? ''}`,
   );

@@ -20,6 +20,7 @@ import { useAction } from '@/hooks/ui/use-action';
 import { describeFailure } from '@/language/describe-error';
 import { useAppNavigation } from '@/navigation/hooks';
 import { setMarks } from '@/stores/checks';
+import { useBusiness } from '@/stores/session';
 import type { TypedCosts } from './typed-costs';
 
 interface CostRowProps extends MissingCost {
@@ -32,7 +33,8 @@ interface CostRowProps extends MissingCost {
 function MarginBadge({ product, cost }: { product: Product; cost: Money }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const percent = marginAtCost(product, cost)?.percent ?? null;
+  const business = useBusiness();
+  const percent = marginAtCost(product, cost, business)?.percent ?? null;
   if (percent === null) return null;
   return (
     <Badge

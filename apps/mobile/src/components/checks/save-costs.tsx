@@ -7,6 +7,7 @@ import {
   parseMoney,
   setPriceOf,
   SINCE_THE_START,
+  type Charges,
   type Money,
   type Product,
 } from '@cashier/core';
@@ -19,6 +20,7 @@ import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import { setMarks } from '@/stores/checks';
 import { submit } from '@/stores/outbox';
+import { useBusiness } from '@/stores/session';
 import type { TypedCosts } from './typed-costs';
 
 const ODD_COSTS_NAMED = 5;
@@ -41,8 +43,8 @@ function saveCost({ product, cost }: Cost): Promise<void> {
 }
 
 /** One that is above its price has a question of its own. */
-function toCheck({ product, cost }: Cost): CheckedCost[] {
-  if ((marginAtCost(product, cost)?.profit ?? 0) < 0) return [];
+function toCheck({ product, cost }: Cost, charges: Charges): CheckedCost[] {
+  if ((marginAtCost(product, cost, charges)?.profit ?? 0) < 0) return [];
   const { name, unit } = product;
   return [{ name, unit, cost: averageOf(cost, costedQty(product)), price: setPriceOf(product) }];
 }
@@ -56,13 +58,14 @@ interface SaveCostsProps {
 export function SaveCosts({ typed, onSaving, onSaved }: SaveCostsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const business = useBusiness();
   const checkCosts = useCostCheck();
   const saving = useAction();
   const count = useStore(typed.store, (all) => Object.keys(all).length);
 
   function confirmOdd(costs: readonly Cost[]): Promise<boolean> | boolean {
     const lines = costs.flatMap(({ product, cost }) => {
-      const margin = marginAtCost(product, cost);
+      const margin = marginAtCost(product, cost, business);
       if (!margin || margin.profit >= 0) return [];
       const price = format.money(addMoney(cost, margin.profit));
       return t('checks.costs.odd.line', { name: product.name, cost: format.money(cost), price });
@@ -95,7 +98,11 @@ export function SaveCosts({ typed, onSaving, onSaved }: SaveCostsProps): ReactEl
       }
       costs.push({ product, cost: read.value });
     }
-    if (!(await confirmOdd(costs)) || !(await checkCosts(costs.flatMap(toCheck)))) return;
+    if (
+      !(await confirmOdd(costs)) ||
+      !(await checkCosts(costs.flatMap((cost) => toCheck(cost, business))))
+    )
+      return;
     onSaving(true);
     await saveEach(costs).finally(() => onSaving(false));
     toast(t('checks.costs.saved', { count: costs.length }));

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { MoneyField, QuantityField, TextField } from '@/components/form';
 import { Button, Card, Chip, ChipRow, Divider, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useBusiness } from '@/stores/session';
 import { BarcodeField } from './barcode-field';
 import { useDraftCosts, useDraftForm, type ProductDraft } from './draft';
 
@@ -31,6 +32,7 @@ interface PackFieldsProps {
 function PackFields({ id, index, onRemove }: PackFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const business = useBusiness();
   const { control, setValue } = useDraftForm();
   const [packs, unit, sellable] = useWatch({ control, name: ['packs', 'unit', 'sellable'] });
   const { costing } = useDraftCosts(id);
@@ -40,8 +42,8 @@ function PackFields({ id, index, onRemove }: PackFieldsProps): ReactElement {
   function priceHint(): string {
     const cost = size && previewOf(() => costing?.lineCost(usageOfProduct(id, size)).total);
     if (!price || !cost) return t('catalog.packs.priceHint');
-    const { percent } = marginOf(price as Money, cost);
-    return t(price < cost ? 'catalog.tiers.belowCost' : 'catalog.margin.detail', {
+    const { profit, percent } = marginOf(price as Money, cost, business);
+    return t(profit < 0 ? 'catalog.tiers.belowCost' : 'catalog.margin.detail', {
       cost: format.money(cost),
       percent: format.percent(percent ?? 0),
     });

@@ -1,4 +1,4 @@
-import { LIMITS, previewOf } from '@cashier/core';
+import { LIMITS, marginOf, previewOf, type Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +6,22 @@ import { View } from 'react-native';
 import { MoneyField, QuantityField } from '@/components/form';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useBusiness } from '@/stores/session';
 import { useDraftCosts, useDraftForm } from './draft';
 
 export function TiersCard({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const business = useBusiness();
   const { control } = useDraftForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'tiers' });
   const [tiers, unit] = useWatch({ control, name: ['tiers', 'unit'] });
   const { costing } = useDraftCosts(id);
   const cost = previewOf(() => costing?.unitCost(id));
   const belowCost = (price: number | null | undefined): string | undefined =>
-    cost !== undefined && typeof price === 'number' && price < cost
+    cost !== undefined &&
+    typeof price === 'number' &&
+    marginOf(price as Money, cost, business).profit < 0
       ? t('catalog.tiers.belowCost', { cost: money(cost) })
       : undefined;
 

@@ -17,7 +17,7 @@ import { MoneyField } from '@/components/form';
 import { Banner } from '@/components/ui';
 import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
-import { useCan } from '@/stores/session';
+import { useBusiness, useCan } from '@/stores/session';
 import { usePurchaseForm } from './form';
 
 interface CostRiseProps {
@@ -31,6 +31,7 @@ interface CostRiseProps {
 export function CostRise({ product, path, landed, usual }: CostRiseProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const business = useBusiness();
   const costText = useCostText();
   const mayPrice = useCan('editCatalog');
   const { control, setValue } = usePurchaseForm();
@@ -41,7 +42,7 @@ export function CostRise({ product, path, landed, usual }: CostRiseProps): React
   const whole = (cost: Average): Money =>
     addMoney(roundAverage(cost), product.extraCostPerUnit ?? NO_MONEY);
   const marginAt = (at: Money, cost: Average): string =>
-    format.percent(marginOf(at, whole(cost)).percent ?? 0);
+    format.percent(marginOf(at, whole(cost), business).percent ?? 0);
 
   function rise(cost: Average, before: Average): ReactElement {
     const offered = price
@@ -53,7 +54,7 @@ export function CostRise({ product, path, landed, usual }: CostRiseProps): React
     }
     return (
       <Banner
-        tone={price && whole(cost) > price ? 'bad' : 'warn'}
+        tone={price && marginOf(price, whole(cost), business).profit < 0 ? 'bad' : 'warn'}
         icon="trending-up"
         className="mt-1"
         title={t('purchases.rise.title', {
