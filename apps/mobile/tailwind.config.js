@@ -12,6 +12,8 @@ module.exports = {
   darkMode: 'class',
   // Or every element carries fifty variables, for transforms and filters that nothing uses.
   experimental: { optimizeUniversalDefaults: true },
+  // Each of these sets a variable on every coloured element. `bg-white/20` works without them.
+  corePlugins: { textOpacity: false, backgroundOpacity: false, borderOpacity: false },
   theme: {
     colors: {
       transparent: 'transparent',

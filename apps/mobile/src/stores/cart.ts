@@ -23,12 +23,14 @@ import {
   type Tender,
 } from '@cashier/core';
 import memoizeOne from 'memoize-one';
+import { useSyncExternalStore } from 'react';
 import { STORED_TILLS, type Till } from '@/services/sales/tills';
 import { device } from './device';
 import { newId, recordSale, wasSold } from './outbox';
 import { createPersistedStore } from './persisted';
 import { billApprovals } from './pins';
 import { stockTakenBy } from './records';
+import { unlessHeld } from './redraws';
 import { now, useBusiness } from './session';
 import { currentShelf, useShelf } from './shelf';
 
@@ -36,18 +38,18 @@ export type HeldCart = Till['held'][number];
 
 const EMPTY_TILL: Till = { cart: EMPTY_CART, held: [] };
 
-const useTills = createPersistedStore<Record<string, Till>>({ ...STORED_TILLS, initial: {} });
+const tills = createPersistedStore<Record<string, Till>>({ ...STORED_TILLS, initial: {} });
 
 const businessId = (): string => device.session.getState().member?.businessId ?? '';
-const tillIn = (tills: Record<string, Till>): Till => tills[businessId()] ?? EMPTY_TILL;
-const till = (): Till => tillIn(useTills.getState());
+const till = (): Till => tills.getState()[businessId()] ?? EMPTY_TILL;
+const followTills = unlessHeld(tills.subscribe);
 
 function save(change: Partial<Till>): void {
-  useTills.setState({ [businessId()]: { ...till(), ...change } });
+  tills.setState({ [businessId()]: { ...till(), ...change } });
 }
 
 function useTill<Slice>(select: (till: Till) => Slice): Slice {
-  return useTills((tills) => select(tillIn(tills)));
+  return useSyncExternalStore(followTills, () => select(till()));
 }
 
 export function useOpenCart<Slice>(select: (cart: Cart) => Slice): Slice {
@@ -130,7 +132,7 @@ export function clearCart(): void {
 }
 
 /** Rejects if the latest change could not be stored. The cart stays usable until the app closes. */
-export const cartSaved = useTills.saved;
+export const cartSaved = tills.saved;
 
 function heldWith(cart: Cart): HeldCart[] {
   const { held } = till();

@@ -21,6 +21,7 @@ import { takesOfLines, type SoldLine } from '@/services/catalog/lookups';
 import type { ShownTable } from '@/services/records/shown-table';
 import type { ProductListing } from '@/services/records/view';
 import { device } from './device';
+import { followRecords } from './redraws';
 
 export type { ProductListing };
 
@@ -29,11 +30,11 @@ type Id = string | null | undefined;
 export const { records } = device.view;
 
 function useList<Row>(table: ShownTable<Row>): readonly Row[] {
-  return useSyncExternalStore(device.view.onChange, table.list);
+  return useSyncExternalStore(followRecords, table.list);
 }
 
 function useRow<Row>(table: ShownTable<Row>, id: Id): Row | undefined {
-  return useSyncExternalStore(device.view.onChange, () => (id ? table.get(id) : undefined));
+  return useSyncExternalStore(followRecords, () => (id ? table.get(id) : undefined));
 }
 
 export const useProducts = (): readonly Product[] => useList(records.products);

@@ -2,8 +2,8 @@ import { shelfAfter, shelfOf, type BundleListing, type Shelf } from '@cashier/co
 import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
-import { device } from './device';
 import { records } from './records';
+import { followRecords } from './redraws';
 
 let latest: Shelf = shelfOf([], []);
 const latestShelfOf = memoizeOne(
@@ -28,4 +28,4 @@ const listingsOf = memoizeOne((bundles: readonly BundleListing[]) =>
 export const currentShelf = (): Shelf =>
   latestShelfOf(records.productListings.list(), listingsOf(records.bundles.list()));
 
-export const useShelf = (): Shelf => useSyncExternalStore(device.view.onChange, currentShelf);
+export const useShelf = (): Shelf => useSyncExternalStore(followRecords, currentShelf);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { totalRowsOf, type ShownTotals } from '@/services/sales/total-rows';
 
 export function TotalRows({
@@ -11,7 +11,7 @@ export function TotalRows({
   totals: ShownTotals;
   testID?: string;
 }): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   return totalRowsOf(totals, useFormat(), t).map(({ label, value, isTotal }) => (
     <FigureRow
       key={label}

@@ -27,6 +27,27 @@
   overflow-wrap: break-word;
 }
 
+/* The families are those of `FONTS`. */
+.inter-regular {
+  font-family: Inter_400Regular, sans-serif;
+}
+
+.inter-medium {
+  font-family: Inter_500Medium, sans-serif;
+}
+
+.inter-semibold {
+  font-family: Inter_600SemiBold, sans-serif;
+}
+
+.inter-bold {
+  font-family: Inter_700Bold, sans-serif;
+}
+
+.tabular {
+  font-variant-numeric: tabular-nums;
+}
+
 :where(.truncate, .line-clamp-2, .line-clamp-3, .line-clamp-4) {
   max-width: 100%;
 }

@@ -134,6 +134,16 @@ export function FigureRow({
   onPress,
   testID,
 }: FigureRowProps): ReactElement {
+  const name = (
+    <Text
+      variant={strong ? 'body' : 'small'}
+      weight={strong ? 'semibold' : 'regular'}
+      tone={strong ? 'main' : 'second'}
+      className={note ? undefined : 'min-w-0 flex-1'}
+    >
+      {label}
+    </Text>
+  );
   const Frame = onPress ? Pressable : Box;
   return (
     <Frame
@@ -141,20 +151,16 @@ export function FigureRow({
       testID={testID}
       className={clsx('flex-row items-center gap-2', onPress && 'min-h-11 active:opacity-70')}
     >
-      <Box className="flex-1">
-        <Text
-          variant={strong ? 'body' : 'small'}
-          weight={strong ? 'semibold' : 'regular'}
-          tone={strong ? 'main' : 'second'}
-        >
-          {label}
-        </Text>
-        {note ? (
+      {note ? (
+        <Box className="flex-1">
+          {name}
           <Text variant="caption" weight="regular" tone="faint">
             {note}
           </Text>
-        ) : null}
-      </Box>
+        </Box>
+      ) : (
+        name
+      )}
       <Text
         tabular
         variant={strong ? 'heading' : 'small'}

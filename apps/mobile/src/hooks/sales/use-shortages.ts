@@ -1,8 +1,8 @@
 import { RuleError, type SoldItem, type Quantity } from '@cashier/core';
 import memoizeOne from 'memoize-one';
 import { useSyncExternalStore } from 'react';
-import { device } from '@/stores/device';
 import { records, stockTakenBy } from '@/stores/records';
+import { followRecords } from '@/stores/redraws';
 
 export interface Shortage {
   productId: string;
@@ -26,7 +26,7 @@ const isShort = ({ productId, needed }: Shortage): boolean =>
 export function useShortages(lines: readonly SoldItem[]): Shortage[] {
   const needs = needsOf(lines);
   // As text, so that a change of stock redraws nothing unless the answer changes.
-  const marks = useSyncExternalStore(device.view.onChange, () =>
+  const marks = useSyncExternalStore(followRecords, () =>
     needs.map((need) => (isShort(need) ? '!' : ' ')).join(''),
   );
   return needs.filter((_, index) => marks[index] === '!');

@@ -1,6 +1,6 @@
 import type { Sale, Tender } from '@cashier/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Screen } from '@/components/layout';
@@ -22,6 +22,7 @@ import type { DetailProps } from '@/navigation/types';
 import { useScans } from '@/services/scanner/scans';
 import { currentBill, payBill } from '@/stores/cart';
 import { useSale } from '@/stores/records';
+import { holdRedraws, releaseRedraws } from '@/stores/redraws';
 import { useToday } from '@/stores/session';
 
 /** Payment, and then Receipt in its place: a route of its own takes far longer to open. */
@@ -35,8 +36,9 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   const { method } = paying.rest;
   const [asPaid, setPaid] = useState<Sale>();
   const sale = useSale(asPaid?.id) ?? asPaid;
-  // The receipt covers the form at once, and need not wait for it to be taken down.
+  // The receipt covers the form at once. Taking that down, the receipt's foot and the till come next.
   const hasForm = useDeferredValue(!sale);
+  useEffect(() => releaseRedraws, [hasForm]);
 
   const isPartPaid = !sale && paying.parts.length > 0;
 
@@ -49,7 +51,10 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
   useScans({ onCode, isKnown: isKnownCode }, useIsFocused());
 
   async function confirm(tender: Tender): Promise<void> {
-    setPaid(await payBill(bill, tender));
+    holdRedraws();
+    const paid = payBill(bill, tender);
+    paid.catch(releaseRedraws);
+    setPaid(await paid);
     AccessibilityInfo.announceForAccessibility(t('sales.receipt.title'));
   }
 
@@ -94,7 +99,7 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
         </PaymentForm>
       )}
       {isPartPaid && <PartsGuard parts={paying.parts} />}
-      {sale && <PaidSale sale={sale} />}
+      {sale && <PaidSale sale={sale} onlyInView={hasForm} />}
     </Screen>
   );
 }

@@ -47,11 +47,12 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
 
   const close = (): void => setOpen(undefined);
 
-  function pay(): void {
-    if (isRepriced()) return setRepricedAt('paying');
-    const asking = approveBill(currentBill());
-    if (asking) void asking.then((mayPay) => mayPay && payInShift());
-    else payInShift();
+  function openPayment(): void {
+    setNeedsShift(false);
+    close();
+    dismissToast();
+    search.setState('');
+    navigation.navigate('Payment');
   }
 
   function payInShift(): void {
@@ -59,12 +60,11 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
     openPayment();
   }
 
-  function openPayment(): void {
-    setNeedsShift(false);
-    close();
-    dismissToast();
-    search.setState('');
-    navigation.navigate('Payment');
+  function pay(): void {
+    if (isRepriced()) return setRepricedAt('paying');
+    const asking = approveBill(currentBill());
+    if (asking) void asking.then((mayPay) => mayPay && payInShift());
+    else payInShift();
   }
 
   function openCamera(): void {

@@ -24,9 +24,12 @@ export const storage: Storage = {
     const { store } = transaction;
     async function writeIfExpected(): Promise<boolean> {
       if (expected && ((await store.get(expected[0])) ?? null) !== expected[1]) return false;
-      await Promise.all(
-        writes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key))),
+      const requests = writes.map(([key, value]) =>
+        value === null ? store.delete(key) : store.put(value, key),
       );
+      // Or the browser would first report each request, and wait to hear that no other follows.
+      transaction.commit();
+      await Promise.all(requests);
       return true;
     }
     const [written] = await Promise.all([writeIfExpected(), transaction.done]);

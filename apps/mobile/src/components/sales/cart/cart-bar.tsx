@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useShortages } from '@/hooks/sales/use-shortages';
 import { useOpenBill, useOpenCart } from '@/stores/cart';
 import { PayButton } from './pay-button';
@@ -16,7 +16,7 @@ export function CartBar({
   onOpen: () => void;
   onPay: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const name = useOpenCart((cart) => cart.name);
   const bill = useOpenBill();

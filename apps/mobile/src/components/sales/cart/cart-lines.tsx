@@ -1,8 +1,8 @@
 import { keyOfLine } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useShownHeight } from '@/hooks/ui/use-shown-height';
 import { useOpenBill } from '@/stores/cart';
 import type { CartEdit } from './cart-dialog';
@@ -19,7 +19,7 @@ interface CartLinesProps {
 }
 
 function NewestLines({ count, onEdit }: CartLinesProps & { count: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const { lines, sold } = useOpenBill();
   const hasPictures = useWindowDimensions().width >= WIDTH_FOR_PICTURES;
   if (lines.length === 0) {

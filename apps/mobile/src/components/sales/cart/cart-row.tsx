@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Badge, Box, Icon, IconButton, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { useRowTranslation } from '@/hooks/language/use-language';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { nameWithPack } from '../cashier/item-facts';
 import { addOrder } from './cart-actions';
 import type { CartEdit } from './cart-dialog';
@@ -15,7 +15,7 @@ interface CartRowProps extends BillLine {
 
 /** The line comes as separate values, so that a row whose values are the same is not drawn again. */
 export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
-  const t = useRowTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const { item, qty, nextTier, cartLine } = line;
   const name = nameWithPack(item);
@@ -24,7 +24,10 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
   const isByHand = cartLine.price !== undefined && !item.openPrice && cartLine.price !== item.price;
 
   return (
-    <Box testID="cart-line" className="flex-row gap-3 border-b border-line/70 px-4 py-2.5">
+    <Box
+      testID="cart-line"
+      className="flex-row gap-3 border-b border-line/70 px-4 py-2.5 web:[contain:content]"
+    >
       {line.hasPicture && <ItemThumbnail item={item} size={44} />}
       <Box className="flex-1 gap-0.5">
         <Pressable

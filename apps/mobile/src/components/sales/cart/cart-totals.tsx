@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Box, Button, Icon, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useShortages } from '@/hooks/sales/use-shortages';
 import { describeFailure } from '@/language/describe-error';
 import { useOpenBill, useOpenCart } from '@/stores/cart';
@@ -15,7 +15,7 @@ interface CartTotalsProps {
 }
 
 export function CartTotals({ onDiscount, onHold, onPay }: CartTotalsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const bill = useOpenBill();
   const discount = useOpenCart((cart) => cart.discount);

@@ -1,7 +1,7 @@
 import type { Bill } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useReadOnly } from '@/stores/session';
 
 interface PayButtonProps {
@@ -11,7 +11,7 @@ interface PayButtonProps {
 }
 
 export function PayButton({ bill, onPay, className }: PayButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const isReadOnly = useReadOnly();
   return (
     <Button

@@ -1,15 +1,15 @@
 import type { SoldItem } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useShortages, type Shortage } from '@/hooks/sales/use-shortages';
 import { useProduct } from '@/stores/records';
 
 const MOST_NAMED = 3;
 
 function ShortProduct({ productId, needed }: Shortage): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const product = useProduct(productId);
   if (!product) return null;
@@ -30,7 +30,7 @@ interface ShortageWarningProps {
 }
 
 export function ShortageWarning({ lines, className }: ShortageWarningProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const shortages = useShortages(lines);
   if (shortages.length === 0) return null;
   return (

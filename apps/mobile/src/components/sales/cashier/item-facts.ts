@@ -1,7 +1,7 @@
 import { ONE_UNIT, stockLevel, type ShelfItem } from '@cashier/core';
 import type { TextTone } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { useRowTranslation } from '@/hooks/language/use-language';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useQuantityInCart } from '@/stores/cart';
 import { useProduct } from '@/stores/records';
 import { ringUp } from './ring-up';
@@ -23,7 +23,7 @@ interface ItemFacts {
 /** It follows its own stock and its own lines of the cart, so a tap redraws no other item. */
 export function useItemFacts(item: ShelfItem): ItemFacts {
   const format = useFormat();
-  const t = useRowTranslation();
+  const t = useQuickTranslation();
   const qty = useQuantityInCart(item);
   const product = useProduct(item.id);
   const level = product?.trackStock ? stockLevel(product) : undefined;

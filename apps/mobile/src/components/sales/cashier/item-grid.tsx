@@ -50,7 +50,10 @@ function TileRow({ row, columns, height, isFirst, Cell }: TileRowProps): ReactEl
   const items = use(isFirst ? FirstItems : LaterItems).slice(row * columns, (row + 1) * columns);
   if (items.length === 0) return null;
   return (
-    <Box className="flex-row px-2.5" style={{ height }}>
+    <Box
+      className="flex-row px-2.5 web:[content-visibility:auto] web:[overflow-clip-margin:8px]"
+      style={{ height }}
+    >
       {items.map((item, column) => (
         <Box key={column} style={{ width: `${100 / columns}%` }}>
           <Cell item={item} />

@@ -1,7 +1,7 @@
 import { hasRefundableLines, type Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Box, Button } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCanWithApproval } from '@/stores/pins';
 import { useCan, useReadOnly } from '@/stores/session';
@@ -15,7 +15,7 @@ interface SaleActionsProps {
 
 /** The ways to put a sale right. A cashier has them only where a manager's PIN can approve. */
 export function SaleActions({ sale, isNew }: SaleActionsProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const navigation = useAppNavigation();
   const isReadOnly = useReadOnly();
   const mayCorrect = useCan('recordMoney');

@@ -1,9 +1,9 @@
 import { keyOfLine, addMoney, NO_MONEY, type Bill, type Money } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Card, Divider, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { describeLine } from '@/services/sales/receipt/receipt';
 import { TotalRows } from '../total-rows';
 
@@ -15,7 +15,7 @@ export function BillCard({
   bill: Bill;
   rounding?: Money;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   return (
     <Card icon="cart-outline" title={t('sales.cart.title')}>

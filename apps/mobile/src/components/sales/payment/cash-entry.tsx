@@ -1,11 +1,11 @@
 import { currencySymbol, likelyCash, type Money } from '@cashier/core';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Chip, ChipRow, FieldError, Text } from '@/components/ui';
 import { FONTS } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { describeFailure } from '@/language/describe-error';
@@ -15,7 +15,7 @@ import type { Cash } from './use-cash';
 
 /** A real field, for a laptop's keyboard, that does not call up a phone's. */
 function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const { colors } = useTheme();
   const isShort = useIsShort();
@@ -58,7 +58,7 @@ function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement 
 }
 
 export function CashEntry({ total, cash }: { total: Money; cash: Cash }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const { tendered } = cash;
   const handed = tendered.ok ? tendered.value : undefined;

@@ -1,8 +1,8 @@
 import { addMoney, negateMoney, paidBy, type Money, type Tender } from '@cashier/core';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Box, Button, Text, type TextTone } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { describeError } from '@/language/describe-error';
 import { haptics } from '@/services/haptics';
@@ -35,7 +35,7 @@ interface ConfirmBarProps {
 }
 
 export function ConfirmBar({ paying, onConfirm }: ConfirmBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const isShort = useIsShort();
   const isUnderWay = useRef(false);

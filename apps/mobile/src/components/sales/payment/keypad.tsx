@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { BACKSPACE, keypadRows } from '@/services/sales/cash-entry';
 import { haptics } from '@/services/haptics';
 
 export function Keypad({ onKey }: { onKey: (key: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const { currency, language } = useFormat();
   const gap = useIsShort() ? 'gap-1' : 'gap-2';
   return (

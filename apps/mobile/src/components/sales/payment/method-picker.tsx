@@ -1,9 +1,9 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@cashier/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Pressable, Text, type IconName } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { haptics } from '@/services/haptics';
 
@@ -21,7 +21,7 @@ interface MethodPickerProps {
 }
 
 export function MethodPicker({ value, onChange }: MethodPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const isShort = useIsShort();
   return (
     <View

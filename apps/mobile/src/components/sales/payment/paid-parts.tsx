@@ -1,8 +1,8 @@
 import { negateMoney } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Box, Icon, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { METHOD_ICONS } from './method-picker';
 import { useMeans } from './use-means';
 import type { Paying } from './use-tender';
@@ -12,7 +12,7 @@ export function PaidParts({
 }: {
   paying: Paying;
 }): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const { nameOf } = useMeans();
   return parts.map((part, index) => {

@@ -1,13 +1,13 @@
 import { goesToAccount, percentOf, type LocalDate, type PaymentMethod } from '@cashier/core';
 import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ContactSheet } from '@/components/money/contact-sheet';
 import { Box, Text } from '@/components/ui';
 import { ABOVE_ACTION_BAR } from '@/constants/theme';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { LargeAmount } from '../large-amount';
@@ -21,7 +21,7 @@ import type { Paying } from './use-tender';
 const FILLING = { flexGrow: 1 };
 
 function AccountChoice({ paying: { rest, due, change } }: { paying: Paying }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const feePct = rest.account?.feePct ?? 0;
   return (
@@ -55,7 +55,7 @@ interface PaymentFormProps {
 }
 
 export function PaymentForm({ paying, day, aside, children }: PaymentFormProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const isWide = useIsWide();
   const isShort = useIsShort();
   const { usual } = useMeans();

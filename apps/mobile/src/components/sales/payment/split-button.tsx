@@ -1,13 +1,13 @@
 import { leftToPay, type Money } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { SplitSheet } from './split-sheet';
 import type { Paying } from './use-tender';
 
 /** In the header. */
 export function SplitButton({ paying, total }: { paying: Paying; total: Money }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -6,8 +6,7 @@ import {
   type Means,
   type PaymentMethod,
 } from '@cashier/core';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/hooks/language/use-language';
+import { useLanguage, useQuickTranslation } from '@/hooks/language/use-language';
 import { useSavedAccounts } from '@/stores/records';
 
 interface MeansOnOffer {
@@ -21,7 +20,7 @@ export const isSameMeans = (a: Means, b: Means): boolean =>
   a.method === b.method && accountIdOf(a) === accountIdOf(b);
 
 export function useMeans(): MeansOnOffer {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const language = useLanguage();
   const accounts = useSavedAccounts();
   return {

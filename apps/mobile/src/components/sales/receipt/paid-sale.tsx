@@ -1,8 +1,8 @@
 import { paidBy, type Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Box, Card, Text, TintedIcon } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useContact } from '@/stores/records';
 import { SaleActions } from '../history/sale-actions';
 import { LargeAmount } from '../large-amount';
@@ -17,7 +17,7 @@ const LOOKS = {
 } as const;
 
 function Outcome({ sale: { status, change, payments, customerId } }: { sale: Sale }): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const owes = useContact(customerId)?.owes ?? 0;
   const isOwed = owes > 0 && paidBy('credit', payments) > 0;
   const outcome = status === 'voided' ? 'wasVoided' : isOwed ? 'owed' : 'paid';
@@ -37,8 +37,13 @@ function Outcome({ sale: { status, change, payments, customerId } }: { sale: Sal
   );
 }
 
+/** The least that the bars, the outcome and the paper's head take, and that one line does. */
+const HEIGHTS = { aroundLines: 480, line: 52 };
+
 /** Lies over the payment form. */
-export function PaidSale({ sale }: { sale: Sale }): ReactElement {
+export function PaidSale({ sale, onlyInView }: { sale: Sale; onlyInView: boolean }): ReactElement {
+  const room = useWindowDimensions().height - HEIGHTS.aroundLines;
+  const linesInView = Math.max(0, Math.ceil(room / HEIGHTS.line));
   return (
     <Box className="absolute inset-0 bg-page">
       <ScrollView
@@ -48,8 +53,8 @@ export function PaidSale({ sale }: { sale: Sale }): ReactElement {
       >
         <Outcome sale={sale} />
         <SaleRefunds sale={sale} />
-        <SaleReceipt sale={sale} />
-        <SaleActions isNew sale={sale} />
+        <SaleReceipt sale={sale} mostLines={onlyInView ? linesInView : undefined} />
+        {!onlyInView && <SaleActions isNew sale={sale} />}
       </ScrollView>
     </Box>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Box, Button, IconButton, toast } from '@/components/ui';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { shareText } from '@/services/platform/share-text';
 import { printReceipt, shareReceipt } from '@/services/sales/receipt/print-receipt';
 import { receiptText, type Receipt } from '@/services/sales/receipt/receipt';
@@ -15,7 +15,7 @@ interface ReceiptButtonsProps {
 
 /** Only the first print of a receipt just made is the original. */
 export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const [original, setOriginal] = useState<Original>(isNew ? 'unprinted' : 'printed');
   const [isAsking, setAsking] = useState(false);
   const [busyWith, setBusyWith] = useState<'print' | 'share'>();
@@ -27,12 +27,6 @@ export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): Rea
     else if (outcome !== 'cancelled' && !isCopy) setOriginal(outcome);
   }
 
-  function answer(job: 'print' | 'share', cameOut: boolean): void {
-    setAsking(false);
-    setOriginal(cameOut ? 'printed' : 'unprinted');
-    run(job, cameOut);
-  }
-
   function run(job: 'print' | 'share', isCopy = wasPrinted): void {
     if (busyWith) return;
     setBusyWith(job);
@@ -40,6 +34,12 @@ export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): Rea
     void (job === 'print' ? print(receipt, isCopy) : shareReceipt(receipt))
       .catch(() => toast(t('sales.receipt.failed'), 'bad'))
       .then(() => setBusyWith(undefined));
+  }
+
+  function answer(job: 'print' | 'share', cameOut: boolean): void {
+    setAsking(false);
+    setOriginal(cameOut ? 'printed' : 'unprinted');
+    run(job, cameOut);
   }
 
   function shareAsText(): void {

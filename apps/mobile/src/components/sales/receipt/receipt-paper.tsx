@@ -4,7 +4,31 @@ import { usePhoto } from '@/hooks/media/use-photo';
 import type { Receipt } from '@/services/sales/receipt/receipt';
 import { useBusiness } from '@/stores/session';
 
-export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
+function Foot({ receipt }: { receipt: Receipt }): ReactElement {
+  return (
+    <>
+      <Divider />
+      <Box className="gap-1">
+        {receipt.totals.map(({ label, value, isTotal }, index) => (
+          <FigureRow key={index} label={label} value={value} strong={isTotal} />
+        ))}
+      </Box>
+      {receipt.footer ? (
+        <Text variant="small" tone="second" className="text-center">
+          {receipt.footer}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+interface ReceiptPaperProps {
+  receipt: Receipt;
+  /** The paper is cut off after this many. */
+  mostLines?: number;
+}
+
+export function ReceiptPaper({ receipt, mostLines = Infinity }: ReceiptPaperProps): ReactElement {
   const logo = usePhoto(useBusiness());
   return (
     <Card testID="receipt">
@@ -35,7 +59,7 @@ export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
         ))}
       </Box>
       <Divider />
-      {receipt.lines.map(({ name, details, label, value, addOns }, index) => (
+      {receipt.lines.slice(0, mostLines).map(({ name, details, label, value, addOns }, index) => (
         <Box key={index}>
           <Text variant="small" weight="medium">
             {name}
@@ -51,17 +75,7 @@ export function ReceiptPaper({ receipt }: { receipt: Receipt }): ReactElement {
           ))}
         </Box>
       ))}
-      <Divider />
-      <Box className="gap-1">
-        {receipt.totals.map(({ label, value, isTotal }, index) => (
-          <FigureRow key={index} label={label} value={value} strong={isTotal} />
-        ))}
-      </Box>
-      {receipt.footer ? (
-        <Text variant="small" tone="second" className="text-center">
-          {receipt.footer}
-        </Text>
-      ) : null}
+      {receipt.lines.length < mostLines && <Foot receipt={receipt} />}
     </Card>
   );
 }

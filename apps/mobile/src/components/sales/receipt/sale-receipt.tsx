@@ -5,10 +5,9 @@ import { ReceiptButtons } from './receipt-buttons';
 import { ReceiptPaper } from './receipt-paper';
 import { useReceiptContext } from './use-receipt-context';
 
-export function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
-  return (
-    <ReceiptPaper receipt={receiptOf(sale, useReceiptContext(sale.memberId, sale.customerId))} />
-  );
+export function SaleReceipt({ sale, mostLines }: { sale: Sale; mostLines?: number }): ReactElement {
+  const context = useReceiptContext(sale.memberId, sale.customerId);
+  return <ReceiptPaper receipt={receiptOf(sale, context)} mostLines={mostLines} />;
 }
 
 export function SaleReceiptButtons({ sale, isNew }: { sale: Sale; isNew?: boolean }): ReactElement {

@@ -1,12 +1,12 @@
 import { moneyAccountName, otherAccountOf } from '@cashier/core';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import type { ReceiptContext } from '@/services/sales/receipt/receipt';
 import { useContact, useMember, useSavedAccounts } from '@/stores/records';
 import { useBusiness } from '@/stores/session';
 
 export function useReceiptContext(memberId: string, customerId: string | null): ReceiptContext {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const accounts = useSavedAccounts();
   return {

@@ -1,13 +1,13 @@
 import { negateMoney, type Sale } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SendBadge } from '@/components/sync/send-badge';
 import { Badge, ListRow, RowGroup } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useAppNavigation } from '@/navigation/hooks';
 
 export function SaleRefunds({ sale }: { sale: Sale }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useQuickTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
   if (sale.refunds.length === 0) return null;

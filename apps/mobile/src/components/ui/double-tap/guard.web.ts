@@ -23,14 +23,15 @@ function cover({ x, y }: Tap, forMs: number): void {
 function coverOnceReplaced(tap: ControlTap): void {
   const msLeft = (): number => tap.atMs + DOUBLE_TAP.ms - performance.now();
   let frame = 0;
-  // Looked at just before a frame, whose layout the browser has to work out anyway.
+  function look(): void {
+    if (msLeft() <= 0 || isStillThere(tap)) return;
+    changes.disconnect();
+    cover(tap, msLeft());
+  }
+  // Just after a frame, which has worked out the layout and need not wait for this.
   const changes = new MutationObserver(() => {
     cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(() => {
-      if (msLeft() <= 0 || isStillThere(tap)) return;
-      changes.disconnect();
-      cover(tap, msLeft());
-    });
+    frame = requestAnimationFrame(() => setTimeout(look));
   });
   changes.observe(document.body, {
     subtree: true,
