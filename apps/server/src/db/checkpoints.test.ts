@@ -49,6 +49,15 @@ test('the log of long work starts again, and what a crash would leave is whole',
   expect(await cratesIn(`${file}.left`)).toBe(14);
 });
 
+test('the log shrinks again after a large transaction', async () => {
+  const { file, database, add } = await growingDatabase();
+  await add(80);
+  await database.pause();
+  await add(1);
+  expect(statSync(`${file}-wal`).size).toBeLessThan(70 * MB);
+  await database.close();
+});
+
 test('a scrub waits for a copy that is under way', async () => {
   const { file, database, add } = await growingDatabase();
   await add(20);

@@ -16,6 +16,8 @@ const PRAGMAS = [
   'fullfsync = ON',
   // Overwrites what is deleted, such as an employee's selfies.
   'secure_delete = ON',
+  // Or the log would stay as large as the largest transaction, such as an upgrade.
+  `journal_size_limit = ${64 * 1024 * 1024}`,
 ];
 
 function connect(file: string, cacheKib: number): Sqlite.Database {
