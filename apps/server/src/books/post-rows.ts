@@ -3,6 +3,7 @@ import {
   refundTakings,
   saleTakings,
   subtractMoney,
+  type Moment,
   type Money,
   type PostedMove,
 } from '@cashier/core';
@@ -16,7 +17,7 @@ import { toShift } from '../shifts/shift-store';
 import type { ShiftRow } from '../shifts/tables';
 import type { StockMoveRow } from '../stock/tables';
 import type { Sign } from './summed';
-import type { Standing, Tally } from './tally';
+import type { Tally } from './tally';
 
 // Each stored record, handed to core's postings.
 
@@ -33,8 +34,8 @@ export const SALE_AMOUNTS = [
 export const MOVE_AMOUNTS = ['bookedValue', 'unentered', 'difference', 'extraCost'] as const;
 
 type SaleAmounts = Record<(typeof SALE_AMOUNTS)[number], Money>;
-type SaleSums = Standing & SaleAmounts & Pick<SaleRow, 'memberId' | 'paymentMethod' | 'voidedAt'>;
-type MoveSums = Standing & Record<(typeof MOVE_AMOUNTS)[number], Money> & Pick<PostedMove, 'term'>;
+type SaleSums = Moment & SaleAmounts & Pick<SaleRow, 'memberId' | 'paymentMethod' | 'voidedAt'>;
+type MoveSums = Moment & Record<(typeof MOVE_AMOUNTS)[number], Money> & Pick<PostedMove, 'term'>;
 
 /** A sale without stored payments gets no posting rows. `count` of those may be posted as one. */
 export function postSale(

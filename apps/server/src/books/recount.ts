@@ -45,12 +45,12 @@ const OTHER_MOVE = sql<boolean>`"type" <> 'sale'
 /** Past this size, the sums of some rows may be inexact, and they are posted one by one. */
 const EXACT_UP_TO = 2 ** 52;
 
-const sumOf = (expression: string) =>
+const floatSumOf = (expression: string) =>
   sql<Money>`sum(cast(${sql.raw(expression)} as double precision))`;
 
 const sums = <Column extends string>(columns: readonly Column[]) => [
-  ...columns.map((column) => sumOf(`"${column}"`).as(column)),
-  sumOf(columns.map((column) => `abs("${column}")`).join(' + ')).as('size'),
+  ...columns.map((column) => floatSumOf(`"${column}"`).as(column)),
+  floatSumOf(columns.map((column) => `abs("${column}")`).join(' + ')).as('size'),
 ];
 
 const sumSales = prepared((db, scope: Scope) =>
@@ -60,7 +60,7 @@ const sumSales = prepared((db, scope: Scope) =>
       'memberId',
       'paymentMethod',
       'voidedAt',
-      sumOf('1').as('count'),
+      floatSumOf('1').as('count'),
       ...sums(SALE_AMOUNTS),
     ])
     .where(isWithin('sales', scope))

@@ -1,18 +1,17 @@
-import { sumFigures, type Account, type Business, type Money } from '@cashier/core';
+import { sumFigures, type Account, type Business, type Moment, type Money } from '@cashier/core';
 import { sql, type RawBuilder } from 'kysely';
 import { dayAt } from '../business/time-zone';
 import type { Db } from '../db/database';
 import { balanceOf } from './balances';
 import { dayEnd } from './paging';
 import { plainSalesOf } from './plain-sales';
-import type { Standing } from './tally';
 
 /** The balance of some accounts together, just after the record that stands there. */
 export async function balanceAfter(
   db: Db,
   { id: businessId, timeZone }: Pick<Business, 'id' | 'timeZone'>,
   accounts: readonly Account[],
-  { createdAt, arrival }: Standing,
+  { createdAt, arrival }: Moment,
 ): Promise<Money> {
   const day = dayAt(createdAt, timeZone);
   const end = dayEnd(day, timeZone);

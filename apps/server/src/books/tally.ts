@@ -9,6 +9,7 @@ import {
   type DayTotal,
   type InShift,
   type LocalDate,
+  type Moment,
   type PostedRecords,
   type PostedRecordType,
   type Posting,
@@ -20,12 +21,6 @@ import type { Span } from './paging';
 import { Summed, type Sign } from './summed';
 import type { PostingRow, TakingsRow } from './tables';
 
-/** Records stand in order of time, then of arrival. */
-export interface Standing {
-  createdAt: number;
-  arrival: number;
-}
-
 /** A record that gets posting rows of its own. */
 export interface Listing {
   recordId: string;
@@ -33,7 +28,7 @@ export interface Listing {
   settles?: string;
 }
 
-export type MoneyChange = Standing & { account: Account; amount: number };
+export type MoneyChange = Moment & { account: Account; amount: number };
 
 type TotalKey = Omit<DayTotal, 'amount'>;
 type TakingsKey = Pick<TakingsRow, 'day' | 'memberId' | 'method'>;
@@ -59,7 +54,7 @@ export class Tally {
   post<Type extends PostedRecordType>(
     type: Type,
     record: PostedRecords[Type],
-    standing: Standing & InShift,
+    standing: Moment & InShift,
     listing: Listing | null,
     sign: Sign,
   ): Posting[] {

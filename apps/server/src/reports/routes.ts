@@ -8,10 +8,9 @@ import {
   stockReportQuery,
   type Page,
 } from '@cashier/core';
+import { bookReader } from '../books/book-reader';
 import { rankedPage } from '../books/paging';
-import { readBooks } from '../books/read-books';
 import type { Db } from '../db/database';
-import { membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { loadItemFigures } from './item-sales';
 import { loadReport } from './report';
@@ -24,6 +23,8 @@ async function namedPage<Row extends { id: string }>(db: Db, businessId: string,
 }
 
 export function reportRoutes(app: App, { database, clock }: Services): void {
+  const read = bookReader(database);
+
   app.get(
     '/reports',
     {
@@ -34,12 +35,7 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
         response: { 200: reportSchema },
       },
     },
-    (request) => {
-      const { business } = membershipOf(request);
-      return readBooks(database, business.id, (db) =>
-        loadReport(db, business, request.query, clock()),
-      );
-    },
+    (request) => read(request, (db, business) => loadReport(db, business, request.query, clock())),
   );
 
   app.get(
@@ -52,17 +48,15 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
         response: { 200: pageOf(itemSalesSchema) },
       },
     },
-    (request) => {
-      const { business } = membershipOf(request);
-      return readBooks(database, business.id, async (db) => {
+    (request) =>
+      read(request, async (db, business) => {
         const items = await loadItemFigures(db, business, request.query);
         return namedPage(
           db,
           business.id,
           rankedPage(items, ({ sales }) => sales, request.query.cursor),
         );
-      });
-    },
+      }),
   );
 
   app.get(
@@ -75,16 +69,14 @@ export function reportRoutes(app: App, { database, clock }: Services): void {
         response: { 200: pageOf(itemStockSchema) },
       },
     },
-    (request) => {
-      const { business } = membershipOf(request);
-      return readBooks(database, business.id, async (db) => {
+    (request) =>
+      read(request, async (db, business) => {
         const stock = await loadStockValues(db, business, request.query.on);
         return namedPage(
           db,
           business.id,
           rankedPage(stock, ({ value }) => value, request.query.cursor),
         );
-      });
-    },
+      }),
   );
 }

@@ -1,4 +1,5 @@
 import {
+  itemIdOfLine,
   lineSales,
   movesOfSale,
   NO_MONEY,
@@ -34,12 +35,10 @@ const findKnownSales = preparedIn((db, ids: string[], p: { businessId: string })
 const insertSales = bulkInsert('sales');
 const insertLines = bulkInsert('saleLines');
 
-const itemIdOf = (line: Line): string => line.productId ?? line.bundleId ?? '';
-
 function checkItemsExist({ catalog }: LedgerPass, lines: readonly Line[]): void {
   lines.forEach((line, index) => {
     const kind = line.bundleId ? 'bundle' : 'product';
-    if (!catalog.has(itemIdOf(line), kind)) {
+    if (!catalog.has(itemIdOfLine(line), kind)) {
       throw new RuleError(`unknown_${kind}`, `lines.${index}.${kind}Id`);
     }
   });
@@ -47,7 +46,7 @@ function checkItemsExist({ catalog }: LedgerPass, lines: readonly Line[]): void 
 
 /** A sale's rows, before it is costed. */
 function rowsOf(push: Push, { payload }: SaleItem, { createdAt, arrival }: Moment): StoredSale {
-  const itemIds = payload.lines.map(itemIdOf);
+  const itemIds = payload.lines.map(itemIdOfLine);
   const businessId = push.business.id;
   const soldFor = lineSales(payload);
   const lines = payload.lines.map((line, position): SaleLineRow => ({
@@ -56,10 +55,10 @@ function rowsOf(push: Push, { payload }: SaleItem, { createdAt, arrival }: Momen
     position,
     createdAt,
     id: line.id,
-    itemId: itemIdOf(line),
+    itemId: itemIdOfLine(line),
     name: line.name,
     isBundle: toFlag(Boolean(line.bundleId)),
-    isRepeat: toFlag(itemIds.indexOf(itemIdOf(line)) < position),
+    isRepeat: toFlag(itemIds.indexOf(itemIdOfLine(line)) < position),
     qty: toMicros(line.qty),
     unitPrice: line.unitPrice,
     tierApplied: toFlag(line.tierApplied),
@@ -146,7 +145,7 @@ export async function recordSales(push: Push, items: SaleItem[]): Promise<void> 
   if (!run[0]) return;
   async function recordRun(pass: LedgerPass): Promise<void> {
     const costed: StoredSale[] = [];
-    await pass.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOf)));
+    await pass.catalog.load(run.flatMap(({ payload }) => payload.lines.map(itemIdOfLine)));
     for (const item of run) {
       await checkPaymentPlaces(push, item.payload);
       const at = pass.newMoment(item.createdAt);
@@ -154,7 +153,7 @@ export async function recordSales(push: Push, items: SaleItem[]): Promise<void> 
       if (pass.marks.mayHaveAny) {
         await insertAll(push.db, costed.splice(0));
         await catchUpInPush(pass, at);
-        await pass.catalog.load(item.payload.lines.map(itemIdOf));
+        await pass.catalog.load(item.payload.lines.map(itemIdOfLine));
       }
       checkItemsExist(pass, item.payload.lines);
       const rows = rowsOf(push, item, at);
