@@ -1,5 +1,5 @@
 import { shiftDate } from '@cashier/core';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { checkBooks } from '../apps/server/src/books/check';
 import { dayAt } from '../apps/server/src/business/time-zone';
 import { bodyOf, Client } from '../apps/server/src/testing/client';
@@ -7,6 +7,8 @@ import { testServer } from '../apps/server/src/testing/server';
 import { seedDemoCafe } from '../scripts/demo/seed';
 
 it('enters a café whose accounts sign in and whose books are sound', async () => {
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.parse('2026-06-17T15:00:00+07:00') });
+  onTestFinished(() => void vi.useRealTimers());
   const server = await testServer();
   server.setTime(Date.now() + 60_000);
   const { accounts, password } = await seedDemoCafe(await server.listen(), { days: 10 });

@@ -11,6 +11,7 @@ const project = (platform) => {
       '<rootDir>/src/testing/native-mocks.ts',
       '<rootDir>/src/testing/device-mocks.ts',
     ],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/steady-time.ts'],
     // These are published only as ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@noble|@sentry|'),

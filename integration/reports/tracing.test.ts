@@ -35,7 +35,7 @@ beforeAll(async () => {
     if (!answers.has(url)) answers.set(url, owner.get(url));
     return read(Response.json(await answers.get(url)));
   });
-}, 60_000);
+});
 afterAll(() => server.close());
 
 /** Opens a figure and all the figures under it, as its screen does, and notes any that is off. */
@@ -113,7 +113,7 @@ test('every figure of every statement opens down to records that add up to it', 
   const opened = new Set([...seen.keys()].map((key) => JSON.parse(key)[0].term));
   expect(opened.size).toBeGreaterThan(52);
   expect([...opened].filter((term) => !(term in REPORT_NAMES))).toEqual([]);
-}, 60_000);
+});
 
 test('each statement adds up, line by line', async () => {
   const period = { from: day(100), to: day(0) };

@@ -188,5 +188,5 @@ test('when a business that awaits deletion ends the sign-in, its records leave t
   server.advance(91 * DAY);
   await phone.sync();
 
-  await expect.poll(() => phone.disk.text()).not.toMatch(/Warung Kopi|Teh/);
+  expect(phone.disk.text()).not.toMatch(/Warung Kopi|Teh/);
 });

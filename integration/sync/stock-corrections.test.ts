@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SINCE_THE_START, type StockEntry } from '@cashier/core';
+import { debtOf, SINCE_THE_START, type StockEntry } from '@cashier/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { resultsOf } from '@/services/stock/changes';
@@ -121,14 +121,12 @@ test('a purchase on credit is owed at once, and no longer once it is cancelled',
   const unsent = records.contacts.get(supplierId);
   await expectStock(tea, 20, 7000);
   expect(records.contacts.get(supplierId)).toEqual(unsent);
-  expect(JSON.stringify(unsent)).toContain('80000');
+  expect(debtOf(unsent!, 'supplier').balance).toBe(80_000);
 
   const restarted = await phone.restart();
   await restarted.app.submit('stock.cancel', { id, reason: 'Tidak datang' });
   expect(restarted.stockOf(tea)).toBe(10);
-  expect(JSON.stringify(restarted.app.view.records.contacts.get(supplierId))).not.toContain(
-    '80000',
-  );
+  expect(debtOf(restarted.records.contacts.get(supplierId)!, 'supplier').balance).toBe(0);
 });
 
 const qty = fc.integer({ min: 1, max: 20 });
@@ -181,7 +179,7 @@ test('the preview of a late or corrected delivery is what the server then makes 
     }),
     { seed: 12, numRuns: 20 },
   );
-}, 60_000);
+});
 
 test("purchases are listed for a manager, and no stock record reaches a cashier's device", async () => {
   const { owner, phone, tea } = await shopWithPhone('cashier');

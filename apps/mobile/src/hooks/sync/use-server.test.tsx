@@ -9,7 +9,6 @@ import { aProduct, openTestShop } from '@/testing/test-shop';
 
 const hang = () => new Promise<never>(() => undefined);
 const NO_ROWS = { items: [], next: null };
-const SLOW = { timeout: 10_000 };
 
 const afterSync = (changes: number) =>
   act(async () =>
@@ -28,7 +27,7 @@ test('a kept report is marked as old while its request hangs', async () => {
   jest.spyOn(api, 'report').mockImplementation(hang);
   await renderScreen('Reports');
 
-  expect(await screen.findByTestId('kept-report', {}, SLOW)).toHaveTextContent(/out of date/);
+  expect(await screen.findByTestId('kept-report')).toHaveTextContent(/out of date/);
 });
 
 test('any list says when it may be old, and after a 502 loads again by itself', async () => {
@@ -41,13 +40,13 @@ test('any list says when it may be old, and after a 502 loads again by itself', 
 
   moves.mockRejectedValueOnce(new ApiError('server', failureOf('unexpected'), 502));
   await afterSync(1);
-  await screen.findByTestId('out-of-date', {}, SLOW);
+  await screen.findByTestId('out-of-date');
   await afterSync(0);
-  await waitFor(() => expect(screen.queryByTestId('out-of-date')).toBeNull(), SLOW);
+  await waitFor(() => expect(screen.queryByTestId('out-of-date')).toBeNull());
 
   moves.mockImplementationOnce(hang);
   await afterSync(1);
-  expect(await screen.findByTestId('out-of-date', {}, SLOW)).toBeOnTheScreen();
+  expect(await screen.findByTestId('out-of-date')).toBeOnTheScreen();
 });
 
 test("of a large shop's reports, only the newest is kept", async () => {

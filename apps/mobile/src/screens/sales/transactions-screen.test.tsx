@@ -16,7 +16,7 @@ function aSale(number: string, daysAgo: number, fields = {}): any {
     ...{ subtotal: 10_000, discount: 0, taxRatePct: 0, tax: 0, total: 10_000 },
     ...{ paymentMethod: 'cash', tendered: 10_000, change: 0, ...fields },
   };
-  const createdAt = subDays(new Date(), daysAgo).toISOString();
+  const createdAt = subDays(Date.now(), daysAgo).toISOString();
   const stamp = { businessId: teh.businessId, memberId: randomUUID(), createdAt };
   return { ...saleRecordOf(payload, stamp), status: 'completed', cogs: 6000 };
 }
