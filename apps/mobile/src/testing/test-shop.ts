@@ -30,6 +30,8 @@ const BUSINESS: Business = {
   phone: '',
   finalTaxPct: 0,
   finalTaxThreshold: NO_MONEY,
+  useShifts: false,
+  discountLimitPct: null,
   createdAt: '2026-01-01T00:00:00.000Z',
   deletionRequestedAt: null,
 };
