@@ -26,6 +26,7 @@ export class MemoryServer extends TestServer {
       db,
       read: inTransaction,
       write: inTransaction,
+      pause: async () => undefined,
       scrub: async () => undefined,
       close: () => db.destroy(),
     };
