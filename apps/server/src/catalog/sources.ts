@@ -93,7 +93,7 @@ const products: PullSource<'products'> = async (window) => {
 };
 
 const bundles: PullSource<'bundles'> = async (window) => {
-  const { rows, next } = await changedRows(window, 'items', sql<boolean>`"kind" = 'bundle'`);
+  const { rows, next } = await changedRows(window, 'items');
   const versions = await editedVersions(window, rows);
   const records = rows.map(({ id, businessId, fields, wasSold }) => {
     const history = { wasSold: wasSold === 1, costsEditedAt: editTimes(versions.get(id)) };

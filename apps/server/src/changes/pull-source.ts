@@ -2,6 +2,7 @@ import type { Business, Changes, LocalDate, Member } from '@cashier/core';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
+import { PULLED_ROWS, type LastChanges, type PulledTable } from './last-changes';
 
 const PULL_PAGE_ROWS = 500;
 
@@ -18,6 +19,7 @@ export interface PullWindow {
   upTo: number;
   /** The start of the oldest day that a device keeps. */
   recent: { date: LocalDate; at: number };
+  lastChanges: LastChanges | undefined;
   after: Position | undefined;
 }
 
@@ -33,27 +35,25 @@ interface Stamped {
   changeSeq: number;
 }
 
-type StampedTable = {
-  [Table in keyof Tables]: Tables[Table] extends Stamped & { businessId: string } ? Table : never;
-}[keyof Tables];
-
-interface RowPage<Table extends StampedTable> {
+interface RowPage<Table extends PulledTable> {
   rows: Selectable<Tables[Table]>[];
   next: Position | undefined;
 }
 
 /** One page of a table's changed rows. */
-export async function changedRows<Table extends StampedTable>(
-  { db, business, since, upTo, after }: PullWindow,
+export async function changedRows<Table extends PulledTable>(
+  { db, business, since, upTo, lastChanges, after }: PullWindow,
   table: Table,
   condition = sql<boolean>`true`,
 ): Promise<RowPage<Table>> {
+  if ((lastChanges?.[table] ?? 0) <= since) return { rows: [], next: undefined };
   const start = after
     ? sql`("changeSeq", id) > (${after[0]}, ${after[1]})`
     : sql`"changeSeq" > ${since}`;
   const { rows } = await sql<Selectable<Tables[Table]> & Stamped>`
     select * from ${sql.table(table)}
-    where "businessId" = ${business.id} and ${start} and "changeSeq" <= ${upTo} and ${condition}
+    where "businessId" = ${business.id} and ${PULLED_ROWS[table]}
+      and ${start} and "changeSeq" <= ${upTo} and ${condition}
     order by "changeSeq", id limit ${sql.lit(PULL_PAGE_ROWS)}`.execute(db);
   const last = rows[PULL_PAGE_ROWS - 1];
   return { rows, next: last && [last.changeSeq, last.id] };
@@ -63,7 +63,7 @@ export async function changedRows<Table extends StampedTable>(
  * As `changedRows`, of the rows that a device keeps. An index must find those, so that a first
  * pull can start at the earliest of their changes, and pass over the history before it.
  */
-export async function recentRows<Table extends StampedTable>(
+export async function recentRows<Table extends PulledTable>(
   window: PullWindow,
   table: Table,
   isRecent: RawBuilder<boolean>,

@@ -85,13 +85,15 @@ const HISTORY = [
   'changeMarks',
 ];
 
-/** The statements that read all of a business's rows in such a table, and not just the first. */
+/** The statements that read all of a business's rows in such a table, and not just one end. */
 function wholeHistoryReads(plans) {
   return plans.filter(({ sql, steps }) => {
     const stopsEarly = / limit \S+\)?$/.test(sql) && !steps.some((step) => /B-TREE/.test(step));
     return steps.some((step) => {
       const [, name, key] = /^(?:SCAN|SEARCH) (\w+)[^(]*(.*)/.exec(step) ?? [];
       const table = new RegExp(`"(\\w+)" as "${name}"`).exec(sql)?.[1] ?? name;
+      if (sql.includes('select max("changeSeq")') && /COVERING INDEX \w*change/i.test(step))
+        return false;
       return HISTORY.includes(table) && ['', '(businessId=?)'].includes(key) && !stopsEarly;
     });
   });

@@ -114,6 +114,16 @@ export async function settleCountsFrom(
   await settleCounts(db, business, await countsOfAccount(db, count, '>=').limit(2).execute());
 }
 
+const findLastCount = prepared((db, p: { businessId: string; accountId: string; end: number }) =>
+  standingCounts(db, p.businessId)
+    .clearSelect()
+    .select('createdAt')
+    .where('accountId', '=', p.accountId)
+    .where('createdAt', '<', p.end)
+    .orderBy('createdAt', 'desc')
+    .limit(sql.lit(1)),
+);
+
 /** When an account was last counted, before `end`. */
 export async function lastCountAt(
   db: Db,
@@ -121,10 +131,5 @@ export async function lastCountAt(
   accountId: string,
   end: number,
 ): Promise<number | null> {
-  const earlier = standingCounts(db, businessId)
-    .where('accountId', '=', accountId)
-    .where('createdAt', '<', end);
-  return (
-    (await earlier.orderBy('createdAt', 'desc').limit(1).executeTakeFirst())?.createdAt ?? null
-  );
+  return (await findLastCount(db, { businessId, accountId, end }))[0]?.createdAt ?? null;
 }

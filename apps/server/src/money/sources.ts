@@ -23,6 +23,7 @@ import {
 } from '../changes/pull-source';
 import type { Db } from '../db/database';
 import { asFigures, rowTotal } from '../db/exact-sums';
+import { preparedIn } from '../db/prepared';
 import { toIsoOrNull } from '../db/values';
 import { END_OF_TIME } from '../books/counters';
 import { loadDues } from './dues';
@@ -30,17 +31,20 @@ import { loadNames } from './places';
 import { toMoneyAccount, toMoneyCount, toMoneyMove } from './records';
 import { lastCountAt } from './settle-counts';
 
+const findBalances = preparedIn((db, accounts: Account[], p: { businessId: string }) =>
+  db
+    .selectFrom('balances')
+    .select(['account', rowTotal.as('amount')])
+    .where('businessId', '=', p.businessId)
+    .where('account', 'in', accounts),
+);
+
 async function lifetimeBalances(
   db: Db,
   businessId: string,
   accounts: Account[],
 ): Promise<Map<Account, Money>> {
-  const rows = await db
-    .selectFrom('balances')
-    .select(['account', rowTotal.as('amount')])
-    .where('businessId', '=', businessId)
-    .where('account', 'in', accounts)
-    .execute();
+  const rows = await findBalances(db, accounts, { businessId });
   return new Map(asFigures(rows).map(({ account, amount }) => [account, amount]));
 }
 

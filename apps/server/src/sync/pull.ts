@@ -23,6 +23,7 @@ import { rereadMember } from '../http/access';
 import { encodeCursor, readCursor } from '../http/cursor';
 import { Refusal } from '../http/refusal';
 import { markOf } from '../changes/change-counter';
+import { findLastChanges } from '../changes/last-changes';
 import type { Position, PullWindow } from '../changes/pull-source';
 import { acceptedAmong } from './accepted-items';
 import { copiesOf } from './recent-copies';
@@ -66,22 +67,34 @@ async function validCursor(
 }
 
 async function readPage(
-  window: Omit<PullWindow, 'after' | 'recent'>,
+  window: Omit<PullWindow, 'after' | 'recent' | 'lastChanges'>,
   positions: Positions | undefined,
 ): Promise<{ changes: Changes; after: Positions }> {
   const changes = byTable<Changes>(() => []);
   const after: Positions = {};
-  if (window.since === window.upTo) return { changes, after };
+  const { db, business, member, now, since, upTo } = window;
+  if (since === upTo) return { changes, after };
 
-  const { timeZone } = window.business;
-  const date = shiftDate(dayAt(window.now, timeZone), 1 - RECENT_DAYS);
-  const recent = { date, at: dayStart(date, timeZone) };
+  const date = shiftDate(dayAt(now, business.timeZone), 1 - RECENT_DAYS);
+  const recent = { date, at: dayStart(date, business.timeZone) };
+  const [lastChanges] = await findLastChanges(db, { businessId: business.id });
   for (const name of TABLE_NAMES) {
     if (positions && !positions[name]) continue;
-    if (!can(window.member.role, SYNCED_TABLES[name].seenBy)) continue;
-    const { records, next } = await SOURCES[name]({ ...window, recent, after: positions?.[name] });
-    const seen = records.flatMap((record) => visibleRow(name, record, window.member) ?? []);
-    Object.assign(changes, { [name]: seen });
+    if (!can(member.role, SYNCED_TABLES[name].seenBy)) continue;
+    const asked = {
+      db,
+      business,
+      member,
+      now,
+      since,
+      upTo,
+      recent,
+      lastChanges,
+      after: positions?.[name],
+    };
+    const { records, next } = await SOURCES[name](asked);
+    const seen = records.flatMap((record) => visibleRow(name, record, member) ?? []);
+    (changes[name] as unknown[]) = seen;
     if (next) after[name] = next;
   }
   return { changes, after };
