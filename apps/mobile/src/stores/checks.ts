@@ -21,7 +21,13 @@ const NONE: Markings = { made: new Map(), last: null };
 /** What has been marked on the screen in front. */
 export const useMarkings = create<Markings>(() => NONE);
 
-export const forgetMarkings = (): void => useMarkings.setState(NONE);
+/** What was put back is kept, or a list read before the undo would hide it on the next screen. */
+export function forgetMarkings(): void {
+  useMarkings.setState(({ made }) => ({
+    made: new Map([...made].filter(([, isMarked]) => !isMarked)),
+    last: null,
+  }));
+}
 
 export async function setMarks(ids: readonly string[], mark: CheckMark | null): Promise<void> {
   for (let start = 0; start < ids.length; start += MOST_CHECKS_MARKED) {
