@@ -26,7 +26,7 @@ test('acceptance 7: an offline sale waits, then reaches a second device', async 
 
   await till.context().setOffline(false);
   await expect(seenAtTill).toHaveText([/Rp20,000.*Completed/]);
-  await expect(seenInOffice).toHaveText([/Kasir.*Rp20,000.*Completed/]);
+  await expect(seenInOffice).toHaveText([/Rp20,000.*Kasir.*Completed/]);
 });
 
 test('a sale is there after the app is closed at its receipt, offline', async ({
@@ -106,7 +106,7 @@ test('history pages back to an old sale, whose void says what it changes', async
 
   await page.getByRole('textbox', { name: 'Sale number' }).fill('t 02');
   await expect(rows).toHaveCount(12);
-  await expect(rows.first()).toHaveText(/T-2Teh/);
+  await expect(rows.first()).toHaveText(/T-2Rp10,000Teh/);
   await rows.first().click();
   await tap(page, 'Void');
   await tap(page, 'No, it never happened');

@@ -6,22 +6,16 @@ import type { Shop } from './shop';
 
 export const choose = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).click();
-const lastAmountIn = (text: string) =>
-  Number(
-    text
-      .match(/-?Rp[\d,]+/g)!
-      .at(-1)!
-      .replace(/Rp|,/g, ''),
-  );
+const amountIn = (text: string) => Number(/^[-+]?Rp[\d,]+$/m.exec(text)![0].replace(/Rp|,/g, ''));
 
 /** The figure on screen is this amount, and so is the sum of the rows under it. */
 export async function expectRowsToAddUp(page: Page, amount: number, rowCount: number) {
   const records = front(page, 'figure-record');
   await expect(records).toHaveCount(rowCount);
-  const parts = (await records.allInnerTexts()).map(lastAmountIn);
+  const parts = (await records.allInnerTexts()).map(amountIn);
   expect(parts.reduce((sum, part) => sum + part, 0)).toBe(amount);
   await expect(front(page, 'figure-sum')).toContainText('Matches the report');
-  expect(lastAmountIn(await front(page, 'figure-amount').innerText())).toBe(amount);
+  expect(amountIn(await front(page, 'figure-amount').innerText())).toBe(amount);
 }
 
 export async function sellTenAtCostSix(shop: Shop, name = 'Kopi') {

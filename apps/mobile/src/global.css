@@ -9,6 +9,10 @@
   }
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /* Tailwind's own grey for placeholders is too faint to read. */
 input::placeholder,
 textarea::placeholder {

@@ -35,7 +35,7 @@ export function OwnMonth(): ReactElement {
               key={day.date}
               title={format.date(day.date, 'weekday')}
               subtitle={day.note ?? undefined}
-              trailing={<StatusBadge day={day} />}
+              value={<StatusBadge day={day} />}
               onPress={() => setOpenDate(day.date)}
             >
               <ClockTimes day={day} />

@@ -13,7 +13,7 @@ export function CodeBox({ code, testID }: { code: string; testID: string }): Rea
   }
   return (
     <>
-      <View className="rounded border border-dashed border-line-strong bg-page px-3 py-5">
+      <View className="rounded border border-dashed border-line-strong bg-page px-1 py-5">
         <Text
           selectable
           tabular

@@ -27,7 +27,7 @@ export function OpenInvitations({ list }: { list: ServerList<Invitation> }): Rea
               icon="ticket-outline"
               title={invitation.displayName}
               subtitle={invitation.identity}
-              trailing={<Badge label={t(`common.roles.${invitation.role}`)} />}
+              value={<Badge label={t(`common.roles.${invitation.role}`)} />}
               onPress={() => setOpened(invitation)}
             >
               <Text variant="small" tone="faint">

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Text, TintedIcon, type IconName } from '@/components/ui';
@@ -10,17 +11,28 @@ interface ActionTile {
   onPress: () => void;
 }
 
-/** A row of equal buttons, each an icon over its name. */
+/** Equal buttons, each an icon over its name. A phone has room for four in a row. */
 export function ActionTiles({ tiles }: { tiles: (ActionTile | false)[] }): ReactElement | null {
   const shown = tiles.filter((tile) => tile !== false);
   if (shown.length === 0) return null;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {shown.map(({ label, icon, tone, onPress }) => (
-        <Card key={label} flush onPress={onPress} className="flex-1">
+        <Card
+          key={label}
+          flush
+          onPress={onPress}
+          className={clsx('flex-1', shown.length > 4 && 'min-w-[30%] md:min-w-0')}
+        >
           <View className="items-center gap-1.5 px-1 py-2.5">
             <TintedIcon name={icon} tone={tone} size={36} />
-            <Text variant="caption" weight="semibold" tone="second" className="text-center">
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone="second"
+              maxFontSizeMultiplier={1.2}
+              className="text-center"
+            >
               {label}
             </Text>
           </View>

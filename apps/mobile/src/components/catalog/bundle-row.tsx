@@ -23,7 +23,8 @@ export function BundleRow({ bundle, productOf, costing, onPress }: BundleRowProp
   const cost = previewOf(() => costing?.bundleCost(bundle.items));
   const margin = cost === undefined ? undefined : marginOf(bundle.price, cost, business);
   const contents = bundle.items.map(
-    ({ productId, qty }) => `${format.quantity(qty)} × ${productOf(productId)?.name ?? ''}`,
+    ({ productId, qty }) =>
+      `${format.quantity(qty)}\u00a0×\u00a0${productOf(productId)?.name ?? ''}`,
   );
   return (
     <Card flush>

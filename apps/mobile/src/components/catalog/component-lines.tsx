@@ -13,7 +13,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuantityField } from '@/components/form';
-import { Badge, Divider, IconButton, Text } from '@/components/ui';
+import { Badge, Beside, Divider, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useProduct } from '@/stores/records';
 
@@ -67,6 +67,20 @@ function ComponentLine({
   const unitCost = previewOf(() => costing?.bundleCost([{ ...item, qty: unitSize }]));
   const cost = previewOf(() => costing?.bundleCost([item]));
   const share = cost === undefined || total === undefined ? null : sharePercent(cost, total);
+  const costAndShare = (
+    <View className="min-w-24 items-end py-1">
+      {cost !== undefined && (
+        <Text tabular weight="semibold">
+          {format.money(cost)}
+        </Text>
+      )}
+      {share !== null && (
+        <Text tabular variant="caption" tone="faint">
+          {t('catalog.lines.share', { percent: format.percent(share) })}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <View className="gap-2">
@@ -89,28 +103,15 @@ function ComponentLine({
           className="-mr-2"
         />
       </View>
-      <View className="flex-row items-start gap-3">
+      <Beside room={128} end={costAndShare}>
         <QuantityField
           hideLabel
           control={control}
           name={`items.${index}.qty`}
           label={t('catalog.lines.qty', { name })}
           unit={unit}
-          className="min-w-32 flex-1"
         />
-        <View className="min-h-12 min-w-24 shrink items-end justify-center">
-          {cost !== undefined && (
-            <Text tabular weight="semibold">
-              {format.money(cost)}
-            </Text>
-          )}
-          {share !== null && (
-            <Text tabular variant="caption" tone="faint">
-              {t('catalog.lines.share', { percent: format.percent(share) })}
-            </Text>
-          )}
-        </View>
-      </View>
+      </Beside>
       <View className="pt-1">
         <Divider />
       </View>

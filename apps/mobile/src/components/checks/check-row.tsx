@@ -2,7 +2,7 @@ import { CHECK_KINDS, type Check } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Beside, Button, roomFor, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { markChecks } from '@/stores/checks';
@@ -22,19 +22,19 @@ export function CheckRow({ check }: { check: Check }): ReactElement {
   const name = wording.name(check, words);
   const fix = t(`checks.kinds.${check.kind}.fix`);
   const mark = t(`checks.marks.${CHECK_KINDS[check.kind].mark}`);
+  const inDoubt = check.inDoubt > 0 && (
+    <Text tabular weight="semibold">
+      {format.money(check.inDoubt)}
+    </Text>
+  );
 
   return (
     <View className="px-4 pb-1 pt-3" testID={`check-${check.kind}`}>
-      <View className="flex-row items-start gap-3">
-        <Text weight="medium" numberOfLines={2} className="flex-1">
+      <Beside room={roomFor(name, 16)} end={inDoubt}>
+        <Text weight="medium" numberOfLines={2}>
           {name}
         </Text>
-        {check.inDoubt > 0 && (
-          <Text tabular weight="semibold">
-            {format.money(check.inDoubt)}
-          </Text>
-        )}
-      </View>
+      </Beside>
       <Text variant="small" tone="faint">
         {wording.detail(check, words)}
       </Text>

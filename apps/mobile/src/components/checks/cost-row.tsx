@@ -12,16 +12,18 @@ import {
 } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge, Button, Card, FieldError, Input, Text } from '@/components/ui';
+import { Badge, Beside, Button, Card, FieldError, Input, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
 import { describeFailure } from '@/language/describe-error';
 import { useAppNavigation } from '@/navigation/hooks';
 import { setMarks } from '@/stores/checks';
 import { useBusiness } from '@/stores/session';
 import type { TypedCosts } from './typed-costs';
+
+const AMOUNT_ROOM = 104;
 
 interface CostRowProps extends MissingCost {
   typed: TypedCosts;
@@ -63,77 +65,85 @@ export function CostRow({
   const amount = cost?.ok ? cost.value : undefined;
   const qty = costedQty(product);
   const freeLabel = t(isFree ? 'checks.undo' : 'checks.marks.free');
+  const isCramped = useIsCramped();
+  const heading = <Text weight="medium">{name}</Text>;
+
+  const field = (
+    <>
+      {isFree && <Badge icon="checkmark" label={t('checks.marked.free')} />}
+      {!isFree && costsByDelivery && (
+        <Button
+          variant="tinted"
+          size="small"
+          className="w-36"
+          label={t('checks.costs.correctDelivery')}
+          onPress={() => navigation.navigate('StockHistory', { productId: id })}
+        />
+      )}
+      {!isFree && !costsByDelivery && mayEdit && (
+        <Input
+          hideLabel
+          ref={(input) => void typed.inputs.set(id, input)}
+          className="w-36"
+          label={t('checks.costs.costOf', { name })}
+          prefix={currencySymbol(format.currency)}
+          placeholder={
+            product.purchaseCost ? format.amount(product.purchaseCost) : t('checks.costs.cost')
+          }
+          inputMode={currencyDigits(format.currency) === 0 ? 'numeric' : 'decimal'}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          aria-invalid={cost?.ok === false}
+          value={text}
+          restingText={amount === undefined ? undefined : format.amount(amount)}
+          onChangeText={(next) => typed.type(product, next)}
+          onSubmitEditing={onNext}
+        />
+      )}
+    </>
+  );
+  const outcome = (
+    <>
+      {amount !== undefined && <MarginBadge product={product} cost={amount} />}
+      {mayEdit && !cost && (
+        <Button
+          variant="quiet"
+          size="small"
+          className="-mr-3"
+          label={freeLabel}
+          aria-label={`${freeLabel}: ${name}`}
+          onPress={() =>
+            marking.run(() => setMarks([checkIdOf('noCost', id)], isFree ? null : 'free'))
+          }
+        />
+      )}
+    </>
+  );
 
   return (
     <Card flush testID="cost-row" className="px-4 pb-1 pt-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text weight="medium">{name}</Text>
-          <Text variant="small" tone="faint">
-            {sellable ? `${format.money(price)} / ${unit}` : t('checks.costs.ingredient')}
+      {isCramped && heading}
+      <Beside room={AMOUNT_ROOM} end={field}>
+        {!isCramped && heading}
+        <Text variant="small" tone="faint">
+          {sellable ? `${format.money(price)} / ${unit}` : t('checks.costs.ingredient')}
+        </Text>
+        {(qty !== 1 || !sellable) && (
+          <Text variant="small" weight="medium" tone="primary">
+            {t('checks.costs.costPer', { unit: qty === 1 ? unit : format.quantity(qty, unit) })}
           </Text>
-          {(qty !== 1 || !sellable) && (
-            <Text variant="small" weight="medium" tone="primary">
-              {t('checks.costs.costPer', { unit: qty === 1 ? unit : format.quantity(qty, unit) })}
-            </Text>
-          )}
-        </View>
-        {isFree && <Badge icon="checkmark" label={t('checks.marked.free')} />}
-        {!isFree && costsByDelivery && (
-          <Button
-            variant="tinted"
-            size="small"
-            className="w-36"
-            label={t('checks.costs.correctDelivery')}
-            onPress={() => navigation.navigate('StockHistory', { productId: id })}
-          />
         )}
-        {!isFree && !costsByDelivery && mayEdit && (
-          <Input
-            hideLabel
-            ref={(input) => void typed.inputs.set(id, input)}
-            className="w-36"
-            label={t('checks.costs.costOf', { name })}
-            prefix={currencySymbol(format.currency)}
-            placeholder={
-              product.purchaseCost ? format.amount(product.purchaseCost) : t('checks.costs.cost')
-            }
-            inputMode={currencyDigits(format.currency) === 0 ? 'numeric' : 'decimal'}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            aria-invalid={cost?.ok === false}
-            value={text}
-            restingText={amount === undefined ? undefined : format.amount(amount)}
-            onChangeText={(next) => typed.type(product, next)}
-            onSubmitEditing={onNext}
-          />
+      </Beside>
+      <Beside room={AMOUNT_ROOM} end={outcome} className="min-h-11 content-center pb-1">
+        {cost?.ok === false ? (
+          <FieldError>{describeFailure({ code: cost.problem, message: '' }, t)}</FieldError>
+        ) : (
+          <Text variant="small" tone={sales > 0 ? 'warn' : 'faint'}>
+            {sales > 0 && t('checks.costs.sold', { amount: format.money(sales) })}
+          </Text>
         )}
-      </View>
-      <View className="min-h-11 flex-row items-center gap-3">
-        <View className="flex-1">
-          {cost?.ok === false ? (
-            <FieldError>{describeFailure({ code: cost.problem, message: '' }, t)}</FieldError>
-          ) : (
-            <Text variant="small" tone={sales > 0 ? 'warn' : 'faint'}>
-              {sales > 0 && t('checks.costs.sold', { amount: format.money(sales) })}
-            </Text>
-          )}
-        </View>
-        {amount !== undefined && <MarginBadge product={product} cost={amount} />}
-        {mayEdit && !cost && (
-          <Button
-            variant="quiet"
-            size="small"
-            className="-mr-3"
-            label={freeLabel}
-            aria-label={`${freeLabel}: ${name}`}
-            onPress={() =>
-              marking.run(() => setMarks([checkIdOf('noCost', id)], isFree ? null : 'free'))
-            }
-          />
-        )}
-      </View>
+      </Beside>
     </Card>
   );
 }

@@ -42,7 +42,10 @@ export function TodayCard(): ReactElement {
 
   return (
     <Card title={t('home.today.title')} icon="sunny-outline" testID="today">
-      <Pressable className="active:opacity-70" onPress={seesBooks ? openReport : openSales}>
+      <Pressable
+        className="min-h-11 justify-center active:opacity-70"
+        onPress={seesBooks ? openReport : openSales}
+      >
         <Text tabular variant="display" testID="today-total">
           {format.money(takings.collected)}
         </Text>

@@ -2,7 +2,7 @@ import { totalOf, type Expense, type Period } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenFigure } from '@/components/reports/use-open-figure';
-import { Card, FigureRow } from '@/components/ui';
+import { Card, FigureRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useReport } from '@/hooks/reports/use-report';
 import { useOverlay } from '@/stores/overlay';
@@ -24,13 +24,15 @@ export function CountedInProfit({ month, expenses }: CountedInProfitProps): Reac
   const isBehind = isOutOfDate || expenses.some(({ id }) => stateOf(id));
   if (counted === undefined || isBehind || counted === totalOf(expenses, 'amount')) return null;
   return (
-    <Card testID="counted-in-profit">
+    <Card flush testID="counted-in-profit" className="px-4 pb-3 pt-1">
       <FigureRow
         label={t('expenses.inProfit.label')}
-        note={t('expenses.inProfit.note')}
         value={format.money(counted)}
         onPress={() => openFigure({ of: 'expenses', term: 'expenses' })}
       />
+      <Text variant="caption" weight="regular" tone="faint">
+        {t('expenses.inProfit.note')}
+      </Text>
     </Card>
   );
 }

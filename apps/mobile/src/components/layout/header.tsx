@@ -69,13 +69,14 @@ export function Header({
               headingLevel={1}
               variant="title"
               tone="onFill"
-              numberOfLines={2}
+              numberOfLines={title.includes(' ') ? 2 : 1}
+              maxFontSizeMultiplier={1.3}
               className="leading-6"
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" tone="onFill" numberOfLines={1}>
+              <Text variant="small" tone="onFill" numberOfLines={2} maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Text>
             ) : null}

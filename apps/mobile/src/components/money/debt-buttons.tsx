@@ -1,7 +1,7 @@
 import { debtOf, overdueOn, type Contact, type ContactKind } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Button, toast } from '@/components/ui';
+import { Button, SideBySide, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import { shareText } from '@/services/platform/share-text';
@@ -49,7 +49,7 @@ export function DebtButtons({ kind, contact, onPay, isMain }: DebtButtonsProps):
   }
 
   return (
-    <Box className="flex-row gap-2">
+    <SideBySide room={108}>
       {kind === 'customer' && balance > 0 && (
         <Button
           variant="outline"
@@ -57,7 +57,6 @@ export function DebtButtons({ kind, contact, onPay, isMain }: DebtButtonsProps):
           icon="chatbubble-outline"
           label={t('money.reminder.action')}
           aria-label={`${t('money.reminder.action')}: ${contact.name}`}
-          className="flex-1"
           onPress={() => run(remind)}
         />
       )}
@@ -67,10 +66,9 @@ export function DebtButtons({ kind, contact, onPay, isMain }: DebtButtonsProps):
         icon="cash-outline"
         label={pay}
         aria-label={`${pay}: ${contact.name}`}
-        className="flex-1"
         disabled={isReadOnly}
         onPress={onPay}
       />
-    </Box>
+    </SideBySide>
   );
 }

@@ -2,7 +2,7 @@ import { asDebt, isContactKind, placeKindOf, type Money, type Place } from '@cas
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SendBadge } from '@/components/sync/send-badge';
-import { Box, ListRow, Text, TintedIcon } from '@/components/ui';
+import { Box, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { Entry } from '@/services/money/entries';
 import { useEntryAbout } from './use-entry-about';
@@ -28,7 +28,8 @@ export function EntryRow({ entry, place, folded }: EntryRowProps): ReactElement 
   const detail = folded ? t('money.entries.showEach') : [note, due].filter(Boolean).join(' · ');
   return (
     <ListRow
-      leading={<TintedIcon name={icon} tone={tone} size={36} />}
+      icon={icon}
+      tone={tone}
       title={folded?.title ?? title}
       value={`${amount > 0 ? '+' : ''}${format.money(amount)}`}
       valueTone={isGain ? 'good' : 'main'}

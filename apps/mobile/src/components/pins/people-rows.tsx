@@ -12,7 +12,7 @@ interface PeopleRowsProps {
 export function PeopleRows({ people, title, onChoose }: PeopleRowsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <RowGroup title={title}>
+    <RowGroup outlined title={title}>
       {people.map(({ memberId, name, isLocked }) => (
         <ListRow
           key={memberId}

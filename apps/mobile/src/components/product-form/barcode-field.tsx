@@ -51,7 +51,7 @@ export function BarcodeField({ id, name, label }: BarcodeFieldProps): ReactEleme
         trailing={
           <IconButton
             variant="plain"
-            icon="scan-outline"
+            icon="barcode-outline"
             label={t('catalog.form.scan')}
             onPress={() => setScanning(true)}
           />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductPicker } from '@/components/catalog/product-picker';
 import { MoneyField, TextField } from '@/components/form';
-import { Button, Divider, IconButton, SegmentedControl, Text } from '@/components/ui';
+import { Button, Divider, IconButton, SegmentedControl, SideBySide, Text } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
 import { CHOICE_RULES, optionOf, ruleOf } from '@/services/catalog/choice-edits';
 import { newId } from '@/stores/outbox';
@@ -31,26 +31,26 @@ function OptionFields({ productId, path, number, ...on }: OptionFieldsProps): Re
   return (
     <View>
       <View className="flex-row items-start gap-2">
-        <TextField
-          hideLabel
-          control={control}
-          name={`${path}.name`}
-          disabled={disabled}
-          label={t('catalog.choices.option', { number })}
-          placeholder={t('catalog.choices.option', { number })}
-          className="flex-[5]"
-        />
-        <MoneyField
-          hideLabel
-          emptyIsZero
-          control={control}
-          name={`${path}.price`}
-          disabled={disabled}
-          label={t('catalog.choices.optionPrice', { number })}
-          enterKeyHint="next"
-          onSubmitEditing={on.onNext}
-          className="flex-[4]"
-        />
+        <SideBySide room={108} className="flex-1">
+          <TextField
+            hideLabel
+            control={control}
+            name={`${path}.name`}
+            disabled={disabled}
+            label={t('catalog.choices.option', { number })}
+            placeholder={t('catalog.choices.option', { number })}
+          />
+          <MoneyField
+            hideLabel
+            emptyIsZero
+            control={control}
+            name={`${path}.price`}
+            disabled={disabled}
+            label={t('catalog.choices.optionPrice', { number })}
+            enterKeyHint="next"
+            onSubmitEditing={on.onNext}
+          />
+        </SideBySide>
         <IconButton
           icon="close"
           label={t('catalog.choices.removeOption', { number })}

@@ -11,7 +11,16 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyField, QuantityField, TextField } from '@/components/form';
-import { Button, Card, Chip, ChipRow, Divider, IconButton, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  Divider,
+  IconButton,
+  SideBySide,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useBusiness } from '@/stores/session';
 import { BarcodeField } from './barcode-field';
@@ -65,22 +74,20 @@ function PackFields({ id, index, onRemove }: PackFieldsProps): ReactElement {
           className="-my-2 -mr-2"
         />
       </View>
-      <View className="flex-row gap-3">
+      <SideBySide>
         <TextField
           control={control}
           name={`packs.${index}.name`}
           autoCapitalize="none"
           label={t('catalog.packs.name')}
-          className="flex-1"
         />
         <QuantityField
           control={control}
           name={`packs.${index}.unitSize`}
           unit={unit}
           label={t('catalog.packs.size')}
-          className="flex-1"
         />
-      </View>
+      </SideBySide>
       {!name && (
         <ChipRow wrap>
           {COMMON_PACKS.map((key) => t(`catalog.packs.names.${key}`)).map((common) => (

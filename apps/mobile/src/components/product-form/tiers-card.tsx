@@ -4,7 +4,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyField, QuantityField } from '@/components/form';
-import { Button, Card, IconButton, Text } from '@/components/ui';
+import { Button, Card, IconButton, SideBySide, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useBusiness } from '@/stores/session';
 import { useDraftCosts, useDraftForm } from './draft';
@@ -44,22 +44,20 @@ export function TiersCard({ id }: { id: string }): ReactElement {
               className="-my-2 -mr-2"
             />
           </View>
-          <View className="flex-row gap-3">
+          <SideBySide>
             <QuantityField
               control={control}
               name={`tiers.${index}.minQty`}
               unit={unit}
               label={t('catalog.tiers.minQty')}
-              className="flex-[4]"
             />
             <MoneyField
               control={control}
               name={`tiers.${index}.unitPrice`}
               label={t('catalog.tiers.unitPrice')}
               hint={belowCost(tiers[index]?.unitPrice)}
-              className="flex-[5]"
             />
-          </View>
+          </SideBySide>
         </View>
       ))}
       <Button

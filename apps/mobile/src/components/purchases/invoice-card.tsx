@@ -2,10 +2,9 @@ import { contactPlace, placeKindOf } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateField, TextField } from '@/components/form';
 import { ContactInput } from '@/components/money/contact-input';
-import { Card } from '@/components/ui';
+import { Card, SideBySide } from '@/components/ui';
 import { useToday } from '@/stores/session';
 import { usePurchaseForm } from './form';
 
@@ -29,23 +28,16 @@ export function InvoiceCard(): ReactElement {
         onChange={choose}
         onClear={isOwed ? undefined : () => choose(null)}
       />
-      <View className="flex-row flex-wrap gap-3">
-        <DateField
-          control={control}
-          name="date"
-          max={today}
-          label={t('stock.date')}
-          className="min-w-36 flex-[5]"
-        />
+      <SideBySide room={144}>
+        <DateField control={control} name="date" max={today} label={t('stock.date')} />
         <TextField
           control={control}
           name="reference"
           autoCapitalize="characters"
           autoCorrect={false}
           label={t('purchases.reference')}
-          className="min-w-28 flex-[4]"
         />
-      </View>
+      </SideBySide>
     </Card>
   );
 }

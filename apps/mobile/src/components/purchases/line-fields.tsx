@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoneyField, QuantityField } from '@/components/form';
-import { Button, Card, IconButton, Text } from '@/components/ui';
+import { Button, Card, IconButton, SideBySide, Text } from '@/components/ui';
 import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
 import { deliveryLine, pricedUnit, totalOfLine } from '@/services/stock/delivery-lines';
@@ -58,7 +58,7 @@ export function LineFields({
           className="-my-3 -mr-3"
         />
       </View>
-      <View className="flex-row items-start gap-2">
+      <SideBySide room={128}>
         <QuantityField
           hideLabel
           comesWhole
@@ -72,7 +72,6 @@ export function LineFields({
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus(`${path}.cost`)}
-          className="flex-1"
         />
         <MoneyField
           hideLabel
@@ -82,9 +81,8 @@ export function LineFields({
           placeholder={shown}
           enterKeyHint="next"
           onSubmitEditing={() => on.onDone(index)}
-          className="flex-1"
         />
-      </View>
+      </SideBySide>
       <View className="-my-2 flex-row items-center gap-2">
         <Text variant="small" weight="semibold" tone="second" className="flex-1">
           {line &&

@@ -83,7 +83,7 @@ export function PurchaseLines({ goods, results }: PurchaseLinesProps): ReactElem
         />
         <IconButton
           variant="tinted"
-          icon="scan-outline"
+          icon="barcode-outline"
           label={t('catalog.form.scan')}
           onPress={() => setStep({ is: 'scanning' })}
         />

@@ -9,10 +9,9 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MoneyField } from '@/components/form';
 import { PaidFromField } from '@/components/money/paid-from-field';
-import { Card, Divider, FigureRow, Folded, Text } from '@/components/ui';
+import { Card, Divider, FigureRow, Folded, SideBySide, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { usePurchaseForm } from './form';
 
@@ -43,7 +42,7 @@ export function TotalsCard({ purchase }: { purchase: Purchase | undefined }): Re
         />
       )}
       <Folded title={t('purchases.extras')} summary={t('common.add')} isForcedOpen={hasExtras}>
-        <View className="flex-row gap-3">
+        <SideBySide>
           {(['discount', 'freight'] as const).map((name) => (
             <MoneyField
               key={name}
@@ -51,10 +50,9 @@ export function TotalsCard({ purchase }: { purchase: Purchase | undefined }): Re
               control={control}
               name={name}
               label={t(`purchases.${name}`)}
-              className="flex-1"
             />
           ))}
-        </View>
+        </SideBySide>
         <Text variant="caption" weight="regular" tone="faint">
           {t('purchases.shared')}
         </Text>

@@ -27,18 +27,31 @@ const LOOKS: Record<Headline, { icon: IconName; tone: Tone }> = {
 
 const GAP = 12;
 const TILE_PADDING = 24;
+/** The longest name needs these widths in its usual and in smaller type. */
+const TILE_WIDTHS = { roomy: 150, least: 134 };
 const DIGIT_WIDTH = 0.6;
 const AMOUNT_SIZES = { least: 15, most: 24 };
 
 /** As many tiles to a row as leaves the longest amount whole and readable. */
-function fitTiles(width: number, letters: number): { tileWidth: number; fontSize: number } {
+function fitTiles(
+  width: number,
+  letters: number,
+  fontScale: number,
+): { tileWidth: number; fontSize: number } {
   const fit = (perRow: number): { tileWidth: number; fontSize: number } => {
     const tileWidth = Math.floor((width - GAP * (perRow - 1)) / perRow);
-    const fontSize = Math.floor((tileWidth - TILE_PADDING) / (letters * DIGIT_WIDTH));
+    const fontSize = Math.floor((tileWidth - TILE_PADDING) / (letters * fontScale * DIGIT_WIDTH));
     return { tileWidth, fontSize: Math.min(AMOUNT_SIZES.most, fontSize) };
   };
   const rows = width >= 700 ? [4, 2] : [2];
-  return rows.map(fit).find(({ fontSize }) => fontSize >= AMOUNT_SIZES.least) ?? fit(1);
+  return (
+    rows
+      .map(fit)
+      .find(
+        ({ tileWidth, fontSize }) =>
+          fontSize >= AMOUNT_SIZES.least && tileWidth >= TILE_WIDTHS.least * fontScale,
+      ) ?? fit(1)
+  );
 }
 
 function Trend({ report, term }: { report: Report; term: Headline }): ReactElement {
@@ -72,7 +85,8 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
   const openFigure = useOpenFigure(report);
   const [width, onLayout] = useMeasuredWidth();
   const letters = Math.max(...HEADLINE_TERMS.map((term) => format.money(report[term]).length));
-  const { tileWidth, fontSize } = fitTiles(width, letters * useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  const { tileWidth, fontSize } = fitTiles(width, letters, fontScale);
 
   return (
     <View className="gap-2" onLayout={onLayout}>
@@ -87,7 +101,12 @@ export function HeadlineFigures({ report }: { report: Report }): ReactElement {
             >
               <View className="flex-row items-center gap-2 pb-1">
                 <TintedIcon round size={32} name={LOOKS[term].icon} tone={LOOKS[term].tone} />
-                <Text variant="small" weight="medium" tone="second" className="flex-1">
+                <Text
+                  variant={tileWidth < TILE_WIDTHS.roomy * fontScale ? 'caption' : 'small'}
+                  weight="medium"
+                  tone="second"
+                  className="flex-1"
+                >
                   {t(`reports.names.${term}`)}
                 </Text>
               </View>

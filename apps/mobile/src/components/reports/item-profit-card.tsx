@@ -2,10 +2,11 @@ import { ITEM_COLUMNS, ITEM_TERMS, itemAmount, sharePercent, type ItemSales } fr
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Text } from '@/components/ui';
+import { Badge, Beside, Card, roomFor, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
 
-/** Long amounts push the next column to a line of its own. */
+/** A cramped screen leaves out the currency. Long amounts push the next column to a line of its own. */
 export function ItemColumns({
   figures,
 }: {
@@ -13,6 +14,7 @@ export function ItemColumns({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       {ITEM_TERMS.map((term) => {
@@ -29,7 +31,7 @@ export function ItemColumns({
               weight="semibold"
               tone={isProfit ? (amount < 0 ? 'bad' : 'good') : 'main'}
             >
-              {format.money(amount)}
+              {isCramped ? format.amount(amount) : format.money(amount)}
             </Text>
           </View>
         );
@@ -48,28 +50,27 @@ export function ItemProfitCard({
   const { t } = useTranslation();
   const format = useFormat();
   const margin = sharePercent(itemAmount(item, 'grossProfit'), item.sales);
+  const badge =
+    item.uncosted > 0 ? (
+      <Badge tone="warn" label={t('reports.items.noCost')} />
+    ) : (
+      margin !== null && (
+        <Badge
+          tone={margin < 0 ? 'bad' : 'good'}
+          label={t('reports.margin', { percent: format.percent(margin) })}
+        />
+      )
+    );
   return (
     <Card onPress={onPress}>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <Text weight="medium" numberOfLines={2}>
-            {item.name}
-          </Text>
-          <Text variant="small" tone="faint">
-            {t('reports.items.sold', { qty: format.quantity(item.qty) })}
-          </Text>
-        </View>
-        {item.uncosted > 0 ? (
-          <Badge tone="warn" label={t('reports.items.noCost')} />
-        ) : (
-          margin !== null && (
-            <Badge
-              tone={margin < 0 ? 'bad' : 'good'}
-              label={t('reports.margin', { percent: format.percent(margin) })}
-            />
-          )
-        )}
-      </View>
+      <Beside room={roomFor(item.name, 16)} end={badge}>
+        <Text weight="medium" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <Text variant="small" tone="faint">
+          {t('reports.items.sold', { qty: format.quantity(item.qty) })}
+        </Text>
+      </Beside>
       <ItemColumns figures={item} />
     </Card>
   );

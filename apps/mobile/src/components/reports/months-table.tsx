@@ -19,6 +19,8 @@ import { useIsWide } from '@/hooks/ui/use-is-wide';
 import { useOpenFigure } from './use-open-figure';
 
 const ROW_HEIGHT = 48;
+/** Any larger, and the names would leave no room for a month. */
+const NAMES_MOST_SCALE = 1.3;
 
 interface MonthColumn {
   heading: string;
@@ -41,8 +43,10 @@ export function MonthsTable({
   const format = useFormat();
   const openFigure = useOpenFigure(span);
   // The names and the figures are separate columns, so their rows must be told one height.
-  const row = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
+  const { fontScale } = useWindowDimensions();
+  const row = { height: ROW_HEIGHT * fontScale };
   const isWide = useIsWide();
+  const names = { width: (isWide ? 176 : 96) * Math.min(fontScale, NAMES_MOST_SCALE) };
   const all = profitTerms(months);
   const terms = all.slice(all.indexOf('sales'));
   const each = [...months].reverse().map((month): MonthColumn => ({
@@ -64,7 +68,7 @@ export function MonthsTable({
 
   return (
     <Card flush testID="months" className="flex-row">
-      <View className="w-24 border-r border-line md:w-44">
+      <View style={names} className="border-r border-line">
         <View style={row} className="justify-center pl-2.5">
           <Text variant="caption" tone="faint">
             {format.currency}
@@ -76,6 +80,7 @@ export function MonthsTable({
               variant={isWide ? 'small' : 'caption'}
               weight={isTotal(term) ? 'semibold' : 'regular'}
               numberOfLines={2}
+              maxFontSizeMultiplier={NAMES_MOST_SCALE}
             >
               {t(`reports.names.${term}`)}
             </Text>

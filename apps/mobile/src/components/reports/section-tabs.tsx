@@ -21,7 +21,7 @@ export function SectionTabs({
     <View
       role="radiogroup"
       aria-label={t('reports.sections.label')}
-      className="-mt-2 flex-row border-b border-line"
+      className="-mt-2 flex-row flex-wrap border-b border-line"
     >
       {SECTIONS.map((section) => (
         <Pressable
@@ -40,6 +40,7 @@ export function SectionTabs({
           <Text
             weight="semibold"
             tone={section === value ? 'primary' : 'second'}
+            maxFontSizeMultiplier={1.3}
             className="text-center"
           >
             {t(`reports.sections.${section}`)}

@@ -1,7 +1,7 @@
 import type { Shift } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Button } from '@/components/ui';
+import { Box, Button, SideBySide } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useReadOnly } from '@/stores/session';
 
@@ -12,7 +12,7 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
   const disabled = useReadOnly();
   return (
     <Box className="gap-2">
-      <Box className="flex-row gap-2">
+      <SideBySide>
         {(['out', 'in'] as const).map((way) => (
           <Button
             key={way}
@@ -22,10 +22,9 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
             label={t(`shifts.cash.${way}`)}
             disabled={disabled}
             onPress={() => navigation.navigate('DrawerCash', { shift, way })}
-            className="flex-1"
           />
         ))}
-      </Box>
+      </SideBySide>
       <Button
         variant={shift.closedAt ? 'tinted' : 'primary'}
         size="small"

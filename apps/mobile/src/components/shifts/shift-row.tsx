@@ -36,7 +36,7 @@ export function ShiftRow({ shift }: { shift: Shift }): ReactElement {
       testID="shift-row"
       title={useMemberName()(memberId)}
       subtitle={shiftHours(shift, format)}
-      trailing={
+      value={
         difference === null ? (
           <Badge tone="primary" label={t('shifts.stillOpen')} />
         ) : (

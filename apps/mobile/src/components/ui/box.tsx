@@ -7,6 +7,7 @@ export interface BoxProps {
   style?: {
     width?: number | `${number}%`;
     height?: number;
+    flexBasis?: number;
     paddingTop?: number;
     paddingRight?: number;
     paddingBottom?: number;

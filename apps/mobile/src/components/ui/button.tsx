@@ -20,7 +20,11 @@ const VARIANTS = {
   onCamera: { frame: 'bg-black/60', text: 'white', icon: 'white' },
 } as const satisfies Record<string, { frame: string; text: TextTone; icon: ColorName | 'white' }>;
 
-const SIZES = { small: 'min-h-11 px-3', medium: 'min-h-12 px-4', large: 'min-h-14 px-5' } as const;
+const SIZES = {
+  small: 'min-h-11 min-w-11 px-3',
+  medium: 'min-h-12 px-4',
+  large: 'min-h-14 px-5',
+} as const;
 
 export type ButtonVariant = keyof typeof VARIANTS;
 

@@ -39,13 +39,13 @@ export function Chip({
         onPress();
       }}
       className={clsx(
-        'min-h-11 min-w-11 max-w-64 justify-center active:opacity-70',
+        'min-h-11 min-w-11 max-w-64 justify-center py-1 active:opacity-70',
         disabled && 'opacity-50',
       )}
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3.5 py-1',
           selected ? 'border-primary-ink bg-primary-ink' : 'border-line bg-card',
         )}
       >
@@ -54,7 +54,7 @@ export function Chip({
           variant="small"
           weight="medium"
           tone={selected ? 'onFill' : 'second'}
-          numberOfLines={1}
+          numberOfLines={2}
           className="shrink"
         >
           {label}

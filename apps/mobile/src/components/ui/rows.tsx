@@ -1,6 +1,9 @@
 import { clsx } from 'clsx';
 import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Tone } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
+import { Beside, roomFor } from './beside';
 import { Box } from './box';
 import { Card } from './card';
 import { Icon, TintedIcon, type IconName } from './icon';
@@ -19,6 +22,8 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
   );
 }
 
+const DETAILS_ROOM = 88;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -26,10 +31,10 @@ interface ListRowProps {
   tone?: Tone;
   /** In place of the icon, such as a thumbnail. */
   leading?: ReactNode;
-  /** An amount or a setting's value, at the right. */
-  value?: string;
+  /** An amount or a badge, on the title's line, so that the lines under it have the whole width. */
+  value?: string | ReactElement;
   valueTone?: TextTone;
-  /** Under the value, such as a badge. In a row that can be pressed, not another control. */
+  /** At the right, under the value if there is one. In a row that can be pressed, not another control. */
   trailing?: ReactNode;
   /** By default, a row that can be pressed has one unless something else is at its right. */
   chevron?: boolean;
@@ -55,6 +60,32 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const Frame = onPress ? Pressable : Box;
   const hasEnd = Boolean(value) || Boolean(trailing);
+  const { fontScale } = useWindowDimensions();
+  // Large text on a phone needs the icon's room for the title and the value.
+  const hidesIcon = useIsCramped() && fontScale > 1 && Boolean(value);
+  const heading = (
+    <Text weight="medium" numberOfLines={2}>
+      {title}
+    </Text>
+  );
+  const details = (
+    <>
+      {subtitle ? (
+        <Text variant="small" tone="faint">
+          {subtitle}
+        </Text>
+      ) : null}
+      {children}
+    </>
+  );
+  const shownValue =
+    typeof value === 'string' ? (
+      <Text tabular weight="semibold" tone={valueTone} className="max-w-full text-right">
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   return (
     <Frame
       {...(onPress && { onPress })}
@@ -64,27 +95,24 @@ export function ListRow({
         onPress && 'active:bg-sunken',
       )}
     >
-      {leading ?? (icon && <TintedIcon name={icon} tone={tone} />)}
-      <Box className="flex-1">
-        <Text weight="medium" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" tone="faint">
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
-      </Box>
-      {hasEnd && (
-        <Box className="max-w-[60%] items-end gap-1">
-          {value ? (
-            <Text tabular weight="semibold" tone={valueTone} className="text-right">
-              {value}
-            </Text>
-          ) : null}
-          {trailing}
+      {leading ?? (icon && !hidesIcon && <TintedIcon name={icon} tone={tone} />)}
+      {value ? (
+        <Box className="flex-1 gap-0.5">
+          <Beside room={roomFor(title, 16)} end={shownValue}>
+            {heading}
+          </Beside>
+          <Beside room={DETAILS_ROOM} end={trailing}>
+            {details}
+          </Beside>
         </Box>
+      ) : (
+        <>
+          <Box className="flex-1">
+            {heading}
+            {details}
+          </Box>
+          {trailing}
+        </>
       )}
       {(chevron ?? (onPress && !hasEnd)) && (
         <Icon name="chevron-forward" size={18} color="ink-faint" />
@@ -96,15 +124,18 @@ export function ListRow({
 /** A card of rows with a line between them. */
 export function RowGroup({
   title,
+  outlined,
   children,
 }: {
   title?: string;
+  /** For inside another card, which has the same colour. */
+  outlined?: boolean;
   children: ReactNode;
 }): ReactElement {
   return (
     <Box className="gap-2">
       {title ? <SectionTitle>{title}</SectionTitle> : null}
-      <Card flush>
+      <Card flush className={outlined ? 'border border-line' : undefined}>
         {Children.toArray(children).flatMap((row, index) =>
           index === 0 ? [row] : [<Divider key={index} />, row],
         )}
@@ -134,43 +165,46 @@ export function FigureRow({
   onPress,
   testID,
 }: FigureRowProps): ReactElement {
-  const name = (
+  const amount = (
     <Text
-      variant={strong ? 'body' : 'small'}
-      weight={strong ? 'semibold' : 'regular'}
-      tone={strong ? 'main' : 'second'}
-      className={note ? undefined : 'min-w-0 flex-1'}
+      tabular
+      variant={strong ? 'heading' : 'small'}
+      weight={strong ? 'bold' : 'semibold'}
+      tone={tone}
+      className="max-w-full text-right"
     >
-      {label}
+      {value}
     </Text>
   );
-  const Frame = onPress ? Pressable : Box;
-  return (
-    <Frame
-      {...(onPress && { onPress })}
-      testID={testID}
-      className={clsx('flex-row items-center gap-2', onPress && 'min-h-11 active:opacity-70')}
+  const line = (
+    <Beside
+      room={roomFor(label, strong ? 16 : 14)}
+      end={amount}
+      {...(onPress ? { className: 'flex-1' } : { testID })}
     >
-      {note ? (
-        <Box className="flex-1">
-          {name}
-          <Text variant="caption" weight="regular" tone="faint">
-            {note}
-          </Text>
-        </Box>
-      ) : (
-        name
-      )}
       <Text
-        tabular
-        variant={strong ? 'heading' : 'small'}
-        weight={strong ? 'bold' : 'semibold'}
-        tone={tone}
-        className="max-w-[75%] text-right"
+        variant={strong ? 'body' : 'small'}
+        weight={strong ? 'semibold' : 'regular'}
+        tone={strong ? 'main' : 'second'}
       >
-        {value}
+        {label}
       </Text>
-      {onPress && <Icon name="chevron-forward" size={16} color="ink-faint" />}
-    </Frame>
+      {note ? (
+        <Text variant="caption" weight="regular" tone="faint">
+          {note}
+        </Text>
+      ) : null}
+    </Beside>
+  );
+  if (!onPress) return line;
+  return (
+    <Pressable
+      onPress={onPress}
+      testID={testID}
+      className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-70"
+    >
+      {line}
+      <Icon name="chevron-forward" size={16} color="ink-faint" />
+    </Pressable>
   );
 }

@@ -45,11 +45,15 @@ export function SegmentedControl<Value>({
               haptics.select();
               onChange(option.value);
             }}
-            className="min-h-11 min-w-11 shrink grow py-1 active:opacity-70"
+            className={clsx(
+              'min-h-11 min-w-11 grow py-1 active:opacity-70',
+              option.label.includes(' ') && 'shrink',
+            )}
           >
             <View
               className={clsx(
-                'grow justify-center rounded-sm px-2',
+                'grow justify-center rounded-sm',
+                options.length > 2 ? 'px-1' : 'px-2',
                 isChosen ? 'bg-card' : 'bg-transparent',
               )}
             >
@@ -57,6 +61,7 @@ export function SegmentedControl<Value>({
                 variant="small"
                 weight="semibold"
                 tone={isChosen ? 'primary' : 'second'}
+                maxFontSizeMultiplier={1.3}
                 className="text-center"
               >
                 {option.label}

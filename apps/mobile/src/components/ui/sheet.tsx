@@ -81,7 +81,12 @@ function OpenSheet({
               <View collapsable={false} className="pb-1 pt-2">
                 <View className="h-1 w-10 self-center rounded-full bg-line-strong" />
                 <View className="flex-row items-center gap-1 pl-4 pr-2">
-                  <Text headingLevel={2} variant="heading" numberOfLines={2} className="flex-1">
+                  <Text
+                    headingLevel={2}
+                    variant="heading"
+                    numberOfLines={3}
+                    className="flex-1 py-2"
+                  >
                     {title}
                   </Text>
                   {action}

@@ -33,8 +33,8 @@ export function EmptyState({
   return (
     <View
       className={clsx(
-        'w-full max-w-narrow items-center gap-1 self-center px-4',
-        compact ? 'py-4' : 'py-12',
+        'w-full max-w-narrow items-center gap-1 self-center',
+        compact ? 'py-4' : 'px-4 py-12',
       )}
     >
       <TintedIcon round name={icon} tone={tone} size={compact ? 48 : 72} />

@@ -45,6 +45,8 @@ export function Thumbnail({
         'items-center justify-center native:overflow-hidden',
         TONES[tone].tint,
         round ? 'rounded-full' : 'rounded',
+        // A tile has badges along its top.
+        wide && !source && 'pt-4',
       )}
       style={{ height: size, width: wide ? '100%' : size }}
     >

@@ -7,7 +7,7 @@ import { confirm } from '@/components/ui';
 
 export function askToDiscard(t: TFunction): Promise<boolean> {
   return confirm({
-    tone: 'warn',
+    tone: 'bad',
     title: t('common.discard.title'),
     message: t('common.discard.message'),
     confirmLabel: t('common.discard.confirm'),

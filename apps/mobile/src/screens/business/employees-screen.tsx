@@ -72,7 +72,7 @@ function EmployeeRow({ member, onPress }: { member: Member; onPress: () => void 
       <ListRow
         leading={<Thumbnail round name={displayName} />}
         title={displayName}
-        trailing={
+        value={
           active ? (
             <Badge
               tone={role === 'cashier' ? 'primary' : 'accent'}

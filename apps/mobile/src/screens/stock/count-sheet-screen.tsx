@@ -110,7 +110,7 @@ export function CountSheetScreen({ navigation }: DetailProps<'CountSheet'>): Rea
           trailing={
             <IconButton
               variant="plain"
-              icon="scan-outline"
+              icon="barcode-outline"
               label={t('catalog.form.scan')}
               onPress={() => setScanning(true)}
             />

@@ -34,11 +34,12 @@ function Cards({ hasProducts }: { hasProducts: boolean }): ReactElement {
       <View className={column}>
         <TodayCard />
         <DrawerCard />
-        {hasWeek && <WeekCard />}
+        {hasWeek && !usesMoney && <WeekCard />}
       </View>
       {usesMoney && (
         <View className={column}>
           <MoneyCard />
+          {hasWeek && <WeekCard />}
         </View>
       )}
       <View className={column}>

@@ -82,9 +82,7 @@ export function MoreScreen(): ReactElement {
           leading={<Thumbnail round name={displayName} />}
           title={displayName}
           subtitle={business.name}
-          trailing={
-            <Badge tone="primary" label={t(byPin ? 'pins.byPin' : `common.roles.${role}`)} />
-          }
+          value={<Badge tone="primary" label={t(byPin ? 'pins.byPin' : `common.roles.${role}`)} />}
         />
         {byPin && <PasswordRow />}
       </Card>

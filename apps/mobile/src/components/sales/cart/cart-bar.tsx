@@ -38,7 +38,7 @@ export function CartBar({
       <Pressable
         aria-label={t('sales.cart.open', { summary, total })}
         onPress={onOpen}
-        className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 active:opacity-70"
+        className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 py-1 active:opacity-70"
       >
         <Icon
           name={isShort ? 'warning' : 'cart'}

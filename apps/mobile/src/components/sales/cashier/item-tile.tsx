@@ -62,6 +62,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
           weight="semibold"
           tone={statusTone}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
           className="absolute right-2 top-2 max-w-[64%] overflow-hidden rounded-full bg-card px-2 py-0.5"
         >
           {status}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Box, Button, IconButton, toast } from '@/components/ui';
 import { useQuickTranslation } from '@/hooks/language/use-language';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
 import { shareText } from '@/services/platform/share-text';
 import { printReceipt, shareReceipt } from '@/services/sales/receipt/print-receipt';
 import { receiptText, type Receipt } from '@/services/sales/receipt/receipt';
@@ -19,6 +20,7 @@ export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): Rea
   const [original, setOriginal] = useState<Original>(isNew ? 'unprinted' : 'printed');
   const [isAsking, setAsking] = useState(false);
   const [busyWith, setBusyWith] = useState<'print' | 'share'>();
+  const isCramped = useIsCramped();
   const wasPrinted = original === 'printed';
 
   async function print(receipt: Receipt, isCopy: boolean): Promise<void> {
@@ -50,11 +52,11 @@ export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): Rea
   }
 
   return (
-    <Box className="flex-row gap-2">
+    <Box className="flex-row items-center gap-2">
       <Button
         variant="tinted"
         size="small"
-        icon="print-outline"
+        icon={isCramped ? undefined : 'print-outline'}
         label={t(wasPrinted ? 'sales.receipt.printAgain' : 'sales.receipt.print')}
         busy={busyWith === 'print'}
         onPress={() => (original === 'unknown' ? setAsking(true) : run('print'))}
@@ -63,7 +65,7 @@ export function ReceiptButtons({ receiptWith, isNew }: ReceiptButtonsProps): Rea
       <Button
         variant="tinted"
         size="small"
-        icon="share-outline"
+        icon={isCramped ? undefined : 'share-outline'}
         label={t('sales.receipt.share')}
         busy={busyWith === 'share'}
         onPress={() => run('share')}

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { QuantityField, SwitchField, type ZodForm } from '@/components/form';
 import { Box, FieldError, IconButton, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
 import { describeFailure } from '@/language/describe-error';
 import { describeLine } from '@/services/sales/receipt/receipt';
 import type { refundForm } from './refund-form';
@@ -30,6 +31,7 @@ export function RefundLine({ form, sale, line, index }: RefundLineProps): ReactE
   const { control, setValue } = form;
   const { name, parentId } = line;
   const qty = (useWatch({ control, name: `lines.${index}.qty` }) ?? 0) as Quantity;
+  const isCramped = useIsCramped();
   const most = refundableQty(sale, line);
 
   const bringAddOns = useEffectEvent(() =>
@@ -52,8 +54,8 @@ export function RefundLine({ form, sale, line, index }: RefundLineProps): ReactE
       className={clsx('gap-1', parentId ? 'pl-4' : 'border-t border-line/70 pt-3')}
     >
       <Text weight={parentId ? 'regular' : 'semibold'}>{parentId ? `+ ${name}` : name}</Text>
-      <Box className="flex-row items-center gap-2">
-        <Text tabular variant="small" tone="faint" className="flex-1">
+      <Box className={isCramped ? 'items-start gap-2' : 'flex-row items-center gap-2'}>
+        <Text tabular variant="small" tone="faint" className={isCramped ? undefined : 'flex-1'}>
           {describeLine({ ...line, qty: most }, format, t)}
         </Text>
         <Box className="flex-row items-start gap-1">
