@@ -28,7 +28,10 @@ interface BesideProps {
 export function Beside({ room, end, className, testID, children }: BesideProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Box testID={testID} className={clsx('flex-row flex-wrap items-center justify-end gap-x-2', className)}>
+    <Box
+      testID={testID}
+      className={clsx('flex-row flex-wrap items-center justify-end gap-x-2', className)}
+    >
       <Box className="shrink grow" style={{ flexBasis: room * fontScale }}>
         {children}
       </Box>

@@ -5,5 +5,5 @@ const MINUTE_MS = 60_000;
 
 /** The end of the present minute. Looked at again with each sync, which is tried offline too. */
 export function useMinute(): number {
-  return useSync(() => now() - (now() % MINUTE_MS) + MINUTE_MS - 1);
+  return useSync(() => (Math.floor(now() / MINUTE_MS) + 1) * MINUTE_MS - 1);
 }
