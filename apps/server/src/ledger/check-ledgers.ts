@@ -36,6 +36,10 @@ class LedgerCheck implements Ledgers {
     return this.ends.get(productId) ?? NO_MOVES;
   }
 
+  mayMoveFrom(): boolean {
+    return true;
+  }
+
   async putMove(change: MoveChange): Promise<void> {
     const { stored, worked } = change;
     const { productId } = change.worked ?? change.stored;

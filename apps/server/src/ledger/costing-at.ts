@@ -30,12 +30,15 @@ export interface CostingAt extends Costing {
 }
 
 async function laterCostsOf(
-  { db, businessId, catalog }: Ledgers,
+  ledgers: Ledgers,
   productId: string,
   at: Moment,
 ): Promise<(CostMakeup | Average)[]> {
+  const { db, businessId, catalog } = ledgers;
   const later: (Moment & { makeup: CostMakeup | Average })[] = catalog.versionsAfter(productId, at);
-  const [delivery] = await findFirstPricedDelivery(db, { businessId, productId });
+  const [delivery] = ledgers.mayMoveFrom(productId, at)
+    ? await findFirstPricedDelivery(db, { businessId, productId })
+    : [];
   if (delivery && compareMoments(delivery, at) > 0) {
     const { qty, unitCost, totalCost } = delivery;
     const paid = deliveryCostOf({

@@ -27,6 +27,8 @@ export interface Ledgers {
   readonly catalog: CatalogTimeline;
   readonly dependents: Dependents;
   before(productId: string, at: Moment): Promise<Standing>;
+  /** False only where it is known that no move of the product stands at or after that time. */
+  mayMoveFrom(productId: string, at: Moment): boolean;
   putMove(change: MoveChange): Promise<void>;
   putSale(stored: StoredSale, worked: StoredSale): Promise<void>;
   putRefund(stored: StoredRefund, worked: StoredRefund): Promise<void>;

@@ -83,6 +83,10 @@ export class LedgerPass implements Ledgers {
     return this.ledgerOf(productId).before(at);
   }
 
+  mayMoveFrom(productId: string, { createdAt }: Moment): boolean {
+    return (this.ledgerOf(productId).level.lastMoveAt ?? -Infinity) >= createdAt;
+  }
+
   /** The database, once it has every move that was put. */
   async flushed(): Promise<Db> {
     if (this.unwritten.length > 0) await writeMoves(this.db, this.unwritten.splice(0));
@@ -135,9 +139,8 @@ export class LedgerPass implements Ledgers {
   async followStarts(productIds: readonly string[], from: Moment): Promise<void> {
     await this.catalog.load(productIds);
     for (const id of productIds.filter((each) => this.catalog.has(each, 'product'))) {
-      const ledger = this.ledgerOf(id);
-      if ((ledger.level.lastMoveAt ?? -Infinity) < from.createdAt) continue;
-      if ((await ledger.before(from)).state.hasReceived) continue;
+      if (!this.mayMoveFrom(id, from)) continue;
+      if ((await this.before(id, from)).state.hasReceived) continue;
       await this.flushed();
       await this.marks.follow('start', id, justBefore(from));
     }
