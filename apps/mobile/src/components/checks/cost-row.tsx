@@ -13,7 +13,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Badge, Beside, Button, Card, FieldError, Input, Text } from '@/components/ui';
+import { Badge, Beside, BesideField, Button, Card, FieldError, Input, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useAction } from '@/hooks/ui/use-action';
 import { useIsCramped } from '@/hooks/ui/use-is-cramped';
@@ -70,12 +70,11 @@ export function CostRow({
 
   const field = (
     <>
-      {isFree && <Badge icon="checkmark" label={t('checks.marked.free')} />}
+      {isFree && <Badge className="justify-end" icon="checkmark" label={t('checks.marked.free')} />}
       {!isFree && costsByDelivery && (
         <Button
           variant="tinted"
           size="small"
-          className="w-36"
           label={t('checks.costs.correctDelivery')}
           onPress={() => navigation.navigate('StockHistory', { productId: id })}
         />
@@ -84,7 +83,6 @@ export function CostRow({
         <Input
           hideLabel
           ref={(input) => void typed.inputs.set(id, input)}
-          className="w-36"
           label={t('checks.costs.costOf', { name })}
           prefix={currencySymbol(format.currency)}
           placeholder={
@@ -124,7 +122,7 @@ export function CostRow({
   return (
     <Card flush testID="cost-row" className="px-4 pb-1 pt-3">
       {isCramped && heading}
-      <Beside room={AMOUNT_ROOM} end={field}>
+      <BesideField field={field}>
         {!isCramped && heading}
         <Text variant="small" tone="faint">
           {sellable ? `${format.money(price)} / ${unit}` : t('checks.costs.ingredient')}
@@ -134,7 +132,7 @@ export function CostRow({
             {t('checks.costs.costPer', { unit: qty === 1 ? unit : format.quantity(qty, unit) })}
           </Text>
         )}
-      </Beside>
+      </BesideField>
       <Beside room={AMOUNT_ROOM} end={outcome} className="min-h-11 content-center pb-1">
         {cost?.ok === false ? (
           <FieldError>{describeFailure({ code: cost.problem, message: '' }, t)}</FieldError>

@@ -1,10 +1,9 @@
 import type { Product, Quantity } from '@cashier/core';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { QuantityField, useZodForm } from '@/components/form';
 import { PackTallyFields } from '@/components/stock/tally-fields';
-import { Card, Text } from '@/components/ui';
+import { BesideField, Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { tallyFields, type Tally } from '@/services/stock/tallies';
 import { noteCount, tallyOf, useCountSheet } from '@/stores/count-sheet';
@@ -41,37 +40,37 @@ export function SheetRow({ product, focusers, onNext }: SheetRowProps): ReactEle
     return () => void focusers.delete(id);
   }, [focusers, id, setFocus]);
 
+  const field = (
+    <QuantityField
+      hideLabel
+      control={control}
+      name="loose"
+      unit={unit}
+      label={t('stock.sheet.countOf', { name })}
+      placeholder={packs.length > 0 ? t('stock.count.loose') : undefined}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onBlur={() => void trigger()}
+      onSubmitEditing={() => onNext(id)}
+    />
+  );
+
   return (
     <Card testID="count-row" edge={counted && 'good'} className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text weight="medium">{name}</Text>
-          <Text variant="small" tone={counted ? 'good' : 'faint'}>
-            {counted
-              ? t('stock.sheet.countedAt', {
-                  qty: format.quantity(counted.countedQty as Quantity, unit),
-                  time:
-                    format.dayOf(counted.at) === today
-                      ? format.time(counted.at)
-                      : format.dateTime(counted.at, 'short'),
-                })
-              : t('stock.sheet.recorded', { qty: format.quantity(product.stockQty, unit) })}
-          </Text>
-        </View>
-        <QuantityField
-          hideLabel
-          control={control}
-          name="loose"
-          unit={unit}
-          label={t('stock.sheet.countOf', { name })}
-          placeholder={packs.length > 0 ? t('stock.count.loose') : undefined}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onBlur={() => void trigger()}
-          onSubmitEditing={() => onNext(id)}
-          className="w-36"
-        />
-      </View>
+      <BesideField field={field}>
+        <Text weight="medium">{name}</Text>
+        <Text variant="small" tone={counted ? 'good' : 'faint'}>
+          {counted
+            ? t('stock.sheet.countedAt', {
+                qty: format.quantity(counted.countedQty as Quantity, unit),
+                time:
+                  format.dayOf(counted.at) === today
+                    ? format.time(counted.at)
+                    : format.dateTime(counted.at, 'short'),
+              })
+            : t('stock.sheet.recorded', { qty: format.quantity(product.stockQty, unit) })}
+        </Text>
+      </BesideField>
       <PackTallyFields control={control} product={product} onBlur={() => void trigger()} />
     </Card>
   );

@@ -27,7 +27,13 @@ function Tile({ name, onPress }: { name: keyof typeof LOOKS; onPress: () => void
       <View>
         <Icon name={icon} size={26} color="on-fill" />
       </View>
-      <Text variant="small" weight="semibold" tone="onFill" className="text-center">
+      <Text
+        variant="small"
+        weight="semibold"
+        tone="onFill"
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
         {t(`home.shortcuts.${name}`)}
       </Text>
     </Pressable>

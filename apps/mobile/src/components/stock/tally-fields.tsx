@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { QuantityField } from '@/components/form';
-import { Box, Text } from '@/components/ui';
+import { BesideField, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 
 interface TallyFieldsProps<Values extends FieldValues, Output> {
@@ -23,20 +23,23 @@ export function PackTallyFields<Values extends FieldValues, Output>({
   return (
     <>
       {product.packs.map(({ name, unitSize }, index) => (
-        <Box key={name} className="flex-row items-center gap-3">
-          <Text variant="small" tone="second" className="flex-1">
+        <BesideField
+          key={name}
+          field={
+            <QuantityField
+              hideLabel
+              control={control}
+              name={`packs.${index}` as FieldPath<Values>}
+              unit={name}
+              label={t('stock.sheet.countOf', { name: `${product.name}, ${name}` })}
+              onBlur={onBlur}
+            />
+          }
+        >
+          <Text variant="small" tone="second">
             {t('stock.count.packs', { name, qty: format.quantity(unitSize, product.unit) })}
           </Text>
-          <QuantityField
-            hideLabel
-            control={control}
-            name={`packs.${index}` as FieldPath<Values>}
-            unit={name}
-            label={t('stock.sheet.countOf', { name: `${product.name}, ${name}` })}
-            onBlur={onBlur}
-            className="w-36"
-          />
-        </Box>
+        </BesideField>
       ))}
     </>
   );

@@ -37,7 +37,6 @@ export function BareText({
   return (
     <Text
       role={headingLevel && 'heading'}
-      maxFontSizeMultiplier={2}
       style={{
         fontFamily,
         ...(fontSize !== undefined && { fontSize }),

@@ -40,6 +40,24 @@ export function Beside({ room, end, className, testID, children }: BesideProps):
   );
 }
 
+const FIELD_WIDTH = { frame: 72, text: 72 };
+
+/** A row's short field, for a quantity or a cost, with its words at the left. */
+export function BesideField({
+  field,
+  children,
+}: {
+  field: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const width = FIELD_WIDTH.frame + FIELD_WIDTH.text * useWindowDimensions().fontScale;
+  return (
+    <Beside room={92} end={<Box style={{ width }}>{field}</Box>} className="gap-y-1">
+      {children}
+    </Beside>
+  );
+}
+
 interface SideBySideProps {
   /** The least width that each needs at the usual text size. */
   room?: number;

@@ -1,6 +1,6 @@
 export { Badge } from './badge';
 export { Banner } from './banner';
-export { Beside, roomFor, SideBySide } from './beside';
+export { Beside, BesideField, roomFor, SideBySide } from './beside';
 export { Box } from './box';
 export { Button, IconButton } from './button';
 export { Card } from './card';

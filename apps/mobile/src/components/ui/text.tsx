@@ -13,6 +13,9 @@ const VARIANTS = {
   caption: { size: 'text-xs', weight: 'medium' },
 } as const satisfies Record<string, { size: string; weight: FontWeight }>;
 
+/** Type that is large already grows less with the user's text size, so an amount stays in its card. */
+const MOST_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = { display: 1.2, figure: 1.5 };
+
 const COLORS = {
   main: 'text-ink',
   second: 'text-ink-second',
@@ -53,6 +56,7 @@ export function Text({
       whole={isAmount}
       fontFamily={FONTS[weight ?? VARIANTS[variant].weight]}
       className={clsx(VARIANTS[variant].size, COLORS[tone], className)}
+      maxFontSizeMultiplier={MOST_SCALES[variant] ?? 2}
       {...props}
     />
   );

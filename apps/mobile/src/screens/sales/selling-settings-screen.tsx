@@ -12,7 +12,7 @@ import {
   type SellingValues,
 } from '@/components/sales/settings/selling-form';
 import { TotalRows } from '@/components/sales/total-rows';
-import { Box, Card, Text, toast } from '@/components/ui';
+import { Box, Card, SideBySide, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import type { DetailProps } from '@/navigation/types';
 import { changedFields } from '@/services/records/changed-fields';
@@ -72,22 +72,20 @@ export function SellingSettingsScreen({
         title={t('sales.settings.total')}
         subtitle={t('sales.settings.fromNow')}
       >
-        <Box className="flex-row gap-3">
+        <SideBySide room={104}>
           <PercentField
             emptyIsZero
             control={control}
             name="taxRatePct"
             label={t('sales.settings.tax')}
-            className="flex-1"
           />
           <PercentField
             emptyIsZero
             control={control}
             name="servicePct"
             label={t('sales.settings.service')}
-            className="flex-1"
           />
-        </Box>
+        </SideBySide>
         <SwitchField
           control={control}
           name="taxIncluded"

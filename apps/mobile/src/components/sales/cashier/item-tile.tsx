@@ -10,7 +10,8 @@ import { useItemFacts } from './item-facts';
 const LONG_PRICE = 13;
 
 const HEIGHTS = { picture: 72, spacing: 36, text: 64 };
-const LARGEST_FONT_SCALE = 2;
+/** Any larger, and a word would not fit a tile. The list goes on growing. */
+const LARGEST_FONT_SCALE = 1.5;
 
 /** With room for a name of two lines and a price, at the user's text size. */
 export function tileHeight(fontScale: number): number {
@@ -42,6 +43,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
         variant={lines === 4 ? 'caption' : 'small'}
         weight="medium"
         numberOfLines={lines}
+        maxFontSizeMultiplier={LARGEST_FONT_SCALE}
         className="mx-1.5 mb-0.5 mt-1.5"
       >
         {name}
@@ -51,6 +53,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
         variant={price.length > LONG_PRICE ? 'caption' : 'body'}
         weight="bold"
         tone="good"
+        maxFontSizeMultiplier={LARGEST_FONT_SCALE}
         className="mx-1.5 mb-1 mt-auto"
       >
         {price}
