@@ -10,8 +10,9 @@ import type { ImportRow } from './tables';
 // An import is whole or nothing, yet one transaction would hold up every till. So its rows are
 // first stored aside, one write then binds it, and from there it is applied whatever happens.
 
-const ROWS_IN_A_SLICE = 32;
-const SLICES_IN_A_WRITE = 12;
+/** A sale that arrives meanwhile waits for one slice: about 2 ms. */
+const ROWS_IN_A_SLICE = 16;
+const SLICES_IN_A_WRITE = 24;
 
 const insertSlices = bulkInsert('importSlices');
 
