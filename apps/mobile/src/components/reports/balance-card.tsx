@@ -13,6 +13,7 @@ import { useFormat } from '@/hooks/language/use-format';
 import { usePlaceName } from '@/hooks/money/use-place-name';
 import { useBalance } from '@/hooks/reports/use-statements';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/session';
 import { Awaited } from './awaited';
 import { StatementRows } from './statement-rows';
 
@@ -27,6 +28,8 @@ export function UncountedBanner({ balance, onLeave }: UncountedBannerProps): Rea
   const navigation = useAppNavigation();
   const placeName = usePlaceName();
   const names = uncountedAccounts(balance).map(placeName).join(', ');
+  // A count holds from its own time on, so it cannot put an earlier day right.
+  const isToday = balance.on === useToday();
   if (!names) return null;
 
   function openMoney(): void {
@@ -40,7 +43,7 @@ export function UncountedBanner({ balance, onLeave }: UncountedBannerProps): Rea
       tone="warn"
       title={t('reports.balance.uncountedTitle')}
       message={t('reports.balance.uncounted', { names })}
-      action={{ label: t('money.start.open'), onPress: openMoney }}
+      action={isToday ? { label: t('money.start.open'), onPress: openMoney } : undefined}
     />
   );
 }
