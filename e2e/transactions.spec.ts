@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { expectAccessible, front, shown, tap } from './support/app';
+import { expectAccessible, front, openTab, shown, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { doubleTap } from './support/quick-input';
-import { openTransactions, ringUp, tile, voidSale } from './support/till';
+import { addToCart, openTransactions, pay, ringUp, tile, voidSale } from './support/till';
 
 const TEH = { name: 'Teh', price: 10_000, purchaseCost: 6000, stock: 10 };
 
@@ -67,7 +67,7 @@ test('acceptance 8: a void restores the stock and lowers the report', async ({
   const page = await openDevice(await shop.hire('manager'));
   const rows = await openTransactions(page);
   await rows.filter({ hasText: 'T-2' }).click();
-  await expect(page.getByTestId('sale-profit')).toContainText('cost Rp18,000');
+  await expect(page.getByTestId('sale-profit')).toContainText('Cost of goods sold-Rp18,000');
   await expectAccessible(page);
 
   await tap(page, 'Void');
