@@ -32,8 +32,9 @@ export const findLastChanges = prepared((db, p: { businessId: string }) =>
   db
     .selectNoFrom(
       Object.entries(PULLED_ROWS).map(([table, isPulled]) =>
-        sql`(select max("changeSeq") from ${sql.table(table)}
-          where "businessId" = ${p.businessId} and ${isPulled})`.as(table),
+        sql`(select "changeSeq" from ${sql.table(table)}
+          where "businessId" = ${p.businessId} and ${isPulled}
+          order by "changeSeq" desc limit 1)`.as(table),
       ),
     )
     .$castTo<LastChanges>(),

@@ -92,7 +92,10 @@ function wholeHistoryReads(plans) {
     return steps.some((step) => {
       const [, name, key] = /^(?:SCAN|SEARCH) (\w+)[^(]*(.*)/.exec(step) ?? [];
       const table = new RegExp(`"(\\w+)" as "${name}"`).exec(sql)?.[1] ?? name;
-      if (sql.includes('select max("changeSeq")') && /COVERING INDEX \w*change/i.test(step))
+      if (
+        sql.includes('order by "changeSeq" desc limit 1') &&
+        /COVERING INDEX \w*change/i.test(step)
+      )
         return false;
       return HISTORY.includes(table) && ['', '(businessId=?)'].includes(key) && !stopsEarly;
     });

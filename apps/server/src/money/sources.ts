@@ -87,14 +87,17 @@ const contacts: PullSource<'contacts'> = async (window) => {
 };
 
 /** They are few, so all go with any change, and a sale has no row of theirs to stamp. */
-const balances: PullSource<'balances'> = async ({ db, business: { id: businessId } }) => {
+const balances: PullSource<'balances'> = async ({ db, business, lastChanges }) => {
+  const businessId = business.id;
   const saved = await loadNames(db, businessId, 'moneyAccounts');
   const places = [...new Set([...STANDARD_ACCOUNTS, ...saved.keys(), 'tax'])];
   const amounts = await lifetimeBalances(db, businessId, places.flatMap(accountsOf));
   const records: PlaceBalance[] = [];
   for (const id of places) {
     const balance = sumFigures(...accountsOf(id).map((account) => amounts.get(account) ?? 0));
-    const countedAt = toIsoOrNull(await lastCountAt(db, businessId, id, END_OF_TIME));
+    const countedAt = lastChanges?.moneyCounts
+      ? toIsoOrNull(await lastCountAt(db, businessId, id, END_OF_TIME))
+      : null;
     records.push({ id, businessId, balance, countedAt });
   }
   return { records };
