@@ -113,8 +113,14 @@ test('a full disk refuses the sale and keeps the cart', async ({ shop, openDevic
   await pressPay(page);
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
-    Object.assign(window, { makeRoom: () => (IDBObjectStore.prototype.put = put) });
-    // A browser takes the request, and then aborts its transaction.
+    const { commit } = IDBTransaction.prototype;
+    function makeRoom(): void {
+      IDBObjectStore.prototype.put = put;
+      IDBTransaction.prototype.commit = commit;
+    }
+    Object.assign(window, { makeRoom });
+    // A browser takes the request and then aborts, which a page cannot do after a commit.
+    IDBTransaction.prototype.commit = () => undefined;
     IDBObjectStore.prototype.put = function (...values) {
       const request = put.apply(this, values);
       request.addEventListener('success', () => this.transaction.abort());
