@@ -78,12 +78,14 @@ export function ProductPicker({
           ItemSeparatorComponent={Divider}
           keyboardShouldPersistTaps="handled"
           ListEmptyComponent={
-            <EmptyState
-              compact
-              icon="search-outline"
-              title={t('catalog.noMatch.title')}
-              message={typed ? t('catalog.noMatch.message') : emptyMessage}
-            />
+            <View className="px-4">
+              <EmptyState
+                compact
+                icon="search-outline"
+                title={t('catalog.noMatch.title')}
+                message={typed ? t('catalog.noMatch.message') : emptyMessage}
+              />
+            </View>
           }
         />
       </View>

@@ -74,12 +74,14 @@ export function ContactSheet({ kind, onChoose, onClose }: ContactSheetProps): Re
           />
         )}
         {offered.length === 0 && !isNew && (
-          <EmptyState
-            compact
-            icon="people-outline"
-            title={t(`money.contacts.${kind}.none`)}
-            message={t('money.contacts.typeToAdd')}
-          />
+          <Box className="px-4">
+            <EmptyState
+              compact
+              icon="people-outline"
+              title={t(`money.contacts.${kind}.none`)}
+              message={t('money.contacts.typeToAdd')}
+            />
+          </Box>
         )}
       </ScrollView>
     </Sheet>

@@ -2,9 +2,11 @@ import { contactPlace, placeKindOf } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DateField, TextField } from '@/components/form';
 import { ContactInput } from '@/components/money/contact-input';
-import { Card, SideBySide } from '@/components/ui';
+import { Card } from '@/components/ui';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
 import { useToday } from '@/stores/session';
 import { usePurchaseForm } from './form';
 
@@ -13,6 +15,7 @@ export function InvoiceCard(): ReactElement {
   const today = useToday();
   const { control, setValue } = usePurchaseForm();
   const [supplierId, paidFrom] = useWatch({ control, name: ['supplierId', 'paidFrom'] });
+  const isCramped = useIsCramped();
   const isOwed = placeKindOf(paidFrom) === 'supplier';
 
   function choose(id: string | null): void {
@@ -28,16 +31,23 @@ export function InvoiceCard(): ReactElement {
         onChange={choose}
         onClear={isOwed ? undefined : () => choose(null)}
       />
-      <SideBySide room={144}>
-        <DateField control={control} name="date" max={today} label={t('stock.date')} />
+      <View className="flex-row flex-wrap gap-3">
+        <DateField
+          control={control}
+          name="date"
+          max={today}
+          label={t('stock.date')}
+          className={isCramped ? 'w-full' : 'min-w-36 flex-[5]'}
+        />
         <TextField
           control={control}
           name="reference"
           autoCapitalize="characters"
           autoCorrect={false}
           label={t('purchases.reference')}
+          className="min-w-28 flex-[4]"
         />
-      </SideBySide>
+      </View>
     </Card>
   );
 }
