@@ -12,8 +12,9 @@ const { warnings } = await generateSW({
   globDirectory: BUILD,
   swDest: path.join(BUILD, 'service-worker.js'),
   globPatterns: ['index.html', '_expo/**/*.{js,css}', 'assets/**/*.{png,ttf,woff2}'],
-  // Workbox would pass over the fonts, which lie in a folder named after node_modules.
-  globIgnores: [],
+  // React Navigation's header is never shown. Workbox's own list would pass over the fonts, which
+  // lie in a folder named after node_modules.
+  globIgnores: ['**/@react-navigation/**'],
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   // These names hold a hash, so the browser's own cache can supply what the page has just loaded.
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
