@@ -38,7 +38,7 @@ function Outcome({ sale: { status, change, payments, customerId } }: { sale: Sal
 }
 
 /** The least that the bars, the outcome and the paper's head take, and that one line does. */
-const HEIGHTS = { aroundLines: 480, line: 52 };
+const HEIGHTS = { aroundLines: 460, line: 52 };
 
 /** Lies over the payment form. */
 export function PaidSale({ sale, onlyInView }: { sale: Sale; onlyInView: boolean }): ReactElement {
