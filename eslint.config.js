@@ -8,6 +8,8 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'integration/**'];
 const APP = 'apps/mobile/**/*.{ts,tsx}';
 
+const GLOBAL_TYPES = { NodeJS: false, RequestInit: false, HeadersInit: false };
+
 const APP_FROM_SERVER = {
   regex: '@cashier/mobile|/mobile/|/packages/core|^react|^expo',
   message: 'The server shares code with the app only through @cashier/core.',
@@ -43,6 +45,13 @@ export default defineConfig(
     },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    // `tsc` does not read tests, so a missing import would show only when its line runs.
+    files: TESTS,
+    ignores: [APP],
+    languageOptions: { globals: { ...globals.browser, ...GLOBAL_TYPES } },
+    rules: { 'no-undef': 'error' },
+  },
   {
     files: ['packages/core/**'],
     ignores: TESTS,
