@@ -38,12 +38,15 @@ export interface Change {
  * Every write to a business starts here. The update locks the business's row until the commit,
  * so changes become visible in the order of their numbers and a pull can miss none.
  */
-export async function beginChange(db: Db, businessId: string): Promise<Change> {
+export async function beginChange(
+  db: Db,
+  businessId: string,
+): Promise<Change & { lastOrder: number }> {
   const [row] = await advanceCounter(db, { id: businessId });
   if (!row) throw new Refusal('forbidden');
   const { changeSeq } = row;
   await insertMark(db, { businessId, changeSeq, mark: randomInt(MARK_RANGE) });
-  return { business: toBusiness(row), changeSeq };
+  return { business: toBusiness(row), changeSeq, lastOrder: row.lastOrder ?? 0 };
 }
 
 export async function markOf(

@@ -32,6 +32,7 @@ export function openSqlite(file: string): Database {
   const checkpoints = new Checkpoints(writer, PRAGMAS);
   const db = withCachedStatements(writer);
   const idleReaders: Db[] = [];
+  let tempStore: 'FILE' | 'MEMORY' = 'FILE';
 
   function openReader(): Db {
     const reader = connect(file, READER_CACHE_KIB);
@@ -49,23 +50,24 @@ export function openSqlite(file: string): Database {
     }
   }
 
+  /** SQLite copies the pages that it may have to put back, to a temporary file unless told so. */
+  function keepCopiesIn(place: typeof tempStore): void {
+    if (place !== tempStore) writer.exec(`pragma temp_store = ${(tempStore = place)}`);
+  }
+
   function write<T>(work: Work<T>, isSmall = false): Promise<T> {
     return db.connection().execute(async (held) => {
-      // A savepoint keeps a copy of each page that changes, in a temporary file unless told so.
-      if (isSmall) writer.exec('pragma temp_store = MEMORY');
-      try {
-        const result = await transactOn(held, 'begin immediate', work);
-        checkpoints.startIfDue();
-        return result;
-      } finally {
-        if (isSmall) writer.exec('pragma temp_store = FILE');
-      }
+      keepCopiesIn(isSmall ? 'MEMORY' : 'FILE');
+      const result = await transactOn(held, 'begin immediate', work);
+      checkpoints.startIfDue();
+      return result;
     });
   }
 
   function scrub(): Promise<void> {
     return db.connection().execute(async (held) => {
       await checkpoints.stop();
+      keepCopiesIn('FILE');
       await execute(held, 'vacuum');
       const busy = writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
       if (busy) throw new Error('A reader still holds the write-ahead log.');

@@ -58,9 +58,9 @@ export async function beginIntake(
 ): Promise<Intake> {
   const { caller, clock, sealer, isDevice } = sender;
   const { businessId } = caller;
-  const change = await beginChange(db, businessId);
+  const { lastOrder, ...change } = await beginChange(db, businessId);
   const member = await rereadMember(db, caller);
-  const order = await openItemOrder(db, change.business, clock());
+  const order = openItemOrder(db, change.business, lastOrder, clock());
   const now = order.isClockBehind ? latestTimeOf(sentItems, clock()) : clock();
   const raised: Finding[] = [];
   const kept: KeptCopy[] = [];

@@ -8,10 +8,6 @@ const PLACES_PER_MS = 1000;
 /** The lowest number that an item of this time can have. */
 export const firstOrderAt = (time: number): number => time * PLACES_PER_MS;
 
-const selectLast = prepared((db, { id }: { id: string }) =>
-  db.selectFrom('businesses').select('lastOrder').where('id', '=', id),
-);
-
 const updateLast = prepared((db, { id, lastOrder }: { id: string; lastOrder: number }) =>
   db.updateTable('businesses').set({ lastOrder }).where('id', '=', id),
 );
@@ -31,10 +27,8 @@ export interface ItemOrder {
   save(): Promise<void>;
 }
 
-export async function openItemOrder(db: Db, business: Business, now: number): Promise<ItemOrder> {
+export function openItemOrder(db: Db, business: Business, stored: number, now: number): ItemOrder {
   const { id } = business;
-  const [row] = await selectLast(db, { id });
-  const stored = row?.lastOrder ?? 0;
   const latestAt = Math.floor(stored / PLACES_PER_MS) || Date.parse(business.createdAt);
   const isClockBehind = now < latestAt - CLOCK_SLACK_MS;
   let lastOrder = stored;

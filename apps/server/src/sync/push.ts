@@ -34,11 +34,15 @@ export async function earlierSeals(
   ]);
 }
 
-/** Applies the items in order, each whole or not at all, in the caller's transaction. */
+/**
+ * Applies the items in order, each whole or not at all, in the caller's transaction. With
+ * `expectsNoRefusal` it sets no savepoints, and throws the first refusal that would need one.
+ */
 export async function applyPush(
   db: Db,
   sender: Sender,
   sentItems: { id: string }[],
+  expectsNoRefusal: boolean,
 ): Promise<PushOutcome> {
   const intake = await beginIntake(db, sender, sentItems);
   const ids = sentItems.map(({ id }) => idField.safeParse(id).data);
@@ -51,10 +55,11 @@ export async function applyPush(
     const { push } = intake;
     const { kind } = first.item;
     const items = run.map(({ item }) => item);
-    const failure = await wholeOrNot(db, async () => {
+    async function work(): Promise<undefined> {
       await applyItems(push, kind, items);
       await noteAccepted(push, items);
-    });
+    }
+    const failure = await (expectsNoRefusal ? work() : wholeOrNot(db, work));
     if (failure) {
       if (run.length === 1) Object.assign(first.result, explain(failure.error, sender.log));
       else for (const waiting of run) await apply([waiting]);

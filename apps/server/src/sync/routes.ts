@@ -6,10 +6,12 @@ import {
   type PullReply,
   type PullRequest,
   pushBody,
+  type PushReply,
   pushReplySchema,
 } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { isOutage } from '../db/outage';
 import { toIso } from '../db/values';
 import { noteSync } from '../devices/devices';
 import { deviceIdOf, membershipOf } from '../http/access';
@@ -49,21 +51,30 @@ export function syncRoutes(app: App, services: Services): void {
         response: { 200: pushReplySchema },
       },
     },
-    (request) => {
-      const { deviceTime } = request.body;
+    async (request) => {
+      const { deviceTime, items } = request.body;
       if (deviceTime && Math.abs(Date.parse(deviceTime) - clock()) > CLOCK_SLACK_MS) {
         return { results: [], serverTime: toIso(clock()) };
       }
       const sender = senderOf(request);
       const { businessId } = sender.caller;
       const deviceId = deviceIdOf(request);
-      const isOnlySales = request.body.items.every(({ kind }) => kind === 'sale.create');
-      return database.write(async (db) => {
-        const { results, appliedKinds } = await applyPush(db, sender, request.body.items);
-        const sold = appliedKinds.has('sale.create');
-        if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
-        return { results };
-      }, isOnlySales);
+      const isOnlySales = items.every(({ kind }) => kind === 'sale.create');
+      const store = (expectsNoRefusal: boolean): Promise<PushReply> =>
+        database.write(async (db) => {
+          const { results, appliedKinds } = await applyPush(db, sender, items, expectsNoRefusal);
+          const sold = appliedKinds.has('sale.create');
+          if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
+          return { results };
+        }, isOnlySales);
+      if (!isOnlySales) return store(false);
+      // A sale is hardly ever refused, and a savepoint copies every page that it changes.
+      try {
+        return await store(true);
+      } catch (error) {
+        if (isOutage(error)) throw error;
+        return store(false);
+      }
     },
   );
 
