@@ -8,7 +8,7 @@ import { beginChange } from '../changes/change-counter';
 import { checkTotals, rebuildLifetimeTotals } from './check-totals';
 import { loadCounters, saveCounters } from './counters';
 import { readBooks } from './read-books';
-import { refileBooks } from './refile';
+import { recountBooks } from './refile';
 import { finishRework } from './rework';
 import { sumOf } from '../db/sums';
 import { checkShifts, repairShifts } from '../shifts/check-shifts';
@@ -50,7 +50,7 @@ export async function rebuildBooks(database: Database, businessId: string): Prom
     await saveCounters(db, { ...(await loadCounters(db, businessId)), reworkFrom: 0 });
     await repairShifts(db, business);
     await rebuildLifetimeTotals(db, businessId);
-    await refileBooks({ db, business, changeSeq });
+    await recountBooks(db, { business, changeSeq });
   });
   await finishRework(database, businessId);
 }

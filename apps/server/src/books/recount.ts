@@ -16,7 +16,7 @@ import {
   postShift,
   SALE_AMOUNTS,
 } from './post-rows';
-import { Tally } from './tally';
+import { Tally, type Listed } from './tally';
 
 // The totals as they follow from the records alone. The postings of a sum of like records are the
 // sum of their postings, so the database adds up the plain sales and the moves of sales first.
@@ -120,11 +120,11 @@ export async function recountDay(
   db: Db,
   business: Business,
   day: LocalDate,
-  end = Infinity,
+  { end = Infinity, listed }: { end?: number; listed?: Listed },
 ): Promise<Tally> {
   const whole = scopeOf(business, day);
   const scope = { ...whole, end: Math.min(whole.end, end) };
-  const tally = new Tally(business, scope);
+  const tally = new Tally(business, scope, listed);
   await postPlainSales(db, scope, tally);
   for (const row of await findOtherSales(db, scope)) postSale(tally, row, 1);
   for (const row of await findRefunds(db, scope)) postRefund(tally, row, 1);

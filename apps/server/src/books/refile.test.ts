@@ -4,7 +4,7 @@ import { bookkeeper } from '../testing/bookkeeper';
 import { holdChores, testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
 import { checkBooks } from './check';
-import { recountSome, refileSome } from './refile';
+import { recountBooks, recountSome, refileSome } from './refile';
 
 /** The 10th in Jakarta, and the 9th in New York. */
 const AT = '2026-01-10T02:00:00Z';
@@ -31,10 +31,10 @@ async function shopInMidRecount() {
   expect(recount.days[0].lacking.totals.rows()).not.toEqual([]);
   const store = () =>
     database.write(async (db) =>
-      refileSome(db, (await beginChange(db, businessId)).business, recount),
+      refileSome(db, (await beginChange(db, businessId)).business, recount, async () => true),
     );
   const faults = () => checkBooks(database, businessId);
-  return { shop, tea, customerIds, sales, moveTo, store, faults };
+  return { database, businessId, shop, tea, customerIds, sales, moveTo, store, faults };
 }
 
 it('keeps what is sold, voided and paid between counting a day and storing it', async () => {
@@ -65,5 +65,26 @@ it('drops a recount that another change of time zone has overtaken', async () =>
   await store();
   expect(await shop.report('2026-01-09')).toMatchObject({ count: 0, sales: 0 });
   expect(await shop.report('2026-01-10')).toMatchObject({ count: 20, sales: 20_000 });
+  expect(await faults()).toEqual([]);
+});
+
+it("moves an expense to the new zone's noon, and so past a count", async () => {
+  const { shop, moveTo, faults } = await shopInMidRecount();
+  const rent = { date: '2026-01-12', category: 'Sewa', amount: 900, paidFrom: 'cash', months: 3 };
+  await shop.client.apply('expense.save', { id: crypto.randomUUID(), ...rent });
+  await shop.countMoney('cash', 5_000, {}, '2026-01-12T10:00:00Z');
+  expect(await shop.balance()).toMatchObject({ money: 4_100 });
+  await moveTo('Asia/Jakarta');
+  expect(await shop.balance()).toMatchObject({ money: 5_000 });
+  expect(await faults()).toEqual([]);
+});
+
+it('finishes a whole recount, though the time zone changes during it', async () => {
+  const { database, businessId, moveTo, faults } = await shopInMidRecount();
+  await database.write(async (db) => {
+    await db.deleteFrom('postings').execute();
+    await recountBooks(db, await beginChange(db, businessId));
+  });
+  await moveTo('Asia/Makassar');
   expect(await faults()).toEqual([]);
 });

@@ -88,8 +88,8 @@ export async function workSlice(database: Database, businessId: string): Promise
   });
   await database.write(async (db) => {
     const change = await beginChange(db, businessId);
-    if (recount) return refileSome(db, change.business, recount);
     const hasTime = sliceOf(database);
+    if (recount) return refileSome(db, change.business, recount, hasTime);
     const counters = await loadCounters(db, businessId);
     const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);
     pass.marks.mayHaveAny = true;

@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import { joined } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
 import { recountDay, rowsOf, scopeOf } from './recount';
-import type { Tally } from './tally';
+import type { Listed, Tally } from './tally';
 
 type Day = { businessId: string; day: LocalDate };
 
@@ -25,11 +25,19 @@ const findTakings = prepared((db, p: Day) =>
     .where('day', '=', p.day),
 );
 
-const findPostings = rowsOf('postings');
+const FIND_POSTINGS = {
+  all: rowsOf('postings'),
+  expenses: rowsOf('postings', sql`"type" = 'expense'`),
+};
 
 /** A day's recount less its stored totals: empty where the two agree. */
-export async function lackingOn(db: Db, business: Business, day: LocalDate): Promise<Tally> {
-  const tally = await recountDay(db, business, day);
+export async function lackingOn(
+  db: Db,
+  business: Business,
+  day: LocalDate,
+  listed: Listed = 'all',
+): Promise<Tally> {
+  const tally = await recountDay(db, business, day, { listed });
   const scope = { ...scopeOf(business, day), day };
   for (const row of await findDayTotals(db, scope)) {
     tally.addTotal({ day, account: row.account, topic: row.topic }, joined(row), -1);
@@ -38,6 +46,6 @@ export async function lackingOn(db: Db, business: Business, day: LocalDate): Pro
     const amounts = Object.fromEntries(TAKINGS_AMOUNTS.map((name) => [name, BigInt(texts[name])]));
     tally.addTakings({ day, memberId, method }, amounts as Record<TakingsAmount, bigint>, -1);
   }
-  for (const row of await findPostings(db, scope)) tally.addPosting(row, row.amount, -1);
+  for (const row of await FIND_POSTINGS[listed](db, scope)) tally.addPosting(row, row.amount, -1);
   return tally;
 }

@@ -17,10 +17,16 @@ export class Summed<Fields, Amount extends string> {
 
   /** Those that are not all zero. */
   rows(): (Fields & Record<Amount, bigint>)[] {
-    return this.allRows().filter((row) => this.amounts.some((name) => row[name] !== 0n));
+    return this.rowsWhere((sums) => this.amounts.some((name) => sums[name] !== 0n));
   }
 
   allRows(): (Fields & Record<Amount, bigint>)[] {
-    return [...this.byKey.values()].map(({ fields, sums }) => ({ ...fields, ...sums }));
+    return this.rowsWhere(() => true);
+  }
+
+  private rowsWhere(isWanted: (sums: Record<Amount, bigint>) => boolean) {
+    return [...this.byKey.values()]
+      .filter(({ sums }) => isWanted(sums))
+      .map(({ fields, sums }) => Object.assign({}, fields, sums));
   }
 }

@@ -9,6 +9,7 @@ import type {
 } from '@cashier/core';
 import type { CatalogTables } from '../catalog/tables';
 import type { SplitAmount } from '../db/exact-sums';
+import type { Flag } from '../db/values';
 import type { ExpenseTables } from '../expenses/tables';
 import type { LedgerTables } from '../ledger/tables';
 import type { RefundTables } from '../refunds/tables';
@@ -61,6 +62,8 @@ export interface StaleBooksRow {
   businessId: string;
   /** The change that asked for it. */
   markedIn: number;
+  /** Only the time zone has changed, which moves no posting rows but those of expenses. */
+  isZoneOnly: Flag;
   refiledTo: LocalDate | null;
   /** After the last day, what falls due is worked again, in order of account. */
   duesTo: Account | null;

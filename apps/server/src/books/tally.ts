@@ -30,6 +30,9 @@ export interface Listing {
 
 export type MoneyChange = Moment & { account: Account; amount: number };
 
+/** Which records' posting rows are wanted. */
+export type Listed = 'all' | 'expenses';
+
 type TotalKey = Omit<DayTotal, 'amount'>;
 type TakingsKey = Pick<TakingsRow, 'day' | 'memberId' | 'method'>;
 type PostingKey = Omit<PostingRow, 'businessId' | 'amount'>;
@@ -48,6 +51,7 @@ export class Tally {
   constructor(
     readonly business: { id: string; timeZone: string },
     private readonly window?: Span,
+    private readonly listed: Listed = 'all',
   ) {}
 
   /** Answers the record's postings. */
@@ -60,6 +64,7 @@ export class Tally {
   ): Posting[] {
     const postings = postingsOf(type, record);
     const { arrival, shiftId } = standing;
+    const isListed = this.listed === 'all' || type === 'expense';
     for (const { topic, account, other, amount, day: partDay } of postings) {
       const createdAt = partDay ? dayStart(partDay, this.business.timeZone) : standing.createdAt;
       if (this.window && (createdAt < this.window.start || createdAt >= this.window.end)) continue;
@@ -69,7 +74,7 @@ export class Tally {
         this.moneyChanges.push({ account, createdAt, arrival, amount: sign * amount });
       if (shiftId && account === DRAWER_ACCOUNT)
         this.shiftCash.add(shiftId, { id: shiftId }, { amount }, sign);
-      if (!listing || !isListedAccount(account)) continue;
+      if (!listing || !isListed || !isListedAccount(account)) continue;
       const { recordId, settles = '' } = listing;
       const terms = { dueDate: (isContactKind(family) && listing.dueDate) || '', settles };
       this.addPosting(

@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Checkpoints } from './checkpoints';
 import { execute, transact, transactOn, type Database, type Db, type Work } from './database';
@@ -89,7 +89,7 @@ export function openSqlite(file: string): Database {
     read,
     write,
     // SQLite answers without ever waiting, so nothing else would run.
-    pause: async () => void (await Promise.all([setTimeout(0), checkpoints.letLogRestart()])),
+    pause: async () => void (await Promise.all([setImmediate(), checkpoints.letLogRestart()])),
     scrub,
     close,
   };

@@ -79,7 +79,7 @@ export async function loadPreviousProfit(
   }
   const until = instantOn(lastDay, time, business.timeZone) + (now % 1000);
   const earlier = { from: whole.from, to: shiftDate(lastDay, -1) };
-  const counted = (await recountDay(db, business, lastDay, until + 1)).totals.rows();
+  const counted = (await recountDay(db, business, lastDay, { end: until + 1 })).totals.rows();
   const last = counted.map((row) => ({ ...row, amount: sumFigures(Number(row.amount)) }));
   const totals = [
     ...(await postedTotals(db, business.id, earlier, 'whole')),

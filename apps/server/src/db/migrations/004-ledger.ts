@@ -17,7 +17,7 @@ const ZERO = 'bigint not null default 0';
 const NEW_COLUMNS = {
   categories: { archived: 'bigint not null default 0' },
   books: { reworkFrom: 'bigint', reworkTo: ZERO },
-  staleBooks: { refiledTo: 'text', duesTo: 'text', markedIn: ZERO },
+  staleBooks: { refiledTo: 'text', duesTo: 'text', markedIn: ZERO, isZoneOnly: ZERO },
   openItemDays: { corrections: 'text' },
   items: { wasSold: ZERO },
   stockLevels: { shortfall: ZERO, countLoss: ZERO },
