@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL set to a throwaway PostgreSQL on loopback.
+# POSTGRES_OPTIONS are added to its command line.
 set -euo pipefail
 
 programs=$(ls -d /usr/lib/postgresql/*/bin 2>/dev/null | sort -V | tail -n 1 || true)
@@ -17,6 +18,6 @@ postgres() { (cd "$folder" && ${as_owner[@]+"${as_owner[@]}"} "$@" >/dev/null); 
 
 trap 'postgres pg_ctl -D data -m immediate stop || true; rm -rf "$folder"' EXIT
 postgres initdb -D data -U postgres -A trust -E UTF8 --no-sync
-postgres pg_ctl -D data -l log -w start -o "-h 127.0.0.1 -p $port -k $folder -N 300"
+postgres pg_ctl -D data -l log -w start -o "-h 127.0.0.1 -p $port -k $folder -N 300 ${POSTGRES_OPTIONS:-}"
 
 TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"
