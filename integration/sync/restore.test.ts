@@ -196,3 +196,27 @@ test("a new price stands after a restore, though the lost one was taken while th
 
   expect((await owner.pull()).products).toMatchObject([{ price: 12_000 }]);
 });
+
+test("a new price stands after a restore, though it was taken while the server's clock was behind", async () => {
+  const { server, owner, tea } = await shopWithPhone('cashier');
+  const [phone, other] = [await phoneOf(owner), await phoneOf(owner)];
+  const backup = server.backUp();
+  server.advance(HOUR);
+  await phone.app.submit('product.save', { id: tea.id, price: 11_000 });
+  await phone.sync();
+  server.advance(60_000);
+  await other.app.submit('product.save', { id: tea.id, price: 12_000 });
+
+  await server.restore(backup, 'by hand');
+  const moveServer = (ms: number) => {
+    server.advance(ms);
+    for (const each of [phone, other]) each.clockErrorMs -= ms;
+  };
+  moveServer(-48 * HOUR);
+  await other.sync();
+  expect((await owner.pull()).products).toMatchObject([{ price: 12_000 }]);
+  moveServer(48 * HOUR);
+  await phone.sync();
+
+  expect((await owner.pull()).products).toMatchObject([{ price: 12_000 }]);
+});

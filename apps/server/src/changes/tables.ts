@@ -4,7 +4,6 @@ export interface ChangeTables {
   recentCopies: {
     businessId: string;
     changeSeq: number;
-    lastOrder: number;
     expiresAt: number;
     copies: string;
   };

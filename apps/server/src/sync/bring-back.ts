@@ -6,9 +6,8 @@ import { explain } from '../http/errors';
 import { acceptedAmong, noteAccepted } from './accepted-items';
 import { factsOf } from './findings';
 import { beginIntake, keyOfCopy, rulesOf, type Intake, type Sender } from './intake';
-import { firstOrderAt } from './item-order';
 import { applyItems } from './push-items';
-import { copiesAfter } from './recent-copies';
+import { recentCopiesOf } from './recent-copies';
 import { appliedTo, noteReturned, waitingAfter, waitingFor } from './returned-copies';
 import type { Copy, KeptCopy } from './seals';
 import { authorOrStandIn, makeStandIns } from './stand-ins';
@@ -38,7 +37,7 @@ async function replay(intake: Intake, copy: Copy, isReturned: boolean): Promise<
   await applyItems(push, kind, [item]);
 }
 
-/** A clock that was ahead can number a lost item after one that was made since the restore. */
+/** A clock that was ahead or behind can number a lost item after one that was made since the restore. */
 function wasOvertaken({ clock }: Intake, lost: Copy, pushed: Copy): boolean {
   const cameLater =
     pushed.receivedAt > lost.receivedAt || lost.receivedAt > clock() + CLOCK_SLACK_MS;
@@ -51,12 +50,14 @@ async function replayLater(intake: Intake, copy: Copy, recent: readonly KeptCopy
   const key = rulesOf(copy.kind).changes(copy.payload);
   if (!key) return;
   const returned = await appliedTo(db, business.id, key);
-  const after = (kept: readonly KeptCopy[], order: number): string[] =>
-    kept.filter((each) => each.key === key && each.order > order).map(({ seal }) => seal);
-  const later = openAll(intake, after([...returned, ...recent], copy.order));
-  const overtaking = openAll(intake, after(recent, firstOrderAt(copy.createdAt))).filter((each) =>
-    wasOvertaken(intake, copy, each),
-  );
+  const ofRecord = recent.filter((each) => each.key === key);
+  const opened = (kept: readonly KeptCopy[]): Opened[] =>
+    openAll(
+      intake,
+      kept.map(({ seal }) => seal),
+    );
+  const later = opened([...returned, ...ofRecord].filter(({ order }) => order > copy.order));
+  const overtaking = opened(ofRecord).filter((each) => wasOvertaken(intake, copy, each));
   for (const each of [...later, ...overtaking]) {
     const isReturned = returned.some(({ id }) => id === each.id);
     await wholeOrNot(db, () => replay(intake, each, isReturned));
@@ -95,10 +96,7 @@ async function bringBack(intake: Intake, copy: Opened): Promise<boolean> {
 /** Answers with the keys of the items that came back, one for each. */
 async function bringAllBack(intake: Intake, copies: readonly Opened[]): Promise<string[]> {
   const { db, business } = intake.push;
-  const since = Math.min(
-    ...copies.map(({ order, createdAt }) => Math.min(order, firstOrderAt(createdAt))),
-  );
-  const recent = copies.length > 0 ? await copiesAfter(db, business.id, since) : [];
+  const recent = copies.length > 0 ? await recentCopiesOf(db, business.id) : [];
   const keys: string[] = [];
   for (const copy of copies) {
     if (!(await bringBack(intake, copy))) continue;

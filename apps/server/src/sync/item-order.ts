@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 const PLACES_PER_MS = 1000;
 
 /** The lowest number that an item of this time can have. */
-export const firstOrderAt = (time: number): number => time * PLACES_PER_MS;
+const firstOrderAt = (time: number): number => time * PLACES_PER_MS;
 
 const updateLast = prepared((db, { id, lastOrder }: { id: string; lastOrder: number }) =>
   db.updateTable('businesses').set({ lastOrder }).where('id', '=', id),

@@ -26,9 +26,8 @@ export async function keepCopies(
   { db, business, changeSeq, now }: Push,
   kept: readonly KeptCopy[],
 ): Promise<void> {
-  const last = kept.at(-1);
-  if (!last) return;
-  const row = { businessId: business.id, changeSeq, lastOrder: last.order };
+  if (kept.length === 0) return;
+  const row = { businessId: business.id, changeSeq };
   await insertCopies(db, [{ ...row, expiresAt: now + KEPT_MS, copies: JSON.stringify(kept) }]);
 }
 
@@ -47,12 +46,11 @@ export async function copiesOf(
     .map(({ id, seal }) => ({ id, seal }));
 }
 
-export async function copiesAfter(db: Db, businessId: string, order: number): Promise<KeptCopy[]> {
+export async function recentCopiesOf(db: Db, businessId: string): Promise<KeptCopy[]> {
   const rows = await db
     .selectFrom('recentCopies')
     .select('copies')
     .where('businessId', '=', businessId)
-    .where('lastOrder', '>', order)
     .execute();
   return unpack(rows);
 }

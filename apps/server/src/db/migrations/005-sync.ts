@@ -10,7 +10,7 @@ async function createCopies(db: Kysely<unknown>, engine: Engine): Promise<void> 
     engine,
     'recentCopies',
     ['changeSeq'],
-    { changeSeq: 'bigint', lastOrder: 'bigint', expiresAt: 'bigint', copies: 'text' },
+    { changeSeq: 'bigint', expiresAt: 'bigint', copies: 'text' },
     large,
   );
   await businessTable(
