@@ -4,7 +4,7 @@ import { defineConfig } from 'tsdown';
 export default defineConfig({
   entry: {
     main: 'apps/server/src/main.ts',
-    'checkpoint-thread': 'apps/server/src/db/checkpoint-thread.js',
+    'thread-main': 'apps/server/src/db/thread-main.js',
   },
   outDir: 'dist',
   platform: 'node',

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { buildApp } from '../../../apps/server/src/app';
 import { NO_ACCESS, readAccess } from '../../../apps/server/src/backup/access';
 import { settleRestore } from '../../../apps/server/src/backup/finish-restore';
-import { transact, type Database } from '../../../apps/server/src/db/database';
+import { transactOn, type Database } from '../../../apps/server/src/db/database';
 import { migrate } from '../../../apps/server/src/db/migrate';
 import { withCachedStatements } from '../../../apps/server/src/db/sqlite-statements';
 import { TestServer } from '../../../apps/server/src/testing/server';
@@ -19,13 +19,17 @@ export class MemoryServer extends TestServer {
 
   override async start(backup?: Buffer): Promise<void> {
     this.connection = new Sqlite(backup ?? ':memory:');
-    const db = withCachedStatements(this.connection);
-    const inTransaction: Database['write'] = (work) => transact(db, 'begin', work);
+    const { db } = withCachedStatements(this.connection);
+    const inTransaction: Database['write'] = (work) =>
+      db.connection().execute((held) => transactOn(held, 'begin', work));
     this.database = {
       engine: 'sqlite',
       db,
       read: inTransaction,
+      readAside: inTransaction,
+      readBriefly: inTransaction,
       write: inTransaction,
+      writeWithOthers: inTransaction,
       pause: async () => undefined,
       scrub: async () => undefined,
       close: () => db.destroy(),

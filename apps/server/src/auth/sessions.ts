@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { memberTable, TILL_ROLE, tillTokensOf, type Session, type User } from '@cashier/core';
+import {
+  memberTable,
+  TILL_ROLE,
+  tillTokensOf,
+  type Membership,
+  type Session,
+  type User,
+} from '@cashier/core';
 import type { JWT } from '@fastify/jwt';
-import { findMemberOfUser, toMember } from '../business/records';
+import { findMemberOfUser, toBusiness, toMember } from '../business/records';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
@@ -11,11 +18,31 @@ const selectSession = prepared((db, { id }: { id: string }) =>
   db.selectFrom('sessions').select(['userId', 'deviceId']).where('id', '=', id),
 );
 
-export async function findSession(
-  db: Db,
-  id: string,
-): Promise<{ userId: string; deviceId?: string | null } | undefined> {
-  return (await selectSession(db, { id }))[0];
+/** Of two columns with one name, a row keeps the later. */
+const selectSessionOfMember = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.userId', 'sessions.userId')
+    .innerJoin('businesses', 'businesses.id', 'members.businessId')
+    .selectAll(['members', 'businesses'])
+    .select(['members.id as memberId', 'sessions.userId', 'sessions.deviceId'])
+    .where('sessions.id', '=', id),
+);
+
+interface FoundSession {
+  userId: string;
+  deviceId?: string | null;
+  /** Also one that is switched off. */
+  membership?: Membership;
+}
+
+/** Every request asks this, and a member's takes one query. */
+export async function findSession(db: Db, id: string): Promise<FoundSession | undefined> {
+  const [row] = await selectSessionOfMember(db, { id });
+  if (!row) return (await selectSession(db, { id }))[0];
+  const member = { ...toMember(row), id: row.memberId };
+  const { userId, deviceId } = row;
+  return { userId, deviceId, membership: { member, business: toBusiness(row) } };
 }
 
 export async function placeSession(db: Db, id: string, deviceId: string): Promise<void> {

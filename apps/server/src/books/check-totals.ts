@@ -5,13 +5,13 @@ import type { Db } from '../db/database';
 import { joined, type SplitAmount } from '../db/exact-sums';
 import { checkItemTotals } from '../item-totals/check-items';
 import { openAllDays } from '../item-totals/sum-days';
-import { allDebtAccounts, loadDues, reworkDues, workDues } from '../money/dues';
+import { allDebtAccounts, loadDues, workDues } from '../money/dues';
 import { workCount } from '../money/settle-counts';
 import { loadStockValues } from '../reports/stock-on-hand';
 import { balanceOf } from './balances';
 import { nextBookedDay } from './booked-days';
 import { findMoneyCounts, scopeOf } from './recount';
-import { lackingOn } from './stored-totals';
+import { readLacking } from './stored-totals';
 
 const LAST_DATE = '8999-12-31';
 
@@ -55,7 +55,7 @@ export async function checkTotals(db: Db, business: Business): Promise<string[]>
   const businessId = business.id;
   const differences = await checkItemTotals(db, businessId);
   for (let day = null; (day = await nextBookedDay(db, business, day));) {
-    const lacking = await lackingOn(db, business, day);
+    const lacking = (await readLacking(db, business, day))();
     const agree = {
       takings: lacking.takings.rows().length === 0,
       'account totals': lacking.totals.rows().length === 0,
@@ -82,6 +82,6 @@ export async function rebuildLifetimeTotals(db: Db, businessId: string): Promise
   await sql`insert into "balances" ("businessId", "account", "billions", "amount")
     select "businessId", "account", sum("billions"), sum("amount") from "dayTotals"
     where "businessId" = ${businessId} group by "businessId", "account"`.execute(db);
-  await reworkDues(db, businessId, await allDebtAccounts(db, businessId));
+  await db.deleteFrom('dues').where('businessId', '=', businessId).execute();
   await openAllDays(db, businessId);
 }

@@ -62,21 +62,13 @@ export function postSale(
 }
 
 const NO_AMOUNTS = Object.fromEntries(SALE_AMOUNTS.map((name) => [name, NO_MONEY])) as SaleAmounts;
+const NO_SALE = { ...NO_AMOUNTS, isVoided: false, payments: [], customerId: null };
 
-/** For a sale of which only the cost has changed: that change, as a sum of no sales. */
+/** For a standing sale of which only the cost has changed: that change, and no takings. */
 export function postSaleCorrection(tally: Tally, stored: SaleRow, worked: SaleRow): void {
-  const { createdAt, arrival, memberId, paymentMethod, voidedAt } = stored;
-  const change = {
-    createdAt,
-    arrival,
-    memberId,
-    paymentMethod,
-    voidedAt,
-    ...NO_AMOUNTS,
-    costCorrection: subtractMoney(worked.costCorrection, stored.costCorrection),
-    extraCost: subtractMoney(worked.extraCost, stored.extraCost),
-  };
-  postSale(tally, change, 1, 0);
+  const costCorrection = subtractMoney(worked.costCorrection, stored.costCorrection);
+  const extraCost = subtractMoney(worked.extraCost, stored.extraCost);
+  tally.post('sale', { ...NO_SALE, costCorrection, extraCost }, stored, null, 1);
 }
 
 export function postRefund(tally: Tally, row: RefundRow, sign: Sign): void {

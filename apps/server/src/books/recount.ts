@@ -103,35 +103,56 @@ const findExpenses = prepared((db, p: { businessId: string; day: LocalDate }) =>
     .unionAll(ours.where('lastPartOn', '>=', p.day).where(sql`"date" || ''`, '<', p.day));
 });
 
-async function postPlainSales(db: Db, scope: Scope, tally: Tally): Promise<void> {
-  const [sales, moves] = [await sumSales(db, scope), await sumMoves(db, scope)];
-  if ([...sales, ...moves].some(({ size }) => size > EXACT_UP_TO)) {
-    for (const row of await findPlainSales(db, scope)) postSale(tally, row, 1);
-    for (const row of await findMovesOfSales(db, scope)) postMove(tally, row, 1);
-    return;
-  }
-  const standing = { createdAt: scope.start, arrival: 0 };
-  for (const sum of sales) postSale(tally, { ...sum, ...standing }, 1, sum.count);
-  for (const sum of moves) postMove(tally, { ...sum, ...standing, term: 'sold' }, 1);
+type Poster = (tally: Tally) => void;
+
+async function posterOf<Row>(
+  found: Promise<Row[]>,
+  post: (tally: Tally, row: Row, sign: 1) => void,
+): Promise<Poster> {
+  const rows = await found;
+  return (tally) => rows.forEach((row) => post(tally, row, 1));
 }
 
-/** A day's records, or those of them that stand before `end`. */
-export async function recountDay(
+async function readPlainSales(db: Db, scope: Scope): Promise<Poster | Poster[]> {
+  const [sales, moves] = await Promise.all([sumSales(db, scope), sumMoves(db, scope)]);
+  if ([...sales, ...moves].some(({ size }) => size > EXACT_UP_TO)) {
+    return [
+      await posterOf(findPlainSales(db, scope), postSale),
+      await posterOf(findMovesOfSales(db, scope), postMove),
+    ];
+  }
+  const standing = { createdAt: scope.start, arrival: 0 };
+  return (tally) => {
+    for (const sum of sales) postSale(tally, { ...sum, ...standing }, 1, sum.count);
+    for (const sum of moves) postMove(tally, { ...sum, ...standing, term: 'sold' }, 1);
+  };
+}
+
+/**
+ * Reads a day's records, or those of them that stand before `end`. Adding them up takes as long
+ * again, so the caller chooses when.
+ */
+export async function readDay(
   db: Db,
   business: Business,
   day: LocalDate,
   { end = Infinity, listed }: { end?: number; listed?: Listed },
-): Promise<Tally> {
+): Promise<() => Tally> {
   const whole = scopeOf(business, day);
   const scope = { ...whole, end: Math.min(whole.end, end) };
-  const tally = new Tally(business, scope, listed);
-  await postPlainSales(db, scope, tally);
-  for (const row of await findOtherSales(db, scope)) postSale(tally, row, 1);
-  for (const row of await findRefunds(db, scope)) postRefund(tally, row, 1);
-  for (const row of await findOtherMoves(db, scope)) postMove(tally, row, 1);
-  for (const row of await findExpenses(db, { ...scope, day })) postExpense(tally, row, 1);
-  for (const row of await findMoneyMoves(db, scope)) postMoneyMove(tally, row, 1);
-  for (const row of await findMoneyCounts(db, scope)) postMoneyCount(tally, row, 1);
-  for (const row of await findClosedShifts(db, scope)) postShift(tally, row, 1);
-  return tally;
+  const parts = await Promise.all([
+    readPlainSales(db, scope),
+    posterOf(findOtherSales(db, scope), postSale),
+    posterOf(findRefunds(db, scope), postRefund),
+    posterOf(findOtherMoves(db, scope), postMove),
+    posterOf(findExpenses(db, { ...scope, day }), postExpense),
+    posterOf(findMoneyMoves(db, scope), postMoneyMove),
+    posterOf(findMoneyCounts(db, scope), postMoneyCount),
+    posterOf(findClosedShifts(db, scope), postShift),
+  ]);
+  return () => {
+    const tally = new Tally(business, scope, listed);
+    for (const postTo of parts.flat()) postTo(tally);
+    return tally;
+  };
 }

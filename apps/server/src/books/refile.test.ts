@@ -28,7 +28,7 @@ async function shopInMidRecount() {
 
   const { database } = server;
   const recount = await database.read((db) => recountSome(db, businessId));
-  expect(recount.days[0].lacking.totals.rows()).not.toEqual([]);
+  expect(recount.days[0].lacking().totals.rows()).not.toEqual([]);
   const store = () =>
     database.write(async (db) =>
       refileSome(db, (await beginChange(db, businessId)).business, recount, async () => true),

@@ -1,10 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { Business, LocalDate } from '@cashier/core';
+import { shiftDate, type Business, type LocalDate } from '@cashier/core';
 import { differenceInCalendarDays } from 'date-fns';
 import { findBusiness, toBusiness } from '../business/records';
 import type { Change } from '../changes/change-counter';
-import type { Db } from '../db/database';
-import { TURN_MS } from '../db/giving-way';
+import type { Database, Db } from '../db/database';
 import { prepared } from '../db/prepared';
 import { insertOrReplace } from '../db/upsert';
 import type { Flag } from '../db/values';
@@ -12,19 +10,20 @@ import { debtAccountsAfter, reworkDues } from '../money/dues';
 import { settleCounts } from '../money/settle-counts';
 import { nextBookedDay } from './booked-days';
 import { findMoneyCounts, scopeOf } from './recount';
-import { lackingOn } from './stored-totals';
+import { readLacking } from './stored-totals';
 import type { StaleBooksRow } from './tables';
 import type { Tally } from './tally';
 import { writeTotals } from './write-totals';
 
+const DAYS_AT_A_TIME = 4;
 const DEBTS_AT_A_TIME = 100;
 
 type HasTime = () => Promise<boolean>;
 
-/** What the totals of the next days lack. */
+/** What the totals of the days after `from.refiledTo` lack. Without any, the days are done. */
 export interface Recount {
   from: StaleBooksRow;
-  days: { day: LocalDate; lacking: Tally }[];
+  days: { day: LocalDate; lacking: () => Tally }[];
 }
 
 const findStale = prepared((db, p: { businessId: string }) =>
@@ -52,23 +51,65 @@ export function refileBooks(push: Change & { db: Db }): Promise<void> {
 }
 
 /**
- * Counts the next day of a refile, or several quiet ones, in a snapshot that holds up no sale.
- * What they lack stays true, since a later write changes a day's records and totals alike.
+ * Counts the next days of a refile, or those `after` a later one, in a snapshot that holds up no
+ * sale. What they lack stays true, since a later write changes a day's records and totals alike.
  */
-export async function recountSome(db: Db, businessId: string): Promise<Recount | undefined> {
-  const [from] = await findStale(db, { businessId });
-  const row = from && (await findBusiness(db, businessId));
-  if (!from || !row) return undefined;
+export async function recountSome(
+  db: Db,
+  businessId: string,
+  after?: LocalDate,
+): Promise<Recount | undefined> {
+  const [[stale], row] = await Promise.all([
+    findStale(db, { businessId }),
+    findBusiness(db, businessId),
+  ]);
+  if (!stale || !row) return undefined;
+  const from = { ...stale, refiledTo: after ?? stale.refiledTo };
   const business = toBusiness(row);
-  const days: Recount['days'] = [];
+  const first = await nextBookedDay(db, business, from.refiledTo);
   const rowsOf = from.isZoneOnly ? 'expenses' : 'all';
-  const end = performance.now() + TURN_MS;
-  let day = from.refiledTo;
-  while ((day = await nextBookedDay(db, business, day))) {
-    days.push({ day, lacking: await lackingOn(db, business, day, rowsOf) });
-    if (performance.now() >= end) break;
+  const days = first ? Array.from({ length: DAYS_AT_A_TIME }, (_, n) => shiftDate(first, n)) : [];
+  const count = async (day: LocalDate) => ({
+    day,
+    lacking: await readLacking(db, business, day, rowsOf),
+  });
+  return { from, days: await Promise.all(days.map(count)) };
+}
+
+/** The part of a recount that is still to be stored, unless the refile has left it behind. */
+function restOf(recount: Recount | undefined, stale: StaleBooksRow): Recount | undefined {
+  if (recount?.from.markedIn !== stale.markedIn) return undefined;
+  const { from, days } = recount;
+  if (from.refiledTo === stale.refiledTo) return { from: stale, days };
+  const done = days.findIndex(({ day }) => day === stale.refiledTo) + 1;
+  return done > 0 && done < days.length ? { from: stale, days: days.slice(done) } : undefined;
+}
+
+/** Counts a business's days ahead of the slices that store them. */
+export class Recounter {
+  private current: Recount | undefined;
+  private following: Promise<Recount | undefined> | undefined;
+
+  constructor(
+    private readonly database: Database,
+    private readonly businessId: string,
+  ) {}
+
+  /** What the next slice of a refile is to store, if one is under way. */
+  async next(): Promise<Recount | undefined> {
+    const [stale] = await findStale(this.database.db, { businessId: this.businessId });
+    const rest = stale && restOf(this.current, stale);
+    if (!stale || rest) return rest;
+    this.current = restOf(await this.following, stale) ?? (await this.count());
+    const last = this.current?.days.at(-1);
+    // If it fails, so will the count that takes its place.
+    this.following = last && this.count(last.day).catch(() => undefined);
+    return this.current;
   }
-  return { from, days };
+
+  private count(after?: LocalDate): Promise<Recount | undefined> {
+    return this.database.readAside((db) => recountSome(db, this.businessId, after));
+  }
 }
 
 /** A record that moves to another day leaves its contact's balance wrong until both are done. */
@@ -88,17 +129,21 @@ async function reworkSomeDues(db: Db, stale: StaleBooksRow, hasTime: HasTime): P
 export async function refileSome(
   db: Db,
   business: Business,
-  { from, days }: Recount,
+  recount: Recount,
   hasTime: HasTime,
 ): Promise<void> {
-  if (!isDeepStrictEqual(await findStale(db, from), [from])) return;
-  const last = days.at(-1);
-  if (!last) return reworkSomeDues(db, from, hasTime);
+  const [stale] = await findStale(db, recount.from);
+  const days = stale && restOf(recount, stale)?.days;
+  if (!days) return;
+  if (days.length === 0) return reworkSomeDues(db, stale, hasTime);
+  let { refiledTo } = stale;
   for (const { day, lacking } of days) {
-    await writeTotals(db, lacking);
+    if (!(await hasTime())) break;
+    await writeTotals(db, lacking());
     await settleCounts(db, business, await findMoneyCounts(db, scopeOf(business, day)));
+    refiledTo = day;
   }
-  await writeProgress(db, [{ ...from, refiledTo: last.day }]);
+  await writeProgress(db, [{ ...stale, refiledTo }]);
 }
 
 /** From 0 to 1, or undefined if no refile is under way. */

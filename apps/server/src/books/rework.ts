@@ -3,16 +3,17 @@ import type { Rework } from '@cashier/core';
 import { sql } from 'kysely';
 import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
-import { givingWayBetweenStatements, TURN_MS } from '../db/giving-way';
+import { TURN_MS } from '../db/giving-way';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import { nextDayToSum, sumSomeDays } from '../item-totals/sum-days';
 import { catchUp } from '../ledger/catch-up';
 import { findFirstMark } from '../ledger/marks';
 import { LedgerPass } from '../ledger/pass';
+import { ReadAhead } from '../ledger/read-ahead';
 import { closePass } from '../ledger/work-ledgers';
 import { DAWN_OF_TIME, loadCounters } from './counters';
-import { recountSome, refileProgress, refileSome } from './refile';
+import { Recounter, refileProgress, refileSome } from './refile';
 
 /** While no request comes, a slice takes many turns, since a commit costs as much as one. */
 const SLICE_MS = 24;
@@ -77,15 +78,24 @@ export function sliceOf(database: Database): () => Promise<boolean> {
   };
 }
 
+/** They read on another thread what the next slices will need. */
+const helpersFor = (database: Database, businessId: string) => ({
+  recounter: new Recounter(database, businessId),
+  readAhead: new ReadAhead(database, businessId),
+});
+
 /**
  * One short transaction: marked records first, then the totals that are to be counted again.
  * What it does and what is left are stored together, so a crash loses at most this slice.
  */
-export async function workSlice(database: Database, businessId: string): Promise<void> {
-  const recount = await database.read(async (db) => {
-    const [mark] = await findFirstMark(db, { businessId });
-    return mark ? undefined : recountSome(givingWayBetweenStatements(db), businessId);
-  });
+export async function workSlice(
+  database: Database,
+  businessId: string,
+  { recounter, readAhead } = helpersFor(database, businessId),
+): Promise<void> {
+  const [mark] = await findFirstMark(database.db, { businessId });
+  if (mark?.itemId) readAhead.follow(mark.itemId, mark.createdAt);
+  const recount = mark ? undefined : await recounter.next();
   await database.write(async (db) => {
     const change = await beginChange(db, businessId);
     const hasTime = sliceOf(database);
@@ -100,9 +110,10 @@ export async function workSlice(database: Database, businessId: string): Promise
 }
 
 async function workToEnd(database: Database, businessId: string): Promise<void> {
+  const helpers = helpersFor(database, businessId);
   while (await isBehind(database.db, businessId)) {
     if (workerOf(database).isStopping) throw new Refusal('storage_unavailable');
-    await workSlice(database, businessId);
+    await workSlice(database, businessId, helpers);
     await database.pause();
   }
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { joined } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
-import { recountDay, rowsOf, scopeOf } from './recount';
+import { readDay, rowsOf, scopeOf } from './recount';
 import type { Listed, Tally } from './tally';
 
 type Day = { businessId: string; day: LocalDate };
@@ -30,22 +30,32 @@ const FIND_POSTINGS = {
   expenses: rowsOf('postings', sql`"type" = 'expense'`),
 };
 
-/** A day's recount less its stored totals: empty where the two agree. */
-export async function lackingOn(
+/** Reads what gives a day's recount less its stored totals: empty where the two agree. */
+export async function readLacking(
   db: Db,
   business: Business,
   day: LocalDate,
   listed: Listed = 'all',
-): Promise<Tally> {
-  const tally = await recountDay(db, business, day, { listed });
+): Promise<() => Tally> {
   const scope = { ...scopeOf(business, day), day };
-  for (const row of await findDayTotals(db, scope)) {
-    tally.addTotal({ day, account: row.account, topic: row.topic }, joined(row), -1);
-  }
-  for (const { memberId, method, ...texts } of await findTakings(db, scope)) {
-    const amounts = Object.fromEntries(TAKINGS_AMOUNTS.map((name) => [name, BigInt(texts[name])]));
-    tally.addTakings({ day, memberId, method }, amounts as Record<TakingsAmount, bigint>, -1);
-  }
-  for (const row of await FIND_POSTINGS[listed](db, scope)) tally.addPosting(row, row.amount, -1);
-  return tally;
+  const [recount, totals, takings, postings] = await Promise.all([
+    readDay(db, business, day, { listed }),
+    findDayTotals(db, scope),
+    findTakings(db, scope),
+    FIND_POSTINGS[listed](db, scope),
+  ]);
+  return () => {
+    const tally = recount();
+    for (const row of totals) {
+      tally.addTotal({ day, account: row.account, topic: row.topic }, joined(row), -1);
+    }
+    for (const { memberId, method, ...texts } of takings) {
+      const amounts = Object.fromEntries(
+        TAKINGS_AMOUNTS.map((name) => [name, BigInt(texts[name])]),
+      );
+      tally.addTakings({ day, memberId, method }, amounts as Record<TakingsAmount, bigint>, -1);
+    }
+    for (const row of postings) tally.addPosting(row, row.amount, -1);
+    return tally;
+  };
 }

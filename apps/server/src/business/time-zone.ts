@@ -7,15 +7,16 @@ import {
   type LocalDate,
 } from '@cashier/core';
 import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
+import { utcDayStart } from '../item-totals/utc-spans';
 
 /** Asking `Intl` is slow. By zone and UTC day; NaN for a day on which the clocks change. */
 const offsetsOfDays = new LRUCache<string, number>({ max: 5000 });
 
 export function utcOffsetAt(instant: number, timeZone: string): number {
   const offsetAt = (at: number): number => tzOffset(timeZone, new Date(at));
-  const start = Math.floor(instant / millisecondsInDay) * millisecondsInDay;
+  const start = utcDayStart(instant);
   const key = `${timeZone} ${start}`;
   let offset = offsetsOfDays.get(key);
   if (offset === undefined) {
@@ -30,8 +31,13 @@ export function wallClockIn(instant: number, timeZone: string): string {
   return wallClockAt(instant, utcOffsetAt(instant, timeZone));
 }
 
+/** Writing a date is slow too, and records come day by day. */
+let latestDay = { midnight: NaN, date: '' };
+
 export function dayAt(instant: number, timeZone: string): LocalDate {
-  return localDateAt(instant, utcOffsetAt(instant, timeZone));
+  const midnight = utcDayStart(instant + utcOffsetAt(instant, timeZone) * millisecondsInMinute);
+  if (midnight !== latestDay.midnight) latestDay = { midnight, date: localDateAt(midnight, 0) };
+  return latestDay.date;
 }
 
 export function dayStart(date: LocalDate, timeZone: string): number {

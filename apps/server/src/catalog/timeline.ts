@@ -14,7 +14,6 @@ import { DAWN_OF_TIME } from '../books/counters';
 import type { Db } from '../db/database';
 import { preparedIn } from '../db/prepared';
 import { FIRST_MOMENT, LAST_MOMENT } from '../ledger/moments';
-import { findLevels } from '../stock/move-store';
 import type { StockLevelRow } from '../stock/tables';
 import type { ItemType } from './tables';
 
@@ -27,12 +26,17 @@ export interface LoadedItem {
   level: StockLevelRow | undefined;
 }
 
+/** A bundle has no level, and so nulls in those columns. */
 const findItems = preparedIn((db, ids: string[], p: { businessId: string }) =>
   db
     .selectFrom('items')
-    .select(['id', 'kind', 'name', 'fields', 'costedFrom', 'wasSold'])
-    .where('businessId', '=', p.businessId)
-    .where('id', 'in', ids),
+    .leftJoin('stockLevels as level', (join) =>
+      join.onRef('level.businessId', '=', 'items.businessId').onRef('level.id', '=', 'items.id'),
+    )
+    .selectAll('level')
+    .select(['items.id as itemId', 'kind', 'name', 'fields', 'costedFrom', 'wasSold'])
+    .where('items.businessId', '=', p.businessId)
+    .where('items.id', 'in', ids),
 );
 
 const findVersions = preparedIn((db, ids: string[], p: { businessId: string }) =>
@@ -99,13 +103,12 @@ export class CatalogTimeline {
     if (wanted.length === 0) return;
     const { db, businessId } = this;
     const rows = await findItems(db, wanted, { businessId });
-    const levels = groupBy(await findLevels(db, wanted, { businessId }), 'id');
     const from = Math.max(this.earliest, DAWN_OF_TIME + 1);
-    const editedSince = rows.filter((row) => row.costedFrom >= from).map(({ id }) => id);
+    const editedSince = rows.filter((row) => row.costedFrom >= from).map((row) => row.itemId);
     const histories = await loadVersions(db, businessId, editedSince);
 
     const parts = new Set<string>();
-    for (const { id, kind, name, fields, wasSold } of rows) {
+    for (const { itemId: id, kind, name, fields, wasSold, costedFrom: _, ...level } of rows) {
       const versions = histories.get(id) ?? [
         { ...FIRST_MOMENT, makeup: JSON.parse(fields) as ItemMakeup },
       ];
@@ -114,7 +117,7 @@ export class CatalogTimeline {
         name,
         wasSold: wasSold === 1,
         versions,
-        level: levels.get(id)?.[0],
+        level: level.id === null ? undefined : (level as StockLevelRow),
       });
       for (const { makeup } of versions) for (const part of partsOf(makeup)) parts.add(part);
     }

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Business } from '@cashier/core';
 import { toBusiness } from '../business/records';
 import type { Db } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepared, preparedIn } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import type { ChangeTables } from './tables';
 
@@ -20,12 +20,12 @@ const insertMark = prepared((db, { businessId, changeSeq, mark }: ChangeTables['
   db.insertInto('changeMarks').values({ businessId, changeSeq, mark }),
 );
 
-const selectMark = prepared((db, key: { businessId: string; changeSeq: number }) =>
+const selectMarks = preparedIn((db, changes: number[], p: { businessId: string }) =>
   db
     .selectFrom('changeMarks')
-    .select('mark')
-    .where('businessId', '=', key.businessId)
-    .where('changeSeq', '=', key.changeSeq),
+    .select(['changeSeq', 'mark'])
+    .where('businessId', '=', p.businessId)
+    .where('changeSeq', 'in', changes),
 );
 
 export interface Change {
@@ -49,10 +49,11 @@ export async function beginChange(
   return { business: toBusiness(row), changeSeq, lastOrder: row.lastOrder ?? 0 };
 }
 
-export async function markOf(
+export async function marksOf(
   db: Db,
   businessId: string,
-  changeSeq: number,
-): Promise<number | undefined> {
-  return (await selectMark(db, { businessId, changeSeq }))[0]?.mark;
+  changes: readonly number[],
+): Promise<Map<number, number>> {
+  const rows = await selectMarks(db, changes, { businessId });
+  return new Map(rows.map(({ changeSeq, mark }) => [changeSeq, mark]));
 }

@@ -8,7 +8,8 @@ import { loadOpenChecks } from './open-checks';
 const config = { access: 'seeBooks' } as const;
 
 export function checkRoutes(app: App, { database, clock }: Services): void {
-  const read = bookReader(database);
+  // These go through the whole catalogue, in statements that would hold up a sale.
+  const read = bookReader({ ...database, read: database.readAside });
 
   app.get(
     '/checks',

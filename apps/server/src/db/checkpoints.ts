@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import type Sqlite from 'better-sqlite3';
+import type { SqliteThread } from './sqlite-thread';
 
 /** SQLite's own threshold. */
 const PAGES_TO_COPY = 1000;
@@ -15,14 +14,13 @@ const MOST_PAGES_IN_LOG = 12_000;
  * inside its commit and takes four times as long. A commit is on disk either way.
  */
 export class Checkpoints {
-  private thread: Worker | undefined;
   private copying: Promise<unknown> | undefined;
   private pagesInLog = 0;
   private readonly measureLog: Sqlite.Statement<[], { log: number; checkpointed: number }>;
 
   constructor(
-    private readonly writer: Sqlite.Database,
-    private readonly pragmas: readonly string[],
+    writer: Sqlite.Database,
+    private readonly thread: SqliteThread,
   ) {
     writer.pragma(`wal_autocheckpoint = ${MOST_PAGES_IN_LOG}`);
     this.measureLog = writer.prepare('pragma wal_checkpoint(NOOP)');
@@ -32,31 +30,30 @@ export class Checkpoints {
   startIfDue(): void {
     const { log = 0, checkpointed = 0 } = this.measureLog.get() ?? {};
     this.pagesInLog = log;
-    if (this.copying || log - checkpointed < PAGES_TO_COPY) return;
-    const workerData = { file: this.writer.name, pragmas: this.pragmas };
-    this.thread ??= new Worker(new URL('checkpoint-thread.js', import.meta.url), {
-      workerData,
-      execArgv: [],
-    });
-    this.thread.postMessage('copy');
-    this.copying = once(this.thread, 'message')
-      // A full disk ends the thread. The log keeps everything, and the next commit tries again.
-      .catch(() => (this.thread = undefined))
-      .finally(() => (this.copying = undefined));
+    if (log - checkpointed >= PAGES_TO_COPY) void this.copy();
   }
 
-  /** For a writer that can wait, so that no sale finds the log at its full length. */
-  async letLogRestart(): Promise<void> {
-    if (this.pagesInLog > MOST_PAGES_IN_LOG / 3) await this.copying;
+  /**
+   * For a writer that can wait, so that no sale finds the log at its full length. What its own
+   * snapshot still reads cannot be copied.
+   */
+  async letLogRestart(snapshot: Promise<unknown>): Promise<void> {
+    if (this.pagesInLog <= MOST_PAGES_IN_LOG / 3) return;
+    await Promise.all([snapshot, this.copying]);
+    await this.copy();
   }
 
   /** Ends the thread once it has finished. The next checkpoint starts another. */
   async stop(): Promise<void> {
     await this.copying;
-    const { thread } = this;
-    if (!thread) return;
-    this.thread = undefined;
-    thread.postMessage('close');
-    await once(thread, 'exit');
+    await this.thread.stop();
+  }
+
+  /** On a full disk the log keeps everything, and the next commit tries again. */
+  private copy(): Promise<unknown> {
+    const once = (): Promise<unknown> => this.thread.run('pragma wal_checkpoint(PASSIVE)');
+    // The few pages that are written during the first would keep the log from starting again.
+    this.copying ??= Promise.allSettled([once(), once()]).finally(() => (this.copying = undefined));
+    return this.copying;
   }
 }

@@ -11,11 +11,17 @@ export interface Database {
   readonly db: Db;
   /** Every query of `work` sees one snapshot. It may take long, and holds up no writer. */
   read<T>(work: Work<T>): Promise<T>;
+  /** As `read`, for long statements. SQLite runs them on another thread, one snapshot at a time. */
+  readAside<T>(work: Work<T>): Promise<T>;
+  /** As `read`, for work that never gives way. It may hold up the writers. */
+  readBriefly<T>(work: Work<T>): Promise<T>;
   /**
    * One transaction, which is on disk when this resolves. `isSmall` says that what it changes
    * fits in memory, where SQLite can undo it faster.
    */
   write<T>(work: Work<T>, isSmall?: boolean): Promise<T>;
+  /** As a small `write`, but it may share its commit with others, and then may have to run twice. */
+  writeWithOthers<T>(work: Work<T>): Promise<T>;
   /** Long work waits for this between two writes, so that requests get their turn. */
   pause(): Promise<void>;
   /** Rewrites the files so that deleted rows cannot be read from them. Throws if they are busy. */
@@ -39,8 +45,4 @@ export async function transactOn<T>(held: Db, begin: string, work: Work<T>): Pro
     await execute(held, 'rollback').catch(() => undefined);
     throw error;
   }
-}
-
-export function transact<T>(pool: Db, begin: string, work: Work<T>): Promise<T> {
-  return pool.connection().execute((held) => transactOn(held, begin, work));
 }

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import { execute, transact, type Database, type Db } from './database';
+import { execute, transactOn, type Database, type Db, type Work } from './database';
 
 const CONNECTIONS_PER_POOL = 10;
 const CONNECT_TIMEOUT_MS = 15_000;
@@ -60,15 +60,25 @@ async function scrub(db: Db): Promise<void> {
   }
 }
 
+function transactionsOn(pool: Db, begin: string): <T>(work: Work<T>) => Promise<T> {
+  return (work) => pool.connection().execute((held) => transactOn(held, begin, work));
+}
+
 /** Snapshots have a pool of their own, so that slow downloads cannot starve the tills. */
 export function openPostgres(url: string): Database {
   const db = openPool(url);
   const readers = openPool(url);
+  const read = transactionsOn(readers, 'begin isolation level repeatable read read only');
+  const write = transactionsOn(db, 'begin isolation level read committed');
   return {
     engine: 'postgres',
     db,
-    read: (work) => transact(readers, 'begin isolation level repeatable read read only', work),
-    write: (work) => transact(db, 'begin isolation level read committed', work),
+    read,
+    readAside: read,
+    readBriefly: read,
+    write,
+    // PostgreSQL joins the commits of its connections by itself.
+    writeWithOthers: write,
     // Every query has let other requests in.
     pause: async () => undefined,
     scrub: () => db.connection().execute(scrub),

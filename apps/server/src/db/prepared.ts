@@ -6,6 +6,7 @@ import type {
   Insertable,
 } from 'kysely';
 import type { Db } from './database';
+import { shortcutOf } from './shortcuts';
 import type { Tables } from './tables';
 
 // Building a query costs Kysely more than running it costs SQLite, so hot ones are built once.
@@ -39,6 +40,8 @@ function compiledOnce<Row>(build: (db: Db, size: number) => Compilable<Row>): Ru
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? (sources[value.source] as Record<string, unknown>)[value.key] : value,
     );
+    const shortcut = shortcutOf(db);
+    if (shortcut) return shortcut(query.sql, parameters) as Row[];
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

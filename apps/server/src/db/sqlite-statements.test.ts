@@ -5,7 +5,7 @@ import { execute } from './database';
 import { withCachedStatements } from './sqlite-statements';
 
 test('a cached statement follows a change of its table', async () => {
-  const db = withCachedStatements(new Sqlite(':memory:'));
+  const { db } = withCachedStatements(new Sqlite(':memory:'));
   const rows = async () => (await sql`select * from shelf`.execute(db)).rows;
   await execute(db, "create table shelf as select 'Gula' as name, 2 as qty");
   expect(await rows()).toEqual([{ name: 'Gula', qty: 2 }]);

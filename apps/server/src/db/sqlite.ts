@@ -1,12 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Checkpoints } from './checkpoints';
-import { execute, transact, transactOn, type Database, type Db, type Work } from './database';
-import { withCachedStatements } from './sqlite-statements';
+import { execute, transactOn, type Database, type Work } from './database';
+import { SharedCommits } from './shared-commits';
+import { withShortcut } from './shortcuts';
+import { queriesOn, SqliteThread } from './sqlite-thread';
+import { withCachedStatements, type Connection } from './sqlite-statements';
 
 const IDLE_READERS = 2;
-const READER_CACHE_KIB = 8192;
-const WRITER_CACHE_KIB = 24_576;
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -20,34 +21,45 @@ const PRAGMAS = [
   `journal_size_limit = ${64 * 1024 * 1024}`,
 ];
 
-function connect(file: string, cacheKib: number): Sqlite.Database {
+// A negative size is in KiB.
+const WRITER_PRAGMAS = [...PRAGMAS, 'cache_size = -24576'];
+const READER_PRAGMAS = [...PRAGMAS, 'cache_size = -8192', 'query_only = ON'];
+
+function connect(file: string, pragmas: readonly string[]): Sqlite.Database {
   const connection = new Sqlite(file);
-  for (const pragma of [...PRAGMAS, `cache_size = -${cacheKib}`]) connection.pragma(pragma);
+  for (const pragma of pragmas) connection.pragma(pragma);
   return connection;
+}
+
+function snapshotOn<T>({ db, shortcut }: Connection, work: Work<T>): Promise<T> {
+  return db.connection().execute((held) => transactOn(withShortcut(held, shortcut), 'begin', work));
 }
 
 /** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
 export function openSqlite(file: string): Database {
-  const writer = connect(file, WRITER_CACHE_KIB);
-  const checkpoints = new Checkpoints(writer, PRAGMAS);
-  const db = withCachedStatements(writer);
-  const idleReaders: Db[] = [];
+  const writer = connect(file, WRITER_PRAGMAS);
+  const checkpoints = new Checkpoints(writer, new SqliteThread(file, PRAGMAS));
+  const { db, shortcut } = withCachedStatements(writer);
+  const idleReaders: Connection[] = [];
+  const readingThread = new SqliteThread(file, READER_PRAGMAS);
+  const aside = queriesOn(readingThread);
+  let latestAside: Promise<unknown> = Promise.resolve();
   let tempStore: 'FILE' | 'MEMORY' = 'FILE';
 
-  function openReader(): Db {
-    const reader = connect(file, READER_CACHE_KIB);
-    reader.pragma('query_only = ON');
-    return withCachedStatements(reader);
-  }
-
   async function read<T>(work: Work<T>): Promise<T> {
-    const reader = idleReaders.pop() ?? openReader();
+    const reader = idleReaders.pop() ?? withCachedStatements(connect(file, READER_PRAGMAS));
     try {
-      return await transact(reader, 'begin', work);
+      return await snapshotOn(reader, work);
     } finally {
       if (writer.open && idleReaders.length < IDLE_READERS) idleReaders.push(reader);
-      else await reader.destroy();
+      else await reader.db.destroy();
     }
+  }
+
+  function readAside<T>(work: Work<T>): Promise<T> {
+    const result = latestAside.then(() => transactOn(aside, 'begin', work));
+    latestAside = result.catch(() => undefined);
+    return result;
   }
 
   /** SQLite copies the pages that it may have to put back, to a temporary file unless told so. */
@@ -58,10 +70,18 @@ export function openSqlite(file: string): Database {
   function write<T>(work: Work<T>, isSmall = false): Promise<T> {
     return db.connection().execute(async (held) => {
       keepCopiesIn(isSmall ? 'MEMORY' : 'FILE');
-      const result = await transactOn(held, 'begin immediate', work);
+      const result = await transactOn(withShortcut(held, shortcut), 'begin immediate', work);
       checkpoints.startIfDue();
       return result;
     });
+  }
+
+  const shared = new SharedCommits((work) => write(work, true));
+
+  async function pause(): Promise<void> {
+    // SQLite answers without ever waiting, so nothing else would run.
+    await Promise.all([setImmediate(), checkpoints.letLogRestart(latestAside)]);
+    await shared.settled();
   }
 
   function scrub(): Promise<void> {
@@ -75,7 +95,9 @@ export function openSqlite(file: string): Database {
   }
 
   async function close(): Promise<void> {
-    await Promise.all(idleReaders.splice(0).map((reader) => reader.destroy()));
+    await Promise.all(idleReaders.splice(0).map((reader) => reader.db.destroy()));
+    await Promise.all([shared.settled(), latestAside]);
+    await readingThread.stop();
     // Waits for a transaction that is under way.
     await db.connection().execute(async () => {
       await checkpoints.stop();
@@ -87,9 +109,13 @@ export function openSqlite(file: string): Database {
     engine: 'sqlite',
     db,
     read,
+    readAside,
+    // Every commit empties the other connections' caches.
+    readBriefly: (work) => snapshotOn({ db, shortcut }, work),
     write,
-    // SQLite answers without ever waiting, so nothing else would run.
-    pause: async () => void (await Promise.all([setImmediate(), checkpoints.letLogRestart()])),
+    // A handle for each, since a push's share of rework is counted by its handle.
+    writeWithOthers: (work) => shared.write((held) => work(withShortcut(held, shortcut))),
+    pause,
     scrub,
     close,
   };

@@ -9,14 +9,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { findSession, placeSession } from '../auth/sessions';
 import { readToken } from '../auth/tokens';
-import {
-  findBusiness,
-  findMember,
-  findMemberOfUser,
-  toBusiness,
-  toMember,
-} from '../business/records';
-import type { MemberRow } from '../business/tables';
+import { findMember, toMember } from '../business/records';
 import type { Db } from '../db/database';
 import { Refusal } from './refusal';
 import type { App, Services } from './services';
@@ -49,17 +42,14 @@ export function deviceIdOf(request: FastifyRequest): string | undefined {
   return header ? idField.safeParse(header).data : undefined;
 }
 
-function activeMember(row: MemberRow | undefined): Member {
-  if (!row?.active) throw new Refusal('forbidden');
-  return toMember(row);
-}
-
 /**
  * The caller as they stand now, for a transaction that must agree with its records. One who was
  * admitted with a till's rights gains no more by it.
  */
 export async function rereadMember(db: Db, admitted: Member): Promise<Member> {
-  const member = activeMember(await findMember(db, admitted.businessId, admitted.id));
+  const row = await findMember(db, admitted.businessId, admitted.id);
+  if (!row?.active) throw new Refusal('forbidden');
+  const member = toMember(row);
   return admitted.role === TILL_ROLE ? { ...member, role: TILL_ROLE } : member;
 }
 
@@ -74,7 +64,7 @@ async function admit(
   const claims = bearer && readToken(request.server.jwt, bearer, 'access', clock());
   const session = claims && (await findSession(db, claims.sid));
   if (!claims || !session) throw new Refusal('unauthorized');
-  const { userId } = session;
+  const { userId, membership } = session;
   const newDeviceId = session.deviceId ? undefined : deviceIdOf(request);
   if (newDeviceId) {
     // A full disk must not stop a device from reading.
@@ -86,19 +76,19 @@ async function admit(
   if (access === 'user' && !claims.isTill) return;
   if (access === 'user') throw new Refusal('forbidden');
 
-  const member = activeMember(await findMemberOfUser(db, userId));
+  if (!membership?.member.active) throw new Refusal('forbidden');
+  const { member, business } = membership;
   if (claims.isTill) member.role = TILL_ROLE;
   // A token outlives a move to another business, which must not get the old one's outbox.
   if ((request.headers['x-member-id'] ?? member.id) !== member.id) throw new Refusal('forbidden');
-  const business = await findBusiness(db, member.businessId);
-  if (!business || !access || (access !== 'member' && !can(member.role, access))) {
+  if (!access || (access !== 'member' && !can(member.role, access))) {
     throw new Refusal('forbidden');
   }
   const writes = request.method !== 'GET' && request.method !== 'HEAD';
   if (writes && !whileReadOnly && business.deletionRequestedAt !== null) {
     throw new Refusal('read_only');
   }
-  request.caller.membership = { business: toBusiness(business), member };
+  request.caller.membership = membership;
 }
 
 /** Checks the caller before any body is read. A route that names no `access` admits no one. */

@@ -45,13 +45,12 @@ export class ItemSums {
   toBlock(): Uint8Array {
     const sold = this.soldNumbers();
     const entries = new Float64Array(sold.length * BLOCK_ENTRY);
-    sold.forEach((number, entry) => {
-      entries[entry * BLOCK_ENTRY] = number;
-      entries.set(
-        this.sums.subarray(number * AMOUNTS, (number + 1) * AMOUNTS),
-        entry * BLOCK_ENTRY + 1,
-      );
-    });
+    let end = 0;
+    for (const number of sold) {
+      entries[end++] = number;
+      for (let index = 0; index < AMOUNTS; index++)
+        entries[end++] = this.sums[number * AMOUNTS + index] ?? 0;
+    }
     return Buffer.from(entries.buffer);
   }
 
@@ -70,10 +69,13 @@ export class ItemSums {
   }
 
   private soldNumbers(): number[] {
+    const { sums } = this;
     const sold: number[] = [];
-    for (let at = 0; at < this.sums.length; at++) {
+    for (let at = 0; at < sums.length; at++) {
+      if (sums[at] === 0) continue;
       const number = Math.floor(at / AMOUNTS);
-      if (this.sums[at] !== 0 && sold.at(-1) !== number) sold.push(number);
+      sold.push(number);
+      at = (number + 1) * AMOUNTS - 1;
     }
     return sold;
   }

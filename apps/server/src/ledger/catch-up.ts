@@ -1,5 +1,6 @@
 import { compareMoments, type Moment } from '@cashier/core';
 import { markRefunds } from '../refunds/mark-refunds';
+import { carryThroughSale } from '../sales/carry-through-sale';
 import { resetLevels } from './levels';
 import { FIRST_MOMENT, LAST_MOMENT } from './moments';
 import type { LedgerPass } from './pass';
@@ -16,8 +17,10 @@ async function workMarked(pass: LedgerPass, at: Moment): Promise<void> {
   const marks = await pass.marks.take(at);
   if (compareMoments(at, FIRST_MOMENT) === 0) await resetLevels(pass);
   const isOnlyLedgers = marks.every(({ scope }) => scope === 'ledger');
-  const changed = isOnlyLedgers ? new Set(marks.map(({ itemId }) => itemId)) : undefined;
-  const sale = await workRecordAt(pass, at, changed);
+  const changed = new Set(marks.map(({ itemId }) => itemId));
+  if (isOnlyLedgers && (await carryThroughSale(pass, at, changed))) return;
+  await pass.flushed();
+  const sale = await workRecordAt(pass, at);
   if (sale) await markRefunds(pass, sale, at);
   await pass.flushed();
   for (const mark of marks) {
@@ -39,7 +42,6 @@ export async function catchUp(
     for (let at; (at = await pass.marks.first()) && compareMoments(at, until) < 0;) {
       if (!(await mayGoOn())) break;
       pass.catalog.reachBack();
-      await pass.flushed();
       await workMarked(pass, at);
     }
   });

@@ -33,7 +33,7 @@ const findNextLine = prepared((db, at: At & { productId: string }) =>
 );
 
 export const findFirstMark = prepared((db, p: { businessId: string }) =>
-  firstRow(db, 'reworkMarks').where('businessId', '=', p.businessId),
+  firstRow(db, 'reworkMarks').select('itemId').where('businessId', '=', p.businessId),
 );
 
 const deleteMarks = prepared((db, at: At) =>

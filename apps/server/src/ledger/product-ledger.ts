@@ -1,10 +1,10 @@
 import { compareMoments, EMPTY_STOCK, type Moment, type StockState } from '@cashier/core';
 import type { Db } from '../db/database';
-import { findMoveBefore, findNextMove } from '../stock/move-store';
+import { findMoveBefore, findNextMove, findNextMoves, MOVES_AT_A_TIME } from '../stock/move-store';
 import { stateColumns, stateOf } from '../stock/stock-state';
-import type { StockLevelRow } from '../stock/tables';
+import type { StockLevelRow, StockMoveRow } from '../stock/tables';
 import type { Standing } from './ledgers';
-import { FIRST_MOMENT, momentOf } from './moments';
+import { FIRST_MOMENT, justBefore, momentOf } from './moments';
 
 /**
  * A place in one product's ledger. It starts at the end, which is where nearly every sale goes,
@@ -19,6 +19,8 @@ export class ProductLedger {
   private next: Moment | null | undefined = null;
   /** While `next` is unknown: no move stands between `standing` and this. */
   private clearTo = FIRST_MOMENT;
+  /** The stored moves from `next` on, where they were read ahead, and whether they are the last. */
+  private ahead: { moves: StockMoveRow[]; areLast: boolean } | undefined;
 
   /** `flushed` gives the database once it has every move that was put. */
   constructor(
@@ -42,10 +44,22 @@ export class ProductLedger {
   /** As `before`, but trusting nothing except the stored moves. */
   async read(at: Moment): Promise<Standing> {
     const [move] = await findMoveBefore(await this.flushed(), this.keyAt(at));
-    this.next = undefined;
+    this.next = this.ahead = undefined;
     this.clearTo = at;
     const state = move ? stateOf(move) : EMPTY_STOCK;
     return (this.standing = { state, lastMove: move ? momentOf(move) : null });
+  }
+
+  /** The stored move at a moment. Those after it are read too, since a change mostly runs on. */
+  async moveAt(at: Moment): Promise<StockMoveRow | undefined> {
+    await this.before(at);
+    if (!this.ahead?.moves[0]) {
+      const moves = await findNextMoves(await this.flushed(), this.keyAt(justBefore(at)));
+      this.ahead = { moves, areLast: moves.length < MOVES_AT_A_TIME };
+      this.next = moves[0] ?? null;
+    }
+    const [move] = this.ahead.moves;
+    return move && compareMoments(move, at) === 0 ? move : undefined;
   }
 
   /**
@@ -57,7 +71,10 @@ export class ProductLedger {
     after: StockState | undefined,
     isChanged: boolean,
   ): Promise<Moment | null> {
-    if (this.next && compareMoments(this.next, at) <= 0) this.next = undefined;
+    if (this.next && compareMoments(this.next, at) <= 0) {
+      this.ahead?.moves.shift();
+      this.next = this.ahead?.moves[0] ?? (this.ahead?.areLast ? null : undefined);
+    }
     if (this.next === undefined && isChanged) {
       this.next = (await findNextMove(await this.flushed(), this.keyAt(at)))[0] ?? null;
     }

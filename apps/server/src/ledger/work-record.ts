@@ -3,21 +3,17 @@ import { findRefundAt } from '../refunds/refund-store';
 import { workRefund } from '../refunds/work-refund';
 import { findSaleAt } from '../sales/sale-costs';
 import type { SaleRow } from '../sales/tables';
-import { carryQuantities, workSale } from '../sales/work-sale';
+import { workSale } from '../sales/work-sale';
 import { findMovesAt } from '../stock/move-store';
 import { findRecordAt } from '../stock/record-store';
 import { workStockRecord } from '../stock/work-stock-record';
 import type { Ledgers } from './ledgers';
 import { withoutEffect } from './place-moves';
 
-/**
- * Works whatever stands at a moment again from its facts, and answers it if it is a sale.
- * With `changed`, nothing that it depends on is different but these products' earlier moves.
- */
+/** Works whatever stands at a moment again from its facts, and answers it if it is a sale. */
 export async function workRecordAt(
   ledgers: Ledgers,
   { createdAt, arrival }: Moment,
-  changed?: ReadonlySet<string>,
 ): Promise<SaleRow | undefined> {
   const { db, businessId, catalog } = ledgers;
   const at = { businessId, createdAt, arrival };
@@ -32,12 +28,9 @@ export async function workRecordAt(
     }
     return undefined;
   }
-  const carried =
-    changed && first?.type === 'sale' && moves.filter((move) => changed.has(move.productId));
-  if (carried && (await carryQuantities(ledgers, carried))) return undefined;
   const [sale] = !first || first.type === 'sale' ? await findSaleAt(db, at) : [];
   if (sale) {
-    await workSale(ledgers, sale, moves, changed);
+    await workSale(ledgers, sale, moves);
     return sale;
   }
   await catalog.load(productIds);

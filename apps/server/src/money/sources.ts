@@ -89,8 +89,9 @@ const contacts: PullSource<'contacts'> = async (window) => {
 /** They are few, so all go with any change, and a sale has no row of theirs to stamp. */
 const balances: PullSource<'balances'> = async ({ db, business, lastChanges }) => {
   const businessId = business.id;
-  const saved = await loadNames(db, businessId, 'moneyAccounts');
-  const places = [...new Set([...STANDARD_ACCOUNTS, ...saved.keys(), 'tax'])];
+  const hasSaved = (lastChanges?.moneyAccounts ?? null) !== null;
+  const saved = hasSaved ? (await loadNames(db, businessId, 'moneyAccounts')).keys() : [];
+  const places = [...new Set([...STANDARD_ACCOUNTS, ...saved, 'tax'])];
   const amounts = await lifetimeBalances(db, businessId, places.flatMap(accountsOf));
   const records: PlaceBalance[] = [];
   for (const id of places) {

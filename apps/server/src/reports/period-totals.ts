@@ -16,7 +16,7 @@ import {
 import { sql } from 'kysely';
 import { balanceOf } from '../books/balances';
 import { dailySumsOf, loadCovered, loadTotals, postedTotals } from '../books/read-totals';
-import { recountDay } from '../books/recount';
+import { readDay } from '../books/recount';
 import { instantOn, wallClockIn } from '../business/time-zone';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -79,7 +79,8 @@ export async function loadPreviousProfit(
   }
   const until = instantOn(lastDay, time, business.timeZone) + (now % 1000);
   const earlier = { from: whole.from, to: shiftDate(lastDay, -1) };
-  const counted = (await recountDay(db, business, lastDay, { end: until + 1 })).totals.rows();
+  const recount = await readDay(db, business, lastDay, { end: until + 1 });
+  const counted = recount().totals.rows();
   const last = counted.map((row) => ({ ...row, amount: sumFigures(Number(row.amount)) }));
   const totals = [
     ...(await postedTotals(db, business.id, earlier, 'whole')),

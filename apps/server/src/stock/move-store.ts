@@ -33,6 +33,16 @@ export const findNextMove = prepared((db, at: At & Product) =>
   movesOf(db, at, 'asc').where(standing('>', at)).limit(ONE),
 );
 
+export const MOVES_AT_A_TIME = 32;
+
+export const findNextMoves = prepared((db, at: At & Product) =>
+  movesOf(db, at, 'asc')
+    .clearSelect()
+    .selectAll()
+    .where(standing('>', at))
+    .limit(sql.lit(MOVES_AT_A_TIME)),
+);
+
 export const findFirstPricedDelivery = prepared((db, p: Product) =>
   standingMovesOf(db, p, 'stock_in', 'asc')
     .select(['qty', 'unitCost', 'totalCost'])

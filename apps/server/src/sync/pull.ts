@@ -22,7 +22,7 @@ import { toIso } from '../db/values';
 import { rereadMember } from '../http/access';
 import { encodeCursor, readCursor } from '../http/cursor';
 import { Refusal } from '../http/refusal';
-import { markOf } from '../changes/change-counter';
+import { marksOf } from '../changes/change-counter';
 import { findLastChanges } from '../changes/last-changes';
 import type { Position, PullWindow } from '../changes/pull-source';
 import { acceptedAmong } from './accepted-items';
@@ -55,15 +55,9 @@ function viewerOf({ id, role }: Member, timeZone: string): string {
 }
 
 /** A cursor holds only for its viewer, in the history that it came from, and by a right clock. */
-async function validCursor(
-  db: Db,
-  businessId: string,
-  { viewer, today }: { viewer: string; today: string },
-  text: string,
-): Promise<Cursor | undefined> {
-  const cursor = readCursor(cursorSchema, text);
-  if (cursor?.viewer !== viewer || (cursor.day ?? today) > today) return undefined;
-  return cursor.mark === (await markOf(db, businessId, cursor.upTo)) ? cursor : undefined;
+function holds(cursor: Cursor, viewer: string, today: string, marks: Map<number, number>): boolean {
+  const isOurs = cursor.viewer === viewer && cursor.mark === marks.get(cursor.upTo);
+  return isOurs && (cursor.day ?? today) <= today;
 }
 
 async function readPage(
@@ -113,16 +107,16 @@ export async function pull(
 
   const viewer = viewerOf(member, row.timeZone);
   const today = dayAt(now, row.timeZone);
-  const cursor = sentCursor
-    ? await validCursor(db, row.id, { viewer, today }, sentCursor)
-    : undefined;
+  const claimed = sentCursor ? readCursor(cursorSchema, sentCursor) : undefined;
+  const marks = await marksOf(db, row.id, [row.changeSeq, claimed?.upTo ?? row.changeSeq]);
+  const cursor = claimed && holds(claimed, viewer, today, marks) ? claimed : undefined;
   const since = cursor?.round?.since ?? cursor?.upTo ?? 0;
   const upTo = cursor?.round ? cursor.upTo : row.changeSeq;
   const window = { db, business: toBusiness(row), member, now, since, upTo };
   const { changes, after } = await readPage(window, cursor?.round?.after);
 
   const round = Object.keys(after).length > 0 ? { since, after } : undefined;
-  const mark = upTo === cursor?.upTo ? cursor.mark : await markOf(db, row.id, upTo);
+  const mark = marks.get(upTo);
   const hasMore = round !== undefined || upTo < row.changeSeq;
   const arrived = await acceptedAmong(db, row.id, hasMore ? [] : unsent);
   const confirmed = await acceptedAmong(db, row.id, hasMore ? [] : sent);

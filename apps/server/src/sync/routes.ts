@@ -11,6 +11,7 @@ import {
 } from '@cashier/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { Db } from '../db/database';
 import { isOutage } from '../db/outage';
 import { toIso } from '../db/values';
 import { noteSync } from '../devices/devices';
@@ -36,7 +37,7 @@ export function syncRoutes(app: App, services: Services): void {
         request.log.warn({ err }, "A device's sync time was not stored."),
       );
     }
-    return database.read((db) => pull(db, member, asked, clock()));
+    return database.readBriefly((db) => pull(db, member, asked, clock()));
   }
 
   app.post(
@@ -59,21 +60,19 @@ export function syncRoutes(app: App, services: Services): void {
       const sender = senderOf(request);
       const { businessId } = sender.caller;
       const deviceId = deviceIdOf(request);
-      const isOnlySales = items.every(({ kind }) => kind === 'sale.create');
-      const store = (expectsNoRefusal: boolean): Promise<PushReply> =>
-        database.write(async (db) => {
-          const { results, appliedKinds } = await applyPush(db, sender, items, expectsNoRefusal);
-          const sold = appliedKinds.has('sale.create');
-          if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
-          return { results };
-        }, isOnlySales);
-      if (!isOnlySales) return store(false);
+      async function store(db: Db, expectsNoRefusal = false): Promise<PushReply> {
+        const { results, appliedKinds } = await applyPush(db, sender, items, expectsNoRefusal);
+        const sold = appliedKinds.has('sale.create');
+        if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
+        return { results };
+      }
+      if (items.some(({ kind }) => kind !== 'sale.create')) return database.write(store);
       // A sale is hardly ever refused, and a savepoint copies every page that it changes.
       try {
-        return await store(true);
+        return await database.writeWithOthers((db) => store(db, true));
       } catch (error) {
         if (isOutage(error)) throw error;
-        return store(false);
+        return database.write(store, true);
       }
     },
   );
