@@ -25,6 +25,7 @@ export class MemoryServer extends TestServer {
     this.database = {
       engine: 'sqlite',
       db,
+      lookUp: (work) => work(db),
       read: inTransaction,
       readAside: inTransaction,
       readBriefly: inTransaction,

@@ -1,5 +1,6 @@
 import {
   CONTACT_KINDS,
+  familyOf,
   sumFigures,
   type Account,
   type Balance,
@@ -15,6 +16,9 @@ import { prepared, preparedIn } from '../db/prepared';
 // grow with the history before that date.
 
 type OnDate = { businessId: string; on: LocalDate };
+
+/** Customers' debts are most of the daily totals. As it is written here, an index leaves them out. */
+export const NO_CUSTOMER = sql<boolean>`substr("account", 1, 9) <> 'customer:'`;
 
 const upTo = ({ businessId, on }: OnDate, condition: RawBuilder<boolean>) =>
   sql<{ account: Account }>`(
@@ -46,9 +50,15 @@ const FINDERS = { each: prepared(byAccount), pooled: prepared(pooled) };
 
 export type Contacts = keyof typeof FINDERS;
 
-const sumSome = preparedIn((db, accounts: Account[], p: OnDate) =>
-  db.selectFrom(upTo(p, sql`"account" in (${sql.join(accounts)})`)).select(groupTotal.as('amount')),
-);
+const sumWhere = (condition: RawBuilder<boolean>) =>
+  preparedIn((db, accounts: Account[], p: OnDate) =>
+    db
+      .selectFrom(upTo(p, sql`"account" in (${sql.join(accounts)}) and ${condition}`))
+      .select(groupTotal.as('amount')),
+  );
+
+const sumAny = sumWhere(sql`true`);
+const sumButCustomers = sumWhere(NO_CUSTOMER);
 
 /** Every account's postings up to the end of a date. Some are 0. */
 export async function postedBalances(
@@ -66,7 +76,10 @@ export async function balanceOf(
   accounts: readonly Account[],
   on: LocalDate,
 ): Promise<Money> {
-  const parts = await sumSome(db, accounts, { businessId, on });
+  const sum = accounts.some((account) => familyOf(account) === 'customer')
+    ? sumAny
+    : sumButCustomers;
+  const parts = await sum(db, accounts, { businessId, on });
   return sumFigures(...parts.map(({ amount }) => amount));
 }
 

@@ -55,7 +55,7 @@ export async function checkTotals(db: Db, business: Business): Promise<string[]>
   const businessId = business.id;
   const differences = await checkItemTotals(db, businessId);
   for (let day = null; (day = await nextBookedDay(db, business, day));) {
-    const lacking = (await readLacking(db, business, day))();
+    const lacking = await readLacking(db, business, day).then((addUp) => addUp());
     const agree = {
       takings: lacking.takings.rows().length === 0,
       'account totals': lacking.totals.rows().length === 0,

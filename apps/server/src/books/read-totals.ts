@@ -23,7 +23,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { asFigures, groupTotal, rowTotal, totalWhere } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
-import { balanceOf, isInFamily, postedBalances, type Contacts } from './balances';
+import { balanceOf, isInFamily, NO_CUSTOMER, postedBalances, type Contacts } from './balances';
 
 // The books as statements read them: the stored totals, with what expenses cover worked in.
 
@@ -94,9 +94,6 @@ const totalsIn = (db: Db, p: Within) =>
     .where('businessId', '=', p.businessId)
     .where('day', '>=', p.from)
     .where('day', '<=', p.to);
-
-/** Customers' debts are most of the rows. As it is written here, an index leaves them out. */
-const NO_CUSTOMER = sql<boolean>`substr("account", 1, 9) <> 'customer:'`;
 
 const dailyWhere = (condition: RawBuilder<boolean>) =>
   prepared((db, p: Within) =>

@@ -45,6 +45,8 @@ const OTHER_MOVE = sql<boolean>`"type" <> 'sale'
 /** Past this size, the sums of some rows may be inexact, and they are posted one by one. */
 const EXACT_UP_TO = 2 ** 52;
 
+const ROWS_IN_A_TURN = 100;
+
 const floatSumOf = (expression: string) =>
   sql<Money>`sum(cast(${sql.raw(expression)} as double precision))`;
 
@@ -90,7 +92,15 @@ export const rowsOf = <Table extends keyof Tables>(table: Table, condition = sql
 const findPlainSales = rowsOf('sales', PLAIN_SALE);
 const findOtherSales = rowsOf('sales', sql`"payments" is not null`);
 const findMovesOfSales = rowsOf('stockMoves', MOVE_OF_A_SALE);
-const findOtherMoves = rowsOf('stockMoves', OTHER_MOVE);
+/** An import's opening stock is thousands of these on one day. */
+const findOtherMoves = prepared((db, scope: Scope) =>
+  db
+    .selectFrom('stockMoves')
+    .select(['createdAt', 'arrival', 'term', 'refId', 'paidFrom', 'dueDate', 'shiftId'])
+    .select(MOVE_AMOUNTS)
+    .where(isWithin('stockMoves', scope))
+    .where(OTHER_MOVE),
+);
 const findRefunds = rowsOf('refunds');
 const findMoneyMoves = rowsOf('moneyMoves');
 export const findMoneyCounts = rowsOf('moneyCounts');
@@ -103,29 +113,33 @@ const findExpenses = prepared((db, p: { businessId: string; day: LocalDate }) =>
     .unionAll(ours.where('lastPartOn', '>=', p.day).where(sql`"date" || ''`, '<', p.day));
 });
 
+/** Adds up what was read. It awaits `pause` every so many rows. */
+export type AddUp = (pause?: () => Promise<void>) => Promise<Tally>;
+
+/** One for each row. */
 type Poster = (tally: Tally) => void;
 
-async function posterOf<Row>(
-  found: Promise<Row[]>,
+async function postersOf<Row>(
+  rows: Promise<Row[]>,
   post: (tally: Tally, row: Row, sign: 1) => void,
-): Promise<Poster> {
-  const rows = await found;
-  return (tally) => rows.forEach((row) => post(tally, row, 1));
+): Promise<Poster[]> {
+  return (await rows).map((row) => (tally) => post(tally, row, 1));
 }
 
-async function readPlainSales(db: Db, scope: Scope): Promise<Poster | Poster[]> {
+async function readPlainSales(db: Db, scope: Scope): Promise<Poster[]> {
   const [sales, moves] = await Promise.all([sumSales(db, scope), sumMoves(db, scope)]);
   if ([...sales, ...moves].some(({ size }) => size > EXACT_UP_TO)) {
     return [
-      await posterOf(findPlainSales(db, scope), postSale),
-      await posterOf(findMovesOfSales(db, scope), postMove),
+      ...(await postersOf(findPlainSales(db, scope), postSale)),
+      ...(await postersOf(findMovesOfSales(db, scope), postMove)),
     ];
   }
   const standing = { createdAt: scope.start, arrival: 0 };
-  return (tally) => {
+  const postSums: Poster = (tally) => {
     for (const sum of sales) postSale(tally, { ...sum, ...standing }, 1, sum.count);
     for (const sum of moves) postMove(tally, { ...sum, ...standing, term: 'sold' }, 1);
   };
+  return [postSums];
 }
 
 /**
@@ -137,22 +151,25 @@ export async function readDay(
   business: Business,
   day: LocalDate,
   { end = Infinity, listed }: { end?: number; listed?: Listed },
-): Promise<() => Tally> {
+): Promise<AddUp> {
   const whole = scopeOf(business, day);
   const scope = { ...whole, end: Math.min(whole.end, end) };
   const parts = await Promise.all([
     readPlainSales(db, scope),
-    posterOf(findOtherSales(db, scope), postSale),
-    posterOf(findRefunds(db, scope), postRefund),
-    posterOf(findOtherMoves(db, scope), postMove),
-    posterOf(findExpenses(db, { ...scope, day }), postExpense),
-    posterOf(findMoneyMoves(db, scope), postMoneyMove),
-    posterOf(findMoneyCounts(db, scope), postMoneyCount),
-    posterOf(findClosedShifts(db, scope), postShift),
+    postersOf(findOtherSales(db, scope), postSale),
+    postersOf(findRefunds(db, scope), postRefund),
+    postersOf(findOtherMoves(db, scope), postMove),
+    postersOf(findExpenses(db, { ...scope, day }), postExpense),
+    postersOf(findMoneyMoves(db, scope), postMoneyMove),
+    postersOf(findMoneyCounts(db, scope), postMoneyCount),
+    postersOf(findClosedShifts(db, scope), postShift),
   ]);
-  return () => {
+  return async (pause) => {
     const tally = new Tally(business, scope, listed);
-    for (const postTo of parts.flat()) postTo(tally);
+    for (const [index, postTo] of parts.flat().entries()) {
+      if (index % ROWS_IN_A_TURN === 0) await pause?.();
+      postTo(tally);
+    }
     return tally;
   };
 }

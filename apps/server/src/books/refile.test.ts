@@ -4,7 +4,8 @@ import { bookkeeper } from '../testing/bookkeeper';
 import { holdChores, testServer } from '../testing/server';
 import { openShop } from '../testing/shop';
 import { checkBooks } from './check';
-import { recountBooks, recountSome, refileSome } from './refile';
+import { Recounter } from './recounter';
+import { recountBooks, refileSome } from './refile';
 
 /** The 10th in Jakarta, and the 9th in New York. */
 const AT = '2026-01-10T02:00:00Z';
@@ -27,8 +28,8 @@ async function shopInMidRecount() {
   await moveTo('America/New_York');
 
   const { database } = server;
-  const recount = await database.read((db) => recountSome(db, businessId));
-  expect(recount.days[0].lacking().totals.rows()).not.toEqual([]);
+  const recount = await new Recounter(database, businessId).next();
+  expect(recount.days[0].lacking.totals.rows()).not.toEqual([]);
   const store = () =>
     database.write(async (db) =>
       refileSome(db, (await beginChange(db, businessId)).business, recount, async () => true),

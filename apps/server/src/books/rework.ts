@@ -13,10 +13,11 @@ import { LedgerPass } from '../ledger/pass';
 import { ReadAhead } from '../ledger/read-ahead';
 import { closePass } from '../ledger/work-ledgers';
 import { DAWN_OF_TIME, loadCounters } from './counters';
-import { Recounter, refileProgress, refileSome } from './refile';
+import { Recounter } from './recounter';
+import { refileProgress, refileSome } from './refile';
 
 /** While no request comes, a slice takes many turns, since a commit costs as much as one. */
-const SLICE_MS = 24;
+const SLICE_MS = 12;
 /** On PostgreSQL that is only a few records, so a slice lasts longer after this much quiet. */
 const QUIET_MS = 250;
 
@@ -61,9 +62,11 @@ export function makeWay(database: Database): void {
 }
 
 /** Allows one step, and further ones until the slice is over or a request has come. */
-export function sliceOf(database: Database): () => Promise<boolean> {
+export function sliceOf(
+  database: Database,
+  lastRequestAt = workerOf(database).lastRequestAt,
+): () => Promise<boolean> {
   const worker = workerOf(database);
-  const { lastRequestAt } = worker;
   const isLong = database.engine === 'postgres' && performance.now() - lastRequestAt > QUIET_MS;
   const end = performance.now() + (isLong ? QUIET_MS : SLICE_MS);
   let turnEnd: number | undefined;
@@ -96,9 +99,10 @@ export async function workSlice(
   const [mark] = await findFirstMark(database.db, { businessId });
   if (mark?.itemId) readAhead.follow(mark.itemId, mark.createdAt);
   const recount = mark ? undefined : await recounter.next();
-  await database.write(async (db) => {
+  const { lastRequestAt } = workerOf(database);
+  await database.writeWithOthers(async (db) => {
     const change = await beginChange(db, businessId);
-    const hasTime = sliceOf(database);
+    const hasTime = sliceOf(database, lastRequestAt);
     if (recount) return refileSome(db, change.business, recount, hasTime);
     const counters = await loadCounters(db, businessId);
     const pass = new LedgerPass({ db, ...change, now: counters.reworkTo }, counters, DAWN_OF_TIME);

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { joined } from '../db/exact-sums';
 import { prepared } from '../db/prepared';
-import { readDay, rowsOf, scopeOf } from './recount';
-import type { Listed, Tally } from './tally';
+import { readDay, rowsOf, scopeOf, type AddUp } from './recount';
+import type { Listed } from './tally';
 
 type Day = { businessId: string; day: LocalDate };
 
@@ -36,7 +36,7 @@ export async function readLacking(
   business: Business,
   day: LocalDate,
   listed: Listed = 'all',
-): Promise<() => Tally> {
+): Promise<AddUp> {
   const scope = { ...scopeOf(business, day), day };
   const [recount, totals, takings, postings] = await Promise.all([
     readDay(db, business, day, { listed }),
@@ -44,8 +44,8 @@ export async function readLacking(
     findTakings(db, scope),
     FIND_POSTINGS[listed](db, scope),
   ]);
-  return () => {
-    const tally = recount();
+  return async (pause) => {
+    const tally = await recount(pause);
     for (const row of totals) {
       tally.addTotal({ day, account: row.account, topic: row.topic }, joined(row), -1);
     }

@@ -41,6 +41,7 @@ export class Checkpoints {
     if (this.pagesInLog <= MOST_PAGES_IN_LOG / 3) return;
     await Promise.all([snapshot, this.copying]);
     await this.copy();
+    this.pagesInLog = 0;
   }
 
   /** Ends the thread once it has finished. The next checkpoint starts another. */

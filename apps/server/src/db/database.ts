@@ -9,6 +9,8 @@ export interface Database {
   readonly engine: Engine;
   /** For a single statement. Inside `read` or `write`, use the `Db` that they pass. */
   readonly db: Db;
+  /** For one statement that only reads, and does not wait for a transaction to end. */
+  lookUp<T>(work: Work<T>): Promise<T>;
   /** Every query of `work` sees one snapshot. It may take long, and holds up no writer. */
   read<T>(work: Work<T>): Promise<T>;
   /** As `read`, for long statements. SQLite runs them on another thread, one snapshot at a time. */
@@ -20,8 +22,11 @@ export interface Database {
    * fits in memory, where SQLite can undo it faster.
    */
   write<T>(work: Work<T>, isSmall?: boolean): Promise<T>;
-  /** As a small `write`, but it may share its commit with others, and then may have to run twice. */
-  writeWithOthers<T>(work: Work<T>): Promise<T>;
+  /**
+   * As a small `write`, but it may share its commit with others, and then may have to run twice.
+   * No other waits for work that `isLong`, unless that had begun already.
+   */
+  writeWithOthers<T>(work: Work<T>, isLong?: boolean): Promise<T>;
   /** Long work waits for this between two writes, so that requests get their turn. */
   pause(): Promise<void>;
   /** Rewrites the files so that deleted rows cannot be read from them. Throws if they are busy. */

@@ -73,6 +73,7 @@ export function openPostgres(url: string): Database {
   return {
     engine: 'postgres',
     db,
+    lookUp: (work) => work(db),
     read,
     readAside: read,
     readBriefly: read,

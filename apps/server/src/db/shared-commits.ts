@@ -6,6 +6,7 @@ const MOST_MS = 20;
 
 interface Waiting {
   work: Work<unknown>;
+  isLong: boolean;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
@@ -17,9 +18,10 @@ export class SharedCommits {
 
   constructor(private readonly transact: <T>(work: Work<T>) => Promise<T>) {}
 
-  write<T>(work: Work<T>): Promise<T> {
+  /** Long work takes others along at its end, but never joins them. */
+  write<T>(work: Work<T>, isLong: boolean): Promise<T> {
     const result = new Promise<T>((resolve, reject) =>
-      this.waiting.push({ work, resolve, reject }),
+      this.waiting.push({ work, isLong, resolve, reject }),
     );
     // By then every request that has reached the process has had its turn.
     this.latest = Promise.all([this.latest, setImmediate()]).then(() => this.commitSome());
@@ -37,10 +39,12 @@ export class SharedCommits {
     try {
       const results: unknown[] = [];
       await this.transact(async (db) => {
-        const end = performance.now() + MOST_MS;
+        let end: number | undefined;
         for (const { work } of taken) {
           results.push(await work(db));
-          if (performance.now() < end) taken.push(...this.waiting.splice(0, 1));
+          end ??= performance.now() + MOST_MS;
+          const next = this.waiting.findIndex(({ isLong }) => !isLong);
+          if (next >= 0 && performance.now() < end) taken.push(...this.waiting.splice(next, 1));
         }
       });
       taken.forEach(({ resolve }, index) => resolve(results[index]));

@@ -49,6 +49,7 @@ export class SqliteThread {
     const worker = new Worker(new URL('thread-main.js', import.meta.url), {
       workerData,
       execArgv: [],
+      resourceLimits: { maxYoungGenerationSizeMb: 2 },
     });
     let failure: Answer['failure'] = { message: "SQLite's thread has ended." };
     worker.on('message', (answer: Answer) => this.unanswered.shift()?.(answer));

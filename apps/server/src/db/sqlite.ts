@@ -24,6 +24,7 @@ const PRAGMAS = [
 // A negative size is in KiB.
 const WRITER_PRAGMAS = [...PRAGMAS, 'cache_size = -24576'];
 const READER_PRAGMAS = [...PRAGMAS, 'cache_size = -8192', 'query_only = ON'];
+const THREAD_PRAGMAS = [...PRAGMAS, 'cache_size = -2048'];
 
 function connect(file: string, pragmas: readonly string[]): Sqlite.Database {
   const connection = new Sqlite(file);
@@ -38,10 +39,10 @@ function snapshotOn<T>({ db, shortcut }: Connection, work: Work<T>): Promise<T> 
 /** One connection writes. Each snapshot borrows another, which WAL lets run beside it. */
 export function openSqlite(file: string): Database {
   const writer = connect(file, WRITER_PRAGMAS);
-  const checkpoints = new Checkpoints(writer, new SqliteThread(file, PRAGMAS));
+  const checkpoints = new Checkpoints(writer, new SqliteThread(file, THREAD_PRAGMAS));
   const { db, shortcut } = withCachedStatements(writer);
   const idleReaders: Connection[] = [];
-  const readingThread = new SqliteThread(file, READER_PRAGMAS);
+  const readingThread = new SqliteThread(file, [...THREAD_PRAGMAS, 'query_only = ON']);
   const aside = queriesOn(readingThread);
   let latestAside: Promise<unknown> = Promise.resolve();
   let tempStore: 'FILE' | 'MEMORY' = 'FILE';
@@ -108,13 +109,15 @@ export function openSqlite(file: string): Database {
   return {
     engine: 'sqlite',
     db,
+    lookUp: (work) => (writer.inTransaction ? read(work) : work(db)),
     read,
     readAside,
     // Every commit empties the other connections' caches.
     readBriefly: (work) => snapshotOn({ db, shortcut }, work),
     write,
     // A handle for each, since a push's share of rework is counted by its handle.
-    writeWithOthers: (work) => shared.write((held) => work(withShortcut(held, shortcut))),
+    writeWithOthers: (work, isLong = false) =>
+      shared.write((held) => work(withShortcut(held, shortcut)), isLong),
     pause,
     scrub,
     close,

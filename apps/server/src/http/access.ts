@@ -53,22 +53,19 @@ export async function rereadMember(db: Db, admitted: Member): Promise<Member> {
   return admitted.role === TILL_ROLE ? { ...member, role: TILL_ROLE } : member;
 }
 
-async function admit(
-  request: FastifyRequest,
-  { database: { db }, clock }: Services,
-): Promise<void> {
+async function admit(request: FastifyRequest, { database, clock }: Services): Promise<void> {
   const { access, whileReadOnly } = request.routeOptions.config;
   if (request.is404 || access === 'public') return;
 
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const claims = bearer && readToken(request.server.jwt, bearer, 'access', clock());
-  const session = claims && (await findSession(db, claims.sid));
+  const session = claims && (await database.lookUp((db) => findSession(db, claims.sid)));
   if (!claims || !session) throw new Refusal('unauthorized');
   const { userId, membership } = session;
   const newDeviceId = session.deviceId ? undefined : deviceIdOf(request);
   if (newDeviceId) {
     // A full disk must not stop a device from reading.
-    await placeSession(db, claims.sid, newDeviceId).catch((err: unknown) =>
+    await placeSession(database.db, claims.sid, newDeviceId).catch((err: unknown) =>
       request.log.warn({ err }, "A sign-in's device was not stored."),
     );
   }

@@ -97,7 +97,7 @@ export async function finishImport(
 ): Promise<void> {
   if (!(await boundImports(database.db)).includes(businessId)) return;
   const work = (db: Db) => applySome(db, businessId, clock(), sliceOf(database));
-  while (await database.write(work, true)) {
+  while (await database.writeWithOthers(work, true)) {
     await database.pause();
     if (signal.aborted) throw new Refusal('storage_unavailable');
   }

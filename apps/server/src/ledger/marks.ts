@@ -8,6 +8,7 @@ import { momentOf, standing, type At } from './moments';
 import type { MarkRow, MarkScope } from './tables';
 
 const MOST_HELD = 32;
+const FAR_MOVES = 500;
 
 const firstRow = (
   db: Db,
@@ -34,6 +35,20 @@ const findNextLine = prepared((db, at: At & { productId: string }) =>
 
 export const findFirstMark = prepared((db, p: { businessId: string }) =>
   firstRow(db, 'reworkMarks').select('itemId').where('businessId', '=', p.businessId),
+);
+
+/** Finds a row if the marked products have hundreds of later moves. */
+export const findFarMove = prepared((db, p: { businessId: string }) =>
+  db
+    .selectFrom('reworkMarks as mark')
+    .crossJoin('stockMoves as move')
+    .select('move.arrival')
+    .where('mark.businessId', '=', p.businessId)
+    .whereRef('move.businessId', '=', 'mark.businessId')
+    .whereRef('move.productId', '=', 'mark.itemId')
+    .whereRef('move.createdAt', '>', 'mark.createdAt')
+    .limit(sql.lit(1))
+    .offset(sql.lit(FAR_MOVES)),
 );
 
 const deleteMarks = prepared((db, at: At) =>

@@ -3,6 +3,7 @@ import { DAWN_OF_TIME, loadCounters, saveCounters } from '../books/counters';
 import type { Db } from '../db/database';
 import { catchUp } from './catch-up';
 import { storeLevels } from './levels';
+import { findFarMove } from './marks';
 import { LedgerPass, type Change } from './pass';
 
 /** A push works this many later records itself, and leaves the rest to the worker. */
@@ -13,7 +14,9 @@ const recordsWorked = new WeakMap<Db, number>();
 
 /** Works what the push has marked before a moment, unless the worker has a rework in hand. */
 export async function catchUpInPush(pass: LedgerPass, until?: Moment): Promise<void> {
-  if (pass.counters.reworkFrom !== null) return;
+  if (pass.counters.reworkFrom !== null || !pass.marks.mayHaveAny) return;
+  // A start on what the worker must finish anyway would only hold up the tills.
+  if (!until && (await findFarMove(pass.db, pass)).length > 0) return;
   function mayGoOn(): boolean {
     const worked = recordsWorked.get(pass.db) ?? 0;
     recordsWorked.set(pass.db, worked + 1);

@@ -80,7 +80,7 @@ export async function loadPreviousProfit(
   const until = instantOn(lastDay, time, business.timeZone) + (now % 1000);
   const earlier = { from: whole.from, to: shiftDate(lastDay, -1) };
   const recount = await readDay(db, business, lastDay, { end: until + 1 });
-  const counted = recount().totals.rows();
+  const counted = (await recount()).totals.rows();
   const last = counted.map((row) => ({ ...row, amount: sumFigures(Number(row.amount)) }));
   const totals = [
     ...(await postedTotals(db, business.id, earlier, 'whole')),
