@@ -1,6 +1,13 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { withDatabase } from '../db/open';
-import { bookkeeper, pushAll, salePayloadOf, type Bookkeeper } from '../testing/bookkeeper';
+import { LedgerPass } from '../ledger/pass';
+import {
+  bookkeeper,
+  pushAll,
+  recipeOf,
+  salePayloadOf,
+  type Bookkeeper,
+} from '../testing/bookkeeper';
 import { runUntilKilled } from '../testing/command';
 import { holdChores, testServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
@@ -77,17 +84,39 @@ it('answers a push and a sale at once, and makes only reports wait', async () =>
   expect(await checkBooks(server.database, businessId)).toEqual([]);
 });
 
-it('leaves one rework for ten late items', async () => {
-  const { server, shop, corrections } = await shopWithLongPast();
+it('works each later sale once for ten late items, and none of them in the push', async () => {
+  const { shop, corrections } = await shopWithLongPast();
+  const worked = vi.spyOn(LedgerPass.prototype, 'putSale');
+  onTestFinished(() => worked.mockRestore());
   await pushAll(shop.client, corrections);
-  const { db } = server.database;
-  expect(await db.selectFrom('reworkMarks').selectAll().execute()).toHaveLength(1);
-  const corrected = await db
-    .selectFrom('sales')
-    .select('id')
-    .where('costCorrection', '<>', 0 as any)
-    .execute();
-  expect(corrected.length).toBeLessThan(200);
+  expect(worked).not.toHaveBeenCalled();
+  expect(await lately(shop)).toMatchObject({ cogs: SALES * 6_000 });
+  expect(worked).toHaveBeenCalledTimes(SALES);
+});
+
+it('carries a change along a ledger of every kind of move, page after page', async () => {
+  holdChores();
+  const server = await testServer();
+  const shop = bookkeeper(await openShop(server));
+  let at = server.now - 1000 * MINUTE;
+  const [milk, sugar] = [await shop.product({}, at), await shop.product({}, at)];
+  const recipe = recipeOf([milk, 2], [sugar, 1]);
+  const latte = await shop.product({ trackStock: false, recipe }, at);
+  const typo = await shop.stockIn(milk, 1_000, 60_000, (at += MINUTE));
+  await shop.stockIn(sugar, 1_000, 100, (at += MINUTE));
+  const firstSaleAt = at + MINUTE;
+  for (let count = 1; count <= 100; count++) {
+    const sale = await shop.sell([[count % 2 ? milk : latte, 1]], { at: (at += MINUTE) });
+    if (count % 10 === 0) await shop.voidSale(sale, (at += MINUTE));
+    if (count % 32 === 0) await shop.stockIn(milk, 10, 6_000, (at += MINUTE));
+  }
+
+  await shop.sell([[latte, 1]], { at: firstSaleAt });
+  const right = { id: crypto.randomUUID(), productId: milk.id, qty: 1_000, unitCost: 6_000 };
+  await shop.client.apply('stock.in', { ...right, replaces: typo });
+  expect(await lately(shop)).toMatchObject({ cogs: 50 * 6_000 + 41 * 12_100 });
+  expect(await shop.stockOf(milk)).toMatchObject({ stockQty: 1_030 - 50 - 82, avgCost: 6_000 });
+  expect(await checkBooks(server.database, shop.client.business.id)).toEqual([]);
 });
 
 it('takes a correction that arrives behind the worker, and a change of time zone meanwhile', async () => {

@@ -1,7 +1,7 @@
 import type { Db } from '../db/database';
 import { noteCorrections, noteOf } from '../item-totals/corrections';
 import { openDays } from '../item-totals/store';
-import { utcDayStart } from '../item-totals/utc-spans';
+import { utcDayStart } from '../business/time-zone';
 import type { StoredRefund } from '../refunds/tables';
 import type { SaleRow, StoredSale } from '../sales/tables';
 import type { StockMoveRow } from '../stock/tables';

@@ -9,7 +9,9 @@ import {
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
-import { utcDayStart } from '../item-totals/utc-spans';
+
+export const utcDayStart = (at: number): number =>
+  Math.floor(at / millisecondsInDay) * millisecondsInDay;
 
 /** Asking `Intl` is slow. By zone and UTC day; NaN for a day on which the clocks change. */
 const offsetsOfDays = new LRUCache<string, number>({ max: 5000 });

@@ -50,6 +50,7 @@ const LISTS = {
   '/shifts/:shift': 'salesByShift',
   [`/reports?${PERIOD}`]: 'dayTotalsButCustomers',
   '/reports?from=2026-01-01&to=2026-01-02': 'stockMovesOutOfShortage',
+  '/checks?kind=oddDelivery': 'stockMovesByType',
   [`/attendance?${PERIOD}`]: 'attendance_businessId_date',
 };
 

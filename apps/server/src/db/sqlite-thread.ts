@@ -30,7 +30,8 @@ export class SqliteThread {
   ) {}
 
   async run(sql: string, parameters: readonly unknown[] = []): Promise<unknown[]> {
-    (this.worker ??= this.start()).postMessage({ sql, parameters });
+    const worker = (this.worker ??= this.start());
+    worker.postMessage({ sql, parameters });
     const answer = new Promise<Answer>((take) => this.unanswered.push(take));
     const { rows = [], names = [], failure } = await answer;
     if (failure) throw Object.assign(new Error(failure.message), { code: failure.code });

@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Span } from '../books/paging';
+import { utcDayStart } from '../business/time-zone';
 import type { Db } from '../db/database';
 import { ItemSums, type ItemAmounts } from './item-sums';
 import { addLines, findBlocks, numberedSums, openDaysIn } from './store';
-import { utcDay, utcDayStart, utcMonthAt } from './utc-spans';
+import { utcDay, utcMonthAt } from './utc-spans';
 
 /** The parts of a span that lie outside these, which are in order and inside it. */
 function gapsIn({ start, end }: Span, parts: readonly Span[]): Span[] {

@@ -1,9 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Span } from '../books/paging';
 
-export const utcDayStart = (at: number): number =>
-  Math.floor(at / millisecondsInDay) * millisecondsInDay;
-
 export const utcDay = (start: number): Span => ({ start, end: start + millisecondsInDay });
 
 export function utcMonthAt(at: number): Span {

@@ -1,23 +1,20 @@
 import { shownCosts, type Average } from '@cashier/core';
 import type { CatalogTimeline } from '../catalog/timeline';
 import { writeLevels } from '../stock/move-store';
-import type { StockLevelRow } from '../stock/tables';
+import { receivedAverage, stateOf } from '../stock/stock-state';
+import type { StateColumns } from '../stock/tables';
 import { isUnchanged } from './ledgers';
 import { LAST_MOMENT } from './moments';
 import type { LedgerPass } from './pass';
 
-type Level = Pick<StockLevelRow, 'hasReceived' | 'avgCostAfter'>;
-
-const receivedAverage = (level: Level) => (level.hasReceived ? level.avgCostAfter : null);
-
 /** Each loaded product's `avgCost`, as the catalogue and the ledgers now end. */
 export function shownCostsBy(
   catalog: CatalogTimeline,
-  levelOf: (productId: string) => Level,
+  levelOf: (productId: string) => StateColumns,
 ): (productId: string) => Average {
   return shownCosts({
     productAt: (id) => catalog.productAt(id),
-    receivedAverage: (id) => receivedAverage(levelOf(id)),
+    receivedAverage: (id) => receivedAverage(stateOf(levelOf(id))),
   });
 }
 
@@ -25,7 +22,7 @@ export function shownCostsBy(
 export async function storeLevels(pass: LedgerPass): Promise<void> {
   const { catalog, ledgers, touched, recosted } = pass;
   for (const [id, { stored, level }] of ledgers) {
-    if (receivedAverage(level) !== receivedAverage(stored)) recosted.add(id);
+    if (receivedAverage(stateOf(level)) !== receivedAverage(stateOf(stored))) recosted.add(id);
   }
   const affected = await pass.dependents.of([...recosted]);
   await catalog.load([...affected, ...touched]);

@@ -10,7 +10,7 @@ import { stampSale, storeSaleCosts } from '../sales/sale-costs';
 import { findSale } from '../sales/sale-store';
 import type { StoredSale } from '../sales/tables';
 import { deleteMove, writeMoves } from '../stock/move-store';
-import { stateOf } from '../stock/stock-state';
+import { receivedAverage, stateOf } from '../stock/stock-state';
 import type { StockMoveRow } from '../stock/tables';
 import { isUnchanged, type Ledgers, type MoveChange, type Standing } from './ledgers';
 import { Marks } from './marks';
@@ -24,8 +24,6 @@ export interface Change {
   readonly changeSeq: number;
   readonly now: number;
 }
-
-const receivedAverage = ({ hasReceived, average }: StockState) => (hasReceived ? average : null);
 
 /**
  * Stores what working records gives. Whatever that changes for a later record is not worked here,

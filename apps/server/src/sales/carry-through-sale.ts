@@ -13,6 +13,7 @@ import type { LedgerPass } from '../ledger/pass';
 import { placeMoves } from '../ledger/place-moves';
 import { markRefunds } from '../refunds/mark-refunds';
 import { findMovesAt } from '../stock/move-store';
+import { receivedAverage, stateOf } from '../stock/stock-state';
 import type { StockMoveRow } from '../stock/tables';
 import { findSaleAt } from './sale-costs';
 import { findLines } from './sale-store';
@@ -27,9 +28,8 @@ import { averagesOf, costLines, sourceOfSale, withCosts } from './work-sale';
  */
 async function carryQuantities(pass: LedgerPass, moves: readonly StockMoveRow[]): Promise<boolean> {
   for (const move of moves) {
-    const { hasReceived, average } = (await pass.before(move.productId, move)).state;
-    const had = move.hasReceived ? move.avgCostAfter : null;
-    if ((hasReceived ? average : null) !== had) return false;
+    const { state } = await pass.before(move.productId, move);
+    if (receivedAverage(state) !== receivedAverage(stateOf(move))) return false;
   }
   for (const move of moves) {
     const { businessId, createdAt, arrival, refId, memberId } = move;

@@ -1,4 +1,4 @@
-import { fromMicros, toMicros, type StockState } from '@cashier/core';
+import { fromMicros, toMicros, type Average, type StockState } from '@cashier/core';
 import { toFlag } from '../db/values';
 import type { StateColumns } from './tables';
 
@@ -25,4 +25,9 @@ export function stateColumns(state: StockState): StateColumns {
   const { qty, average: avgCostAfter, shortfall, countLoss } = state;
   const hasReceived = toFlag(state.hasReceived);
   return { qtyAfter: toMicros(qty), avgCostAfter, hasReceived, shortfall, countLoss };
+}
+
+/** Null while the product is still costed by its starting cost. */
+export function receivedAverage({ hasReceived, average }: StockState): Average | null {
+  return hasReceived ? average : null;
 }

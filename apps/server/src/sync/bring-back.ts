@@ -18,8 +18,8 @@ type Opened = Copy & { seal: string };
 const inOrder = (a: { order: number }, b: { order: number }): number => a.order - b.order;
 
 /** A seal that does not open is damaged or forged, and is passed over. */
-function openAll({ sealer, push }: Intake, seals: readonly string[]): Opened[] {
-  const opened = [...new Set(seals)].flatMap((seal) => {
+function openAll({ sealer, push }: Intake, copies: readonly { seal: string }[]): Opened[] {
+  const opened = [...new Set(copies.map(({ seal }) => seal))].flatMap((seal) => {
     const copy = sealer.open(push.business.id, seal);
     return copy && isItemKind(copy.kind) ? { ...copy, seal } : [];
   });
@@ -51,13 +51,11 @@ async function replayLater(intake: Intake, copy: Copy, recent: readonly KeptCopy
   if (!key) return;
   const returned = await appliedTo(db, business.id, key);
   const ofRecord = recent.filter((each) => each.key === key);
-  const opened = (kept: readonly KeptCopy[]): Opened[] =>
-    openAll(
-      intake,
-      kept.map(({ seal }) => seal),
-    );
-  const later = opened([...returned, ...ofRecord].filter(({ order }) => order > copy.order));
-  const overtaking = opened(ofRecord).filter((each) => wasOvertaken(intake, copy, each));
+  const later = openAll(
+    intake,
+    [...returned, ...ofRecord].filter(({ order }) => order > copy.order),
+  );
+  const overtaking = openAll(intake, ofRecord).filter((each) => wasOvertaken(intake, copy, each));
   for (const each of [...later, ...overtaking]) {
     const isReturned = returned.some(({ id }) => id === each.id);
     await wholeOrNot(db, () => replay(intake, each, isReturned));
@@ -111,8 +109,8 @@ async function bringAllBack(intake: Intake, copies: readonly Opened[]): Promise<
 export async function letWaitingIn(intake: Intake): Promise<void> {
   const { db, business } = intake.push;
   for (let keys: ReadonlySet<string> = intake.changed; keys.size > 0;) {
-    const seals = (await waitingFor(db, business.id, keys)).map(({ seal }) => seal);
-    keys = new Set(await bringAllBack(intake, openAll(intake, seals)));
+    const waiting = await waitingFor(db, business.id, keys);
+    keys = new Set(await bringAllBack(intake, openAll(intake, waiting)));
   }
 }
 
@@ -123,7 +121,10 @@ export async function returnCopies(
   seals: readonly string[],
 ): Promise<number> {
   const intake = await beginIntake(db, sender, []);
-  const copies = openAll(intake, seals);
+  const copies = openAll(
+    intake,
+    seals.map((seal) => ({ seal })),
+  );
   const ids = copies.map(({ id }) => id);
   const accepted = new Set(
     (await acceptedAmong(db, sender.caller.businessId, ids)).map(({ id }) => id),
@@ -134,15 +135,7 @@ export async function returnCopies(
   // A cancel can make room for an item that does not name it, as for a second refund of a line.
   const undoing = lost.find(({ kind, payload }) => rulesOf(kind).undoes(payload));
   const later = undoing ? await waitingAfter(db, sender.caller.businessId, undoing.order) : [];
-  keys.push(
-    ...(await bringAllBack(
-      intake,
-      openAll(
-        intake,
-        later.map(({ seal }) => seal),
-      ),
-    )),
-  );
+  keys.push(...(await bringAllBack(intake, openAll(intake, later))));
   for (const key of keys) intake.changed.add(key);
   await letWaitingIn(intake);
   await intake.finish();

@@ -4,9 +4,9 @@ import { openDatabase } from '../db/open';
 
 const { businessId, ...storage } = JSON.parse(process.argv[2]!);
 const database = await openDatabase(storage);
-const { write } = database;
-database.write = (work, ...rest) =>
-  write(
+const { writeWithOthers } = database;
+database.writeWithOthers = (work, ...rest) =>
+  writeWithOthers(
     async (db) => {
       const result = await work(db);
       process.kill(process.pid, 'SIGKILL');

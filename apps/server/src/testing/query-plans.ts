@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { vi } from 'vitest';
 import { sqliteFile, type Storage } from '../db/open';
+import { SqliteThread } from '../db/sqlite-thread';
 
 export interface Plan {
   sql: string;
@@ -13,6 +14,7 @@ export async function plansOf({ dataDir }: Storage, work: () => Promise<unknown>
   const connection = new Sqlite(sqliteFile(dataDir), { readonly: true });
   const statement = Object.getPrototypeOf(connection.prepare('select 1'));
   const spies = ['all', 'run', 'iterate'].map((method) => vi.spyOn(statement, method));
+  const aside = vi.spyOn(SqliteThread.prototype, 'run');
   const asked = new Map<string, unknown[]>();
   try {
     await work();
@@ -21,8 +23,9 @@ export async function plansOf({ dataDir }: Storage, work: () => Promise<unknown>
         asked.set((mock.contexts[call] as Sqlite.Statement).source, values),
       );
     }
+    for (const [sql, parameters = []] of aside.mock.calls) asked.set(sql, [parameters]);
   } finally {
-    for (const spy of spies) spy.mockRestore();
+    for (const spy of [...spies, aside]) spy.mockRestore();
   }
   const plans = [...asked]
     .filter(([sql]) => /^\s*(select|with|insert|update|delete)/i.test(sql))
