@@ -104,24 +104,23 @@ export class CatalogTimeline {
     const { db, businessId } = this;
     const rows = await findItems(db, wanted, { businessId });
     const from = Math.max(this.earliest, DAWN_OF_TIME + 1);
-    const editedSince = rows.filter((row) => row.costedFrom >= from).map((row) => row.itemId);
-    const histories = await loadVersions(db, businessId, editedSince);
-
-    const parts = new Set<string>();
-    for (const { itemId: id, kind, name, fields, wasSold, costedFrom: _, ...level } of rows) {
-      const versions = histories.get(id) ?? [
-        { ...FIRST_MOMENT, makeup: JSON.parse(fields) as ItemMakeup },
-      ];
+    const editedSince: string[] = [];
+    for (const { itemId: id, kind, name, fields, wasSold, costedFrom, ...level } of rows) {
+      if (costedFrom >= from) editedSince.push(id);
       this.items.set(id, {
         kind,
         name,
         wasSold: wasSold === 1,
-        versions,
+        versions: [{ ...FIRST_MOMENT, makeup: JSON.parse(fields) as ItemMakeup }],
         level: level.id === null ? undefined : (level as StockLevelRow),
       });
-      for (const { makeup } of versions) for (const part of partsOf(makeup)) parts.add(part);
     }
-    await this.load(parts);
+    for (const [id, versions] of await loadVersions(db, businessId, editedSince)) {
+      const item = this.items.get(id);
+      if (item) item.versions = versions;
+    }
+    const versions = wanted.flatMap((id) => this.items.get(id)?.versions ?? []);
+    await this.load(versions.flatMap(({ makeup }) => partsOf(makeup)));
   }
 
   /** Loads every product of the business, and answers their ids. */

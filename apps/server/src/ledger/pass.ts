@@ -1,4 +1,4 @@
-import { compareMoments, type Business, type Moment, type StockState } from '@cashier/core';
+import { compareMoments, type Business, type Moment } from '@cashier/core';
 import { Rollups } from '../books/rollups';
 import type { BooksRow } from '../books/tables';
 import { Dependents } from '../catalog/dependents';
