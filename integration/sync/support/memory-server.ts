@@ -4,6 +4,7 @@ import { NO_ACCESS, readAccess } from '../../../apps/server/src/backup/access';
 import { settleRestore } from '../../../apps/server/src/backup/finish-restore';
 import { transactOn, type Database } from '../../../apps/server/src/db/database';
 import { migrate } from '../../../apps/server/src/db/migrate';
+import { withShortcut } from '../../../apps/server/src/db/shortcuts';
 import { withCachedStatements } from '../../../apps/server/src/db/sqlite-statements';
 import { TestServer } from '../../../apps/server/src/testing/server';
 
@@ -19,9 +20,9 @@ export class MemoryServer extends TestServer {
 
   override async start(backup?: Buffer): Promise<void> {
     this.connection = new Sqlite(backup ?? ':memory:');
-    const { db } = withCachedStatements(this.connection);
+    const { db, shortcut } = withCachedStatements(this.connection);
     const inTransaction: Database['write'] = (work) =>
-      db.connection().execute((held) => transactOn(held, 'begin', work));
+      db.connection().execute((held) => transactOn(withShortcut(held, shortcut), 'begin', work));
     this.database = {
       engine: 'sqlite',
       db,

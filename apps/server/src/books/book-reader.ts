@@ -10,9 +10,9 @@ export type BookReader = <Result>(
 ) => Promise<Result>;
 
 /** Reads the figures of the business that a request comes from, in one snapshot. */
-export function bookReader(database: Database): BookReader {
+export function bookReader(database: Database, snapshot?: Database['read']): BookReader {
   return (request, work) => {
     const { business } = membershipOf(request);
-    return readBooks(database, business.id, (db) => work(db, business));
+    return readBooks(database, business.id, (db) => work(db, business), snapshot);
   };
 }

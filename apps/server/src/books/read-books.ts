@@ -7,9 +7,10 @@ export async function readBooks<T>(
   database: Database,
   businessId: string,
   work: Work<T>,
+  snapshot: Database['read'] = database.read,
 ): Promise<T> {
   for (;;) {
-    const read = await database.read(async (db) =>
+    const read = await snapshot(async (db) =>
       (await isBehind(db, businessId))
         ? undefined
         : { result: await work(givingWayBetweenStatements(db)) },

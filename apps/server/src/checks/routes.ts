@@ -9,7 +9,7 @@ const config = { access: 'seeBooks' } as const;
 
 export function checkRoutes(app: App, { database, clock }: Services): void {
   // These go through the whole catalogue, in statements that would hold up a sale.
-  const read = bookReader({ ...database, read: database.readAside });
+  const read = bookReader(database, database.readAside);
 
   app.get(
     '/checks',
