@@ -1,5 +1,4 @@
 import type { Business } from '@cashier/core';
-import { differenceInCalendarDays } from 'date-fns';
 import type { Change } from '../changes/change-counter';
 import type { Db } from '../db/database';
 import { insertOrReplace } from '../db/upsert';
@@ -67,16 +66,4 @@ export async function refileSome(
     refiledTo = day;
   }
   await writeProgress(db, [{ ...stale, refiledTo }]);
-}
-
-/** From 0 to 1, or undefined if no refile is under way. */
-export async function refileProgress(db: Db, businessId: string): Promise<number | undefined> {
-  const [stale] = await findStale(db, { businessId });
-  if (!stale?.refiledTo) return stale && 0;
-  const days = db.selectFrom('dayTotals').select('day').where('businessId', '=', businessId);
-  const first = await days.orderBy('day').limit(1).executeTakeFirst();
-  const last = await days.orderBy('day', 'desc').limit(1).executeTakeFirst();
-  if (!first || !last) return 0;
-  const done = differenceInCalendarDays(stale.refiledTo, first.day);
-  return Math.max(done, 0) / Math.max(differenceInCalendarDays(last.day, first.day), done, 1);
 }

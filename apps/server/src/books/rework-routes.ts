@@ -5,7 +5,8 @@ import type { Database } from '../db/database';
 import { membershipOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import type { App, Services } from '../http/services';
-import { finishRework, makeWay, reworkProgress, stopRework } from './rework';
+import { reworkProgress } from './progress';
+import { finishRework, makeWay, stopRework } from './rework';
 
 const LOOK_EVERY_MS = 1000;
 /** A small shop is up to date before the first request; a large one sells meanwhile. */

@@ -1,4 +1,5 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { beginChange } from '../changes/change-counter';
 import { withDatabase } from '../db/open';
 import { LedgerPass } from '../ledger/pass';
 import {
@@ -13,6 +14,7 @@ import { holdChores, testServer } from '../testing/server';
 import { addStaff, openShop } from '../testing/shop';
 import { workSlowly } from '../testing/slow-worker';
 import { checkBooks } from './check';
+import { recountBooks } from './refile';
 import { isBehind, workSlice } from './rework';
 
 const MINUTE = 60_000;
@@ -134,6 +136,20 @@ it('takes a correction that arrives behind the worker, and a change of time zone
     cogs: (SALES + 5) * 6_000,
   });
   expect(await checkBooks(server.database, businessId)).toEqual([]);
+});
+
+it('shows a progress that never falls, from the records on to the totals', async () => {
+  const { server, shop, corrections, businessId } = await shopWithLongPast();
+  await pushAll(shop.client, corrections);
+  await server.database.write(async (db) => recountBooks(db, await beginChange(db, businessId)));
+  await workSlowly(server, businessId, 100);
+  const shown = [];
+  while (await isBehind(server.database.db, businessId)) {
+    shown.push((await shop.client.get('/rework')).progress);
+    await workSlice(server.database, businessId);
+  }
+  expect(shown.length).toBeGreaterThan(1);
+  expect(shown).toEqual(shown.toSorted((a, b) => a - b));
 });
 
 it('finishes by itself, with nobody asking', async () => {

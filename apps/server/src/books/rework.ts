@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Rework } from '@cashier/core';
 import { sql } from 'kysely';
 import { beginChange } from '../changes/change-counter';
 import type { Database, Db } from '../db/database';
@@ -14,7 +13,7 @@ import { ReadAhead } from '../ledger/read-ahead';
 import { closePass } from '../ledger/work-ledgers';
 import { DAWN_OF_TIME, loadCounters } from './counters';
 import { Recounter } from './recounter';
-import { refileProgress, refileSome } from './refile';
+import { refileSome } from './refile';
 
 /** While no request comes, a slice takes many turns, since a commit costs as much as one. */
 const SLICE_MS = 12;
@@ -138,15 +137,4 @@ export async function stopRework(database: Database): Promise<void> {
   worker.isStopping = true;
   await Promise.allSettled(worker.running.values());
   worker.isStopping = false;
-}
-
-/** By how much of the time from the earliest mark to the latest record is done. */
-export async function reworkProgress(db: Db, businessId: string): Promise<Rework> {
-  const [mark] = await findFirstMark(db, { businessId });
-  const refiled = await refileProgress(db, businessId);
-  if (!mark) return { working: refiled !== undefined, progress: refiled ?? 1 };
-  const { reworkFrom, reworkTo } = await loadCounters(db, businessId);
-  const from = reworkFrom ?? mark.createdAt;
-  const share = (mark.createdAt - from) / Math.max(reworkTo - from, 1);
-  return { working: true, progress: Math.min(Math.max(share, 0), 1) };
 }

@@ -15,7 +15,7 @@ const MOST_PAGES_IN_LOG = 12_000;
  */
 export class Checkpoints {
   private copying: Promise<unknown> | undefined;
-  private pagesInLog = 0;
+  private isLong = false;
   private readonly measureLog: Sqlite.Statement<[], { log: number; checkpointed: number }>;
 
   constructor(
@@ -29,7 +29,7 @@ export class Checkpoints {
   /** Between two transactions of the writer. */
   startIfDue(): void {
     const { log = 0, checkpointed = 0 } = this.measureLog.get() ?? {};
-    this.pagesInLog = log;
+    this.isLong = log > MOST_PAGES_IN_LOG / 3;
     if (log - checkpointed >= PAGES_TO_COPY) void this.copy();
   }
 
@@ -38,14 +38,14 @@ export class Checkpoints {
    * snapshot still reads cannot be copied.
    */
   async letLogRestart(snapshot: Promise<unknown>): Promise<void> {
-    if (this.pagesInLog <= MOST_PAGES_IN_LOG / 3) return;
-    await Promise.all([snapshot, this.copying]);
-    await this.copy();
-    this.pagesInLog = 0;
+    if (this.isLong) await Promise.all([snapshot, this.copying]);
+    if (this.isLong) await this.copy();
+    this.isLong = false;
   }
 
   /** Ends the thread once it has finished. The next checkpoint starts another. */
   async stop(): Promise<void> {
+    this.isLong = false;
     await this.copying;
     await this.thread.stop();
   }
