@@ -61,6 +61,7 @@ test('a shop that keeps its money gets it on Home, in statements and in a PDF fo
   await shop.owner.push('money.move', { from: 'cash', to: 'owner', amount: 30_000 });
   await choose(page, 'Money');
   await expect(front(page, 'profit-to-money')).toContainText(/Rp40,000.*Change in moneyRp970,000/);
+  await expect(front(page, 'cash-flow')).toContainText('Never counted: Cash, Bank');
   await expectAccessible(page);
   await front(page, 'line-financing').click();
   await expectRowsToAddUp(page, 870_000, 2);

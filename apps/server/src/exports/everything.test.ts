@@ -128,7 +128,8 @@ it("has them in the workbook, as numbers and dates, in the reader's language", a
 
   expect(line('Laba rugi', 'Laba bersih')).toBe(report.netProfit / 100);
   expect(indonesian.Neraca!.flat()).toContain((await shop.balance()).assets / 100);
-  expect(english['Balance sheet']!.at(-1)![0]).toMatch(/never counted/);
+  for (const sheet of ['Balance sheet', 'Cash flow'])
+    expect(english[sheet]!.at(-1)![0]).toMatch(/never counted/);
   expect(line('Arus kas', 'Uang di akhir')).toBe((await shop.cashFlow()).closing / 100);
   expect(indonesian.Penjualan![3]).toEqual(
     expect.arrayContaining([today, 'Retur', 'Kasbon', '=1+1', -1, -35.35]),

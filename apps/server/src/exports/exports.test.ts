@@ -82,6 +82,14 @@ it.for(['IDR', 'GBP', 'KWD'])(
   },
 );
 
+it('says in a comment of the journal that money was never counted, until it is', async () => {
+  const shop = bookkeeper(await openShop(await testServer()));
+  await shop.sell([[await shop.product({ name: 'Teh' }), 1]]);
+  expect(await download(shop, 'books.journal')).toMatch(/^; Some money was never counted/m);
+  await shop.record('money.count', { accountId: 'cash', counted: 5_000 });
+  expect(await download(shop, 'books.journal')).not.toMatch(/never counted/);
+});
+
 it('lets no text become a formula, whichever way a spreadsheet splits the line', async () => {
   const shop = bookkeeper(await openShop(await testServer()));
   for (const name of ['=1+1', '+62', '-2+3', '@SUM(A1)', '＝1', 'a;=1+1', 'a\n=1+1', 'a",=1']) {

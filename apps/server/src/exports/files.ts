@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import type { ExportFile, JournalEntry, Language } from '@cashier/core';
+import { reportNamesIn, type ExportFile, type Language } from '@cashier/core';
+import { loadBalanceSheet } from '../reports/statements';
+import { moneyCaution } from './caution';
 import { csvFile, csvRowOf } from './csv';
 import { JOURNAL_HEADER, journalPages, journalText, loadJournal } from './journal-export';
 import type { ExportScope } from './scope';
@@ -29,10 +31,6 @@ function csv({ columns, pages }: Table): Writer {
   return textFile((scope) => csvFile(scope.business.currency, header, rows(scope)));
 }
 
-function readJournal({ database, business, period }: ExportScope): Promise<Iterable<JournalEntry>> {
-  return database.read((db) => loadJournal(db, business.id, period));
-}
-
 export const EXPORTS: Record<ExportFile, Writer> = {
   'books.xlsx': (scope, { language, now }) =>
     workbookFile(scope.business.currency, bookSheets(scope, language, now)),
@@ -40,10 +38,15 @@ export const EXPORTS: Record<ExportFile, Writer> = {
   'items.csv': csv(itemTable),
   'expenses.csv': csv(expenseTable),
   'stock.csv': csv(stockTable),
-  'journal.csv': textFile(async function* (scope) {
-    yield* csvFile(scope.business.currency, JOURNAL_HEADER, journalPages(await readJournal(scope)));
+  'journal.csv': textFile(async function* ({ database, business, period }) {
+    const entries = await database.read((db) => loadJournal(db, business.id, period));
+    yield* csvFile(business.currency, JOURNAL_HEADER, journalPages(entries));
   }),
-  'books.journal': textFile(async function* (scope) {
-    yield* journalText(await readJournal(scope), scope.business.currency);
+  'books.journal': textFile(async function* ({ database, business, period }) {
+    const { entries, caution } = await database.read(async (db) => ({
+      entries: await loadJournal(db, business.id, period),
+      caution: moneyCaution(await loadBalanceSheet(db, business, period.to)),
+    }));
+    yield* journalText(entries, business.currency, caution && reportNamesIn('en')[caution]);
   }),
 };

@@ -58,8 +58,13 @@ export function* journalPages(entries: Iterable<JournalEntry>): Generator<CsvRow
  * The plain text that hledger and Ledger read. The opening entry assigns balances, so it changes
  * nothing where the file follows that of the period before.
  */
-export function* journalText(entries: Iterable<JournalEntry>, currency: string): Generator<string> {
+export function* journalText(
+  entries: Iterable<JournalEntry>,
+  currency: string,
+  comment?: string,
+): Generator<string> {
   yield `; Amounts are in ${currency}, with a dot before the decimals.\n`;
+  if (comment) yield `; ${comment}\n`;
   for (const { date, description, postings, isOpening } of entries) {
     const lines = postings.map(({ account, amount }, index) => {
       if (isOpening && index === postings.length - 1) return `    ${account}\n`;

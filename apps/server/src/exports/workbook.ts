@@ -7,7 +7,6 @@ import {
   reportNamesIn,
   shiftDate,
   stockStatement,
-  uncountedAccounts,
   type Cell,
   type Language,
   type LocalDate,
@@ -17,6 +16,7 @@ import {
 } from '@cashier/core';
 import { loadReport } from '../reports/report';
 import { loadBalanceSheet, loadCashFlow } from '../reports/statements';
+import { moneyCaution } from './caution';
 import type { ExportScope } from './scope';
 import {
   debtTable,
@@ -127,6 +127,7 @@ export async function* bookSheets(
     opening: await loadBalanceSheet(db, business, shiftDate(period.from, -1)),
   }));
   const { previous } = report;
+  const caution = moneyCaution(closing);
   yield statementSheet(
     scope,
     language,
@@ -138,13 +139,14 @@ export async function* bookSheets(
     language,
     [balanceStatement(closing, opening)],
     [{ to: closing.on }, { to: opening.on }],
-    uncountedAccounts(closing).length > 0 ? 'uncounted' : undefined,
+    caution,
   );
   yield statementSheet(
     scope,
     language,
     [cashStatement(cash), profitToMoneyStatement(cash)],
     [period],
+    caution,
   );
   yield statementSheet(scope, language, [stockStatement(report)], [period]);
   for (const [name, table] of TABLES)

@@ -12,7 +12,7 @@ import { shareHtmlAsPdf } from '@/services/printing';
 import { readFormalBooks } from '@/services/reports/formal-books';
 import { useMembers } from '@/stores/records';
 import { api, now, useBusiness, useToday } from '@/stores/session';
-import { UncountedBanner } from './balance-card';
+import { UncountedBanner } from './uncounted-banner';
 import { bankPage } from './pdf/bank/bank-page';
 import { periodName } from './period-name';
 import { useUnsentBookCount } from './unsynced-banners';

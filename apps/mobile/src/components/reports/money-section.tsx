@@ -13,7 +13,7 @@ import { cashChart, FLOW_COLORS } from '@/components/charts/report-charts';
 import { DifferencesCard } from '@/components/shifts/differences-card';
 import { Card, Divider, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { useCashFlow } from '@/hooks/reports/use-statements';
+import { useBalance, useCashFlow } from '@/hooks/reports/use-statements';
 import { useToday } from '@/stores/session';
 import { Awaited } from './awaited';
 import { CashiersCard } from './cashiers-card';
@@ -21,6 +21,7 @@ import { Columns } from './columns';
 import { LegendRow } from './legend-row';
 import { PaymentsCard } from './payments-card';
 import { StatementRows } from './statement-rows';
+import { UncountedBanner } from './uncounted-banner';
 import { useOpenFigure } from './use-open-figure';
 
 const CHART_HEIGHT = 170;
@@ -66,6 +67,7 @@ export function MoneySection({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const read = useCashFlow(report);
   const cash = read.data;
+  const closing = useBalance(report.to, true).data;
   return (
     <Columns
       left={
@@ -95,6 +97,7 @@ export function MoneySection({ report }: { report: Report }): ReactElement {
               subtitle={t('reports.money.flowHint')}
               icon="git-compare-outline"
             >
+              {closing && <UncountedBanner balance={closing} />}
               <StatementRows period={cash} lines={cashStatement(cash).lines} />
             </Card>
           )}

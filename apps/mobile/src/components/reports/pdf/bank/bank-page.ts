@@ -3,13 +3,19 @@ import {
   balanceAmount,
   balanceSide,
   profitStatement,
-  uncountedAccounts,
   type ReportName,
 } from '@cashier/core';
 import { html, type Html } from '@/services/printing/html';
 import { doubtHtml, tableHtml, type Row } from '../blocks';
 import { PAGE_STYLE } from '../page-style';
-import { amountRow, formalName, lineRow, statementPage, type BankFacts } from './formal';
+import {
+  amountRow,
+  formalName,
+  lineRow,
+  statementPage,
+  uncountedText,
+  type BankFacts,
+} from './formal';
 import { FORMAL_STYLE } from './formal-style';
 import { notesOf, type Note } from './notes';
 
@@ -31,12 +37,6 @@ function signature({ t, ownerName, readAt, format }: BankFacts): Html {
   </div>`;
 }
 
-function uncountedHtml({ balance, placeName, t }: BankFacts): Html | undefined {
-  const names = uncountedAccounts(balance).map(placeName).join(', ');
-  if (!names) return undefined;
-  return html`<p class="doubt">${t('reports.formal.uncounted', { names })}</p>`;
-}
-
 function positionPage(facts: BankFacts, notes: readonly Note[]): Html {
   const { balance, opening, t, format } = facts;
   const rows = BALANCE_SIDES.flatMap((side): Row[] => [
@@ -50,9 +50,10 @@ function positionPage(facts: BankFacts, notes: readonly Note[]): Html {
   rows.push(withNote(amountRow(formalName(term, facts), both, facts, 'total'), term, notes));
   const headings = ['', t('reports.formal.note'), format.date(balance.on), format.date(opening.on)];
   const when = t('reports.formal.asAt', { date: format.date(balance.on, 'long') });
+  const uncounted = uncountedText(facts);
   return statementPage(facts, 'position', when, [
     doubtHtml(facts),
-    uncountedHtml(facts),
+    uncounted && html`<p class="doubt">${uncounted}</p>`,
     html`<div class="noted">${tableHtml(headings, rows)}</div>`,
     signature(facts),
   ]);

@@ -1,5 +1,6 @@
 import {
   REPORT_NAMES,
+  uncountedAccounts,
   type Business,
   type Money,
   type Place,
@@ -51,6 +52,11 @@ export function lineRow({ term, amount, before, isTotal }: StatementLine, wordin
     wording,
     isTotal ? 'total' : undefined,
   );
+}
+
+export function uncountedText({ balance, placeName, t }: BankFacts): string | undefined {
+  const names = uncountedAccounts(balance).map(placeName).join(', ');
+  return names ? t('reports.formal.uncounted', { names }) : undefined;
 }
 
 export const currencyName = ({ currency }: Business): string =>

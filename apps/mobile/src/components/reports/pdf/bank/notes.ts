@@ -3,14 +3,13 @@ import {
   stockStatement,
   sumFigures,
   totalOf,
-  uncountedAccounts,
   type ContactKind,
   type Money,
   type ReportName,
 } from '@cashier/core';
 import { html, type Html, type HtmlValue } from '@/services/printing/html';
 import { cautionsOf, tableHtml, type Row } from '../blocks';
-import { amountRow, currencyName, formalName, type BankFacts } from './formal';
+import { amountRow, currencyName, formalName, uncountedText, type BankFacts } from './formal';
 
 const MOST_CREDITORS = 8;
 const POLICIES = ['basis', 'revenue', 'stock', 'equipment', 'receivables', 'tax'] as const;
@@ -63,15 +62,13 @@ function generalNotes({ business, ownerName, t }: BankFacts): Note[] {
 }
 
 function moneyNote(facts: BankFacts): Note {
-  const { balance, placeName, t } = facts;
+  const { balance, placeName } = facts;
   const accounts = balance.accounts.filter((account) => account.balance !== 0);
-  const uncounted = uncountedAccounts(balance).map(placeName);
+  const uncounted = uncountedText(facts);
   const rows = accounts.map((account) =>
     amountRow(placeName(account.id), [account.balance], facts),
   );
-  const caution =
-    uncounted.length > 0 &&
-    paragraph(t('reports.formal.uncounted', { names: uncounted.join(', ') }));
+  const caution = uncounted && paragraph(uncounted);
   return lineNote(facts, 'money', [...rows, totalRow(balance.money, facts)], caution);
 }
 
