@@ -1,11 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { signOut } from '@/stores/session';
 import { renderPart } from '@/testing/render';
 import { openTestShop } from '@/testing/test-shop';
+import { press, type } from '@/testing/user';
 import { RootNavigation } from './root';
-
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
-const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 test.each([
   ['owner', ['Cashier', 'Products', 'Reports', 'More']],

@@ -1,7 +1,8 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { renderScreen } from '@/testing/render';
 import { openTestShop } from '@/testing/test-shop';
+import { press, type } from '@/testing/user';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
@@ -11,12 +12,10 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('@/services/media/shrink-photo', () => ({ shrinkPhoto: async (uri: string) => uri }));
 
-const press = (name: RegExp) => fireEventAsync.press(screen.getByRole('button', { name }));
-
 test('a form that Android closed under the picker comes back with its text and photo', async () => {
   await openTestShop();
   await renderScreen('ProductForm', {});
-  await fireEventAsync.changeText(screen.getByLabelText('Product name'), 'Es Teh');
+  await type('Product name', 'Es Teh');
   await act(async () => void fireEvent.press(screen.getByRole('button', { name: /Choose/ })));
   await screen.unmountAsync();
 

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/layout';
 import { i18n } from '@/language/i18n';
 import { renderPart } from '@/testing/render';
 import { openTestShop } from '@/testing/test-shop';
+import { press, type } from '@/testing/user';
 import { MoneyField, QuantityField, TextField, useZodForm } from '.';
 
 const Stack = createNativeStackNavigator();
@@ -42,9 +43,6 @@ async function openForm(save = jest.fn(), { leaves = false } = {}) {
   );
   return save;
 }
-
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
-const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 beforeEach(() => i18n.changeLanguage('en'));
 
@@ -113,7 +111,7 @@ test.each([
 test('a second press during a save does nothing', async () => {
   const save = await openForm(jest.fn(() => new Promise(() => {})));
   await press('Save');
-  await press('Save');
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
   expect(save).toHaveBeenCalledTimes(1);
 });
 

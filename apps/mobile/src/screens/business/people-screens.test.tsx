@@ -8,9 +8,9 @@ import { usePrinter } from '@/stores/printer';
 import { today } from '@/stores/session';
 import { renderScreen } from '@/testing/render';
 import { openTestShop } from '@/testing/test-shop';
+import { press } from '@/testing/user';
 
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
-const press = (name: string | RegExp) => userEvent.press(button(name));
 const unsent = () => device.outbox.unsent().map(({ kind, payload }) => [kind, payload]);
 const anEmployee = (fields = {}): any => ({
   id: randomUUID(),
@@ -99,7 +99,7 @@ test('a new time zone is saved only once it is confirmed', async () => {
 test('Settings keeps the paper width, and offers a choice of printer only on iOS', async () => {
   await openTestShop({ role: 'cashier' });
   await renderScreen('Settings');
-  await userEvent.press(screen.getByRole('radio', { name: '80 mm' }));
+  await press('80 mm', 'radio');
   expect(usePrinter.getState().paperWidthMm).toBe(80);
   expect(screen.queryAllByText('Choose a printer')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   expect(screen.queryByText('Business profile')).toBeNull();

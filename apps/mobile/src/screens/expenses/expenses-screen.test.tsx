@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DateInput } from '@/components/ui/date-input';
 import { device } from '@/stores/device';
 import { newId, submit } from '@/stores/outbox';
@@ -7,14 +7,10 @@ import { api } from '@/stores/session';
 import { aReport } from '@/testing/a-report';
 import { renderScreen } from '@/testing/render';
 import { openTestShop } from '@/testing/test-shop';
-
-const press = async (role: 'button' | 'radio' | 'switch', name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
-const type = async (label: string, text: string) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+import { press, type } from '@/testing/user';
 
 async function startExpense(amount: string) {
-  await press('button', 'Add expense');
+  await press('Add expense');
   await type('Amount', amount);
 }
 
@@ -28,12 +24,12 @@ afterEach(() => jest.restoreAllMocks());
 
 it('totals a typed category with the ready one that it spells', async () => {
   await startExpense('15,000');
-  await press('radio', 'Rent');
-  await press('button', 'Save');
+  await press('Rent', 'radio');
+  await press('Save');
   await startExpense('5000');
-  await press('radio', 'New category');
+  await press('New category', 'radio');
   await type('Category name', ' SEWA ');
-  await press('button', 'Save');
+  await press('Save');
   expect(await screen.findByTestId('month-totals')).toHaveTextContent(/Rp20,000RentRp20,000$/);
 });
 
@@ -44,7 +40,7 @@ it('keeps the edit of an old expense that a report opens, and sends only that', 
   await act(() => device.outbox.remove(device.outbox.items().map((item) => item.id)));
   await renderScreen('ExpenseForm', { expense });
   await type('Amount', '700');
-  await press('button', 'Save');
+  await press('Save');
 
   await renderScreen('ExpenseForm', { expense });
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('700');
@@ -54,34 +50,34 @@ it('keeps the edit of an old expense that a report opens, and sends only that', 
 it('says nothing of stock, accounts or months to a shop with none, until it asks', async () => {
   await startExpense('15,000');
   expect(screen.queryByText(/Stock in|Paid with|Counts against profit/)).toBeNull();
-  await press('button', /Owed, or over months/);
+  await press(/Owed, or over months/);
   expect(screen.getAllByRole('radio', { name: /^(Not paid yet|Over months)$/ })).toHaveLength(2);
 });
 
 it('questions a date in the future', async () => {
   await startExpense('15,000');
-  await press('radio', 'Rent');
+  await press('Rent', 'radio');
   await act(async () => screen.UNSAFE_getByType(DateInput).props.onChange('2099-03-01'));
-  await press('button', 'Save');
+  await press('Save');
   expect(await screen.findByText(/1 March 2099 has not come yet/)).toBeOnTheScreen();
   expect(records.expenses.list()).toEqual([]);
 
-  await press('button', 'Yes, save it');
+  await press('Yes, save it');
   expect(records.expenses.list()).toMatchObject([{ date: '2099-03-01' }]);
 });
 
 it('warns that stock would be counted twice', async () => {
   await startExpense('50000');
-  await press('radio', 'New category');
+  await press('New category', 'radio');
   await type('Category name', 'Belanja stok');
   expect(screen.getByText('This would be counted twice')).toBeOnTheScreen();
 });
 
 it('asks nothing of a shop whose products have no such costs', async () => {
   await startExpense('1,000,000');
-  await press('radio', 'Wages');
+  await press('Wages', 'radio');
   expect(screen.queryByTestId('covers')).toBeNull();
-  await press('button', 'Save');
+  await press('Save');
   await screen.findByTestId('month-total');
   expect(records.expenses.list()).toMatchObject([{ covers: null }]);
   expect(records.coversAnswers.list()).toEqual([]);
@@ -92,22 +88,22 @@ it('asks once for each category what it covers, with the likely answer chosen', 
     submit('product.save', { id: newId(), name: 'Kopi', price: 9_000, extraCostPerUnit: 500 }),
   );
   await startExpense('1,000,000');
-  await press('radio', 'Rent');
+  await press('Rent', 'radio');
   expect(screen.getByRole('radio', { name: 'No' })).toBeChecked();
-  await press('radio', 'Wages');
+  await press('Wages', 'radio');
   expect(screen.getByRole('radio', { name: 'Yes, labour or packaging' })).toBeChecked();
-  await press('button', 'Save');
+  await press('Save');
 
   await startExpense('500,000');
-  await press('radio', 'Wages');
+  await press('Wages', 'radio');
   expect(screen.queryByTestId('covers')).toBeNull();
-  await press('button', 'Save');
+  await press('Save');
 
   await startExpense('70,000');
-  await press('radio', 'Wages');
-  await press('button', 'Change');
-  await press('radio', 'No');
-  await press('button', 'Save');
+  await press('Wages', 'radio');
+  await press('Change');
+  await press('No', 'radio');
+  await press('Save');
   expect(await screen.findByTestId('month-total')).toHaveTextContent('Rp1,570,000');
   expect(records.expenses.list().map(({ covers }) => covers)).toEqual(['extra', 'extra', null]);
 });

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { saleRecordOf } from '@cashier/core';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
 import { renderScreen } from '@/testing/render';
 import { aProduct, openTestShop } from '@/testing/test-shop';
+import { press, type } from '@/testing/user';
 
 const teh = aProduct({ name: 'Teh' });
 
@@ -22,7 +23,6 @@ function aSale(number: string, daysAgo: number, fields = {}): any {
 }
 
 const sales = [aSale('A-0001', 1, { paymentMethod: 'card' }), aSale('A-0002', 0)];
-const press = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
 const numbers = () => screen.queryAllByText(/^A-\d+$/).map(({ children }) => children.join(''));
 
 test('offline it lists the week, newest first, and narrows by day and number', async () => {
@@ -32,12 +32,12 @@ test('offline it lists the week, newest first, and narrows by day and number', a
   expect(await screen.findByText(/older than 7 days/)).toBeOnTheScreen();
 
   expect(screen.getAllByTestId('day-heading')[1]).toHaveTextContent('Yesterday1 sale · Rp10,000');
-  await fireEventAsync.changeText(screen.getByLabelText('Sale number'), '000');
+  await type('Sale number', '000');
   expect(numbers()).toHaveLength(2);
 
   await press('Yesterday');
   expect(numbers()).toEqual(['A-0001']);
-  await fireEventAsync.changeText(screen.getByLabelText('Sale number'), 'a2');
+  await type('Sale number', 'a2');
   expect(screen.getByText('No sales match')).toBeOnTheScreen();
   await press('Show all sales');
   expect(numbers()).toHaveLength(2);
@@ -74,7 +74,7 @@ test('a manager voids an earlier sale offline, warned of its day and of a count'
   await press('No, it never happened');
   expect(screen.getByText(/^This sale is from/)).toBeOnTheScreen();
   expect(screen.getByText(/^Counted since this sale: Teh/)).toBeOnTheScreen();
-  await fireEventAsync.changeText(screen.getByLabelText('Reason'), 'Never paid');
+  await type('Reason', 'Never paid');
   await press('Void the sale');
   expect(await screen.findByText('VOIDED')).toBeOnTheScreen();
   expect(records.sales.get(sales[0].id)).toMatchObject({ voidReason: 'Never paid' });
@@ -93,8 +93,6 @@ test('a refund of a kasbon comes off the debt, with its add-on, and no more than
   });
   await openTestShop({ role: 'manager', products: [teh], contacts: [budi], sales: [sale] });
   await renderScreen('Refund', { sale });
-  const type = (label: string, text: string) =>
-    fireEventAsync.changeText(screen.getByLabelText(label), text);
 
   await type('Reason', 'Spilt');
   await press('Take Rp0 off their credit');

@@ -7,6 +7,7 @@ import { records } from '@/stores/records';
 import { currentShelf } from '@/stores/shelf';
 import { renderScreen } from '@/testing/render';
 import { aProduct, openTestShop } from '@/testing/test-shop';
+import { press, type } from '@/testing/user';
 
 const teh = aProduct({ name: 'Teh', price: 10_000, stockQty: 1, barcode: '041234567891' });
 
@@ -14,12 +15,6 @@ async function openTill(shop = {}) {
   await openTestShop({ products: [teh], ...shop });
   clearCart();
   await renderScreen('Cashier');
-}
-
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await waitFor(() => expect(button).toBeEnabled());
-  await fireEventAsync.press(button);
 }
 
 async function enterCode(code: string) {
@@ -69,7 +64,7 @@ test('going back from a payment that is partly entered asks first', async () => 
   await press(/^Teh/);
   await press('Pay');
   await press('Split the payment');
-  await fireEventAsync.changeText(screen.getByLabelText('This part'), '4000');
+  await type('This part', '4000');
   await press('Add this part');
   await press('Back');
   expect(await screen.findByText(/^Rp4,000 is entered as paid/)).toBeOnTheScreen();
@@ -163,13 +158,13 @@ test('the cart refuses a discount above the subtotal and a total past the limit'
   await press(/^Teh/);
   await press(/^Cart:/);
   await press('Discount');
-  await fireEventAsync.changeText(screen.getByLabelText('Amount off'), '100,001');
+  await type('Amount off', '100,001');
   await press('Apply');
   expect(await screen.findByText('The discount is more than the subtotal.')).toBeOnTheScreen();
   await press('Cancel');
 
   await press(/^Quantity of Teh/);
-  await fireEventAsync.changeText(screen.getByLabelText('Quantity'), '999999999');
+  await type('Quantity', '999999999');
   await press('Save');
   await waitFor(() => expect(screen.getByLabelText('Quantity')).toHaveProp('aria-invalid', true));
   expect(currentBill().total).toBe(100_000);
@@ -180,7 +175,7 @@ test('taking up a held cart holds the one in hand', async () => {
   await press(/^Teh/);
   await press(/^Cart:/);
   await press('Hold');
-  await fireEventAsync.changeText(screen.getByLabelText('Name'), ' Table 2 ');
+  await type('Name', ' Table 2 ');
   await press('Hold cart');
   await press(/^Teh/);
   await press(/^Teh/);

@@ -1,16 +1,14 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { device } from '@/stores/device';
 import { submit } from '@/stores/outbox';
 import { renderScreen } from '@/testing/render';
 import { aProduct, openTestShop } from '@/testing/test-shop';
+import { press, type } from '@/testing/user';
 
 jest.mock('expo-image-picker');
 
 const button = (name: string | RegExp) => screen.queryByRole('button', { name });
-const press = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
-const type = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 const unsent = () => device.outbox.unsent().map(({ kind, payload }) => [kind, payload]);
 
 test('Products finds by barcode, and lists archived products apart', async () => {
@@ -26,7 +24,7 @@ test('Products finds by barcode, and lists archived products apart', async () =>
   await press('Archived');
   expect(listed()).toEqual(['Es Campur']);
   await press('All');
-  type('Search name, SKU or barcode', '0041234567891');
+  await type('Search name, SKU or barcode', '0041234567891');
   expect(listed()).toEqual(['Teh Botol']);
 });
 
@@ -51,10 +49,10 @@ test('the form spells out a change of unit after a move, and asks before it coun
   const product = aProduct();
   await openTestShop({ products: [product] });
   await renderScreen('ProductForm', { productId: product.id });
-  type('Unit', 'kg');
+  await type('Unit', 'kg');
   expect(screen.getByText(/Stock: 10 pcs → 10 kg/)).toBeTruthy();
-  type('Unit', 'pcs');
-  await userEvent.press(screen.getByRole('switch', { name: 'Track stock' }));
+  await type('Unit', 'pcs');
+  await press('Track stock', 'switch');
   expect(await screen.findByText(/10 pcs, worth Rp60,000, will be counted to zero/)).toBeTruthy();
   await press('Stop tracking');
   expect(unsent()).toEqual([]);
@@ -71,9 +69,9 @@ test('an ingredient is saved without a price, and a refused camera says what to 
   await openTestShop();
   await renderScreen('ProductForm');
   await press('Take a photo');
-  expect(await screen.findByText(/Allow it in the device's settings/)).toBeTruthy();
-  type('Product name', 'Gula');
-  await userEvent.press(screen.getByRole('switch', { name: 'Sold at the till' }));
+  expect(await screen.findByText(/Allow it in the device’s settings/)).toBeTruthy();
+  await type('Product name', 'Gula');
+  await press('Sold at the till', 'switch');
   await press('Save');
   await waitFor(() =>
     expect(unsent()).toMatchObject([['product.save', { name: 'Gula', price: 0, sellable: false }]]),
@@ -86,7 +84,7 @@ test('figures too large to work out leave the forms standing', async () => {
   await openTestShop({ products: [flour, bread] });
   await renderScreen('ProductForm', { productId: bread.id });
   expect(screen.getByTestId('production-cost')).toBeTruthy();
-  type('Quantity of Tepung', '1000000000');
+  await type('Quantity of Tepung', '1000000000');
   // A cost stops at its ceiling, so that none can refuse a sale.
   expect(screen.getByTestId('production-cost')).toHaveTextContent(/Rp1,000,000,000,000,000$/);
   expect(button('Save')).toBeTruthy();
@@ -96,8 +94,8 @@ test('a delivery at under half the average is queried first', async () => {
   const product = aProduct();
   await openTestShop({ role: 'manager', products: [product] });
   await renderScreen('StockIn', { productId: product.id });
-  type('Quantity received', '10');
-  type('Unit cost', '600');
+  await type('Quantity received', '10');
+  await type('Unit cost', '600');
   expect(screen.getByText('Rp3,300')).toBeTruthy();
   await press('Save');
   await screen.findByText(/less than half the usual cost of Rp6,000/);
@@ -120,7 +118,7 @@ test('Stock flags its levels, and offline a history lists what is unsent', async
   await press(/Used in a batch/);
   expect(button('Correct')).toBeTruthy();
   await press('Cancel this entry');
-  type('Reason', 'Wrong product');
+  await type('Reason', 'Wrong product');
   await press('Cancel entry');
   await waitFor(() => expect(screen.getByTestId('stock-on-hand')).toHaveTextContent('1 kg'));
 });

@@ -1,15 +1,14 @@
 import { monthOf } from '@cashier/core';
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { keepReport } from '@/stores/reports';
 import { api, now, today } from '@/stores/session';
 import { aReport } from '@/testing/a-report';
 import { renderScreen } from '@/testing/render';
 import { openTestShop } from '@/testing/test-shop';
+import { press } from '@/testing/user';
 
 const serve = (fields = {}) =>
   jest.spyOn(api, 'report').mockImplementation(async (period) => aReport(period, fields));
-const press = async (role: 'button' | 'radio', name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,9 +21,9 @@ it('shows the figures with their trends, and steps back a month', async () => {
   expect(screen.getByTestId('line-grossProfit')).toHaveTextContent(/Margin 40%Rp40,000/);
   expect(within(screen.getByTestId('spending')).getByText('Rent')).toBeOnTheScreen();
 
-  await press('radio', 'Month');
+  await press('Month', 'radio');
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
-  await press('button', 'Previous month');
+  await press('Previous month');
   expect(await screen.findByTestId('timeline')).toHaveTextContent(/By day/);
   expect(report).toHaveBeenLastCalledWith(monthOf(today(), -1));
 });
@@ -41,7 +40,7 @@ it('explains a term, and does not claim a match for rows that fall short', async
   };
   jest.spyOn(api, 'postings').mockResolvedValue({ items: [posting], next: null });
   await renderScreen('Reports');
-  await press('button', /^Rent/);
+  await press(/^Rent/);
   expect(await screen.findByTestId('figure-sum')).toHaveTextContent('Sum of 1 rowRp9,000');
   expect(await screen.findByTestId('figure-amount')).toHaveTextContent('Rp15,000');
   expect(screen.getByText(/The cost of running the shop/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -11,6 +11,7 @@ import { api } from '@/stores/session';
 import { disk } from '@/testing/file-system';
 import { renderPart } from '@/testing/render';
 import { aProduct, openTestShop } from '@/testing/test-shop';
+import { press } from '@/testing/user';
 import { html, shareHtmlAsPdf } from '.';
 
 // A PDF here holds the options that it was made from.
@@ -28,8 +29,6 @@ const COPY = /reprint/i;
 const pointsOf = (mm: number) => Math.round((mm * 72) / 25.4);
 const pdfAt = (uri: string) => JSON.parse(String(disk.files.get(uri)));
 const lastShared = () => pdfAt(jest.mocked(shareAsync).mock.lastCall![0]);
-const press = async (name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 /** Android lays HTML out for the dialog's own paper, whatever width comes with it. */
 function lastPrinted() {
