@@ -15,7 +15,7 @@ export const FLOW_NAMES = {
   incomeFlow: { en: 'Other income', id: 'Pemasukan lain' },
   lossFlow: { en: 'Money lost', id: 'Uang hilang' },
   cashDifferenceFlow: { en: 'Cash differences', id: 'Selisih kas' },
-  transfersFlow: { en: 'Moved between accounts', id: 'Pindah antarakun' },
+  transfersFlow: { en: 'Moved between accounts', id: 'Pindah antarkas' },
   borrowedFlow: { en: 'Borrowed', id: 'Pinjaman diterima' },
   repaidFlow: { en: 'Loans repaid', id: 'Cicil pinjaman' },
   capitalFlow: { en: 'Put in by the owner', id: 'Tambah modal' },

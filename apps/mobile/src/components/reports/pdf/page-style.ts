@@ -83,8 +83,14 @@ export const PAGE_STYLE = html`<style>
     font-size: 13pt;
     white-space: nowrap;
   }
+  .headlines.five {
+    gap: 2mm;
+  }
+  .headlines.five div {
+    padding-inline: 2mm;
+  }
   .headlines.five strong {
-    font-size: 10.5pt;
+    font-size: 10pt;
   }
   .headlines em {
     font-style: normal;

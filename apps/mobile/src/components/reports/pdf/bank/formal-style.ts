@@ -46,13 +46,16 @@ export const FORMAL_STYLE = html`<style>
   th:not(:first-child) {
     width: 42mm;
   }
+  .noted td {
+    padding-block: 0.7mm;
+  }
   .noted th:nth-child(2),
   .noted td:nth-child(2) {
     width: 16mm;
     text-align: center;
   }
-  .heading td {
-    padding-top: 4mm;
+  .noted .heading td {
+    padding-top: 3mm;
     font-weight: 700;
     text-transform: uppercase;
   }
@@ -79,12 +82,12 @@ export const FORMAL_STYLE = html`<style>
   }
   .signature {
     width: 75mm;
-    margin: 14mm 0 0 auto;
+    margin: 8mm 0 0 auto;
     text-align: center;
     break-inside: avoid;
   }
   .signed {
-    margin-top: 22mm;
+    margin-top: 20mm;
     padding-top: 1mm;
     border-top: 0.5pt solid ${PAPER.ink};
     font-weight: 700;
