@@ -1,10 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppFrame } from '@/components/layout/app-frame';
 import { CrashBoundary } from '@/components/layout/crash-boundary';
-import { EmptyState } from '@/components/ui';
+import { FailedScreen } from '@/components/ui';
 import { useAppFonts } from '@/hooks/ui/use-app-fonts';
 import { useAppliedLanguage } from '@/language/use-applied-language';
 import { RootNavigation } from '@/navigation/root';
@@ -47,14 +46,12 @@ export function App(): ReactElement {
 function StorageFailed({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 justify-center">
-      <EmptyState
-        icon="file-tray-outline"
-        tone="bad"
-        title={t('auth.storageFailed.title')}
-        message={t('auth.storageFailed.message')}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
-    </View>
+    <FailedScreen
+      icon="file-tray-outline"
+      tone="bad"
+      title={t('auth.storageFailed.title')}
+      message={t('auth.storageFailed.message')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
   );
 }

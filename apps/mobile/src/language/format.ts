@@ -58,6 +58,8 @@ export interface Format extends FormatSettings {
   period: (period: Period) => string;
   /** The shop's day on which an instant falls. */
   dayOf: (instant: Instant) => LocalDate;
+  /** From `HH:mm`. */
+  clock: (time: string) => string;
   time: (instant: Instant) => string;
   dateTime: (instant: Instant, style?: DateStyle) => string;
 }
@@ -68,16 +70,16 @@ export function createFormat(settings: FormatSettings): Format {
   const date: Format['date'] = (day, style = 'medium') =>
     formatDate(parseISO(day), DATE_PATTERNS[style], { locale: LOCALES[language] });
   const dayOf: Format['dayOf'] = (instant) => localDateAt(instant, utcOffsetMinutes);
+  const clock: Format['clock'] = (text) => (language === 'id' ? text.replace(':', '.') : text);
   // Cut from the text: as a Date, an hour that the device's own zone skips would move.
   const time: Format['time'] = (instant) =>
-    wallClockAt(instant, utcOffsetMinutes)
-      .slice(11, 16)
-      .replace(':', language === 'id' ? '.' : ':');
+    clock(wallClockAt(instant, utcOffsetMinutes).slice(11, 16));
 
   return {
     ...settings,
     date,
     dayOf,
+    clock,
     time,
     money: (amount) => formatMoney(amount, currency, language),
     amount: (amount) => formatAmount(amount, currency, language),

@@ -31,7 +31,7 @@ export function CheckRow({ check }: { check: Check }): ReactElement {
   return (
     <View className="px-4 pb-1 pt-3" testID={`check-${check.kind}`}>
       <Beside room={roomFor(name, 16)} end={inDoubt}>
-        <Text weight="medium" numberOfLines={2}>
+        <Text weight="medium" numberOfLines={3}>
           {name}
         </Text>
       </Beside>

@@ -3,6 +3,7 @@ export { MoneyField, PercentField } from './number-fields';
 export { QuantityField } from './quantity-field';
 export { ReasonDialog } from './reason-dialog';
 export { PasswordField, TextField } from './text-fields';
+export { useFocusOnOpen } from './use-focus-on-open';
 export { useSubmit } from './use-submit';
 export {
   useBoundField,

@@ -1,7 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState } from '@/components/ui';
+import { FailedScreen } from '@/components/ui';
 import { reportCrash } from '@/stores/crash-reports';
 
 interface CrashState {
@@ -29,14 +28,12 @@ export class CrashBoundary extends Component<{ children: ReactNode }, CrashState
 function CrashScreen({ onRecover }: { onRecover: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 justify-center">
-      <EmptyState
-        icon="construct-outline"
-        tone="warn"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{ label: t('common.crash.recover'), icon: 'refresh', onPress: onRecover }}
-      />
-    </View>
+    <FailedScreen
+      icon="construct-outline"
+      tone="warn"
+      title={t('common.crash.title')}
+      message={t('common.crash.message')}
+      action={{ label: t('common.crash.recover'), icon: 'refresh', onPress: onRecover }}
+    />
   );
 }

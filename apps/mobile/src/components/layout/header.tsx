@@ -36,7 +36,7 @@ export function Header({
   const { name } = useRoute();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const hasRoomForAvatar = useIsWide() || !actions;
+  const isCrowded = !useIsWide() && Boolean(actions);
 
   return (
     <Box
@@ -45,7 +45,7 @@ export function Header({
     >
       <GradientFill />
       <Box className={clsx('w-full gap-3 self-center px-4 pb-4 pt-3', MAX_WIDTHS[width])}>
-        <Box className="min-h-12 flex-row items-center gap-2">
+        <Box className={clsx('min-h-12 flex-row items-center', isCrowded ? 'gap-1' : 'gap-2')}>
           {!isTab(name) && (
             <IconButton
               variant="onGradient"
@@ -70,7 +70,7 @@ export function Header({
               variant="title"
               tone="onFill"
               numberOfLines={title.includes(' ') ? 2 : 1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={isCrowded ? 1.2 : 1.3}
               className="leading-6"
             >
               {title}
@@ -83,7 +83,7 @@ export function Header({
           </Box>
           {isInFront && badge}
           {actions}
-          {isTab(name) && userName && hasRoomForAvatar ? (
+          {isTab(name) && userName && !isCrowded ? (
             <Pressable
               aria-label={t('common.myAccount', { name: userName })}
               onPress={() => openTab('More')}

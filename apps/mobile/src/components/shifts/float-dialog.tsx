@@ -2,8 +2,7 @@ import { moneyField, type Money } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { MoneyField, useSubmit, useZodForm } from '@/components/form';
-import { useFocusOnOpen } from '@/components/sales/cart/use-focus-on-open';
+import { MoneyField, useFocusOnOpen, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Dialog, type DialogProps } from '@/components/ui';
 
 const schema = z.object({ float: moneyField });

@@ -53,6 +53,7 @@ export function Banner({
         {children}
         {action && (
           <Button
+            alignsLeft
             variant="plain"
             size="small"
             className="-mb-2.5 -ml-3 -mt-1 self-start"

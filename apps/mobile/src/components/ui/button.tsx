@@ -42,6 +42,8 @@ export interface ButtonProps extends PressProps {
   size?: keyof typeof SIZES;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** For one that lines up with the text above it, also when its label wraps. */
+  alignsLeft?: boolean;
   'aria-label'?: string;
 }
 
@@ -52,6 +54,7 @@ export function Button({
   variant = 'primary',
   size = 'medium',
   busy,
+  alignsLeft,
   disabled,
   className,
   ...props
@@ -84,7 +87,7 @@ export function Button({
         variant={size === 'small' ? 'small' : 'body'}
         weight="semibold"
         tone={look.text}
-        className="shrink text-center"
+        className={alignsLeft ? 'shrink text-left' : 'shrink text-center'}
       >
         {label}
       </Text>

@@ -66,16 +66,18 @@ export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNod
   );
 }
 
-/** Wrapping chips of the role `radio`. The label names the group for screen readers. */
-export function ChipGroup({
-  label,
-  children,
-}: {
+interface ChipGroupProps {
+  /** Names the group for screen readers. */
   label: string;
+  /** `group` where the chips are not of the role `radio`. */
+  role?: 'radiogroup' | 'group';
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Wrapping chips that answer one question. */
+export function ChipGroup({ label, role = 'radiogroup', children }: ChipGroupProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <View role={role} aria-label={label} className="flex-row flex-wrap gap-x-2">
       {children}
     </View>
   );

@@ -63,3 +63,8 @@ export function Dialog({
     </Overlay>
   );
 }
+
+/** Last in a `Dialog` that has several answers, so that they stand in one column with Close. */
+export function DialogAnswers({ children }: { children: ReactNode }): ReactElement {
+  return <View className="-mb-2 gap-2">{children}</View>;
+}

@@ -64,7 +64,7 @@ export function ListRow({
   // Large text on a phone needs the icon's room for the title and the value.
   const hidesIcon = useIsCramped() && fontScale > 1 && Boolean(value);
   const heading = (
-    <Text weight="medium" numberOfLines={2}>
+    <Text weight="medium" numberOfLines={fontScale > 1 ? 3 : 2}>
       {title}
     </Text>
   );
@@ -178,7 +178,7 @@ export function FigureRow({
   );
   const line = (
     <Beside
-      room={roomFor(label, strong ? 16 : 14)}
+      room={Math.max(roomFor(label, strong ? 16 : 14), note ? roomFor(note, 12) : 0)}
       end={amount}
       {...(onPress ? { className: 'flex-1' } : { testID })}
     >

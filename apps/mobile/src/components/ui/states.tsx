@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { describeError } from '@/language/describe-error';
@@ -52,6 +52,15 @@ export function EmptyState({
       ) : null}
       {action && <Button className="mt-4" {...action} />}
     </View>
+  );
+}
+
+/** In place of the whole app. It scrolls, so that large text cannot push its button out of reach. */
+export function FailedScreen(props: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center">
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }
 

@@ -5,6 +5,7 @@ import { OpenInvitations } from '@/components/business/open-invitations';
 import { Screen } from '@/components/layout';
 import { Badge, Button, Card, EmptyState, List, ListRow, Text, Thumbnail } from '@/components/ui';
 import { useInvitations } from '@/hooks/business/use-invitations';
+import { useFormat } from '@/hooks/language/use-format';
 import type { DetailProps } from '@/navigation/types';
 import { useMembers } from '@/stores/records';
 import { useReadOnly } from '@/stores/session';
@@ -66,6 +67,7 @@ export function EmployeesScreen({ navigation }: DetailProps<'Employees'>): React
 
 function EmployeeRow({ member, onPress }: { member: Member; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { displayName, identity, shiftStart, role, active } = member;
   return (
     <Card flush>
@@ -89,7 +91,7 @@ function EmployeeRow({ member, onPress }: { member: Member; onPress: () => void 
         </Text>
         {shiftStart && (
           <Text variant="small" tone="faint">
-            {t('business.employees.shift', { time: shiftStart })}
+            {t('business.employees.shift', { time: format.clock(shiftStart) })}
           </Text>
         )}
       </ListRow>

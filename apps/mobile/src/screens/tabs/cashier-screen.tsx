@@ -8,15 +8,15 @@ import { showFailure } from '@/components/sales/cart/cart-actions';
 import { CartBar } from '@/components/sales/cart/cart-bar';
 import type { CartEdit } from '@/components/sales/cart/cart-dialog';
 import { CartView } from '@/components/sales/cart/cart-view';
-import { HeldCartsButton, HeldCartsSheet } from '@/components/sales/cart/held-carts';
+import { HeldCartsSheet } from '@/components/sales/cart/held-carts';
 import { RepricingDialog } from '@/components/sales/cart/repricing-dialog';
 import { dropQuestions } from '@/components/sales/cashier/ring-up';
 import { Scanners } from '@/components/sales/cashier/scanners';
 import { ShelfView } from '@/components/sales/cashier/shelf-view';
+import { TillButtons } from '@/components/sales/cashier/till-buttons';
 import { TillSearch } from '@/components/sales/cashier/till-search';
-import { DrawerButton } from '@/components/shifts/drawer-button';
 import { OpenShiftDialog } from '@/components/shifts/open-shift-dialog';
-import { Box, dismissToast, IconButton } from '@/components/ui';
+import { Box, dismissToast } from '@/components/ui';
 import { usePhoto } from '@/hooks/media/use-photo';
 import { useBillApproval } from '@/hooks/pins/use-bill-approval';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
@@ -80,18 +80,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
     <Screen
       width="full"
       title={t('common.tabs.Cashier')}
-      actions={
-        <>
-          <DrawerButton />
-          <HeldCartsButton onPress={() => setOpen('held')} />
-          <IconButton
-            variant="onGradient"
-            icon="receipt-outline"
-            label={t('sales.history.title')}
-            onPress={() => navigation.navigate('Transactions')}
-          />
-        </>
-      }
+      actions={<TillButtons onOpenHeld={() => setOpen('held')} />}
       search={
         <Box className="flex-row items-center gap-2">
           <Box className="flex-1">

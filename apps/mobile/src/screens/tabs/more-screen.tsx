@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/layout';
 import { PasswordRow } from '@/components/pins/password-row';
-import { Badge, Card, ListRow, RowGroup, Thumbnail, type IconName } from '@/components/ui';
+import { Badge, ListRow, RowGroup, Thumbnail, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useTracksStock } from '@/hooks/stock/use-tracks-stock';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -77,7 +77,7 @@ export function MoreScreen(): ReactElement {
 
   return (
     <ScrollScreen title={t('common.tabs.More')}>
-      <Card flush>
+      <RowGroup>
         <ListRow
           leading={<Thumbnail round name={displayName} />}
           title={displayName}
@@ -85,7 +85,7 @@ export function MoreScreen(): ReactElement {
           value={<Badge tone="primary" label={t(byPin ? 'pins.byPin' : `common.roles.${role}`)} />}
         />
         {byPin && <PasswordRow />}
-      </Card>
+      </RowGroup>
       {groups.map(({ name, entries }) => (
         <RowGroup key={name} title={t(`common.more.${name}`)}>
           {entries.map(({ route, icon, tone }) => (

@@ -3,10 +3,15 @@ import { Box, Icon, Pressable, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useQuickTranslation } from '@/hooks/language/use-language';
 import { useShortages } from '@/hooks/sales/use-shortages';
+import { useIsCramped } from '@/hooks/ui/use-is-cramped';
 import { useOpenBill, useOpenCart } from '@/stores/cart';
 import { PayButton } from './pay-button';
 
-const LONG_TOTAL = 14;
+/** A longer total needs smaller type to stay clear of the arrow. */
+function variantFor({ length }: string, isCramped: boolean): 'heading' | 'small' | 'caption' {
+  if (length > 14) return 'caption';
+  return isCramped && length > 10 ? 'small' : 'heading';
+}
 
 /** The cart in one line under the grid. It keeps its height when empty, so no tile moves. */
 export function CartBar({
@@ -18,6 +23,7 @@ export function CartBar({
 }): ReactElement {
   const t = useQuickTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const name = useOpenCart((cart) => cart.name);
   const bill = useOpenBill();
   const isShort = useShortages(bill.sold).length > 0;
@@ -40,11 +46,13 @@ export function CartBar({
         onPress={onOpen}
         className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded bg-primary-tint px-3 py-1 active:opacity-70"
       >
-        <Icon
-          name={isShort ? 'warning' : 'cart'}
-          size={22}
-          color={isShort ? 'warn-ink' : 'primary-ink'}
-        />
+        {(isShort || !isCramped) && (
+          <Icon
+            name={isShort ? 'warning' : 'cart'}
+            size={22}
+            color={isShort ? 'warn-ink' : 'primary-ink'}
+          />
+        )}
         <Box className="flex-1">
           <Text variant="caption" tone="second" numberOfLines={1}>
             {summary}
@@ -52,7 +60,8 @@ export function CartBar({
           <Text
             tabular
             testID="cart-total"
-            variant={total.length > LONG_TOTAL ? 'caption' : 'heading'}
+            variant={variantFor(total, isCramped)}
+            maxFontSizeMultiplier={1.2}
             weight="bold"
           >
             {bill.isTooLarge ? t('sales.cart.tooLarge') : total}

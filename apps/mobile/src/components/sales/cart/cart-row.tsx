@@ -33,7 +33,7 @@ export const CartRow = memo(function CartRow(line: CartRowProps): ReactElement {
         <Pressable
           aria-label={[t('sales.line.change', { name }), ...details].join(', ')}
           onPress={() => line.onEdit({ lineKey: keyOfLine(line), part: 'details' })}
-          className="-mb-1 -mt-2.5 min-h-11 flex-row items-center gap-2 py-1 active:opacity-70"
+          className="-mb-1 -mt-2.5 min-h-11 flex-row items-center gap-4 py-2 active:opacity-70"
         >
           <Box className="flex-1">
             <Text variant="small" weight="semibold">

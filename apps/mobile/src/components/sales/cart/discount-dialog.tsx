@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { MoneyField, PercentField, useSubmit, useZodForm } from '@/components/form';
+import { MoneyField, PercentField, useFocusOnOpen, useSubmit, useZodForm } from '@/components/form';
 import { Dialog, SegmentedControl } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { setDiscount } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
-import { useFocusOnOpen } from './use-focus-on-open';
 
 // The field that is not in use may be left null by text that could not be read.
 const schema = z.object({

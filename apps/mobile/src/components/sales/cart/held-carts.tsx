@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, confirm, IconButton, ListRow, Sheet, Text, toast } from '@/components/ui';
+import { confirm, CountButton, IconButton, ListRow, Sheet, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import {
   discardHeldCart,
@@ -19,12 +19,10 @@ export function HeldCartsButton({ onPress }: { onPress: () => void }): ReactElem
   const count = useHeldCarts().length;
   if (count === 0) return null;
   return (
-    <Button
-      size="small"
-      variant="onGradient"
+    <CountButton
       icon="pause"
-      label={String(count)}
-      aria-label={t('sales.held.open', { count })}
+      count={count}
+      label={t('sales.held.open', { count })}
       onPress={onPress}
     />
   );

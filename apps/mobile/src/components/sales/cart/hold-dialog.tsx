@@ -2,11 +2,10 @@ import { shortTextField } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { TextField, useSubmit, useZodForm } from '@/components/form';
+import { TextField, useFocusOnOpen, useSubmit, useZodForm } from '@/components/form';
 import { Dialog, toast } from '@/components/ui';
 import { holdCart } from '@/stores/cart';
 import { warnIfUnsaved } from './cart-actions';
-import { useFocusOnOpen } from './use-focus-on-open';
 
 const schema = z.object({ name: shortTextField });
 

@@ -2,11 +2,10 @@ import { quantityField, type BillLine } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { QuantityField, useSubmit, useZodForm } from '@/components/form';
+import { QuantityField, useFocusOnOpen, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button, Dialog } from '@/components/ui';
 import { replaceLine } from '@/stores/cart';
 import { tellOf } from './cart-actions';
-import { useFocusOnOpen } from './use-focus-on-open';
 
 const schema = z.object({ qty: quantityField });
 

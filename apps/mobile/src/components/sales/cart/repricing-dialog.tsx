@@ -1,7 +1,7 @@
 import { earlierCharges, keyOfLine, repricedLines } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Box, Button, Dialog, FigureRow } from '@/components/ui';
+import { Banner, Button, Dialog, DialogAnswers, FigureRow } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { chargesText } from '@/services/sales/charges-text';
 import { answerRepricing, useOpenBill, useOpenCart } from '@/stores/cart';
@@ -56,7 +56,7 @@ export function RepricingDialog({ onAnswered, onClose }: RepricingDialogProps): 
           })}
         />
       )}
-      <Box className="-mb-2 gap-2">
+      <DialogAnswers>
         <Button label={t('sales.repriced.useNew')} onPress={() => answer('new')} />
         {lines.length > 0 && (
           <Button
@@ -65,7 +65,7 @@ export function RepricingDialog({ onAnswered, onClose }: RepricingDialogProps): 
             onPress={() => answer('earlier')}
           />
         )}
-      </Box>
+      </DialogAnswers>
     </Dialog>
   );
 }

@@ -2,6 +2,7 @@ import type { ShelfItem } from '@cashier/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Box, Pressable, Text } from '@/components/ui';
+import { InCart } from './in-cart';
 import { useItemFacts } from './item-facts';
 
 const LONG_NAME = 48;
@@ -29,17 +30,7 @@ export function ItemRow({ item }: { item: ShelfItem }): ReactElement {
       >
         {name}
       </Text>
-      {inCart !== undefined && (
-        <Text
-          tabular
-          variant="small"
-          weight="bold"
-          tone="onFill"
-          className="min-w-7 rounded-full bg-primary-ink px-2 py-1 text-center native:overflow-hidden"
-        >
-          {inCart}
-        </Text>
-      )}
+      {inCart !== undefined && <InCart qty={inCart} />}
       <Box className="items-end">
         <Text tabular variant="small" weight="bold" tone={inCart ? 'main' : 'good'}>
           {price}

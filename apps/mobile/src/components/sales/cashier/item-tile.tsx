@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ItemThumbnail } from '@/components/catalog/item-thumbnail';
 import { Pressable, Text } from '@/components/ui';
 import { useTheme } from '@/hooks/ui/use-theme';
+import { InCart } from './in-cart';
 import { useItemFacts } from './item-facts';
 
 // Longer than this, a price needs smaller type to stay whole in half a phone's width.
@@ -18,6 +19,10 @@ export function tileHeight(fontScale: number): number {
   const text = HEIGHTS.text * Math.min(fontScale, LARGEST_FONT_SCALE);
   return HEIGHTS.picture + HEIGHTS.spacing + Math.ceil(text);
 }
+
+/** A price grows with the user's text only as far as it stays in its tile. */
+const mostScaleOf = ({ length }: string): number =>
+  Math.max(1, Math.min(LARGEST_FONT_SCALE, (LONG_PRICE - 1) / length));
 
 /** A long name takes room from the picture, since its end is often what tells two items apart. */
 function roomFor({ length }: string): { picture: number; lines: 2 | 3 | 4 } {
@@ -53,7 +58,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
         variant={price.length > LONG_PRICE ? 'caption' : 'body'}
         weight="bold"
         tone="good"
-        maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+        maxFontSizeMultiplier={mostScaleOf(price)}
         className="mx-1.5 mb-1 mt-auto"
       >
         {price}
@@ -71,17 +76,7 @@ export function ItemTile({ item }: { item: ShelfItem }): ReactElement {
           {status}
         </Text>
       ) : null}
-      {inCart !== undefined && (
-        <Text
-          tabular
-          variant="small"
-          weight="bold"
-          tone="onFill"
-          className="absolute left-2 top-2 min-w-7 rounded-full native:overflow-hidden bg-primary-ink px-2 py-1 text-center"
-        >
-          {inCart}
-        </Text>
-      )}
+      {inCart !== undefined && <InCart qty={inCart} className="absolute left-2 top-2" />}
     </Pressable>
   );
 }

@@ -2,7 +2,7 @@ import { hasRefundableLines, monthOf, standingRefunds, type Sale } from '@cashie
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonDialog } from '@/components/form';
-import { Banner, Box, Button, Dialog, toast } from '@/components/ui';
+import { Banner, Button, Dialog, DialogAnswers, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useCountedSince } from '@/hooks/sales/use-counted-since';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -72,7 +72,7 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
         message={t('sales.void.money.message')}
         onClose={() => setAsking(undefined)}
       >
-        <Box className="-mb-2 gap-2">
+        <DialogAnswers>
           <Button
             label={t('sales.void.money.yes')}
             onPress={() => {
@@ -85,7 +85,7 @@ export function VoidButton({ sale }: { sale: Sale }): ReactElement {
             label={t('sales.void.money.no')}
             onPress={() => setAsking('reason')}
           />
-        </Box>
+        </DialogAnswers>
       </Dialog>
       <ReasonDialog
         visible={asking === 'reason'}

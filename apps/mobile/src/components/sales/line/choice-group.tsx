@@ -1,8 +1,7 @@
 import { withToggled, type OpenChoice } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, FieldFrame } from '@/components/ui';
+import { Chip, ChipGroup, FieldFrame } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 
 interface ChoiceGroupProps {
@@ -23,11 +22,7 @@ export function ChoiceGroup({ choice, picked, onChange }: ChoiceGroupProps): Rea
       error={picked.length < min ? t('sales.line.atLeast', { min }) : undefined}
       className="gap-0"
     >
-      <View
-        role={isOneOf ? 'radiogroup' : 'group'}
-        aria-label={name}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <ChipGroup label={name} role={isOneOf ? 'radiogroup' : 'group'}>
         {options.map((option) => (
           <Chip
             key={option.id}
@@ -38,7 +33,7 @@ export function ChoiceGroup({ choice, picked, onChange }: ChoiceGroupProps): Rea
             onPress={() => onChange(withToggled(choice, picked, option.id))}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }

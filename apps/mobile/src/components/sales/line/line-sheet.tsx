@@ -12,14 +12,20 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MoneyField, QuantityField, TextField, useSubmit, useZodForm } from '@/components/form';
+import {
+  MoneyField,
+  QuantityField,
+  TextField,
+  useFocusOnOpen,
+  useSubmit,
+  useZodForm,
+} from '@/components/form';
 import { Banner, Box, Button, Sheet } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { addToCart, replaceLine } from '@/stores/cart';
 import { useCanWithApproval } from '@/stores/pins';
 import { useShelf } from '@/stores/shelf';
 import { tellOf } from '../cart/cart-actions';
-import { useFocusOnOpen } from '../cart/use-focus-on-open';
 import { ChoiceGroup } from './choice-group';
 import { lineForm, lineOf } from './line-form';
 import { UnitChoice } from './unit-choice';

@@ -1,8 +1,7 @@
 import type { ShelfItem } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, FieldFrame } from '@/components/ui';
+import { Chip, ChipGroup, FieldFrame } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 
 interface UnitChoiceProps {
@@ -19,11 +18,7 @@ export function UnitChoice({ product, chosen, onChoose }: UnitChoiceProps): Reac
   const contents = pack && `1 ${pack.name} = ${format.quantity(pack.unitSize, product.unit)}`;
   return (
     <FieldFrame label={t('sales.line.unit')} hint={contents ?? undefined} className="gap-0">
-      <View
-        role="radiogroup"
-        aria-label={t('sales.line.unit')}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <ChipGroup label={t('sales.line.unit')}>
         {[product, ...product.packs].map((item, index) => (
           <Chip
             key={index}
@@ -34,7 +29,7 @@ export function UnitChoice({ product, chosen, onChoose }: UnitChoiceProps): Reac
             onPress={() => onChoose(item)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }

@@ -1,7 +1,6 @@
 import type { Means, PaymentMethod } from '@cashier/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui';
+import { Chip, ChipGroup } from '@/components/ui';
 import { isSameMeans, useMeans } from './use-means';
 
 export const PAID_NOW_METHODS = ['cash', 'ewallet', 'transfer', 'card'] as const;
@@ -24,7 +23,7 @@ export function MeansChips({
   const offered = methods.flatMap((method) => of(method));
   if (offered.length < 2) return null;
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <ChipGroup label={label}>
       {offered.map((means, index) => (
         <Chip
           key={index}
@@ -34,6 +33,6 @@ export function MeansChips({
           onPress={() => onChange(means)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }

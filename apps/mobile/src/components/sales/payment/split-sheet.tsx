@@ -8,10 +8,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { MoneyField, useSubmit, useZodForm } from '@/components/form';
+import { MoneyField, useFocusOnOpen, useSubmit, useZodForm } from '@/components/form';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
-import { useFocusOnOpen } from '../cart/use-focus-on-open';
 import { MeansChips, PAID_NOW_METHODS } from './means-chips';
 import { useMeans } from './use-means';
 import type { Paying } from './use-tender';

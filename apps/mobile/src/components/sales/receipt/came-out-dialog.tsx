@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Button, Dialog } from '@/components/ui';
+import { Button, Dialog, DialogAnswers } from '@/components/ui';
 
 interface CameOutDialogProps {
   onAnswer: (job: 'print' | 'share', cameOut: boolean) => void;
@@ -18,7 +18,7 @@ export function CameOutDialog({ onAnswer, onClose }: CameOutDialogProps): ReactE
       message={t('sales.receipt.cameOut.message')}
       onClose={onClose}
     >
-      <Box className="gap-2">
+      <DialogAnswers>
         <Button label={t('sales.receipt.cameOut.no')} onPress={() => onAnswer('print', false)} />
         <Button
           variant="tinted"
@@ -30,7 +30,7 @@ export function CameOutDialog({ onAnswer, onClose }: CameOutDialogProps): ReactE
           label={t('sales.receipt.cameOut.noPrinter')}
           onPress={() => onAnswer('share', false)}
         />
-      </Box>
+      </DialogAnswers>
     </Dialog>
   );
 }
