@@ -8,7 +8,7 @@ import {
   type Quantity,
 } from '../numbers/quantity';
 import { divideRounded } from '../numbers/rounding';
-import { thousandOf, thousandthOf } from './units';
+import { thousandOf, thousandthOf, unitKey } from './units';
 
 /** A unit in which a quantity of a product can be typed, and the stock units in one. */
 export interface TypingUnit {
@@ -33,6 +33,18 @@ export function typingUnits(unit: string, packs: readonly TypingUnit[] = []): Ty
     ...(larger ? [{ name: larger, unitSize: THOUSAND }] : []),
   ];
   return all.filter(({ name }, index) => all.findIndex((each) => each.name === name) === index);
+}
+
+const WITH_UNIT = /^(\P{L}*\p{N})\s*(\p{L}.*?)\.?$/u;
+
+/** Parts `150ml` or `2 dus` into its figure and which of `units` it names, if it names one. */
+export function splitTypedUnit(
+  typed: string,
+  units: readonly TypingUnit[],
+): { figure: string; named?: TypingUnit } {
+  const [, figure, word] = WITH_UNIT.exec(typed.trim()) ?? [];
+  const named = word && units.find(({ name }) => unitKey(name) === unitKey(word));
+  return figure && named ? { figure, named } : { figure: typed };
 }
 
 /** The unit that a cost is shown for: nobody knows what a gram costs. */

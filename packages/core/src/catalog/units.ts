@@ -1,3 +1,5 @@
+export const DEFAULT_UNIT = 'pcs';
+
 const THOUSANDTHS = new Map([
   ['kg', 'g'],
   ['l', 'ml'],
@@ -21,6 +23,19 @@ const THOUSANDS = new Map([
 /** The larger unit in which a quantity may be typed: kg for g, and litres for ml. */
 export function thousandOf(unit: string): string | undefined {
   return THOUSANDS.get(unit.trim().toLowerCase());
+}
+
+const OTHER_SPELLINGS = new Map([
+  ...['kilo', 'kilogram'].map((word) => [word, 'kg'] as const),
+  ...['gr', 'gram'].map((word) => [word, 'g'] as const),
+  ...['lt', 'ltr', 'liter', 'litre'].map((word) => [word, 'l'] as const),
+  ['cc', 'ml'],
+]);
+
+/** The same for every spelling of one unit. */
+export function unitKey(unit: string): string {
+  const word = unit.trim().toLowerCase();
+  return OTHER_SPELLINGS.get(word) ?? word;
 }
 
 /** Units whose quantities often have decimals, and seldom thousands. */

@@ -66,6 +66,17 @@ test('a weight that reads two ways is saved only once the user has said which', 
   expect(save.mock.calls).toMatchObject([[{ qty: 1.25 }]]);
 });
 
+test('a unit typed after a quantity is understood, and is the one asked about', async () => {
+  const save = await openForm();
+  await type('Quantity', '150gr');
+  await press('Save');
+  expect(screen.getByRole('button', { name: 'Typed in g. Switch to kg' })).toBeOnTheScreen();
+  await type('Quantity', '1,250 Kg');
+  await press('1.25 kg');
+  await press('Save');
+  expect(save.mock.calls).toMatchObject([[{ qty: 0.15 }], [{ qty: 1.25 }]]);
+});
+
 test('an amount is edited without its thousands mark', async () => {
   await openForm();
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('12000');

@@ -6,6 +6,7 @@ import {
   parseQuantity,
   previewOf,
   asQuantityOf,
+  splitTypedUnit,
   stockUnit,
   typingUnits,
   type Parsed,
@@ -65,8 +66,8 @@ type QuantityFieldProps<Values extends FieldValues, Output> = NumberFieldProps<V
 
 /**
  * The value is always in `unit`. A button switches the typing to a pack, or between kg and g,
- * litres and ml. Text that is likely a slip holds the form back until a question under the field
- * is answered.
+ * litres and ml, and so does a unit typed after the figure. Text that is likely a slip holds the
+ * form back until a question under the field is answered.
  */
 export function QuantityField<Values extends FieldValues, Output>({
   control,
@@ -90,12 +91,13 @@ export function QuantityField<Values extends FieldValues, Output>({
   const next = units[units.findIndex((each) => each.name === shown.name) + 1];
   const stockQty: Quantity | null = useWatch({ control, name });
 
-  function doubtOf(text: string, typed = shown): QuantityDoubt | undefined {
+  function doubtOf(text: string, typed: TypingUnit): QuantityDoubt | undefined {
     const parsed = parseQuantity(text, language);
     return parsed.ok ? doubtAbout(text, parsed.value, { unit: typed.name, comesWhole }) : undefined;
   }
 
-  function read(text: string, typed = shown): Parsed<number> {
+  function read(entered: string, unlessNamed = shown): Parsed<number> {
+    const { figure: text, named: typed = unlessNamed } = splitTypedUnit(entered, units);
     if (isThousandth(typed)) return parseQuantity(text, language, true);
     if (doubtOf(text, typed)) return { ok: false, problem: 'quantity_in_doubt' };
     const parsed = parseQuantity(text, language);
@@ -108,11 +110,23 @@ export function QuantityField<Values extends FieldValues, Output>({
     { read, write },
     emptyIsZero,
   );
-  const doubt = problem === 'quantity_in_doubt' ? doubtOf(input.value ?? '') : undefined;
+  const { figure, named: meant = shown } = splitTypedUnit(input.value ?? '', units);
+  const doubt = problem === 'quantity_in_doubt' ? doubtOf(figure, meant) : undefined;
+
+  function typeIn(typed: TypingUnit | null): void {
+    setChosen({ of: unit, typedIn: typed });
+    onTypedIn?.(typed);
+  }
+
+  // The switch follows, since a cost beside the field may be for one of its unit.
+  function enter(text: string): void {
+    const { named } = splitTypedUnit(text, units);
+    if (named && named.name !== shown.name) typeIn(named.name === unit ? null : named);
+    input.onChangeText?.(text);
+  }
 
   function switchUnit(): void {
-    setChosen({ of: unit, typedIn: next ?? null });
-    onTypedIn?.(next ?? null);
+    typeIn(next ?? null);
     reread((text) => read(text, next ?? stockUnit(unit)));
   }
 
@@ -135,13 +149,14 @@ export function QuantityField<Values extends FieldValues, Output>({
         trailing={unitSwitch}
         hint={other && stockQty ? `= ${quantity(stockQty, unit)}` : hint}
         {...input}
+        onChangeText={enter}
         {...props}
       />
       {doubt && (
         <Question
           {...doubt}
-          unit={shown.name}
-          onAnswer={(value) => reread(() => inStockUnits(shown, value))}
+          unit={meant.name}
+          onAnswer={(value) => reread(() => inStockUnits(meant, value))}
         />
       )}
     </Box>
