@@ -111,6 +111,8 @@ test('a wrong recipe is put right from the start, and sizes are added to it', as
   await row(page, 'Choices and add-ons').click();
   await tap(page, 'Add a choice');
   await fill(page, { 'Choice name': 'Ukuran', 'Option 1': 'Kecil' });
+  await expect(page.getByRole('radio', { name: 'Exactly one' })).not.toBeChecked();
+  await page.getByRole('radio', { name: 'Exactly one' }).click();
   await field(page, 'Price of option 1').press('Enter');
   await fill(page, { 'Option 2': 'Besar', 'Price of option 2': '4000' });
   await field(page, 'Price of option 2').press('Enter');

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Chip, ChipRow, FieldFrame } from '@/components/ui';
-import { choiceValuesOf } from '@/services/catalog/choice-edits';
+import { CHOICE_RULES, choiceValuesOf } from '@/services/catalog/choice-edits';
 import { newId } from '@/stores/outbox';
 import { records, useProductListings } from '@/stores/records';
 import { ChoiceFields } from './choice-fields';
@@ -33,7 +33,8 @@ export function ChoicesCard({ id }: { id: string }): ReactElement {
 
   function add(): void {
     const options = [{ productId: newId(), name: '', price: NO_MONEY }];
-    append({ name: '', min: 1, max: 1, options });
+    // Until the owner says otherwise, no customer has to take an add-on.
+    append({ name: '', ...CHOICE_RULES.optional, options });
   }
 
   return (
