@@ -72,7 +72,7 @@ test('a selfie taken offline reaches the owner, with its clock-in marked', async
 }) => {
   const till = await openDevice(await shop.hire('cashier'), { permissions: ['camera'] });
   await till.context().setOffline(true);
-  await tap(till, 'With a selfie');
+  await tap(till, 'With selfie');
   await till.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await expectAccessible(till);
   await tap(till, 'Take the photo and clock in');
@@ -99,7 +99,7 @@ test('a selfie taken offline reaches the owner, with its clock-in marked', async
 
 test('a refused camera still clocks in', async ({ shop, openDevice }) => {
   const till = await openDevice(await shop.hire('cashier'), { permissions: [] });
-  await tap(till, 'With a selfie');
+  await tap(till, 'With selfie');
   await expect(shown(till, /^Clocked in without a photo/)).toBeVisible();
   await expect(row(till, 'Clock out')).toBeVisible();
   await expect

@@ -9,7 +9,7 @@ test('a new shop chooses its columns, imports its list and sells from it', async
   openDevice,
 }) => {
   const page = await openDevice(shop.owner);
-  await tap(page, 'Import from a spreadsheet');
+  await tap(page, 'Import a spreadsheet');
   const list = `${groceryList(300).replace('Harga Jual', 'Bandrol')}\r\nB-X;Cabai;;;;pasar;1`;
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'Choose a file');

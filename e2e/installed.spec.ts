@@ -57,12 +57,12 @@ test("a new shop's first steps leave Home as they are done", async ({ shop, open
   await shop.addProduct(TEH);
   const page = await openDevice(shop.owner);
   const steps = page.getByTestId('first-steps').getByRole('button', { name: /^(?!Hide)/ });
-  await expect(steps).toHaveText([/Ring up a sale/, /See what it earned/]);
+  await expect(steps).toHaveText([/Make a sale/, /See the profit/]);
   await expectAccessible(page);
   await ringUp(page, { Teh: 1 });
   await tap(page, 'Home');
-  await expect(steps).toHaveText([/See what it earned/]);
-  await tap(page, /^See what it earned/);
+  await expect(steps).toHaveText([/See the profit/]);
+  await tap(page, /^See the profit/);
   await expect(shown(page, 'Rp6,000').first()).toBeVisible();
   await tap(page, 'Home');
   await expect(shown(page, "Today's sales")).toBeVisible();

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createPersistedStore } from './persisted';
 
-export const FIRST_STEPS = ['product', 'sale', 'profit'] as const;
+/** Those after the first product, which Home asks for with a card of its own. */
+export const FIRST_STEPS = ['sale', 'profit'] as const;
 export type FirstStep = (typeof FIRST_STEPS)[number];
 
 /** Kept once seen, since the device forgets a sale after a week. */

@@ -14,6 +14,10 @@ export const BUSINESS_TYPES = [
 ] as const;
 export type BusinessType = (typeof BUSINESS_TYPES)[number];
 
+/** Whether a business of this type sells mostly services, and few goods. */
+export const sellsWork = (type: BusinessType): boolean =>
+  type === 'salon' || type === 'repair' || type === 'car_wash';
+
 const text = z.string();
 
 export const businessSchema = z.object({

@@ -4,11 +4,12 @@ import { NO_MONEY } from '../numbers/money';
 import { NO_QUANTITY, ONE_UNIT, type Quantity } from '../numbers/quantity';
 import type { BundleFields, ProductFields } from './payloads';
 import type { RecipeLine } from './product-kind';
+import { DEFAULT_UNIT } from './units';
 
 const NEW_PRODUCT: Omit<ProductFields, 'name' | 'price'> = {
   openPrice: false,
   favourite: false,
-  unit: 'pcs',
+  unit: DEFAULT_UNIT,
   categoryId: null,
   sku: null,
   barcode: null,

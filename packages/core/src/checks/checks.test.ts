@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { missingCosts, needsDeliveryCorrected, profitDoubt } from './missing-costs';
+import { isLikelyFree, missingCosts, needsDeliveryCorrected, profitDoubt } from './missing-costs';
 
 const doubtOf = (sales: number, uncosted: number) =>
   profitDoubt({ sales, withoutCost: [{ sales: uncosted }] } as any);
@@ -18,6 +18,18 @@ it.each([
 ])('knows whether %s needs its delivery corrected', (_, fields, needs) => {
   const product = { trackStock: true, hasReceived: true, ...fields };
   expect(needsDeliveryCorrected(product as any)).toBe(needs);
+});
+
+it.each([
+  ['salon', {}, true],
+  ['salon', { trackStock: true }, false],
+  ['repair', { purchaseCost: 900 }, false],
+  ['repair', { extraCostPerUnit: 900 }, false],
+  ['car_wash', { recipe: [{}] }, false],
+  ['restaurant', {}, false],
+] as const)('knows whether a product of a %s with %j is likely free', (type, fields, isFree) => {
+  const makeup = { trackStock: false, recipe: [], purchaseCost: 0, extraCostPerUnit: 0, ...fields };
+  expect(isLikelyFree(type, makeup as any)).toBe(isFree);
 });
 
 it('asks for the costs of best sellers first, and of a dish through its ingredients', () => {

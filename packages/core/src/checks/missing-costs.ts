@@ -1,5 +1,6 @@
+import { sellsWork, type BusinessType } from '../business/records';
 import { marginOf, previewOf, type Margin } from '../catalog/previews';
-import { ingredientsOf } from '../catalog/product-kind';
+import { ingredientsOf, productKind, type CostMakeup } from '../catalog/product-kind';
 import type { Bundle, Product } from '../catalog/records';
 import { unitKind } from '../catalog/units';
 import { compareText } from '../collections/compare-text';
@@ -25,6 +26,15 @@ export function profitDoubt(
   if (amount <= 0 || amount * 100 <= report.sales * HONEST_UP_TO_PERCENT) return undefined;
   const whole = report.sales > amount ? report.sales : amount;
   return { amount, percent: sharePercent(amount, whole) ?? 0 };
+}
+
+/**
+ * Where a shop sells its work, what it keeps no stock of and gives no cost is likely to have none.
+ * In any other shop that is likely to be goods whose cost is not known.
+ */
+export function isLikelyFree(type: BusinessType, makeup: CostMakeup): boolean {
+  const hasCost = makeup.purchaseCost > 0 || makeup.extraCostPerUnit > 0;
+  return sellsWork(type) && productKind(makeup) === 'service' && !hasCost;
 }
 
 export interface MissingCost {

@@ -1,4 +1,4 @@
-import { NO_MONEY, productFields } from '@cashier/core';
+import { DEFAULT_UNIT, NO_MONEY, productFields } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function QuickProductDialog({
 }: QuickProductDialogProps): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(newId);
-  const form = useZodForm(quickForm, { name, unit: 'pcs', price: NO_MONEY });
+  const form = useZodForm(quickForm, { name, unit: DEFAULT_UNIT, price: NO_MONEY });
   const { control } = form;
   const typedName = useWatch({ control, name: 'name' });
   const { submit, busy, error } = useSubmit(form, async (values) => {

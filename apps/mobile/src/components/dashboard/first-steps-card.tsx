@@ -2,9 +2,9 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, type IconName } from '@/components/ui';
-import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
+import { useOpenTab } from '@/navigation/hooks';
 import { FIRST_STEPS, leaveBehind, useStepsBehind, type FirstStep } from '@/stores/first-steps';
-import { useProductListings, useSales } from '@/stores/records';
+import { useSales } from '@/stores/records';
 import { useKeptReports } from '@/stores/reports';
 import { now, useBusiness, useCan } from '@/stores/session';
 
@@ -12,24 +12,20 @@ import { now, useBusiness, useCan } from '@/stores/session';
 const NEW_FOR_DAYS = 30;
 
 const ICONS: Record<FirstStep, IconName> = {
-  product: 'cube-outline',
   sale: 'cart-outline',
   profit: 'bar-chart-outline',
 };
 
 function Steps({ behind }: { behind: readonly FirstStep[] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const product = useProductListings().length > 0;
   const sale = useSales().length > 0;
   const profit = useKeptReports(({ readings }) => readings.some(({ report }) => report.count > 0));
   useEffect(
-    () => leaveBehind(FIRST_STEPS.filter((step) => ({ product, sale, profit })[step])),
-    [product, sale, profit],
+    () => leaveBehind(FIRST_STEPS.filter((step) => ({ sale, profit })[step])),
+    [sale, profit],
   );
   const open: Record<FirstStep, () => void> = {
-    product: () => navigation.navigate('ProductForm'),
     sale: () => openTab('Cashier'),
     profit: () => openTab('Reports'),
   };

@@ -49,7 +49,7 @@ export function TodayCard(): ReactElement {
         <Text tabular variant="display" testID="today-total">
           {format.money(takings.collected)}
         </Text>
-        {!countsBlind && (
+        {!countsBlind && (takings.collected !== 0 || takings.cash !== 0) && (
           <Text variant="small" tone="faint">
             {t(takings.tax > 0 ? 'home.today.includes' : 'home.today.cash', {
               tax: format.money(takings.tax),

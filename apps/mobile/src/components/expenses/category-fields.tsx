@@ -40,7 +40,8 @@ export function CategoryFields({ control }: Pick<ExpenseForm, 'control'>): React
           <Chip
             role="radio"
             icon="add"
-            label={t('expenses.newCategory')}
+            label={t('expenses.newCategoryChip')}
+            aria-label={t('expenses.newCategory')}
             selected={isTyping}
             onPress={() => isTyping || choose('', true)}
           />

@@ -19,7 +19,9 @@ import { productPatch, type ProductValues } from '@/services/catalog/edits';
 import { stockOf } from '@/services/stock/history';
 import { attachPhoto, newId, submit } from '@/stores/outbox';
 import { records } from '@/stores/records';
+import { useBusiness } from '@/stores/session';
 import { catalogCostOf, makeupOfDraft } from './draft';
+import { saveFreeMark } from './free-service';
 import { saveOptions } from './save-options';
 import { useUnitChange } from './use-unit-change';
 
@@ -33,6 +35,7 @@ export function useProductSave(
   opened: ProductValues | undefined,
 ): [ReactElement | undefined, Save] {
   const { t } = useTranslation();
+  const { type } = useBusiness();
   const costText = useCostText();
   const checkCosts = useCostCheck();
   const readingsIn = useUnitChange(saved);
@@ -92,6 +95,7 @@ export function useProductSave(
         ...(saved && patch.unit && { unitWasWrong: true }),
       });
     }
+    await saveFreeMark(id, type, opened, values);
     if (values.trackStock && values.openingQty && !saved?.hasMoves) {
       const count = { countedQty: values.openingQty, reason: t('stock.moves.opening') };
       await submit('stock.adjust', { id: newId(), productId: id, ...count });

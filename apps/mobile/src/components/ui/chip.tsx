@@ -17,6 +17,8 @@ export interface ChipProps {
   disabled?: boolean;
   /** `radio` for one choice of a radio group. */
   role?: 'button' | 'radio';
+  /** Where the label makes sense only beside its neighbours. */
+  'aria-label'?: string;
 }
 
 export function Chip({
@@ -27,12 +29,14 @@ export function Chip({
   icon,
   disabled,
   role = 'button',
+  'aria-label': spoken,
 }: ChipProps): ReactElement {
   const state = role === 'radio' ? { 'aria-checked': selected } : { 'aria-pressed': selected };
   return (
     <Pressable
       role={role}
       {...state}
+      aria-label={spoken}
       disabled={disabled}
       onPress={() => {
         haptics.select();

@@ -42,7 +42,7 @@ test('a refused camera clocks in without a photo, marked offline', async () => {
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue({ granted: false } as any);
   await openTestShop({ role: 'cashier' });
   await renderScreen('Attendance');
-  await press('With a selfie');
+  await press('With selfie');
   expect(await screen.findByText(/^Clocked in without a photo/)).toBeOnTheScreen();
   expect(within(screen.getByTestId('clock-card')).getByText('Offline')).toBeOnTheScreen();
   expect(unsent()).toEqual([['attendance.clock_in', { offline: true }]]);

@@ -103,7 +103,7 @@ export function ExpenseFormScreen({ route, navigation }: DetailProps<'ExpenseFor
 
   return (
     <FormScreen
-      title={t(expense ? 'expenses.edit' : 'expenses.add')}
+      title={t(expense ? 'expenses.edit' : 'expenses.new')}
       subtitle={expense && t('expenses.recordedBy', { name: nameOf(expense.memberId) })}
       form={form}
       onSubmit={save}

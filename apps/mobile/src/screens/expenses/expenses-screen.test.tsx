@@ -50,7 +50,7 @@ it('keeps the edit of an old expense that a report opens, and sends only that', 
 it('says nothing of stock, accounts or months to a shop with none, until it asks', async () => {
   await startExpense('15,000');
   expect(screen.queryByText(/Stock in|Paid with|Counts against profit/)).toBeNull();
-  await press(/Owed, or over months/);
+  await press(/Payment terms/);
   expect(screen.getAllByRole('radio', { name: /^(Not paid yet|Over months)$/ })).toHaveLength(2);
 });
 

@@ -68,7 +68,6 @@ export function PaymentScreen({ navigation }: DetailProps<'Payment'>): ReactElem
     <Screen
       width={sale ? 'narrow' : isWide ? 'content' : 'form'}
       title={t(sale ? 'sales.receipt.title' : 'sales.payment.title')}
-      subtitle={t('sales.items', { count: bill.itemCount })}
       actions={!sale && <SplitButton paying={paying} total={bill.total} />}
       footer={
         sale ? (

@@ -40,7 +40,10 @@ export function TransactionsScreen({
   const ordered = typed ? [...sales].sort((a, b) => isExact(b) - isExact(a)) : sales;
   const rows = ordered.map((sale) => ({ sale, day: format.dayOf(sale.createdAt) }));
   const rowsByDay = groupBy(rows, 'day');
-  const hasDayTotals = !typed && !(filter.from && filter.from === filter.to);
+  // The total of a list of one day already stands above it.
+  const isOneDay =
+    (filter.from && filter.from === filter.to) || (isComplete && rowsByDay.size === 1);
+  const hasDayTotals = !typed && !isOneDay;
   const narrow = (change: SalesQuery): void =>
     navigation.setParams({ filter: { ...filter, ...change } });
 

@@ -78,6 +78,30 @@ test('an ingredient is saved without a price, and a refused camera says what to 
   );
 });
 
+test.each([
+  ['is saved as free', false, ['product.save', 'check.mark']],
+  ['stays in doubt if its cost is unknown', true, ['product.save']],
+])("a salon's new service %s", async (_, isUnknown, kinds) => {
+  await openTestShop({ business: { type: 'salon' } });
+  await renderScreen('ProductForm');
+  await type('Product name', 'Potong rambut');
+  await type('Selling price', '25000');
+  await press('Track stock', 'switch');
+  if (isUnknown) await press('Cost unknown');
+  await press('Save');
+  await screen.findByText(/Potong rambut.*saved/);
+  expect(unsent().map(([kind]) => kind)).toEqual(kinds);
+});
+
+test("a salon's service that turns out to be goods is no longer free", async () => {
+  const product = aProduct({ trackStock: false, purchaseCost: 0, avgCost: 0, hasMoves: false });
+  await openTestShop({ business: { type: 'salon' }, products: [product] });
+  await renderScreen('ProductForm', { productId: product.id });
+  await press('Track stock', 'switch');
+  await press('Save');
+  await waitFor(() => expect(unsent()[1]).toMatchObject(['check.mark', { mark: null }]));
+});
+
 test('figures too large to work out leave the forms standing', async () => {
   const flour = aProduct({ name: 'Tepung', avgCost: 1e13 });
   const bread = aProduct({ recipe: [{ ingredientId: flour.id, qty: 1 }], trackStock: false });

@@ -1,5 +1,6 @@
 import {
   bundleFields,
+  DEFAULT_UNIT,
   ingredientsOf,
   moneyField,
   NO_MONEY,
@@ -34,6 +35,8 @@ export const productForm = productFields
     purchaseCost: moneyField.nullable(),
     lowStockAt: quantityField.nullable(),
     openingQty: quantityField.nullable(),
+    /** The owner's answer where a new service is proposed as free. */
+    isCostUnknown: z.boolean(),
   });
 export const bundleForm = bundleFields.omit({ photoKey: true, archived: true }).extend({
   photo,
@@ -50,7 +53,7 @@ export function productValuesOf(
   return {
     name: product.name ?? '',
     price: product.price ?? NO_MONEY,
-    unit: product.unit ?? 'pcs',
+    unit: product.unit ?? DEFAULT_UNIT,
     categoryId: product.categoryId ?? null,
     sku: product.sku ?? '',
     barcode: product.barcode ?? '',
@@ -68,6 +71,7 @@ export function productValuesOf(
     choices: (product.choices ?? []).map((choice) => choiceValuesOf(choice, productOf)),
     items: ingredientsOf({ recipe: product.recipe ?? [] }),
     openingQty: NO_QUANTITY,
+    isCostUnknown: false,
     photo: KEPT_PHOTO,
   };
 }
@@ -84,7 +88,13 @@ export function recipeOf(items: readonly BundleItem[]): RecipeLine[] {
 const photoRemoval = (photo: string | null): { photoKey?: null } =>
   photo === null ? { photoKey: null } : {};
 
-function fieldsOf({ items, openingQty, photo, ...fields }: ProductValues): Partial<ProductFields> {
+function fieldsOf({
+  items,
+  openingQty,
+  isCostUnknown,
+  photo,
+  ...fields
+}: ProductValues): Partial<ProductFields> {
   return {
     ...fields,
     ...photoRemoval(photo),

@@ -28,7 +28,7 @@ export function DayHeading({ day, takings, onAskTotal }: DayHeadingProps): React
       </SectionTitle>
       {takings && (
         <Text tabular variant="small" weight="semibold" className="px-1">
-          {`${t('sales.history.summary', { count: takings.count })} · ${format.money(takings.collected)}`}
+          {format.money(takings.collected)}
         </Text>
       )}
       {onAskTotal && (

@@ -42,7 +42,9 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
   const sold = lineSales(sale);
   const sales = subtractMoney(sale.total, sale.tax);
   const profit = subtractMoney(sales, addMoney(cogs, costCorrection));
-  const isItemised = lines.length > 1 || service > 0 || rounding !== 0;
+  // With no cost, each line's profit is its amount on the receipt.
+  const hasCost = cogs !== 0 || costCorrection !== 0;
+  const isItemised = (lines.length > 1 && hasCost) || service > 0 || rounding !== 0;
   const margin = sharePercent(profit, sales);
   return (
     <Card {...heading} testID="sale-profit">
@@ -71,7 +73,10 @@ export function SaleProfitCard({ sale }: { sale: Sale }): ReactElement {
       )}
       {rounding !== 0 && <FigureRow label={t('sales.rounding')} value={format.money(rounding)} />}
       {isItemised && <Divider />}
-      <FigureRow label={t('sales.detail.sales')} value={format.money(sales)} />
+      <FigureRow
+        label={t(sale.tax > 0 ? 'sales.detail.sales' : 'sales.detail.untaxedSales')}
+        value={format.money(sales)}
+      />
       <FigureRow label={t('sales.detail.cogs')} value={format.money(negateMoney(cogs))} />
       {costCorrection !== 0 && (
         <FigureRow

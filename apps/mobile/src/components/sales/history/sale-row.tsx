@@ -5,7 +5,7 @@ import { Badge, Card, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
 import { useMemberName } from '@/hooks/business/use-member-name';
 import { useAppNavigation } from '@/navigation/hooks';
-import { useContact } from '@/stores/records';
+import { useContact, useMembers } from '@/stores/records';
 import { METHOD_ICONS } from '../payment/method-picker';
 import { SaleStatus } from '../sale-status';
 
@@ -17,6 +17,8 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
   const nameOf = useMemberName();
   const navigation = useAppNavigation();
   const customer = useContact(sale.customerId);
+  const hasTeam = useMembers().length > 1;
+  const time = format.time(sale.createdAt);
   const isVoided = sale.status === 'voided';
   const isRefunded = sale.status === 'completed' && standingRefunds(sale).length > 0;
 
@@ -46,7 +48,7 @@ export function SaleRow({ sale }: { sale: Sale }): ReactElement {
             .join(', ')}
         </Text>
         <Text variant="caption" weight="regular" tone="faint" numberOfLines={1}>
-          {`${format.time(sale.createdAt)} · ${nameOf(sale.memberId)}`}
+          {hasTeam ? `${time} · ${nameOf(sale.memberId)}` : time}
         </Text>
       </ListRow>
     </Card>

@@ -30,7 +30,7 @@ function CashField({ total, cash }: { total: Money; cash: Cash }): ReactElement 
       )}
     >
       <Text variant="caption" tone="second">
-        {t('sales.payment.received')}
+        {t('sales.payment.receivedCaption')}
       </Text>
       <View className={clsx('flex-row items-center gap-2', isShort ? 'flex-1' : '-mt-1.5')}>
         <Text variant="heading" tone="faint">

@@ -48,9 +48,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps): ReactEleme
           >
             <Icon name={METHOD_ICONS[method]} color={isChosen ? 'primary-ink' : 'ink-second'} />
             <Text variant="caption" weight="semibold" tone={isChosen ? 'primary' : 'second'}>
-              {t(
-                method === 'ewallet' ? 'sales.payment.ewallet' : `common.paymentMethods.${method}`,
-              )}
+              {t(`common.paymentMethods.${method}`)}
             </Text>
           </Pressable>
         );

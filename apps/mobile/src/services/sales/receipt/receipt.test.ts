@@ -31,6 +31,14 @@ test('a weighed line is rounded as in the cart', () => {
   expect(textOf(lines)).toEqual(['0,175 kg × Rp10.500: Rp1.838']);
 });
 
+test("a salon's receipt names every unit but the piece", () => {
+  const sold = ['pcs', 'jam'].map((unit) => ({ ...teh, unit }));
+  const labels = (type) =>
+    receiptFor(sold, {}, { business: { type } }).lines.map(({ label }) => label);
+  expect(labels('salon')).toEqual(['1 × Rp12.345', '1 jam × Rp12.345']);
+  expect(labels('retail')).toEqual(['1 pcs × Rp12.345', '1 jam × Rp12.345']);
+});
+
 test('it names the sale by the clock of the shop, and every step to the change', () => {
   const off = { kind: 'percent', percent: 10 };
   const receipt = receiptFor([teh], { off, taxRatePct: 11, tendered: 20_000, change: 7668 });

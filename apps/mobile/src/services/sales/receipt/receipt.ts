@@ -1,6 +1,8 @@
 import {
+  DEFAULT_UNIT,
   groupBy,
   lineAmount,
+  sellsWork,
   type Business,
   type Money,
   type Payment,
@@ -33,7 +35,7 @@ export interface Receipt {
 }
 
 export interface ReceiptContext {
-  business: Pick<Business, 'name' | 'address' | 'phone' | 'receiptFooter'>;
+  business: Pick<Business, 'name' | 'type' | 'address' | 'phone' | 'receiptFooter'>;
   cashier: string;
   customer?: { name: string; owes: Money };
   /** Undefined for a payment that went to its method's usual account. */
@@ -42,8 +44,6 @@ export interface ReceiptContext {
   format: Format;
   t: TFunction;
 }
-
-type Worded = Pick<ReceiptContext, 'format' | 't'>;
 
 /** `5 pcs × Rp9,000 (wholesale)` */
 export function describeLine(
@@ -56,7 +56,12 @@ export function describeLine(
 }
 
 /** Add-ons stand under their line, where that is among these. */
-export function receiptLinesOf(lines: readonly SaleLine[], { format, t }: Worded): ReceiptLine[] {
+export function receiptLinesOf(
+  lines: readonly SaleLine[],
+  { business, format, t }: ReceiptContext,
+): ReceiptLine[] {
+  // Nobody buys a haircut by the piece.
+  const unsaidUnit = sellsWork(business.type) ? DEFAULT_UNIT : undefined;
   const ids = new Set(lines.map(({ id }) => id));
   const isUnder = ({ parentId }: SaleLine): boolean => parentId !== null && ids.has(parentId);
   const addOnsBy = groupBy(lines.filter(isUnder), 'parentId');
@@ -69,7 +74,7 @@ export function receiptLinesOf(lines: readonly SaleLine[], { format, t }: Worded
       return {
         name: line.name,
         details: present([...free, ...notes]).join(' · '),
-        label: describeLine(line, format, t),
+        label: describeLine(line.unit === unsaidUnit ? { ...line, unit: '' } : line, format, t),
         value: format.money(lineAmount(line)),
         addOns: addOns
           .filter(({ unitPrice }) => unitPrice > 0)
