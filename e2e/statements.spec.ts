@@ -16,11 +16,11 @@ test('a chosen period exports as CSV and as a page whose text stays text', async
   await choose(page, 'Custom');
   const { from } = monthOf(today(), -2);
   await page.getByLabel('First day').fill(monthOf(today(), 1).from);
-  await tap(page, 'Show report');
+  await tap(page, 'Show');
   await expect(page.getByLabel('Last day')).toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);
   await page.getByLabel('First day').fill(from);
-  await tap(page, 'Show report');
+  await tap(page, 'Show');
   await expect(front(page, 'timeline')).toContainText('By week');
 
   await tap(page, 'Export');

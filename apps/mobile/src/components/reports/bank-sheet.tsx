@@ -1,7 +1,7 @@
 import { comparativePeriod, yearOf, type Period } from '@cashier/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Chip, ChipGroup, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Chip, ChipGroup, ListRow, Sheet, Text } from '@/components/ui';
 import { useMayWrite } from '@/hooks/business/use-may-write';
 import { useFormat } from '@/hooks/language/use-format';
 import { usePlaceName } from '@/hooks/money/use-place-name';
@@ -123,5 +123,18 @@ export function BankSheet({
         />
       )}
     </Sheet>
+  );
+}
+
+export function BankRow({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="business-outline"
+      tone="accent"
+      title={t('reports.bank.title')}
+      subtitle={t('reports.bank.hint')}
+      onPress={onPress}
+    />
   );
 }

@@ -12,7 +12,7 @@ import { shareHtmlAsPdf } from '@/services/printing';
 import { downloadExport } from '@/stores/exports';
 import type { FetchedReport } from '@/stores/reports';
 import { useBusiness } from '@/stores/session';
-import { BankSheet } from './bank-sheet';
+import { BankRow, BankSheet } from './bank-sheet';
 import { useUnsentBookCount } from './unsynced-banners';
 import { reportPage } from './pdf/report-page';
 import { periodName } from './period-name';
@@ -87,15 +87,7 @@ export function ExportSheet({
           subtitle={t('reports.export.pdf.holds')}
           {...row('pdf')}
         />
-        {usesMoney && (
-          <ListRow
-            icon="business-outline"
-            tone="accent"
-            title={t('reports.bank.title')}
-            subtitle={t('reports.bank.hint')}
-            onPress={() => setForBank(true)}
-          />
-        )}
+        {usesMoney && <BankRow onPress={() => setForBank(true)} />}
         {EXPORT_FILES.map((file) => (
           <ListRow
             key={file}

@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pressable, Text } from '@/components/ui';
-import { haptics } from '@/services/haptics';
+import { Radio, Text } from '@/components/ui';
 
 const SECTIONS = ['profit', 'money', 'stock', 'statements'] as const;
 export type Section = (typeof SECTIONS)[number];
@@ -24,14 +23,10 @@ export function SectionTabs({
       className="-mt-2 flex-row flex-wrap border-b border-line"
     >
       {SECTIONS.map((section) => (
-        <Pressable
+        <Radio
           key={section}
-          role="radio"
-          aria-checked={section === value}
-          onPress={() => {
-            haptics.select();
-            onChange(section);
-          }}
+          isChosen={section === value}
+          onChoose={() => onChange(section)}
           className={clsx(
             '-mb-px min-h-11 shrink grow items-center justify-center border-b-2 px-1 active:opacity-70 md:grow-0 md:px-6',
             section === value ? 'border-primary-ink' : 'border-transparent',
@@ -45,7 +40,7 @@ export function SectionTabs({
           >
             {t(`reports.sections.${section}`)}
           </Text>
-        </Pressable>
+        </Radio>
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { downloadExport } from '@/stores/exports';
 import { useToday } from '@/stores/session';
 import { BalanceCard } from './balance-card';
-import { BankSheet } from './bank-sheet';
+import { BankRow, BankSheet } from './bank-sheet';
 import { Columns } from './columns';
 
 export function StatementsSection({ period: { from, to } }: { period: Period }): ReactElement {
@@ -39,13 +39,7 @@ export function StatementsSection({ period: { from, to } }: { period: Period }):
             subtitle={t('reports.tax.hint')}
             onPress={() => navigation.navigate('Tax', { year: Number(lastDay.slice(0, 4)) })}
           />
-          <ListRow
-            icon="business-outline"
-            tone="accent"
-            title={t('reports.bank.title')}
-            subtitle={t('reports.bank.hint')}
-            onPress={() => setForBank(true)}
-          />
+          <BankRow onPress={() => setForBank(true)} />
           <ListRow
             icon="grid-outline"
             tone="good"

@@ -20,6 +20,7 @@ export { List } from './list';
 export { Logo } from './logo';
 export { Pressable } from './pressable';
 export { ProgressBanner } from './progress-banner';
+export { Radio } from './radio';
 export { RadioList } from './radio-list';
 export { Divider, FigureRow, ListRow, RowGroup, SectionTitle } from './rows';
 export { SearchField } from './search-field';

@@ -1,10 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { haptics } from '@/services/haptics';
 import { Box } from './box';
 import { Icon } from './icon';
-import { Pressable } from './pressable';
+import { Radio } from './radio';
 import { Text } from './text';
 
 interface RadioListProps<Value> {
@@ -28,14 +27,10 @@ export function RadioList<Value>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Radio
             key={String(option.value)}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => {
-              haptics.select();
-              onChange(option.value);
-            }}
+            isChosen={isChosen}
+            onChoose={() => onChange(option.value)}
             className={clsx(
               'min-h-12 flex-row items-center gap-3 rounded border px-3 py-2 active:opacity-70',
               isChosen ? 'border-primary-ink bg-primary-tint' : 'border-line',
@@ -55,7 +50,7 @@ export function RadioList<Value>({
                 </Text>
               ) : null}
             </Box>
-          </Pressable>
+          </Radio>
         );
       })}
     </View>

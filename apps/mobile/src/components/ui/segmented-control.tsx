@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { haptics } from '@/services/haptics';
 import type { IconName } from './icon';
-import { Pressable } from './pressable';
+import { Radio } from './radio';
 import { Text } from './text';
 
 export interface Option<Value> {
@@ -37,14 +36,10 @@ export function SegmentedControl<Value>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Radio
             key={String(option.value)}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => {
-              haptics.select();
-              onChange(option.value);
-            }}
+            isChosen={isChosen}
+            onChoose={() => onChange(option.value)}
             className={clsx(
               'min-h-11 min-w-11 grow py-1 active:opacity-70',
               option.label.includes(' ') && 'shrink',
@@ -67,7 +62,7 @@ export function SegmentedControl<Value>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Radio>
         );
       })}
     </View>

@@ -12,7 +12,6 @@ import {
   type ChangeFigure,
   type Debt,
   type LocalDate,
-  type Page,
   type PostingsQuery,
 } from '@cashier/core';
 import { readAllPages } from '../api/pages';
@@ -24,12 +23,11 @@ import {
   withoutZeros,
   type Asked,
   type Reads,
+  type Rows,
   type TracedRow,
 } from './traced-row';
 
 const MOST_YEARS = 30;
-
-type Rows = Promise<Page<TracedRow>>;
 
 /** The lines that one account's postings add up to. */
 const ACCOUNT_OF: Partial<Record<BalanceTerm, PostingsQuery['account']>> = {

@@ -15,7 +15,6 @@ import {
   type ExpenseFigure,
   type MoveFigure,
   type MoveOfMoneyFigure,
-  type Page,
   type SaleFigure,
   type StockFigure,
   type SumFigure,
@@ -27,12 +26,11 @@ import {
   postingRows,
   withoutZeros,
   type Asked,
+  type Rows,
   type TracedRow,
 } from './traced-row';
 
 const MOST_SALES_LISTED = 50;
-
-type Rows = Promise<Page<TracedRow>>;
 
 /** A figure of too many sales to take in, as its days, weeks or months. */
 async function dayRows(

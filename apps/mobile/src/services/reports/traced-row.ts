@@ -51,6 +51,8 @@ export type TracedRow = { id: string; part: Money } & (
   | { is: 'posting'; posting: ListedPosting }
 );
 
+export type Rows = Promise<Page<TracedRow>>;
+
 export function figureRow(
   figure: Figure,
   period: Period,
