@@ -87,7 +87,7 @@ test('a count made offline is listed, stands over a late invoice, and is correct
   await tap(page, 'Save');
   await expect(page.getByRole('radio', { name: /^This delivery/ })).toBeChecked();
   await expect(page.getByRole('dialog')).toContainText('8 → 8 pcs');
-  await save(page, 'Yes, save it');
+  await save(page, 'Save the entry');
   await expect(move(page, 'Left 4 pcs')).toBeVisible();
   await expectStock(page, '8 pcs');
 

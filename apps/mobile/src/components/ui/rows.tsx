@@ -64,7 +64,7 @@ export function ListRow({
   // Large text on a phone needs the icon's room for the title and the value.
   const hidesIcon = useIsCramped() && fontScale > 1 && Boolean(value);
   const heading = (
-    <Text weight="medium" numberOfLines={fontScale > 1 ? 3 : 2}>
+    <Text weight="medium" numberOfLines={3}>
       {title}
     </Text>
   );

@@ -100,7 +100,7 @@ export function RecordScreen({
         title={t('money.record.cancelTitle')}
         message={t('money.record.cancelMeans')}
         confirmLabel={t('money.record.cancel')}
-        closeLabel={t('common.back')}
+        closeLabel={t('stock.cancel.keep')}
         onConfirm={cancel}
         onClose={() => setCancelling(false)}
       />

@@ -23,9 +23,9 @@ function Outcome({ sale: { status, change, payments, customerId } }: { sale: Sal
   const outcome = status === 'voided' ? 'wasVoided' : isOwed ? 'owed' : 'paid';
   return (
     <Card>
-      <Box className="flex-row items-center gap-3">
+      <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <TintedIcon round {...LOOKS[outcome]} />
-        <Text variant="heading" className="flex-1">
+        <Text variant="heading" className="grow">
           {t(`sales.receipt.${outcome}`)}
         </Text>
         <SaleStatus status={status} />
