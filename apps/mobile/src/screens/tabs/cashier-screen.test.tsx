@@ -38,6 +38,12 @@ test('a cashier sells in three taps, and going below zero only warns', async () 
   expect(records.products.get(teh.id)).toMatchObject({ stockQty: -1 });
 });
 
+test('an owner who sells without a shift is not asked again at the next sale', async () => {
+  await openTill({ business: { useShifts: true } });
+  for (const name of [/^Teh/, 'Pay', 'Sell without a shift', 'Back', 'Pay']) await press(name);
+  expect(await screen.findByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
+});
+
 test('a failed write says so and keeps the cart, which can then be paid once', async () => {
   await openTill();
   await press(/^Teh/);

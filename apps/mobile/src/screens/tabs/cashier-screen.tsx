@@ -1,3 +1,4 @@
+import type { LocalDate } from '@cashier/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -22,7 +23,7 @@ import { useBillApproval } from '@/hooks/pins/use-bill-approval';
 import { useIsWide } from '@/hooks/ui/use-is-wide';
 import type { TabProps } from '@/navigation/types';
 import { currentBill, dropCartIfSold, isRepriced } from '@/stores/cart';
-import { useBusiness, useCan } from '@/stores/session';
+import { today, useBusiness, useCan } from '@/stores/session';
 import { openShift } from '@/stores/shifts';
 
 const PANEL_WIDTH = 376;
@@ -36,6 +37,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
   const [editing, setEditing] = useState<CartEdit>();
   const [repricedAt, setRepricedAt] = useState<'resuming' | 'paying'>();
   const [needsShift, setNeedsShift] = useState(false);
+  const [skippedShiftOn, setSkippedShiftOn] = useState<LocalDate>();
   const maySkipShift = useCan('manageShifts');
   const business = useBusiness();
   const approveBill = useBillApproval();
@@ -56,7 +58,13 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
   }
 
   function payInShift(): void {
-    if (business.useShifts && !openShift()) return setNeedsShift(true);
+    const hasSkipped = maySkipShift && skippedShiftOn === today();
+    if (business.useShifts && !openShift() && !hasSkipped) return setNeedsShift(true);
+    openPayment();
+  }
+
+  function skipShift(): void {
+    setSkippedShiftOn(today());
     openPayment();
   }
 
@@ -121,7 +129,7 @@ export function CashierScreen({ navigation }: TabProps<'Cashier'>): ReactElement
       {needsShift && (
         <OpenShiftDialog
           onOpened={openPayment}
-          onSkip={maySkipShift ? openPayment : undefined}
+          onSkip={maySkipShift ? skipShift : undefined}
           onClose={() => setNeedsShift(false)}
         />
       )}
