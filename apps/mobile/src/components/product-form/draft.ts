@@ -64,7 +64,6 @@ export function catalogCostOf(id: string, makeup: CostMakeup, productOf: Product
 
 interface DraftCosts {
   items: BundleItem[];
-  makeup: CostMakeup;
   /** Undefined while the recipe has a loop, which another device's edit can bring about. */
   costing: Costing | undefined;
 }
@@ -83,5 +82,5 @@ export function useDraftCosts(id: string): DraftCosts {
     checkDraftRecipe(draft, productOf);
     return costingOver((each) => (each === id ? draft : productOf(each)));
   });
-  return { items: typedItems(items), makeup, costing };
+  return { items: typedItems(items), costing };
 }

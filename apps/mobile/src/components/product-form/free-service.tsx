@@ -5,7 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import type { ProductValues } from '@/services/catalog/edits';
 import { setMarks } from '@/stores/checks';
+import { useBusiness } from '@/stores/session';
 import { makeupOfDraft, useDraftForm } from './draft';
+
+/** Whether the form, if it is of a new product, proposes it as free. */
+export function useIsProposedFree(): boolean {
+  const { type } = useBusiness();
+  return useWatch({
+    control: useDraftForm().control,
+    compute: (draft) => draft.sellable && isLikelyFree(type, makeupOfDraft(draft)),
+  });
+}
 
 /** Says that a new service will be saved as free, and lets the owner say otherwise. */
 export function FreeServiceBanner(): ReactElement {
@@ -14,10 +24,10 @@ export function FreeServiceBanner(): ReactElement {
   const isUnknown = useWatch({ control, name: 'isCostUnknown' });
   return (
     <Banner
-      tone="neutral"
-      message={t(isUnknown ? 'catalog.margin.noCost' : 'catalog.margin.free')}
+      title={t('catalog.kinds.service.name')}
+      message={t(isUnknown ? 'catalog.free.toAsk' : 'catalog.free.message')}
       action={{
-        label: t(isUnknown ? 'checks.marks.free' : 'catalog.margin.unknown'),
+        label: t(isUnknown ? 'checks.marks.free' : 'catalog.free.unknown'),
         onPress: () => setValue('isCostUnknown', !isUnknown),
       }}
     />

@@ -1,11 +1,4 @@
-import {
-  averageOf,
-  isLikelyFree,
-  previewOf,
-  type Money,
-  type Product,
-  type Quantity,
-} from '@cashier/core';
+import { averageOf, previewOf, type Money, type Product, type Quantity } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +7,7 @@ import { MoneyField, SwitchField } from '@/components/form';
 import { Card, SwitchRow } from '@/components/ui';
 import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { stockOf } from '@/services/stock/history';
-import { useBusiness } from '@/stores/session';
 import { useDraftCosts, useDraftForm } from './draft';
-import { FreeServiceBanner } from './free-service';
 import { PerQtyField } from './per-qty-field';
 
 interface PriceCardProps {
@@ -62,9 +53,7 @@ export function PriceCard({ id, saved }: PriceCardProps): ReactElement {
     control,
     name: ['price', 'sellable', 'openPrice'],
   });
-  const { items, makeup, costing } = useDraftCosts(id);
-  const { type } = useBusiness();
-  const isOfferedFree = sellable && !saved && isLikelyFree(type, makeup);
+  const { items, costing } = useDraftCosts(id);
 
   // What is not sold needs no price, and what is sold must not be free by oversight.
   function setSellable(isSold: boolean): void {
@@ -84,8 +73,7 @@ export function PriceCard({ id, saved }: PriceCardProps): ReactElement {
         hint={sellable && openPrice ? t('catalog.till.suggested') : undefined}
       />
       {items.length === 0 && <PurchaseCostFields saved={saved} />}
-      {isOfferedFree && <FreeServiceBanner />}
-      {!isOfferedFree && sellable && (!openPrice || Boolean(price)) && (
+      {sellable && (!openPrice || Boolean(price)) && (
         <MarginBanner price={price as Money | null} cost={previewOf(() => costing?.unitCost(id))} />
       )}
       <SwitchRow label={t('catalog.form.sellable')} value={sellable} onChange={setSellable} />

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/language/use-format';
 import { recipeOf } from '@/services/catalog/edits';
 import { stockOf } from '@/services/stock/history';
 import { useDraftForm, useTypedPacks } from './draft';
+import { FreeServiceBanner, useIsProposedFree } from './free-service';
 
 const DIRTY = { shouldDirty: true };
 
@@ -72,14 +73,19 @@ export function StockCard({ saved }: { saved: Product | undefined }): ReactEleme
   const { control } = useDraftForm();
   const [trackStock, unit, lines] = useWatch({ control, name: ['trackStock', 'unit', 'items'] });
   const packs = useTypedPacks();
+  const isProposedFree = useIsProposedFree();
   const kind = productKind({ trackStock, recipe: recipeOf(typedItems(lines)) });
   return (
     <Card icon="layers-outline" iconTone="warn" title={t('stock.title')}>
       <TrackingSwitch saved={saved} />
-      <Banner
-        title={t(`catalog.kinds.${kind}.name`)}
-        message={t(`catalog.kinds.${kind}.meaning`)}
-      />
+      {isProposedFree && !saved ? (
+        <FreeServiceBanner />
+      ) : (
+        <Banner
+          title={t(`catalog.kinds.${kind}.name`)}
+          message={t(`catalog.kinds.${kind}.meaning`)}
+        />
+      )}
       {trackStock && !saved?.hasMoves && (
         <QuantityField
           emptyIsZero
