@@ -21,6 +21,18 @@ cpSync(path.join(ROOT, compiled), path.join(folder, compiled), { recursive: true
 const settings = { HOST: '127.0.0.1', PORT: '0', DATA_DIR: folder, DATABASE_URL: undefined };
 const command = path.join(folder, 'node_modules/.bin/small-business-cashier');
 const server = await startServer(settings, [command]);
+
+/** @type {(route: string, token: string, body?: object) => Promise<any>} */
+async function ask(route, token, body) {
+  const reply = await fetch(server.url + route, {
+    method: body ? 'POST' : 'GET',
+    headers: { 'content-type': 'application/json', authorization: `Bearer ${token}` },
+    body: JSON.stringify(body),
+  });
+  assert.ok(reply.ok, `${route} answered ${reply.status}.`);
+  return reply.json();
+}
+
 try {
   const page = await (await fetch(server.url)).text();
   const script = await fetch(server.url + /<script src="([^"]+)"/.exec(page)?.[1]);
@@ -29,12 +41,11 @@ try {
   assert.ok(script.headers.has('content-encoding'));
   await script.arrayBuffer();
 
-  const signUp = await fetch(`${server.url}/auth/sign-up`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ identity: 'a@example.com', password: 'long enough', displayName: 'A' }),
-  });
-  assert.equal(signUp.status, 201);
+  const account = { identity: 'a@example.com', password: 'long enough', displayName: 'A' };
+  const { accessToken } = await ask('/auth/sign-up', '', account);
+  await ask('/business', accessToken, { name: 'Toko', type: 'retail', timeZone: 'Asia/Jakarta' });
+  // These are read by a thread, which starts from a file of its own.
+  assert.deepEqual((await ask('/checks/summary', accessToken)).groups, []);
 } finally {
   assert.equal(await server.stop(), 0);
 }
