@@ -133,7 +133,7 @@ test('two cashiers and a manager share a till by PIN for a day, half of it offli
     await tap(home, 'Back');
     await row(home, 'Password and devices').click();
     await row(home, 'Devices').click();
-    await tap(home, 'Sign this device out');
+    await tap(home, 'Sign the device out');
     await tap(home, 'Sign out');
     await expect(shown(home, 'Nobody is signed in.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();

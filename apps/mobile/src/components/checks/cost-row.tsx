@@ -125,7 +125,9 @@ export function CostRow({
       <BesideField field={field}>
         {!isCramped && heading}
         <Text variant="small" tone="faint">
-          {sellable ? `${format.money(price)} / ${unit}` : t('checks.costs.ingredient')}
+          {sellable
+            ? `${format.money(price)} / ${unit}`
+            : t(product.isIngredient ? 'catalog.ingredient' : 'catalog.notForSale')}
         </Text>
         {(qty !== 1 || !sellable) && (
           <Text variant="small" weight="medium" tone="primary">

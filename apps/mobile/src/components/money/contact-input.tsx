@@ -40,7 +40,7 @@ export function ContactInput({
           className={clsx(fieldBoxClass({ error }), 'flex-1 active:opacity-70')}
         >
           <Icon name="person-outline" color="ink-faint" />
-          <Text tone={contact ? 'main' : 'faint'} numberOfLines={1} className="flex-1">
+          <Text tone={contact ? 'main' : 'faint'} numberOfLines={2} className="flex-1">
             {text}
           </Text>
           <Icon name="chevron-down" size={18} color="ink-faint" />
