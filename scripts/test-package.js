@@ -43,7 +43,12 @@ try {
 
   const account = { identity: 'a@example.com', password: 'long enough', displayName: 'A' };
   const { accessToken } = await ask('/auth/sign-up', '', account);
-  await ask('/business', accessToken, { name: 'Toko', type: 'retail', timeZone: 'Asia/Jakarta' });
+  await ask('/business', accessToken, {
+    name: 'Toko',
+    type: 'retail',
+    taxRatePct: 0,
+    timeZone: 'Asia/Jakarta',
+  });
   // These are read by a thread, which starts from a file of its own.
   assert.deepEqual((await ask('/checks/summary', accessToken)).groups, []);
 } finally {
