@@ -87,7 +87,7 @@ test.each([
   await type('Product name', 'Potong rambut');
   await type('Selling price', '25000');
   await press('Track stock', 'switch');
-  if (isUnknown) await press('Cost unknown');
+  if (isUnknown) await press('It does have a cost');
   await press('Save');
   await screen.findByText(/Potong rambut.*saved/);
   expect(unsent().map(([kind]) => kind)).toEqual(kinds);
