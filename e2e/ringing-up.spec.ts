@@ -1,6 +1,7 @@
 import { expectAccessible, tap } from './support/app';
 import { field } from './support/catalog';
 import { expect, test } from './support/fixtures';
+import { addPerson } from './support/money';
 import { scan } from './support/quick-input';
 import { today } from './support/shop';
 import { addToCart, atTill, openCart, openTransactions, pay, pressPay } from './support/till';
@@ -111,8 +112,7 @@ test('kasbon for a new customer offline, a deposit, a split, and a correction', 
     await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
   }
   await choose('On credit');
-  await field(page, 'Name or phone').fill('Budi');
-  await tap(page, /^Add “Budi”/);
+  await addPerson(page, 'Budi');
   await field(page, 'Paid now').fill('30rb');
   await tap(page, '7 days');
   await expectAccessible(page);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { front, tap } from './app';
 
 // The steps of keeping the books, in English.
@@ -16,6 +16,8 @@ export const choose = (page: Page, group: string, name: string) =>
 export async function addPerson(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('textbox', { name: 'Name or phone' }).fill(name);
   await tap(page, new RegExp(`^Add “${name}”`));
+  // The sheet keeps the focus until the person is stored.
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 export const leadFigure = (page: Page) => front(page, 'lead-figure');
