@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './e2e/support/chromium';
 import { ZONE } from './e2e/support/zone';
@@ -5,7 +6,7 @@ import { ZONE } from './e2e/support/zone';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() > 3 ? 3 : 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -20,4 +22,8 @@ const project = (platform) => {
 };
 
 // The first screen of a run waits for Babel to compile the whole app.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  maxWorkers: availableParallelism() > 3 ? 3 : 2,
+};
