@@ -27,7 +27,13 @@ test('an invoice is typed across a reload, owed, and corrected offline', async (
   await expect(field(page, 'Quantity of Mi')).toBeFocused();
   await page.keyboard.type('2', { delay: 100 });
   await tap(page, 'Typed in pcs. Switch to dus');
-  await field(page, 'Quantity of Mi').press('Enter');
+  // The focus moves with the key itself, so that the next one cannot land in the quantity.
+  const focused = await field(page, 'Quantity of Mi').evaluate((input) => {
+    input.focus();
+    input.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+    return input.ownerDocument.activeElement.ariaLabel;
+  });
+  expect(focused).toBe('Cost of Mi');
   await page.keyboard.type('120rb', { delay: 100 });
   await tap(page, 'Raise the price to Rp4,200');
   await field(page, 'Cost of Mi').press('Enter');

@@ -1,7 +1,7 @@
 import type { Product, Quantity } from '@cashier/core';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QuantityField, useZodForm } from '@/components/form';
+import { focusField, QuantityField, useZodForm } from '@/components/form';
 import { PackTallyFields } from '@/components/stock/tally-fields';
 import { BesideField, Card, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/language/use-format';
@@ -24,7 +24,7 @@ export function SheetRow({ product, focusers, onNext }: SheetRowProps): ReactEle
   const counted = useCountSheet(({ lines }) => lines[id]);
   const { loose, packs: typedPacks } = tallyOf(product);
   const form = useZodForm(tallyFields, { loose, packs: [...typedPacks] });
-  const { control, subscribe, setFocus, trigger } = form;
+  const { control, subscribe, trigger } = form;
 
   const note = useEffectEvent((tally: Tally) => noteCount(product, tally));
   useEffect(
@@ -36,9 +36,9 @@ export function SheetRow({ product, focusers, onNext }: SheetRowProps): ReactEle
     [subscribe],
   );
   useEffect(() => {
-    focusers.set(id, () => setFocus('loose'));
+    focusers.set(id, () => focusField(control, 'loose'));
     return () => void focusers.delete(id);
-  }, [focusers, id, setFocus]);
+  }, [focusers, id, control]);
 
   const field = (
     <QuantityField

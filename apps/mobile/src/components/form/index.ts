@@ -6,6 +6,7 @@ export { PasswordField, TextField } from './text-fields';
 export { useFocusOnOpen } from './use-focus-on-open';
 export { useSubmit } from './use-submit';
 export {
+  focusField,
   useBoundField,
   useErrorText,
   useZodForm,

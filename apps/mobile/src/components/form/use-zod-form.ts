@@ -1,6 +1,6 @@
 import { toProblemCode, type ProblemCode } from '@cashier/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import {
   set,
   useController,
@@ -90,11 +90,21 @@ export function useUnreadableText(
   return report;
 }
 
-const fieldsByForm = new WeakMap<object, Set<string>>();
+type Focusable = { focus?: () => void } | null;
+
+const fieldsByForm = new WeakMap<object, Map<string, RefObject<Focusable>>>();
 
 /** Whether a field of this name is on the screen, to show an error beside. */
 export function hasField(control: object, name: string): boolean {
   return fieldsByForm.get(control)?.has(name) ?? false;
+}
+
+/** At once: `setFocus` waits for a timer, and a quick key after Enter lands in the old field. */
+export function focusField<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+  name: FieldPath<Values>,
+): void {
+  fieldsByForm.get(control)?.get(name)?.current?.focus?.();
 }
 
 /** Words an error of react-hook-form's, for one that no field shows, such as a list's own. */
@@ -117,10 +127,19 @@ export function useBoundField<Values extends FieldValues, Output>({
   name,
 }: BoundProps<Values, Output>): BoundField<Values> {
   const { field, fieldState } = useController({ control, name });
+  const input = useRef<Focusable>(null);
   useEffect(() => {
-    const names = fieldsByForm.get(control) ?? new Set();
-    fieldsByForm.set(control, names.add(name));
-    return () => void names.delete(name);
+    const fields = fieldsByForm.get(control) ?? new Map<string, RefObject<Focusable>>();
+    fieldsByForm.set(control, fields.set(name, input));
+    return () => void fields.delete(name);
   }, [control, name]);
-  return { ...field, error: useErrorText()(fieldState.error) };
+  const { ref: register } = field;
+  const ref = useCallback(
+    (element: Focusable): void => {
+      input.current = element;
+      register(element);
+    },
+    [register],
+  );
+  return { ...field, ref, error: useErrorText()(fieldState.error) };
 }

@@ -5,7 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductPicker } from '@/components/catalog/product-picker';
-import { MoneyField, TextField } from '@/components/form';
+import { focusField, MoneyField, TextField } from '@/components/form';
 import { Button, Divider, IconButton, SegmentedControl, SideBySide, Text } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/hooks';
 import { CHOICE_RULES, optionOf, ruleOf } from '@/services/catalog/choice-edits';
@@ -80,7 +80,7 @@ interface ChoiceFieldsProps {
 
 export function ChoiceFields({ id, index, onRemove }: ChoiceFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue, setFocus } = useDraftForm();
+  const { control, setValue } = useDraftForm();
   const path = `choices.${index}` as const;
   const { fields, append, remove } = useFieldArray({ control, name: `${path}.options` });
   const [min, max] = useWatch({ control, name: [`${path}.min`, `${path}.max`] });
@@ -89,7 +89,7 @@ export function ChoiceFields({ id, index, onRemove }: ChoiceFieldsProps): ReactE
 
   const addOption = (): void => append({ productId: newId(), name: '', price: NO_MONEY });
   function goOnFrom(position: number): void {
-    if (position + 1 < fields.length) setFocus(`${path}.options.${position + 1}.name`);
+    if (position + 1 < fields.length) focusField(control, `${path}.options.${position + 1}.name`);
     else if (!isFull) addOption();
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MoneyField, QuantityField } from '@/components/form';
+import { focusField, MoneyField, QuantityField } from '@/components/form';
 import { Button, Card, IconButton, SideBySide, Text } from '@/components/ui';
 import { useCostText } from '@/hooks/catalog/use-cost-text';
 import { useFormat } from '@/hooks/language/use-format';
@@ -33,7 +33,7 @@ export function LineFields({
   const { t } = useTranslation();
   const format = useFormat();
   const costText = useCostText();
-  const { control, setValue, setFocus } = usePurchaseForm();
+  const { control, setValue } = usePurchaseForm();
   const path = `lines.${index}` as const;
   const typed = useWatch({ control, name: path });
   const product = useProduct(productId);
@@ -71,7 +71,7 @@ export function LineFields({
           onTypedIn={(chosen) => setValue(`${path}.typedIn`, chosen)}
           enterKeyHint="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus(`${path}.cost`)}
+          onSubmitEditing={() => focusField(control, `${path}.cost`)}
         />
         <MoneyField
           hideLabel

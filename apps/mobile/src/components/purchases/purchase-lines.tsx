@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductPicker } from '@/components/catalog/product-picker';
 import { QuickProductDialog } from '@/components/catalog/quick-product-dialog';
-import { useErrorText } from '@/components/form';
+import { focusField, useErrorText } from '@/components/form';
 import { ScannerModal } from '@/components/scanner/scanner-modal';
 import { Button, FieldError, IconButton, toast } from '@/components/ui';
 import { useScans } from '@/services/scanner/scans';
@@ -27,7 +27,7 @@ interface PurchaseLinesProps {
 export function PurchaseLines({ goods, results }: PurchaseLinesProps): ReactElement {
   const { t } = useTranslation();
   const mayCreate = useCan('editCatalog');
-  const { control, getValues, setFocus } = usePurchaseForm();
+  const { control, getValues } = usePurchaseForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const { errors } = useFormState({ control, name: 'lines' });
   const error = useErrorText()(errors.lines?.root ?? errors.lines);
@@ -55,7 +55,7 @@ export function PurchaseLines({ goods, results }: PurchaseLinesProps): ReactElem
   useScans({ onCode: addByCode, isKnown: isKnownCode }, useIsFocused() && step?.is !== 'creating');
 
   function goOnFrom(index: number): void {
-    if (index + 1 < getValues('lines').length) setFocus(`lines.${index + 1}.qty`);
+    if (index + 1 < getValues('lines').length) focusField(control, `lines.${index + 1}.qty`);
     else setStep({ is: 'picking' });
   }
 

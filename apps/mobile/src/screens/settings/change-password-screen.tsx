@@ -1,7 +1,7 @@
 import { changePasswordBody, LIMITS } from '@cashier/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PasswordField, useZodForm } from '@/components/form';
+import { focusField, PasswordField, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { Card, Text, toast } from '@/components/ui';
 import type { DetailProps } from '@/navigation/types';
@@ -27,7 +27,7 @@ export function ChangePasswordScreen({ navigation }: DetailProps<'ChangePassword
           name="password"
           label={t('settings.password.current')}
           enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          onSubmitEditing={() => focusField(form.control, 'newPassword')}
         />
         <PasswordField
           control={form.control}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthPage } from '@/components/auth/auth-page';
 import { IdentityField } from '@/components/auth/identity-field';
-import { PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
+import { focusField, PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { SignedOutParams } from '@/navigation/types';
 import { recover } from '@/stores/session';
@@ -25,7 +25,7 @@ export function RecoverScreen({
         control={form.control}
         name="identity"
         enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('recoveryCode')}
+        onSubmitEditing={() => focusField(form.control, 'recoveryCode')}
       />
       <TextField
         control={form.control}
@@ -37,7 +37,7 @@ export function RecoverScreen({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() => focusField(form.control, 'password')}
       />
       <PasswordField
         control={form.control}

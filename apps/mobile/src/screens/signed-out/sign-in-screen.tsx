@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthPage } from '@/components/auth/auth-page';
 import { IdentityField } from '@/components/auth/identity-field';
 import { ServerSetting } from '@/components/auth/server-setting';
-import { PasswordField, useSubmit, useZodForm } from '@/components/form';
+import { focusField, PasswordField, useSubmit, useZodForm } from '@/components/form';
 import { PinSignIn } from '@/components/pins/pin-sign-in';
 import { WaitingBanner } from '@/components/sync/others-items';
 import { Banner, Button } from '@/components/ui';
@@ -41,7 +41,7 @@ export function SignInScreen({
         control={form.control}
         name="identity"
         enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() => focusField(form.control, 'password')}
       />
       <PasswordField
         control={form.control}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthPage } from '@/components/auth/auth-page';
 import { IdentityField } from '@/components/auth/identity-field';
-import { PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
+import { focusField, PasswordField, TextField, useSubmit, useZodForm } from '@/components/form';
 import { Banner, Button } from '@/components/ui';
 import type { SignedOutParams } from '@/navigation/types';
 import { signUp } from '@/stores/session';
@@ -29,13 +29,13 @@ export function SignUpScreen({
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('identity')}
+        onSubmitEditing={() => focusField(form.control, 'identity')}
       />
       <IdentityField
         control={form.control}
         name="identity"
         enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() => focusField(form.control, 'password')}
       />
       <PasswordField
         control={form.control}
