@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { milliseconds } from 'date-fns';
+import { LRUCache } from 'lru-cache';
 import { READABLE_CHARACTERS } from '../auth/secrets';
 import type { Db } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -11,6 +12,7 @@ const PREFIX_LENGTH = 3;
 const TRIES_PER_LENGTH = 8;
 /** Devices sync every few seconds, and each write to note it would wait for the disk. */
 const SYNC_TIME_STEP_MS = milliseconds({ minutes: 1 });
+const TIMES_REMEMBERED = 4000;
 
 interface Visit {
   businessId: string;
@@ -43,21 +45,30 @@ export async function registerDevice(db: Db, visit: Visit): Promise<string> {
   }
 }
 
-export async function noteSync(db: Db, visit: Visit, sold: boolean): Promise<void> {
-  const { businessId, id, now } = visit;
-  const [device] = await selectDevice(db, visit);
-  const isStale = (at: number | null): boolean =>
-    at === null || Math.abs(now - at) >= SYNC_TIME_STEP_MS;
-  if (device && !isStale(sold ? device.lastSoldAt : device.lastSyncAt)) return;
-  // A restored database may have forgotten a device that is still selling.
-  if (!device && sold) await registerDevice(db, visit);
-  if (!device && !sold) return;
-  await db
-    .updateTable('devices')
-    .set({ lastSyncAt: now, lastSoldAt: sold ? now : undefined })
-    .where('businessId', '=', businessId)
-    .where('id', '=', id)
-    .execute();
+const isFresh = (at: number | null | undefined, now: number): at is number =>
+  typeof at === 'number' && Math.abs(now - at) < SYNC_TIME_STEP_MS;
+
+/** Notes when devices sync and sell. It remembers the times that it has read, to ask less often. */
+export class SyncTimes {
+  private readonly stored = new LRUCache<string, number>({ max: TIMES_REMEMBERED });
+
+  async note(db: Db, visit: Visit, sold: boolean): Promise<void> {
+    const { businessId, id, now } = visit;
+    const key = `${businessId} ${id} ${sold}`;
+    if (isFresh(this.stored.get(key), now)) return;
+    const [device] = await selectDevice(db, visit);
+    const at = sold ? device?.lastSoldAt : device?.lastSyncAt;
+    if (isFresh(at, now)) return void this.stored.set(key, at);
+    // A restored database may have forgotten a device that is still selling.
+    if (!device && sold) await registerDevice(db, visit);
+    if (!device && !sold) return;
+    await db
+      .updateTable('devices')
+      .set({ lastSyncAt: now, lastSoldAt: sold ? now : undefined })
+      .where('businessId', '=', businessId)
+      .where('id', '=', id)
+      .execute();
+  }
 }
 
 export async function sellingDevices(

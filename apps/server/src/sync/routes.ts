@@ -14,7 +14,7 @@ import { z } from 'zod';
 import type { Db } from '../db/database';
 import { isOutage } from '../db/outage';
 import { toIso } from '../db/values';
-import { noteSync } from '../devices/devices';
+import { SyncTimes } from '../devices/devices';
 import { deviceIdOf, membershipOf } from '../http/access';
 import type { App, Services } from '../http/services';
 import { pull } from './pull';
@@ -25,6 +25,7 @@ import { sendersOf } from './sender';
 export function syncRoutes(app: App, services: Services): void {
   const { database, clock } = services;
   const senderOf = sendersOf(app, services);
+  const syncTimes = new SyncTimes();
   recoveryRoutes(app, services, senderOf);
 
   async function answerPull(request: FastifyRequest, asked: PullRequest): Promise<PullReply> {
@@ -33,9 +34,9 @@ export function syncRoutes(app: App, services: Services): void {
     if (deviceId) {
       const visit = { businessId: member.businessId, id: deviceId, now: clock() };
       // A full disk must not stop a device from reading.
-      await noteSync(database.db, visit, false).catch((err: unknown) =>
-        request.log.warn({ err }, "A device's sync time was not stored."),
-      );
+      await syncTimes
+        .note(database.db, visit, false)
+        .catch((err: unknown) => request.log.warn({ err }, "A device's sync time was not stored."));
     }
     return database.readBriefly((db) => pull(db, member, asked, clock()));
   }
@@ -63,7 +64,7 @@ export function syncRoutes(app: App, services: Services): void {
       async function store(db: Db, expectsNoRefusal = false): Promise<PushReply> {
         const { results, appliedKinds } = await applyPush(db, sender, items, expectsNoRefusal);
         const sold = appliedKinds.has('sale.create');
-        if (deviceId) await noteSync(db, { businessId, id: deviceId, now: clock() }, sold);
+        if (deviceId) await syncTimes.note(db, { businessId, id: deviceId, now: clock() }, sold);
         return { results };
       }
       if (items.some(({ kind }) => kind !== 'sale.create')) return database.write(store);
