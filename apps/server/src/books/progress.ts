@@ -19,10 +19,11 @@ async function shareWorked(db: Db, businessId: string, workedTo: number): Promis
 }
 
 async function shareRefiled(db: Db, businessId: string, to: LocalDate | null): Promise<number> {
+  if (!to) return 0;
   const days = db.selectFrom('dayTotals').select('day').where('businessId', '=', businessId);
   const first = await days.orderBy('day').limit(1).executeTakeFirst();
   const last = await days.orderBy('day', 'desc').limit(1).executeTakeFirst();
-  if (!to || !first || !last) return 0;
+  if (!first || !last) return 0;
   const daysTo = (day: LocalDate): number => differenceInCalendarDays(day, first.day);
   return shareOf(daysTo(to), daysTo(last.day));
 }

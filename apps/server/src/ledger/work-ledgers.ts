@@ -9,7 +9,7 @@ import { LedgerPass, type Change } from './pass';
 /** A push works this many later records itself, and leaves the rest to the worker. */
 const RECORDS_IN_A_PUSH = 50;
 
-// By transaction, since each kind of item in a push has a pass of its own.
+// By the push's handle on the database, since each kind of item in it has a pass of its own.
 const recordsWorked = new WeakMap<Db, number>();
 
 /** Works what the push has marked before a moment, unless the worker has a rework in hand. */
